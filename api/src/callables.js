@@ -1,0 +1,24 @@
+import { httpsCallable } from 'firebase/functions';
+import { awaitRequest } from './requests.js';
+
+export function createCallableApi({ functions }) {
+  async function callFunction(functionName, payload, timeoutMs) {
+    const response = await awaitRequest(httpsCallable(functions, functionName)(payload), timeoutMs);
+    return response.data;
+  }
+
+  return {
+    executeClubOperation: (operation, input, { timeoutMs } = {}) =>
+      callFunction('executeClubOperation', { operation, input }, timeoutMs),
+
+    executeAccountOperation: (operation, input = {}, { timeoutMs } = {}) =>
+      callFunction('executeAccountOperation', { operation, input }, timeoutMs),
+
+    /** The server applies each `commandId` at most once. */
+    executeTournamentCommand: ({ tournamentId, commandId, command }) =>
+      callFunction('executeTournamentCommand', { tournamentId, commandId, command }),
+
+    /** Starts a function instance and its database connection before the first command. */
+    warmTournamentCommands: () => callFunction('executeTournamentCommand', { isWarmUp: true }),
+  };
+}

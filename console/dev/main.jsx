@@ -1,0 +1,7 @@
+import { FIREBASE_OPTIONS, getClientPorts, HOST } from '../../dev/settings.js';
+import { startConsole } from '../src/startConsole.jsx';
+
+startConsole({
+  firebaseOptions: FIREBASE_OPTIONS,
+  emulators: { host: HOST, ports: getClientPorts() },
+});

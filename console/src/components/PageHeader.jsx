@@ -1,0 +1,35 @@
+import { ActionIcon, Group, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import { mdiChevronLeft } from '@mdi/js';
+import { Link } from 'react-router';
+import { Icon } from './Icon.jsx';
+
+/** The page's heading, which is also the document title. `children` are its actions. */
+export function PageHeader({ title, description, badge, backPath, children }) {
+  useDocumentTitle(`${title} · Feltnight`);
+  return (
+    <Group justify="space-between" mb="md" mih={44} gap="sm">
+      <Group gap="sm" wrap="nowrap" miw={0}>
+        {backPath && (
+          <ActionIcon component={Link} to={backPath} radius="xl" aria-label="Back">
+            <Icon path={mdiChevronLeft} size={22} />
+          </ActionIcon>
+        )}
+        <div>
+          <Group gap="sm">
+            <Title order={1} fw={800} style={{ overflowWrap: 'anywhere' }}>
+              {title}
+            </Title>
+            {badge}
+          </Group>
+          {description && (
+            <Text size="sm" c="dimmed">
+              {description}
+            </Text>
+          )}
+        </div>
+      </Group>
+      {children && <Group gap="xs">{children}</Group>}
+    </Group>
+  );
+}

@@ -1,0 +1,26 @@
+import { Paper, Text } from '@mantine/core';
+
+/** A label over a figure, with an optional `suffix` after it. */
+export function StatTile({ label, value, suffix }) {
+  return (
+    <Paper
+      role="group"
+      aria-label={label}
+      radius="md"
+      px="md"
+      py="sm"
+      bd="1px solid var(--color-border)"
+    >
+      <div className="label">{label}</div>
+      <Text fz={{ base: 20, md: 28 }} fw={700} lh={1.3}>
+        {value}
+        {suffix && (
+          <Text span size="sm" c="dimmed" fw={500}>
+            {' '}
+            {suffix}
+          </Text>
+        )}
+      </Text>
+    </Paper>
+  );
+}

@@ -1,0 +1,15 @@
+export { Avatar, PlayerLabel } from './Avatar.jsx';
+export { Badge, TournamentStateBadge } from './Badge.jsx';
+export { Banner, ErrorBanner } from './Banner.jsx';
+export { CenteredPage } from './CenteredPage.jsx';
+export { EmptyState, ErrorState } from './EmptyState.jsx';
+export { requestConfirmation, showError, showSuccess } from './feedback.jsx';
+export { FormField } from './FormField.jsx';
+export { Icon } from './Icon.jsx';
+export { Logo, Wordmark } from './Logo.jsx';
+export { OfflineBar } from './OfflineBar.jsx';
+export { PageHeader } from './PageHeader.jsx';
+export { Panel } from './Panel.jsx';
+export { QueryState, SkeletonRows } from './QueryState.jsx';
+export { StatTile } from './StatTile.jsx';
+export { useUnsavedChangesGuard } from './useUnsavedChangesGuard.js';

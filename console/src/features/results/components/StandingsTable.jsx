@@ -1,0 +1,3 @@
+export function StandingsTable() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LevelsEditor() {
+  return null;
+}

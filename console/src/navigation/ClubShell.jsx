@@ -1,0 +1,119 @@
+import { useProfile, useQuery } from '@feltnight/state';
+import { Anchor, AppShell, Box, Burger, Group } from '@mantine/core';
+import { useDisclosure, useMediaQuery } from '@mantine/hooks';
+import {
+  mdiAccountGroup,
+  mdiCardsPlaying,
+  mdiCog,
+  mdiForum,
+  mdiPodiumGold,
+  mdiSwapVertical,
+  mdiTimerOutline,
+  mdiTrophy,
+  mdiViewDashboard,
+} from '@mdi/js';
+import { Link, NavLink, Outlet } from 'react-router';
+import { Badge, Icon, OfflineBar, PlayerLabel, Wordmark } from '../components/index.js';
+import { useUnreadLabel } from '../features/chat/useUnreadLabel.js';
+import { buildClubPath, useClub } from './clubContext.js';
+import classes from './ClubShell.module.css';
+import { ClubSwitcher } from './ClubSwitcher.jsx';
+
+const SECTIONS = [
+  { segments: [], label: 'Overview', icon: mdiViewDashboard },
+  { segments: ['tournaments'], label: 'Tournaments', icon: mdiCardsPlaying },
+  { segments: ['standings'], label: 'Standings', icon: mdiPodiumGold },
+  { segments: ['leagues'], label: 'Leagues', icon: mdiTrophy },
+  { segments: ['structures'], label: 'Blind structures', icon: mdiTimerOutline },
+  { segments: ['members'], label: 'Members', icon: mdiAccountGroup },
+  { segments: ['messages'], label: 'Messages', icon: mdiForum },
+  { segments: ['import'], label: 'Import and export', icon: mdiSwapVertical },
+  { segments: ['settings'], label: 'Club settings', icon: mdiCog },
+];
+
+function SectionLinks({ onNavigate }) {
+  const clubId = useClub().id;
+  const badges = {
+    Members: useQuery('pendingMemberships', { clubId }).data?.length,
+    Messages: useUnreadLabel(clubId),
+  };
+  return SECTIONS.map(({ segments, label, icon }) => (
+    <NavLink
+      key={label}
+      to={buildClubPath(clubId, ...segments)}
+      end={segments.length === 0}
+      className={classes.link}
+      onClick={onNavigate}
+    >
+      <Icon path={icon} size={20} />
+      {label}
+      {Boolean(badges[label]) && (
+        <Badge tone="live" ml="auto">
+          {badges[label]}
+        </Badge>
+      )}
+    </NavLink>
+  ));
+}
+
+function AccountLinks() {
+  const displayName = useProfile().data?.displayName ?? '';
+  return (
+    <Box mt="auto" pt="md">
+      <Link to="/account" className={classes.link}>
+        <PlayerLabel displayName={displayName} detail="Account" c="var(--color-text)" />
+      </Link>
+      <Group gap="sm" px="sm" pt="xs">
+        <Anchor component={Link} to="/privacy" size="xs" c="dimmed">
+          Privacy
+        </Anchor>
+        <Anchor component={Link} to="/terms" size="xs" c="dimmed">
+          Terms
+        </Anchor>
+      </Group>
+    </Box>
+  );
+}
+
+export function ClubShell() {
+  const [isMenuOpen, menu] = useDisclosure();
+  const isNarrow = useMediaQuery('(max-width: 61.99em)', false, { getInitialValueInEffect: false });
+  return (
+    <AppShell
+      header={{ height: isNarrow ? 56 : 0 }}
+      navbar={{ width: 228, breakpoint: 'md', collapsed: { mobile: !isMenuOpen } }}
+      padding={{ base: 'sm', md: 24 }}
+    >
+      {isNarrow && (
+        <AppShell.Header>
+          <Group h="100%" px="sm" justify="space-between">
+            <Wordmark size={20} />
+            <Burger
+              opened={isMenuOpen}
+              onClick={menu.toggle}
+              aria-label="Menu"
+              size="sm"
+              w={44}
+              h={44}
+            />
+          </Group>
+        </AppShell.Header>
+      )}
+      <AppShell.Navbar p={14} className={classes.navbar} inert={isNarrow && !isMenuOpen}>
+        <Box visibleFrom="md" py="sm" mb="sm">
+          <Wordmark />
+        </Box>
+        <ClubSwitcher />
+        <Box h={8} flex="none" />
+        <SectionLinks onNavigate={menu.close} />
+        <AccountLinks />
+      </AppShell.Navbar>
+      <AppShell.Main>
+        <Box maw={1400} mx="auto">
+          <OfflineBar mb="sm" />
+          <Outlet />
+        </Box>
+      </AppShell.Main>
+    </AppShell>
+  );
+}

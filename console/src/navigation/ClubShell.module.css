@@ -1,0 +1,27 @@
+.link {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 10px;
+  min-height: 46px;
+  padding: 0 12px;
+  border-radius: var(--mantine-radius-md);
+  color: var(--color-text-secondary);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.link:hover {
+  background: var(--color-raised);
+}
+
+.link[aria-current='page'] {
+  background: var(--color-accent-tint);
+  color: var(--color-accent);
+}
+
+.navbar {
+  gap: 4px;
+  overflow-y: auto;
+  border-color: var(--color-border);
+}

@@ -1,0 +1,61 @@
+import { accountRoutes } from '../features/account/routes.js';
+import { SignInGate } from '../features/auth/components/SignInGate.jsx';
+import { chatRoutes } from '../features/chat/routes.js';
+import { clubRoutes } from '../features/clubs/routes.js';
+import { controlRoutes } from '../features/control/routes.js';
+import { displayRoutes } from '../features/display/routes.js';
+import { importRoutes } from '../features/imports/routes.js';
+import { legalRoutes } from '../features/legal/routes.js';
+import { planningRoutes } from '../features/planning/routes.js';
+import { resultRoutes } from '../features/results/routes.js';
+import { ClubGate } from './ClubGate.jsx';
+import { ClubShell } from './ClubShell.jsx';
+import { NotFoundPage, RecoveryPage } from './ErrorPages.jsx';
+import { StartPage } from './StartPage.jsx';
+
+/**
+ * A feature route is `{ area, path, loadPage }`, and `loadPage` resolves with the page component.
+ * `area` is `public`, `user` (signed in), `club` (under /clubs/:clubId, in the shell) or
+ * `fullScreen` (the same, without the shell).
+ */
+const featureRoutes = [
+  ...accountRoutes,
+  ...chatRoutes,
+  ...clubRoutes,
+  ...controlRoutes,
+  ...displayRoutes,
+  ...importRoutes,
+  ...legalRoutes,
+  ...planningRoutes,
+  ...resultRoutes,
+];
+
+function listRoutes(area) {
+  return featureRoutes
+    .filter((route) => route.area === area)
+    .map(({ path, loadPage }) => ({
+      ...(path ? { path } : { index: true }),
+      lazy: async () => ({ Component: await loadPage() }),
+    }));
+}
+
+const clubRoute = {
+  path: 'clubs/:clubId',
+  Component: ClubGate,
+  children: [...listRoutes('fullScreen'), { Component: ClubShell, children: listRoutes('club') }],
+};
+
+export const routes = [
+  {
+    ErrorBoundary: RecoveryPage,
+    HydrateFallback: () => null,
+    children: [
+      ...listRoutes('public'),
+      {
+        Component: SignInGate,
+        children: [{ index: true, Component: StartPage }, ...listRoutes('user'), clubRoute],
+      },
+      { path: '*', Component: NotFoundPage },
+    ],
+  },
+];

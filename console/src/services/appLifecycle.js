@@ -1,0 +1,9 @@
+export const appLifecycle = {
+  subscribeToForeground(onForeground) {
+    function handleVisibilityChange() {
+      if (document.visibilityState === 'visible') onForeground();
+    }
+    document.addEventListener('visibilitychange', handleVisibilityChange);
+    return () => document.removeEventListener('visibilitychange', handleVisibilityChange);
+  },
+};

@@ -1,0 +1,96 @@
+@font-face {
+  font-family: Outfit;
+  font-weight: 400;
+  font-display: swap;
+  src: url('@feltnight/theme/fonts/Outfit-Regular.ttf');
+}
+
+@font-face {
+  font-family: Outfit;
+  font-weight: 500;
+  font-display: swap;
+  src: url('@feltnight/theme/fonts/Outfit-Medium.ttf');
+}
+
+@font-face {
+  font-family: Outfit;
+  font-weight: 600;
+  font-display: swap;
+  src: url('@feltnight/theme/fonts/Outfit-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Outfit;
+  font-weight: 700;
+  font-display: swap;
+  src: url('@feltnight/theme/fonts/Outfit-Bold.ttf');
+}
+
+@font-face {
+  font-family: Outfit;
+  font-weight: 800;
+  font-display: swap;
+  src: url('@feltnight/theme/fonts/Outfit-ExtraBold.ttf');
+}
+
+body {
+  background: var(--color-background);
+}
+
+.mantine-focus-auto:focus-visible,
+a:focus-visible {
+  outline-color: var(--color-accent);
+}
+
+.mantine-Button-root {
+  --button-height-md: 44px;
+  --button-padding-x-md: 18px;
+  font-size: 0.9375rem;
+  font-weight: 700;
+}
+
+.mantine-Input-wrapper {
+  --input-height-md: 44px;
+  --input-bd-focus: var(--color-accent);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.mantine-Modal-content {
+  border: 1px solid var(--color-border);
+}
+
+.mantine-Modal-title {
+  font-size: 1.25rem;
+  font-weight: 700;
+  line-height: 1.25;
+}
+
+.mantine-SegmentedControl-root {
+  background: var(--color-raised);
+}
+
+.mantine-SegmentedControl-label:not([data-active]) {
+  color: var(--color-text-secondary);
+}
+
+.mantine-Table-table {
+  --table-border-color: var(--color-border);
+}
+
+.mantine-Table-thead .mantine-Table-th,
+.label {
+  color: var(--color-text-secondary);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.08em;
+  text-transform: uppercase;
+}
+
+.tabular {
+  font-variant-numeric: tabular-nums;
+}

@@ -1,0 +1,47 @@
+import { createServer } from 'node:http';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { HOST } from '../settings.js';
+import { listenOnPort } from './ports.js';
+
+const MAX_MAIL_COUNT = 500;
+
+function escapeHtml(text) {
+  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function renderInbox(mails) {
+  const sections = mails.map(
+    ({ to, subject, html }) => `<h2>${escapeHtml(subject)} <small>to ${escapeHtml(to)}</small></h2>
+      <iframe width="100%" height="560" srcdoc="${escapeHtml(`<base target="_blank">${html}`)}"></iframe>`,
+  );
+  return `<!doctype html><meta charset="utf-8"><title>Feltnight inbox</title>
+    <body style="font-family: sans-serif">${sections.join('') || '<p>No mail yet.</p>'}</body>`;
+}
+
+/** Receives SMTP on `ports.smtp`, and lists it on `ports.inbox` as a page and at `/mails.json`. */
+export async function startMailServer(ports) {
+  const mails = [];
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ to, subject, text, html }) => {
+        mails.unshift({ to: to.text, subject, text, html });
+        mails.splice(MAX_MAIL_COUNT);
+        callback();
+      }, callback);
+    },
+  });
+  await new Promise((resolve) => smtpServer.listen(ports.smtp, HOST, resolve));
+
+  const inboxServer = createServer((request, response) => {
+    const isJson = request.url === '/mails.json';
+    response.setHeader('Content-Type', isJson ? 'application/json' : 'text/html');
+    response.end(isJson ? JSON.stringify(mails) : renderInbox(mails));
+  });
+  const stopInbox = await listenOnPort(inboxServer, ports.inbox);
+  return () => Promise.all([stopInbox(), new Promise((resolve) => smtpServer.close(resolve))]);
+}

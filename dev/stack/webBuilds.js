@@ -1,0 +1,33 @@
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { execa } from 'execa';
+import sirv from 'sirv';
+import { getStackDirectory, ROOT_DIRECTORY } from './environment.js';
+import { isPortInUse, listenOnPort } from './ports.js';
+
+const BUILD_COMMANDS = {
+  console: (outputDirectory) =>
+    execa({ cwd: path.join(ROOT_DIRECTORY, 'console'), preferLocal: true })`vite build
+      --config dev/vite.config.js --outDir ${outputDirectory} --emptyOutDir --logLevel error`,
+  preview: (outputDirectory) =>
+    execa({
+      cwd: path.join(ROOT_DIRECTORY, 'mobile'),
+    })`node dev/buildPreview.js ${outputDirectory}`,
+};
+
+async function serveBuild(appName, ports) {
+  if (await isPortInUse(ports[appName])) return async () => {};
+  const outputDirectory = path.join(getStackDirectory(ports), appName);
+  await BUILD_COMMANDS[appName](outputDirectory);
+  return listenOnPort(createServer(sirv(outputDirectory, { single: true })), ports[appName]);
+}
+
+/**
+ * Builds and serves the console and the phone preview from their dev entry points, optimized as
+ * in a release. `FELTNIGHT_APPS=console` or `preview` limits it to one. Returns a stop function.
+ */
+export async function serveWebBuilds(ports) {
+  const appNames = process.env.FELTNIGHT_APPS?.split(',') ?? Object.keys(BUILD_COMMANDS);
+  const stopFunctions = await Promise.all(appNames.map((name) => serveBuild(name, ports)));
+  return () => Promise.all(stopFunctions.map((stopServer) => stopServer()));
+}

@@ -1,0 +1,2 @@
+export * from './levelSchemas.js';
+export * from './resolveClock.js';

@@ -1,0 +1,44 @@
+import currencies from 'currency-codes/data.js';
+import { formatNumber } from './formatNumbers.js';
+
+// ISO 4217 digits. Intl's own digits follow cash usage and differ for currencies such as HUF.
+const DIGITS_BY_CURRENCY = new Map(currencies.map(({ code, digits }) => [code, digits]));
+
+export const CURRENCIES = currencies.map(({ code, currency }) => ({ code, name: currency }));
+
+export function getMinorUnitDigits(currency) {
+  return DIGITS_BY_CURRENCY.get(currency);
+}
+
+export function formatAmount(minorUnits, currency) {
+  const digits = getMinorUnitDigits(currency);
+  const amount = minorUnits / 10 ** digits;
+  const shownDigits = Number.isInteger(amount) ? 0 : digits;
+  return new Intl.NumberFormat('en-US', {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: shownDigits,
+    maximumFractionDigits: shownDigits,
+  }).format(amount);
+}
+
+export function formatBuyIn({ buyInAmount, currency }) {
+  return buyInAmount === 0 ? 'Points only' : formatAmount(buyInAmount, currency);
+}
+
+/** Returns "22 · £440", or the count alone when `buyInAmount` is 0. */
+export function formatBuyInTotal({ buyInAmount, currency }, buyInCount) {
+  const count = formatNumber(buyInCount);
+  if (buyInAmount === 0) return count;
+  return `${count} · ${formatAmount(buyInAmount * buyInCount, currency)}`;
+}
+
+/** Converts "19.99" or "19,99" to minor units. Returns null when `text` is not such an amount. */
+export function parseAmount(text, currency) {
+  const digits = getMinorUnitDigits(currency);
+  const match = /^(\d+)(?:[.,](\d+))?$/.exec(text.trim());
+  if (!match) return null;
+  const [, whole, fraction = ''] = match;
+  if (fraction.length > digits) return null;
+  return Number(whole + fraction.padEnd(digits, '0'));
+}

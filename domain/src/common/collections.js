@@ -1,0 +1,31 @@
+export function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Returns `[start, start + 1, …]` with `length` elements. */
+export function createRange(length, start = 0) {
+  return Array.from({ length }, (_, index) => start + index);
+}
+
+export function splitIntoChunks(items, chunkSize) {
+  return createRange(Math.ceil(items.length / chunkSize)).map((chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}
+
+const nameCollator = new Intl.Collator('en');
+
+export function sortByDisplayName(items) {
+  return [...items].sort((first, second) =>
+    nameCollator.compare(first.displayName, second.displayName),
+  );
+}
+
+/** Lower-cases `text` and removes accents, for search and name matching. */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .toLowerCase();
+}

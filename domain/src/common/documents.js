@@ -1,0 +1,26 @@
+export function buildMembershipId(clubId, userId) {
+  return `${clubId}_${userId}`;
+}
+
+export function buildRegistrationId(tournamentId, playerId) {
+  return `${tournamentId}_${playerId}`;
+}
+
+/** A `leagueId` of null selects the club's all-time table. */
+export function buildStandingsId(clubId, leagueId) {
+  return `${clubId}_${leagueId ?? 'all-time'}`;
+}
+
+/** Replaces each Firestore Timestamp in `value`, at any depth, with epoch milliseconds. */
+export function convertTimestampsToMillis(value) {
+  if (value === null || typeof value !== 'object') return value;
+  if (typeof value.toMillis === 'function') return Math.floor(value.toMillis());
+  if (Array.isArray(value)) return value.map(convertTimestampsToMillis);
+  return Object.fromEntries(
+    Object.entries(value).map(([key, child]) => [key, convertTimestampsToMillis(child)]),
+  );
+}
+
+export function isOrganiser(membership) {
+  return membership?.status === 'active' && membership.role === 'organiser';
+}

@@ -1,0 +1,31 @@
+/**
+ * An expected refusal of a request. `code` is stable, `userMessage` is shown on screen, and
+ * `context` holds the ids and numbers that caused it. It must hold no names or message text,
+ * because it is written to logs.
+ */
+export class RefusalError extends Error {
+  constructor(code, userMessage, context = {}) {
+    super(`${code} ${JSON.stringify(context)}`);
+    this.name = 'RefusalError';
+    this.code = code;
+    this.userMessage = userMessage;
+    this.context = context;
+  }
+}
+
+export function createOfflineError() {
+  return new RefusalError('offline', "You're offline. Check your connection and try again.");
+}
+
+export function createTimeoutError(timeoutMs) {
+  return new RefusalError('timeout', 'This is taking too long. Try again.', { timeoutMs });
+}
+
+/** Returns true when the request may not have reached the server, so a retry can succeed. */
+export function isConnectionError(error) {
+  return error?.code === 'offline' || error?.code === 'timeout';
+}
+
+export function describeError(error) {
+  return error?.userMessage ?? 'Something went wrong. Try again.';
+}

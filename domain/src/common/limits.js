@@ -1,0 +1,21 @@
+export const LIMITS = {
+  minPlayerCount: 2,
+  maxPlayerCount: 200,
+  minSeatsPerTable: 3,
+  maxSeatsPerTable: 10,
+  maxLevelCount: 100,
+  maxLevelDurationMin: 240,
+  maxChipCount: 1_000_000_000,
+  maxBuyInCount: 99,
+  minDisplayNameLength: 2,
+  maxDisplayNameLength: 30,
+  maxTitleLength: 60,
+  maxNoteLength: 200,
+  maxMessageLength: 1000,
+  maxImportByteCount: 5 * 1024 * 1024,
+  maxImportRowCount: 20_000,
+  maxMagicLinksPerHour: 5,
+  maxJoinCodeLookupsPerHour: 20,
+};
+
+export const REQUEST_TIMEOUT_MS = 10_000;

@@ -1,0 +1,104 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const TEST_FILES = ['**/*.test.{js,jsx}'];
+const NO_DEV_CODE = {
+  regex: '(^|/)(dev|testing)(/|$)',
+  message: 'Production code must not import from a dev/ or testing/ directory.',
+};
+
+function restrictImports(files, ...forbiddenPatterns) {
+  const patterns = forbiddenPatterns.map((regex) => ({
+    regex,
+    message: 'Imports run one way. See docs/architecture.md.',
+  }));
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV_CODE, ...patterns] }] },
+  };
+}
+
+export default [
+  { ignores: ['**/dist/', '.local/', 'mobile/android/', 'mobile/ios/'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx}'],
+    languageOptions: {
+      globals: globals['shared-node-browser'],
+      parserOptions: { ecmaFeatures: { jsx: true } },
+    },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['{mobile,console,state}/**/*.{js,jsx}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    settings: { react: { version: '19.2' } },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react/no-danger': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: [
+      '*.js',
+      '*/*.js',
+      '{functions,dev,tests,bench,scripts}/**',
+      '*/{dev,scripts,testing}/**',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['console/**', 'tests/**', 'bench/**', 'mobile/dev/**'].map(
+      (glob) => `${glob}/*.{js,jsx}`,
+    ),
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['mobile/**/*.js'],
+    languageOptions: { globals: { require: 'readonly', requestAnimationFrame: 'readonly' } },
+  },
+  {
+    files: ['mobile/**/*.test.js', 'mobile/testing/*.js'],
+    languageOptions: { globals: globals.jest },
+  },
+  { files: TEST_FILES, languageOptions: { globals: globals.node } },
+  {
+    files: ['{domain,api,state,theme,mobile,console}/src/**/*.{js,jsx}'],
+    rules: { 'no-console': 'error' },
+  },
+  restrictImports(['domain/src/**/*.js'], '^(firebase|react|node:|@feltnight/)'),
+  restrictImports(['api/src/**/*.js'], '^react', '^@feltnight/(?!domain)'),
+  restrictImports(['state/src/**/*.js'], '^firebase', '^@feltnight/(?!domain)'),
+  restrictImports(['functions/src/**/*.js'], '^react', '^@feltnight/(?!domain|theme)'),
+  restrictImports(
+    ['{mobile,console}/src/**/*.{js,jsx}', 'mobile/{index,App}.js'],
+    '^firebase/(firestore|functions)',
+    '^@feltnight/(functions|console|mobile)',
+  ),
+  {
+    files: ['domain/src/**/*.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take nowMs as a parameter.' },
+        {
+          object: 'Math',
+          property: 'random',
+          message: 'Take generateRandomNumber as a parameter.',
+        },
+      ],
+    },
+  },
+];

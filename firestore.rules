@@ -1,0 +1,247 @@
+rules_version = '2';
+
+// A client writes only documents that its user owns. Cloud Functions write everything else.
+// Whatever is not matched here, such as joinCodes, magicLinkTokens and rateLimits, is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function buildPath(collectionName, documentId) {
+      return /databases/$(database)/documents/$(collectionName)/$(documentId);
+    }
+
+    function getData(collectionName, documentId) {
+      return get(buildPath(collectionName, documentId)).data;
+    }
+
+    function getOwnMembership(clubId) {
+      return getData('memberships', clubId + '_' + request.auth.uid);
+    }
+
+    function isActiveMember(clubId) {
+      return request.auth != null && getOwnMembership(clubId).status == 'active';
+    }
+
+    function isOrganiser(clubId) {
+      return isActiveMember(clubId) && getOwnMembership(clubId).get('role', 'player') == 'organiser';
+    }
+
+    function hasExactKeys(keys) {
+      return request.resource.data.keys().hasOnly(keys) && request.resource.data.keys().hasAll(keys);
+    }
+
+    function changesOnly(keys) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+    }
+
+    function hasOwnDisplayName() {
+      return request.resource.data.displayName == getData('users', request.auth.uid).displayName;
+    }
+
+    function buildSlotPath(tournamentId, slotIndex) {
+      return /databases/$(database)/documents/tournaments/$(tournamentId)/slots/$(string(slotIndex));
+    }
+
+    match /users/{userId} {
+      function isValidProfile() {
+        let profile = request.resource.data;
+        return isText(profile.displayName, 2, 30)
+          && profile.notifyTournaments is bool
+          && profile.notifyMessages is bool
+          && profile.pushTokens is list && profile.pushTokens.size() <= 20
+          && profile.blockedUserIds is list && profile.blockedUserIds.size() <= 500
+          && profile.chatReadAt is map && profile.chatReadAt.size() <= 500;
+      }
+
+      allow get: if isUser(userId);
+      allow create: if isUser(userId)
+        && hasExactKeys(['displayName', 'email', 'createdAt', 'pushTokens', 'notifyTournaments',
+          'notifyMessages', 'blockedUserIds', 'chatReadAt'])
+        && request.resource.data.email == request.auth.token.email
+        && request.resource.data.createdAt == request.time
+        && isValidProfile();
+      allow update: if isUser(userId)
+        && changesOnly(['displayName', 'pushTokens', 'notifyTournaments', 'notifyMessages',
+          'blockedUserIds', 'chatReadAt'])
+        && isValidProfile();
+    }
+
+    match /clubs/{clubId} {
+      allow read: if request.auth != null && resource.data.visibility == 'public';
+      allow get: if isActiveMember(clubId);
+    }
+
+    match /memberships/{membershipId} {
+      function isValidJoin() {
+        let membership = request.resource.data;
+        let club = getData('clubs', membership.clubId);
+        let keys = ['clubId', 'userId', 'displayName', 'clubName', 'status', 'joinedAt'];
+        let isPublicJoin = club.visibility == 'public'
+          && membership.status == 'active'
+          && hasExactKeys(keys);
+        return membership.clubName == club.name
+          && !club.isArchived
+          && (isPublicJoin || (
+            club.visibility == 'private'
+            && membership.status == 'pending'
+            && hasExactKeys(keys.concat(['joinCode']))
+            && getData('joinCodes', membership.joinCode).clubId == membership.clubId));
+      }
+
+      allow get: if isUser(membershipId.split('_')[1]);
+      allow read: if isUser(resource.data.userId)
+        || (resource.data.status == 'active' && isActiveMember(resource.data.clubId))
+        || isOrganiser(resource.data.clubId);
+      allow create: if isUser(request.resource.data.userId)
+        && membershipId == request.resource.data.clubId + '_' + request.auth.uid
+        && request.resource.data.joinedAt == request.time
+        && hasOwnDisplayName()
+        && isValidJoin();
+    }
+
+    match /tournaments/{tournamentId} {
+      allow read: if (resource.data.state != 'draft' && isActiveMember(resource.data.clubId))
+        || isOrganiser(resource.data.clubId);
+
+      // A registration holds exactly one slot, so the number of slots enforces the capacity.
+      match /slots/{slotId} {
+        function getOwnRegistrationAfter() {
+          return getAfter(buildPath('registrations', tournamentId + '_' + request.auth.uid)).data;
+        }
+
+        allow read: if isActiveMember(getData('tournaments', tournamentId).clubId);
+        allow create: if isUser(request.resource.data.playerId)
+          && hasExactKeys(['clubId', 'playerId'])
+          && getOwnRegistrationAfter().status == 'registered'
+          && getOwnRegistrationAfter().clubId == request.resource.data.clubId
+          && string(getOwnRegistrationAfter().slotIndex) == slotId;
+        allow delete: if isUser(resource.data.playerId)
+          && getOwnRegistrationAfter().status == 'withdrawn';
+      }
+    }
+
+    match /registrations/{registrationId} {
+      function claimsFreeSlot() {
+        let registration = request.resource.data;
+        let tournament = getData('tournaments', registration.tournamentId);
+        let slotPath = buildSlotPath(registration.tournamentId, registration.slotIndex);
+        return registration.status == 'registered'
+          && registration.clubId == tournament.clubId
+          && registration.createdAt == request.time
+          && hasOwnDisplayName()
+          && isActiveMember(tournament.clubId)
+          && tournament.state == 'scheduled'
+          && request.time < tournament.startsAt
+          && tournament.waitingList.size() == 0
+          && registration.slotIndex is int
+          && registration.slotIndex >= 0
+          && registration.slotIndex < tournament.capacity
+          && !exists(slotPath)
+          && getAfter(slotPath).data.playerId == request.auth.uid;
+      }
+
+      function releasesSlot() {
+        let registration = request.resource.data;
+        return registration.status == 'withdrawn'
+          && [registration.slotIndex, registration.tableNo, registration.seatNo] == [null, null, null]
+          && getData('tournaments', registration.tournamentId).state == 'scheduled'
+          && !existsAfter(buildSlotPath(registration.tournamentId, resource.data.slotIndex));
+      }
+
+      function hasInitialValues() {
+        let registration = request.resource.data;
+        return registration.buyIns == 1
+          && [registration.tableNo, registration.seatNo] == [null, null]
+          && [registration.finishPosition, registration.points] == [null, null];
+      }
+
+      allow get: if isUser(registrationId.split('_')[1]);
+      allow read: if isUser(resource.data.userId) || isActiveMember(resource.data.clubId);
+      allow create: if isUser(request.resource.data.userId)
+        && isUser(request.resource.data.playerId)
+        && registrationId == request.resource.data.tournamentId + '_' + request.auth.uid
+        && hasExactKeys(['clubId', 'tournamentId', 'playerId', 'userId', 'displayName', 'createdAt',
+          'status', 'slotIndex', 'tableNo', 'seatNo', 'buyIns', 'finishPosition', 'points'])
+        && hasInitialValues()
+        && claimsFreeSlot();
+      allow update: if isUser(resource.data.userId)
+        && resource.data.status == 'withdrawn'
+        && changesOnly(['status', 'slotIndex', 'createdAt', 'displayName'])
+        && claimsFreeSlot();
+      allow update: if isUser(resource.data.userId)
+        && resource.data.status == 'registered'
+        && changesOnly(['status', 'slotIndex', 'tableNo', 'seatNo'])
+        && releasesSlot();
+    }
+
+    match /messages/{messageId} {
+      allow read: if isActiveMember(resource.data.clubId);
+      allow create: if isUser(request.resource.data.userId)
+        && hasExactKeys(['clubId', 'userId', 'displayName', 'body', 'createdAt', 'deleted'])
+        && isText(request.resource.data.body, 1, 1000)
+        && request.resource.data.createdAt == request.time
+        && request.resource.data.deleted == false
+        && hasOwnDisplayName()
+        && isActiveMember(request.resource.data.clubId);
+      allow update: if isUser(resource.data.userId)
+        && changesOnly(['deleted', 'body'])
+        && request.resource.data.deleted == true
+        && request.resource.data.body == '';
+    }
+
+    match /clockProbes/{userId} {
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && hasExactKeys(['probeId', 'writtenAt'])
+        && isText(request.resource.data.probeId, 1, 40)
+        && request.resource.data.writtenAt == request.time;
+    }
+
+    match /pushMessages/{pushMessageId} {
+      allow read, delete: if isUser(resource.data.userId);
+    }
+
+    match /leagues/{leagueId} {
+      allow read: if isActiveMember(resource.data.clubId);
+    }
+
+    match /blindStructures/{structureId} {
+      allow read: if isActiveMember(resource.data.clubId);
+    }
+
+    match /guests/{guestId} {
+      allow read: if isActiveMember(resource.data.clubId);
+    }
+
+    match /tournamentEvents/{commandId} {
+      allow read: if isActiveMember(resource.data.clubId);
+    }
+
+    // The club comes from the id, so that a table that does not exist yet reads as missing.
+    match /standings/{standingsId} {
+      allow get: if isActiveMember(standingsId.split('_')[0]);
+    }
+
+    match /clubSummaries/{clubId} {
+      allow get: if isOrganiser(clubId);
+
+      match /pages/{pageId} {
+        allow read: if isOrganiser(clubId);
+      }
+    }
+
+    match /messageReports/{reportId} {
+      allow read: if isOrganiser(resource.data.clubId);
+    }
+
+    match /imports/{importId} {
+      allow read: if isOrganiser(resource.data.clubId);
+    }
+  }
+}

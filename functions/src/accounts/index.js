@@ -1,0 +1,5 @@
+export const accountOperations = {};
+
+export function createAccountTriggers() {
+  return {};
+}

@@ -1,0 +1,5 @@
+export const clubOperations = {};
+
+export function createClubTriggers() {
+  return {};
+}

@@ -1,0 +1,73 @@
+import { RefusalError } from '@feltnight/domain';
+import { HttpsError, onCall } from 'firebase-functions/https';
+import { error as logError } from 'firebase-functions/logger';
+import { ValidationError } from 'yup';
+import { assertActiveMember, assertOrganiser, assertSignedIn } from './access.js';
+import { getDocument, getMembershipReference } from './documents.js';
+
+const HTTPS_CODES = {
+  unauthenticated: 'unauthenticated',
+  'not-a-member': 'permission-denied',
+  'not-an-organiser': 'permission-denied',
+  'not-found': 'not-found',
+  'invalid-input': 'invalid-argument',
+  'rate-limited': 'resource-exhausted',
+};
+
+const MEMBERSHIP_ASSERTIONS = { member: assertActiveMember, organiser: assertOrganiser };
+
+/** Returns `input` cast by `schema` without unknown keys, or refuses with the first fault. */
+export function validateInput(schema, input) {
+  try {
+    return schema.required('The request is empty.').validateSync(input, { stripUnknown: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    // yup's default type message quotes the whole value, which may be large or private.
+    const isDefaultMessage = error.message.includes('but the final value was');
+    const userMessage = isDefaultMessage ? 'The request is not valid.' : error.message;
+    throw new RefusalError('invalid-input', userMessage, { path: error.path, type: error.type });
+  }
+}
+
+function convertToHttpsError(error) {
+  if (error instanceof RefusalError) {
+    const { code, userMessage, context } = error;
+    const httpsCode = HTTPS_CODES[code] ?? 'failed-precondition';
+    return new HttpsError(httpsCode, error.message, { code, userMessage, context });
+  }
+  logError(error);
+  // Not `internal`, which clients also receive when the network fails.
+  return new HttpsError('unknown', 'Unhandled error in callable');
+}
+
+/** Wraps `handleRequest({ userId, authToken, data })` so that refusals reach the client intact. */
+export function createCallable(options, handleRequest) {
+  return onCall(options, async ({ auth, data }) => {
+    try {
+      return await handleRequest({ userId: auth?.uid ?? null, authToken: auth?.token, data });
+    } catch (error) {
+      throw convertToHttpsError(error);
+    }
+  });
+}
+
+/**
+ * Runs `operations[data.operation]`. An operation is `{ access, schema, execute }`. `access` is
+ * `anyone`, `user`, `member` or `organiser`; the last two are checked against `input.clubId`.
+ */
+export async function executeOperation(services, operations, { userId, authToken, data }) {
+  const name = data?.operation;
+  if (typeof name !== 'string' || !Object.hasOwn(operations, name)) {
+    throw new RefusalError('invalid-input', 'The request is not valid.', { path: 'operation' });
+  }
+  const { access, schema, execute } = operations[name];
+  if (access !== 'anyone') assertSignedIn(userId);
+  const input = validateInput(schema, data.input ?? null);
+
+  let membership = null;
+  if (access !== 'anyone' && access !== 'user') {
+    membership = await getDocument(getMembershipReference(services.database, input.clubId, userId));
+    MEMBERSHIP_ASSERTIONS[access](membership);
+  }
+  return (await execute(services, input, { userId, authToken, membership })) ?? null;
+}

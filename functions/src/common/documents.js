@@ -1,0 +1,51 @@
+import { buildMembershipId, convertTimestampsToMillis, RefusalError } from '@feltnight/domain';
+
+/** Returns `{ id, ...fields }` with timestamps as epoch milliseconds, or null when missing. */
+export function readSnapshot(snapshot) {
+  return snapshot?.exists
+    ? { id: snapshot.id, ...convertTimestampsToMillis(snapshot.data()) }
+    : null;
+}
+
+/** Reads `reference`, inside `transaction` when one is given. */
+export async function getDocument(reference, transaction) {
+  return readSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+/** Runs `query`, inside `transaction` when one is given. */
+export async function listDocuments(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map(readSnapshot);
+}
+
+/** The inverse of `readSnapshot`: drops `id` and stores top-level `…At` numbers as timestamps. */
+export function convertToStoredFields(document) {
+  return Object.fromEntries(
+    Object.entries(document)
+      .filter(([key]) => key !== 'id')
+      .map(([key, value]) => [
+        key,
+        key.endsWith('At') && typeof value === 'number' ? new Date(value) : value,
+      ]),
+  );
+}
+
+/** Reads `reference`, and refuses unless the document exists and belongs to `clubId`. */
+export async function getClubDocument(reference, clubId, transaction) {
+  const document = await getDocument(reference, transaction);
+  if (document?.clubId !== clubId) {
+    throw new RefusalError('not-found', "That doesn't exist in this club any more.", {
+      path: reference.path,
+      clubId,
+    });
+  }
+  return document;
+}
+
+export function getMembershipReference(database, clubId, userId) {
+  return database.doc(`memberships/${buildMembershipId(clubId, userId)}`);
+}
+
+export function queryRegistrations(database, tournamentId) {
+  return database.collection('registrations').where('tournamentId', '==', tournamentId);
+}

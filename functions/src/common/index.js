@@ -1,0 +1,5 @@
+export * from './access.js';
+export * from './callables.js';
+export * from './documents.js';
+export * from './rateLimits.js';
+export * from './revisions.js';

@@ -1,0 +1,27 @@
+import { createAccountTriggers } from './accounts/index.js';
+import { createClubTriggers } from './clubs/index.js';
+import { createCallable, executeOperation } from './common/index.js';
+import { createNotificationTriggers } from './notifications/index.js';
+import { ACCOUNT_OPERATIONS, CLUB_OPERATIONS } from './operations.js';
+import { createRegistrationTriggers } from './registration/index.js';
+import { createStandingsTriggers } from './standings/index.js';
+import { createTournamentTriggers } from './tournaments/index.js';
+
+/** Returns every Cloud Function by its deployed name. */
+export function createFunctions(services, { mailSecrets, taskRetryConfig }) {
+  return {
+    executeClubOperation: createCallable({ timeoutSeconds: 300, memory: '512MiB' }, (request) =>
+      executeOperation(services, CLUB_OPERATIONS, request),
+    ),
+    executeAccountOperation: createCallable(
+      { timeoutSeconds: 300, secrets: mailSecrets },
+      (request) => executeOperation(services, ACCOUNT_OPERATIONS, request),
+    ),
+    ...createTournamentTriggers(services, { taskRetryConfig }),
+    ...createAccountTriggers(services),
+    ...createClubTriggers(services),
+    ...createRegistrationTriggers(services),
+    ...createStandingsTriggers(services),
+    ...createNotificationTriggers(services),
+  };
+}

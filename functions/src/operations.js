@@ -1,0 +1,18 @@
+import { chatOperations } from './chat/index.js';
+import { clubOperations } from './clubs/index.js';
+import { importOperations } from './imports/index.js';
+import { planningOperations } from './planning/index.js';
+import { registrationOperations } from './registration/index.js';
+import { tournamentOperations } from './tournaments/index.js';
+
+export { accountOperations as ACCOUNT_OPERATIONS } from './accounts/index.js';
+
+// One callable serves all of these, so that any organiser action finds a warm instance.
+export const CLUB_OPERATIONS = {
+  ...clubOperations,
+  ...planningOperations,
+  ...registrationOperations,
+  ...tournamentOperations,
+  ...chatOperations,
+  ...importOperations,
+};

@@ -1,0 +1,5 @@
+export const registrationOperations = {};
+
+export function createRegistrationTriggers() {
+  return {};
+}

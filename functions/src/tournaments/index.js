@@ -1,0 +1,5 @@
+export const tournamentOperations = {};
+
+export function createTournamentTriggers() {
+  return {};
+}

@@ -1,0 +1,33 @@
+import { StoreProvider } from '@feltnight/state';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogProvider } from './src/components/Dialog.js';
+import { RecoveryBoundary } from './src/components/RecoveryBoundary.js';
+import { ToastProvider } from './src/components/Toast.js';
+import { RootNavigator } from './src/navigation/RootNavigator.js';
+import { persistedReducers } from './src/store/persistedReducers.js';
+import { ThemeProvider } from './src/theme/ThemeProvider.js';
+
+/** The whole app. `services` come from the entry point; docs/architecture.md lists them. */
+export function App({ services }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StoreProvider services={services} persistedReducers={persistedReducers}>
+          <ThemeProvider>
+            <RecoveryBoundary>
+              <ToastProvider>
+                <DialogProvider>
+                  <RootNavigator />
+                </DialogProvider>
+              </ToastProvider>
+            </RecoveryBoundary>
+          </ThemeProvider>
+        </StoreProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

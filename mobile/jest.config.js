@@ -1,0 +1,14 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transform: {
+    '\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+    '\\.(png|ttf|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@reduxjs|@notifee|@sentry|@?firebase|expo|immer|react-redux|react-error-boundary|standard-navigation))',
+  ],
+  testTimeout: 120_000,
+};

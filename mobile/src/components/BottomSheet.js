@@ -1,0 +1,49 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, radii, sizes, spacing } from '../theme/index.js';
+import { IconButton } from './Button.js';
+import { Fill, Row } from './Layout.js';
+import { Overlay } from './Overlay.js';
+import { Text } from './Text.js';
+
+/**
+ * A panel at the bottom edge, for menus and pickers. iOS presents one modal at a time, so close
+ * it before opening a Dialog or the share sheet.
+ */
+export function BottomSheet({ isVisible, title, onClose, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  if (!isVisible) return null;
+  return (
+    <Overlay isVisible onClose={onClose} style={styles.overlay}>
+      <View style={[styles.sheet, { paddingBottom: bottom + spacing.lg }]}>
+        <Row>
+          <Fill>
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          </Fill>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  overlay: { alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '85%',
+    gap: spacing.sm,
+    padding: sizes.gutter,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

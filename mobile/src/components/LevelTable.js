@@ -1,0 +1,86 @@
+import { formatBlinds, formatDate, formatNumber, getLevelNumber } from '@feltnight/domain';
+import { View } from 'react-native';
+import { createStyles, radii, spacing } from '../theme/index.js';
+import { ListCard } from './Card.js';
+import { Icon } from './Icon.js';
+import { Fill, Row } from './Layout.js';
+import { Text } from './Text.js';
+
+function LevelRow({ level, levelNumber, timeText, isCurrent, isPast }) {
+  const styles = useStyles();
+  const blindsColor = isPast ? 'textSecondary' : 'text';
+  return (
+    <Row gap="sm" accessible style={[styles.row, isCurrent && styles.current]}>
+      <View style={styles.number}>
+        {level.isBreak ? (
+          <Icon name="coffee" size={16} color="accent" />
+        ) : (
+          <Text variant="small" color="textSecondary" isTabular>
+            {levelNumber}
+          </Text>
+        )}
+      </View>
+      <Fill>
+        <Text variant="small" weight={700} color={level.isBreak ? 'accent' : blindsColor}>
+          {level.isBreak ? 'Break' : formatBlinds(level)}
+        </Text>
+        {Boolean(level.note) && <Text variant="caption">{level.note}</Text>}
+      </Fill>
+      {!level.isBreak && (
+        <Text variant="small" color={blindsColor} isTabular>
+          {level.ante ? formatNumber(level.ante) : '–'}
+        </Text>
+      )}
+      <Text
+        variant="small"
+        color={level.isBreak ? 'accent' : 'textSecondary'}
+        isTabular
+        style={styles.time}
+      >
+        {timeText}
+      </Text>
+    </Row>
+  );
+}
+
+/** Lists `levels` with their durations, or with `startTimes` (epoch ms or null) when given. */
+export function LevelTable({ levels, startTimes, currentIndex = -1 }) {
+  const styles = useStyles();
+  function formatTime(level, index) {
+    if (!startTimes) return level.durationMin;
+    return startTimes[index] === null ? '–' : formatDate(startTimes[index], 'time');
+  }
+  return (
+    <ListCard>
+      <Row gap="sm" style={styles.row}>
+        <Text variant="label" style={styles.number}>
+          Level
+        </Text>
+        <Fill>
+          <Text variant="label">Blinds</Text>
+        </Fill>
+        <Text variant="label">Ante</Text>
+        <Text variant="label" style={styles.time}>
+          {startTimes ? 'Starts' : 'Min'}
+        </Text>
+      </Row>
+      {levels.map((level, index) => (
+        <LevelRow
+          key={index}
+          level={level}
+          levelNumber={getLevelNumber(levels, index)}
+          timeText={formatTime(level, index)}
+          isCurrent={index === currentIndex}
+          isPast={index < currentIndex}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { minHeight: 38, marginHorizontal: -spacing.sm, padding: spacing.sm },
+  current: { borderRadius: radii.sm, backgroundColor: colors.accentTint },
+  number: { minWidth: 48 },
+  time: { minWidth: 56, textAlign: 'right' },
+}));

@@ -1,0 +1,32 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { createStyles } from '../theme/index.js';
+
+/** A modal layer over a scrim. A tap on the scrim and Android's back button call `onClose`. */
+export function Overlay({ isVisible, onClose, style, children }) {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isVisible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({ scrim: { flex: 1, backgroundColor: colors.scrim } }));

@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+import { createStyles, radii, spacing } from '../theme/index.js';
+import { Icon } from './Icon.js';
+import { Logo } from './Logo.js';
+import { TableSurface } from './TableSurface.js';
+import { Text } from './Text.js';
+
+function PlayingCard({ icon, color, hasRank, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, style]}>
+      {hasRank && (
+        <Text weight={800} size={18} color={color} allowFontScaling={false} style={styles.rank}>
+          A
+        </Text>
+      )}
+      <Icon name={icon} size={44} color={color} />
+    </View>
+  );
+}
+
+/** Two cards on a table. The front card shows `icon`, or the ace of hearts without one. */
+export function TableIllustration({ icon }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.frame}>
+      <View style={styles.table}>
+        <TableSurface />
+      </View>
+      <PlayingCard icon="cards-spade" color="onPrimary" hasRank style={styles.backCard} />
+      <PlayingCard
+        icon={icon ?? 'cards-heart'}
+        color="live"
+        hasRank={!icon}
+        style={styles.frontCard}
+      />
+      <Logo size={36} style={styles.chip} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { width: 264, height: 164 },
+  table: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 132,
+    overflow: 'hidden',
+    borderRadius: 66,
+    borderWidth: 7,
+    borderColor: colors.tableRail,
+    backgroundColor: colors.tableEdge,
+  },
+  card: {
+    position: 'absolute',
+    top: 6,
+    width: 78,
+    height: 108,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.onDark,
+    boxShadow: `0 2px 10px ${colors.darkOverlay}`,
+  },
+  backCard: { left: 66, transform: [{ rotate: '-12deg' }] },
+  frontCard: { left: 120, transform: [{ rotate: '9deg' }] },
+  rank: { position: 'absolute', top: spacing.xs, left: spacing.sm },
+  chip: { position: 'absolute', right: 38, bottom: 16 },
+}));

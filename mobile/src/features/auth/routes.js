@@ -1,0 +1,3 @@
+import { SignInScreen } from './screens/SignInScreen.js';
+
+export const authRoutes = [{ name: 'SignIn', component: SignInScreen, link: 'sign-in' }];

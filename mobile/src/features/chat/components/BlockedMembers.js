@@ -1,0 +1,3 @@
+export function BlockedMembers() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useUnreadLabel() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FindClubsScreen() {
+  return null;
+}

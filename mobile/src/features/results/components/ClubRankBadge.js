@@ -1,0 +1,3 @@
+export function ClubRankBadge() {
+  return null;
+}

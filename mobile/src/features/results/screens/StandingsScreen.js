@@ -1,0 +1,3 @@
+export function StandingsScreen() {
+  return null;
+}

@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text, Touchable } from '../components/index.js';
+import { createStyles, radii, spacing } from '../theme/index.js';
+import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible.js';
+
+const SPRING = { damping: 14, stiffness: 180, mass: 1 };
+
+function Tab({ title, icon, badge, isFocused, onPress }) {
+  const styles = useStyles();
+  const color = isFocused ? 'accent' : 'textSecondary';
+  const iconStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withSpring(isFocused ? 1.12 : 1, SPRING) }],
+  }));
+  const indicatorStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: withSpring(isFocused ? 1 : 0, { ...SPRING, overshootClamping: true }) }],
+  }));
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badge ? `${title}, ${badge} unread` : title}
+      aria-selected={isFocused}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Animated.View style={iconStyle}>
+        <Icon name={icon} size={24} color={color} />
+        {Boolean(badge) && (
+          <View style={styles.badge}>
+            <Text size={11} weight={700} color="onDark" allowFontScaling={false} numberOfLines={1}>
+              {badge}
+            </Text>
+          </View>
+        )}
+      </Animated.View>
+      <Animated.View style={[styles.indicator, indicatorStyle]} />
+      <Text size={11} weight={isFocused ? 700 : 500} color={color} numberOfLines={1}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Reads `title`, `icon` and `tabBarBadge` from each screen's options. Hides under the keyboard. */
+export function TabBar({ state, descriptors, navigation }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  if (useIsKeyboardVisible()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.sm) }]}>
+      {state.routes.map((route, index) => {
+        const { title, icon, tabBarBadge } = descriptors[route.key].options;
+        return (
+          <Tab
+            key={route.key}
+            title={title}
+            icon={icon}
+            badge={tabBarBadge}
+            isFocused={state.index === index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+export function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', gap: 3, paddingTop: 10 },
+  indicator: { width: 18, height: 3, borderRadius: radii.pill, backgroundColor: colors.primary },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    left: 14,
+    width: 26,
+    alignItems: 'center',
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.live,
+  },
+}));

@@ -1,0 +1,10 @@
+import { AppState } from 'react-native';
+
+export const appLifecycle = {
+  subscribeToForeground(onForeground) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') onForeground();
+    });
+    return () => subscription.remove();
+  },
+};

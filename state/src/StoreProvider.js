@@ -1,0 +1,31 @@
+import { createElement, useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+import { createAppStore } from './createAppStore.js';
+import { createSubscriptionRegistry } from './queries/createSubscriptionRegistry.js';
+import { ServicesContext } from './services.js';
+import { startSession } from './session/startSession.js';
+
+/** Provides the store and `services`. Renders `children` once stored data has been loaded. */
+export function StoreProvider({ services, persistedReducers, children }) {
+  const [app, setApp] = useState(null);
+
+  useEffect(() => {
+    const { store, persistor, rehydration } = createAppStore({
+      storage: services.storage,
+      persistedReducers,
+    });
+    const subscriptions = createSubscriptionRegistry(services.api, store);
+    const startup = rehydration.then(() => {
+      const stopSession = startSession(services, store);
+      setApp({ store, services: { ...services, subscriptions, persistor } });
+      return stopSession;
+    });
+    return () => {
+      startup.then((stopSession) => stopSession());
+    };
+  }, [services, persistedReducers]);
+
+  if (!app) return null;
+  const content = createElement(ServicesContext.Provider, { value: app.services }, children);
+  return createElement(Provider, { store: app.store }, content);
+}

@@ -1,0 +1,2 @@
+export { selectClockOffsetMs } from './connectionSlice.js';
+export { useConnectionMonitor, useIsOnline } from './useConnection.js';

@@ -1,0 +1,83 @@
+import { resolveClock } from '@feltnight/domain';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useSelector } from 'react-redux';
+import { selectClockOffsetMs } from '../connection/index.js';
+import { useServices } from '../services.js';
+
+/**
+ * Returns `readValue(serverTimeMs)`, a primitive, and re-renders only when it changes. It is read
+ * again after `calculateDelayMs(serverTimeMs)` (never, when null) and on return to the foreground.
+ */
+function useTimedValue(readValue, calculateDelayMs) {
+  const { appLifecycle } = useServices();
+  const offsetMs = useSelector(selectClockOffsetMs);
+
+  const subscribe = useCallback(
+    (notifyChange) => {
+      let timer;
+      function scheduleTick() {
+        clearTimeout(timer);
+        const delayMs = calculateDelayMs(Date.now() + offsetMs);
+        if (delayMs !== null) timer = setTimeout(handleTick, delayMs);
+      }
+      function handleTick() {
+        scheduleTick();
+        notifyChange();
+      }
+      scheduleTick();
+      const unsubscribe = appLifecycle.subscribeToForeground(handleTick);
+      return () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [appLifecycle, calculateDelayMs, offsetMs],
+  );
+  return useSyncExternalStore(subscribe, () => readValue(Date.now() + offsetMs));
+}
+
+// Each tick is due when the displayed second changes, so all screens change together.
+function useTickDelay(tournament) {
+  return useCallback(
+    (nowMs) =>
+      tournament.state === 'running'
+        ? resolveClock(tournament, nowMs).remainingMs % 1000 || 1000
+        : null,
+    [tournament],
+  );
+}
+
+function resolveStoppedClock(tournament, currentLevel, pausedRemainingSec) {
+  return resolveClock({ ...tournament, state: 'paused', currentLevel, pausedRemainingSec }, 0);
+}
+
+/** Returns `resolveClock` at server time. Re-renders every second: use it in leaf components. */
+export function useClock(tournament) {
+  const position = useTimedValue((nowMs) => {
+    const { levelIndex, remainingSec } = resolveClock(tournament, nowMs);
+    return `${levelIndex}:${remainingSec}`;
+  }, useTickDelay(tournament));
+  return useMemo(
+    () => resolveStoppedClock(tournament, ...position.split(':').map(Number)),
+    [tournament, position],
+  );
+}
+
+/** Returns the fields of `resolveClock` that change only with the level. Re-renders only then. */
+export function useClockLevel(tournament) {
+  const levelIndex = useTimedValue(
+    (nowMs) => resolveClock(tournament, nowMs).levelIndex,
+    useTickDelay(tournament),
+  );
+  return useMemo(() => {
+    const { levelNumber, level, blindLevel, nextBlindLevel, isBreak, isLastLevel } =
+      resolveStoppedClock(tournament, levelIndex, null);
+    return { levelIndex, levelNumber, level, blindLevel, nextBlindLevel, isBreak, isLastLevel };
+  }, [tournament, levelIndex]);
+}
+
+/** Returns server time rounded down to `intervalMs`, and re-renders when that changes. */
+export function useServerTime(intervalMs = 60_000) {
+  const calculateDelayMs = useCallback((nowMs) => intervalMs - (nowMs % intervalMs), [intervalMs]);
+  return useTimedValue((nowMs) => nowMs - (nowMs % intervalMs), calculateDelayMs);
+}

@@ -1,0 +1,11 @@
+export { selectClockOffsetMs, useConnectionMonitor, useIsOnline } from './connection/index.js';
+export { useClock, useClockLevel, useServerTime } from './hooks/useClock.js';
+export { useRequest } from './hooks/useRequest.js';
+export { combineQueries, usePagedQuery, useQueries, useQuery } from './queries/useQuery.js';
+export { useApi, useServices } from './services.js';
+export { clearSession, selectUser, useMemberships, useProfile, useUser } from './session/index.js';
+export { StoreProvider } from './StoreProvider.js';
+export { clearQueryCache } from './queries/queriesSlice.js';
+export * from './alerts/index.js';
+export * from './accounts/index.js';
+export * from './chat/index.js';

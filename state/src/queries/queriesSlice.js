@@ -1,0 +1,64 @@
+import { createSlice, freeze } from '@reduxjs/toolkit';
+import { clearSession } from '../session/sessionSlice.js';
+
+const MAX_ENTRY_COUNT = 200;
+
+/**
+ * `entries[key]` is `{ data, clubId, receivedAt, isTransient }`: the last data from the server.
+ * `listeners[key]` is `{ status, error }` and exists while a listener is open. `status` is
+ * `connecting`, `live` or `stale`.
+ */
+const initialState = { entries: {}, listeners: {} };
+
+function deleteInactiveClubEntries(state, memberships) {
+  const activeClubIds = memberships
+    .filter(({ status }) => status === 'active')
+    .map(({ clubId }) => clubId);
+  Object.entries(state.entries)
+    .filter(([, { clubId }]) => clubId && !activeClubIds.includes(clubId))
+    .forEach(([key]) => delete state.entries[key]);
+}
+
+function deleteOldestEntries(state) {
+  const keys = Object.keys(state.entries);
+  if (keys.length <= MAX_ENTRY_COUNT) return;
+  keys
+    .filter((key) => !state.listeners[key])
+    .sort((first, second) => state.entries[first].receivedAt - state.entries[second].receivedAt)
+    .slice(0, keys.length - MAX_ENTRY_COUNT)
+    .forEach((key) => delete state.entries[key]);
+}
+
+const queriesSlice = createSlice({
+  name: 'queries',
+  initialState,
+  reducers: {
+    openListener(state, { payload: { key } }) {
+      state.listeners[key] = { status: 'connecting', error: null };
+    },
+    receiveData(state, { payload: { key, queryName, entry } }) {
+      state.entries[key] = freeze(entry);
+      if (state.listeners[key]?.status !== 'live') {
+        state.listeners[key] = { status: 'live', error: null };
+      }
+      if (queryName === 'ownMemberships') deleteInactiveClubEntries(state, entry.data);
+    },
+    markStale(state, { payload: { key, error } }) {
+      state.listeners[key] = { status: 'stale', error };
+      if (error?.code === 'permission-denied') delete state.entries[key];
+    },
+    closeListener(state, { payload: { key } }) {
+      delete state.listeners[key];
+      if (state.entries[key]?.isTransient) delete state.entries[key];
+      deleteOldestEntries(state);
+    },
+    clearQueryCache(state) {
+      state.entries = {};
+    },
+  },
+  extraReducers: (builder) => builder.addCase(clearSession, () => initialState),
+});
+
+export const queriesReducer = queriesSlice.reducer;
+export const { clearQueryCache, closeListener, markStale, openListener, receiveData } =
+  queriesSlice.actions;

@@ -1,0 +1,115 @@
+import { createOfflineError } from '@feltnight/domain';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectIsNetworkAvailable } from '../connection/connectionSlice.js';
+import { useServices } from '../services.js';
+import { buildQueryKey } from './createSubscriptionRegistry.js';
+
+const OFFLINE_ERROR = createOfflineError();
+
+const DISABLED_QUERY = {
+  data: undefined,
+  error: null,
+  isLoading: false,
+  isLive: false,
+  isStale: false,
+  retry: () => {},
+};
+
+/** Subscribes to `queryName` once for each element of `paramsList`. See `useQuery`. */
+export function useQueries(queryName, paramsList) {
+  const { subscriptions } = useServices();
+  const joinedKeys = paramsList.map((params) => buildQueryKey(queryName, params)).join('\n');
+  const keys = useMemo(() => joinedKeys.split('\n').filter(Boolean), [joinedKeys]);
+
+  useEffect(() => {
+    const releaseFunctions = keys.map((key) => subscriptions.acquireSubscription(key));
+    return () => releaseFunctions.forEach((releaseSubscription) => releaseSubscription());
+  }, [subscriptions, keys]);
+
+  const isOnline = useSelector(selectIsNetworkAvailable);
+  const dataList = useSelector(
+    ({ queries }) => keys.map((key) => queries.entries[key]?.data),
+    shallowEqual,
+  );
+  const listeners = useSelector(
+    ({ queries }) => keys.map((key) => queries.listeners[key]),
+    shallowEqual,
+  );
+
+  return useMemo(
+    () =>
+      keys.map((key, index) => {
+        const data = dataList[index];
+        const listener = listeners[index];
+        const failure = isOnline ? (listener?.error ?? null) : OFFLINE_ERROR;
+        const error = data === undefined ? failure : null;
+        return {
+          data,
+          error,
+          isLoading: data === undefined && !error,
+          isLive: isOnline && listener?.status === 'live',
+          isStale: !isOnline || listener?.status === 'stale',
+          retry: () => subscriptions.restartSubscription(key),
+        };
+      }),
+    [keys, dataList, listeners, isOnline, subscriptions],
+  );
+}
+
+/**
+ * Subscribes to a query of `api/src/queries` while mounted; null `params` disable it.
+ * `data` is stored data until the server answers, and undefined when there is none. `error` is
+ * set only when there is no `data` to show. `isLive` means that the server has confirmed `data`,
+ * and `isStale` that updates have stopped.
+ */
+export function useQuery(queryName, params) {
+  return useQueries(queryName, params ? [params] : [])[0] ?? DISABLED_QUERY;
+}
+
+/** Merges `queries` into one whose `data` is the list of their data, once all have some. */
+export function combineQueries(...queries) {
+  const error = queries.find((query) => query.error)?.error ?? null;
+  const hasAllData = queries.every(({ data }) => data !== undefined);
+  return {
+    data: hasAllData ? queries.map(({ data }) => data) : undefined,
+    error,
+    isLoading: !hasAllData && !error,
+    isLive: queries.every(({ isLive }) => isLive),
+    isStale: queries.some(({ isStale }) => isStale),
+    retry: () => queries.filter(({ isLive }) => !isLive).forEach((query) => query.retry()),
+  };
+}
+
+/**
+ * Subscribes to a list query that takes `maxCount`, and raises it by `pageSize` on `loadMore`.
+ * Only the first page is stored for offline use.
+ */
+export function usePagedQuery(queryName, params, pageSize) {
+  const baseKey = params && buildQueryKey(queryName, params);
+  const [paging, setPaging] = useState({ baseKey, pageCount: 1 });
+  const pageCount = paging.baseKey === baseKey ? paging.pageCount : 1;
+
+  const buildPageParams = (count) =>
+    count === 1
+      ? { ...params, maxCount: pageSize }
+      : { ...params, maxCount: count * pageSize, isTransient: true };
+  const current = useQuery(queryName, params && buildPageParams(pageCount));
+  const isLoadingMore = pageCount > 1 && current.data === undefined;
+  // The shorter list stays subscribed and on screen until the longer one arrives.
+  const previous = useQuery(queryName, isLoadingMore ? buildPageParams(pageCount - 1) : null);
+
+  const hasMore = isLoadingMore || current.data?.length === pageCount * pageSize;
+  const loadMore = useCallback(() => {
+    if (hasMore && !isLoadingMore) setPaging({ baseKey, pageCount: pageCount + 1 });
+  }, [baseKey, hasMore, isLoadingMore, pageCount]);
+
+  return {
+    ...(isLoadingMore ? previous : current),
+    retry: current.retry,
+    hasMore,
+    isLoadingMore: isLoadingMore && !current.error,
+    loadMoreError: isLoadingMore ? current.error : null,
+    loadMore,
+  };
+}

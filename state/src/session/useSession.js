@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { useQuery } from '../queries/useQuery.js';
+import { selectUser } from './sessionSlice.js';
+
+/** Returns `{ id, email, isEmailVerified }`, or null when signed out. */
+export function useUser() {
+  return useSelector(selectUser);
+}
+
+/** Returns the query of `users/{userId}`. Its `data` is null until a display name is chosen. */
+export function useProfile() {
+  const user = useUser();
+  return useQuery('profile', user && { userId: user.id });
+}
+
+/** Returns the query of the user's memberships, plus the confirmed ones by status and name. */
+export function useMemberships() {
+  const user = useUser();
+  const query = useQuery('ownMemberships', user && { userId: user.id });
+  return useMemo(() => {
+    // The rules refuse a club's documents until the server has stored the membership.
+    const confirmedMemberships = (query.data ?? [])
+      .filter(({ isPending }) => !isPending)
+      .sort((first, second) => first.clubName.localeCompare(second.clubName));
+    const filterByStatus = (status) =>
+      confirmedMemberships.filter((membership) => membership.status === status);
+    return {
+      ...query,
+      activeMemberships: filterByStatus('active'),
+      pendingMemberships: filterByStatus('pending'),
+    };
+  }, [query]);
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './support/browser.js';
+import { getTestPortOffset } from '../dev/stack/environment.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `dist/results-${getTestPortOffset()}`,
+  globalSetup: './support/startStack.js',
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});

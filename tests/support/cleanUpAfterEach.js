@@ -1,0 +1,4 @@
+import { afterEach } from 'vitest';
+import { runCleanUp } from './cleanUp.js';
+
+afterEach(runCleanUp);

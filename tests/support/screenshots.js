@@ -1,0 +1,19 @@
+import path from 'node:path';
+import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
+
+function waitForPaint(page) {
+  return page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  });
+}
+
+/** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */
+export async function captureScreenshots(page, name, options) {
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    await waitForPaint(page);
+    const filePath = path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`);
+    await page.screenshot({ path: filePath, animations: 'disabled', ...options });
+  }
+}

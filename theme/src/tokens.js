@@ -1,0 +1,72 @@
+const sharedColors = {
+  primary: '#FFCC00',
+  onPrimary: '#000000',
+  live: '#D32F2F',
+  paused: '#FF8F00',
+  onDark: '#FFFFFF',
+  onDarkSecondary: '#CFE6DA',
+  darkHeader: '#1E232B',
+  darkOverlay: 'rgba(0, 0, 0, 0.35)',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  tableCenter: '#17744A',
+  tableEdge: '#0B3D28',
+  tableRail: '#242424',
+  gold: '#FFCC00',
+  silver: '#C0C7D1',
+  bronze: '#D9905B',
+};
+
+export const darkColors = {
+  ...sharedColors,
+  background: '#000000',
+  card: '#111111',
+  raised: '#1A1A1A',
+  skeleton: '#1A1A1A',
+  skeletonHighlight: '#2A2A2A',
+  border: 'rgba(255, 255, 255, 0.11)',
+  text: '#FFFFFF',
+  textSecondary: '#A0AAB5',
+  accent: '#FFCC00',
+  accentTint: 'rgba(255, 204, 0, 0.12)',
+  accentBorder: 'rgba(255, 204, 0, 0.4)',
+  success: '#2ED573',
+  successTint: 'rgba(46, 213, 115, 0.12)',
+  warning: '#FFA733',
+  warningTint: 'rgba(255, 167, 51, 0.12)',
+  danger: '#FF8A80',
+  dangerTint: 'rgba(211, 47, 47, 0.18)',
+};
+
+export const lightColors = {
+  ...sharedColors,
+  background: '#F5F7FA',
+  card: '#FFFFFF',
+  raised: '#EEF1F5',
+  skeleton: '#E4E8EE',
+  skeletonHighlight: '#F5F7FA',
+  border: '#E0E3E8',
+  text: '#111111',
+  textSecondary: '#5F6368',
+  accent: '#7A5F00',
+  accentTint: '#FFF5C2',
+  accentBorder: '#F0D050',
+  success: '#12793F',
+  successTint: '#E3F6EA',
+  warning: '#A35200',
+  warningTint: '#FFF0DC',
+  danger: '#B71C1C',
+  dangerTint: '#FDE9E7',
+};
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const radii = { sm: 10, md: 14, lg: 20, pill: 999 };
+export const sizes = { gutter: 16, control: 50, touchTarget: 44 };
+
+/** Each value is both the file name in `theme/fonts` and the font's PostScript name. */
+export const fontFamilies = {
+  400: 'Outfit-Regular',
+  500: 'Outfit-Medium',
+  600: 'Outfit-SemiBold',
+  700: 'Outfit-Bold',
+  800: 'Outfit-ExtraBold',
+};

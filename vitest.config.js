@@ -1,0 +1,42 @@
+import { defineConfig } from 'vitest/config';
+
+const emulatorSettings = {
+  globalSetup: 'tests/support/startBackend.js',
+  fileParallelism: false,
+  testTimeout: 90_000,
+  hookTimeout: 90_000,
+  expect: { poll: { timeout: 30_000 } },
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{domain,api,theme,functions,dev,scripts,bench}/**/*.test.js'],
+          exclude: ['**/node_modules/**', '**/dist/**'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'console',
+          include: ['console/src/**/*.test.{js,jsx}', 'state/src/**/*.test.{js,jsx}'],
+          environment: 'jsdom',
+          setupFiles: 'console/testing/setup.js',
+          testTimeout: 60_000,
+        },
+      },
+      { test: { name: 'rules', include: ['tests/rules/**/*.test.js'], ...emulatorSettings } },
+      {
+        test: {
+          name: 'integration',
+          include: ['tests/integration/**/*.test.js'],
+          setupFiles: 'tests/support/cleanUpAfterEach.js',
+          ...emulatorSettings,
+        },
+      },
+    ],
+  },
+});
