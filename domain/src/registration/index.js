@@ -1,1 +1,3 @@
-export {};
+export * from './availability.js';
+export * from './registrationSchemas.js';
+export * from './roster.js';

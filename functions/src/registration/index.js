@@ -1,5 +1,4 @@
-export const registrationOperations = {};
-
-export function createRegistrationTriggers() {
-  return {};
-}
+export { registrationOperations } from './operations.js';
+export { readRoster, writeRoster } from './rosters.js';
+export { createRegistrationTriggers, fillFreeSeats } from './triggers.js';
+export { withdrawFromScheduledTournaments } from './withdrawFromScheduledTournaments.js';
