@@ -1,1 +1,3 @@
-export {};
+export { describeClockAlert, formatAnte, formatLevelTitle } from './clockText.js';
+export { isFinalMinute } from './detectClockAlert.js';
+export { useClockAlerts } from './useClockAlerts.js';
