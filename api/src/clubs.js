@@ -1,3 +1,44 @@
-export function createClubApi() {
-  return {};
+import { buildMembershipId, RefusalError } from '@feltnight/domain';
+import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
+import { awaitRequest } from './requests.js';
+import { readSnapshot } from './snapshots.js';
+
+export function createClubApi({ auth, database }) {
+  // The rules refuse a second write too, so a repeated join arrives here and counts as a success.
+  async function assertJoined(reference, club) {
+    const membership = readSnapshot(await awaitRequest(getDocFromServer(reference)));
+    const context = { clubId: club.id };
+    if (!membership) {
+      throw new RefusalError('club-changed', 'This club has just changed. Try again.', context);
+    }
+    if (membership.status === 'removed') {
+      const userMessage = `An organiser removed you from ${club.name}. Only an organiser can let you back in.`;
+      throw new RefusalError('membership-removed', userMessage, context);
+    }
+  }
+
+  return {
+    /**
+     * Joins a public `club`, or asks to join a private one with its `joinCode`. `club` is
+     * `{ id, name, visibility }`.
+     */
+    async joinClub({ club, joinCode, displayName }) {
+      const userId = auth.currentUser.uid;
+      const reference = doc(database, 'memberships', buildMembershipId(club.id, userId));
+      const membership = {
+        clubId: club.id,
+        clubName: club.name,
+        userId,
+        displayName,
+        joinedAt: serverTimestamp(),
+        ...(club.visibility === 'public' ? { status: 'active' } : { status: 'pending', joinCode }),
+      };
+      try {
+        await awaitRequest(setDoc(reference, membership));
+      } catch (error) {
+        if (error.code !== 'permission-denied') throw error;
+        await assertJoined(reference, club);
+      }
+    },
+  };
 }

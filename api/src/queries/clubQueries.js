@@ -1,4 +1,4 @@
-import { collection, doc, query, where } from 'firebase/firestore';
+import { collection, doc, endAt, orderBy, query, startAt, where } from 'firebase/firestore';
 import { queryClub } from './queryClub.js';
 
 export const clubQueries = {
@@ -8,6 +8,15 @@ export const clubQueries = {
     query(collection(database, 'memberships'), where('userId', '==', userId)),
 
   club: (database, { clubId }) => doc(database, 'clubs', clubId),
+
+  publicClubs: (database, { startHash, endHash }) =>
+    query(
+      collection(database, 'clubs'),
+      where('visibility', '==', 'public'),
+      orderBy('geohash'),
+      startAt(startHash),
+      endAt(endHash),
+    ),
 
   activeMemberships: (database, { clubId }) =>
     queryClub(database, 'memberships', clubId, where('status', '==', 'active')),
