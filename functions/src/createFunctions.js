@@ -5,7 +5,7 @@ import { createNotificationTriggers } from './notifications/index.js';
 import { ACCOUNT_OPERATIONS, CLUB_OPERATIONS } from './operations.js';
 import { createRegistrationTriggers } from './registration/index.js';
 import { createStandingsTriggers } from './standings/index.js';
-import { createTournamentTriggers } from './tournaments/index.js';
+import { createTournamentFunctions } from './tournaments/index.js';
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions(services, { mailSecrets, taskRetryConfig }) {
@@ -17,7 +17,7 @@ export function createFunctions(services, { mailSecrets, taskRetryConfig }) {
       { timeoutSeconds: 300, secrets: mailSecrets },
       (request) => executeOperation(services, ACCOUNT_OPERATIONS, request),
     ),
-    ...createTournamentTriggers(services, { taskRetryConfig }),
+    ...createTournamentFunctions(services, { taskRetryConfig }),
     ...createAccountTriggers(services),
     ...createClubTriggers(services),
     ...createRegistrationTriggers(services),

@@ -9,6 +9,7 @@ import { readSnapshot } from '../snapshots.js';
 import { chatQueries } from './chatQueries.js';
 import { clubQueries } from './clubQueries.js';
 import { importQueries } from './importQueries.js';
+import { overviewQueries } from './overviewQueries.js';
 import { resultQueries } from './resultQueries.js';
 import { tournamentQueries } from './tournamentQueries.js';
 
@@ -16,6 +17,7 @@ const QUERIES = {
   ...clubQueries,
   ...tournamentQueries,
   ...resultQueries,
+  ...overviewQueries,
   ...chatQueries,
   ...importQueries,
 };

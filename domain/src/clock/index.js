@@ -1,2 +1,3 @@
+export * from './anchorClock.js';
 export * from './levelSchemas.js';
 export * from './resolveClock.js';

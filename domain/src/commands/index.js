@@ -1,1 +1,2 @@
-export {};
+export * from './applyCommand.js';
+export * from './commandSchema.js';

@@ -8,3 +8,4 @@ export * from './hashText.js';
 export * from './limits.js';
 export * from './random.js';
 export * from './schemas.js';
+export * from './validateInput.js';

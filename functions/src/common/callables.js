@@ -1,7 +1,6 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError, validateInput } from '@feltnight/domain';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
-import { ValidationError } from 'yup';
 import { assertActiveMember, assertOrganiser, assertSignedIn } from './access.js';
 import { getDocument, getMembershipReference } from './documents.js';
 
@@ -15,19 +14,6 @@ const HTTPS_CODES = {
 };
 
 const MEMBERSHIP_ASSERTIONS = { member: assertActiveMember, organiser: assertOrganiser };
-
-/** Returns `input` cast by `schema` without unknown keys, or refuses with the first fault. */
-export function validateInput(schema, input) {
-  try {
-    return schema.required('The request is empty.').validateSync(input, { stripUnknown: true });
-  } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    // yup's default type message quotes the whole value, which may be large or private.
-    const isDefaultMessage = error.message.includes('but the final value was');
-    const userMessage = isDefaultMessage ? 'The request is not valid.' : error.message;
-    throw new RefusalError('invalid-input', userMessage, { path: error.path, type: error.type });
-  }
-}
 
 function convertToHttpsError(error) {
   if (error instanceof RefusalError) {

@@ -3,3 +3,4 @@ export * from './callables.js';
 export * from './documents.js';
 export * from './rateLimits.js';
 export * from './revisions.js';
+export { validateInput } from '@feltnight/domain';

@@ -1,0 +1,15 @@
+import { ValidationError } from 'yup';
+import { RefusalError } from './errors.js';
+
+/** Returns `input` cast by `schema` without unknown keys, or refuses with the first fault. */
+export function validateInput(schema, input) {
+  try {
+    return schema.required('The request is empty.').validateSync(input, { stripUnknown: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    // yup's default type message quotes the whole value, which may be large or private.
+    const isDefaultMessage = error.message.includes('but the final value was');
+    const userMessage = isDefaultMessage ? 'The request is not valid.' : error.message;
+    throw new RefusalError('invalid-input', userMessage, { path: error.path, type: error.type });
+  }
+}

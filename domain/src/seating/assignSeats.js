@@ -1,0 +1,44 @@
+import { createRange, pickRandomItem, shuffleItems } from '../common/index.js';
+import { buildTable, getSeatsPerTable, listTables } from './tables.js';
+
+/** Returns a random `{ playerId, tableNo, seatNo }` for each player, on the fewest even tables. */
+export function drawRandomSeats(tournament, players, generateRandomNumber) {
+  const seatsPerTable = getSeatsPerTable(tournament);
+  const tableCount = Math.ceil(players.length / seatsPerTable);
+  const seatOrders = createRange(tableCount).map(() =>
+    shuffleItems(createRange(seatsPerTable, 1), generateRandomNumber),
+  );
+  // Sorting first makes the draw independent of the order in which `players` were read.
+  const playerIds = players.map(({ playerId }) => playerId).sort();
+  return shuffleItems(playerIds, generateRandomNumber).map((playerId, index) => ({
+    playerId,
+    tableNo: (index % tableCount) + 1,
+    seatNo: seatOrders[index % tableCount][Math.floor(index / tableCount)],
+  }));
+}
+
+/** Returns `tables` by ascending player count. Of equal tables the higher number comes first. */
+export function sortTablesBySize(tables) {
+  return [...tables].sort(
+    (first, second) =>
+      first.players.length - second.players.length || second.tableNo - first.tableNo,
+  );
+}
+
+export function pickFreeSeat({ tableNo, seats }, generateRandomNumber) {
+  const freeSeats = seats.filter(({ player }) => !player);
+  return { tableNo, seatNo: pickRandomItem(freeSeats, generateRandomNumber).seatNo };
+}
+
+/** Returns a random free seat at the shortest table, or at a new table when all are full. */
+export function findFreeSeat(tournament, registrations, generateRandomNumber) {
+  const tables = listTables(tournament, registrations);
+  const [shortestTable] = sortTablesBySize(tables);
+  if (shortestTable?.players.length < getSeatsPerTable(tournament)) {
+    return pickFreeSeat(shortestTable, generateRandomNumber);
+  }
+  const unusedTableNo = createRange(tables.length + 1, 1).find((tableNo) =>
+    tables.every((table) => table.tableNo !== tableNo),
+  );
+  return pickFreeSeat(buildTable(tournament, unusedTableNo, []), generateRandomNumber);
+}

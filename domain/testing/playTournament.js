@@ -1,0 +1,40 @@
+import { applyCommand, createRandomGenerator } from '../src/index.js';
+import { buildClub, buildRegistrations, buildTournament, START_MS } from './builders.js';
+
+/** Applies `commands` in order at `nowMs`. Returns the last result of `applyCommand`. */
+export function applyCommands(state, commands, nowMs = START_MS) {
+  const generateRandomNumber = createRandomGenerator('test');
+  return commands.reduce(
+    (current, command) => applyCommand(current, command, { nowMs, generateRandomNumber }),
+    state,
+  );
+}
+
+export function buildScheduledTournament({ playerCount = 9, ...overrides } = {}) {
+  const tournament = buildTournament(overrides);
+  return { tournament, registrations: buildRegistrations(playerCount, tournament) };
+}
+
+/** Returns a tournament started at START_MS. `overrides` apply before and after the start. */
+export function buildRunningTournament({
+  playerCount,
+  pointsSystem = buildClub().pointsSystem,
+  ...overrides
+} = {}) {
+  const scheduled = buildScheduledTournament({ playerCount, ...overrides, state: 'scheduled' });
+  const checkedInPlayerIds = scheduled.registrations.map(({ playerId }) => playerId);
+  const { tournament, registrations } = applyCommands(scheduled, [
+    { type: 'startTournament', checkedInPlayerIds, pointsSystem },
+  ]);
+  return { tournament: { ...tournament, ...overrides }, registrations };
+}
+
+/** Returns a tournament that `player-1` won, `player-2` came second in, and so on. */
+export function buildFinishedTournament(options) {
+  const running = buildRunningTournament(options);
+  const rankedPlayerIds = running.registrations.map(({ playerId }) => playerId);
+  const { tournament, registrations } = applyCommands(running, [
+    { type: 'finishTournament', rankedPlayerIds },
+  ]);
+  return { tournament, registrations };
+}

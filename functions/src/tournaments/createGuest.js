@@ -1,0 +1,25 @@
+import { displayNameSchema, idSchema, RefusalError } from '@feltnight/domain';
+import { object } from 'yup';
+import { getClubDocument, getDocument } from '../common/index.js';
+
+export const createGuest = {
+  access: 'organiser',
+  schema: object({ clubId: idSchema, guestId: idSchema, displayName: displayNameSchema }),
+  execute: ({ database }, { clubId, guestId, displayName }) =>
+    database.runTransaction(async (transaction) => {
+      const reference = database.doc(`guests/${guestId}`);
+      await assertUnusedByUsers(database, guestId, transaction);
+      if (await getDocument(reference, transaction)) {
+        await getClubDocument(reference, clubId, transaction);
+        return;
+      }
+      transaction.create(reference, { clubId, displayName, createdAt: new Date() });
+    }),
+};
+
+// Guests and users share one id space, and a registration is readable by the user of its id.
+async function assertUnusedByUsers(database, guestId, transaction) {
+  if (await getDocument(database.doc(`users/${guestId}`), transaction)) {
+    throw new RefusalError('invalid-input', 'The request is not valid.', { path: 'guestId' });
+  }
+}
