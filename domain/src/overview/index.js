@@ -1,1 +1,3 @@
-export {};
+export * from './figures.js';
+export * from './summaryPages.js';
+export * from './timeline.js';

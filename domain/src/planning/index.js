@@ -1,1 +1,3 @@
-export {};
+export * from './clubTime.js';
+export * from './planningSchemas.js';
+export * from './tournamentForms.js';

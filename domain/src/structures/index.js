@@ -1,1 +1,4 @@
-export {};
+export * from './generateLevels.js';
+export * from './levels.js';
+export * from './presets.js';
+export * from './structureSchemas.js';

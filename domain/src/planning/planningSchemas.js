@@ -1,0 +1,91 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { object, string } from 'yup';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  formatNumber,
+  getMinorUnitDigits,
+  idSchema,
+  LIMITS,
+  parseAmount,
+} from '../common/index.js';
+
+const MAX_BUY_IN = 100_000_000;
+const MAX_COUNTED_RESULT_COUNT = 500;
+
+const convertBlankToNull = (value, originalValue) => (originalValue === '' ? null : value);
+
+/** Returns true when `text` is an existing YYYY-MM-DD date from 1900 to 2099. */
+export function isValidCalendarDate(text) {
+  return /^(19|20)\d\d-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+}
+
+function createDateSchema(label) {
+  return string()
+    .required(`${label} is required.`)
+    .test('calendar-date', `${label} is not a valid date.`, (text) =>
+      text ? isValidCalendarDate(text) : true,
+    );
+}
+
+function validateBuyIn(text, { parent: { currency }, createError }) {
+  const digits = getMinorUnitDigits(currency);
+  if (!text || digits === undefined) return true;
+  const minorUnits = parseAmount(text, currency);
+  if (minorUnits === null) {
+    const example = digits === 0 ? 'a whole amount, such as 2000' : 'an amount such as 20 or 19.99';
+    return createError({ message: `Buy-in must be ${example}.` });
+  }
+  if (minorUnits <= MAX_BUY_IN * 10 ** digits) return true;
+  return createError({ message: `Buy-in can be at most ${formatNumber(MAX_BUY_IN)}.` });
+}
+
+export const leagueSchema = object({
+  name: createTextSchema('Name', { maxLength: LIMITS.maxTitleLength }),
+  startDate: createDateSchema('Start date'),
+  endDate: createDateSchema('End date').test(
+    'not-before-start',
+    "The end date can't be before the start date.",
+    (endDate, { parent }) => !endDate || !(endDate < parent.startDate),
+  ),
+  countedResultCount: createIntegerSchema('Results counted', {
+    min: 1,
+    max: MAX_COUNTED_RESULT_COUNT,
+  })
+    .nullable()
+    .default(null)
+    .transform(convertBlankToNull),
+});
+
+/** `date` and `time` are in the club's time zone, and `buyIn` is the amount as typed. */
+export const tournamentSchema = object({
+  title: createTextSchema('Title', { maxLength: LIMITS.maxTitleLength }),
+  date: createDateSchema('Date'),
+  time: string()
+    .required('Start time is required.')
+    .matches(/^([01]\d|2[0-3]):[0-5]\d$/, {
+      message: 'Start time must be like 19:30.',
+      excludeEmptyString: true,
+    }),
+  venueNote: createTextSchema('Venue note', { minLength: 0, maxLength: LIMITS.maxNoteLength }),
+  leagueId: idSchema.nullable().default(null).transform(convertBlankToNull),
+  capacity: createIntegerSchema('Capacity', {
+    min: LIMITS.minPlayerCount,
+    max: LIMITS.maxPlayerCount,
+  }),
+  seatsPerTable: createIntegerSchema('Seats per table', {
+    min: LIMITS.minSeatsPerTable,
+    max: LIMITS.maxSeatsPerTable,
+  }),
+  buyIn: string()
+    .trim()
+    .required('Buy-in is required. Enter 0 to play for points only.')
+    .test('amount', validateBuyIn),
+  currency: string()
+    .required('Choose a currency.')
+    .test('currency', 'Choose a currency.', (code) => getMinorUnitDigits(code) !== undefined),
+  startingStack: createIntegerSchema('Starting stack', { min: 1, max: LIMITS.maxChipCount }),
+  rebuyStack: createIntegerSchema('Rebuy stack', { min: 0, max: LIMITS.maxChipCount }),
+  structureId: idSchema.transform(convertBlankToNull).required('Choose a blind structure.'),
+});
