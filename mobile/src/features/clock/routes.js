@@ -1,1 +1,10 @@
-export const clockRoutes = [];
+import { LiveClockScreen } from './screens/LiveClockScreen.js';
+
+export const clockRoutes = [
+  {
+    name: 'LiveClock',
+    component: LiveClockScreen,
+    link: 'clubs/:clubId/tournaments/:tournamentId/clock',
+    options: { orientation: 'all' },
+  },
+];

@@ -1,0 +1,46 @@
+import { formatOrdinal } from '@feltnight/domain';
+import { Banner, Icon, Row, Text } from '../../../components/index.js';
+import { createStyles, radii, spacing } from '../../../theme/index.js';
+
+function PausedBanner() {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" role="alert" aria-live="polite" style={styles.paused}>
+      <Icon name="pause" color="onPrimary" />
+      <Text variant="strong" color="onPrimary">
+        Paused
+      </Text>
+    </Row>
+  );
+}
+
+export function ClockNotices({ tournament, clockLevel, ownRegistration, isConnected }) {
+  const { isBreak, level } = clockLevel;
+  return (
+    <>
+      {!isConnected && (
+        <Banner tone="warning" icon="sync" message="Reconnecting… The clock may be out of date." />
+      )}
+      {tournament.state === 'paused' && <PausedBanner />}
+      {isBreak && Boolean(level.note) && (
+        <Banner tone="success" icon="coffee" message={level.note} />
+      )}
+      {ownRegistration?.status === 'eliminated' && (
+        <Banner
+          tone="accent"
+          icon="flag-checkered"
+          message={`You finished ${formatOrdinal(ownRegistration.finishPosition)}`}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  paused: {
+    justifyContent: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.paused,
+  },
+}));

@@ -1,0 +1,42 @@
+import {
+  convertToBigBlinds,
+  filterByStatus,
+  formatNumber,
+  formatShortSeat,
+  isSeated,
+  summarizeEntrants,
+} from '@feltnight/domain';
+import { StatTile, StatTileRow } from '../../../components/index.js';
+
+function StackTile({ label, chipCount, blindLevel }) {
+  const suffix = `${formatNumber(convertToBigBlinds(chipCount, blindLevel))} BB`;
+  return <StatTile label={label} value={formatNumber(chipCount)} suffix={suffix} />;
+}
+
+export function EntrantTiles({ tournament, registrations, ownRegistration, blindLevel }) {
+  const { remainingCount, entrantCount, averageStack } = summarizeEntrants(
+    tournament,
+    registrations,
+  );
+  const registeredCount = filterByStatus(registrations, 'registered').length;
+  // The tournament's snapshot can arrive before that of its registrations.
+  const hasStarted = remainingCount > 0;
+  return (
+    <StatTileRow>
+      {hasStarted ? (
+        <>
+          <StatTile label="Players" value={`${remainingCount}/${entrantCount}`} />
+          <StackTile label="Average stack" chipCount={averageStack} blindLevel={blindLevel} />
+        </>
+      ) : (
+        <>
+          <StatTile label="Registered" value={`${registeredCount}/${tournament.capacity}`} />
+          <StackTile label="Stack" chipCount={tournament.startingStack} blindLevel={blindLevel} />
+        </>
+      )}
+      {ownRegistration && isSeated(ownRegistration) && (
+        <StatTile label="Your seat" value={formatShortSeat(ownRegistration)} isHighlighted />
+      )}
+    </StatTileRow>
+  );
+}

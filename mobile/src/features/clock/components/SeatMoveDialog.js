@@ -1,0 +1,42 @@
+import { formatSeat } from '@feltnight/domain';
+import { useServices } from '@feltnight/state';
+import { useEffect } from 'react';
+import { Button, Dialog, Text } from '../../../components/index.js';
+import { createStyles, radii, spacing } from '../../../theme/index.js';
+
+/** Vibrates and covers the clock until the user confirms the new seat of `registration`. */
+export function SeatMoveDialog({ registration, previousSeat, acknowledgeMove }) {
+  const styles = useStyles();
+  const { alerts } = useServices();
+  const { tableNo, seatNo } = registration;
+
+  useEffect(() => {
+    alerts.vibrateDevice();
+  }, [alerts, tableNo, seatNo]);
+
+  return (
+    <Dialog
+      icon="swap-horizontal-bold"
+      title="You've been moved"
+      message={`Take your chips from ${formatSeat(previousSeat)} to`}
+      onClose={acknowledgeMove}
+    >
+      <Text role="alert" variant="display" color="accent" align="center" style={styles.seat}>
+        {`Table ${tableNo}, seat ${seatNo}`}
+      </Text>
+      <Button label="Got it" onPress={acknowledgeMove} />
+    </Dialog>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  seat: {
+    marginTop: -spacing.sm,
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    backgroundColor: colors.accentTint,
+  },
+}));
