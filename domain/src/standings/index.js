@@ -1,1 +1,5 @@
-export {};
+export * from './calculateStandings.js';
+export * from './describeStandings.js';
+export * from './leagueSeasons.js';
+export * from './playerStats.js';
+export * from './tournamentResults.js';

@@ -1,0 +1,57 @@
+import { formatCount, formatNumber, formatOrdinal, formatPoints } from '../common/index.js';
+import { convertToHundredths } from '../points/index.js';
+
+/** Returns the number of ranks gained in the last tournament: negative when lost, 0 when new. */
+export function calculateRankChange({ rank, previousRank }) {
+  return previousRank ? previousRank - rank : 0;
+}
+
+/** Returns "up 2" or "down 1" for a `rankChange` other than 0. */
+export function describeRankChange(rankChange) {
+  return `${rankChange > 0 ? 'up' : 'down'} ${Math.abs(rankChange)}`;
+}
+
+/** Returns "2 wins", or "best 3rd" without a win. */
+export function describeBestResult({ winCount, bestFinish }) {
+  return winCount > 0 ? formatCount(winCount, 'win') : `best ${formatOrdinal(bestFinish)}`;
+}
+
+/** Returns "6 played · 1 win · 2 dropped". */
+export function describePlayerRecord(row) {
+  const parts = [`${formatNumber(row.tournamentCount)} played`, describeBestResult(row)];
+  if (row.droppedCount > 0) parts.push(`${formatNumber(row.droppedCount)} dropped`);
+  return parts.join(' · ');
+}
+
+/** Returns "overall" for the all-time table (`league` null), otherwise "in Winter League". */
+export function describeTableScope(league) {
+  return league ? `in ${league.name}` : 'overall';
+}
+
+/** Returns what the last tournament did to `row`, such as "up to 2nd in Winter League". */
+export function describeStandingChange(row, league) {
+  const standing = `${formatOrdinal(row.rank)} ${describeTableScope(league)}`;
+  if (!row.previousRank) return `now ${standing}`;
+  if (row.rank === row.previousRank) return `still ${standing}`;
+  return `${row.rank < row.previousRank ? 'up' : 'down'} to ${standing}`;
+}
+
+/** Compares `row` with the best other row of the sorted `rows`: "16.5 behind the lead". */
+export function describeGapToLead(row, rows) {
+  const rival = rows.find(({ playerId }) => playerId !== row.playerId);
+  if (!rival) return 'top of the table';
+  if (rival.rank === row.rank) return 'sharing the lead';
+  const gap = (convertToHundredths(row.points) - convertToHundredths(rival.points)) / 100;
+  if (gap === 0) return row.rank === 1 ? 'ahead on the tie-break' : 'behind on the tie-break';
+  return gap > 0 ? `${formatPoints(gap)} ahead` : `${formatPoints(-gap)} behind the lead`;
+}
+
+/** Returns "6 tournaments · best 4 count". `league` is null for the all-time table. */
+export function describeStandingsBasis({ tournamentCount }, league) {
+  const tournaments = formatCount(tournamentCount, 'tournament');
+  const countedResultCount = league?.countedResultCount;
+  if (!countedResultCount) return tournaments;
+  const rule =
+    countedResultCount === 1 ? 'best result counts' : `best ${countedResultCount} results count`;
+  return `${tournaments} · ${rule}`;
+}
