@@ -1,3 +1,156 @@
-export function createRegistrationApi() {
-  return {};
+import {
+  assertRegistrationOpen,
+  assertTournamentScheduled,
+  buildMembershipId,
+  buildRegistration,
+  buildRegistrationId,
+  createTimeoutError,
+  createTournamentFullError,
+  isActiveRegistration,
+  listFreeSlotIndexes,
+  listTakenSlotIndexes,
+  pickRandomItem,
+  RefusalError,
+  REQUEST_TIMEOUT_MS,
+  WITHDRAWN_REGISTRATION_FIELDS,
+} from '@feltnight/domain';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  runTransaction,
+  serverTimestamp,
+} from 'firebase/firestore';
+import { awaitRequest } from './requests.js';
+import { readSnapshot } from './snapshots.js';
+
+function createReferences(database, { id, clubId }, userId) {
+  return {
+    tournament: doc(database, 'tournaments', id),
+    slots: collection(database, 'tournaments', id, 'slots'),
+    registration: doc(database, 'registrations', buildRegistrationId(id, userId)),
+    membership: doc(database, 'memberships', buildMembershipId(clubId, userId)),
+    profile: doc(database, 'users', userId),
+  };
+}
+
+function catchDenial(request, handleDenial) {
+  return request.catch((error) => {
+    if (error.code === 'permission-denied') return handleDenial();
+    throw error;
+  });
+}
+
+/**
+ * Calls `writeChanges(transaction, { tournament, registration })` in a transaction, which fails if
+ * either document changes before the commit. It starts no commit after `deadlineMs`.
+ */
+function runRegistrationTransaction({ database, references, deadlineMs }, writeChanges) {
+  return runTransaction(database, async (transaction) => {
+    const snapshots = await Promise.all([
+      transaction.get(references.tournament),
+      transaction.get(references.registration),
+    ]);
+    if (Date.now() >= deadlineMs) throw createTimeoutError(REQUEST_TIMEOUT_MS);
+    const [tournament, registration] = snapshots.map(readSnapshot);
+    return writeChanges(transaction, { tournament, registration });
+  });
+}
+
+/** Resolves with `registered`, `full` (judging by `takenSlotIndexes`) or `denied`. */
+function claimSlot(context, { displayName, takenSlotIndexes }) {
+  const { references, userId, clockOffsetMs } = context;
+  const request = runRegistrationTransaction(context, (transaction, stored) => {
+    const { tournament, registration } = stored;
+    if (isActiveRegistration(registration) && tournament.state !== 'cancelled') return 'registered';
+    assertRegistrationOpen(tournament, Date.now() + clockOffsetMs);
+    const freeSlotIndexes = listFreeSlotIndexes(tournament.capacity, takenSlotIndexes);
+    if (freeSlotIndexes.length === 0 || tournament.waitingList.length > 0) return 'full';
+
+    const slotIndex = pickRandomItem(freeSlotIndexes, Math.random);
+    const player = { playerId: userId, userId, displayName };
+    const { id, ...fields } = buildRegistration(tournament, player, serverTimestamp());
+    transaction.set(references.registration, { ...fields, slotIndex });
+    transaction.set(doc(references.slots, String(slotIndex)), {
+      clubId: tournament.clubId,
+      playerId: userId,
+    });
+    return 'registered';
+  });
+  return catchDenial(request, () => 'denied');
+}
+
+// The rules deny a lost race, an outdated name and a lapsed membership with the same error.
+async function fetchClaimInputs({ references }) {
+  const [membership, profile, slots] = await Promise.all([
+    getDocFromServer(references.membership).then(readSnapshot),
+    getDocFromServer(references.profile).then(readSnapshot),
+    catchDenial(getDocsFromServer(references.slots), () => null),
+  ]);
+  if (membership?.status !== 'active' || !slots) {
+    throw new RefusalError('not-a-member', "You're not a member of this club.");
+  }
+  return {
+    displayName: profile.displayName,
+    takenSlotIndexes: slots.docs.map(({ id }) => Number(id)),
+  };
+}
+
+// The first attempt trusts `cachedInputs`, so an uncontested registration takes two round trips.
+async function claimSlotWithRetries(context, tournament, cachedInputs) {
+  if ((await claimSlot(context, cachedInputs)) === 'registered') return;
+  for (let retryCount = 0; retryCount < tournament.capacity; retryCount += 1) {
+    const outcome = await claimSlot(context, await fetchClaimInputs(context));
+    if (outcome === 'registered') return;
+    if (outcome === 'full') throw createTournamentFullError(tournament);
+  }
+  throw new RefusalError('registration-denied', "That didn't go through. Try again.", {
+    tournamentId: tournament.id,
+    retryCount: tournament.capacity,
+  });
+}
+
+function releaseSlot(context) {
+  const { references } = context;
+  return runRegistrationTransaction(context, (transaction, { tournament, registration }) => {
+    if (!isActiveRegistration(registration)) return;
+    assertTournamentScheduled(tournament);
+    transaction.update(references.registration, WITHDRAWN_REGISTRATION_FIELDS);
+    transaction.delete(doc(references.slots, String(registration.slotIndex)));
+  });
+}
+
+// The rules deny the commit if the tournament started after the read. A retry reports that cause.
+function releaseSlotWithRetry(context) {
+  return catchDenial(releaseSlot(context), () => releaseSlot(context));
+}
+
+export function createRegistrationApi({ auth, database }) {
+  async function sendRequest(tournament, executeRequest) {
+    const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
+    await auth.authStateReady();
+    const userId = auth.currentUser.uid;
+    const references = createReferences(database, tournament, userId);
+    return executeRequest({ database, references, userId, deadlineMs });
+  }
+
+  return {
+    /**
+     * Registers the signed-in user, and is safe to repeat. `tournament`, `registrations` and
+     * `displayName` are the caller's copies and may be outdated.
+     */
+    registerForTournament({ tournament, displayName, registrations = [], clockOffsetMs = 0 }) {
+      const cachedInputs = { displayName, takenSlotIndexes: listTakenSlotIndexes(registrations) };
+      return awaitRequest(
+        sendRequest(tournament, (context) =>
+          claimSlotWithRetries({ ...context, clockOffsetMs }, tournament, cachedInputs),
+        ),
+      );
+    },
+
+    /** Withdraws the signed-in user, and is safe to repeat. */
+    withdrawFromTournament: ({ tournament }) =>
+      awaitRequest(sendRequest(tournament, releaseSlotWithRetry)),
+  };
 }

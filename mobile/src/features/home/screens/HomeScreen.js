@@ -1,3 +1,79 @@
+import { useMemberships } from '@feltnight/state';
+import {
+  EmptyState,
+  QueryState,
+  Screen,
+  ScreenContent,
+  SectionTitle,
+} from '../../../components/index.js';
+import { PendingClubCard } from '../../clubs/components/PendingClubCard.js';
+import { ClubCard } from '../components/ClubCard.js';
+import { HomeHeader } from '../components/HomeHeader.js';
+import { JoinClubButtons } from '../components/JoinClubButtons.js';
+import { TournamentSections } from '../components/TournamentSections.js';
+
+const SKELETON_ROWS = [32, 162, 32, 74, 74];
+
+function PendingRequests({ memberships }) {
+  return memberships.map((membership) => (
+    <PendingClubCard key={membership.id} membership={membership} />
+  ));
+}
+
+function NewUserContent({ pendingMemberships }) {
+  const isWaiting = pendingMemberships.length > 0;
+  return (
+    <>
+      <PendingRequests memberships={pendingMemberships} />
+      <EmptyState
+        title={isWaiting ? 'Almost at the table' : 'Pull up a chair'}
+        message={
+          isWaiting
+            ? "Once an organiser lets you in, the club's tournaments show up here."
+            : 'Join the club you already play with, or find a game near you.'
+        }
+      >
+        <JoinClubButtons />
+      </EmptyState>
+    </>
+  );
+}
+
+function MemberContent({ activeMemberships, pendingMemberships }) {
+  return (
+    <>
+      <TournamentSections memberships={activeMemberships} />
+      <SectionTitle icon="cards-spade" title="Your clubs" />
+      {activeMemberships.map((membership) => (
+        <ClubCard key={membership.id} membership={membership} />
+      ))}
+      <PendingRequests memberships={pendingMemberships} />
+      <JoinClubButtons isCompact />
+    </>
+  );
+}
+
 export function HomeScreen() {
-  return null;
+  const query = useMemberships();
+  const { activeMemberships, pendingMemberships } = query;
+  const isNewUser = query.data !== undefined && activeMemberships.length === 0;
+  return (
+    <Screen>
+      <HomeHeader isNewUser={isNewUser} />
+      <QueryState query={query} skeletonRows={SKELETON_ROWS}>
+        {() => (
+          <ScreenContent hasBottomBar>
+            {isNewUser ? (
+              <NewUserContent pendingMemberships={pendingMemberships} />
+            ) : (
+              <MemberContent
+                activeMemberships={activeMemberships}
+                pendingMemberships={pendingMemberships}
+              />
+            )}
+          </ScreenContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

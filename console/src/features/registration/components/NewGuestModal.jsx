@@ -1,0 +1,55 @@
+import { displayNameSchema } from '@feltnight/domain';
+import { useApi, useRequest } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
+
+const guestFormSchema = object({ displayName: displayNameSchema });
+
+/** Creates a guest and registers them. A retry reuses `guestId`, so it adds no second guest. */
+export function NewGuestModal({ tournament: { id: tournamentId, clubId }, onClose }) {
+  const api = useApi();
+  const [guestId] = useState(api.generateId);
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(guestFormSchema),
+    defaultValues: { displayName: '' },
+  });
+  const request = useRequest(async ({ displayName }) => {
+    await api.executeClubOperation('createGuest', { clubId, guestId, displayName });
+    await api.executeClubOperation('registerPlayer', { clubId, tournamentId, playerId: guestId });
+  });
+
+  async function submitGuest(values) {
+    const { isSuccess } = await request.execute(values);
+    if (!isSuccess) return;
+    showSuccess(`${values.displayName} is registered.`);
+    onClose();
+  }
+
+  return (
+    <Modal opened title="Register a new guest" onClose={onClose}>
+      <Stack component="form" noValidate onSubmit={handleSubmit(submitGuest)}>
+        <FormField
+          control={control}
+          name="displayName"
+          label="Guest's name"
+          description="A guest needs no account, and counts in results and standings."
+          autoComplete="off"
+          data-autofocus
+        />
+        <ErrorBanner error={request.error} />
+        <Group justify="flex-end" gap="xs">
+          <Button variant="default" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button type="submit" loading={request.isPending}>
+            Register guest
+          </Button>
+        </Group>
+      </Stack>
+    </Modal>
+  );
+}

@@ -1,0 +1,51 @@
+import { isInProgress, selectUpcomingTournaments } from '@feltnight/domain';
+import { combineQueries, useQueries, useQuery, useUser } from '@feltnight/state';
+import { ListCard, SectionTitle, Skeleton } from '../../../components/index.js';
+import { LiveCard } from '../../clock/components/LiveCard.js';
+import { NothingScheduledCard } from '../../tournaments/components/NothingScheduledCard.js';
+import { RetryBanner } from '../../tournaments/components/RetryBanner.js';
+import { TournamentRow } from '../../tournaments/components/TournamentRow.js';
+
+const MAX_UPCOMING_COUNT = 3;
+
+/** The running and the next tournaments of all `memberships`. A failing club hides no other. */
+export function TournamentSections({ memberships }) {
+  const user = useUser();
+  const queries = useQueries(
+    'openTournaments',
+    memberships.map(({ clubId }) => ({ clubId })),
+  );
+  const ownRegistrations = useQuery('ownRegistrations', { userId: user.id }).data ?? [];
+  const { error, isLoading, retry } = combineQueries(...queries);
+  const tournaments = queries.flatMap(({ data }) => data ?? []);
+  const upcomingTournaments = selectUpcomingTournaments(tournaments, {
+    registeredTournamentIds: ownRegistrations.map(({ tournamentId }) => tournamentId),
+    maxCount: MAX_UPCOMING_COUNT,
+  });
+  const isEmpty = upcomingTournaments.length === 0;
+  const findClubName = ({ clubId }) =>
+    memberships.find((membership) => membership.clubId === clubId)?.clubName;
+
+  return (
+    <>
+      {tournaments.filter(isInProgress).map((tournament) => (
+        <LiveCard key={tournament.id} tournament={tournament} />
+      ))}
+      <SectionTitle icon="calendar-check" title="Coming up" />
+      {!isEmpty && (
+        <ListCard>
+          {upcomingTournaments.map((tournament) => (
+            <TournamentRow
+              key={tournament.id}
+              tournament={tournament}
+              clubName={memberships.length > 1 ? findClubName(tournament) : null}
+            />
+          ))}
+        </ListCard>
+      )}
+      {isEmpty && isLoading && <Skeleton rows={[162]} />}
+      {isEmpty && !isLoading && !error && <NothingScheduledCard />}
+      <RetryBanner error={error} onRetry={retry} />
+    </>
+  );
+}

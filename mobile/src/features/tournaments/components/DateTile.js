@@ -1,0 +1,29 @@
+import { formatDate } from '@feltnight/domain';
+import { View } from 'react-native';
+import { Text } from '../../../components/index.js';
+import { createStyles, radii } from '../../../theme/index.js';
+
+export function DateTile({ epochMs }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <Text variant="label" size={11} weight={700} color="accent" maxFontSizeMultiplier={1.2}>
+        {formatDate(epochMs, 'month')}
+      </Text>
+      <Text variant="heading" size={20} maxFontSizeMultiplier={1.2}>
+        {formatDate(epochMs, 'dayOfMonth')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    width: 48,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    backgroundColor: colors.raised,
+  },
+}));

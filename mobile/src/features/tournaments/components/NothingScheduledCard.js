@@ -1,0 +1,14 @@
+import { IconTile, ListCard, ListRow } from '../../../components/index.js';
+
+export function NothingScheduledCard() {
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="calendar-blank" size={44} />}
+        title="Nothing scheduled"
+        subtitle="The next tournament shows up here as soon as it's posted."
+        subtitleLineCount={3}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,79 @@
+import { formatOrdinal } from '@feltnight/domain';
+import { Button, Fill, IconTile, Row, ScreenFooter, Text } from '../../../components/index.js';
+import { useRegistration } from '../useRegistration.js';
+import { RetryBanner } from './RetryBanner.js';
+
+function StatusRow({ icon, tone, title, detail, children }) {
+  return (
+    <Row>
+      <IconTile icon={icon} tone={tone} size={44} />
+      <Fill>
+        <Text variant="strong" color={tone}>
+          {title}
+        </Text>
+        <Text variant="caption">{detail}</Text>
+      </Fill>
+      {children}
+    </Row>
+  );
+}
+
+function RegistrationControls({ registration, isLoading }) {
+  const { status, waitingPosition, isPending, isDisabled } = registration;
+  const buttonState = { isLoading: isPending || isLoading, disabled: isDisabled };
+  const secondaryProps = { variant: 'secondary', isCompact: true, ...buttonState };
+  if (status === 'registered') {
+    return (
+      <StatusRow icon="check-circle" tone="success" title="You're in" detail="Your seat is saved.">
+        <Button label="Unregister" {...secondaryProps} onPress={registration.unregister} />
+      </StatusRow>
+    );
+  }
+  if (status === 'waiting') {
+    return (
+      <StatusRow
+        icon="account-clock"
+        tone="warning"
+        title={`${formatOrdinal(waitingPosition)} in line`}
+        detail="We'll tell you when you get a seat."
+      >
+        <Button
+          label="Leave"
+          aria-label="Leave waiting list"
+          {...secondaryProps}
+          onPress={registration.leaveWaitingList}
+        />
+      </StatusRow>
+    );
+  }
+  if (status === 'closed' && !isLoading) {
+    return (
+      <StatusRow
+        icon="lock"
+        tone="warning"
+        title="Registration has closed"
+        detail="An organiser can still add you."
+      />
+    );
+  }
+  return (
+    <>
+      <Button label="Register" {...buttonState} onPress={registration.register} />
+      {isDisabled && (
+        <Text variant="caption" align="center">
+          You can register when you're back online.
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function RegistrationFooter({ tournament, registrationsQuery }) {
+  const registration = useRegistration(tournament, registrationsQuery.data);
+  return (
+    <ScreenFooter>
+      <RetryBanner error={registration.error} onRetry={registration.retry} />
+      <RegistrationControls registration={registration} isLoading={registrationsQuery.isLoading} />
+    </ScreenFooter>
+  );
+}

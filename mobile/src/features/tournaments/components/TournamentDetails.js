@@ -1,0 +1,82 @@
+import {
+  describeLevelDurations,
+  formatBuyIn,
+  formatNumber,
+  formatOrdinal,
+  formatPoints,
+} from '@feltnight/domain';
+import { useUser } from '@feltnight/state';
+import {
+  Badge,
+  Banner,
+  LevelTable,
+  ScreenContent,
+  SectionTitle,
+  Skeleton,
+  StatTile,
+  StatTileRow,
+} from '../../../components/index.js';
+import { PlayersCard } from './PlayersCard.js';
+import { RetryBanner } from './RetryBanner.js';
+import { TournamentHero } from './TournamentHero.js';
+
+const STATE_NOTICES = {
+  draft: { tone: 'warning', message: "Members can't see this until you publish it." },
+  cancelled: { tone: 'danger', message: 'This tournament was cancelled. It gives no points.' },
+};
+
+function describeOutcome(results, userId) {
+  const ownResult = results.find(({ playerId }) => playerId === userId);
+  const winnerText = `${results[0].displayName} won.`;
+  if (!ownResult) return winnerText;
+  const pointsText = `${formatPoints(ownResult.points)} points`;
+  if (ownResult.finishPosition === 1) return `You won, for ${pointsText}.`;
+  return `${winnerText} You finished ${formatOrdinal(ownResult.finishPosition)}, for ${pointsText}.`;
+}
+
+function PlayersSection({ tournament, registrationsQuery: { data, error, retry } }) {
+  if (data || tournament.results) {
+    return <PlayersCard tournament={tournament} registrations={data} />;
+  }
+  return error ? <RetryBanner error={error} onRetry={retry} /> : <Skeleton rows={[120]} />;
+}
+
+export function TournamentDetails({ tournament, registrationsQuery }) {
+  const user = useUser();
+  const { state, levels, results, startingStack, rebuyStack } = tournament;
+  const notice = STATE_NOTICES[state];
+  // An imported tournament has results but no structure.
+  const hasStructure = levels?.length > 0;
+  return (
+    <ScreenContent hasBottomBar>
+      <TournamentHero tournament={tournament} />
+      {notice && <Banner {...notice} />}
+      {results && (
+        <Banner tone="accent" icon="trophy" message={describeOutcome(results, user.id)} />
+      )}
+      <StatTileRow>
+        <StatTile label="Buy-in" value={formatBuyIn(tournament)} />
+        {hasStructure && <StatTile label="Stack" value={formatNumber(startingStack)} />}
+        {hasStructure && <StatTile label="Levels" value={describeLevelDurations(levels)} />}
+      </StatTileRow>
+      {!notice && (
+        <PlayersSection tournament={tournament} registrationsQuery={registrationsQuery} />
+      )}
+      {hasStructure && (
+        <>
+          <SectionTitle
+            icon="stairs-up"
+            title="Structure"
+            trailing={
+              <Badge
+                tone="neutral"
+                label={rebuyStack ? `Rebuy ${formatNumber(rebuyStack)} chips` : 'No rebuys'}
+              />
+            }
+          />
+          <LevelTable levels={levels} />
+        </>
+      )}
+    </ScreenContent>
+  );
+}
