@@ -1,1 +1,2 @@
-export {};
+export * from './notifications.js';
+export * from './recipients.js';

@@ -1,1 +1,2 @@
-export const chatOperations = {};
+export { chatOperations } from './operations.js';
+export { deleteMessageReports } from './reports.js';

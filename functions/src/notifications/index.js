@@ -1,3 +1,33 @@
-export function createNotificationTriggers() {
-  return {};
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { readSnapshot } from '../common/index.js';
+import { notifyOfMembershipChange } from './membershipNotifications.js';
+import { handleMessageChange } from './messageNotifications.js';
+import { notifyOfTournamentChange } from './tournamentNotifications.js';
+
+export { handleMessageChange, notifyOfMembershipChange, notifyOfTournamentChange };
+
+export function createNotificationTriggers(services) {
+  function createTrigger(onEvent, document, handleChange) {
+    return onEvent({ document, retry: true }, ({ id, data }) =>
+      handleChange(services, {
+        eventId: id,
+        before: readSnapshot(data.before),
+        after: readSnapshot(data.after),
+      }),
+    );
+  }
+
+  return {
+    handleMessageChange: createTrigger(onDocumentWritten, 'messages/{id}', handleMessageChange),
+    notifyOfTournamentChange: createTrigger(
+      onDocumentWritten,
+      'tournaments/{id}',
+      notifyOfTournamentChange,
+    ),
+    notifyOfMembershipChange: createTrigger(
+      onDocumentUpdated,
+      'memberships/{id}',
+      notifyOfMembershipChange,
+    ),
+  };
 }

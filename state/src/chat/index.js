@@ -1,1 +1,4 @@
-export {};
+export { outboxReducer } from './outboxSlice.js';
+export { useChat } from './useChat.js';
+export { useComposer, useOutbox } from './useOutbox.js';
+export { useUnreadLabel } from './useUnread.js';

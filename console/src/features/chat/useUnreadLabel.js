@@ -1,3 +1,1 @@
-export function useUnreadLabel() {
-  return null;
-}
+export { useUnreadLabel } from '@feltnight/state';

@@ -1,1 +1,1 @@
-export const outboxReducer = (state = {}) => state;
+export { outboxReducer } from '@feltnight/state';

@@ -1,0 +1,49 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { formatDate } from '../common/index.js';
+import { isUnreadMessage } from './unread.js';
+
+const MAX_GROUP_GAP_MS = 5 * 60_000;
+
+/** Merges pages that may overlap into one list, oldest message first. */
+export function mergeMessagePages(pages) {
+  const messagesById = new Map(pages.flat().map((message) => [message.id, message]));
+  return [...messagesById.values()].sort(
+    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
+  );
+}
+
+export function formatMessageDay(epochMs, nowMs) {
+  const dayCount = differenceInCalendarDays(nowMs, epochMs);
+  if (dayCount <= 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  return formatDate(epochMs, isSameYear(epochMs, nowMs) ? 'weekdayDate' : 'date');
+}
+
+/**
+ * Returns one row for each of `messages`, which are oldest first. While `hasOlderMessages`, the
+ * first row has no `dayLabel`, because its day may begin on a page that is not loaded.
+ */
+export function buildChatRows(messages, { userId, organiserIds, readAt, hasOlderMessages, nowMs }) {
+  const firstUnread = messages.find((message) => isUnreadMessage(message, { userId, readAt }));
+
+  return messages.map((message, index) => {
+    const previous = messages[index - 1];
+    const isFirstOfDay = previous
+      ? !isSameDay(previous.createdAt, message.createdAt)
+      : !hasOlderMessages;
+    const isFirstUnread = message === firstUnread;
+    const continuesGroup =
+      previous?.userId === message.userId &&
+      message.createdAt - previous.createdAt <= MAX_GROUP_GAP_MS;
+    return {
+      message,
+      dayLabel: isFirstOfDay ? formatMessageDay(message.createdAt, nowMs) : null,
+      isFirstUnread,
+      isFirstOfGroup: isFirstOfDay || isFirstUnread || !continuesGroup,
+      isOwn: message.userId === userId,
+      isFromOrganiser: organiserIds.includes(message.userId),
+    };
+  });
+}

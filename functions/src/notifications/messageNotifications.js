@@ -1,0 +1,32 @@
+import { buildMessageNotification } from '@feltnight/domain';
+import { deleteMessageReports } from '../chat/index.js';
+import { getDocument } from '../common/index.js';
+import { notifyMembers } from './notifyMembers.js';
+
+// A restored backup creates old messages again, and those are not news.
+const MAX_MESSAGE_AGE_MS = 3_600_000;
+
+const buildNotificationId = (message) => `message-${message.id}`;
+
+async function notifyOfMessage(services, messageId) {
+  // The event holds the message as it was written. It may have been deleted since.
+  const message = await getDocument(services.database.doc(`messages/${messageId}`));
+  if (!message || message.deleted) return;
+  await notifyMembers(services, {
+    notificationId: buildNotificationId(message),
+    clubId: message.clubId,
+    toggleName: 'notifyMessages',
+    buildNotification: (club) => buildMessageNotification(club, message),
+  });
+}
+
+/** Notifies the club of a new message, and removes the notifications and reports of a deleted one. */
+export async function handleMessageChange(services, { before, after }) {
+  if (!before) {
+    if (Date.now() - after.createdAt < MAX_MESSAGE_AGE_MS)
+      await notifyOfMessage(services, after.id);
+  } else if (!before.deleted && (!after || after.deleted)) {
+    await services.pushGateway.retractPushMessages(buildNotificationId(before));
+    await deleteMessageReports(services.database, before.id);
+  }
+}

@@ -1,0 +1,66 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { REHYDRATE } from 'redux-persist';
+import { receiveData } from '../queries/queriesSlice.js';
+import { clearSession } from '../session/sessionSlice.js';
+
+// An outgoing message has the fields of a stored one, a `status` of `sending`, `failed` or
+// `sent`, and a `failureReason`. It stays here until the chat's listener delivers the stored one.
+const initialState = { draftsByClubId: {}, outgoingMessages: [] };
+
+// A send cannot outlast the process, so one that was in progress has failed.
+function restoreOutgoingMessages(state, { payload }) {
+  if (!Array.isArray(payload?.outgoingMessages)) return;
+  state.outgoingMessages = payload.outgoingMessages
+    .filter(({ status }) => status !== 'sent')
+    .map((message) => ({ ...message, status: 'failed', failureReason: null }));
+}
+
+function deleteInactiveClubData(state, { payload: { queryName, entry } }) {
+  if (queryName !== 'ownMemberships') return;
+  const isActiveClub = (clubId) =>
+    entry.data.some((membership) => membership.clubId === clubId && membership.status === 'active');
+  state.outgoingMessages = state.outgoingMessages.filter(({ clubId }) => isActiveClub(clubId));
+  Object.keys(state.draftsByClubId)
+    .filter((clubId) => !isActiveClub(clubId))
+    .forEach((clubId) => delete state.draftsByClubId[clubId]);
+}
+
+const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    setDraft(state, { payload: { clubId, draft } }) {
+      state.draftsByClubId[clubId] = draft;
+    },
+    addOutgoingMessage(state, { payload: message }) {
+      state.outgoingMessages.push({ ...message, status: 'sending', failureReason: null });
+      delete state.draftsByClubId[message.clubId];
+    },
+    setOutgoingStatus(state, { payload: { messageId, status, failureReason = null } }) {
+      const message = state.outgoingMessages.find(({ id }) => id === messageId);
+      if (message) Object.assign(message, { status, failureReason });
+    },
+    removeOutgoingMessage(state, { payload: messageId }) {
+      state.outgoingMessages = state.outgoingMessages.filter(({ id }) => id !== messageId);
+    },
+    removeSentMessages(state) {
+      state.outgoingMessages = state.outgoingMessages.filter(({ status }) => status !== 'sent');
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(clearSession, () => initialState)
+      .addCase(REHYDRATE, restoreOutgoingMessages)
+      .addCase(receiveData, deleteInactiveClubData),
+});
+
+export const outboxReducer = outboxSlice.reducer;
+export const {
+  addOutgoingMessage,
+  removeOutgoingMessage,
+  removeSentMessages,
+  setDraft,
+  setOutgoingStatus,
+} = outboxSlice.actions;
+export const selectDraft = (state, clubId) => state.outbox.draftsByClubId[clubId] ?? '';
+export const selectOutgoingMessages = (state) => state.outbox.outgoingMessages;
