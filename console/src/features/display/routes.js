@@ -1,1 +1,7 @@
-export const displayRoutes = [];
+export const displayRoutes = [
+  {
+    area: 'fullScreen',
+    path: 'tournaments/:tournamentId/tv',
+    loadPage: async () => (await import('./pages/DisplayPage.jsx')).DisplayPage,
+  },
+];

@@ -2,6 +2,7 @@ import {
   formatBlinds,
   formatCountdown,
   formatOrdinal,
+  formatSeat,
   isSeated,
   summarizeEntrants,
 } from '@feltnight/domain';
@@ -15,9 +16,19 @@ import {
 } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card, Divider, Fill, Icon, LiveBadge, Row, Text } from '../../../components/index.js';
+import {
+  Banner,
+  Card,
+  Divider,
+  Fill,
+  Icon,
+  LiveBadge,
+  Row,
+  Text,
+} from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 import { useOwnRegistration } from '../useOwnRegistration.js';
+import { useSeatMove } from '../useSeatMove.js';
 
 function CardCountdown({ tournament }) {
   const clock = useClock(tournament);
@@ -55,6 +66,7 @@ export function LiveCard({ tournament }) {
   const params = { clubId: tournament.clubId, tournamentId: tournament.id };
   const { data: registrations, isStale } = useQuery('registrations', params);
   const ownRegistration = useOwnRegistration(registrations);
+  const seatMove = useSeatMove(ownRegistration);
   const clockLevel = useClockLevel(tournament);
   const { blindLevel } = clockLevel;
 
@@ -82,6 +94,14 @@ export function LiveCard({ tournament }) {
           )}
         </View>
       </View>
+      {seatMove && (
+        <Banner
+          tone="warning"
+          icon="swap-horizontal-bold"
+          message={`You've been moved to ${formatSeat(ownRegistration)}`}
+          style={styles.notice}
+        />
+      )}
       <Divider />
       <Row gap="sm" style={styles.footer}>
         <Fill>
@@ -125,6 +145,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
   },
   level: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   action: {
     paddingHorizontal: 10,

@@ -1,0 +1,55 @@
+.panel {
+  min-width: 0;
+  padding: 2.2em 2.8em;
+  border: max(1px, 0.1em) solid var(--color-border);
+  border-radius: 2.4em;
+  background: var(--surface);
+}
+
+.panel header {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 2em;
+  margin-bottom: 1em;
+  white-space: nowrap;
+}
+
+.panel header > :first-child {
+  color: var(--color-accent);
+  font-size: 3.2em;
+  font-weight: 800;
+}
+
+.panel header p {
+  color: var(--color-text-secondary);
+  font-size: 2em;
+  font-weight: 600;
+}
+
+.row {
+  display: flex;
+  align-items: baseline;
+  gap: 0.5em;
+  font-size: var(--row-size, 3.2em);
+  font-weight: 600;
+  line-height: 1.4;
+  white-space: nowrap;
+}
+
+.number {
+  min-width: 1.3em;
+  color: var(--color-text-secondary);
+  font-variant-numeric: tabular-nums;
+}
+
+.name {
+  flex: 1;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.detail {
+  color: var(--color-accent);
+  font-weight: 700;
+}

@@ -1,0 +1,33 @@
+import { useQuery, useServerTime } from '@feltnight/state';
+import { listSeatChanges } from '../listSeatChanges.js';
+import { usePageRotation } from '../usePageRotation.js';
+import classes from './ClockView.module.css';
+import { ListPanel, ListPanelRow } from './ListPanel.jsx';
+
+const EVENT_COUNT = 20;
+const EXPIRY_CHECK_INTERVAL_MS = 5000;
+const PAGE_SIZE = 9;
+
+/** Tells the room who has just been given a new seat. Renders nothing at other times. */
+export function SeatChangesPanel({ tournament, registrations }) {
+  const { data: events = [] } = useQuery('tournamentEvents', {
+    clubId: tournament.clubId,
+    tournamentId: tournament.id,
+    maxCount: EVENT_COUNT,
+  });
+  const nowMs = useServerTime(EXPIRY_CHECK_INTERVAL_MS);
+  const { isDraw, players } = listSeatChanges(events, registrations, nowMs);
+  const { pageItems, pageLabel } = usePageRotation(players, PAGE_SIZE);
+  if (players.length === 0) return null;
+  return (
+    <ListPanel
+      title={isDraw ? 'Seat draw' : 'Seat moves'}
+      caption={pageLabel}
+      className={classes.seatChanges}
+    >
+      {pageItems.map(({ id, displayName, tableNo, seatNo }) => (
+        <ListPanelRow key={id} name={displayName} detail={`Table ${tableNo}, seat ${seatNo}`} />
+      ))}
+    </ListPanel>
+  );
+}

@@ -1,0 +1,45 @@
+.row {
+  display: flex;
+  gap: 2em;
+}
+
+.tile {
+  flex: auto;
+  padding: 2.1em 2.8em;
+  border: max(1px, 0.1em) solid var(--color-border);
+  border-radius: 2.4em;
+  background: var(--surface);
+}
+
+.label {
+  color: var(--color-text-secondary);
+  font-size: 2em;
+  font-weight: 600;
+  letter-spacing: 0.08em;
+  text-transform: uppercase;
+  white-space: nowrap;
+}
+
+.value {
+  font-size: 5.4em;
+  font-weight: 700;
+}
+
+.value > * {
+  white-space: nowrap;
+}
+
+.value small {
+  color: var(--color-text-secondary);
+  font-size: 0.5em;
+}
+
+@media (orientation: portrait) {
+  .row {
+    flex-wrap: wrap;
+  }
+
+  .tile {
+    flex-basis: 40%;
+  }
+}

@@ -1,0 +1,92 @@
+import { describeError } from '@feltnight/domain';
+import { combineQueries, useClockAlerts, useConnectionMonitor, useQuery } from '@feltnight/state';
+import { Button } from '@mantine/core';
+import { useDocumentTitle, useIdle } from '@mantine/hooks';
+import { mdiAlertCircle, mdiCalendarRemove, mdiPencil } from '@mdi/js';
+import { useParams } from 'react-router';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { ClockView } from '../components/ClockView.jsx';
+import { BlockedSoundHint, DisplayControls } from '../components/DisplayControls.jsx';
+import { DisplayFrame, DisplayMessage, DisplaySkeleton } from '../components/DisplayFrame.jsx';
+import { ResultsView } from '../components/ResultsView.jsx';
+import { SeatDrawView } from '../components/SeatDrawView.jsx';
+import { useSound } from '../useSound.js';
+import { useWakeLock } from '../useWakeLock.js';
+
+const IDLE_TIMEOUT_MS = 4000;
+
+const MESSAGES = {
+  missing: {
+    icon: mdiCalendarRemove,
+    title: 'Tournament not found',
+    message: 'Open the TV display again from Run night.',
+  },
+  draft: {
+    icon: mdiPencil,
+    title: 'Not published yet',
+    message: 'Publish this tournament to show it here.',
+  },
+  cancelled: {
+    icon: mdiCalendarRemove,
+    title: 'Tournament cancelled',
+    message: 'It gives no points.',
+  },
+};
+
+function LiveView({ tournament, registrations, onAlert }) {
+  useClockAlerts(tournament, onAlert);
+  const View = tournament.state === 'scheduled' ? SeatDrawView : ClockView;
+  return <View tournament={tournament} registrations={registrations} />;
+}
+
+function DisplayBody({ query, onAlert }) {
+  if (query.error) {
+    return (
+      <DisplayMessage
+        icon={mdiAlertCircle}
+        title="That didn't load"
+        message={describeError(query.error)}
+      >
+        <Button onClick={query.retry}>Retry</Button>
+      </DisplayMessage>
+    );
+  }
+  if (!query.data) return <DisplaySkeleton />;
+  const [tournament, registrations] = query.data;
+  const message = MESSAGES[tournament?.state ?? 'missing'];
+  if (message) return <DisplayMessage {...message} />;
+  if (tournament.state === 'finished') return <ResultsView results={tournament.results} />;
+  return <LiveView tournament={tournament} registrations={registrations} onAlert={onAlert} />;
+}
+
+export function DisplayPage() {
+  const { tournamentId } = useParams();
+  const { id: clubId, name: clubName } = useClub();
+  const query = combineQueries(
+    useQuery('tournament', { tournamentId }),
+    useQuery('registrations', { clubId, tournamentId }),
+  );
+  const tournament = query.data?.[0];
+  const leagues = useQuery('leagues', tournament?.leagueId ? { clubId } : null);
+  const league = leagues.data?.find(({ id }) => id === tournament.leagueId);
+  const isConnected = useConnectionMonitor(query);
+  const isIdle = useIdle(IDLE_TIMEOUT_MS, { initialState: false });
+  const sound = useSound();
+  const title = tournament?.title ?? 'TV display';
+  useWakeLock();
+  useDocumentTitle(`${title} · Feltnight`);
+
+  const exitPath = buildClubPath(clubId, 'tournaments', tournamentId, 'run');
+  return (
+    <DisplayFrame
+      title={title}
+      subtitle={league ? `${clubName} · ${league.name}` : clubName}
+      isConnected={isConnected || !tournament}
+      isIdle={isIdle}
+      controls={<DisplayControls sound={sound} exitPath={exitPath} />}
+    >
+      <DisplayBody query={query} onAlert={sound.playAlert} />
+      {sound.isBlocked && <BlockedSoundHint />}
+    </DisplayFrame>
+  );
+}
