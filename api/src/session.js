@@ -7,7 +7,13 @@ import {
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { awaitRequest } from './requests.js';
 
+function readUser(user) {
+  return user && { id: user.uid, email: user.email, isEmailVerified: user.emailVerified };
+}
+
 export function createSessionApi({ auth, database }) {
+  let accountCreation = null;
+
   function createProfile({ displayName }) {
     const { uid, email } = auth.currentUser;
     return awaitRequest(
@@ -24,22 +30,31 @@ export function createSessionApi({ auth, database }) {
     );
   }
 
+  async function createUserWithProfile({ email, password, displayName }) {
+    await awaitRequest(createUserWithEmailAndPassword(auth, email, password));
+    await createProfile({ displayName });
+  }
+
   return {
     createProfile,
 
-    /** Calls `onChange` with `{ id, email, isEmailVerified }`, or null when signed out. */
+    /**
+     * Calls `onChange` with `{ id, email, isEmailVerified }`, or null when signed out. A user from
+     * `createAccount` is reported only once the write of their profile has settled.
+     */
     subscribeToUser: (onChange) =>
-      onIdTokenChanged(auth, (user) =>
-        onChange(user && { id: user.uid, email: user.email, isEmailVerified: user.emailVerified }),
-      ),
+      onIdTokenChanged(auth, async () => {
+        await Promise.allSettled([accountCreation]);
+        onChange(readUser(auth.currentUser));
+      }),
 
     async signIn({ email, password }) {
       await awaitRequest(signInWithEmailAndPassword(auth, email, password));
     },
 
-    async createAccount({ email, password, displayName }) {
-      await awaitRequest(createUserWithEmailAndPassword(auth, email, password));
-      await createProfile({ displayName });
+    createAccount(fields) {
+      accountCreation = createUserWithProfile(fields);
+      return accountCreation;
     },
 
     signOut: () => signOut(auth),

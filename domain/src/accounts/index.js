@@ -1,1 +1,4 @@
-export {};
+export * from './accountDeletion.js';
+export * from './accountSchemas.js';
+export * from './magicLinks.js';
+export * from './replaceIdentity.js';

@@ -1,7 +1,13 @@
-import { useServices, useUser } from '@feltnight/state';
+import { useAccountStage, useServices } from '@feltnight/state';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { MagicLinkListener } from '../features/auth/components/MagicLinkListener.js';
+import {
+  ChooseNameScreen,
+  ProfileLoadingScreen,
+} from '../features/auth/screens/ProfileSetupScreens.js';
+import { useDeferredLink } from '../features/auth/useDeferredLink.js';
 import { PushListener } from '../features/notifications/PushListener.js';
 import { useTheme } from '../theme/index.js';
 import { navigationRef } from './navigationRef.js';
@@ -9,10 +15,11 @@ import { signedInRoutes, signedOutRoutes } from './routes.js';
 
 const Stack = createNativeStackNavigator();
 
-function createLinking(webUrl) {
-  const linkedRoutes = [...signedOutRoutes, ...signedInRoutes].filter(({ link }) => link);
+function createLinking(webUrl, initialLink) {
+  const linkedRoutes = signedInRoutes.filter(({ link }) => link);
   return {
     prefixes: ['feltnight://', webUrl],
+    getInitialURL: () => initialLink,
     config: {
       initialRouteName: 'Main',
       screens: Object.fromEntries(linkedRoutes.map(({ name, link }) => [name, link])),
@@ -25,23 +32,42 @@ function createNavigationTheme({ isDark, colors }) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
-export function RootNavigator() {
-  const { webUrl } = useServices();
+function StackContainer({ routes, children, ...containerProps }) {
   const theme = useTheme();
-  const user = useUser();
-  const linking = useMemo(() => createLinking(webUrl), [webUrl]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
-      <Stack.Navigator
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={{ headerShown: false, orientation: 'portrait' }}
-      >
-        {(user ? signedInRoutes : signedOutRoutes).map(({ link, ...screenProps }) => (
+    <NavigationContainer theme={navigationTheme} {...containerProps}>
+      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
+        {routes.map(({ link, ...screenProps }) => (
           <Stack.Screen key={screenProps.name} {...screenProps} />
         ))}
       </Stack.Navigator>
-      {user && <PushListener />}
+      {children}
     </NavigationContainer>
+  );
+}
+
+function SignedInNavigator({ initialLink }) {
+  const { webUrl } = useServices();
+  const linking = useMemo(() => createLinking(webUrl, initialLink), [webUrl, initialLink]);
+  return (
+    <StackContainer ref={navigationRef} routes={signedInRoutes} linking={linking}>
+      <PushListener />
+    </StackContainer>
+  );
+}
+
+/** Only the signed-in navigator handles deep links, so one that arrives earlier waits for it. */
+export function RootNavigator() {
+  const stage = useAccountStage();
+  const deferredLink = useDeferredLink(stage === 'ready');
+  return (
+    <>
+      {stage === 'signedOut' && <StackContainer routes={signedOutRoutes} />}
+      {stage === 'loadingProfile' && <ProfileLoadingScreen />}
+      {stage === 'missingProfile' && <ChooseNameScreen />}
+      {stage === 'ready' && <SignedInNavigator initialLink={deferredLink} />}
+      <MagicLinkListener />
+    </>
   );
 }

@@ -1,3 +1,7 @@
+import { RequestLinkScreen } from './screens/RequestLinkScreen.js';
 import { SignInScreen } from './screens/SignInScreen.js';
 
-export const authRoutes = [{ name: 'SignIn', component: SignInScreen, link: 'sign-in' }];
+export const authRoutes = [
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'RequestLink', component: RequestLinkScreen },
+];

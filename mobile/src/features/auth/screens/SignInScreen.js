@@ -1,39 +1,78 @@
-import { describeError } from '@feltnight/domain';
+import { createAccountSchema, describeError, signInSchema } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import {
-  Banner,
-  Button,
-  Card,
-  FormTextField,
-  Logo,
-  Screen,
-  ScreenContent,
-  Stack,
-  Wordmark,
-} from '../../../components/index.js';
+import { Banner, Button, Card, SegmentedControl, Stack } from '../../../components/index.js';
+import { EmailField, NameField, PasswordField } from '../components/AccountFields.js';
+import { AuthFrame } from '../components/AuthFrame.js';
+import { LegalLinks } from '../components/LegalLinks.js';
 
-export function SignInScreen() {
-  const signIn = useRequest(useApi().signIn);
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '', password: '' } });
+const MODE_OPTIONS = [
+  { value: 'signIn', label: 'Sign in' },
+  { value: 'createAccount', label: 'Create account' },
+];
+
+export function SignInScreen({ navigation }) {
+  const api = useApi();
+  const [mode, setMode] = useState('signIn');
+  const isNewAccount = mode === 'createAccount';
+  const request = useRequest(isNewAccount ? api.createAccount : api.signIn);
+  const { control, getValues, handleSubmit, reset, setFocus } = useForm({
+    defaultValues: { displayName: '', email: '', password: '' },
+    resolver: yupResolver(isNewAccount ? createAccountSchema : signInSchema),
+  });
+  const submitForm = handleSubmit((fields) => request.execute(fields));
+
+  function changeMode(nextMode) {
+    setMode(nextMode);
+    reset(getValues());
+    request.clearError();
+  }
+
+  function buildNextKeyProps(nextField) {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(nextField),
+    };
+  }
+
+  function openLinkRequest(purpose) {
+    navigation.navigate('RequestLink', { purpose, email: getValues('email') });
+  }
+
   return (
-    <Screen isOffline={signIn.error?.code === 'offline'}>
-      <ScreenContent>
-        <Logo />
-        <Wordmark />
-        <Card>
-          <Stack>
-            <FormTextField control={control} name="email" label="E-mail" icon="email-outline" />
-            <FormTextField control={control} name="password" label="Password" secureTextEntry />
-            {signIn.error && <Banner message={describeError(signIn.error)} />}
+    <AuthFrame error={request.error}>
+      <Card>
+        <Stack>
+          <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={changeMode} />
+          {isNewAccount && <NameField control={control} {...buildNextKeyProps('email')} />}
+          <EmailField control={control} {...buildNextKeyProps('password')} />
+          <PasswordField control={control} isNew={isNewAccount} onSubmitEditing={submitForm} />
+          {request.error && <Banner message={describeError(request.error)} />}
+          <Button
+            label={isNewAccount ? 'Create account' : 'Sign in'}
+            isLoading={request.isPending}
+            onPress={submitForm}
+          />
+          <Button
+            label="Send me a link instead"
+            icon="email-fast-outline"
+            variant="secondary"
+            onPress={() => openLinkRequest('signIn')}
+          />
+          {!isNewAccount && (
             <Button
-              label="Sign in"
-              isLoading={signIn.isPending}
-              onPress={handleSubmit(signIn.execute)}
+              label="Forgot your password?"
+              variant="plain"
+              isCompact
+              onPress={() => openLinkRequest('resetPassword')}
             />
-          </Stack>
-        </Card>
-      </ScreenContent>
-    </Screen>
+          )}
+        </Stack>
+      </Card>
+      <LegalLinks />
+    </AuthFrame>
   );
 }

@@ -1,0 +1,58 @@
+import { describeSentMagicLink, sendMagicLinkSchema } from '@feltnight/domain';
+import { useMagicLinkRequest } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Button, Stack } from '@mantine/core';
+import { useForm } from 'react-hook-form';
+import { useLocation } from 'react-router';
+import { Banner } from '../../../components/index.js';
+import { EmailField } from '../components/AccountFields.jsx';
+import { AuthFrame } from '../components/AuthFrame.jsx';
+
+const TEXTS = {
+  signIn: {
+    title: 'Sign in with a link',
+    message: "No password needed. We'll send a link that signs you in, or creates your account.",
+  },
+  resetPassword: {
+    title: 'Reset your password',
+    message: "We'll send a link that signs you in and lets you choose a new password.",
+  },
+};
+
+export function RequestLinkPage({ purpose, email, onBack }) {
+  const { pathname, search } = useLocation();
+  const request = useMagicLinkRequest();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { email, purpose, returnPath: pathname + search },
+    resolver: yupResolver(sendMagicLinkSchema),
+  });
+  return (
+    <AuthFrame {...TEXTS[purpose]} error={request.error}>
+      <Stack
+        component="form"
+        gap="sm"
+        noValidate
+        onSubmit={handleSubmit((fields) => request.execute(fields))}
+      >
+        <EmailField control={control} autoFocus />
+        {request.error && <Banner tone="danger">{request.errorMessage}</Banner>}
+        {request.sentEmail && !request.error && (
+          <Banner tone="success" style={{ overflowWrap: 'anywhere' }}>
+            {describeSentMagicLink(request.sentEmail)}
+          </Banner>
+        )}
+        <Button
+          type="submit"
+          mt={4}
+          variant={request.sentEmail ? 'default' : 'filled'}
+          loading={request.isPending}
+        >
+          {request.sentEmail ? 'Send again' : 'Send link'}
+        </Button>
+        <Button variant="subtle" onClick={onBack}>
+          Back to sign-in
+        </Button>
+      </Stack>
+    </AuthFrame>
+  );
+}

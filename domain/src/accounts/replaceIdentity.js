@@ -1,0 +1,42 @@
+export const FORMER_PLAYER_NAME = 'Former player';
+
+const ID_FIELD_PATTERN = /(player|user|actor|reporter)Ids?$/i;
+const ID_MAP_FIELD_PATTERN = /ByPlayerId$/;
+
+// Pairs of an id field and the field that holds a copy of that person's name.
+const NAME_FIELDS = [
+  ['playerId', 'displayName'],
+  ['userId', 'displayName'],
+  ['actorId', 'actorName'],
+];
+
+function isPlainObject(value) {
+  return Boolean(value) && Object.getPrototypeOf(value) === Object.prototype;
+}
+
+/**
+ * Returns a copy of `document` in which every reference to `fromId`, at any depth, holds the id
+ * and name of `identity` (`{ playerId, userId, displayName }`). Timestamps are kept as they are.
+ */
+export function replaceIdentity(document, fromId, identity) {
+  const replaceId = (id) => (id === fromId ? identity.playerId : id);
+
+  function replaceValue(field, value) {
+    if (Array.isArray(value)) return value.map((element) => replaceValue(field, element));
+    if (!isPlainObject(value)) return ID_FIELD_PATTERN.test(field) ? replaceId(value) : value;
+    if (!ID_MAP_FIELD_PATTERN.test(field)) return replaceIdentity(value, fromId, identity);
+    return Object.fromEntries(Object.entries(value).map(([id, entry]) => [replaceId(id), entry]));
+  }
+
+  const copy = Object.fromEntries(
+    Object.entries(document).map(([field, value]) => [field, replaceValue(field, value)]),
+  );
+  for (const [idField, nameField] of NAME_FIELDS) {
+    if (document[idField] === fromId && nameField in document) {
+      copy[nameField] = identity.displayName;
+    }
+  }
+  // Beside `playerId`, `userId` is the player's account: null for a guest or a former player.
+  if (document.playerId === fromId && 'userId' in document) copy.userId = identity.userId;
+  return copy;
+}

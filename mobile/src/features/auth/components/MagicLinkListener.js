@@ -1,0 +1,98 @@
+import {
+  describeError,
+  describePasswordOffer,
+  isConnectionError,
+  MAGIC_LINK_LIFETIME_MIN,
+  parseMagicLinkToken,
+} from '@feltnight/domain';
+import { useApi, useRequest } from '@feltnight/state';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ActivityIndicator, Linking } from 'react-native';
+import { Banner, Button, Dialog, useToast } from '../../../components/index.js';
+import { navigationRef } from '../../../navigation/navigationRef.js';
+import { useTheme } from '../../../theme/index.js';
+import { NewPasswordDialog } from './NewPasswordDialog.js';
+
+function FailureDialog({ error, onRetry, onClose }) {
+  return (
+    <Dialog
+      icon="link-variant-off"
+      tone="danger"
+      title="That link didn't work"
+      message={`A link works once, for ${MAGIC_LINK_LIFETIME_MIN} minutes.`}
+      onClose={onClose}
+    >
+      <Banner message={describeError(error)} />
+      {isConnectionError(error) && <Button label="Retry" icon="refresh" onPress={onRetry} />}
+      <Button label="Close" variant="secondary" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+function DeletionDialog({ onClose }) {
+  function openDeletion() {
+    onClose();
+    if (navigationRef.isReady())
+      navigationRef.navigate('DeleteAccount', { confirmedAt: Date.now() });
+  }
+  return (
+    <Dialog
+      icon="shield-check"
+      title="Thanks, we know it's you"
+      message="You can now delete your account."
+      onClose={onClose}
+    >
+      <Button label="Continue" onPress={openDeletion} />
+      <Button label="Keep my account" variant="secondary" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+function ExchangeDialog({ token, onClose }) {
+  const { colors } = useTheme();
+  const showToast = useToast();
+  const request = useRequest(useApi().redeemMagicLink);
+  const [outcome, setOutcome] = useState(null);
+
+  async function redeemLink() {
+    const { isSuccess, value } = await request.execute(token);
+    if (!isSuccess) return;
+    if (value.purpose === 'verifyAddress') showToast('Your address is confirmed.');
+    if (value.purpose === 'deleteAccount' || describePasswordOffer(value)) setOutcome(value);
+    else onClose();
+  }
+  const handleMount = useEffectEvent(redeemLink);
+  useEffect(() => {
+    handleMount();
+  }, []);
+
+  if (request.error)
+    return <FailureDialog error={request.error} onRetry={redeemLink} onClose={onClose} />;
+  if (outcome?.purpose === 'deleteAccount') return <DeletionDialog onClose={onClose} />;
+  if (outcome)
+    return <NewPasswordDialog message={describePasswordOffer(outcome)} onClose={onClose} />;
+  return (
+    <Dialog
+      icon="email-check"
+      title="Checking your link"
+      message="This takes a moment."
+      onClose={() => {}}
+    >
+      <ActivityIndicator aria-label="Loading" color={colors.accent} />
+    </Dialog>
+  );
+}
+
+/** Redeems each magic link that opens the app, in a dialog above whichever screen is showing. */
+export function MagicLinkListener() {
+  const [token, setToken] = useState(null);
+
+  useEffect(() => {
+    const handleUrl = (url) => setToken((current) => parseMagicLinkToken(url) ?? current);
+    Linking.getInitialURL().then(handleUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  }, []);
+
+  return token && <ExchangeDialog key={token} token={token} onClose={() => setToken(null)} />;
+}

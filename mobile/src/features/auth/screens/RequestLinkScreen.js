@@ -1,0 +1,81 @@
+import { describeSentMagicLink, sendMagicLinkSchema } from '@feltnight/domain';
+import { useMagicLinkRequest } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  ScreenContent,
+  ScreenHeader,
+  Stack,
+  Text,
+  useToast,
+} from '../../../components/index.js';
+import { EmailField } from '../components/AccountFields.js';
+
+const TEXTS = {
+  signIn: {
+    title: 'Sign in with a link',
+    message: "No password needed. We'll send a link that signs you in, or creates your account.",
+  },
+  resetPassword: {
+    title: 'Reset your password',
+    message: "We'll send a link that signs you in and lets you choose a new password.",
+  },
+};
+
+export function RequestLinkScreen({ route }) {
+  const { purpose, email } = route.params;
+  const request = useMagicLinkRequest();
+  const showToast = useToast();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { email, purpose },
+    resolver: yupResolver(sendMagicLinkSchema),
+  });
+  const submitForm = handleSubmit(async (fields) => {
+    const { isSuccess } = await request.execute(fields);
+    if (isSuccess && request.sentEmail) showToast('We sent another link.');
+  });
+  const errorBanner = request.error && <Banner message={request.errorMessage} />;
+
+  return (
+    <Screen isOffline={request.error?.code === 'offline'}>
+      <ScreenHeader title={TEXTS[purpose].title} />
+      <ScreenContent>
+        {request.sentEmail ? (
+          <EmptyState
+            icon="email"
+            title="Check your inbox"
+            message={describeSentMagicLink(request.sentEmail)}
+          >
+            {errorBanner}
+            <Button
+              label="Send again"
+              variant="secondary"
+              isLoading={request.isPending}
+              onPress={submitForm}
+            />
+            <Button label="Use another address" variant="plain" onPress={request.clearSentEmail} />
+          </EmptyState>
+        ) : (
+          <Card>
+            <Stack>
+              <Text color="textSecondary">{TEXTS[purpose].message}</Text>
+              <EmailField
+                control={control}
+                autoFocus={!email}
+                enterKeyHint="send"
+                onSubmitEditing={submitForm}
+              />
+              {errorBanner}
+              <Button label="Send link" isLoading={request.isPending} onPress={submitForm} />
+            </Stack>
+          </Card>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
