@@ -15,6 +15,7 @@ import {
 import { Link, NavLink, Outlet } from 'react-router';
 import { Badge, Icon, OfflineBar, PlayerLabel, Wordmark } from '../components/index.js';
 import { useUnreadLabel } from '../features/chat/useUnreadLabel.js';
+import { CommandQueueProvider } from '../features/control/queue/CommandQueueProvider.jsx';
 import { buildClubPath, useClub } from './clubContext.js';
 import classes from './ClubShell.module.css';
 import { ClubSwitcher } from './ClubSwitcher.jsx';
@@ -111,7 +112,9 @@ export function ClubShell() {
       <AppShell.Main>
         <Box maw={1400} mx="auto">
           <OfflineBar mb="sm" />
-          <Outlet />
+          <CommandQueueProvider>
+            <Outlet />
+          </CommandQueueProvider>
         </Box>
       </AppShell.Main>
     </AppShell>

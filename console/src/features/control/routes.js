@@ -1,1 +1,7 @@
-export const controlRoutes = [];
+export const controlRoutes = [
+  {
+    area: 'club',
+    path: 'tournaments/:tournamentId/run',
+    loadPage: async () => (await import('./pages/TournamentControlPage.jsx')).TournamentControlPage,
+  },
+];

@@ -1,5 +1,6 @@
 import { formatCount, formatOrdinal, formatSeat } from '@feltnight/domain';
 
+const MAX_NAMED_MOVE_COUNT = 9;
 const UNKNOWN_PLAYER_NAME = 'A player';
 
 function describeLevel({ levelNumber, isBreak }) {
@@ -7,12 +8,14 @@ function describeLevel({ levelNumber, isBreak }) {
 }
 
 function describeMoves({ moves }, getName) {
-  const movedPlayers = moves.map((move) =>
+  if (moves.length === 0) return 'Seats unchanged';
+  if (moves.length > MAX_NAMED_MOVE_COUNT) return `${moves.length} players moved`;
+  const descriptions = moves.map((move) =>
     move.tableNo
       ? `${getName(move.playerId)} moved to ${formatSeat(move)}`
       : `${getName(move.playerId)} left their seat`,
   );
-  return moves.length > 5 ? `${moves.length} players moved` : movedPlayers.join('; ');
+  return descriptions.join('; ');
 }
 
 function describeCorrection({ changes, fromLeagueId, toLeagueId }, getName) {

@@ -1,0 +1,80 @@
+import { formatBlinds, formatCountdown, formatNumber } from '@feltnight/domain';
+import { useClock, useClockLevel } from '@feltnight/state';
+import { Progress, Text } from '@mantine/core';
+import { Panel } from '../../../components/index.js';
+import { getColor } from '../../../theme/theme.js';
+import { useControl } from '../hooks/controlContext.js';
+import { ClockControls } from './ClockControls.jsx';
+import classes from './ClockPanel.module.css';
+
+function Countdown({ tournament }) {
+  const { remainingSec, remainingFraction } = useClock(tournament);
+  return (
+    <>
+      <div
+        role="timer"
+        className={`${classes.countdown} tabular`}
+        data-final-minute={remainingSec <= 60 || undefined}
+      >
+        {formatCountdown(remainingSec)}
+      </div>
+      <Progress
+        aria-label="Time left in the level"
+        value={remainingFraction * 100}
+        color={getColor(tournament.state === 'paused' ? 'paused' : 'primary')}
+        bg={getColor('raised')}
+        size={6}
+        mt={6}
+      />
+    </>
+  );
+}
+
+function BreakCountdown({ tournament }) {
+  const { breakInSec, isBreak } = useClock(tournament);
+  if (breakInSec === null || isBreak) return null;
+  return (
+    <>
+      {' · '}
+      <span style={{ whiteSpace: 'nowrap' }}>Break in {formatCountdown(breakInSec)}</span>
+    </>
+  );
+}
+
+function describeNextLevel(nextBlindLevel) {
+  if (!nextBlindLevel) return 'The last level repeats';
+  const ante = nextBlindLevel.ante > 0 ? `, ante ${formatNumber(nextBlindLevel.ante)}` : '';
+  return `Next ${formatBlinds(nextBlindLevel)}${ante}`;
+}
+
+export function ClockPanel({ controls = <ClockControls /> }) {
+  const { tournament } = useControl();
+  const { level, levelNumber, isBreak, blindLevel, nextBlindLevel } = useClockLevel(tournament);
+  return (
+    <Panel aria-label="Clock" mb="md" className={classes.panel} data-state={tournament.state}>
+      <div className={classes.time}>
+        <Text component="div" className="label" fz="xs" fw={600} c={getColor('accent')}>
+          {isBreak ? 'Break' : `Level ${levelNumber}`}
+        </Text>
+        <Countdown tournament={tournament} />
+      </div>
+      <div className={classes.blinds}>
+        <div className="label">{isBreak ? 'Blinds after the break' : 'Blinds'}</div>
+        <div className={classes.blindFigures}>
+          {formatBlinds(blindLevel)}{' '}
+          {blindLevel.ante > 0 && (
+            <Text span fz={20} fw={700} c={getColor('accent')} style={{ whiteSpace: 'nowrap' }}>
+              Ante {formatNumber(blindLevel.ante)}
+            </Text>
+          )}
+        </div>
+        <Text c="dimmed">
+          {level.note && `${level.note} · `}
+          {describeNextLevel(nextBlindLevel)}
+          <BreakCountdown tournament={tournament} />
+        </Text>
+      </div>
+      <div className={classes.controls}>{controls}</div>
+    </Panel>
+  );
+}

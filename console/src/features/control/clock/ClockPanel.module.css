@@ -1,0 +1,68 @@
+.panel {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px 32px;
+}
+
+.time {
+  flex: 1 0 100%;
+}
+
+.countdown {
+  font-size: 72px;
+  font-weight: 700;
+  letter-spacing: -0.02em;
+  line-height: 1;
+}
+
+.panel[data-state='paused'] .countdown,
+.countdown[data-final-minute] {
+  color: var(--color-warning);
+}
+
+.blinds {
+  flex: 1 1 240px;
+  min-width: 0;
+}
+
+.blindFigures {
+  font-size: 32px;
+  font-weight: 700;
+  line-height: 1.2;
+}
+
+.controls {
+  flex: 1 0 100%;
+}
+
+.adjustments {
+  display: grid;
+  grid-template-columns: repeat(4, auto) 44px;
+  gap: 6px;
+}
+
+.adjustments > button {
+  padding-inline: 0;
+}
+
+@container page (min-width: 660px) {
+  .time {
+    flex: 0 0 auto;
+    min-width: 236px;
+  }
+
+  .countdown {
+    font-size: 88px;
+  }
+
+  .blindFigures {
+    font-size: 40px;
+  }
+}
+
+@container page (min-width: 960px) {
+  .controls {
+    flex: 0 0 339px;
+  }
+}

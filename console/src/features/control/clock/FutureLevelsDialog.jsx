@@ -1,0 +1,93 @@
+import { levelsSchema } from '@feltnight/domain';
+import { useClockLevel } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Button, Modal, Text } from '@mantine/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { array, object } from 'yup';
+import { Banner, requestConfirmation, showSuccess } from '../../../components/index.js';
+import { LevelsEditor } from '../../structures/components/LevelsEditor.jsx';
+import { DialogActions } from '../components/DialogActions.jsx';
+import { useControl } from '../hooks/controlContext.js';
+
+// The command checks the rules of the whole structure, which includes the levels already played.
+const formSchema = object({ levels: array(levelsSchema.innerType) });
+
+/** Edits the levels after the one that is on the clock when the dialog mounts. */
+export function FutureLevelsDialog({ onClose }) {
+  const { tournament, isConnected, sendCommand } = useControl();
+  const clock = useClockLevel(tournament);
+  const [expectedClock, setExpectedClock] = useState(clock);
+  const readFormValues = () => ({ levels: tournament.levels.slice(clock.levelIndex + 1) });
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: yupResolver(formSchema),
+    defaultValues: readFormValues(),
+  });
+  const { isDirty } = formState;
+  const hasLevelChanged = clock.levelIndex !== expectedClock.levelIndex;
+
+  function reloadLevels() {
+    setExpectedClock(clock);
+    reset(readFormValues());
+  }
+
+  function saveLevels({ levels }) {
+    const expectedLevelIndex = expectedClock.levelIndex;
+    if (!sendCommand({ type: 'updateFutureLevels', expectedLevelIndex, levels })) return;
+    showSuccess('Later levels changed.');
+    onClose();
+  }
+
+  async function requestClose() {
+    const isConfirmed =
+      !isDirty ||
+      (await requestConfirmation({
+        title: 'Close without saving?',
+        message: 'Your changes to the later levels will be lost.',
+        confirmLabel: 'Discard changes',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (isConfirmed) onClose();
+  }
+
+  return (
+    <Modal
+      opened
+      onClose={requestClose}
+      closeOnEscape={!isDirty}
+      title="Edit later levels"
+      size={860}
+      zIndex={190}
+    >
+      <form noValidate onSubmit={handleSubmit(saveLevels)}>
+        <Text size="sm" c="dimmed" mb="sm">
+          This changes {tournament.title} only. The club&apos;s blind structure stays as it is.
+        </Text>
+        <LevelsEditor
+          control={control}
+          name="levels"
+          firstLevelNumber={expectedClock.levelNumber + 1}
+        />
+        {hasLevelChanged && (
+          <Banner
+            tone="warning"
+            mt="sm"
+            action={
+              <Button variant="default" onClick={reloadLevels}>
+                Reload levels
+              </Button>
+            }
+          >
+            The clock has moved to another level, so this list can&apos;t be saved.
+          </Banner>
+        )}
+        <DialogActions onCancel={requestClose}>
+          <Button type="submit" disabled={!isConnected || hasLevelChanged}>
+            Save levels
+          </Button>
+        </DialogActions>
+      </form>
+    </Modal>
+  );
+}

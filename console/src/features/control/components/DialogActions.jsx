@@ -1,0 +1,23 @@
+import { Button, Group } from '@mantine/core';
+import { getColor } from '../../../theme/theme.js';
+
+/** Cancel beside the main button `children`. It stays in view while a long dialog scrolls. */
+export function DialogActions({ onCancel, children }) {
+  return (
+    <Group
+      justify="flex-end"
+      gap="xs"
+      pos="sticky"
+      bottom={0}
+      py="md"
+      mb="calc(var(--mantine-spacing-lg) * -1)"
+      bg={getColor('card')}
+      style={{ zIndex: 2 }}
+    >
+      <Button variant="default" onClick={onCancel}>
+        Cancel
+      </Button>
+      {children}
+    </Group>
+  );
+}

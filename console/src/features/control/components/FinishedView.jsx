@@ -1,0 +1,106 @@
+import { formatBuyInTotal, formatOrdinal, formatPoints, sumBy } from '@feltnight/domain';
+import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { mdiCrown } from '@mdi/js';
+import { Link } from 'react-router';
+import {
+  Avatar,
+  Icon,
+  Panel,
+  PlayerLabel,
+  requestConfirmation,
+  StatTile,
+} from '../../../components/index.js';
+import { buildClubPath } from '../../../navigation/clubContext.js';
+import { getColor } from '../../../theme/theme.js';
+import { useControl } from '../hooks/controlContext.js';
+import { ControlHeader } from './ControlHeader.jsx';
+import { LatestEventsPanel } from './LatestEventsPanel.jsx';
+import classes from './Rows.module.css';
+
+const LISTED_RESULT_COUNT = 5;
+
+function WinnerPanel() {
+  const { tournament, undoableEvents, isConnected, sendCommand } = useControl();
+  const [winner] = tournament.results;
+  const canReopen = undoableEvents.length === 0 && !tournament.importId;
+
+  async function undoFinish() {
+    const isConfirmed = await requestConfirmation({
+      title: `Reopen ${tournament.title}?`,
+      message: 'Play goes on, and its points leave the standings until you finish it again.',
+      confirmLabel: 'Reopen',
+    });
+    if (isConfirmed) sendCommand({ type: 'reopenTournament' });
+  }
+
+  return (
+    <Panel
+      py={40}
+      bd={`1px solid ${getColor('accentBorder')}`}
+      bg={`radial-gradient(circle at 50% 0, ${getColor('accentTint')}, ${getColor('card')} 70%)`}
+    >
+      <Stack align="center" gap={4} ta="center">
+        <Icon path={mdiCrown} size={44} color="accent" />
+        <Avatar displayName={winner.displayName} size={88} />
+        <Title order={2} fz={40} fw={800} mt="xs" style={{ overflowWrap: 'anywhere' }}>
+          {winner.displayName} wins
+        </Title>
+        <Text c="dimmed">{formatPoints(winner.points)} points</Text>
+        <Group justify="center" gap="xs" mt="md">
+          <Button
+            component={Link}
+            to={buildClubPath(tournament.clubId, 'tournaments', tournament.id, 'results')}
+          >
+            See the results
+          </Button>
+          {canReopen && (
+            <Button variant="default" disabled={!isConnected} onClick={undoFinish}>
+              Undo: finish
+            </Button>
+          )}
+        </Group>
+      </Stack>
+    </Panel>
+  );
+}
+
+function TopResultsPanel({ results }) {
+  return (
+    <Panel title="Top finishers" pb="xs">
+      <ol className={classes.list}>
+        {results.slice(0, LISTED_RESULT_COUNT).map((result) => (
+          <li key={result.playerId} className={classes.row}>
+            <Text w={36} flex="none" c="dimmed" fw={600}>
+              {formatOrdinal(result.finishPosition)}
+            </Text>
+            <PlayerLabel displayName={result.displayName} flex={1} />
+            <Text fw={700} className="tabular">
+              {formatPoints(result.points)}
+            </Text>
+          </li>
+        ))}
+      </ol>
+    </Panel>
+  );
+}
+
+export function FinishedView() {
+  const { tournament } = useControl();
+  const buyInCount = sumBy(tournament.results, ({ buyIns }) => buyIns);
+  return (
+    <>
+      <ControlHeader />
+      <Stack>
+        <WinnerPanel />
+        <SimpleGrid cols={2}>
+          <StatTile label="Entrants" value={tournament.results.length} />
+          <StatTile label="Buy-ins" value={formatBuyInTotal(tournament, buyInCount)} />
+        </SimpleGrid>
+        <SimpleGrid cols={{ base: 1, sm: 2 }}>
+          <TopResultsPanel results={tournament.results} />
+          <LatestEventsPanel />
+        </SimpleGrid>
+      </Stack>
+    </>
+  );
+}

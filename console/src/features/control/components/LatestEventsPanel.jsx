@@ -1,0 +1,67 @@
+import { Button, Modal } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Badge, Panel, QueryState } from '../../../components/index.js';
+import { describeEvent } from '../events/describeEvent.js';
+import { buildUndoCommand } from '../events/listUndoableEvents.js';
+import { useControl } from '../hooks/controlContext.js';
+import { EventList } from './EventList.jsx';
+import { EventLog } from './EventLog.jsx';
+import { SingleClickButton } from './SingleClickButton.jsx';
+
+const LATEST_EVENT_COUNT = 4;
+
+function EventAction({ event }) {
+  const { registrations, undoableEvents, delayedEntries, sendCommand } = useControl();
+  const isDelayed = delayedEntries.some(({ commandId }) => commandId === event.id);
+  const isUndoable = undoableEvents.some(({ id }) => id === event.id);
+  return (
+    <>
+      {isDelayed && <Badge tone="warning">Waiting</Badge>}
+      {isUndoable && (
+        <SingleClickButton
+          variant="subtle"
+          px="sm"
+          flex="none"
+          aria-label={`Undo “${describeEvent(event, registrations)}”`}
+          onClick={() => sendCommand(buildUndoCommand(event))}
+        >
+          Undo
+        </SingleClickButton>
+      )}
+    </>
+  );
+}
+
+export function LatestEventsPanel(props) {
+  const { tournament, registrations, events, eventsQuery } = useControl();
+  const [isLogOpen, logDialog] = useDisclosure();
+  const listProps = {
+    tournament,
+    registrations,
+    renderAction: (event) => <EventAction event={event} />,
+  };
+  return (
+    <Panel
+      title="Latest"
+      actions={
+        events.length > LATEST_EVENT_COUNT && (
+          <Button variant="subtle" px="sm" my={-10} onClick={logDialog.open}>
+            Full log
+          </Button>
+        )
+      }
+      pb="xs"
+      {...props}
+    >
+      <QueryState
+        query={events.length > 0 ? { data: events } : eventsQuery}
+        skeletonHeights={[36, 36]}
+      >
+        {() => <EventList {...listProps} events={events.slice(0, LATEST_EVENT_COUNT)} />}
+      </QueryState>
+      <Modal opened={isLogOpen} onClose={logDialog.close} title="Full log" size="lg">
+        <EventLog {...listProps} />
+      </Modal>
+    </Panel>
+  );
+}

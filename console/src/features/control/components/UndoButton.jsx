@@ -1,0 +1,30 @@
+import { mdiUndo } from '@mdi/js';
+import { Icon } from '../../../components/index.js';
+import { describeUndo } from '../events/describeEvent.js';
+import { buildUndoCommand } from '../events/listUndoableEvents.js';
+import { useControl } from '../hooks/controlContext.js';
+import { useShortcuts } from '../hooks/useShortcuts.js';
+import { isDeferrable } from '../queue/createCommandQueue.js';
+import classes from './ControlLayout.module.css';
+import { SingleClickButton } from './SingleClickButton.jsx';
+
+/** Undoes the newest event that can be undone, and names it. Renders nothing without one. */
+export function UndoButton() {
+  const { undoableEvents, registrations, isConnected, sendCommand } = useControl();
+  const [event] = undoableEvents;
+  const isEnabled = Boolean(event) && (isConnected || isDeferrable(event.undoCommand));
+  const undoEvent = () => sendCommand(buildUndoCommand(event));
+  useShortcuts({ undoLatestEvent: isEnabled ? undoEvent : null });
+  if (!event) return null;
+  return (
+    <SingleClickButton
+      variant="default"
+      className={classes.undoButton}
+      leftSection={<Icon path={mdiUndo} />}
+      disabled={!isEnabled}
+      onClick={undoEvent}
+    >
+      {describeUndo(event, registrations)}
+    </SingleClickButton>
+  );
+}

@@ -1,0 +1,74 @@
+import { createOfflineError, RefusalError } from '@feltnight/domain';
+import { selectClockOffsetMs, useApi, useConnectionMonitor } from '@feltnight/state';
+import { useDebouncedValue } from '@mantine/hooks';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { showError } from '../../../components/index.js';
+import { describeEvent } from '../events/describeEvent.js';
+import { listUndoableEvents } from '../events/listUndoableEvents.js';
+import { applyEntries, applyEntry, listUnappliedEntries } from '../queue/applyEntries.js';
+import { useCommandQueue } from '../queue/commandQueueContext.js';
+import { isDeferrable } from '../queue/createCommandQueue.js';
+
+// Firestore reports one transaction to each listener in a separate task. Waiting a frame keeps
+// `recentCommandIds` consistent with the registrations and events beside it.
+const SNAPSHOT_SETTLE_MS = 16;
+
+function useSettledSnapshot(query, eventsQuery) {
+  const [tournament, registrations] = query.data;
+  const snapshot = useMemo(
+    () => ({ tournament, registrations, events: eventsQuery.data ?? [] }),
+    [tournament, registrations, eventsQuery.data],
+  );
+  return useDebouncedValue(snapshot, SNAPSHOT_SETTLE_MS)[0];
+}
+
+/**
+ * Returns the tournament, registrations and events with the queued commands applied, and
+ * `sendCommand(command)`, which returns the command's event, or null after showing why not.
+ * `query.data` must be `[tournament, registrations]`.
+ */
+export function useTournamentControl(query, eventsQuery) {
+  const api = useApi();
+  const clockOffsetMs = useSelector(selectClockOffsetMs);
+  const { queue, entries } = useCommandQueue();
+  const snapshot = useSettledSnapshot(query, eventsQuery);
+  const state = useMemo(() => applyEntries(snapshot, entries), [snapshot, entries]);
+  const undoableEvents = useMemo(() => listUndoableEvents(state), [state]);
+
+  const delayedEntries = listUnappliedEntries(snapshot.tournament, entries).filter(
+    ({ status, isDelayed }) => status === 'pending' && isDelayed,
+  );
+  const isReconnecting = !useConnectionMonitor(query) || delayedEntries.length > 0;
+  const isConnected = query.isLive && !isReconnecting;
+
+  function sendCommand(command) {
+    const entry = {
+      commandId: api.generateId(),
+      tournamentId: state.tournament.id,
+      command,
+      issuedAt: Date.now() + clockOffsetMs,
+    };
+    try {
+      if (!isConnected && !isDeferrable(command)) throw createOfflineError();
+      const { event, registrations } = applyEntry(state, entry);
+      const description = describeEvent(event, [...registrations, ...state.registrations]);
+      queue.enqueueCommand({ ...entry, description });
+      return event;
+    } catch (error) {
+      if (!(error instanceof RefusalError)) throw error;
+      showError(error);
+      return null;
+    }
+  }
+
+  return {
+    ...state,
+    eventsQuery,
+    undoableEvents,
+    delayedEntries,
+    isConnected,
+    isReconnecting,
+    sendCommand,
+  };
+}

@@ -1,0 +1,121 @@
+import { listEliminatedPlayers, listEntrants, listRemainingPlayers } from '@feltnight/domain';
+import { Button, Group, Modal, Text, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { mdiAccountPlus, mdiMagnify } from '@mdi/js';
+import { useRef, useState } from 'react';
+import { Icon, Panel } from '../../../components/index.js';
+import rowClasses from '../components/Rows.module.css';
+import { useControl } from '../hooks/controlContext.js';
+import { useShortcuts } from '../hooks/useShortcuts.js';
+import { filterByName, findByName } from './filterByName.js';
+import { LateEntryForm } from './LateEntryForm.jsx';
+import { PlayerMenu } from './PlayerMenu.jsx';
+import { PlayerRow } from './PlayerRow.jsx';
+import classes from './PlayersPanel.module.css';
+import { usePlayerActions } from './usePlayerActions.js';
+
+function PlayerList({ label, players, actions, onOpen }) {
+  if (players.length === 0) return null;
+  return (
+    <>
+      <Text className="label" fz="xs" fw={600} c="dimmed" mt="sm">
+        {label} · {players.length}
+      </Text>
+      <ul className={rowClasses.list} aria-label={label}>
+        {players.map((player) => (
+          <PlayerRow
+            key={player.playerId}
+            player={player}
+            actions={actions}
+            onOpen={() => onOpen(player.playerId)}
+          />
+        ))}
+      </ul>
+    </>
+  );
+}
+
+export function PlayersPanel({ className }) {
+  const { registrations, isConnected } = useControl();
+  const actions = usePlayerActions();
+  const searchInputRef = useRef(null);
+  const [searchText, setSearchText] = useState('');
+  const [openPlayerId, setOpenPlayerId] = useState(null);
+  const [isLateEntryOpen, lateEntryDialog] = useDisclosure();
+  useShortcuts({
+    findPlayer: () => searchInputRef.current.focus(),
+    addEntrant: isConnected ? lateEntryDialog.open : null,
+  });
+
+  const entrants = listEntrants(registrations);
+  const matches = filterByName(entrants, searchText);
+  const openPlayer = entrants.find(({ playerId }) => playerId === openPlayerId);
+  const listProps = { actions, onOpen: setOpenPlayerId };
+
+  function handleSearchKeyDown(event) {
+    const match = matches.length === 1 ? matches[0] : findByName(matches, searchText);
+    const isMatchChosen = event.key === 'Enter' && Boolean(match);
+    if (!isMatchChosen && event.key !== 'Escape') return;
+    event.preventDefault();
+    // Leaving the field lets the next key act as a shortcut.
+    event.currentTarget.blur();
+    setSearchText('');
+    if (isMatchChosen) setOpenPlayerId(match.playerId);
+  }
+
+  function closePlayerMenu() {
+    setOpenPlayerId(null);
+    setSearchText('');
+  }
+
+  return (
+    <div className={`${className} ${classes.cell}`}>
+      <Panel aria-label="Entrants" className={classes.panel} pb="xs">
+        <Group gap="xs" wrap="nowrap">
+          <TextInput
+            ref={searchInputRef}
+            type="search"
+            flex={1}
+            aria-label="Find a player"
+            placeholder="Find a player"
+            leftSection={<Icon path={mdiMagnify} />}
+            value={searchText}
+            onChange={(event) => setSearchText(event.currentTarget.value)}
+            onKeyDown={handleSearchKeyDown}
+          />
+          <Button
+            variant="default"
+            leftSection={<Icon path={mdiAccountPlus} />}
+            disabled={!isConnected}
+            onClick={lateEntryDialog.open}
+          >
+            Add
+          </Button>
+        </Group>
+        <div className={classes.scrollArea}>
+          <PlayerList label="Still in" players={listRemainingPlayers(matches)} {...listProps} />
+          <PlayerList label="Out" players={listEliminatedPlayers(matches)} {...listProps} />
+          {matches.length === 0 && (
+            <Text c="dimmed" ta="center" py="xl">
+              Nobody by that name is in this tournament. Use Add for a late entry.
+            </Text>
+          )}
+        </div>
+      </Panel>
+      <Modal
+        opened={Boolean(openPlayer)}
+        onClose={closePlayerMenu}
+        title={openPlayer?.displayName}
+        size="sm"
+        transitionProps={{ exitDuration: 0 }}
+      >
+        {openPlayer && (
+          <PlayerMenu player={openPlayer} actions={actions} onClose={closePlayerMenu} />
+        )}
+      </Modal>
+      <Modal opened={isLateEntryOpen} onClose={lateEntryDialog.close} title="Add a late entry">
+        <LateEntryForm onAdded={lateEntryDialog.close} />
+      </Modal>
+    </div>
+  );
+}
