@@ -1,5 +1,4 @@
 import { object, string } from 'yup';
-import { describeError } from '../common/index.js';
 import { emailSchema } from './accountSchemas.js';
 
 export const MAGIC_LINK_LIFETIME_MIN = 15;
@@ -29,11 +28,6 @@ export function buildMagicLinkUrl(prefix, token) {
 /** Returns the token of a `buildMagicLinkUrl` URL, or null for any other `url`. */
 export function parseMagicLinkToken(url) {
   return url?.match(/\/link\/?#token=([\w-]+)/)?.[1] ?? null;
-}
-
-/** Returns the user's text for a failed request for a link. */
-export function describeMagicLinkFailure(error) {
-  return error.code === 'rate-limited' ? describeError(error) : MAGIC_LINK_FAILURE_MESSAGE;
 }
 
 export function describeSentMagicLink(email) {

@@ -1,6 +1,6 @@
 export const FORMER_PLAYER_NAME = 'Former player';
 
-const ID_FIELD_PATTERN = /(player|user|actor|reporter)Ids?$/i;
+const ID_FIELD_PATTERN = /(player|user|actor|reporter)Ids?$|^publishedBy$/i;
 const ID_MAP_FIELD_PATTERN = /ByPlayerId$/;
 
 // Pairs of an id field and the field that holds a copy of that person's name.

@@ -1,5 +1,25 @@
-export const accountOperations = {};
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { deleteAccount } from './deleteAccount.js';
+import { linkGuest, renameGuest } from './guests.js';
+import { exchangeMagicLink, sendMagicLink } from './magicLinks.js';
+import { propagateDisplayName } from './propagateDisplayName.js';
 
-export function createAccountTriggers() {
-  return {};
+export const accountOperations = {
+  sendMagicLink,
+  exchangeMagicLink,
+  deleteAccount,
+  linkGuest,
+  renameGuest,
+};
+
+export function createAccountTriggers(services) {
+  return {
+    propagateDisplayName: onDocumentUpdated(
+      { document: 'users/{userId}', retry: true, timeoutSeconds: 300 },
+      async ({ data, params }) => {
+        if (data.before.get('displayName') === data.after.get('displayName')) return;
+        await propagateDisplayName(services, params.userId);
+      },
+    ),
+  };
 }

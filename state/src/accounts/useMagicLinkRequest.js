@@ -1,20 +1,30 @@
-import { describeMagicLinkFailure } from '@feltnight/domain';
+import { MAGIC_LINK_FAILURE_MESSAGE, RefusalError } from '@feltnight/domain';
 import { useState } from 'react';
 import { useRequest } from '../hooks/useRequest.js';
 import { useApi } from '../services.js';
 
-/** `useRequest` for `api.sendMagicLink`, plus `sentEmail` and the user's `errorMessage`. */
+// Only the rate limit has a reason that the user can act on. `code` is kept for the Offline bar.
+function convertError(error) {
+  if (!error || error.code === 'rate-limited') return error;
+  return new RefusalError(error.code, MAGIC_LINK_FAILURE_MESSAGE);
+}
+
+/** `useRequest` for `api.sendMagicLink`, plus `sentEmail`, the address of the last sent link. */
 export function useMagicLinkRequest() {
-  const api = useApi();
+  const request = useRequest(useApi().sendMagicLink);
   const [sentEmail, setSentEmail] = useState(null);
-  const request = useRequest(async (fields) => {
-    await api.sendMagicLink(fields);
-    setSentEmail(fields.email);
-  });
+
+  async function sendLink(fields) {
+    const { isSuccess, error } = await request.execute(fields);
+    if (isSuccess) setSentEmail(fields.email);
+    return { isSuccess, error: convertError(error) };
+  }
+
   return {
-    ...request,
+    execute: sendLink,
+    isPending: request.isPending,
+    error: convertError(request.error),
     sentEmail,
-    errorMessage: request.error && describeMagicLinkFailure(request.error),
     clearSentEmail: () => setSentEmail(null),
   };
 }

@@ -4,7 +4,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Stack } from '@mantine/core';
 import { useForm } from 'react-hook-form';
 import { useLocation } from 'react-router';
-import { Banner } from '../../../components/index.js';
+import { Banner, ErrorBanner } from '../../../components/index.js';
 import { EmailField } from '../components/AccountFields.jsx';
 import { AuthFrame } from '../components/AuthFrame.jsx';
 
@@ -35,7 +35,7 @@ export function RequestLinkPage({ purpose, email, onBack }) {
         onSubmit={handleSubmit((fields) => request.execute(fields))}
       >
         <EmailField control={control} autoFocus />
-        {request.error && <Banner tone="danger">{request.errorMessage}</Banner>}
+        <ErrorBanner error={request.error} />
         {request.sentEmail && !request.error && (
           <Banner tone="success" style={{ overflowWrap: 'anywhere' }}>
             {describeSentMagicLink(request.sentEmail)}

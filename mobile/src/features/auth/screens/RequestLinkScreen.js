@@ -1,4 +1,4 @@
-import { describeSentMagicLink, sendMagicLinkSchema } from '@feltnight/domain';
+import { describeError, describeSentMagicLink, sendMagicLinkSchema } from '@feltnight/domain';
 import { useMagicLinkRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
@@ -39,7 +39,7 @@ export function RequestLinkScreen({ route }) {
     const { isSuccess } = await request.execute(fields);
     if (isSuccess && request.sentEmail) showToast('We sent another link.');
   });
-  const errorBanner = request.error && <Banner message={request.errorMessage} />;
+  const errorBanner = request.error && <Banner message={describeError(request.error)} />;
 
   return (
     <Screen isOffline={request.error?.code === 'offline'}>

@@ -1,0 +1,41 @@
+import { isDeepStrictEqual } from 'node:util';
+import { replaceIdentity, splitIntoChunks } from '@feltnight/domain';
+
+const CHUNK_SIZE = 200;
+
+/** Writes the document of `snapshot` with `fromId` replaced, under a new id if its id holds it. */
+export function rewriteDocument(snapshot, { fromId, identity }, transaction) {
+  if (!snapshot.exists) return;
+  const fields = replaceIdentity(snapshot.data(), fromId, identity);
+  if (isDeepStrictEqual(fields, snapshot.data())) return;
+  const [prefix, ownerId] = snapshot.id.split('_');
+  const id = ownerId === fromId ? `${prefix}_${identity.playerId}` : snapshot.id;
+  if (id !== snapshot.id) transaction.delete(snapshot.ref);
+  transaction.set(snapshot.ref.parent.doc(id), fields);
+}
+
+async function listReferenceChunks(query) {
+  const { docs } = await query.select().get();
+  return splitIntoChunks(
+    docs.map(({ ref }) => ref),
+    CHUNK_SIZE,
+  );
+}
+
+/** Rewrites each document of `query`. It is read again in a transaction, so no write is lost. */
+export async function rewriteMatches(query, change) {
+  for (const references of await listReferenceChunks(query)) {
+    await query.firestore.runTransaction(async (transaction) => {
+      const snapshots = await transaction.getAll(...references);
+      snapshots.forEach((snapshot) => rewriteDocument(snapshot, change, transaction));
+    });
+  }
+}
+
+export async function deleteMatches(query) {
+  for (const references of await listReferenceChunks(query)) {
+    const batch = query.firestore.batch();
+    references.forEach((reference) => batch.delete(reference));
+    await batch.commit();
+  }
+}

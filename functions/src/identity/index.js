@@ -1,0 +1,3 @@
+export { deleteMatches } from './documentRewrites.js';
+export { listUserClubIds, rewriteIdentity } from './rewriteIdentity.js';
+export { assertNoSharedTournament } from './tournamentRewrites.js';

@@ -1,0 +1,106 @@
+import { buildRegistrationId, RefusalError } from '@feltnight/domain';
+import { listDocuments, readSnapshot } from '../common/index.js';
+import { rewriteDocument } from './documentRewrites.js';
+
+/** Returns the ids of the club's tournaments whose documents refer to `playerId`. */
+export async function listTournamentIds(database, clubId, playerId) {
+  const queryClub = (name) => database.collection(name).where('clubId', '==', clubId);
+  const [registrations, tournaments] = await Promise.all([
+    listDocuments(queryClub('registrations').where('playerId', '==', playerId)),
+    listDocuments(queryClub('tournaments').select('results', 'waitingList')),
+  ]);
+  const listingTournaments = tournaments.filter(({ results, waitingList }) =>
+    [...(results ?? []), ...(waitingList ?? [])].some((entry) => entry.playerId === playerId),
+  );
+  return [
+    ...new Set([
+      ...registrations.map(({ tournamentId }) => tournamentId),
+      ...listingTournaments.map(({ id }) => id),
+    ]),
+  ];
+}
+
+function readParticipation(database, tournamentId, playerIds, transaction) {
+  const references = [
+    database.doc(`tournaments/${tournamentId}`),
+    ...playerIds.map((id) =>
+      database.doc(`registrations/${buildRegistrationId(tournamentId, id)}`),
+    ),
+  ];
+  return (transaction ?? database).getAll(...references);
+}
+
+function isParticipant(tournament, registration, playerId) {
+  if (tournament?.results?.some((result) => result.playerId === playerId)) return true;
+  return Boolean(registration) && registration.status !== 'withdrawn';
+}
+
+function assertSingleParticipant(snapshots, playerIds) {
+  const [tournament, ...registrations] = snapshots.map(readSnapshot);
+  if (!tournament || tournament.state === 'cancelled') return;
+  if (!playerIds.every((id, index) => isParticipant(tournament, registrations[index], id))) return;
+  const userMessage =
+    tournament.state === 'scheduled'
+      ? `Both are registered for ${tournament.title}. Remove one of them from it first.`
+      : `Both played in ${tournament.title}, so they can't be the same person.`;
+  throw new RefusalError('shared-tournament', userMessage, { tournamentId: tournament.id });
+}
+
+/** Refuses when both of the two `playerIds` take part in one tournament of the club. */
+export async function assertNoSharedTournament(database, clubId, playerIds) {
+  const [firstIds, secondIds] = await Promise.all(
+    playerIds.map((playerId) => listTournamentIds(database, clubId, playerId)),
+  );
+  for (const tournamentId of firstIds.filter((id) => secondIds.includes(id))) {
+    assertSingleParticipant(await readParticipation(database, tournamentId, playerIds), playerIds);
+  }
+}
+
+async function renamePlayer(database, tournamentId, change, transaction) {
+  const snapshots = await readParticipation(database, tournamentId, [change.fromId], transaction);
+  snapshots.forEach((snapshot) => rewriteDocument(snapshot, change, transaction));
+}
+
+async function movePlayer(database, tournamentId, change, transaction) {
+  const { fromId, identity } = change;
+  const playerIds = [fromId, identity.playerId];
+  const [snapshots, slots, events] = await Promise.all([
+    readParticipation(database, tournamentId, playerIds, transaction),
+    transaction.get(
+      database.collection(`tournaments/${tournamentId}/slots`).where('playerId', '==', fromId),
+    ),
+    transaction.get(
+      database.collection('tournamentEvents').where('tournamentId', '==', tournamentId),
+    ),
+  ]);
+  assertSingleParticipant(snapshots, playerIds);
+
+  const [tournament, source, target] = snapshots;
+  [tournament, ...slots.docs, ...events.docs].forEach((snapshot) =>
+    rewriteDocument(snapshot, change, transaction),
+  );
+  // Of two registrations in one tournament, the one that is not withdrawn is kept.
+  if (target.exists && target.get('status') !== 'withdrawn') {
+    transaction.delete(source.ref);
+    return;
+  }
+  rewriteDocument(source, change, transaction);
+
+  // A member who takes over a guest's seat no longer waits for one.
+  const waitingList = tournament.get('waitingList') ?? [];
+  const remainingList = waitingList.filter(({ playerId }) => !playerIds.includes(playerId));
+  if (source.get('status') === 'registered' && remainingList.length < waitingList.length) {
+    transaction.update(tournament.ref, { waitingList: remainingList });
+  }
+}
+
+/**
+ * Applies `change` to one tournament with its registration, slot and events. One transaction
+ * covers them, so a tournament in progress stays consistent and its events can still be undone.
+ */
+export function rewriteTournament(database, tournamentId, change) {
+  const rewritePlayer = change.fromId === change.identity.playerId ? renamePlayer : movePlayer;
+  return database.runTransaction((transaction) =>
+    rewritePlayer(database, tournamentId, change, transaction),
+  );
+}
