@@ -1,4 +1,4 @@
-import { string } from 'yup';
+import { object, string } from 'yup';
 import { createRange, pickRandomItem } from '../common/index.js';
 
 export const JOIN_CODE_LENGTH = 6;
@@ -19,11 +19,13 @@ export function normalizeJoinCode(text) {
   return (linkedCode ?? text).toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 
-export const joinCodeSchema = string()
+const joinCodeSchema = string()
   .transform((value) => (typeof value === 'string' ? normalizeJoinCode(value) : value))
   .required(LENGTH_MESSAGE)
   .length(JOIN_CODE_LENGTH, LENGTH_MESSAGE)
   .matches(new RegExp(`^[${JOIN_CODE_CHARACTERS}]*$`), 'Join codes never contain 0, O, 1, I or L.');
+
+export const joinCodeFormSchema = object({ joinCode: joinCodeSchema });
 
 export function buildInvitationUrl(webUrl, joinCode) {
   return `${webUrl}/join/${joinCode}`;

@@ -1,5 +1,13 @@
-export const clubOperations = {};
+import { createClub, updateClub } from './clubSettings.js';
+import { lookUpJoinCode, rotateJoinCode } from './joinCodes.js';
+import { membershipOperations } from './memberships.js';
 
-export function createClubTriggers() {
-  return {};
-}
+export { createClubTriggers } from './triggers.js';
+
+export const clubOperations = {
+  createClub,
+  updateClub,
+  rotateJoinCode,
+  lookUpJoinCode,
+  ...membershipOperations,
+};

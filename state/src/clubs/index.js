@@ -1,1 +1,1 @@
-export {};
+export { useTownSearch } from './useTownSearch.js';

@@ -1,0 +1,64 @@
+import { randomInt } from 'node:crypto';
+import { generateJoinCode, joinCodeFormSchema, LIMITS, RefusalError } from '@feltnight/domain';
+import { consumeRateLimit, getDocument } from '../common/index.js';
+import { clubIdSchema } from './inputSchemas.js';
+
+const RANDOM_RANGE = 2 ** 32;
+
+function generateSecureRandomNumber() {
+  return randomInt(RANDOM_RANGE) / RANDOM_RANGE;
+}
+
+/** Returns a code that no club has. `transaction` locks it until it is stored. */
+export async function findUnusedJoinCode(
+  database,
+  transaction,
+  generateRandomNumber = generateSecureRandomNumber,
+) {
+  let joinCode;
+  do {
+    joinCode = generateJoinCode(generateRandomNumber);
+  } while (await getDocument(database.doc(`joinCodes/${joinCode}`), transaction));
+  return joinCode;
+}
+
+/** Gives `club` a new code and returns it. It writes, so no read may follow in `transaction`. */
+export async function replaceJoinCode(database, club, transaction) {
+  const joinCode = await findUnusedJoinCode(database, transaction);
+  transaction.delete(database.doc(`joinCodes/${club.joinCode}`));
+  transaction.create(database.doc(`joinCodes/${joinCode}`), { clubId: club.id });
+  transaction.update(database.doc(`clubs/${club.id}`), { joinCode });
+  return joinCode;
+}
+
+export const rotateJoinCode = {
+  access: 'organiser',
+  schema: clubIdSchema,
+  execute: ({ database }, { clubId }) =>
+    database.runTransaction(async (transaction) => {
+      const club = await getDocument(database.doc(`clubs/${clubId}`), transaction);
+      return { joinCode: await replaceJoinCode(database, club, transaction) };
+    }),
+};
+
+export const lookUpJoinCode = {
+  access: 'user',
+  schema: joinCodeFormSchema,
+  async execute({ database }, { joinCode }, { userId }) {
+    const maxCount = LIMITS.maxJoinCodeLookupsPerHour;
+    await consumeRateLimit(database, {
+      key: `join-code:${userId}`,
+      maxCount,
+      userMessage: `You can try ${maxCount} codes an hour. Try again later.`,
+    });
+    const entry = await getDocument(database.doc(`joinCodes/${joinCode}`));
+    const club = entry && (await getDocument(database.doc(`clubs/${entry.clubId}`)));
+    if (!club || club.isArchived) {
+      throw new RefusalError(
+        'not-found',
+        'No club has that code. Check it, or ask for the latest one.',
+      );
+    }
+    return { id: club.id, name: club.name, visibility: club.visibility };
+  },
+};

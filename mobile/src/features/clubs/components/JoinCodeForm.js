@@ -1,0 +1,47 @@
+import { describeError, JOIN_CODE_LENGTH, joinCodeFormSchema } from '@feltnight/domain';
+import { useApi, useIsOnline, useRequest } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { Banner, Button, ScreenContent, ScreenFooter, Text } from '../../../components/index.js';
+import { ClubHero } from './ClubHero.js';
+import { JoinCodeField } from './JoinCodeField.js';
+
+/** `onJoin(club, joinCode)` rejects when the join is refused. */
+export function JoinCodeForm({ onJoin }) {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { joinCode: '' },
+    resolver: yupResolver(joinCodeFormSchema),
+  });
+  const request = useRequest(async ({ joinCode }) =>
+    onJoin(await api.executeClubOperation('lookUpJoinCode', { joinCode }), joinCode),
+  );
+  const submitForm = handleSubmit((values) => request.execute(values));
+
+  return (
+    <>
+      <ScreenContent hasBottomBar>
+        <ClubHero>
+          <Text variant="title" color="onDark">
+            Got a code?
+          </Text>
+          <Text variant="small" color="onDarkSecondary">
+            Every club has a {JOIN_CODE_LENGTH}-character code. Any of its members can share it with
+            you.
+          </Text>
+        </ClubHero>
+        <JoinCodeField control={control} onChange={request.clearError} onSubmit={submitForm} />
+        {request.error && <Banner message={describeError(request.error)} />}
+      </ScreenContent>
+      <ScreenFooter>
+        <Button
+          label="Join club"
+          isLoading={request.isPending}
+          disabled={!isOnline}
+          onPress={submitForm}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

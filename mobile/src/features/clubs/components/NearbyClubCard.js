@@ -1,0 +1,87 @@
+import { describeError, formatCount, formatDistance } from '@feltnight/domain';
+import { useApi, useIsOnline, useProfile, useRequest } from '@feltnight/state';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import {
+  Banner,
+  Button,
+  Card,
+  ClubEmblem,
+  Fill,
+  Row,
+  Text,
+  useToast,
+} from '../../../components/index.js';
+import { spacing } from '../../../theme/index.js';
+import { useOwnMembership } from '../useOwnMembership.js';
+
+const STATUS_LABELS = {
+  active: { label: 'Member', color: 'success', actionLabel: 'Open' },
+  pending: { label: 'Request pending', color: 'warning', actionLabel: 'View' },
+  removed: { label: 'Removed', color: 'danger', actionLabel: 'View' },
+};
+
+export function NearbyClubCard({ club }) {
+  const api = useApi();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const profile = useProfile().data;
+  const status = STATUS_LABELS[useOwnMembership(club.id).data?.status];
+  const request = useRequest(() => api.joinClub({ club, displayName: profile.displayName }));
+
+  async function joinClub() {
+    const { isSuccess } = await request.execute();
+    if (isSuccess) showToast(`You joined ${club.name}.`);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <ClubEmblem clubId={club.id} />
+        <Fill>
+          <Text variant="strong" numberOfLines={2}>
+            {club.name}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {club.town} · {formatCount(club.memberCount, 'member')}
+          </Text>
+          <Text variant="caption" weight={700} color="accent">
+            {formatDistance(club.distanceKm)}
+            {status && (
+              <Text variant="caption" weight={700} color={status.color}>
+                {` · ${status.label}`}
+              </Text>
+            )}
+          </Text>
+        </Fill>
+        {status ? (
+          <Button
+            isCompact
+            variant="secondary"
+            label={status.actionLabel}
+            aria-label={`${status.actionLabel} ${club.name}`}
+            style={styles.action}
+            onPress={() => navigation.navigate('Club', { clubId: club.id })}
+          />
+        ) : (
+          <Button
+            isCompact
+            label="Join"
+            aria-label={`Join ${club.name}`}
+            isLoading={request.isPending}
+            disabled={!isOnline || !profile}
+            style={styles.action}
+            onPress={joinClub}
+          />
+        )}
+      </Row>
+      {request.error && !status && <Banner message={describeError(request.error)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md },
+  action: { minWidth: 64 },
+});

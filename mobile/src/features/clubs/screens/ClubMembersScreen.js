@@ -1,0 +1,116 @@
+import { formatDate, isOrganiser, searchMembers, sortMemberships } from '@feltnight/domain';
+import { useQuery, useUser } from '@feltnight/state';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Avatar,
+  Badge,
+  EmptyState,
+  IconButton,
+  ListCardItem,
+  ListRow,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  TextField,
+} from '../../../components/index.js';
+import { sizes, spacing } from '../../../theme/index.js';
+import { MembershipGate } from '../components/MembershipGate.js';
+import { useOwnMembership } from '../useOwnMembership.js';
+
+function MemberRow({ membership }) {
+  const { displayName, joinedAt, userId } = membership;
+  const isOwn = userId === useUser()?.id;
+  return (
+    <ListRow
+      leading={<Avatar displayName={displayName} />}
+      title={displayName}
+      subtitle={`${isOwn ? 'You · ' : ''}Joined ${formatDate(joinedAt)}`}
+      trailing={isOrganiser(membership) && <Badge label="Organiser" />}
+    />
+  );
+}
+
+function MemberList({ memberships }) {
+  const { bottom } = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+  const deferredText = useDeferredValue(searchText);
+  const sortedMemberships = useMemo(() => sortMemberships(memberships), [memberships]);
+  const matches = useMemo(
+    () => searchMembers(sortedMemberships, deferredText),
+    [sortedMemberships, deferredText],
+  );
+  return (
+    <>
+      <View style={styles.search}>
+        <TextField
+          isLabelHidden
+          label="Find a member"
+          placeholder="Find a member"
+          icon="magnify"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: sizes.gutter,
+          paddingBottom: bottom + spacing.xxl,
+        }}
+        renderItem={({ item, index }) => (
+          <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
+            <MemberRow membership={item} />
+          </ListCardItem>
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title="Nobody by that name" message="Try fewer letters." />
+        }
+      />
+    </>
+  );
+}
+
+function ClubMembers({ clubId }) {
+  return (
+    <QueryState query={useQuery('activeMemberships', { clubId })} skeletonRows={[50, 400]}>
+      {(memberships) => <MemberList memberships={memberships} />}
+    </QueryState>
+  );
+}
+
+export function ClubMembersScreen({ navigation, route }) {
+  const { clubId } = route.params;
+  const membership = useOwnMembership(clubId).data;
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Members"
+        subtitle={membership?.clubName}
+        trailing={
+          membership?.status === 'active' && (
+            <IconButton
+              icon="account-plus"
+              label="Invite players"
+              onPress={() => navigation.navigate('Invite', { clubId })}
+            />
+          )
+        }
+      />
+      <MembershipGate clubId={clubId}>
+        <ClubMembers clubId={clubId} />
+      </MembershipGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
+});

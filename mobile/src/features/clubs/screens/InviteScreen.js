@@ -1,0 +1,116 @@
+import { buildInvitationText, buildInvitationUrl, describeJoinPolicy } from '@feltnight/domain';
+import { useQuery, useServices } from '@feltnight/state';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {
+  Banner,
+  Button,
+  Card,
+  QueryState,
+  Screen,
+  ScreenContent,
+  ScreenFooter,
+  ScreenHeader,
+  Text,
+  useToast,
+} from '../../../components/index.js';
+import { createStyles, radii, spacing, useTheme } from '../../../theme/index.js';
+import { ClubHero } from '../components/ClubHero.js';
+import { MembershipGate } from '../components/MembershipGate.js';
+import { useOwnMembership } from '../useOwnMembership.js';
+
+function InvitationDetails({ club }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { sharing, webUrl } = useServices();
+  const showToast = useToast();
+  const url = buildInvitationUrl(webUrl, club.joinCode);
+
+  async function shareInvitation() {
+    try {
+      await sharing.shareText(buildInvitationText(webUrl, club));
+    } catch {
+      showToast("Sharing didn't open. Try again.", 'danger');
+    }
+  }
+
+  return (
+    <>
+      <ScreenContent hasBottomBar>
+        <ClubHero style={styles.hero}>
+          <Text variant="heading" color="onDark" align="center">
+            Scan to take a seat
+          </Text>
+          <View accessible role="img" aria-label="QR code of the invitation" style={styles.qrCode}>
+            <QRCode
+              value={url}
+              size={184}
+              color={colors.onPrimary}
+              backgroundColor={colors.onDark}
+            />
+          </View>
+          <Text variant="label" color="onDarkSecondary">
+            Join code
+          </Text>
+          <Text
+            selectable
+            aria-label={[...club.joinCode].join(' ')}
+            variant="display"
+            color="onDark"
+            maxFontSizeMultiplier={1.15}
+            style={styles.joinCode}
+          >
+            {club.joinCode}
+          </Text>
+        </ClubHero>
+        <Card style={styles.link}>
+          <Text variant="label">Link</Text>
+          <Text selectable weight={500}>
+            {url}
+          </Text>
+        </Card>
+        <Banner
+          tone="accent"
+          icon={club.visibility === 'public' ? 'earth' : 'lock'}
+          message={describeJoinPolicy(club)}
+        />
+      </ScreenContent>
+      <ScreenFooter>
+        <Button label="Share invitation" icon="share-variant" onPress={shareInvitation} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+function ClubInvitation({ clubId }) {
+  return (
+    <QueryState query={useQuery('club', { clubId })} skeletonRows={[380, 76, 44]}>
+      {(club) => <InvitationDetails club={club} />}
+    </QueryState>
+  );
+}
+
+export function InviteScreen({ route }) {
+  const { clubId } = route.params;
+  return (
+    <Screen>
+      <ScreenHeader title="Invite players" subtitle={useOwnMembership(clubId).data?.clubName} />
+      <MembershipGate clubId={clubId}>
+        <ClubInvitation clubId={clubId} />
+      </MembershipGate>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  hero: { alignItems: 'center', gap: spacing.xs },
+  qrCode: {
+    marginVertical: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.lg,
+    backgroundColor: colors.onDark,
+  },
+  // The padding balances the letter spacing that follows the last character.
+  joinCode: { letterSpacing: 6, paddingLeft: 6 },
+  link: { gap: spacing.xs },
+}));
