@@ -10,8 +10,16 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { awaitRequest, normalizeError } from './requests.js';
+import { awaitRequest } from './requests.js';
 import { readSnapshot } from './snapshots.js';
+
+function readAddedDocuments(snapshot) {
+  return snapshot
+    .docChanges()
+    .filter(({ type }) => type === 'added')
+    .map((change) => readSnapshot(change.doc))
+    .sort((first, second) => first.createdAt - second.createdAt);
+}
 
 export function createNotificationApi({ auth, database }) {
   const getProfileReference = () => doc(database, 'users', auth.currentUser.uid);
@@ -33,22 +41,24 @@ export function createNotificationApi({ auth, database }) {
     setNotificationToggle: (toggleName, isEnabled) =>
       awaitRequest(updateDoc(getProfileReference(), { [toggleName]: isEnabled })),
 
-    /** Calls `onData` with each batch of newly arrived push messages for `token`, oldest first. */
-    subscribeToPushMessages(token, { onData, onError }) {
+    /**
+     * Calls `onBatch` with each batch of newly arrived push messages for `token`, oldest first.
+     * Resolves with an unsubscribe function.
+     */
+    async subscribeToPushMessages(token, onBatch) {
+      // At launch the app shows its stored session before Auth has restored the user.
+      await auth.authStateReady();
+      if (!auth.currentUser) return () => {};
       const pushMessagesQuery = query(
         collection(database, 'pushMessages'),
         where('userId', '==', auth.currentUser.uid),
         where('token', '==', token),
       );
-      function handleSnapshot(snapshot) {
-        const pushMessages = snapshot
-          .docChanges()
-          .filter(({ type }) => type === 'added')
-          .map((change) => readSnapshot(change.doc));
-        onData(pushMessages.sort((first, second) => first.createdAt - second.createdAt));
-      }
-      return onSnapshot(pushMessagesQuery, handleSnapshot, (error) =>
-        onError(normalizeError(error)),
+      // The rules refuse this listener only once the user has signed out, which needs no handling.
+      return onSnapshot(
+        pushMessagesQuery,
+        (snapshot) => onBatch(readAddedDocuments(snapshot)),
+        () => {},
       );
     },
 

@@ -1,1 +1,7 @@
-export const chatRoutes = [];
+export const chatRoutes = [
+  {
+    area: 'club',
+    path: 'messages',
+    loadPage: async () => (await import('./pages/MessagesPage.jsx')).MessagesPage,
+  },
+];

@@ -1,3 +1,95 @@
-export function NotificationSettings() {
-  return null;
+import { describeError } from '@feltnight/domain';
+import { useApi, useProfile, useRequest } from '@feltnight/state';
+import { StyleSheet, Switch } from 'react-native';
+import {
+  Banner,
+  Button,
+  IconTile,
+  ListCard,
+  ListRow,
+  Stack,
+  useToast,
+} from '../../../components/index.js';
+import { spacing, useTheme } from '../../../theme/index.js';
+import { useNotificationPermission } from '../useNotificationPermission.js';
+
+const TOGGLES = [
+  {
+    name: 'notifyTournaments',
+    icon: 'calendar-star',
+    title: 'New tournaments',
+    subtitle: 'When a club posts a game',
+  },
+  {
+    name: 'notifyMessages',
+    icon: 'forum',
+    title: 'Messages',
+    subtitle: 'When someone writes in a chat',
+  },
+];
+
+function ToggleRow({ toggle: { name, icon, title, subtitle } }) {
+  const api = useApi();
+  const { colors } = useTheme();
+  const showToast = useToast();
+  const profile = useProfile().data;
+  const request = useRequest((isEnabled) => api.setNotificationToggle(name, isEnabled));
+
+  async function saveToggle(isEnabled) {
+    const { error } = await request.execute(isEnabled);
+    if (error) showToast(describeError(error), 'danger');
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} />}
+      title={title}
+      subtitle={subtitle}
+      subtitleLineCount={2}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={Boolean(profile?.[name])}
+          disabled={!profile}
+          onValueChange={saveToggle}
+          trackColor={{ true: colors.primary, false: colors.textSecondary }}
+          thumbColor={colors.onDark}
+        />
+      }
+    />
+  );
 }
+
+function PermissionHint({ canRequest, onPress }) {
+  return (
+    <Stack gap="sm" style={styles.hint}>
+      <Banner
+        tone="warning"
+        icon="bell-off"
+        message="Notifications are off for Feltnight on this phone. Turn them on to hear about games and messages."
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        label={canRequest ? 'Turn on notifications' : 'Open settings'}
+        onPress={onPress}
+      />
+    </Stack>
+  );
+}
+
+export function NotificationSettings() {
+  const { permission, enableNotifications } = useNotificationPermission();
+  return (
+    <ListCard>
+      {permission !== null && permission !== 'granted' && (
+        <PermissionHint canRequest={permission === 'undetermined'} onPress={enableNotifications} />
+      )}
+      {TOGGLES.map((toggle) => (
+        <ToggleRow key={toggle.name} toggle={toggle} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingVertical: spacing.md } });

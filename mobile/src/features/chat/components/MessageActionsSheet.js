@@ -1,0 +1,113 @@
+import { describeError } from '@feltnight/domain';
+import { useApi, useRequest, useUser } from '@feltnight/state';
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  Card,
+  IconTile,
+  ListRow,
+  Stack,
+  Text,
+  useToast,
+} from '../../../components/index.js';
+
+function listActions(api, message, userId) {
+  const { id: messageId, clubId, displayName } = message;
+  if (message.userId === userId) {
+    return [
+      {
+        icon: 'delete',
+        label: 'Delete message',
+        question: 'Delete this message?',
+        explanation: 'It will be deleted for everyone in the club.',
+        confirmLabel: 'Delete',
+        sendRequest: () => api.deleteMessage(messageId),
+      },
+    ];
+  }
+  const reportAction = {
+    icon: 'flag',
+    label: 'Report message',
+    question: 'Report this message?',
+    explanation: "The club's organisers will review it and can remove it.",
+    confirmLabel: 'Report',
+    successMessage: 'Reported to the organisers.',
+    sendRequest: () => api.executeClubOperation('reportMessage', { clubId, messageId }),
+  };
+  const blockAction = {
+    icon: 'account-cancel',
+    label: `Block ${displayName}`,
+    question: `Block ${displayName}?`,
+    explanation:
+      "You won't see their messages in any club, and they won't be told. You can unblock them in Profile.",
+    confirmLabel: 'Block',
+    successMessage: `${displayName} is blocked.`,
+    sendRequest: () => api.blockUser(message.userId),
+  };
+  // The message of a deleted account has no author to block.
+  return message.userId ? [reportAction, blockAction] : [reportAction];
+}
+
+function ActionConfirmation({ action, onClose }) {
+  const showToast = useToast();
+  const request = useRequest(action.sendRequest);
+
+  async function confirmAction() {
+    if (!(await request.execute()).isSuccess) return;
+    if (action.successMessage) showToast(action.successMessage);
+    onClose();
+  }
+
+  return (
+    <Stack>
+      <Text color="textSecondary">{action.explanation}</Text>
+      {request.error && <Banner message={describeError(request.error)} />}
+      <Stack gap="sm">
+        <Button
+          variant="danger"
+          label={action.confirmLabel}
+          isLoading={request.isPending}
+          onPress={confirmAction}
+        />
+        <Button variant="secondary" label="Cancel" onPress={onClose} />
+      </Stack>
+    </Stack>
+  );
+}
+
+/** Lists the actions on `message`, then confirms one in place: iOS presents one modal at a time. */
+export function MessageActionsSheet({ message, onClose }) {
+  const api = useApi();
+  const userId = useUser()?.id;
+  const [selectedAction, setSelectedAction] = useState(null);
+  const author = message.userId === userId ? 'Your message' : message.displayName;
+
+  return (
+    <BottomSheet isVisible title={selectedAction?.question ?? author} onClose={onClose}>
+      <Stack>
+        <Card>
+          <Text selectable numberOfLines={6}>
+            {message.body}
+          </Text>
+        </Card>
+        {selectedAction ? (
+          <ActionConfirmation action={selectedAction} onClose={onClose} />
+        ) : (
+          <View>
+            {listActions(api, message, userId).map((action) => (
+              <ListRow
+                key={action.icon}
+                leading={<IconTile icon={action.icon} tone="danger" size={36} />}
+                title={action.label}
+                onPress={() => setSelectedAction(action)}
+              />
+            ))}
+          </View>
+        )}
+      </Stack>
+    </BottomSheet>
+  );
+}
