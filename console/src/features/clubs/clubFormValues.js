@@ -1,0 +1,40 @@
+import { CURRENCIES } from '@feltnight/domain';
+
+const DEFAULT_POINTS_TABLE = [10, 7, 5, 3, 2];
+// Accounting units whose codes sort before their country's own currency.
+const FUND_CODES = ['CHE', 'CLF'];
+
+// An ISO 4217 code starts with its country's code. The euro belongs to no single country.
+function suggestCurrency(language) {
+  const { region } = new Intl.Locale(language).maximize();
+  const codes = CURRENCIES.map(({ code }) => code).filter((code) => !FUND_CODES.includes(code));
+  return codes.find((code) => code.startsWith(region)) ?? 'EUR';
+}
+
+export function buildNewClubValues() {
+  return {
+    name: '',
+    town: '',
+    lat: '',
+    lng: '',
+    visibility: 'private',
+    currency: suggestCurrency(navigator.language),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    pointsSystem: { type: 'table', table: DEFAULT_POINTS_TABLE, participationPoints: 1 },
+  };
+}
+
+export function buildClubValues(club) {
+  const { name, town, lat, lng, visibility, currency, timeZone, pointsSystem } = club;
+  const table = pointsSystem.table?.length ? pointsSystem.table : DEFAULT_POINTS_TABLE;
+  return {
+    name,
+    town,
+    lat,
+    lng,
+    visibility,
+    currency,
+    timeZone,
+    pointsSystem: { ...pointsSystem, table },
+  };
+}

@@ -1,0 +1,147 @@
+import { clubSchema, CURRENCIES, NEARBY_RADIUS_KM } from '@feltnight/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Button, Group, Select, SimpleGrid, Stack, Text } from '@mantine/core';
+import { mdiEarth, mdiLock } from '@mdi/js';
+import { useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  Banner,
+  ErrorBanner,
+  FormField,
+  Panel,
+  useUnsavedChangesGuard,
+} from '../../../components/index.js';
+import { ChoiceCards } from './ChoiceCards.jsx';
+import { LocationFields } from './LocationFields.jsx';
+import { PointsFields } from './PointsFields.jsx';
+
+const VISIBILITY_OPTIONS = [
+  {
+    value: 'private',
+    icon: mdiLock,
+    label: 'Private',
+    description: 'Players need your code, and you approve each one.',
+  },
+  {
+    value: 'public',
+    icon: mdiEarth,
+    label: 'Public',
+    description: `Listed for players within ${NEARBY_RADIUS_KM} km.`,
+  },
+];
+const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
+  value: code,
+  label: `${code} · ${name}`,
+}));
+const SELECT_PROPS = {
+  component: Select,
+  searchable: true,
+  allowDeselect: false,
+  nothingFoundMessage: 'No match',
+  comboboxProps: { keepMounted: false },
+};
+
+// The browser's list omits aliases, and another browser may have stored one.
+function listTimeZoneOptions(storedTimeZone) {
+  return [...new Set([storedTimeZone, ...Intl.supportedValuesOf('timeZone')])]
+    .sort()
+    .map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+}
+
+function VisibilityFields({ control, storedVisibility }) {
+  const visibility = useWatch({ control, name: 'visibility' });
+  return (
+    <>
+      <ChoiceCards
+        control={control}
+        name="visibility"
+        label="Visibility"
+        options={VISIBILITY_OPTIONS}
+      />
+      {visibility === 'public' && (
+        <Banner tone="warning">
+          Anyone can join a public club without approval and read its venue notes. Keep home
+          addresses out of them.
+        </Banner>
+      )}
+      {visibility === 'private' && storedVisibility === 'public' && (
+        <Banner>Making the club private replaces its join code. Members stay.</Banner>
+      )}
+    </>
+  );
+}
+
+/** The form of a new or stored club. `request` is a `useRequest` of the validated values. */
+export function ClubForm({ values, request, submitLabel, pointsDescription, onSaved }) {
+  const form = useForm({
+    values,
+    resetOptions: { keepDirtyValues: true },
+    resolver: yupResolver(clubSchema),
+  });
+  const { control, formState } = form;
+  useUnsavedChangesGuard(formState.isDirty);
+  const timeZoneOptions = useMemo(() => listTimeZoneOptions(values.timeZone), [values.timeZone]);
+
+  async function saveClub(settings) {
+    const { isSuccess } = await request.execute(settings);
+    if (!isSuccess) return;
+    form.reset(
+      { ...form.getValues(), name: settings.name, town: settings.town },
+      { keepDirtyValues: false },
+    );
+    onSaved();
+  }
+
+  return (
+    <Stack component="form" noValidate onSubmit={form.handleSubmit(saveClub)}>
+      <SimpleGrid cols={{ base: 1, lg: 2 }} style={{ alignItems: 'start' }}>
+        <Stack>
+          <Panel title="Club">
+            <Stack gap="sm">
+              <FormField control={control} name="name" label="Club name" autoComplete="off" />
+              <LocationFields form={form} />
+              <VisibilityFields control={control} storedVisibility={values.visibility} />
+            </Stack>
+          </Panel>
+          <Panel
+            title="Region"
+            description="For the buy-in labels and start times of new tournaments."
+          >
+            <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="xs">
+              <FormField
+                control={control}
+                name="currency"
+                label="Currency"
+                data={CURRENCY_OPTIONS}
+                {...SELECT_PROPS}
+              />
+              <FormField
+                control={control}
+                name="timeZone"
+                label="Time zone"
+                data={timeZoneOptions}
+                {...SELECT_PROPS}
+              />
+            </SimpleGrid>
+          </Panel>
+        </Stack>
+        <Panel title="Points system" description={pointsDescription}>
+          <Stack gap="sm">
+            <PointsFields form={form} />
+          </Stack>
+        </Panel>
+      </SimpleGrid>
+      <ErrorBanner error={request.error} />
+      <Group justify="flex-end">
+        {formState.isDirty && (
+          <Text size="sm" c="dimmed">
+            Not saved yet
+          </Text>
+        )}
+        <Button type="submit" loading={request.isPending}>
+          {submitLabel}
+        </Button>
+      </Group>
+    </Stack>
+  );
+}

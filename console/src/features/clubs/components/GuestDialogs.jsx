@@ -1,0 +1,126 @@
+import {
+  formatDate,
+  guestLinkFormSchema,
+  guestNameFormSchema,
+  sortByDisplayName,
+} from '@feltnight/domain';
+import { useApi, useQuery, useRequest } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Button, Group, Modal, Select, Stack, Text } from '@mantine/core';
+import { useForm } from 'react-hook-form';
+import { ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+
+// Both operations rewrite every result that the guest appears in.
+const GUEST_TIMEOUT_MS = 60_000;
+
+/** A form whose values, with the guest's id, are the input of the account `operation`. */
+function GuestDialog({
+  operation,
+  guest,
+  form,
+  title,
+  submitLabel,
+  successMessage,
+  onClose,
+  children,
+}) {
+  const api = useApi();
+  const clubId = useClub().id;
+  const request = useRequest((values) =>
+    api.executeAccountOperation(
+      operation,
+      { clubId, guestId: guest.id, ...values },
+      { timeoutMs: GUEST_TIMEOUT_MS },
+    ),
+  );
+
+  async function submitValues(values) {
+    const { isSuccess } = await request.execute(values);
+    if (!isSuccess) return;
+    showSuccess(successMessage);
+    onClose();
+  }
+
+  return (
+    <Modal opened title={title} onClose={onClose}>
+      <Stack component="form" noValidate onSubmit={form.handleSubmit(submitValues)}>
+        {children}
+        <ErrorBanner error={request.error} />
+        <Group justify="flex-end" gap="xs">
+          <Button variant="default" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button type="submit" loading={request.isPending}>
+            {submitLabel}
+          </Button>
+        </Group>
+      </Stack>
+    </Modal>
+  );
+}
+
+export function RenameGuestDialog({ guest, onClose }) {
+  const form = useForm({
+    defaultValues: { displayName: guest.displayName },
+    resolver: yupResolver(guestNameFormSchema),
+  });
+  return (
+    <GuestDialog
+      operation="renameGuest"
+      guest={guest}
+      form={form}
+      title={`Rename ${guest.displayName}`}
+      submitLabel="Save name"
+      successMessage="Guest renamed."
+      onClose={onClose}
+    >
+      <FormField
+        data-autofocus
+        control={form.control}
+        name="displayName"
+        label="Name"
+        description="Past results and standings show the new name too."
+      />
+    </GuestDialog>
+  );
+}
+
+export function LinkGuestDialog({ guest, onClose }) {
+  const form = useForm({
+    defaultValues: { memberId: '' },
+    resolver: yupResolver(guestLinkFormSchema),
+  });
+  const memberships = useQuery('activeMemberships', { clubId: useClub().id }).data ?? [];
+  const options = sortByDisplayName(memberships).map(({ userId, displayName, joinedAt }) => ({
+    value: userId,
+    label: `${displayName} (joined ${formatDate(joinedAt)})`,
+  }));
+  return (
+    <GuestDialog
+      operation="linkGuest"
+      guest={guest}
+      form={form}
+      title={`Link ${guest.displayName} to a member`}
+      submitLabel="Move results"
+      successMessage={`${guest.displayName}'s results now belong to the member.`}
+      onClose={onClose}
+    >
+      <Text c="dimmed">
+        {guest.displayName}&apos;s results and points move to the member, and the guest is deleted.
+        This can&apos;t be undone.
+      </Text>
+      <FormField
+        searchable
+        component={Select}
+        control={form.control}
+        name="memberId"
+        label="Member"
+        placeholder="Find a member"
+        nothingFoundMessage="Nobody by that name"
+        limit={50}
+        data={options}
+      />
+    </GuestDialog>
+  );
+}

@@ -1,0 +1,114 @@
+import { formatNumber, searchMembers, sortMemberships } from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
+import { Button, Group, SegmentedControl, TextInput } from '@mantine/core';
+import { mdiAccountGroup, mdiAccountOff, mdiAccountQuestion, mdiMagnify } from '@mdi/js';
+import { useMemo, useState } from 'react';
+import { EmptyState, Icon, Panel, QueryState } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+import { GuestRow } from './GuestRow.jsx';
+import { ActiveMemberRow, RemovedMemberRow } from './MemberRows.jsx';
+import { PersonList } from './PersonList.jsx';
+
+const GROUPS = {
+  members: {
+    label: 'Members',
+    Row: ActiveMemberRow,
+    emptyState: {
+      icon: mdiAccountGroup,
+      title: 'No members yet',
+      message: 'Share the invitation to fill your first table.',
+    },
+  },
+  guests: {
+    label: 'Guests',
+    Row: GuestRow,
+    emptyState: {
+      icon: mdiAccountQuestion,
+      title: 'No guests yet',
+      message:
+        'Add a guest to a tournament when someone plays without an account. If they join later, link them here to keep their results.',
+    },
+  },
+  removed: {
+    label: 'Removed',
+    Row: RemovedMemberRow,
+    emptyState: {
+      icon: mdiAccountOff,
+      title: 'Nobody has been removed',
+      message: 'Removed members are listed here, where you can reinstate them.',
+    },
+  },
+};
+
+function SearchResults({ group, people, searchText, onClearSearch }) {
+  const sortedPeople = useMemo(() => sortMemberships(people), [people]);
+  const matches = searchMembers(sortedPeople, searchText);
+  if (people.length === 0) return <EmptyState {...group.emptyState} />;
+  if (matches.length === 0) {
+    return (
+      <EmptyState icon={mdiMagnify} title="Nobody by that name" message="Try fewer letters.">
+        <Button variant="default" onClick={onClearSearch}>
+          Clear search
+        </Button>
+      </EmptyState>
+    );
+  }
+  // The key returns the list to its first page.
+  return (
+    <PersonList
+      key={group.label + searchText}
+      label={group.label}
+      people={matches}
+      Row={group.Row}
+    />
+  );
+}
+
+export function PeoplePanel() {
+  const clubId = useClub().id;
+  const [groupName, setGroupName] = useState('members');
+  const [searchText, setSearchText] = useState('');
+  const queries = {
+    members: useQuery('activeMemberships', { clubId }),
+    guests: useQuery('guests', { clubId }),
+    removed: useQuery('removedMemberships', { clubId }),
+  };
+  const groupOptions = Object.entries(GROUPS).map(([value, { label }]) => {
+    const count = queries[value].data?.length;
+    return { value, label: count ? `${label} ${formatNumber(count)}` : label };
+  });
+
+  return (
+    <Panel aria-label="People">
+      <Group gap="xs" mb="xs">
+        <SegmentedControl
+          aria-label="Group"
+          flex="1 1 320px"
+          styles={{ label: { paddingBlock: 7, fontWeight: 600 } }}
+          data={groupOptions}
+          value={groupName}
+          onChange={setGroupName}
+        />
+        <TextInput
+          type="search"
+          aria-label="Find by name"
+          placeholder="Find by name"
+          flex="1 1 200px"
+          leftSection={<Icon path={mdiMagnify} />}
+          value={searchText}
+          onChange={(event) => setSearchText(event.currentTarget.value)}
+        />
+      </Group>
+      <QueryState query={queries[groupName]} skeletonHeights={[52, 52, 52, 52, 52]}>
+        {(people) => (
+          <SearchResults
+            group={GROUPS[groupName]}
+            people={people}
+            searchText={searchText}
+            onClearSearch={() => setSearchText('')}
+          />
+        )}
+      </QueryState>
+    </Panel>
+  );
+}

@@ -1,0 +1,14 @@
+.list {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.row {
+  min-height: 61px;
+  padding: 8px 0;
+}
+
+.row + .row {
+  border-top: 1px solid var(--color-border);
+}
