@@ -1,13 +1,28 @@
+import { array, object, string } from 'yup';
 import {
+  createIntegerSchema,
   formatAmount,
   formatCount,
   formatDate,
   formatOrdinal,
   formatPoints,
+  LIMITS,
   sumBy,
 } from '../common/index.js';
 
 const MEDALS = { 1: '🥇', 2: '🥈', 3: '🥉' };
+
+export const correctionFormSchema = object({
+  leagueId: string(),
+  players: array(
+    object({ buyIns: createIntegerSchema('Buy-ins', { min: 1, max: LIMITS.maxBuyInCount }) }),
+  ),
+});
+
+/** Returns the first three of the sorted `entries`, less any whose `rank` earns no medal. */
+export function selectPodiumEntries(entries) {
+  return entries.slice(0, 3).filter(({ rank }) => rank in MEDALS);
+}
 
 /** Returns a finished tournament's figures. `recordedLabel` is null when `buyInAmount` is 0. */
 export function calculateResultFigures({ results, buyInAmount, currency }) {

@@ -1,1 +1,12 @@
-export const resultRoutes = [];
+export const resultRoutes = [
+  {
+    area: 'club',
+    path: 'standings',
+    loadPage: async () => (await import('./pages/StandingsPage.jsx')).StandingsPage,
+  },
+  {
+    area: 'club',
+    path: 'tournaments/:tournamentId/results',
+    loadPage: async () => (await import('./pages/ResultsPage.jsx')).ResultsPage,
+  },
+];

@@ -1,1 +1,21 @@
-export const celebrationsReducer = (state = {}) => state;
+import { clearSession } from '@feltnight/state';
+import { createSlice } from '@reduxjs/toolkit';
+
+// The tournaments whose win this device has already shown confetti for.
+const initialState = { tournamentIds: [] };
+
+const celebrationsSlice = createSlice({
+  name: 'celebrations',
+  initialState,
+  reducers: {
+    recordCelebration(state, { payload: tournamentId }) {
+      if (!state.tournamentIds.includes(tournamentId)) state.tournamentIds.push(tournamentId);
+    },
+  },
+  extraReducers: (builder) => builder.addCase(clearSession, () => initialState),
+});
+
+export const celebrationsReducer = celebrationsSlice.reducer;
+export const { recordCelebration } = celebrationsSlice.actions;
+export const selectIsCelebrated = (state, tournamentId) =>
+  state.celebrations.tournamentIds.includes(tournamentId);

@@ -1,1 +1,10 @@
-export const resultRoutes = [];
+import { ResultsScreen } from './screens/ResultsScreen.js';
+
+export const resultRoutes = [
+  {
+    name: 'Results',
+    component: ResultsScreen,
+    getId: ({ params }) => params.tournamentId,
+    link: 'clubs/:clubId/tournaments/:tournamentId/results',
+  },
+];

@@ -1,3 +1,21 @@
-export function ClubRankBadge() {
-  return null;
+import { describeTableScope, findFeaturedLeague, formatOrdinal } from '@feltnight/domain';
+import { useQuery, useServerTime, useUser } from '@feltnight/state';
+import { View } from 'react-native';
+import { Badge } from '../../../components/index.js';
+
+/** The user's rank in the table that Standings opens on. Renders nothing without one. */
+export function ClubRankBadge({ clubId }) {
+  const userId = useUser()?.id;
+  const nowMs = useServerTime();
+  const leagues = useQuery('leagues', { clubId }).data;
+  const league = leagues && findFeaturedLeague(leagues, nowMs);
+  const standings = useQuery('standings', leagues && { clubId, leagueId: league?.id ?? null }).data;
+  const row = standings?.rows.find(({ playerId }) => playerId === userId);
+  if (!row) return null;
+  const rank = formatOrdinal(row.rank);
+  return (
+    <View accessible aria-label={`${rank} ${describeTableScope(league)}`}>
+      <Badge icon="podium-gold" label={rank} />
+    </View>
+  );
 }

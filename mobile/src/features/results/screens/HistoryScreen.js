@@ -1,3 +1,113 @@
-export function HistoryScreen() {
-  return null;
+import { describeError } from '@feltnight/domain';
+import { useUser } from '@feltnight/state';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ListCardItem,
+  QueryState,
+  ScreenContent,
+  Skeleton,
+  Text,
+} from '../../../components/index.js';
+import { sizes, spacing } from '../../../theme/index.js';
+import { HistoryRow } from '../components/HistoryRow.js';
+import { useHistory } from '../hooks/useHistory.js';
+
+function getYear(tournament) {
+  return tournament && new Date(tournament.startsAt).getFullYear();
 }
+
+function NextPageStatus({ history }) {
+  if (history.loadMoreError) {
+    return (
+      <Banner
+        tone="warning"
+        message={describeError(history.loadMoreError)}
+        action={<Button label="Retry" variant="plain" isCompact onPress={history.retry} />}
+      />
+    );
+  }
+  return history.isLoadingMore ? <Skeleton rows={[72]} /> : null;
+}
+
+function HistoryList({ history }) {
+  const navigation = useNavigation();
+  const userId = useUser()?.id;
+  const tournaments = history.data;
+
+  function renderTournament({ item: tournament, index }) {
+    const year = getYear(tournament);
+    const isFirstOfYear = year !== getYear(tournaments[index - 1]);
+    const params = { clubId: tournament.clubId, tournamentId: tournament.id };
+    return (
+      <>
+        {isFirstOfYear && (
+          <Text role="heading" variant="label" style={[styles.year, index > 0 && styles.separated]}>
+            {year}
+          </Text>
+        )}
+        <ListCardItem isFirst={isFirstOfYear} isLast={year !== getYear(tournaments[index + 1])}>
+          <HistoryRow
+            tournament={tournament}
+            userId={userId}
+            onPress={() => navigation.navigate('Results', params)}
+          />
+        </ListCardItem>
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      data={tournaments}
+      keyExtractor={({ id }) => id}
+      renderItem={renderTournament}
+      onEndReached={history.loadMore}
+      ListFooterComponent={
+        <View style={styles.separated}>
+          <NextPageStatus history={history} />
+        </View>
+      }
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export function HistoryScreen({ clubId }) {
+  const navigation = useNavigation();
+  const history = useHistory(clubId);
+  return (
+    <QueryState query={history} skeletonRows={[72, 72, 72, 72, 72]}>
+      {(tournaments) =>
+        tournaments.length > 0 ? (
+          <HistoryList history={history} />
+        ) : (
+          <ScreenContent hasBottomBar>
+            <EmptyState
+              icon="history"
+              title="No history yet"
+              message="Each tournament appears here with its results as soon as it ends."
+            >
+              <Button
+                label="See what's coming up"
+                onPress={() => navigation.navigate('Upcoming')}
+              />
+            </EmptyState>
+          </ScreenContent>
+        )
+      }
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  year: { marginBottom: spacing.sm, marginLeft: spacing.xs },
+  separated: { marginTop: spacing.lg },
+});

@@ -1,3 +1,80 @@
-export function StandingsScreen() {
-  return null;
+import { describeLeagueSeason, findFeaturedLeague } from '@feltnight/domain';
+import { useQuery, useServerTime } from '@feltnight/state';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, QueryState, ScreenContent } from '../../../components/index.js';
+import { sizes, spacing } from '../../../theme/index.js';
+import { ScopePicker } from '../components/ScopePicker.js';
+import { StandingsBoard } from '../components/StandingsBoard.js';
+
+const TABLE_SKELETON_ROWS = [{ height: 210, columnCount: 3 }, 240];
+
+function buildLeagueOption(league) {
+  return { value: league.id, label: league.name, description: describeLeagueSeason(league) };
 }
+
+function EmptyStandings({ league }) {
+  const navigation = useNavigation();
+  return (
+    <ScreenContent hasBottomBar>
+      <EmptyState
+        icon="podium-gold"
+        title="Everything to play for"
+        message={`The table starts when the first ${league?.name ?? 'club'} tournament ends.`}
+      >
+        <Button label="See what's coming up" onPress={() => navigation.navigate('Upcoming')} />
+      </EmptyState>
+    </ScreenContent>
+  );
+}
+
+function LeagueStandings({ clubId, leagues }) {
+  const featuredLeague = findFeaturedLeague(leagues, useServerTime());
+  // Undefined until the user chooses; null is the all-time table.
+  const [selectedLeagueId, setSelectedLeagueId] = useState(undefined);
+  const league =
+    selectedLeagueId === undefined
+      ? featuredLeague
+      : (leagues.find(({ id }) => id === selectedLeagueId) ?? null);
+  const leagueId = league?.id ?? null;
+  const query = useQuery('standings', { clubId, leagueId });
+  return (
+    <>
+      {leagues.length > 0 && (
+        <View style={styles.picker}>
+          <ScopePicker
+            title="Choose a league"
+            allLabel="All-time"
+            options={leagues.map(buildLeagueOption)}
+            suggestedOption={buildLeagueOption(featuredLeague ?? leagues[0])}
+            value={leagueId}
+            onChange={setSelectedLeagueId}
+          />
+        </View>
+      )}
+      <QueryState query={query} skeletonRows={TABLE_SKELETON_ROWS}>
+        {(standings) =>
+          standings?.rows.length > 0 ? (
+            <StandingsBoard key={standings.id} standings={standings} league={league} />
+          ) : (
+            <EmptyStandings league={league} />
+          )
+        }
+      </QueryState>
+    </>
+  );
+}
+
+export function StandingsScreen({ clubId }) {
+  const query = useQuery('leagues', { clubId });
+  return (
+    <QueryState query={query} skeletonRows={[46, ...TABLE_SKELETON_ROWS]}>
+      {(leagues) => <LeagueStandings clubId={clubId} leagues={leagues} />}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
+});

@@ -1,0 +1,91 @@
+import {
+  describePlayerRecord,
+  describeTableScope,
+  formatDate,
+  formatOrdinal,
+  formatPoints,
+  listPlayerResults,
+} from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
+import { Anchor, Table, Text } from '@mantine/core';
+import { Link } from 'react-router';
+import { Badge, QueryState } from '../../../components/index.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { Rank } from './Rank.jsx';
+
+const LATEST_TOURNAMENT_COUNT = 20;
+
+function PlayerResultsTable({ results, label }) {
+  const clubId = useClub().id;
+  if (results.length === 0) return <Text mt="sm">No results in the latest tournaments.</Text>;
+  return (
+    <Table aria-label={label} mt="sm" verticalSpacing="xs" horizontalSpacing={4}>
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th w={64}>Finish</Table.Th>
+          <Table.Th>{label}</Table.Th>
+          <Table.Th ta="right">Points</Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {results.map(({ tournament, finishPosition, points, isDropped }) => (
+          <Table.Tr key={tournament.id}>
+            <Table.Td>
+              <Rank rank={finishPosition} />
+            </Table.Td>
+            <Table.Td style={{ overflowWrap: 'anywhere' }}>
+              <Anchor
+                component={Link}
+                to={buildClubPath(clubId, 'tournaments', tournament.id, 'results')}
+                fw={600}
+              >
+                {tournament.title}
+              </Anchor>
+              <Text size="xs" c="dimmed">
+                {formatDate(tournament.startsAt)}
+              </Text>
+            </Table.Td>
+            <Table.Td ta="right" fz="md" fw={700} style={{ whiteSpace: 'nowrap' }}>
+              {isDropped && (
+                <Badge tone="neutral" mr="xs">
+                  Dropped
+                </Badge>
+              )}
+              {isDropped ? <s>{formatPoints(points)}</s> : formatPoints(points)}
+            </Table.Td>
+          </Table.Tr>
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+}
+
+/** The results behind a standings `row`: all of a `league`, or the latest when it is null. */
+export function PlayerResults({ league, row }) {
+  const clubId = useClub().id;
+  const leagueResults = useQuery('leagueResults', league && { clubId, leagueId: league.id });
+  const latestResults = useQuery(
+    'finishedTournaments',
+    league ? null : { clubId, maxCount: LATEST_TOURNAMENT_COUNT },
+  );
+  const options = { countedResultCount: league?.countedResultCount };
+  return (
+    <>
+      <Text fw={600}>
+        {formatOrdinal(row.rank)} {describeTableScope(league)} with {formatPoints(row.points)}{' '}
+        points
+      </Text>
+      <Text size="sm" c="dimmed">
+        {describePlayerRecord(row)}
+      </Text>
+      <QueryState query={league ? leagueResults : latestResults} skeletonHeights={[44, 44, 44]}>
+        {(tournaments) => (
+          <PlayerResultsTable
+            label={league ? 'Tournaments' : 'Latest tournaments'}
+            results={listPlayerResults(tournaments, row.playerId, options)}
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}

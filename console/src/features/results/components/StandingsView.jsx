@@ -1,0 +1,77 @@
+import {
+  describeChampions,
+  describeStandingsBasis,
+  formatNumber,
+  listLeagueChampions,
+} from '@feltnight/domain';
+import { useQuery, useServerTime } from '@feltnight/state';
+import { Button, Grid, Modal, SimpleGrid, Stack } from '@mantine/core';
+import { mdiTrophy } from '@mdi/js';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { Banner, Panel, StatTile } from '../../../components/index.js';
+import { buildClubPath } from '../../../navigation/clubContext.js';
+import { PlayerResults } from './PlayerResults.jsx';
+import { PodiumPanel } from './PodiumPanel.jsx';
+import { StandingsTable } from './StandingsTable.jsx';
+
+function ChampionBanner({ league, rows }) {
+  const nowMs = useServerTime();
+  const openTournaments = useQuery('openTournaments', { clubId: league.clubId }).data;
+  const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
+  if (champions.length === 0) return null;
+  return (
+    <Banner icon={mdiTrophy} mb="md">
+      {describeChampions(champions, league)}
+    </Banner>
+  );
+}
+
+/** A standings document with at least one row. `league` is null for the all-time table. */
+export function StandingsView({ standings, league }) {
+  const { clubId, rows, tournamentCount, lastTournamentId } = standings;
+  const [selectedPlayerId, setSelectedPlayerId] = useState(null);
+  const selectedRow = rows.find(({ playerId }) => playerId === selectedPlayerId);
+  const hint = league?.countedResultCount
+    ? 'Select a player to see which were dropped.'
+    : 'Select a player to see their results.';
+  return (
+    <>
+      {league && <ChampionBanner league={league} rows={rows} />}
+      <Grid>
+        <Grid.Col span={{ base: 12, lg: 8 }}>
+          <Panel
+            title={league?.name ?? 'All-time'}
+            description={`${describeStandingsBasis(standings, league)}. ${hint}`}
+          >
+            <StandingsTable rows={rows} onSelect={setSelectedPlayerId} />
+          </Panel>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, lg: 4 }}>
+          <Stack>
+            <PodiumPanel entries={rows} />
+            <SimpleGrid cols={2}>
+              <StatTile label="Players" value={formatNumber(rows.length)} />
+              <StatTile label="Tournaments" value={formatNumber(tournamentCount)} />
+            </SimpleGrid>
+            <Button
+              component={Link}
+              to={buildClubPath(clubId, 'tournaments', lastTournamentId, 'results')}
+              variant="default"
+            >
+              See the latest results
+            </Button>
+          </Stack>
+        </Grid.Col>
+      </Grid>
+      <Modal
+        opened={Boolean(selectedRow)}
+        onClose={() => setSelectedPlayerId(null)}
+        title={selectedRow?.displayName}
+        size="lg"
+      >
+        {selectedRow && <PlayerResults league={league} row={selectedRow} />}
+      </Modal>
+    </>
+  );
+}

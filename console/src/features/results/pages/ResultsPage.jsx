@@ -1,0 +1,68 @@
+import { combineQueries, useQuery } from '@feltnight/state';
+import { Button } from '@mantine/core';
+import { mdiTrophy } from '@mdi/js';
+import { Link, useParams } from 'react-router';
+import { EmptyState, PageHeader, QueryState } from '../../../components/index.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { ResultsView } from '../components/ResultsView.jsx';
+
+function describeMissingResults(tournament) {
+  if (!tournament) {
+    return {
+      title: 'Tournament not found',
+      message: 'It may have been deleted.',
+      actionLabel: 'Go to Tournaments',
+      pathSegments: [],
+    };
+  }
+  if (tournament.state === 'running' || tournament.state === 'paused') {
+    return {
+      title: 'Still being played',
+      message: 'The results appear here as soon as it ends.',
+      actionLabel: 'Open Run night',
+      pathSegments: [tournament.id, 'run'],
+    };
+  }
+  return {
+    title: 'No results',
+    message:
+      tournament.state === 'cancelled'
+        ? 'This tournament was cancelled, so it gave no points.'
+        : "This tournament hasn't been played yet.",
+    actionLabel: 'Open the tournament',
+    pathSegments: [tournament.id],
+  };
+}
+
+function MissingResults({ tournament }) {
+  const listPath = buildClubPath(useClub().id, 'tournaments');
+  const { title, message, actionLabel, pathSegments } = describeMissingResults(tournament);
+  return (
+    <>
+      <PageHeader title={tournament?.title ?? 'Results'} backPath={listPath} />
+      <EmptyState icon={mdiTrophy} title={title} message={message}>
+        <Button component={Link} to={[listPath, ...pathSegments].join('/')}>
+          {actionLabel}
+        </Button>
+      </EmptyState>
+    </>
+  );
+}
+
+export function ResultsPage() {
+  const clubId = useClub().id;
+  const { tournamentId } = useParams();
+  const query = combineQueries(
+    useQuery('tournament', { tournamentId }),
+    useQuery('leagues', { clubId }),
+  );
+  return (
+    <QueryState query={query} skeletonHeights={[44, 84, 420]}>
+      {([tournament, leagues]) => {
+        if (tournament?.clubId !== clubId) return <MissingResults tournament={null} />;
+        if (tournament.state !== 'finished') return <MissingResults tournament={tournament} />;
+        return <ResultsView key={tournament.id} tournament={tournament} leagues={leagues} />;
+      }}
+    </QueryState>
+  );
+}

@@ -1,0 +1,69 @@
+import { describeLeagueSeason } from '@feltnight/domain';
+import { combineQueries, useQuery } from '@feltnight/state';
+import { Button, NativeSelect } from '@mantine/core';
+import { mdiPodiumGold } from '@mdi/js';
+import { Link, useSearchParams } from 'react-router';
+import { EmptyState, PageHeader, QueryState } from '../../../components/index.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { StandingsView } from '../components/StandingsView.jsx';
+
+function EmptyStandings({ clubId, league }) {
+  return (
+    <EmptyState
+      icon={mdiPodiumGold}
+      title="Everything to play for"
+      message={`The table starts when the first ${league?.name ?? 'club'} tournament ends.`}
+    >
+      <Button component={Link} to={buildClubPath(clubId, 'tournaments', 'new')}>
+        Plan a tournament
+      </Button>
+      <Button component={Link} to={buildClubPath(clubId, 'import')} variant="default">
+        Import past results
+      </Button>
+    </EmptyState>
+  );
+}
+
+export function StandingsPage() {
+  const clubId = useClub().id;
+  const [searchParams, setSearchParams] = useSearchParams();
+  const leaguesQuery = useQuery('leagues', { clubId });
+  const leagues = leaguesQuery.data;
+  const league = leagues?.find(({ id }) => id === searchParams.get('league')) ?? null;
+  const standingsQuery = useQuery('standings', leagues && { clubId, leagueId: league?.id ?? null });
+
+  function selectLeague({ target: { value } }) {
+    setSearchParams(value ? { league: value } : {}, { replace: true });
+  }
+
+  return (
+    <>
+      <PageHeader
+        title="Standings"
+        description={league ? describeLeagueSeason(league) : 'Every tournament the club has played'}
+      >
+        {leagues?.length > 0 && (
+          <NativeSelect
+            aria-label="League"
+            w={260}
+            value={league?.id ?? ''}
+            onChange={selectLeague}
+            data={[
+              { value: '', label: 'All-time' },
+              ...leagues.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+          />
+        )}
+      </PageHeader>
+      <QueryState query={combineQueries(leaguesQuery, standingsQuery)} skeletonHeights={[480]}>
+        {([, standings]) =>
+          standings?.rows.length > 0 ? (
+            <StandingsView key={standings.id} standings={standings} league={league} />
+          ) : (
+            <EmptyStandings clubId={clubId} league={league} />
+          )
+        }
+      </QueryState>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ListCardItem, Stack } from '../../../components/index.js';
+import { sizes, spacing } from '../../../theme/index.js';
+
+// Rows are re-sorted live, and following the first visible row would scroll the list by itself.
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+/**
+ * A virtualized screen body: `header`, then one card with `renderRow(item)` for each of `items`.
+ * Set `hasBottomBar` when a tab bar or ScreenFooter covers the home bar.
+ */
+export function CardList({ items, renderRow, header, hasBottomBar, ...props }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderRow(item)}
+        </ListCardItem>
+      )}
+      ListHeaderComponent={header && <Stack style={styles.header}>{header}</Stack>}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{
+        paddingHorizontal: sizes.gutter,
+        paddingBottom: spacing.xxl + (hasBottomBar ? 0 : bottom),
+      }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -1,0 +1,55 @@
+import { formatOrdinal, formatPoints } from '@feltnight/domain';
+import { View } from 'react-native';
+import { ListRow, Text } from '../../../components/index.js';
+import { createStyles, radii, spacing } from '../../../theme/index.js';
+
+/** One player's result in one tournament. With `isDropped`, its points are struck through. */
+export function FinishRow({ finishPosition, points, title, subtitle, isDropped, onPress }) {
+  const styles = useStyles();
+  const position = formatOrdinal(finishPosition);
+  const isWin = finishPosition === 1 && !isDropped;
+  const mutedColor = isDropped ? 'textSecondary' : undefined;
+  const labelParts = [position, title, subtitle, `${formatPoints(points)} points`];
+  return (
+    <ListRow
+      accessible
+      aria-label={[...labelParts, isDropped && 'dropped'].filter(Boolean).join(', ')}
+      leading={
+        <View style={[styles.position, isWin && styles.win, isDropped && styles.dropped]}>
+          <Text size={14} weight={700} color={mutedColor ?? (isWin ? 'onPrimary' : 'accent')}>
+            {position}
+          </Text>
+        </View>
+      }
+      title={title}
+      titleColor={mutedColor}
+      subtitle={subtitle}
+      subtitleLineCount={2}
+      trailing={
+        <View style={styles.score}>
+          <Text size={14} weight={700} color={mutedColor} style={isDropped && styles.struck}>
+            {formatPoints(points)} pts
+          </Text>
+          {isDropped && <Text variant="caption">Dropped</Text>}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  position: {
+    minWidth: 40,
+    minHeight: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.accentTint,
+  },
+  win: { backgroundColor: colors.primary },
+  dropped: { backgroundColor: colors.raised },
+  score: { alignItems: 'flex-end' },
+  struck: { textDecorationLine: 'line-through' },
+}));

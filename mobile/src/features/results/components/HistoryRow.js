@@ -1,0 +1,51 @@
+import { formatCount, formatDate, formatOrdinal } from '@feltnight/domain';
+import { StyleSheet } from 'react-native';
+import { Badge, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';
+import { spacing } from '../../../theme/index.js';
+import { DateTile } from '../../tournaments/components/DateTile.js';
+
+export function HistoryRow({ tournament, userId, onPress }) {
+  const { title, startsAt, results } = tournament;
+  const ownPosition = results.find(({ playerId }) => playerId === userId)?.finishPosition;
+  const winnerNames = results
+    .filter(({ finishPosition }) => finishPosition === 1)
+    .map(({ displayName }) => displayName)
+    .join(' & ');
+  const playerCount = formatCount(results.length, 'player');
+  const labelParts = [
+    title,
+    formatDate(startsAt),
+    playerCount,
+    winnerNames && `won by ${winnerNames}`,
+    ownPosition && `you finished ${formatOrdinal(ownPosition)}`,
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <DateTile epochMs={startsAt} />
+      <Fill>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Row gap="xs">
+          {Boolean(winnerNames) && <Icon name="crown" size={14} color="accent" />}
+          <Text variant="caption" numberOfLines={1} style={styles.detail}>
+            {[winnerNames, playerCount].filter(Boolean).join(' · ')}
+          </Text>
+        </Row>
+      </Fill>
+      {Boolean(ownPosition) && (
+        <Badge tone={ownPosition === 1 ? 'primary' : 'accent'} label={formatOrdinal(ownPosition)} />
+      )}
+      <Icon name="chevron-right" color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  detail: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import {
+  describePlayerRecord,
+  describeTableScope,
+  formatDate,
+  formatOrdinal,
+  formatPoints,
+  listPlayerResults,
+} from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
+import { useNavigation } from '@react-navigation/native';
+import {
+  BottomSheet,
+  QueryState,
+  Stack,
+  StatTile,
+  StatTileRow,
+  Text,
+} from '../../../components/index.js';
+import { useHistory } from '../hooks/useHistory.js';
+import { FinishRow } from './FinishRow.js';
+
+function ResultList({ results, onSelect }) {
+  if (results.length === 0) {
+    return <Text color="textSecondary">No results in the latest tournaments.</Text>;
+  }
+  return results.map(({ tournament, finishPosition, points, isDropped }) => (
+    <FinishRow
+      key={tournament.id}
+      finishPosition={finishPosition}
+      points={points}
+      title={tournament.title}
+      subtitle={formatDate(tournament.startsAt)}
+      isDropped={isDropped}
+      onPress={() => onSelect(tournament.id)}
+    />
+  ));
+}
+
+/** The results behind a standings `row`: all of a `league`, or the latest when it is null. */
+export function PlayerResultsSheet({ clubId, league, row, onClose }) {
+  const navigation = useNavigation();
+  const leagueResults = useQuery('leagueResults', league && { clubId, leagueId: league.id });
+  const history = useHistory(league ? null : clubId);
+  const options = { countedResultCount: league?.countedResultCount };
+
+  function openResults(tournamentId) {
+    onClose();
+    navigation.navigate('Results', { clubId, tournamentId });
+  }
+
+  return (
+    <BottomSheet isVisible title={row.displayName} onClose={onClose}>
+      <Stack>
+        <StatTileRow>
+          <StatTile label="Rank" value={formatOrdinal(row.rank)} isHighlighted />
+          <StatTile label="Points" value={formatPoints(row.points)} />
+        </StatTileRow>
+        <Text variant="caption">
+          {describePlayerRecord(row)} {describeTableScope(league)}
+        </Text>
+        <Text role="heading" variant="label">
+          {league ? 'Results' : 'Latest results'}
+        </Text>
+      </Stack>
+      <QueryState query={league ? leagueResults : history} skeletonRows={[48, 48, 48]}>
+        {(tournaments) => (
+          <ResultList
+            results={listPlayerResults(tournaments, row.playerId, options)}
+            onSelect={openResults}
+          />
+        )}
+      </QueryState>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,103 @@
+import { formatOrdinal, formatPoints } from '@feltnight/domain';
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Avatar, Icon, Row, Text, Touchable } from '../../../components/index.js';
+import { radii, spacing, useTheme } from '../../../theme/index.js';
+import { describeEntry } from './describeEntry.js';
+import { RankChange } from './RankChange.js';
+
+const APPEARANCES_BY_RANK = {
+  1: { medal: 'gold', avatarSize: 66, blockHeight: 92 },
+  2: { medal: 'silver', avatarSize: 52, blockHeight: 72 },
+  3: { medal: 'bronze', avatarSize: 52, blockHeight: 60 },
+};
+
+function FadingFill({ color }) {
+  const gradientId = useId();
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={color} stopOpacity={0.26} />
+          <Stop offset="1" stopColor={color} stopOpacity={0.03} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+function PodiumColumn({ entry, isOwn, onSelect }) {
+  const { colors } = useTheme();
+  const { medal, avatarSize, blockHeight } = APPEARANCES_BY_RANK[entry.rank];
+  const Surface = onSelect ? Touchable : View;
+  return (
+    <Surface
+      accessible
+      aria-label={describeEntry(entry)}
+      onPress={onSelect && (() => onSelect(entry.playerId))}
+      style={styles.column}
+    >
+      {entry.rank === 1 && <Icon name="crown" size={24} color="gold" />}
+      <View style={[styles.ring, { borderColor: colors[medal] }]}>
+        <Avatar displayName={entry.displayName} size={avatarSize} />
+      </View>
+      <Text variant="strong" color={isOwn ? 'accent' : 'text'} align="center" numberOfLines={2}>
+        {entry.displayName}
+      </Text>
+      <Row gap="xs" style={styles.detail}>
+        <Text variant="caption" align="center">
+          {entry.shortDetail ?? entry.detail}
+        </Text>
+        <RankChange rankChange={entry.rankChange} />
+      </Row>
+      <View style={[styles.block, { minHeight: blockHeight, borderColor: colors[medal] }]}>
+        <FadingFill color={colors[medal]} />
+        <Text variant="title">{formatOrdinal(entry.rank)}</Text>
+        <Text variant="caption" weight={700} color="text">
+          {formatPoints(entry.points)} pts
+        </Text>
+      </View>
+    </Surface>
+  );
+}
+
+/** Shows up to three sorted `entries`, with the first in the middle. */
+export function Podium({ entries, ownPlayerId, onSelect }) {
+  const [first, second, third] = entries;
+  return (
+    <View style={styles.podium}>
+      {[second, first, third].filter(Boolean).map((entry) => (
+        <PodiumColumn
+          key={entry.playerId}
+          entry={entry}
+          isOwn={entry.playerId === ownPlayerId}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  podium: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  column: { flex: 1, minWidth: 0, maxWidth: 160, alignItems: 'center' },
+  ring: { marginBottom: spacing.xs, padding: 3, borderRadius: radii.pill, borderWidth: 2 },
+  detail: { flexWrap: 'wrap', justifyContent: 'center' },
+  block: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: spacing.xs,
+    overflow: 'hidden',
+    borderTopWidth: 3,
+    borderTopLeftRadius: radii.md,
+    borderTopRightRadius: radii.md,
+  },
+});

@@ -1,0 +1,67 @@
+import {
+  calculateRankChange,
+  describeBestResult,
+  describeChampions,
+  describeGapToLead,
+  describePlayerRecord,
+  describeStandingsBasis,
+  listLeagueChampions,
+} from '@feltnight/domain';
+import { useQuery, useServerTime, useUser } from '@feltnight/state';
+import { useMemo, useState } from 'react';
+import { Banner, Text } from '../../../components/index.js';
+import { Leaderboard } from './Leaderboard.js';
+import { PlayerResultsSheet } from './PlayerResultsSheet.js';
+
+function buildEntry(row) {
+  return {
+    ...row,
+    detail: describePlayerRecord(row),
+    shortDetail: describeBestResult(row),
+    rankChange: calculateRankChange(row),
+  };
+}
+
+function ChampionBanner({ league, rows }) {
+  const nowMs = useServerTime();
+  const openTournaments = useQuery('openTournaments', { clubId: league.clubId }).data;
+  const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
+  if (champions.length === 0) return null;
+  return <Banner tone="accent" icon="trophy" message={describeChampions(champions, league)} />;
+}
+
+/** A standings document with at least one row. `league` is null for the all-time table. */
+export function StandingsBoard({ standings, league }) {
+  const { clubId, rows } = standings;
+  const userId = useUser()?.id;
+  const [selectedPlayerId, setSelectedPlayerId] = useState(null);
+  const entries = useMemo(() => rows.map(buildEntry), [rows]);
+  const ownRow = rows.find(({ playerId }) => playerId === userId);
+  const selectedRow = rows.find(({ playerId }) => playerId === selectedPlayerId);
+  return (
+    <>
+      <Leaderboard
+        entries={entries}
+        ownDetail={ownRow && describeGapToLead(ownRow, rows)}
+        notice={league && <ChampionBanner league={league} rows={rows} />}
+        summary={
+          <Text variant="caption" align="center">
+            {describeStandingsBasis(standings, league)}
+            {rows.some(({ droppedCount }) => droppedCount > 0) &&
+              '\nTap a player to see which were dropped'}
+          </Text>
+        }
+        hasTabBar
+        onSelect={setSelectedPlayerId}
+      />
+      {selectedRow && (
+        <PlayerResultsSheet
+          clubId={clubId}
+          league={league}
+          row={selectedRow}
+          onClose={() => setSelectedPlayerId(null)}
+        />
+      )}
+    </>
+  );
+}

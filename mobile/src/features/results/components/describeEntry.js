@@ -1,0 +1,8 @@
+import { describeRankChange, formatOrdinal, formatPoints } from '@feltnight/domain';
+
+/** Returns a leaderboard entry as one phrase for screen readers. */
+export function describeEntry({ rank, displayName, points, detail, rankChange }) {
+  const parts = [formatOrdinal(rank), displayName, `${formatPoints(points)} points`, detail];
+  if (rankChange) parts.push(describeRankChange(rankChange));
+  return parts.join(', ');
+}

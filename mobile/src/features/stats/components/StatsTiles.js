@@ -1,0 +1,39 @@
+import { calculatePlayerStats, formatNumber, formatOrdinal } from '@feltnight/domain';
+import { StyleSheet, View } from 'react-native';
+import { Card, IconTile, Text } from '../../../components/index.js';
+import { radii, spacing } from '../../../theme/index.js';
+
+function Tile({ icon, label, value }) {
+  return (
+    <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
+      <IconTile icon={icon} size={36} />
+      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        {value}
+      </Text>
+      <Text variant="caption">{label}</Text>
+    </Card>
+  );
+}
+
+/** `finishes` holds at least one finish. */
+export function StatsTiles({ finishes }) {
+  const stats = calculatePlayerStats(finishes.map(({ finishPosition }) => finishPosition));
+  return (
+    <View style={styles.grid}>
+      <Tile icon="trending-up" label="Average finish" value={stats.averageFinish.toFixed(1)} />
+      <Tile icon="trophy" label="Win rate" value={`${stats.winRate.toFixed(1)}%`} />
+      <Tile icon="medal" label="Best finish" value={formatOrdinal(stats.bestFinish)} />
+      <Tile
+        icon="cards-playing"
+        label="Tournaments played"
+        value={formatNumber(stats.tournamentCount)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md, borderRadius: radii.md },
+  value: { marginTop: spacing.xs },
+});
