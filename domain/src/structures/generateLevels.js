@@ -57,6 +57,11 @@ function selectSmallBlinds(candidates, { firstIndex, finalIndex, levelCount }) {
   return smallBlinds;
 }
 
+function listChipValues(smallestChip) {
+  const isLargerMultiple = (value) => value > smallestChip && value % smallestChip === 0;
+  return [smallestChip, ...COMMON_CHIP_VALUES.filter(isLargerMultiple)];
+}
+
 /** Returns the chips of `chipValues` (ascending) that none of `smallBlinds` needs. */
 function listUnneededChips(chipValues, smallBlinds) {
   const isPayable = (chipValue) => smallBlinds.every((smallBlind) => smallBlind % chipValue === 0);
@@ -94,7 +99,7 @@ export function generateLevels({
   const smallBlinds = selectSmallBlinds(candidates, { firstIndex, finalIndex, levelCount });
 
   const levels = [];
-  let chipValues = [smallestChip, ...COMMON_CHIP_VALUES.filter((value) => value > smallestChip)];
+  let chipValues = listChipValues(smallestChip);
   smallBlinds.forEach((smallBlind, levelIndex) => {
     if (breakFlags[levelIndex]) {
       const unneededChips = listUnneededChips(chipValues, smallBlinds.slice(levelIndex));

@@ -1,0 +1,81 @@
+import { addCalendarDays, leagueSchema } from '@feltnight/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Button, Group, Modal, SimpleGrid, Stack } from '@mantine/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import {
+  Banner,
+  ErrorBanner,
+  FormField,
+  showSuccess,
+  useUnsavedChangesGuard,
+} from '../../../components/index.js';
+import { useClubOperation } from '../../../navigation/clubContext.js';
+import { useDocumentId } from '../../planning/useDocumentId.js';
+
+const DEFAULT_LENGTH_DAYS = 90;
+
+/** Edits `league`, or creates one that starts `today` when it is null. Open while mounted. */
+export function LeagueFormModal({ league, today, onClose }) {
+  const leagueId = useDocumentId(league?.id);
+  const saveRequest = useClubOperation('saveLeague');
+  const [isDiscardRequested, setIsDiscardRequested] = useState(false);
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: {
+      name: league?.name ?? '',
+      startDate: league?.startDate ?? today,
+      endDate: league?.endDate ?? addCalendarDays(today, DEFAULT_LENGTH_DAYS),
+      countedResultCount: String(league?.countedResultCount ?? ''),
+    },
+    resolver: yupResolver(leagueSchema),
+  });
+  const { isDirty } = formState;
+  useUnsavedChangesGuard(isDirty);
+
+  async function saveLeague(values) {
+    const { isSuccess } = await saveRequest.execute({ leagueId, ...values });
+    if (!isSuccess) return;
+    showSuccess(`${values.name} saved`);
+    onClose();
+  }
+
+  return (
+    <Modal
+      opened
+      title={league ? 'Edit league' : 'New league'}
+      onClose={isDirty ? () => setIsDiscardRequested(true) : onClose}
+    >
+      <Stack component="form" noValidate onSubmit={handleSubmit(saveLeague)} gap="sm">
+        <FormField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Spring League"
+          data-autofocus
+        />
+        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+          <FormField control={control} name="startDate" label="Start date" type="date" />
+          <FormField control={control} name="endDate" label="End date" type="date" />
+        </SimpleGrid>
+        <FormField
+          control={control}
+          name="countedResultCount"
+          label="Results counted"
+          placeholder="All"
+          inputMode="numeric"
+          description="Enter 8 to count only each player's best 8 results, so that a missed night costs less. Leave it empty to count them all."
+        />
+        <ErrorBanner error={saveRequest.error} />
+        {isDiscardRequested && <Banner tone="warning">Save or discard your changes.</Banner>}
+        <Group justify="flex-end" gap="xs" mt="xs">
+          <Button variant="default" onClick={onClose}>
+            {isDirty ? 'Discard' : 'Cancel'}
+          </Button>
+          <Button type="submit" loading={saveRequest.isPending}>
+            Save league
+          </Button>
+        </Group>
+      </Stack>
+    </Modal>
+  );
+}

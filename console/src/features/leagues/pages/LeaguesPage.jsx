@@ -1,0 +1,61 @@
+import { convertMillisToZonedTime } from '@feltnight/domain';
+import { useQuery, useServerTime } from '@feltnight/state';
+import { Button, SimpleGrid } from '@mantine/core';
+import { mdiPlus, mdiTrophy } from '@mdi/js';
+import { useState } from 'react';
+import { EmptyState, Icon, PageHeader, QueryState } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+import { LeagueCard } from '../components/LeagueCard.jsx';
+import { LeagueFormModal } from '../components/LeagueFormModal.jsx';
+
+export function LeaguesPage() {
+  const club = useClub();
+  const query = useQuery('leagues', { clubId: club.id });
+  const today = convertMillisToZonedTime(useServerTime(), club.timeZone).date;
+  const [openForm, setOpenForm] = useState(null);
+  const openNewForm = () => setOpenForm({ league: null });
+
+  function renderLeagues(leagues) {
+    if (leagues.length === 0) {
+      return (
+        <EmptyState
+          icon={mdiTrophy}
+          title="No leagues yet"
+          message="A league adds up the points of several nights and crowns a champion."
+        >
+          <Button variant="light" onClick={openNewForm}>
+            Start a league
+          </Button>
+        </EmptyState>
+      );
+    }
+    return (
+      <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }} spacing="sm">
+        {leagues.map((league) => (
+          <LeagueCard
+            key={league.id}
+            league={league}
+            today={today}
+            onEdit={() => setOpenForm({ league })}
+          />
+        ))}
+      </SimpleGrid>
+    );
+  }
+
+  return (
+    <>
+      <PageHeader title="Leagues">
+        <Button leftSection={<Icon path={mdiPlus} />} onClick={openNewForm}>
+          New league
+        </Button>
+      </PageHeader>
+      <QueryState query={query} skeletonHeights={[230, 230]}>
+        {renderLeagues}
+      </QueryState>
+      {openForm && (
+        <LeagueFormModal league={openForm.league} today={today} onClose={() => setOpenForm(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  calculateBuyInFigures,
+  filterOverviewTournaments,
+  formatCount,
+  formatNumber,
+  formatRecordedAmount,
+  isValidCalendarDate,
+  listRecordedCurrencies,
+  readSummaryPages,
+} from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
+import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { mdiFilter } from '@mdi/js';
+import { useMemo, useState } from 'react';
+import { Banner, EmptyState, Panel, StatTile } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+import { formatAmountLabel } from '../formatAmountLabel.js';
+import { FigureBreakdown } from './FigureBreakdown.jsx';
+import { FigureChart } from './FigureChart.jsx';
+import { EMPTY_FILTERS, FigureFilters } from './FigureFilters.jsx';
+
+// A date input reports years such as 0002 while one is being typed.
+const readDate = (text) => (isValidCalendarDate(text) ? text : null);
+
+function FilteredFigures({ tournaments, leagues }) {
+  const totals = useMemo(() => calculateBuyInFigures(tournaments), [tournaments]);
+  const currencies = listRecordedCurrencies(totals, useClub().currency);
+  const averageEntrantCount = Math.round(totals.entrantCount / totals.tournamentCount);
+  return (
+    <>
+      <SimpleGrid minColWidth={150} autoFlow="auto-fit" spacing="sm">
+        <StatTile label="Tournaments" value={formatNumber(totals.tournamentCount)} />
+        <StatTile
+          label="Entrants"
+          value={formatNumber(totals.entrantCount)}
+          suffix={`${averageEntrantCount} on average`}
+        />
+        <StatTile label="Rebuys" value={formatNumber(totals.rebuyCount)} />
+        <StatTile label="Buy-ins" value={formatNumber(totals.buyInCount)} suffix="with rebuys" />
+        {currencies.map((currency) => (
+          <StatTile
+            key={currency}
+            label={formatAmountLabel(currency, currencies)}
+            value={formatRecordedAmount(totals, currency)}
+          />
+        ))}
+      </SimpleGrid>
+      <FigureChart tournaments={tournaments} currencies={currencies} />
+      <FigureBreakdown tournaments={tournaments} leagues={leagues} currencies={currencies} />
+    </>
+  );
+}
+
+/** The totals, chart and tables of the club's stored summary `pages`. */
+export function BuyInFigures({ pages, leagues }) {
+  const { id: clubId, timeZone } = useClub();
+  const omittedCount = useQuery('clubSummary', { clubId }).data?.omittedTournamentCount;
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const allTournaments = useMemo(() => readSummaryPages(pages), [pages]);
+  const tournaments = useMemo(
+    () =>
+      filterOverviewTournaments(allTournaments, {
+        leagueId: filters.leagueId,
+        fromDate: readDate(filters.fromDate),
+        toDate: readDate(filters.toDate),
+        timeZone,
+      }),
+    [allTournaments, filters, timeZone],
+  );
+
+  return (
+    <Stack component="section" aria-label="Buy-in figures" gap="sm" mt="sm">
+      <Group justify="space-between" align="flex-end" gap="sm">
+        <div>
+          <Title order={2} fz={20}>
+            Buy-in figures
+          </Title>
+          <Text size="sm" c="dimmed">
+            From finished tournaments, for your records only.
+          </Text>
+        </div>
+        <FigureFilters filters={filters} leagues={leagues} onChange={setFilters} />
+      </Group>
+      {omittedCount > 0 && (
+        <Banner tone="warning">
+          The history is too long to add up in full, so these figures leave out the oldest{' '}
+          {formatCount(omittedCount, 'tournament')}.
+        </Banner>
+      )}
+      {tournaments.length > 0 ? (
+        <FilteredFigures tournaments={tournaments} leagues={leagues} />
+      ) : (
+        <Panel>
+          <EmptyState
+            icon={mdiFilter}
+            title="No tournaments match"
+            message="No tournament finished in that league between those dates."
+          >
+            <Button variant="default" onClick={() => setFilters(EMPTY_FILTERS)}>
+              Show all tournaments
+            </Button>
+          </EmptyState>
+        </Panel>
+      )}
+    </Stack>
+  );
+}

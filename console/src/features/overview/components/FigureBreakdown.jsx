@@ -1,0 +1,155 @@
+import {
+  formatDate,
+  formatNumber,
+  formatRecordedAmount,
+  listLeagueFigures,
+  listPlayerFigures,
+  listTournamentFigures,
+  normalizeSearchText,
+} from '@feltnight/domain';
+import { Anchor, SegmentedControl, Text, TextInput } from '@mantine/core';
+import { mdiMagnify } from '@mdi/js';
+import { useMemo, useState } from 'react';
+import { Link } from 'react-router';
+import { Icon, Panel, PlayerLabel } from '../../../components/index.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { formatAmountLabel } from '../formatAmountLabel.js';
+import { FigureTable } from './FigureTable.jsx';
+
+function createCountColumn(label, fieldName) {
+  return {
+    label,
+    getValue: (row) => row[fieldName],
+    formatValue: (row) => formatNumber(row[fieldName]),
+  };
+}
+
+const TOURNAMENTS_COLUMN = createCountColumn('Tournaments', 'tournamentCount');
+const ENTRANTS_COLUMN = createCountColumn('Entrants', 'entrantCount');
+
+function listBuyInColumns(currencies) {
+  return [
+    createCountColumn('Rebuys', 'rebuyCount'),
+    createCountColumn('Buy-ins', 'buyInCount'),
+    ...currencies.map((currency) => ({
+      label: formatAmountLabel(currency, currencies),
+      getValue: ({ amountsByCurrency }) => amountsByCurrency[currency] ?? 0,
+      formatValue: (row) => <b>{formatRecordedAmount(row, currency) ?? '–'}</b>,
+    })),
+  ];
+}
+
+function NameLink({ path, children }) {
+  return (
+    <Anchor
+      component={Link}
+      to={buildClubPath(useClub().id, path)}
+      c="inherit"
+      fw={700}
+      lineClamp={2}
+    >
+      {children}
+    </Anchor>
+  );
+}
+
+function TournamentFigures({ tournaments, leagues, buyInColumns }) {
+  const rows = useMemo(() => listTournamentFigures(tournaments), [tournaments]);
+  const renderName = ({ id, title, startsAt, leagueId }) => (
+    <>
+      <NameLink path={`tournaments/${id}/results`}>{title}</NameLink>
+      <Text size="xs" c="dimmed" lineClamp={1}>
+        {[formatDate(startsAt), leagues.find((league) => league.id === leagueId)?.name]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+    </>
+  );
+  return (
+    <FigureTable
+      nameLabel="Tournament"
+      renderName={renderName}
+      getKey={({ id }) => id}
+      columns={[ENTRANTS_COLUMN, ...buyInColumns]}
+      rows={rows}
+    />
+  );
+}
+
+function LeagueFigures({ tournaments, leagues, buyInColumns }) {
+  const rows = useMemo(() => listLeagueFigures(tournaments, leagues), [tournaments, leagues]);
+  const renderName = ({ leagueId, name }) =>
+    leagueId ? (
+      <NameLink path={`standings?league=${leagueId}`}>{name}</NameLink>
+    ) : (
+      <Text>{name}</Text>
+    );
+  return (
+    <FigureTable
+      nameLabel="League"
+      renderName={renderName}
+      getKey={({ leagueId }) => leagueId}
+      columns={[TOURNAMENTS_COLUMN, ENTRANTS_COLUMN, ...buyInColumns]}
+      rows={rows}
+    />
+  );
+}
+
+function PlayerFigures({ tournaments, buyInColumns }) {
+  const [searchText, setSearchText] = useState('');
+  const players = useMemo(() => listPlayerFigures(tournaments), [tournaments]);
+  const rows = players.filter(({ displayName }) =>
+    normalizeSearchText(displayName).includes(normalizeSearchText(searchText)),
+  );
+  return (
+    <>
+      <TextInput
+        aria-label="Find a player"
+        placeholder="Find a player"
+        type="search"
+        maw={320}
+        leftSection={<Icon path={mdiMagnify} />}
+        value={searchText}
+        onChange={(event) => setSearchText(event.currentTarget.value)}
+      />
+      <FigureTable
+        nameLabel="Player"
+        renderName={({ displayName }) => <PlayerLabel displayName={displayName} />}
+        getKey={({ playerId }) => playerId}
+        columns={[TOURNAMENTS_COLUMN, ...buyInColumns]}
+        rows={rows}
+      />
+      {rows.length === 0 && (
+        <Text c="dimmed" ta="center" py="lg">
+          No player has that name.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const TABLES = { Tournaments: TournamentFigures, Leagues: LeagueFigures, Players: PlayerFigures };
+
+export function FigureBreakdown({ tournaments, leagues, currencies }) {
+  const [tableName, setTableName] = useState('Tournaments');
+  const Figures = TABLES[tableName];
+  return (
+    <Panel
+      title="Breakdown"
+      actions={
+        <SegmentedControl
+          aria-label="Break down by"
+          data={Object.keys(TABLES)}
+          value={tableName}
+          onChange={setTableName}
+        />
+      }
+    >
+      <Figures
+        tournaments={tournaments}
+        leagues={leagues}
+        buyInColumns={listBuyInColumns(currencies)}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,50 @@
+import { NO_LEAGUE_FILTER } from '@feltnight/domain';
+import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
+
+export const EMPTY_FILTERS = { leagueId: '', fromDate: '', toDate: '' };
+
+export function FigureFilters({ filters, leagues, onChange }) {
+  const { fromDate, toDate } = filters;
+  const getInputProps = (name) => ({
+    value: filters[name],
+    onChange: (event) => onChange({ ...filters, [name]: event.currentTarget.value }),
+  });
+
+  return (
+    <Group gap="xs" align="flex-end" w={{ base: '100%', sm: 'auto' }}>
+      {leagues.length > 0 && (
+        <NativeSelect
+          {...getInputProps('leagueId')}
+          label="League"
+          w={{ base: '100%', sm: 200 }}
+          data={[
+            { value: '', label: 'All tournaments' },
+            ...leagues.map(({ id, name }) => ({ value: id, label: name })),
+            { value: NO_LEAGUE_FILTER, label: 'No league' },
+          ]}
+        />
+      )}
+      <TextInput
+        {...getInputProps('fromDate')}
+        label="From"
+        type="date"
+        max={toDate}
+        flex={1}
+        miw={160}
+      />
+      <TextInput
+        {...getInputProps('toDate')}
+        label="To"
+        type="date"
+        min={fromDate}
+        flex={1}
+        miw={160}
+      />
+      {Object.values(filters).some(Boolean) && (
+        <Button variant="subtle" onClick={() => onChange(EMPTY_FILTERS)}>
+          Clear
+        </Button>
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,101 @@
+import { Box, Group, Pagination, Table, UnstyledButton } from '@mantine/core';
+import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
+import { useState } from 'react';
+import { Icon } from '../../../components/index.js';
+
+const PAGE_SIZE = 10;
+
+function sortRows(rows, column, isAscending) {
+  if (!column) return rows;
+  const direction = isAscending ? 1 : -1;
+  return [...rows].sort(
+    (first, second) => direction * (column.getValue(first) - column.getValue(second)),
+  );
+}
+
+function SortableHeader({ label, direction, onClick }) {
+  return (
+    <Table.Th ta="right" aria-sort={direction} py={0}>
+      <UnstyledButton className="label" h={44} fz="xs" onClick={onClick}>
+        <Group component="span" gap={2} wrap="nowrap" style={{ whiteSpace: 'nowrap' }}>
+          {direction && (
+            <Icon path={direction === 'ascending' ? mdiArrowUp : mdiArrowDown} size={14} />
+          )}
+          {label}
+        </Group>
+      </UnstyledButton>
+    </Table.Th>
+  );
+}
+
+/**
+ * A sortable, paged table. `renderName(row)` fills the first column, headed `nameLabel`. Each of
+ * `columns` is `{ label, getValue, formatValue }`, both functions of a row.
+ */
+export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
+  const [sorting, setSorting] = useState({ label: null, isAscending: false });
+  const [requestedPage, setRequestedPage] = useState(1);
+  const pageCount = Math.ceil(rows.length / PAGE_SIZE);
+  const page = Math.min(requestedPage, pageCount);
+  const sortedColumn = columns.find(({ label }) => label === sorting.label);
+  const direction = sorting.isAscending ? 'ascending' : 'descending';
+  const pageRows = sortRows(rows, sortedColumn, sorting.isAscending).slice(
+    (page - 1) * PAGE_SIZE,
+    page * PAGE_SIZE,
+  );
+
+  function sortByColumn(label) {
+    setSorting({ label, isAscending: label === sorting.label && !sorting.isAscending });
+    setRequestedPage(1);
+  }
+
+  return (
+    <>
+      <Box style={{ overflowX: 'auto' }}>
+        <Table aria-label={`Figures by ${nameLabel.toLowerCase()}`} verticalSpacing={8}>
+          <Table.Thead>
+            <Table.Tr>
+              <Table.Th miw={150}>{nameLabel}</Table.Th>
+              {columns.map(({ label }) => (
+                <SortableHeader
+                  key={label}
+                  label={label}
+                  direction={label === sorting.label ? direction : undefined}
+                  onClick={() => sortByColumn(label)}
+                />
+              ))}
+            </Table.Tr>
+          </Table.Thead>
+          <Table.Tbody>
+            {pageRows.map((row) => (
+              <Table.Tr key={getKey(row)} h={54}>
+                <Table.Th scope="row" fw={400} maw={320}>
+                  {renderName(row)}
+                </Table.Th>
+                {columns.map(({ label, formatValue }) => (
+                  <Table.Td key={label} ta="right" fz="md" style={{ whiteSpace: 'nowrap' }}>
+                    {formatValue(row)}
+                  </Table.Td>
+                ))}
+              </Table.Tr>
+            ))}
+          </Table.Tbody>
+        </Table>
+      </Box>
+      {pageCount > 1 && (
+        <Group justify="center" mt="sm">
+          <Pagination
+            total={pageCount}
+            value={page}
+            onChange={setRequestedPage}
+            size="lg"
+            gap={4}
+            siblings={0}
+            getControlProps={(control) => ({ 'aria-label': `Go to ${control} page` })}
+            getItemProps={(itemPage) => ({ 'aria-label': `Page ${itemPage}` })}
+          />
+        </Group>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { Group } from '@mantine/core';
+import { ErrorBanner } from '../../../components/index.js';
+import classes from './FormActions.module.css';
+
+/** The buttons of a long form, kept in view together with the `error` of a refused save. */
+export function FormActions({ error, children }) {
+  return (
+    <div className={classes.bar}>
+      <ErrorBanner error={error} mb="sm" />
+      <Group justify="flex-end" gap="xs">
+        {children}
+      </Group>
+    </div>
+  );
+}

@@ -1,0 +1,77 @@
+import { isInProgress, isTournamentEditable } from '@feltnight/domain';
+import { Button } from '@mantine/core';
+import {
+  mdiCalendarRemove,
+  mdiContentCopy,
+  mdiDelete,
+  mdiPencil,
+  mdiPlay,
+  mdiPodiumGold,
+  mdiSend,
+} from '@mdi/js';
+import { Link } from 'react-router';
+import { Icon } from '../../../components/index.js';
+import { buildClubPath } from '../../../navigation/clubContext.js';
+import { useTournamentActions } from '../useTournamentActions.js';
+import { ActionMenu, ActionMenuItem } from './ActionMenu.jsx';
+
+function LinkButton({ icon, ...props }) {
+  return <Button component={Link} leftSection={<Icon path={icon} />} {...props} />;
+}
+
+export function TournamentActions({ tournament }) {
+  const { id, clubId, state, importId } = tournament;
+  const actions = useTournamentActions(tournament);
+  const listPath = buildClubPath(clubId, 'tournaments');
+  const isOpen = state === 'scheduled' || isInProgress(tournament);
+
+  return (
+    <>
+      {isTournamentEditable(tournament) && (
+        <LinkButton to={`${listPath}/${id}/edit`} icon={mdiPencil} variant="default">
+          Edit
+        </LinkButton>
+      )}
+      {state === 'draft' && (
+        <Button
+          leftSection={<Icon path={mdiSend} />}
+          loading={actions.isPublishing}
+          onClick={actions.publishDraft}
+        >
+          Publish
+        </Button>
+      )}
+      {isOpen && (
+        <LinkButton to={`${listPath}/${id}/run`} icon={mdiPlay}>
+          Run night
+        </LinkButton>
+      )}
+      {state === 'finished' && (
+        <LinkButton to={`${listPath}/${id}/results`} icon={mdiPodiumGold}>
+          Results
+        </LinkButton>
+      )}
+      {!importId && (
+        <ActionMenu label="More actions" isLoading={actions.isRemoving}>
+          <ActionMenuItem component={Link} to={`${listPath}/new?copy=${id}`} icon={mdiContentCopy}>
+            Duplicate a week later
+          </ActionMenuItem>
+          {(isOpen || state === 'draft') && (
+            <ActionMenuItem
+              icon={mdiCalendarRemove}
+              isDestructive
+              onClick={actions.cancelTournament}
+            >
+              Cancel tournament
+            </ActionMenuItem>
+          )}
+          {state === 'draft' && (
+            <ActionMenuItem icon={mdiDelete} isDestructive onClick={actions.deleteDraft}>
+              Delete draft
+            </ActionMenuItem>
+          )}
+        </ActionMenu>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { convertMillisToZonedTime, formatBuyIn, formatDate, formatNumber } from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
+import { Anchor, Center, Group, SimpleGrid, Text } from '@mantine/core';
+import { mdiCalendarClock, mdiMapMarker, mdiTableFurniture, mdiTrophy } from '@mdi/js';
+import { Link } from 'react-router';
+import { Icon, Panel, StatTile } from '../../../components/index.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { getColor } from '../../../theme/theme.js';
+
+function Detail({ icon, label, children }) {
+  return (
+    <Group gap="sm" wrap="nowrap" align="flex-start">
+      <Center w={40} h={40} flex="none" bdrs="sm" bg={getColor('accentTint')}>
+        <Icon path={icon} size={20} color="accent" />
+      </Center>
+      <div>
+        <div className="label">{label}</div>
+        <Text fw={600} style={{ overflowWrap: 'anywhere', whiteSpace: 'pre-line' }}>
+          {children}
+        </Text>
+      </div>
+    </Group>
+  );
+}
+
+/** Dates show in the device's zone; the club's time is added where that differs. */
+function describeStart(startsAt, timeZone) {
+  const deviceTime = formatDate(startsAt, 'time');
+  const clubTime = convertMillisToZonedTime(startsAt, timeZone).time;
+  const text = `${formatDate(startsAt)}, ${formatDate(startsAt, 'weekdayTime')}`;
+  return clubTime === deviceTime ? text : `${text} (${clubTime} club time)`;
+}
+
+function LeagueLink({ clubId, leagueId }) {
+  const league = useQuery('leagues', { clubId }).data?.find(({ id }) => id === leagueId);
+  return (
+    <Anchor
+      component={Link}
+      to={`${buildClubPath(clubId, 'standings')}?league=${leagueId}`}
+      inherit
+    >
+      {league?.name ?? 'League standings'}
+    </Anchor>
+  );
+}
+
+export function TournamentDetails({ tournament }) {
+  const { clubId, leagueId, startsAt, venueNote, capacity, seatsPerTable, importId } = tournament;
+  const { timeZone } = useClub();
+  return (
+    <Panel title="Details">
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <Detail icon={mdiCalendarClock} label="Start">
+          {importId ? formatDate(startsAt) : describeStart(startsAt, timeZone)}
+        </Detail>
+        <Detail icon={mdiTrophy} label="League">
+          {leagueId ? <LeagueLink clubId={clubId} leagueId={leagueId} /> : 'No league'}
+        </Detail>
+        {!importId && (
+          <>
+            <Detail icon={mdiMapMarker} label="Venue">
+              {venueNote || 'No venue note'}
+            </Detail>
+            <Detail icon={mdiTableFurniture} label="Capacity">
+              {capacity} players, {seatsPerTable} a table
+            </Detail>
+          </>
+        )}
+      </SimpleGrid>
+    </Panel>
+  );
+}
+
+export function StackTiles({ tournament }) {
+  const { startingStack, rebuyStack } = tournament;
+  return (
+    <SimpleGrid cols={{ base: 2, xs: 3 }} spacing="sm">
+      <StatTile label="Buy-in" value={formatBuyIn(tournament)} />
+      <StatTile label="Starting stack" value={formatNumber(startingStack)} />
+      <StatTile
+        label="Rebuy stack"
+        value={rebuyStack > 0 ? formatNumber(rebuyStack) : 'No rebuys'}
+      />
+    </SimpleGrid>
+  );
+}

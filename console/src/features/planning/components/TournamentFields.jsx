@@ -1,0 +1,94 @@
+import { convertMillisToZonedTime, CURRENCIES, isValidCalendarDate } from '@feltnight/domain';
+import { useServerTime } from '@feltnight/state';
+import { NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
+import { useWatch } from 'react-hook-form';
+import { Banner, FormField, Panel } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+
+const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
+  value: code,
+  label: `${code} · ${name}`,
+}));
+
+function PastStartWarning({ control }) {
+  const now = convertMillisToZonedTime(useServerTime(), useClub().timeZone);
+  const [date, time] = useWatch({ control, name: ['date', 'time'] });
+  const isPast = date < now.date || (date === now.date && time <= now.time);
+  if (!isValidCalendarDate(date) || !time || !isPast) return null;
+  return (
+    <Banner tone="warning">
+      This time has passed, so players can't register themselves. You can still add them.
+    </Banner>
+  );
+}
+
+export function ScheduleFields({ control, leagues }) {
+  const { timeZone } = useClub();
+  const leagueOptions = leagues.map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <Panel title="When and where">
+      <Stack gap="sm">
+        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+          <FormField control={control} name="title" label="Title" placeholder="Friday Deepstack" />
+          <FormField
+            control={control}
+            name="leagueId"
+            label="League"
+            component={NativeSelect}
+            data={[{ value: '', label: 'No league' }, ...leagueOptions]}
+          />
+          <FormField control={control} name="date" label="Date" type="date" />
+          <FormField
+            control={control}
+            name="time"
+            label="Start time"
+            type="time"
+            description={`In the club's time zone, ${timeZone.replaceAll('_', ' ')}.`}
+          />
+        </SimpleGrid>
+        <PastStartWarning control={control} />
+        <FormField
+          control={control}
+          name="venueNote"
+          label="Venue note"
+          component={Textarea}
+          rows={2}
+          placeholder="Tom's place, ring the top bell"
+        />
+      </Stack>
+    </Panel>
+  );
+}
+
+export function PlayFields({ control }) {
+  const numberProps = { control, inputMode: 'numeric' };
+  return (
+    <Panel title="Players, chips and buy-in">
+      <SimpleGrid cols={2} spacing="sm">
+        <FormField {...numberProps} name="capacity" label="Capacity" />
+        <FormField {...numberProps} name="seatsPerTable" label="Seats per table" />
+        <FormField {...numberProps} name="startingStack" label="Starting stack" />
+        <FormField
+          {...numberProps}
+          name="rebuyStack"
+          label="Rebuy stack"
+          description="0 means no rebuys."
+        />
+        <FormField
+          control={control}
+          name="buyIn"
+          label="Buy-in"
+          inputMode="decimal"
+          description="A label for your records. 0 means points only."
+        />
+        <FormField
+          control={control}
+          name="currency"
+          label="Currency"
+          component={NativeSelect}
+          data={CURRENCY_OPTIONS}
+        />
+      </SimpleGrid>
+    </Panel>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  filterByStatus,
+  formatBuyIn,
+  formatCount,
+  formatDate,
+  isInProgress,
+  summarizeEntrants,
+} from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
+import { Box, Button, Group, Text } from '@mantine/core';
+import { Link } from 'react-router';
+import { TournamentStateBadge } from '../../../components/index.js';
+import { buildClubPath } from '../../../navigation/clubContext.js';
+import classes from './TournamentList.module.css';
+
+const ROW_ACTIONS = {
+  draft: { segment: 'edit', label: 'Edit', variant: 'default' },
+  scheduled: { segment: 'run', label: 'Run night', variant: 'default' },
+  running: { segment: 'run', label: 'Run night', variant: 'light' },
+  paused: { segment: 'run', label: 'Run night', variant: 'light' },
+  finished: { segment: 'results', label: 'Results', variant: 'default' },
+};
+
+function describePlayers(tournament, registrations) {
+  const { state, capacity, waitingList, results } = tournament;
+  if (state === 'finished') {
+    return `${formatCount(results.length, 'entrant')} · Won by ${results[0].displayName}`;
+  }
+  if (!registrations) return null;
+  if (isInProgress(tournament)) {
+    const { remainingCount, entrantCount } = summarizeEntrants(tournament, registrations);
+    return `${remainingCount}/${entrantCount} players left`;
+  }
+  const registeredText = `${filterByStatus(registrations, 'registered').length}/${capacity} registered`;
+  return waitingList.length > 0
+    ? `${registeredText}, ${waitingList.length} waiting`
+    : registeredText;
+}
+
+function TournamentRow({ tournament, leagueName }) {
+  const { id: tournamentId, clubId, title, startsAt, state } = tournament;
+  const isOpen = state === 'scheduled' || isInProgress(tournament);
+  const registrations = useQuery('registrations', isOpen ? { clubId, tournamentId } : null);
+  const path = buildClubPath(clubId, 'tournaments', tournamentId);
+  const action = ROW_ACTIONS[state];
+  const isPast = state === 'finished' || state === 'cancelled';
+  const details = [
+    formatDate(startsAt, isPast ? 'date' : 'weekdayTime'),
+    leagueName,
+    formatBuyIn(tournament),
+    describePlayers(tournament, registrations.data),
+  ];
+
+  return (
+    <li className={classes.row}>
+      <div className={classes.date} data-open={isOpen || undefined}>
+        <span className={classes.month}>{formatDate(startsAt, 'month')}</span>
+        {formatDate(startsAt, 'dayOfMonth')}
+      </div>
+      <Box flex={1} miw={0}>
+        <Group gap="2px 8px">
+          <Link to={path} className={classes.title}>
+            {title}
+          </Link>
+          {isInProgress(tournament) && <TournamentStateBadge state={state} />}
+        </Group>
+        <Text size="sm" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Box>
+      {action && (
+        <Button
+          component={Link}
+          to={`${path}/${action.segment}`}
+          variant={action.variant}
+          className={classes.action}
+          visibleFrom="xs"
+        >
+          {action.label}
+        </Button>
+      )}
+    </li>
+  );
+}
+
+export function TournamentList({ tournaments, leagues = [] }) {
+  return (
+    <ul className={classes.list}>
+      {tournaments.map((tournament) => (
+        <TournamentRow
+          key={tournament.id}
+          tournament={tournament}
+          leagueName={leagues.find(({ id }) => id === tournament.leagueId)?.name}
+        />
+      ))}
+    </ul>
+  );
+}

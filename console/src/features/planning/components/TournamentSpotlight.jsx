@@ -1,0 +1,101 @@
+import {
+  filterByStatus,
+  formatBlinds,
+  formatBuyIn,
+  formatBuyInTotal,
+  formatCountdown,
+  formatDate,
+  isInProgress,
+  summarizeEntrants,
+} from '@feltnight/domain';
+import { useClock, useQuery } from '@feltnight/state';
+import { Button, Group, Text, Title } from '@mantine/core';
+import { mdiPlay } from '@mdi/js';
+import { Link } from 'react-router';
+import { Icon, TournamentStateBadge } from '../../../components/index.js';
+import { buildClubPath } from '../../../navigation/clubContext.js';
+import { getColor } from '../../../theme/theme.js';
+import classes from './TournamentSpotlight.module.css';
+
+function Figure({ label, className = '', children }) {
+  return (
+    <div role="group" aria-label={label}>
+      <div className={classes.label}>{label}</div>
+      <div className={`${classes.figure} ${className}`}>{children}</div>
+    </div>
+  );
+}
+
+function LiveFigures({ tournament, registrations }) {
+  const clock = useClock(tournament);
+  const summary = registrations && summarizeEntrants(tournament, registrations);
+  return (
+    <>
+      <Figure label={clock.isBreak ? 'Break' : `Level ${clock.levelNumber}`} className="tabular">
+        {formatCountdown(clock.remainingSec)}
+      </Figure>
+      <Figure label="Blinds">{formatBlinds(clock.blindLevel)}</Figure>
+      <Figure label="Players">
+        {summary ? `${summary.remainingCount}/${summary.entrantCount}` : '–'}
+      </Figure>
+      <Figure label="Buy-ins">
+        {summary ? formatBuyInTotal(tournament, summary.buyInCount) : '–'}
+      </Figure>
+    </>
+  );
+}
+
+function ScheduledFigures({ tournament, registrations }) {
+  const registeredCount = registrations ? filterByStatus(registrations, 'registered').length : '–';
+  const waitingCount = tournament.waitingList.length;
+  return (
+    <>
+      <Figure label="Registered">
+        {registeredCount}/{tournament.capacity}
+      </Figure>
+      {waitingCount > 0 && <Figure label="Waiting">{waitingCount}</Figure>}
+      <Figure label="Buy-in">{formatBuyIn(tournament)}</Figure>
+    </>
+  );
+}
+
+/** A scheduled or live tournament at a glance, on the table's green. */
+export function TournamentSpotlight({ tournament }) {
+  const { id: tournamentId, clubId, title, startsAt, venueNote, state } = tournament;
+  const registrations = useQuery('registrations', { clubId, tournamentId }).data;
+  const path = buildClubPath(clubId, 'tournaments', tournamentId);
+  const isLive = isInProgress(tournament);
+  const Figures = isLive ? LiveFigures : ScheduledFigures;
+
+  return (
+    <section className={classes.card} aria-label={isLive ? 'Live tournament' : 'Next tournament'}>
+      <div>
+        {isLive ? (
+          <TournamentStateBadge state={state} />
+        ) : (
+          <div className={classes.label}>Next tournament</div>
+        )}
+        <Title order={2} fz={28} fw={800} mt={4}>
+          <Link to={path} className={classes.title}>
+            {title}
+          </Link>
+        </Title>
+        <Text c={getColor('onDarkSecondary')} lineClamp={2}>
+          {[formatDate(startsAt, 'dateTime'), venueNote].filter(Boolean).join(' · ')}
+        </Text>
+      </div>
+      <Group justify="space-between" align="flex-end">
+        <Group gap="12px 32px">
+          <Figures tournament={tournament} registrations={registrations} />
+        </Group>
+        <Button
+          component={Link}
+          to={isLive ? `${path}/run` : path}
+          leftSection={isLive && <Icon path={mdiPlay} />}
+        >
+          {isLive ? 'Open the clock' : 'Open tournament'}
+        </Button>
+      </Group>
+    </section>
+  );
+}

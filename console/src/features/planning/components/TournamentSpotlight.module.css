@@ -1,0 +1,39 @@
+.card {
+  display: flex;
+  min-height: 196px;
+  flex-direction: column;
+  justify-content: space-between;
+  gap: 20px;
+  padding: 20px;
+  border-radius: var(--mantine-radius-lg);
+  background: radial-gradient(at 75% 0%, var(--color-table-center), var(--color-table-edge) 85%);
+  color: var(--color-on-dark);
+}
+
+.card a:focus-visible {
+  outline-color: var(--color-on-dark);
+}
+
+.label {
+  color: var(--color-on-dark-secondary);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.08em;
+  text-transform: uppercase;
+}
+
+.title {
+  color: inherit;
+  overflow-wrap: anywhere;
+  text-decoration: none;
+}
+
+.title:hover {
+  text-decoration: underline;
+}
+
+.figure {
+  font-size: 1.5rem;
+  font-weight: 700;
+  line-height: 1.25;
+}

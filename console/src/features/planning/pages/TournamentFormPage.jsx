@@ -1,0 +1,80 @@
+import {
+  buildDuplicateTournamentForm,
+  buildNewTournamentForm,
+  convertTournamentToForm,
+  isTournamentEditable,
+} from '@feltnight/domain';
+import { combineQueries, useQuery, useServerTime } from '@feltnight/state';
+import { Button } from '@mantine/core';
+import { mdiLock } from '@mdi/js';
+import { useState } from 'react';
+import { Link, useLocation, useParams, useSearchParams } from 'react-router';
+import { EmptyState, PageHeader, QueryState } from '../../../components/index.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { sortStructures } from '../../structures/sortStructures.js';
+import { NotFoundState } from '../components/NotFoundState.jsx';
+import { TournamentForm } from '../components/TournamentForm.jsx';
+import { useClubTournament } from '../useClubTournament.js';
+import { useConfirmedQuery } from '../useConfirmedQuery.js';
+
+function NewTournament({ original, ...choices }) {
+  const context = { ...choices, club: useClub(), nowMs: useServerTime() };
+  const initialValues = original
+    ? buildDuplicateTournamentForm(original, context)
+    : buildNewTournamentForm(context);
+  return <TournamentForm tournament={null} initialValues={initialValues} {...choices} />;
+}
+
+function ExistingTournament({ tournament, ...choices }) {
+  const club = useClub();
+  // If the tournament starts meanwhile, the form keeps what was typed and the server refuses it.
+  const [wasEditable] = useState(isTournamentEditable(tournament));
+  if (wasEditable) {
+    const initialValues = convertTournamentToForm(tournament, club.timeZone);
+    return <TournamentForm tournament={tournament} initialValues={initialValues} {...choices} />;
+  }
+  const detailPath = buildClubPath(club.id, 'tournaments', tournament.id);
+  return (
+    <>
+      <PageHeader title={tournament.title} backPath={detailPath} />
+      <EmptyState
+        icon={mdiLock}
+        title="Too late to edit"
+        message="A tournament's details are fixed once it has started or been cancelled."
+      >
+        <Button component={Link} to={detailPath}>
+          Open the tournament
+        </Button>
+      </EmptyState>
+    </>
+  );
+}
+
+/** Serves `tournaments/:tournamentId/edit` and `tournaments/new[?copy=tournamentId]`. */
+export function TournamentFormPage() {
+  const clubId = useClub().id;
+  const { tournamentId } = useParams();
+  const { pathname } = useLocation();
+  const [searchParams] = useSearchParams();
+  const query = useConfirmedQuery(
+    combineQueries(
+      useClubTournament(tournamentId ?? searchParams.get('copy')),
+      useQuery('leagues', { clubId }),
+      useQuery('blindStructures', { clubId }),
+    ),
+  );
+
+  function renderForm([tournament, leagues, structures]) {
+    const choices = { leagues, structures: sortStructures(structures) };
+    if (!tournamentId) return <NewTournament original={tournament} {...choices} />;
+    if (tournament)
+      return <ExistingTournament key={pathname} tournament={tournament} {...choices} />;
+    return <NotFoundState subject="Tournament" listPath={buildClubPath(clubId, 'tournaments')} />;
+  }
+
+  return (
+    <QueryState query={query} skeletonHeights={[44, 340, 300]}>
+      {renderForm}
+    </QueryState>
+  );
+}

@@ -1,0 +1,97 @@
+import { describeStructureLength, isInProgress } from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
+import { Grid, Stack } from '@mantine/core';
+import { useParams } from 'react-router';
+import {
+  Banner,
+  PageHeader,
+  Panel,
+  QueryState,
+  TournamentStateBadge,
+} from '../../../components/index.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { RegistrationsPanel } from '../../registration/components/RegistrationsPanel.jsx';
+import { LevelTable } from '../../structures/components/LevelTable.jsx';
+import { NotFoundState } from '../components/NotFoundState.jsx';
+import { ResultSummary } from '../components/ResultSummary.jsx';
+import { TournamentActions } from '../components/TournamentActions.jsx';
+import { StackTiles, TournamentDetails } from '../components/TournamentDetails.jsx';
+import { TournamentSpotlight } from '../components/TournamentSpotlight.jsx';
+import { useClubTournament } from '../useClubTournament.js';
+
+const STATE_NOTICES = {
+  draft: { children: 'Only organisers see this draft. Publish it to open registration.' },
+  cancelled: {
+    tone: 'warning',
+    children: 'This tournament was cancelled. It gives no points and no buy-in figures.',
+  },
+};
+
+function LevelsPanel({ tournament: { clubId, structureId, state, levels: copiedLevels } }) {
+  const structures = useQuery('blindStructures', { clubId }).data;
+  const structure = structures?.find(({ id }) => id === structureId);
+  // Publishing copies the structure's current levels, so a draft shows those.
+  const levels = state === 'draft' && structure ? structure.levels : copiedLevels;
+  const description = [structure?.name, describeStructureLength(levels)].filter(Boolean);
+  return (
+    <Panel title="Blind structure" description={description.join(' · ')}>
+      <LevelTable levels={levels} />
+    </Panel>
+  );
+}
+
+function TournamentBody({ tournament }) {
+  const { state, importId } = tournament;
+  const hasRoster = state === 'scheduled' || state === 'cancelled';
+  const hasPlayerColumn = hasRoster || state === 'finished';
+  const levelsPanel = !importId && <LevelsPanel tournament={tournament} />;
+  return (
+    <Grid gap="sm">
+      <Grid.Col span={{ base: 12, lg: 7 }}>
+        <Stack gap="sm">
+          {isInProgress(tournament) && <TournamentSpotlight tournament={tournament} />}
+          {!importId && <StackTiles tournament={tournament} />}
+          <TournamentDetails tournament={tournament} />
+          {hasPlayerColumn && levelsPanel}
+        </Stack>
+      </Grid.Col>
+      <Grid.Col span={{ base: 12, lg: 5 }}>
+        <Stack gap="sm">
+          {hasRoster && <RegistrationsPanel tournament={tournament} />}
+          {state === 'finished' && <ResultSummary tournament={tournament} />}
+          {!hasPlayerColumn && levelsPanel}
+        </Stack>
+      </Grid.Col>
+    </Grid>
+  );
+}
+
+export function TournamentPage() {
+  const listPath = buildClubPath(useClub().id, 'tournaments');
+  const query = useClubTournament(useParams().tournamentId);
+
+  function renderTournament(tournament) {
+    if (!tournament) return <NotFoundState subject="Tournament" listPath={listPath} />;
+    const { id, title, state } = tournament;
+    const isPast = state === 'finished' || state === 'cancelled';
+    return (
+      <>
+        <PageHeader
+          title={title}
+          badge={<TournamentStateBadge state={state} />}
+          backPath={isPast ? `${listPath}?view=${state}` : listPath}
+        >
+          <TournamentActions key={id} tournament={tournament} />
+        </PageHeader>
+        {STATE_NOTICES[state] && <Banner mb="sm" {...STATE_NOTICES[state]} />}
+        <TournamentBody tournament={tournament} />
+      </>
+    );
+  }
+
+  return (
+    <QueryState query={query} skeletonHeights={[44, 84, 180, 320]}>
+      {renderTournament}
+    </QueryState>
+  );
+}

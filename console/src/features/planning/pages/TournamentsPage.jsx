@@ -1,0 +1,139 @@
+import { isInProgress } from '@feltnight/domain';
+import { combineQueries, usePagedQuery, useQuery } from '@feltnight/state';
+import { Button, SegmentedControl, Stack } from '@mantine/core';
+import { mdiCalendarPlus, mdiCalendarRemove, mdiFlagCheckered } from '@mdi/js';
+import { useSearchParams } from 'react-router';
+import {
+  EmptyState,
+  ErrorBanner,
+  PageHeader,
+  Panel,
+  QueryState,
+} from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+import { NewTournamentButton } from '../components/NewTournamentButton.jsx';
+import { TournamentList } from '../components/TournamentList.jsx';
+
+const PAGE_SIZE = 20;
+const SKELETON_HEIGHTS = [130, 280];
+
+const VIEW_OPTIONS = [
+  { value: 'planned', label: 'Planned' },
+  { value: 'finished', label: 'Finished' },
+  { value: 'cancelled', label: 'Cancelled' },
+];
+
+const PAST_VIEWS = {
+  finished: {
+    queryName: 'finishedTournaments',
+    icon: mdiFlagCheckered,
+    title: 'No finished tournaments',
+    message: 'A tournament moves here, with its results, as soon as it ends.',
+  },
+  cancelled: {
+    queryName: 'cancelledTournaments',
+    icon: mdiCalendarRemove,
+    title: 'No cancelled tournaments',
+    message: 'A tournament that you cancel is kept here.',
+  },
+};
+
+function PlannedTournaments({ clubId, leagues }) {
+  const query = combineQueries(
+    useQuery('openTournaments', { clubId }),
+    useQuery('draftTournaments', { clubId }),
+  );
+
+  function renderSections([open, drafts]) {
+    const sections = [
+      { title: 'Live now', tournaments: open.filter(isInProgress) },
+      { title: 'Upcoming', tournaments: open.filter(({ state }) => state === 'scheduled') },
+      { title: 'Drafts', description: 'Only organisers see these.', tournaments: drafts },
+    ].filter(({ tournaments }) => tournaments.length > 0);
+
+    if (sections.length === 0) {
+      return (
+        <EmptyState
+          icon={mdiCalendarPlus}
+          title="Nothing planned"
+          message="Publish a tournament and your members can register from their phones."
+        >
+          <NewTournamentButton variant="light">Plan a tournament</NewTournamentButton>
+        </EmptyState>
+      );
+    }
+    return sections.map(({ title, description, tournaments }) => (
+      <Panel key={title} title={title} description={description} pb={6}>
+        <TournamentList tournaments={tournaments} leagues={leagues} />
+      </Panel>
+    ));
+  }
+
+  return (
+    <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      {renderSections}
+    </QueryState>
+  );
+}
+
+function PastTournaments({ clubId, leagues, view: { queryName, ...emptyState } }) {
+  const query = usePagedQuery(queryName, { clubId }, PAGE_SIZE);
+
+  function renderList(tournaments) {
+    if (tournaments.length === 0) return <EmptyState {...emptyState} />;
+    return (
+      <>
+        <Panel py={6}>
+          <TournamentList tournaments={tournaments} leagues={leagues} />
+        </Panel>
+        <ErrorBanner error={query.loadMoreError} />
+        {query.hasMore && (
+          <Button
+            variant="default"
+            mx="auto"
+            loading={query.isLoadingMore}
+            onClick={query.loadMoreError ? query.retry : query.loadMore}
+          >
+            {query.loadMoreError ? 'Retry' : 'Show older'}
+          </Button>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      {renderList}
+    </QueryState>
+  );
+}
+
+export function TournamentsPage() {
+  const clubId = useClub().id;
+  const leagues = useQuery('leagues', { clubId }).data;
+  const [searchParams, setSearchParams] = useSearchParams();
+  const view = VIEW_OPTIONS.find(({ value }) => value === searchParams.get('view'))?.value;
+
+  return (
+    <>
+      <PageHeader title="Tournaments">
+        <NewTournamentButton />
+      </PageHeader>
+      <Stack gap="sm">
+        <SegmentedControl
+          aria-label="Tournaments to show"
+          size="md"
+          maw={400}
+          data={VIEW_OPTIONS}
+          value={view ?? 'planned'}
+          onChange={(value) => setSearchParams({ view: value }, { replace: true })}
+        />
+        {PAST_VIEWS[view] ? (
+          <PastTournaments clubId={clubId} leagues={leagues} view={PAST_VIEWS[view]} />
+        ) : (
+          <PlannedTournaments clubId={clubId} leagues={leagues} />
+        )}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { formatDate, isInProgress } from '@feltnight/domain';
+import { useApi, useRequest } from '@feltnight/state';
+import { useNavigate } from 'react-router';
+import { requestConfirmation, showError, showSuccess } from '../../components/index.js';
+import { buildClubPath, useClubOperation } from '../../navigation/clubContext.js';
+import { useDocumentId } from './useDocumentId.js';
+
+function describeCancellation(tournament) {
+  if (tournament.state === 'draft') return 'It moves to the cancelled list.';
+  if (!isInProgress(tournament)) return 'Registered players are notified.';
+  return 'The clock stops and the players are notified. It gives no points and no buy-in figures.';
+}
+
+/** Returns the actions on a tournament's page. Each asks first and reports its outcome. */
+export function useTournamentActions(tournament) {
+  const { id: tournamentId, clubId, title, startsAt } = tournament;
+  const api = useApi();
+  const navigate = useNavigate();
+  const commandId = useDocumentId();
+  const publishRequest = useClubOperation('publishTournament');
+  const deleteRequest = useClubOperation('deleteDraftTournament');
+  const cancelRequest = useRequest(() =>
+    api.executeTournamentCommand({
+      tournamentId,
+      commandId,
+      command: { type: 'cancelTournament' },
+    }),
+  );
+
+  async function confirmAndExecute(request, successMessage, confirmation) {
+    if (!(await requestConfirmation(confirmation))) return false;
+    const { isSuccess, error } = await request.execute({ tournamentId });
+    if (isSuccess) showSuccess(successMessage);
+    if (error) showError(error);
+    return isSuccess;
+  }
+
+  const publishDraft = () =>
+    confirmAndExecute(publishRequest, `${title} published`, {
+      title: `Publish ${title}?`,
+      message: `Members are notified, and can register until ${formatDate(startsAt, 'dateTime')}.`,
+      confirmLabel: 'Publish',
+    });
+
+  const cancelTournament = () =>
+    confirmAndExecute(cancelRequest, `${title} cancelled`, {
+      title: `Cancel ${title}?`,
+      message: `${describeCancellation(tournament)} This can't be undone.`,
+      confirmLabel: 'Cancel tournament',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+
+  async function deleteDraft() {
+    const isDeleted = await confirmAndExecute(deleteRequest, `${title} deleted`, {
+      title: `Delete the draft ${title}?`,
+      message: "No player has seen it. This can't be undone.",
+      confirmLabel: 'Delete draft',
+      isDestructive: true,
+    });
+    if (isDeleted) navigate(buildClubPath(clubId, 'tournaments'), { replace: true });
+  }
+
+  return {
+    publishDraft,
+    cancelTournament,
+    deleteDraft,
+    isPublishing: publishRequest.isPending,
+    isRemoving: cancelRequest.isPending || deleteRequest.isPending,
+  };
+}

@@ -1,0 +1,3 @@
+export function sortStructures(structures) {
+  return [...structures].sort((first, second) => first.name.localeCompare(second.name));
+}

@@ -1,0 +1,41 @@
+import { buildStandingsId, formatCount, RefusalError } from '@feltnight/domain';
+import { incrementResultsRevision, listDocuments } from '../common/index.js';
+import { findClubDocument } from './findClubDocument.js';
+
+export async function saveLeague({ database }, { leagueId, ...league }) {
+  const reference = database.doc(`leagues/${leagueId}`);
+  await database.runTransaction(async (transaction) => {
+    await findClubDocument(reference, league.clubId, transaction);
+    transaction.set(reference, league);
+    incrementResultsRevision(database, league.clubId, transaction);
+  });
+}
+
+/** Cancelled tournaments cannot be edited, so they are unlinked and do not block the delete. */
+export async function deleteLeague({ database }, { clubId, leagueId }) {
+  const reference = database.doc(`leagues/${leagueId}`);
+  const tournamentsQuery = database
+    .collection('tournaments')
+    .where('clubId', '==', clubId)
+    .where('leagueId', '==', leagueId)
+    .select('state');
+
+  await database.runTransaction(async (transaction) => {
+    if (!(await findClubDocument(reference, clubId, transaction))) return;
+    const tournaments = await listDocuments(tournamentsQuery, transaction);
+    const tournamentCount = tournaments.filter(({ state }) => state !== 'cancelled').length;
+    if (tournamentCount > 0) {
+      throw new RefusalError(
+        'league-in-use',
+        `This league still has ${formatCount(tournamentCount, 'tournament')}. Only a league without tournaments can be deleted.`,
+        { leagueId, tournamentCount },
+      );
+    }
+    tournaments.forEach(({ id }) =>
+      transaction.update(database.doc(`tournaments/${id}`), { leagueId: null }),
+    );
+    transaction.delete(reference);
+    transaction.delete(database.doc(`standings/${buildStandingsId(clubId, leagueId)}`));
+    incrementResultsRevision(database, clubId, transaction);
+  });
+}
