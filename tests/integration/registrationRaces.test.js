@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+import { withdrawFromScheduledTournaments } from '../../functions/src/registration/index.js';
+import { addMember, createClub, createTournament, findDocuments } from '../support/fixtures.js';
+import {
+  changeCapacity,
+  createPlayerClient,
+  listRegisteredNames,
+  readSlotAssignments,
+} from '../support/registration.js';
+import { services } from '../support/stack.js';
+import { sendCommand } from '../support/tournaments.js';
+
+/** Resolves with `accepted`, or with the refusal's user message. */
+function getOutcome(request) {
+  return request.then(
+    () => 'accepted',
+    (error) => error.userMessage ?? error.message,
+  );
+}
+
+function registerAll(clients, tournament) {
+  return Promise.all(clients.map((client) => getOutcome(client.register(tournament))));
+}
+
+test('50 users racing for 8 seats give 8 registrations and 42 "Tournament full"', async () => {
+  const { club, members } = await createClub({ memberCount: 50 });
+  const tournament = await createTournament(club, { capacity: 8 });
+  const clients = await Promise.all(members.map(createPlayerClient));
+
+  const outcomes = await registerAll(clients, tournament);
+
+  expect(outcomes.sort()).toEqual([
+    ...Array(42).fill('Tournament full'),
+    ...Array(8).fill('accepted'),
+  ]);
+  const { bySlots, byRegistrations } = await readSlotAssignments(tournament);
+  expect(Object.keys(bySlots)).toHaveLength(8);
+  expect(byRegistrations).toEqual(bySlots);
+}, 180_000);
+
+test('racing with Start leaves no registration in the registered status', async () => {
+  const { club, members, organiser } = await createClub({ memberCount: 6 });
+  const players = members.slice(0, 2);
+  const tournament = await createTournament(club, { players });
+  const clients = await Promise.all(members.slice(2).map(createPlayerClient));
+  const command = { type: 'startTournament', checkedInPlayerIds: players.map(({ id }) => id) };
+
+  const [outcomes] = await Promise.all([
+    registerAll(clients, tournament),
+    sendCommand(tournament, organiser, command),
+  ]);
+
+  expect(await listRegisteredNames(tournament)).toEqual([]);
+  expect(['accepted', 'This tournament has already started.']).toEqual(
+    expect.arrayContaining(outcomes),
+  );
+});
+
+test('racing with a lowered capacity leaves every slot below the capacity', async () => {
+  const { club, members } = await createClub({ memberCount: 5 });
+  const tournament = await createTournament(club, { capacity: 200 });
+  const clients = await Promise.all(members.map(createPlayerClient));
+
+  await Promise.all([registerAll(clients, tournament), changeCapacity(tournament, 5)]);
+
+  const { bySlots, byRegistrations } = await readSlotAssignments(tournament);
+  expect(Object.keys(bySlots)).toEqual(['0', '1', '2', '3', '4']);
+  expect(byRegistrations).toEqual(bySlots);
+});
+
+test("racing with the member's removal leaves no seat taken", async () => {
+  const { club, members } = await createClub({ memberCount: 4 });
+  const players = members.slice(1);
+  const tournament = await createTournament(club);
+  const clients = await Promise.all(players.map(createPlayerClient));
+
+  async function removeMember(player) {
+    await addMember(club, player, { status: 'removed' });
+    await withdrawFromScheduledTournaments(services, { clubId: club.id, playerId: player.id });
+  }
+  await Promise.all([registerAll(clients, tournament), ...players.map(removeMember)]);
+
+  expect(await listRegisteredNames(tournament)).toEqual([]);
+  expect(await findDocuments(`tournaments/${tournament.id}/slots`)).toEqual([]);
+});
