@@ -28,6 +28,7 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
+      { test: { name: 'indexes', include: ['tests/indexes/*.test.js'], ...emulatorSettings } },
       { test: { name: 'rules', include: ['tests/rules/**/*.test.js'], ...emulatorSettings } },
       {
         test: {

@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, persistStore } from 'redux-persist';
+import { outboxReducer } from './chat/outboxSlice.js';
 import { connectionReducer } from './connection/connectionSlice.js';
 import { queriesReducer } from './queries/queriesSlice.js';
 import { queryCacheTransform } from './queries/queryCacheTransform.js';
@@ -33,6 +34,7 @@ export function createAppStore({ storage, persistedReducers = {} }) {
         transforms: [queryCacheTransform],
         throttle: WRITE_THROTTLE_MS,
       }),
+      outbox: persistSlice('outbox', outboxReducer),
       ...Object.fromEntries(appReducers),
     }),
     // Both checks walk the whole query cache on every action.

@@ -9,3 +9,4 @@ export { clearQueryCache } from './queries/queriesSlice.js';
 export * from './alerts/index.js';
 export * from './accounts/index.js';
 export * from './chat/index.js';
+export * from './clubs/index.js';

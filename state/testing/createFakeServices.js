@@ -44,6 +44,8 @@ function createFakeApi({ user, queries, apiOverrides }) {
     pingServer: async () => {},
     restartConnection: async () => {},
     warmTournamentCommands: async () => {},
+    markChatRead: async () => {},
+    savePushToken: async () => {},
     generateId: () => `generated-${(idCount += 1)}`,
 
     setQueryData(queryName, data) {

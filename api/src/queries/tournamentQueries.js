@@ -1,4 +1,4 @@
-import { doc, limit, orderBy, where } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { queryClub } from './queryClub.js';
 
 function queryTournaments(database, clubId, states, ...constraints) {
@@ -22,6 +22,13 @@ export const tournamentQueries = {
 
   registrations: (database, { clubId, tournamentId }) =>
     queryClub(database, 'registrations', clubId, where('tournamentId', '==', tournamentId)),
+
+  ownRegistrations: (database, { userId }) =>
+    query(
+      collection(database, 'registrations'),
+      where('userId', '==', userId),
+      where('status', '==', 'registered'),
+    ),
 
   tournamentEvents: (database, { clubId, tournamentId, maxCount }) =>
     queryClub(

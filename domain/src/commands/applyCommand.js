@@ -60,7 +60,8 @@ export function isClockCommand({ type }) {
 
 /**
  * Returns the next `{ tournament, registrations }` and the `event` that describes the step, or
- * throws a RefusalError. `context` is `{ nowMs, generateRandomNumber }`.
+ * throws a RefusalError. `context` is `{ nowMs, generateRandomNumber }`, plus the `clubName`
+ * that finishing copies to registrations.
  */
 export function applyCommand(state, command, context) {
   const { type } = command;

@@ -46,7 +46,7 @@ export function addEntrant({ tournament, registrations }, command, context) {
   };
 }
 
-export function removeEntrant({ tournament, registrations }, { playerId }, { nowMs }) {
+export function removeEntrant({ tournament, registrations }, { playerId }, context) {
   getEntrant(registrations, playerId);
   assertPlayerCount(listEntrants(registrations).length - 1);
   const changes = {
@@ -58,19 +58,19 @@ export function removeEntrant({ tournament, registrations }, { playerId }, { now
   };
   const remaining = renumberPositions(updateRegistration(registrations, playerId, changes));
   return {
-    ...finishIfDecided({ tournament, registrations: remaining }, nowMs),
+    ...finishIfDecided({ tournament, registrations: remaining }, context),
     details: { playerId },
   };
 }
 
-export function recordKnockout({ tournament, registrations }, { playerId }, { nowMs }) {
+export function recordKnockout({ tournament, registrations }, { playerId }, context) {
   const { status, displayName } = getEntrant(registrations, playerId);
   if (status !== 'playing') {
     throw new RefusalError('already-out', `${displayName} is already out.`, { playerId });
   }
   const remaining = eliminatePlayer(registrations, playerId);
   return {
-    ...finishIfDecided({ tournament, registrations: remaining }, nowMs),
+    ...finishIfDecided({ tournament, registrations: remaining }, context),
     details: { playerId, finishPosition: getEntrant(remaining, playerId).finishPosition },
     undoCommand: { type: 'undoKnockout', playerId },
   };

@@ -25,7 +25,11 @@ function buildResults(registrations) {
 }
 
 /** Ranks the remaining players as `rankedPlayerIds`, winner first, and awards all points. */
-export function awardResults({ tournament, registrations }, rankedPlayerIds, nowMs) {
+export function awardResults(
+  { tournament, registrations },
+  rankedPlayerIds,
+  { nowMs, clubName = null },
+) {
   const rankedRegistrations = rankedPlayerIds.reduceRight(
     (current, playerId) => eliminatePlayer(current, playerId),
     registrations,
@@ -36,6 +40,7 @@ export function awardResults({ tournament, registrations }, rankedPlayerIds, now
     finishedAt: nowMs,
     startsAt: tournament.startsAt,
     tournamentTitle: tournament.title,
+    clubName,
     entrantCount,
   }));
   return {
@@ -51,16 +56,16 @@ export function awardResults({ tournament, registrations }, rankedPlayerIds, now
 }
 
 /** Finishes the tournament when exactly one player remains, and otherwise returns `state`. */
-export function finishIfDecided(state, nowMs) {
+export function finishIfDecided(state, context) {
   const remainingPlayers = filterByStatus(state.registrations, 'playing');
   if (remainingPlayers.length !== 1) return state;
-  return awardResults(state, [remainingPlayers[0].playerId], nowMs);
+  return awardResults(state, [remainingPlayers[0].playerId], context);
 }
 
-export function finishTournament(state, { rankedPlayerIds }, { nowMs }) {
+export function finishTournament(state, { rankedPlayerIds }, context) {
   assertSamePlayers(rankedPlayerIds, filterByStatus(state.registrations, 'playing'));
   return {
-    ...awardResults(state, rankedPlayerIds, nowMs),
+    ...awardResults(state, rankedPlayerIds, context),
     details: { playerId: rankedPlayerIds[0] },
   };
 }
@@ -78,6 +83,7 @@ export function revokeResults({ tournament, registrations }, { generateRandomNum
     finishedAt: null,
     startsAt: null,
     tournamentTitle: null,
+    clubName: null,
     entrantCount: null,
   }));
   const survivors = tournament.results.slice(0, tournament.survivorCount);

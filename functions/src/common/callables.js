@@ -1,6 +1,7 @@
-import { RefusalError, validateInput } from '@feltnight/domain';
+import { idSchema, RefusalError, validateInput } from '@feltnight/domain';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
+import { object } from 'yup';
 import { assertActiveMember, assertOrganiser, assertSignedIn } from './access.js';
 import { getDocument, getMembershipReference } from './documents.js';
 
@@ -12,6 +13,8 @@ const HTTPS_CODES = {
   'invalid-input': 'invalid-argument',
   'rate-limited': 'resource-exhausted',
 };
+
+const clubIdSchema = object({ clubId: idSchema });
 
 const MEMBERSHIP_ASSERTIONS = { member: assertActiveMember, organiser: assertOrganiser };
 
@@ -48,12 +51,13 @@ export async function executeOperation(services, operations, { userId, authToken
   }
   const { access, schema, execute } = operations[name];
   if (access !== 'anyone') assertSignedIn(userId);
-  const input = validateInput(schema, data.input ?? null);
 
   let membership = null;
   if (access !== 'anyone' && access !== 'user') {
-    membership = await getDocument(getMembershipReference(services.database, input.clubId, userId));
+    const { clubId } = validateInput(clubIdSchema, data.input ?? null);
+    membership = await getDocument(getMembershipReference(services.database, clubId, userId));
     MEMBERSHIP_ASSERTIONS[access](membership);
   }
+  const input = validateInput(schema, data.input ?? null);
   return (await execute(services, input, { userId, authToken, membership })) ?? null;
 }

@@ -130,6 +130,7 @@ async function runCommand(
     await completeCommand(database, tournament, command, transaction),
     {
       nowMs,
+      clubName: membership.clubName,
       generateRandomNumber: createRandomGenerator(commandId),
     },
   );

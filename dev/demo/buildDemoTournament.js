@@ -1,0 +1,85 @@
+import {
+  applyCommand,
+  buildRegistration,
+  createRandomGenerator,
+  filterByStatus,
+  pickRandomItem,
+  shuffleItems,
+  STRUCTURE_PRESETS,
+} from '@feltnight/domain';
+import { buildTournament } from '@feltnight/domain/testing/builders.js';
+
+const TOURNAMENT_DURATION_MS = 4 * 3_600_000;
+const REBUY_PROBABILITY = 0.2;
+
+export function getDateAfterDays(dayOffset) {
+  const date = new Date();
+  date.setDate(date.getDate() + dayOffset);
+  date.setHours(19, 30, 0, 0);
+  return date;
+}
+
+function playToWinner(scheduled, pointsSystem, context) {
+  const { registrations, tournament } = scheduled;
+  const checkedInPlayerIds = registrations.map(({ playerId }) => playerId);
+  let state = applyCommand(
+    scheduled,
+    { type: 'startTournament', checkedInPlayerIds, pointsSystem },
+    context,
+  );
+  const endContext = { ...context, nowMs: context.nowMs + TOURNAMENT_DURATION_MS };
+  while (state.tournament.state !== 'finished') {
+    const { playerId, buyIns } = pickRandomItem(
+      filterByStatus(state.registrations, 'playing'),
+      context.generateRandomNumber,
+    );
+    const isRebuy = tournament.rebuyStack > 0 && context.generateRandomNumber() < REBUY_PROBABILITY;
+    const command = isRebuy
+      ? { type: 'addRebuy', playerId, expectedBuyInCount: buyIns }
+      : { type: 'recordKnockout', playerId };
+    state = applyCommand(state, command, endContext);
+  }
+  return state;
+}
+
+/**
+ * Returns `{ tournament, registrations }` for one entry of a club's `schedule`. A finished one is
+ * played by the real rules; a running one is returned as scheduled.
+ */
+export function buildDemoTournament({ club, members, defaults }, entry, entryIndex) {
+  const { dayOffset, playerCount, withoutPlayerId, presetIndex, state, ...fields } = {
+    ...defaults,
+    ...entry,
+  };
+  const id = `${club.id}-${entryIndex + 1}`;
+  const generateRandomNumber = createRandomGenerator(id);
+  const tournament = buildTournament({
+    ...fields,
+    id,
+    clubId: club.id,
+    state: state === 'draft' ? 'draft' : 'scheduled',
+    startsAt: getDateAfterDays(dayOffset).getTime(),
+    createdAt: getDateAfterDays(dayOffset - 14).getTime(),
+    structureId: `${club.id}-structure-${presetIndex}`,
+    levels: STRUCTURE_PRESETS[presetIndex].levels,
+  });
+  // The first three members are the test logins, so they take part whenever they can.
+  const candidates = [
+    ...members.slice(0, 3),
+    ...shuffleItems(members.slice(3), generateRandomNumber),
+  ];
+  const registrations = candidates
+    .filter((member) => member.id !== withoutPlayerId)
+    .slice(0, playerCount)
+    .map(({ id: playerId, displayName }, slotIndex) => ({
+      ...buildRegistration(
+        tournament,
+        { playerId, userId: playerId, displayName },
+        tournament.createdAt,
+      ),
+      slotIndex,
+    }));
+  if (state !== 'finished') return { tournament, registrations };
+  const context = { nowMs: tournament.startsAt, generateRandomNumber, clubName: club.name };
+  return playToWinner({ tournament, registrations }, club.pointsSystem, context);
+}

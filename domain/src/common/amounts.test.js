@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { formatAmount, formatBuyIn, formatBuyInTotal, parseAmount } from './amounts.js';
+
+test.each([
+  [58_000, 'GBP', '£580'],
+  [58_000, 'JPY', '¥58,000'],
+  [1999, 'EUR', '€19.99'],
+  [1950, 'USD', '$19.50'],
+])('formats %d minor units of %s as %s', (minorUnits, currency, expected) => {
+  expect(formatAmount(minorUnits, currency)).toBe(expected);
+});
+
+test.each([
+  ['19.99', 'GBP', 1999],
+  ['19,99', 'GBP', 1999],
+  [' 20 ', 'GBP', 2000],
+  ['1.5', 'KWD', 1500],
+  ['500', 'HUF', 50_000],
+  ['1,000', 'GBP', null],
+  ['5.5', 'JPY', null],
+  ['-5', 'GBP', null],
+])('parses "%s" in %s as %s', (text, currency, expected) => {
+  expect(parseAmount(text, currency)).toBe(expected);
+});
+
+test('a buy-in of 0 reads "Points only"', () => {
+  expect(formatBuyIn({ buyInAmount: 0, currency: 'GBP' })).toBe('Points only');
+});
+
+test('a points-only total has a count and no amount', () => {
+  expect(formatBuyInTotal({ buyInAmount: 0, currency: 'GBP' }, 22)).toBe('22');
+});

@@ -1,1 +1,0 @@
-export { outboxReducer } from '@feltnight/state';

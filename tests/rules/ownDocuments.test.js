@@ -1,0 +1,178 @@
+import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { describe, expect, test } from 'vitest';
+import {
+  getDatabase,
+  isAllowed,
+  seedDocuments,
+  setUpRulesEnvironment,
+} from './rulesEnvironment.js';
+import { ACTIVE_ACTORS, ACTORS, buildMessageFields, buildProfileFields } from './seedDocuments.js';
+
+setUpRulesEnvironment();
+
+const canSet = (actor, documentPath, fields) =>
+  isAllowed(setDoc(doc(getDatabase(actor), documentPath), fields));
+const canUpdate = (actor, documentPath, fields) =>
+  isAllowed(updateDoc(doc(getDatabase(actor), documentPath), fields));
+
+describe('users', () => {
+  function canCreateProfile(actor, overrides) {
+    return canSet(actor, 'users/newcomer', {
+      ...buildProfileFields('newcomer'),
+      createdAt: serverTimestamp(),
+      ...overrides,
+    });
+  }
+
+  test('a user creates their profile', async () => {
+    expect(await canCreateProfile('newcomer')).toBe(true);
+  });
+
+  test.each(ACTORS)("%s cannot create another user's profile", async (actor) => {
+    expect(await canCreateProfile(actor)).toBe(false);
+  });
+
+  test.each([
+    { role: 'organiser' },
+    { isPaid: true },
+    { email: 'other@feltnight.test' },
+    { createdAt: new Date(0) },
+  ])('a profile cannot be created with %j', async (overrides) =>
+    expect(await canCreateProfile('newcomer', overrides)).toBe(false),
+  );
+
+  test.each(ACTORS)('a rename by %s is allowed only for the owner', async (actor) => {
+    expect(await canUpdate(actor, 'users/owner', { displayName: 'New name' })).toBe(
+      actor === 'owner',
+    );
+  });
+
+  test.each([
+    ['a 1-character name', { displayName: 'M' }],
+    ['a blank name', { displayName: '   ' }],
+    ['a 31-character name', { displayName: 'M'.repeat(31) }],
+    ['another address', { email: 'other@feltnight.test' }],
+    ['a toggle that is text', { notifyMessages: 'yes' }],
+    ['21 push tokens', { pushTokens: Array(21).fill('token') }],
+  ])('the owner cannot store %s', async (_, changes) => {
+    expect(await canUpdate('owner', 'users/owner', changes)).toBe(false);
+  });
+});
+
+describe('memberships', () => {
+  const PUBLIC_JOIN = { clubId: 'public', clubName: 'Public club', status: 'active' };
+  const PRIVATE_JOIN = {
+    clubId: 'club',
+    clubName: 'Private club',
+    status: 'pending',
+    joinCode: 'ABC234',
+  };
+
+  function canJoin(actor, fields, userId = actor) {
+    const membership = { userId, displayName: userId, joinedAt: serverTimestamp(), ...fields };
+    return canSet(actor, `memberships/${fields.clubId}_${userId}`, membership);
+  }
+
+  test('a stranger joins a public club at once', async () => {
+    expect(await canJoin('stranger', PUBLIC_JOIN)).toBe(true);
+  });
+
+  test("a stranger asks to join a private club with the club's code", async () => {
+    expect(await canJoin('stranger', PRIVATE_JOIN)).toBe(true);
+  });
+
+  test.each([
+    ['with a role', { ...PUBLIC_JOIN, role: 'organiser' }],
+    ["under another user's name", { ...PUBLIC_JOIN, displayName: 'owner' }],
+    ['with a false club name', { ...PUBLIC_JOIN, clubName: 'Other' }],
+    ['with an earlier date', { ...PUBLIC_JOIN, joinedAt: new Date(0) }],
+    ['a private club as active', { ...PRIVATE_JOIN, status: 'active' }],
+    [
+      'a private club with no code',
+      { clubId: 'club', clubName: 'Private club', status: 'pending' },
+    ],
+    ["a private club with another club's code", { ...PRIVATE_JOIN, joinCode: 'XYZ789' }],
+  ])('a stranger cannot join %s', async (_, fields) => {
+    expect(await canJoin('stranger', fields)).toBe(false);
+  });
+
+  test('nobody joins an archived club', async () => {
+    await seedDocuments({ 'clubs/public': { isArchived: true } });
+    expect(await canJoin('stranger', PUBLIC_JOIN)).toBe(false);
+  });
+
+  test.each(ACTORS.filter((actor) => actor !== 'stranger'))(
+    '%s cannot join for another user',
+    async (actor) => {
+      expect(await canJoin(actor, PUBLIC_JOIN, 'stranger')).toBe(false);
+    },
+  );
+
+  test('a removed member cannot ask again', async () => {
+    expect(await canJoin('removed', PRIVATE_JOIN)).toBe(false);
+  });
+
+  test.each(ACTORS)('%s cannot approve a request from a client', async (actor) => {
+    expect(await canUpdate(actor, 'memberships/club_pending', { status: 'active' })).toBe(false);
+  });
+
+  test.each(ACTORS)('%s cannot promote a member from a client', async (actor) => {
+    expect(await canUpdate(actor, 'memberships/club_owner', { role: 'organiser' })).toBe(false);
+  });
+});
+
+describe('messages', () => {
+  function canPost(actor, overrides) {
+    return canSet(actor, 'messages/new', {
+      ...buildMessageFields(actor),
+      createdAt: serverTimestamp(),
+      ...overrides,
+    });
+  }
+
+  test.each(ACTORS)('a post by %s is allowed only for an active member', async (actor) => {
+    expect(await canPost(actor)).toBe(ACTIVE_ACTORS.includes(actor));
+  });
+
+  test('a message can have 1,000 characters', async () => {
+    expect(await canPost('member', { body: 'é'.repeat(1000) })).toBe(true);
+  });
+
+  test.each([
+    ['1,001 characters', { body: 'x'.repeat(1001) }],
+    ['a blank body', { body: '  ' }],
+    ["another user's id", { userId: 'owner' }],
+    ["another user's name", { displayName: 'organiser' }],
+    ['a role', { role: 'organiser' }],
+    ['a false date', { createdAt: new Date(0) }],
+  ])('a message cannot have %s', async (_, overrides) => {
+    expect(await canPost('member', overrides)).toBe(false);
+  });
+
+  test.each(ACTORS)('a deletion by %s is allowed only for the owner', async (actor) => {
+    expect(await canUpdate(actor, 'messages/message', { deleted: true, body: '' })).toBe(
+      actor === 'owner',
+    );
+  });
+
+  test.each([{ body: 'Edited' }, { deleted: true }])(
+    'the owner cannot change a message by %j',
+    async (changes) => {
+      expect(await canUpdate('owner', 'messages/message', changes)).toBe(false);
+    },
+  );
+});
+
+describe('clockProbes', () => {
+  test.each(ACTORS)('a probe by %s is allowed only for the owner', async (actor) => {
+    expect(
+      await canSet(actor, 'clockProbes/owner', { probeId: '2', writtenAt: serverTimestamp() }),
+    ).toBe(actor === 'owner');
+  });
+
+  test("a probe cannot hold the device's time", async () => {
+    expect(
+      await canSet('owner', 'clockProbes/owner', { probeId: '2', writtenAt: new Date(0) }),
+    ).toBe(false);
+  });
+});
