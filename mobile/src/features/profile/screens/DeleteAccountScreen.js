@@ -1,0 +1,139 @@
+import { ACCOUNT_DELETION_EFFECTS, describeError, reauthenticationSchema } from '@feltnight/domain';
+import { useAccountDeletion, useUser } from '@feltnight/state';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import {
+  Banner,
+  Button,
+  Card,
+  Fill,
+  IconTile,
+  Row,
+  Screen,
+  ScreenContent,
+  ScreenFooter,
+  ScreenHeader,
+  Stack,
+  Text,
+  useConfirmation,
+  useToast,
+} from '../../../components/index.js';
+import { PasswordField } from '../../auth/components/AccountFields.js';
+import { useDeviceSignOut } from '../../auth/useDeviceSignOut.js';
+import { useOwnMagicLink } from '../useOwnMagicLink.js';
+
+const EFFECT_ICONS = {
+  account: 'account-off',
+  clubs: 'exit-run',
+  history: 'history',
+  organiser: 'crown',
+};
+
+function ConfirmationStep({ deletion, email }) {
+  const requestConfirmation = useConfirmation();
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'delete',
+      title: 'Delete your account?',
+      message: `This deletes ${email} from Feltnight. It can't be undone.`,
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (isConfirmed) await deletion.execute();
+  }
+
+  return (
+    <>
+      <ScreenContent hasBottomBar>
+        <Card>
+          <Stack gap="lg">
+            <Text role="heading" variant="heading">
+              What happens
+            </Text>
+            {Object.entries(ACCOUNT_DELETION_EFFECTS).map(([name, text]) => (
+              <Row key={name}>
+                <IconTile icon={EFFECT_ICONS[name]} size={40} />
+                <Fill>
+                  <Text>{text}</Text>
+                </Fill>
+              </Row>
+            ))}
+          </Stack>
+        </Card>
+      </ScreenContent>
+      <ScreenFooter>
+        {deletion.error && <Banner message={describeError(deletion.error)} />}
+        <Button
+          label="Delete my account"
+          variant="danger"
+          isLoading={deletion.isPending}
+          onPress={confirmDeletion}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+function ReauthenticationStep({ deletion }) {
+  const link = useOwnMagicLink('deleteAccount');
+  const { control, handleSubmit } = useForm({
+    defaultValues: { password: '' },
+    resolver: yupResolver(reauthenticationSchema),
+  });
+  const submitForm = handleSubmit((fields) => deletion.execute(fields));
+  return (
+    <ScreenContent>
+      <Card>
+        <Stack>
+          <Text role="heading" variant="heading">
+            Confirm it&apos;s you
+          </Text>
+          <Text color="textSecondary">
+            You signed in a while ago. Enter your password, or use a link.
+          </Text>
+          <PasswordField control={control} onSubmitEditing={submitForm} />
+          {deletion.error && <Banner message={describeError(deletion.error)} />}
+          <Button
+            label="Delete for good"
+            variant="danger"
+            isLoading={deletion.isPending}
+            onPress={submitForm}
+          />
+          <Button
+            label="Send me a link instead"
+            icon="email-fast-outline"
+            variant="secondary"
+            isLoading={link.isPending}
+            onPress={link.sendLink}
+          />
+        </Stack>
+      </Card>
+    </ScreenContent>
+  );
+}
+
+function DeletionSteps() {
+  const email = useUser()?.email;
+  const showToast = useToast();
+  const signOutDevice = useDeviceSignOut();
+  const deletion = useAccountDeletion(async () => {
+    await signOutDevice();
+    showToast('Your account has been deleted.');
+  });
+  return (
+    <Screen isOffline={deletion.error?.code === 'offline'}>
+      <ScreenHeader title="Delete account" subtitle={email} />
+      {deletion.needsReauthentication ? (
+        <ReauthenticationStep deletion={deletion} />
+      ) : (
+        <ConfirmationStep deletion={deletion} email={email} />
+      )}
+    </Screen>
+  );
+}
+
+/** A magic link that renews the sign-in sets `confirmedAt`, which returns to the first step. */
+export function DeleteAccountScreen({ route }) {
+  return <DeletionSteps key={route.params?.confirmedAt} />;
+}
