@@ -1,0 +1,97 @@
+import { createTimeoutError } from '@feltnight/domain';
+import { buildMessage, buildMessages } from '@feltnight/domain/testing/messages.js';
+import { act, screen, within } from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
+import { expect, test, vi } from 'vitest';
+import { renderConsole } from '../../../../testing/renderConsole.jsx';
+
+const MESSAGE_INPUT = { clubId: 'club-1', messageId: 'message-1' };
+const REPORT_QUERIES = {
+  messageReports: [{ ...MESSAGE_INPUT, createdAt: 1 }],
+  message: buildMessage(),
+};
+
+async function renderMessages(queries) {
+  const services = await renderConsole({
+    path: '/clubs/club-1/messages',
+    queries: { latestMessages: [buildMessage()], messageReports: [], ...queries },
+    api: {
+      sendMessage: vi.fn(async () => {}),
+      markChatRead: async () => {},
+      executeClubOperation: vi.fn(async () => {}),
+    },
+  });
+  await screen.findByLabelText('Message');
+  return services;
+}
+
+function buildPagingQueries(messages) {
+  return {
+    latestMessages: ({ maxCount }) => messages.slice(0, maxCount),
+    messagesFrom: ({ fromAt }) => messages.filter(({ createdAt }) => createdAt >= fromAt),
+    messagesUntil: ({ untilAt, maxCount }) =>
+      messages.filter(({ createdAt }) => createdAt <= untilAt).slice(0, maxCount),
+  };
+}
+
+const loadEarlierMessages = () => userEvent.click(screen.getByText('Load earlier messages'));
+const countMessages = () => screen.getAllByText(/^Message \d+$/).length;
+
+test('Enter sends, and Shift + Enter starts a new line', async () => {
+  const { api } = await renderMessages();
+  await userEvent.type(screen.getByLabelText('Message'), 'A{Shift>}{Enter}{/Shift}B{Enter}');
+  expect(api.sendMessage).toHaveBeenCalledExactlyOnceWith(
+    expect.objectContaining({ body: 'A\nB' }),
+  );
+});
+
+test('a draft outlasts a visit to another page', async () => {
+  const { router } = await renderMessages();
+  await userEvent.type(screen.getByLabelText('Message'), 'Hi');
+  await act(() => router.navigate('/missing'));
+  await act(() => router.navigate('/clubs/club-1/messages'));
+  expect(await screen.findByLabelText('Message')).toHaveValue('Hi');
+});
+
+test('an older page adds each earlier message once', async () => {
+  await renderMessages(buildPagingQueries(buildMessages(45)));
+  await loadEarlierMessages();
+  expect(countMessages()).toBe(45);
+});
+
+test('a new message leaves no gap before an older page', async () => {
+  const { api } = await renderMessages(buildPagingQueries(buildMessages(45)));
+  await loadEarlierMessages();
+  const { latestMessages, messagesFrom } = buildPagingQueries(buildMessages(50));
+  act(() => {
+    api.setQueryData('latestMessages', latestMessages);
+    api.setQueryData('messagesFrom', messagesFrom);
+  });
+  expect(countMessages()).toBe(50);
+});
+
+test('an older page that fails offers Retry', async () => {
+  await renderMessages({ latestMessages: buildMessages(40), messagesUntil: createTimeoutError(1) });
+  await loadEarlierMessages();
+  expect(screen.getByText("Earlier messages didn't load. Retry")).toBeInTheDocument();
+});
+
+test("an organiser removes a member's message after a confirmation", async () => {
+  const { api } = await renderMessages();
+  await userEvent.click(screen.getByLabelText('Remove message from Priya'));
+  await userEvent.click(within(await screen.findByRole('dialog')).getByText('Remove'));
+  expect(api.executeClubOperation).toHaveBeenCalledWith('removeMessage', MESSAGE_INPUT);
+});
+
+test('a report shows the reported text', async () => {
+  await renderMessages(REPORT_QUERIES);
+  expect(screen.getByLabelText('Reported message from Priya')).toHaveTextContent(
+    'Who is in on Friday?',
+  );
+});
+
+test('a report can be dismissed', async () => {
+  const { api } = await renderMessages(REPORT_QUERIES);
+  await userEvent.click(screen.getByText('Dismiss'));
+  expect(api.executeClubOperation).toHaveBeenCalledWith('dismissMessageReports', MESSAGE_INPUT);
+});
