@@ -2,7 +2,6 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { formatDate } from '../common/index.js';
 
 /** Returns the instant at which clocks in `timeZone` show `date` (YYYY-MM-DD) and `time` (HH:mm). */
 export function convertZonedTimeToMillis({ date, time = '00:00' }, timeZone) {
@@ -20,9 +19,4 @@ export function convertMillisToZonedTime(epochMs, timeZone) {
 /** Adds `dayCount` days to a YYYY-MM-DD `date`. */
 export function addCalendarDays(date, dayCount) {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
-}
-
-/** Returns "1 Jan 2027 to 31 Mar 2027" for YYYY-MM-DD dates. */
-export function formatCalendarRange({ startDate, endDate }) {
-  return `${formatDate(parseISO(startDate))} to ${formatDate(parseISO(endDate))}`;
 }

@@ -9,11 +9,17 @@ import { readRoster, writeRoster } from '../registration/index.js';
 import { findClubDocument } from './findClubDocument.js';
 
 const INITIAL_FIELDS = {
+  state: 'draft',
   currentLevel: 0,
   levelStartedAt: null,
   pausedRemainingSec: null,
   waitingList: [],
 };
+
+// The notification of a new tournament skips `publishedBy`.
+function buildPublishedFields(userId) {
+  return { state: 'scheduled', publishedBy: userId };
+}
 
 function assertEditable(tournament) {
   if (isTournamentEditable(tournament)) return;
@@ -57,7 +63,8 @@ async function updateRoster(database, storedTournament, { capacity, seatsPerTabl
 }
 
 /** Creates or updates a tournament. A scheduled one stays scheduled, whatever `shouldPublish`. */
-export async function saveTournament({ database }, { tournamentId, shouldPublish, ...values }) {
+export async function saveTournament({ database }, input, { userId }) {
+  const { tournamentId, shouldPublish, ...values } = input;
   const reference = database.doc(`tournaments/${tournamentId}`);
   const club = await getDocument(database.doc(`clubs/${values.clubId}`));
 
@@ -69,7 +76,7 @@ export async function saveTournament({ database }, { tournamentId, shouldPublish
     const fields = convertToStoredFields({
       ...convertFormToTournament(values, club.timeZone),
       levels: await readLevels(database, values, stored, transaction),
-      state: shouldPublish || isScheduled ? 'scheduled' : 'draft',
+      ...(shouldPublish && !isScheduled && buildPublishedFields(userId)),
     });
 
     if (isScheduled) await updateRoster(database, stored, values, transaction);
@@ -78,14 +85,14 @@ export async function saveTournament({ database }, { tournamentId, shouldPublish
   });
 }
 
-export async function publishTournament({ database }, { clubId, tournamentId }) {
+export async function publishTournament({ database }, { clubId, tournamentId }, { userId }) {
   const reference = database.doc(`tournaments/${tournamentId}`);
   await database.runTransaction(async (transaction) => {
     const tournament = await getClubDocument(reference, clubId, transaction);
     assertEditable(tournament);
     if (tournament.state === 'scheduled') return;
     const levels = await readLevels(database, tournament, tournament, transaction);
-    transaction.update(reference, { state: 'scheduled', levels });
+    transaction.update(reference, { ...buildPublishedFields(userId), levels });
   });
 }
 

@@ -1,5 +1,11 @@
-import { formatCalendarRange, formatCount, formatPoints, getLeaguePhase } from '@feltnight/domain';
-import { useQuery } from '@feltnight/state';
+import {
+  describeLeagueSeason,
+  formatCount,
+  formatPoints,
+  getLeaguePhase,
+  listLeagueChampions,
+} from '@feltnight/domain';
+import { useQuery, useServerTime } from '@feltnight/state';
 import { Box, Button, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
 import { mdiDelete, mdiPencil, mdiPodiumGold } from '@mdi/js';
 import { Link } from 'react-router';
@@ -29,10 +35,13 @@ function describeCountedResults({ countedResultCount }) {
     : `Best ${countedResultCount} results count`;
 }
 
-function LeagueLeader({ league, phase }) {
+function LeagueLeader({ league }) {
+  const nowMs = useServerTime();
+  const openTournaments = useQuery('openTournaments', { clubId: league.clubId }).data;
   const query = useQuery('standings', { clubId: league.clubId, leagueId: league.id });
   if (query.isLoading) return <Skeleton h={62} radius="md" />;
   const leaders = query.data?.rows.filter(({ rank }) => rank === 1) ?? [];
+  const hasChampion = listLeagueChampions(league, leaders, { openTournaments, nowMs }).length > 0;
   return (
     <Group h={62} px="sm" bdrs="md" bg={getColor('raised')} wrap="nowrap" justify="space-between">
       {leaders.length === 0 ? (
@@ -43,7 +52,7 @@ function LeagueLeader({ league, phase }) {
         <>
           <PlayerLabel
             displayName={leaders.map(({ displayName }) => displayName).join(', ')}
-            detail={`${phase === 'ended' ? 'Champion' : 'Leading'} after ${formatCount(query.data.tournamentCount, 'tournament')}`}
+            detail={`${hasChampion ? 'Champion' : 'Leading'} after ${formatCount(query.data.tournamentCount, 'tournament')}`}
           />
           <Text fw={700} c={getColor('accent')} flex="none">
             {formatPoints(leaders[0].points)} pts
@@ -82,13 +91,13 @@ export function LeagueCard({ league, today, onEdit }) {
             <Badge {...PHASE_BADGES[phase]} />
           </Group>
           <Text size="sm" c="dimmed">
-            {formatCalendarRange(league)}
+            {describeLeagueSeason(league)}
           </Text>
           <Text size="sm" c="dimmed">
             {describeCountedResults(league)}
           </Text>
         </Box>
-        <LeagueLeader league={league} phase={phase} />
+        <LeagueLeader league={league} />
         <Group gap="xs">
           <Button
             component={Link}

@@ -87,7 +87,6 @@ export function BlindsChart({ levels, height = 240 }) {
             isBreak && (
               <ReferenceArea
                 key={index}
-                yAxisId="left"
                 x1={startMin}
                 x2={startMin + durationMin}
                 fill={getColor('textSecondary')}

@@ -1,0 +1,69 @@
+import { RefusalError } from '@feltnight/domain';
+import { buildTournament } from '@feltnight/domain/testing/builders.js';
+import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
+import { screen, within } from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
+import { expect, test, vi } from 'vitest';
+import { renderConsole } from '../../../../testing/renderConsole.jsx';
+
+const IDS = { clubId: 'club-1', tournamentId: 'tournament-1' };
+
+function renderTournament(tournament) {
+  return renderConsole({
+    path: '/clubs/club-1/tournaments/tournament-1',
+    queries: { tournament, registrations: [] },
+    api: { executeClubOperation: vi.fn(), executeTournamentCommand: vi.fn() },
+  });
+}
+
+async function selectAction(name) {
+  await userEvent.click(await screen.findByLabelText('More actions'));
+  await userEvent.click(screen.getByText(name));
+}
+
+async function clickDialogButton(name) {
+  await userEvent.click(within(await screen.findByRole('dialog')).getByText(name));
+}
+
+test('publishes a draft after confirmation', async () => {
+  const { api } = await renderTournament(buildTournament({ state: 'draft' }));
+  await userEvent.click(await screen.findByText('Publish'));
+  await clickDialogButton('Publish');
+  expect(api.executeClubOperation).toHaveBeenCalledWith('publishTournament', IDS);
+});
+
+test('returns to the list after deleting a draft', async () => {
+  await renderTournament(buildTournament({ state: 'draft' }));
+  await selectAction('Delete draft');
+  await clickDialogButton('Delete draft');
+  expect(await screen.findByRole('heading', { name: 'Tournaments' })).toBeVisible();
+});
+
+test.each(['draft', 'scheduled', 'paused'])('cancels a %s tournament', async (state) => {
+  const { api } = await renderTournament(buildTournament({ state }));
+  await selectAction('Cancel tournament');
+  await clickDialogButton('Cancel tournament');
+  expect(api.executeTournamentCommand.mock.calls[0][0].command).toEqual({
+    type: 'cancelTournament',
+  });
+});
+
+test('keeps the tournament when the cancellation is declined', async () => {
+  const { api } = await renderTournament(buildTournament());
+  await selectAction('Cancel tournament');
+  await clickDialogButton('Keep it');
+  expect(api.executeTournamentCommand).not.toHaveBeenCalled();
+});
+
+test('shows the buy-in figures of a finished tournament', async () => {
+  await renderTournament(buildPlayedTournament({ buyInCounts: [2, 1] }));
+  expect(await screen.findByLabelText('Buy-ins')).toHaveTextContent('3 · £60');
+});
+
+test.each([
+  ['deleted', new RefusalError('permission-denied', 'Denied')],
+  ["another club's", buildTournament({ clubId: 'club-2' })],
+])('does not find a tournament that is %s', async (_, tournament) => {
+  await renderTournament(tournament);
+  expect(await screen.findByText('Tournament not found')).toBeVisible();
+});
