@@ -31,7 +31,7 @@ function Blinds({ level }) {
 /** The display of a running or paused `tournament`. */
 export function ClockView({ tournament, registrations }) {
   const clockLevel = useClockLevel(tournament);
-  const { isBreak, level, blindLevel } = clockLevel;
+  const { isBreak, level, blindLevel, nextBlindLevel } = clockLevel;
   const isPaused = tournament.state === 'paused';
   const summary = summarizeEntrants(tournament, registrations);
   return (
@@ -60,7 +60,7 @@ export function ClockView({ tournament, registrations }) {
         </div>
         <SeatChangesPanel tournament={tournament} registrations={registrations} />
       </div>
-      <TileRow>
+      <TileRow bigBlind={(nextBlindLevel ?? blindLevel).bigBlind} stack={summary.averageStack}>
         <NextLevelTile clockLevel={clockLevel} />
         <Tile label="Players" value={`${summary.remainingCount}/${summary.entrantCount}`} />
         <StackTile label="Average stack" chipCount={summary.averageStack} blindLevel={blindLevel} />

@@ -59,14 +59,15 @@
 .countdown p {
   display: flex;
   justify-content: center;
-  font-size: min(30em, 33cqw);
+  font-size: min(30em, 32cqw);
   font-variant-numeric: tabular-nums;
   font-weight: 700;
+  letter-spacing: 0.02em;
   line-height: 0.98;
 }
 
 .countdown p[data-hours] {
-  font-size: min(28em, 24cqw);
+  font-size: min(28em, 23cqw);
 }
 
 .countdown[data-urgent] {
@@ -116,6 +117,10 @@
   box-shadow: 0 0 5em var(--color-accent-tint);
 }
 
+.largeRows {
+  --row-size: 4.2em;
+}
+
 @media (orientation: portrait) {
   .stage {
     flex-direction: column;
@@ -124,6 +129,10 @@
 
   .clock {
     flex: none;
+    width: 100%;
+  }
+
+  .stage .seatChanges {
     width: 100%;
   }
 }

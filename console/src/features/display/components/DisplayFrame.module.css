@@ -151,6 +151,13 @@
   }
 }
 
+/* On a touch screen, the first tap only reveals the controls. */
+@media (hover: none) {
+  .frame[data-idle] .corner {
+    pointer-events: none;
+  }
+}
+
 @media (prefers-reduced-motion: reduce) {
   .corner > * {
     transition: none;

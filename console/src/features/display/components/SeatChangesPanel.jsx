@@ -7,6 +7,7 @@ import { ListPanel, ListPanelRow } from './ListPanel.jsx';
 const EVENT_COUNT = 20;
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 const PAGE_SIZE = 9;
+const MAX_LARGE_ROW_COUNT = 6;
 
 /** Tells the room who has just been given a new seat. Renders nothing at other times. */
 export function SeatChangesPanel({ tournament, registrations }) {
@@ -19,11 +20,12 @@ export function SeatChangesPanel({ tournament, registrations }) {
   const { isDraw, players } = listSeatChanges(events, registrations, nowMs);
   const { pageItems, pageLabel } = usePageRotation(players, PAGE_SIZE);
   if (players.length === 0) return null;
+  const hasLargeRows = players.length <= MAX_LARGE_ROW_COUNT;
   return (
     <ListPanel
       title={isDraw ? 'Seat draw' : 'Seat moves'}
       caption={pageLabel}
-      className={classes.seatChanges}
+      className={`${classes.seatChanges} ${hasLargeRows ? classes.largeRows : ''}`}
     >
       {pageItems.map(({ id, displayName, tableNo, seatNo }) => (
         <ListPanelRow key={id} name={displayName} detail={`Table ${tableNo}, seat ${seatNo}`} />

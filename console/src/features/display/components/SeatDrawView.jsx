@@ -55,7 +55,7 @@ export function SeatDrawView({ tournament, registrations }) {
           message="Your seat appears here after the draw."
         />
       )}
-      <TileRow>
+      <TileRow bigBlind={firstLevel.bigBlind} stack={tournament.startingStack}>
         <Tile label="Starts" value={formatDate(tournament.startsAt, 'weekdayTime')} />
         <Tile label="Registered" value={`${registeredCount}/${tournament.capacity}`} />
         <StackTile

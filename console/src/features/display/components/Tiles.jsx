@@ -1,8 +1,17 @@
 import { convertToBigBlinds, formatNumber } from '@feltnight/domain';
 import classes from './Tiles.module.css';
 
-export function TileRow({ children }) {
-  return <div className={classes.row}>{children}</div>;
+const MIN_LONG_BIG_BLIND = 10_000;
+const MIN_LONG_STACK = 1_000_000;
+
+/** `bigBlind` and `stack` are the figures in its tiles. Long ones make the whole row smaller. */
+export function TileRow({ bigBlind, stack, children }) {
+  const isDense = bigBlind >= MIN_LONG_BIG_BLIND || stack >= MIN_LONG_STACK;
+  return (
+    <div className={classes.row} data-dense={isDense || undefined}>
+      {children}
+    </div>
+  );
 }
 
 export function Tile({ label, value, suffix }) {

@@ -21,8 +21,16 @@
 }
 
 .value {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 0.22em;
   font-size: 5.4em;
   font-weight: 700;
+}
+
+.row[data-dense] .value {
+  font-size: 4em;
 }
 
 .value > * {
@@ -37,6 +45,7 @@
 @media (orientation: portrait) {
   .row {
     flex-wrap: wrap;
+    font-size: 1.4em;
   }
 
   .tile {

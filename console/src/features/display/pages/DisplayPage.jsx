@@ -39,7 +39,7 @@ function LiveView({ tournament, registrations, onAlert }) {
   return <View tournament={tournament} registrations={registrations} />;
 }
 
-function DisplayBody({ query, onAlert }) {
+function DisplayBody({ query, tournament, onAlert }) {
   if (query.error) {
     return (
       <DisplayMessage
@@ -52,7 +52,7 @@ function DisplayBody({ query, onAlert }) {
     );
   }
   if (!query.data) return <DisplaySkeleton />;
-  const [tournament, registrations] = query.data;
+  const [, registrations] = query.data;
   const message = MESSAGES[tournament?.state ?? 'missing'];
   if (message) return <DisplayMessage {...message} />;
   if (tournament.state === 'finished') return <ResultsView results={tournament.results} />;
@@ -66,7 +66,7 @@ export function DisplayPage() {
     useQuery('tournament', { tournamentId }),
     useQuery('registrations', { clubId, tournamentId }),
   );
-  const tournament = query.data?.[0];
+  const tournament = query.data?.[0]?.clubId === clubId ? query.data[0] : null;
   const leagues = useQuery('leagues', tournament?.leagueId ? { clubId } : null);
   const league = leagues.data?.find(({ id }) => id === tournament.leagueId);
   const isConnected = useConnectionMonitor(query);
@@ -85,7 +85,7 @@ export function DisplayPage() {
       isIdle={isIdle}
       controls={<DisplayControls sound={sound} exitPath={exitPath} />}
     >
-      <DisplayBody query={query} onAlert={sound.playAlert} />
+      <DisplayBody query={query} tournament={tournament} onAlert={sound.playAlert} />
       {sound.isBlocked && <BlockedSoundHint />}
     </DisplayFrame>
   );

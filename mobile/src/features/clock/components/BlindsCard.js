@@ -5,18 +5,18 @@ import { Card, Divider, Text } from '../../../components/index.js';
 import { createStyles, spacing } from '../../../theme/index.js';
 
 // The mean width of a character of bold blinds, as a fraction of the font size.
-const CHARACTER_WIDTH_EM = 0.56;
-const NEXT_FONT_SIZE = 18;
+const CHARACTER_WIDTH_EM = 0.52;
+const MIN_NEXT_FONT_SIZE = 18;
 
 function estimateWidth(level, fontSize) {
   return formatBlinds(level).length * fontSize * CHARACTER_WIDTH_EM;
 }
 
-function NextBlinds({ level, style }) {
+function NextBlinds({ level, fontSize, style }) {
   return (
     <View accessible style={style}>
       <Text variant="label">Next</Text>
-      <Text variant="heading" size={NEXT_FONT_SIZE}>
+      <Text variant="heading" size={fontSize}>
         {level ? formatBlinds(level) : 'Same blinds'}
       </Text>
       <Text variant="small" color="textSecondary">
@@ -33,7 +33,8 @@ export function BlindsCard({ clockLevel, width, maxFontSize }) {
   const { blindLevel, nextBlindLevel, isBreak } = clockLevel;
   const innerWidth = width - 2 * spacing.lg;
   const fontSize = Math.floor(Math.min(maxFontSize, innerWidth / estimateWidth(blindLevel, 1)));
-  const nextWidth = estimateWidth(nextBlindLevel ?? blindLevel, NEXT_FONT_SIZE * fontScale);
+  const nextFontSize = Math.max(MIN_NEXT_FONT_SIZE, Math.round(fontSize / 2));
+  const nextWidth = estimateWidth(nextBlindLevel ?? blindLevel, nextFontSize * fontScale);
   const isStacked = estimateWidth(blindLevel, fontSize) + nextWidth + spacing.xxxl > innerWidth;
 
   return (
@@ -48,7 +49,11 @@ export function BlindsCard({ clockLevel, width, maxFontSize }) {
         </Text>
       </View>
       {isStacked && <Divider />}
-      <NextBlinds level={nextBlindLevel} style={isStacked ? styles.nextRow : styles.nextColumn} />
+      <NextBlinds
+        level={nextBlindLevel}
+        fontSize={nextFontSize}
+        style={isStacked ? styles.nextRow : styles.nextColumn}
+      />
     </Card>
   );
 }

@@ -77,11 +77,12 @@ export function CountdownRing({ tournament, diameter }) {
       </Text>
       <Text
         role="timer"
-        size={Math.round(diameter * (hasHours ? 0.21 : 0.28))}
+        size={Math.round(diameter * (hasHours ? 0.2 : 0.275))}
         weight={700}
         color={appearance.digits}
         isTabular
         allowFontScaling={false}
+        style={styles.digits}
       >
         {formatCountdown(clock.remainingSec)}
       </Text>
@@ -97,5 +98,6 @@ export function CountdownRing({ tournament, diameter }) {
 
 const styles = StyleSheet.create({
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  digits: { letterSpacing: 1.5 },
   arc: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
 });

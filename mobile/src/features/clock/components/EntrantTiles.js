@@ -31,7 +31,11 @@ export function EntrantTiles({ tournament, registrations, ownRegistration, blind
       ) : (
         <>
           <StatTile label="Registered" value={`${registeredCount}/${tournament.capacity}`} />
-          <StackTile label="Stack" chipCount={tournament.startingStack} blindLevel={blindLevel} />
+          <StackTile
+            label="Starting stack"
+            chipCount={tournament.startingStack}
+            blindLevel={blindLevel}
+          />
         </>
       )}
       {ownRegistration && isSeated(ownRegistration) && (

@@ -31,6 +31,7 @@ import { useOwnRegistration } from '../useOwnRegistration.js';
 import { useSeatMove } from '../useSeatMove.js';
 
 function CardCountdown({ tournament }) {
+  const styles = useStyles();
   const clock = useClock(tournament);
   const isUrgent = tournament.state === 'running' && isFinalMinute(clock);
   return (
@@ -41,6 +42,7 @@ function CardCountdown({ tournament }) {
       color={isUrgent ? 'danger' : 'text'}
       isTabular
       allowFontScaling={false}
+      style={styles.digits}
     >
       {formatCountdown(clock.remainingSec)}
     </Text>
@@ -144,6 +146,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  digits: { letterSpacing: 1 },
   level: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
   notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: 10 },

@@ -13,6 +13,7 @@ import {
   ScreenHeader,
   Skeleton,
 } from '../../../components/index.js';
+import { useTournament } from '../../tournaments/useTournament.js';
 import { ChimeToggle } from '../components/ChimeToggle.js';
 import { ClockContent } from '../components/ClockContent.js';
 import { useClockLayout } from '../useClockLayout.js';
@@ -43,7 +44,7 @@ export function LiveClockScreen({ navigation, route }) {
   const { clubId, tournamentId } = route.params;
   const { isLandscape } = useClockLayout();
   const club = useQuery('club', { clubId });
-  const tournamentQuery = useQuery('tournament', { tournamentId });
+  const tournamentQuery = useTournament({ clubId, tournamentId });
   const query = combineQueries(
     tournamentQuery,
     useQuery('registrations', { clubId, tournamentId }),
