@@ -1,0 +1,68 @@
+import { createRange } from '@feltnight/domain';
+import {
+  buildOpenLeague,
+  buildScoredTournament,
+  buildStandings,
+} from '@feltnight/domain/testing/buildResults.js';
+import { screen, within } from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
+import { expect, test } from 'vitest';
+import { renderConsole } from '../../../../testing/renderConsole.jsx';
+
+const LEAGUE = buildOpenLeague({ countedResultCount: 1, endDate: '2020-03-01' });
+const TOURNAMENTS = [
+  buildScoredTournament([2, 3, 1]),
+  buildScoredTournament([1, 2, 3], { weekIndex: 1, title: 'Sunday Turbo' }),
+];
+
+function renderStandings(search, queries) {
+  const standings = ({ leagueId }) => buildStandings(TOURNAMENTS, leagueId ? LEAGUE : undefined);
+  return renderConsole({
+    path: `/clubs/club-1/standings${search}`,
+    queries: { leagues: [LEAGUE], standings, leagueResults: TOURNAMENTS, ...queries },
+  });
+}
+
+test('shows the all-time table with points and movement', async () => {
+  await renderStandings('');
+  expect(await screen.findByRole('row', { name: /^2 up 1 Maya.* 17\.0$/ })).toBeVisible();
+});
+
+test('puts the chosen league in the address', async () => {
+  const { router } = await renderStandings('');
+  await userEvent.selectOptions(await screen.findByLabelText('League'), 'Winter League');
+  expect(router.state.location.search).toBe('?league=league-1');
+});
+
+test('falls back to all-time for a deleted league', async () => {
+  await renderStandings('?league=deleted');
+  expect(await screen.findByRole('heading', { name: 'All-time' })).toBeVisible();
+});
+
+test('names the tied champions of an ended league', async () => {
+  await renderStandings('?league=league-1');
+  expect(await screen.findByText('Maya and Priya share the Winter League title')).toBeVisible();
+});
+
+test("shows which of a player's results were dropped", async () => {
+  await renderStandings('?league=league-1');
+  const table = await screen.findByRole('table', { name: 'Standings' });
+  await userEvent.click(within(table).getByRole('button', { name: /Maya/ }));
+  expect(await screen.findByRole('row', { name: /Friday Deepstack/ })).toHaveTextContent('Dropped');
+  expect(screen.getByRole('row', { name: /Sunday Turbo/ })).not.toHaveTextContent('Dropped');
+});
+
+test('shows a long table a page at a time', async () => {
+  const standings = buildStandings([buildScoredTournament(createRange(101, 1))]);
+  await renderStandings('', { standings });
+  const lastName = standings.rows.at(-1).displayName;
+  const moreButton = await screen.findByText('Show more players');
+  expect(screen.queryByText(lastName)).toBeNull();
+  await userEvent.click(moreButton);
+  expect(screen.getByText(lastName)).toBeVisible();
+});
+
+test('offers to plan a tournament before the first result', async () => {
+  await renderStandings('', { standings: null });
+  expect(await screen.findByRole('link', { name: 'Plan a tournament' })).toBeVisible();
+});

@@ -1,0 +1,118 @@
+import { createRange } from '@feltnight/domain';
+import {
+  buildOpenLeague,
+  buildScoredTournament,
+  buildStandings,
+} from '@feltnight/domain/testing/buildResults.js';
+import { buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { renderApp } from '../../../../testing/renderApp.js';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+const PATH = 'clubs/club-1/tournaments/tournament-1/results';
+const TOURNAMENT = buildScoredTournament([2, 3, 4, 1, 5]);
+const WON_TOURNAMENT = buildScoredTournament([1, 2]);
+
+const renderResults = (queries) => renderApp({ path: PATH, queries });
+const queryConfetti = () =>
+  screen.queryByTestId('winner-confetti', { includeHiddenElements: true });
+
+beforeEach(() => useReducedMotion.mockReturnValue(false));
+
+test('lists position, player, points and buy-ins', async () => {
+  await renderResults({ tournament: TOURNAMENT });
+  expect(await screen.findByLabelText('1st, Priya, 11.0 points, 1 buy-in')).toBeOnTheScreen();
+  expect(screen.getByLabelText('5th, Jonas, 1.0 points, 1 buy-in')).toBeOnTheScreen();
+});
+
+test('shows the recorded amount', async () => {
+  await renderResults({ tournament: TOURNAMENT });
+  expect(await screen.findByLabelText('Recorded: £100')).toBeOnTheScreen();
+});
+
+test('shows counts and no amount for a points-only tournament', async () => {
+  await renderResults({ tournament: { ...TOURNAMENT, buyInAmount: 0 } });
+  expect(await screen.findByLabelText('Buy-ins: 5')).toBeOnTheScreen();
+  expect(screen.queryByText('Recorded')).toBeNull();
+});
+
+test("pins the user's row when it is the last of 200", async () => {
+  await renderResults({ tournament: buildScoredTournament(createRange(200, 1).reverse()) });
+  expect(await screen.findByLabelText(/^200th, Maya, .* You/)).toBeOnTheScreen();
+});
+
+test('says what the tournament did to the league standing once the table is rebuilt', async () => {
+  const league = buildOpenLeague();
+  const earlier = buildScoredTournament([2, 1], { weekIndex: -1 });
+  const tournament = buildScoredTournament([1, 3, 2], { leagueId: league.id });
+  const standings = buildStandings([earlier], league);
+  const { api } = await renderResults({ tournament, leagues: [league], standings });
+  expect(await screen.findByText('You · 1 buy-in')).toBeOnTheScreen();
+  act(() => api.setQueryData('standings', buildStandings([earlier, tournament], league)));
+  expect(screen.getByText('You · up to 1st in Winter League')).toBeOnTheScreen();
+});
+
+test('shares the results as text', async () => {
+  const { sharing } = await renderResults({ tournament: TOURNAMENT });
+  fireEvent.press(await screen.findByRole('button', { name: 'Share results' }));
+  expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('1st Priya – 11.0 pts'));
+});
+
+test('shows the winner confetti only on the first visit', async () => {
+  await renderApp({
+    path: 'clubs/club-1/history',
+    queries: { tournament: WON_TOURNAMENT, finishedTournaments: [WON_TOURNAMENT] },
+  });
+  const openResults = async () =>
+    fireEvent.press(await screen.findByRole('button', { name: /won by Maya/ }));
+  await openResults();
+  expect(queryConfetti()).not.toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await openResults();
+  expect(screen.getByText(/^You ·/)).toBeOnTheScreen();
+  expect(queryConfetti()).toBeNull();
+});
+
+test('shows no confetti to other players', async () => {
+  await renderResults({ tournament: TOURNAMENT });
+  await screen.findByText(/^You ·/);
+  expect(queryConfetti()).toBeNull();
+});
+
+test('shows no confetti under reduced motion', async () => {
+  useReducedMotion.mockReturnValue(true);
+  await renderResults({ tournament: WON_TOURNAMENT });
+  await screen.findByText(/^You ·/);
+  expect(queryConfetti()).toBeNull();
+});
+
+test('returns to the clock when the tournament is reopened', async () => {
+  const reopened = buildRunningTournament({ state: 'paused', pausedRemainingSec: 300 });
+  const { registrations } = reopened;
+  const { api } = await renderResults({ tournament: TOURNAMENT, registrations });
+  await screen.findByText(/^You ·/);
+  act(() => api.setQueryData('tournament', reopened.tournament));
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+});
+
+test('opens offline from the stored history', async () => {
+  const { networkStatus } = await renderApp({
+    path: 'clubs/club-1/history',
+    queries: { finishedTournaments: [TOURNAMENT] },
+  });
+  const row = await screen.findByRole('button', { name: /won by Priya/ });
+  act(() => networkStatus.setIsOnline(false));
+  fireEvent.press(row);
+  expect(await screen.findByLabelText(/^1st, Priya/)).toBeOnTheScreen();
+});
+
+test('explains that a cancelled tournament has no results', async () => {
+  await renderResults({ tournament: { ...TOURNAMENT, state: 'cancelled', results: null } });
+  expect(await screen.findByText(/cancelled or removed/)).toBeOnTheScreen();
+});

@@ -1,0 +1,80 @@
+import { createTimeoutError } from '@feltnight/domain';
+import {
+  buildOpenLeague,
+  buildScoredTournament,
+  buildStandings,
+} from '@feltnight/domain/testing/buildResults.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../../testing/renderApp.js';
+
+const LEAGUE = buildOpenLeague({ countedResultCount: 1 });
+const ENDED_LEAGUE = buildOpenLeague({ id: 'ended', name: 'Autumn League', endDate: '2020-03-01' });
+const TOURNAMENTS = [
+  buildScoredTournament([2, 3, 1, 4]),
+  buildScoredTournament([2, 1, 3, 4], { weekIndex: 1, title: 'Sunday Turbo' }),
+];
+
+function renderStandings({ leagues = [LEAGUE, ENDED_LEAGUE], path, ...queries } = {}) {
+  const standings = ({ leagueId }) =>
+    buildStandings(
+      TOURNAMENTS,
+      leagues.find(({ id }) => id === leagueId),
+    );
+  return renderApp({
+    path: path ?? 'clubs/club-1/standings',
+    queries: { leagues, standings, openTournaments: [], ...queries },
+  });
+}
+
+test('opens on the league in season, with the gap to the lead', async () => {
+  await renderStandings();
+  expect(await screen.findByRole('tab', { name: 'Winter League' })).toBeSelected();
+  expect(screen.getByText('You · 3.0 behind the lead')).toBeOnTheScreen();
+});
+
+test('switches to the all-time table', async () => {
+  await renderStandings();
+  fireEvent.press(await screen.findByRole('tab', { name: 'All-time' }));
+  expect(screen.getByLabelText(/^1st, Priya, 22.0 points/)).toBeOnTheScreen();
+});
+
+test('shows the movement since the last tournament', async () => {
+  await renderStandings({ leagues: [] });
+  expect(await screen.findByLabelText(/^2nd, Maya, .*best 2nd, up 1$/)).toBeOnTheScreen();
+});
+
+test('reads one standings document and no tournament history', async () => {
+  const { api } = await renderStandings({ leagues: [] });
+  await screen.findByText('2 tournaments');
+  const queryNames = ['standings', 'finishedTournaments', 'leagueResults'];
+  expect(queryNames.map(api.countListeners)).toEqual([1, 0, 0]);
+});
+
+test('names the champion of an ended league', async () => {
+  await renderStandings();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Winter League' }));
+  fireEvent.press(screen.getByRole('radio', { name: /Autumn League/ }));
+  expect(screen.getByText('Priya is the Autumn League champion')).toBeOnTheScreen();
+});
+
+test("shows which of a player's results were dropped", async () => {
+  await renderStandings({ leagueResults: TOURNAMENTS });
+  fireEvent.press(await screen.findByRole('button', { name: /You ·/ }));
+  expect(screen.getByLabelText(/^3rd, Friday Deepstack.*dropped$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^2nd, Sunday Turbo.*points$/)).toBeOnTheScreen();
+});
+
+test('says when the table starts while it has no results', async () => {
+  await renderStandings({ standings: null });
+  expect(await screen.findByText(/first Winter League tournament ends/)).toBeOnTheScreen();
+});
+
+test('offers Retry when the table does not load', async () => {
+  await renderStandings({ standings: createTimeoutError(10_000) });
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test("shows the user's rank on Home", async () => {
+  await renderStandings({ path: '' });
+  expect(await screen.findByLabelText('2nd in Winter League')).toBeOnTheScreen();
+});

@@ -1,0 +1,38 @@
+import { buildTournamentPath, getButton } from '../support/controlPage.js';
+import { createClub } from '../support/fixtures.js';
+import { expect, test } from '../support/test.js';
+import { createFinishedTournament } from '../support/tournaments.js';
+
+async function openResultsInBothApps(apps) {
+  const { club, members, organiser } = await createClub({ memberCount: 3 });
+  const tournament = await createFinishedTournament(club, { organiser, players: members });
+  const path = buildTournamentPath(tournament, 'results');
+  const consolePage = await apps.openConsole(organiser, { path });
+  const phone = await apps.openPhone(members[2], { path });
+  await expect(phone.getByText('You · now 3rd overall')).toBeVisible();
+  return { consolePage, phone };
+}
+
+test("a correction reaches the phone's results and the event log", async ({ apps }) => {
+  const { consolePage, phone } = await openResultsInBothApps(apps);
+
+  await getButton(consolePage, 'Correct results').click();
+  await getButton(consolePage, 'Move Tom up').click();
+  await consolePage.getByLabel('Buy-ins of Tom').fill('3');
+  await getButton(consolePage, 'Save correction').click();
+
+  await expect(phone.getByLabel('2nd, Tom, 8.0 points, 3 buy-ins')).toBeVisible();
+  await expect(phone.getByText('You · now 2nd overall')).toBeVisible();
+  const events = consolePage.getByRole('list', { name: 'Event log' }).getByRole('listitem');
+  await expect(events.first()).toContainText(/Tom.*by Maya/);
+});
+
+test('reopening leads both apps back to the paused clock', async ({ apps }) => {
+  const { consolePage, phone } = await openResultsInBothApps(apps);
+
+  await getButton(consolePage, 'Reopen').click();
+  await getButton(consolePage, 'Reopen tournament').click();
+
+  await expect(getButton(consolePage, 'Resume')).toBeVisible();
+  await expect(phone.getByText('Paused', { exact: true })).toBeVisible();
+});

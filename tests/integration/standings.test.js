@@ -1,0 +1,133 @@
+import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
+import { describe, expect, test, vi } from 'vitest';
+import { rebuildClubResults } from '../../functions/src/standings/index.js';
+import { createClient } from '../support/clients.js';
+import { createClub, generateId, readDocument, storeDocument } from '../support/fixtures.js';
+import { readStandings, storeLeague } from '../support/results.js';
+import { database, services } from '../support/stack.js';
+import { createFinishedTournament, sendCommand } from '../support/tournaments.js';
+
+async function listScores(club, league) {
+  const standings = await readStandings(club, league);
+  return standings?.rows.map(({ displayName, points }) => `${displayName} ${points}`);
+}
+
+// Leaves `resultsRevision` alone, so that only the test calls the handler.
+function storeResults(club, playerNumbers, overrides) {
+  const fields = { id: generateId(), clubId: club.id, ...overrides };
+  return storeDocument('tournaments', buildScoredTournament(playerNumbers, fields));
+}
+
+describe('the resultsRevision trigger', () => {
+  async function finishLeagueTournament() {
+    const { club, members, organiser } = await createClub();
+    const league = await storeLeague(club);
+    const options = { organiser, players: members, leagueId: league.id };
+    const tournament = await createFinishedTournament(club, options);
+    await expect.poll(() => listScores(club, league)).toEqual(['Maya 11', 'Priya 8']);
+    return { club, members, organiser, league, tournament };
+  }
+
+  test('follows a correction of the order and the league', async () => {
+    const { club, members, organiser, league, tournament } = await finishLeagueTournament();
+    await sendCommand(tournament, organiser, {
+      type: 'correctResults',
+      rankedPlayerIds: [members[1].id, members[0].id],
+      leagueId: null,
+    });
+    await expect.poll(() => listScores(club)).toEqual(['Priya 11', 'Maya 8']);
+    expect(await listScores(club, league)).toEqual([]);
+  });
+
+  test('removes the points of a reopened tournament', async () => {
+    const { club, organiser, tournament } = await finishLeagueTournament();
+    await sendCommand(tournament, organiser, { type: 'reopenTournament' });
+    await expect.poll(() => listScores(club)).toEqual([]);
+  });
+
+  test("lets a player read the table and a league's results", async () => {
+    const { club, members, league, tournament } = await finishLeagueTournament();
+    const api = await createClient(members[1]);
+    const params = { clubId: club.id, leagueId: league.id };
+    expect(await api.fetchQuery('standings', params)).toMatchObject({ tournamentCount: 1 });
+    expect(await api.fetchQuery('leagueResults', params)).toMatchObject([{ id: tournament.id }]);
+  });
+});
+
+describe('rebuildClubResults', () => {
+  const createEmptyClub = async () => (await createClub({ memberCount: 0 })).club;
+
+  test('counts each result once when delivered twice', async () => {
+    const club = await createEmptyClub();
+    await storeResults(club, [1, 2]);
+    await rebuildClubResults(services, club.id);
+    await rebuildClubResults(services, club.id);
+    expect(await listScores(club)).toEqual(['Maya 11', 'Priya 8']);
+  });
+
+  test('builds the current table when delivered after later changes', async () => {
+    const club = await createEmptyClub();
+    await storeResults(club, [1, 2]);
+    await storeResults(club, [2, 3], { weekIndex: 1 });
+    await rebuildClubResults(services, club.id);
+    expect(await listScores(club)).toEqual(['Priya 19', 'Maya 11', 'Tom 8']);
+  });
+
+  test("does not overwrite a newer revision's table when it commits last", async () => {
+    const club = await createEmptyClub();
+    await storeResults(club, [1, 2]);
+    const expectedScores = ['Priya 19', 'Maya 11', 'Tom 8'];
+    const transactionSpy = vi
+      .spyOn(database, 'runTransaction')
+      .mockImplementationOnce(async (updateFunction) => {
+        transactionSpy.mockRestore();
+        await storeResults(club, [2, 3], { weekIndex: 1 });
+        await database.doc(`clubs/${club.id}`).update({ resultsRevision: 1 });
+        await expect.poll(() => listScores(club)).toEqual(expectedScores);
+        return database.runTransaction(updateFunction);
+      });
+    await rebuildClubResults(services, club.id);
+    expect(await listScores(club)).toEqual(expectedScores);
+  });
+
+  test("counts only a league's own best results", async () => {
+    const club = await createEmptyClub();
+    const league = await storeLeague(club, { countedResultCount: 1 });
+    await storeResults(club, [1, 2], { leagueId: league.id });
+    await storeResults(club, [3, 2], { leagueId: league.id });
+    await storeResults(club, [2, 4]);
+    await rebuildClubResults(services, club.id);
+    expect(await listScores(club, league)).toEqual(['Maya 11', 'Tom 11', 'Priya 8']);
+  });
+
+  test('ignores other clubs and unfinished tournaments', async () => {
+    const club = await createEmptyClub();
+    await storeResults(await createEmptyClub(), [1, 2]);
+    await storeResults(club, [], { state: 'cancelled', results: null });
+    await rebuildClubResults(services, club.id);
+    expect(await readStandings(club)).toMatchObject({ tournamentCount: 0, rows: [] });
+  });
+
+  test('deletes the table of a deleted league', async () => {
+    const club = await createEmptyClub();
+    const league = await storeLeague(club);
+    await storeResults(club, [1, 2], { leagueId: league.id });
+    await rebuildClubResults(services, club.id);
+    await database.doc(`leagues/${league.id}`).delete();
+    await rebuildClubResults(services, club.id);
+    expect(await readStandings(club, league)).toBeNull();
+  });
+
+  test("rebuilds the overview's totals too", async () => {
+    const club = await createEmptyClub();
+    await storeResults(club, [1, 2]);
+    await rebuildClubResults(services, club.id);
+    expect(await readDocument(`clubSummaries/${club.id}`)).toMatchObject({ tournamentCount: 1 });
+  });
+
+  test('writes nothing for a club that does not exist', async () => {
+    const club = { id: generateId() };
+    await rebuildClubResults(services, club.id);
+    expect(await readStandings(club)).toBeNull();
+  });
+});

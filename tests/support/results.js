@@ -1,0 +1,16 @@
+import { buildStandingsId } from '@feltnight/domain';
+import { buildOpenLeague } from '@feltnight/domain/testing/buildResults.js';
+import { generateId, readDocument, storeDocument } from './fixtures.js';
+
+/** Stores a league of `club` that is in season unless `overrides` give its dates. */
+export function storeLeague(club, overrides) {
+  return storeDocument(
+    'leagues',
+    buildOpenLeague({ id: generateId(), clubId: club.id, ...overrides }),
+  );
+}
+
+/** Returns the standings document of `league`, or the all-time one without it. */
+export function readStandings(club, league) {
+  return readDocument(`standings/${buildStandingsId(club.id, league?.id)}`);
+}
