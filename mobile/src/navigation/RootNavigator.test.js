@@ -1,5 +1,23 @@
-import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../testing/renderApp.js';
+import { buildProfile } from '@feltnight/domain/testing/builders.js';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { renderApp, USER } from '../../testing/renderApp.js';
+
+const HISTORY_PATH = 'clubs/club-1/history';
+
+async function renderSignedOut(options) {
+  const subscribeToUser = jest.fn(() => () => {});
+  const { api } = await renderApp({ ...options, api: { subscribeToUser } });
+  await screen.findByLabelText('Password');
+  const [onChange] = subscribeToUser.mock.lastCall;
+  return { api, setUser: (user) => act(async () => onChange(user)) };
+}
+
+function findSelectedTab(name) {
+  return screen.findByRole('tab', { name, selected: true });
+}
+
+beforeEach(() => Linking.addEventListener.mockClear());
 
 test('opens on sign-in when signed out', async () => {
   await renderApp({ user: null });
@@ -8,10 +26,47 @@ test('opens on sign-in when signed out', async () => {
 
 test('opens on the main tabs when signed in', async () => {
   await renderApp();
-  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  expect(await findSelectedTab('Home')).toBeOnTheScreen();
 });
 
 test('opens a club tab from a deep link', async () => {
-  await renderApp({ path: 'clubs/club-1/history' });
-  expect(await screen.findByRole('tab', { name: 'History', selected: true })).toBeOnTheScreen();
+  await renderApp({ path: HISTORY_PATH });
+  expect(await findSelectedTab('History')).toBeOnTheScreen();
+});
+
+test('keeps a deep link through sign-in and the choice of a name', async () => {
+  const { api, setUser } = await renderSignedOut({
+    path: HISTORY_PATH,
+    queries: { profile: null },
+  });
+  await setUser(USER);
+  await screen.findByText('What should we call you?');
+  await act(async () => api.setQueryData('profile', buildProfile()));
+  expect(await findSelectedTab('History')).toBeOnTheScreen();
+});
+
+test('keeps a deep link that arrives on the sign-in screen', async () => {
+  const { setUser } = await renderSignedOut();
+  const event = { url: `feltnight://${HISTORY_PATH}` };
+  await act(async () =>
+    Linking.addEventListener.mock.calls.forEach(([, handleUrl]) => handleUrl(event)),
+  );
+  await setUser(USER);
+  expect(await findSelectedTab('History')).toBeOnTheScreen();
+});
+
+test('does not open a deep link again after the next sign-in', async () => {
+  const { setUser } = await renderSignedOut({ path: HISTORY_PATH });
+  await setUser(USER);
+  await findSelectedTab('History');
+  await setUser(null);
+  await setUser(USER);
+  expect(await findSelectedTab('Home')).toBeOnTheScreen();
+});
+
+test('signs out when the account is deleted on another device', async () => {
+  const { api } = await renderApp({ api: { signOut: jest.fn() } });
+  await findSelectedTab('Home');
+  await act(async () => api.setQueryData('profile', null));
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
