@@ -63,6 +63,7 @@ export function FutureLevelsDialog({ onClose }) {
       <form noValidate onSubmit={handleSubmit(saveLevels)}>
         <Text size="sm" c="dimmed" mb="sm">
           This changes {tournament.title} only. The club&apos;s blind structure stays as it is.
+          Times count from the end of the current level.
         </Text>
         <LevelsEditor
           control={control}

@@ -4,7 +4,7 @@
 
 .columns {
   display: grid;
-  grid-template-areas: 'stats' 'side' 'main';
+  grid-template-areas: 'suggestion' 'side' 'stats' 'main';
   grid-template-columns: minmax(0, 1fr);
   column-gap: 16px;
 }
@@ -12,8 +12,13 @@
 .stats {
   display: grid;
   grid-area: stats;
-  grid-template-columns: repeat(2, auto);
+  grid-template-columns: repeat(2, 1fr);
   gap: 10px;
+  margin-bottom: 16px;
+}
+
+.suggestion {
+  grid-area: suggestion;
   margin-bottom: 16px;
 }
 
@@ -31,15 +36,15 @@
 
 @container page (min-width: 660px) {
   .stats {
-    grid-template-columns: repeat(4, auto);
+    grid-template-columns: repeat(4, 1fr);
   }
 }
 
 @container page (min-width: 960px) {
   .columns {
-    grid-template-areas: 'stats side' 'main side';
+    grid-template-areas: 'stats side' 'suggestion side' 'main side';
     grid-template-columns: minmax(0, 1fr) 372px;
-    grid-template-rows: auto 1fr;
+    grid-template-rows: auto auto 1fr;
   }
 
   .side {

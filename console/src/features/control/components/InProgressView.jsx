@@ -33,9 +33,9 @@ export function InProgressView() {
       <ClockPanel />
       <div className={classes.columns}>
         <EntrantStats />
+        <SeatSuggestion className={classes.suggestion} />
         <PlayersPanel className={classes.side} />
         <div className={classes.main}>
-          <SeatSuggestion />
           <SeatingPanel />
           <LatestEventsPanel flex={1} />
         </div>

@@ -8,7 +8,7 @@ import { EventList } from './EventList.jsx';
 import { EventLog } from './EventLog.jsx';
 import { SingleClickButton } from './SingleClickButton.jsx';
 
-const LATEST_EVENT_COUNT = 4;
+const LATEST_EVENT_COUNT = 3;
 
 function EventAction({ event }) {
   const { registrations, undoableEvents, delayedEntries, sendCommand } = useControl();

@@ -1,6 +1,6 @@
 import { formatCount, formatOrdinal, formatShortSeat } from '@feltnight/domain';
 import { Box, Group, UnstyledButton } from '@mantine/core';
-import { mdiChevronRight } from '@mdi/js';
+import { mdiChevronRight, mdiCloudSyncOutline } from '@mdi/js';
 import { Icon, PlayerLabel } from '../../../components/index.js';
 import classes from '../components/Rows.module.css';
 import { SingleClickButton } from '../components/SingleClickButton.jsx';
@@ -18,11 +18,16 @@ function describePlayer(player) {
 }
 
 /** On a phone the row has no buttons of its own, so a stray tap while scrolling changes nothing. */
-export function PlayerRow({ player, actions, onOpen }) {
+export function PlayerRow({ player, isDelayed, actions, onOpen }) {
   return (
     <li className={classes.row}>
       <UnstyledButton className={classes.rowButton} aria-haspopup="dialog" onClick={onOpen}>
         <PlayerLabel displayName={player.displayName} detail={describePlayer(player)} flex={1} />
+        {isDelayed && (
+          <Box role="img" aria-label="Waiting to be sent" title="Waiting to be sent" lh={0}>
+            <Icon path={mdiCloudSyncOutline} color="warning" />
+          </Box>
+        )}
         <Box hiddenFrom="sm" lh={0}>
           <Icon path={mdiChevronRight} size={22} color="textSecondary" />
         </Box>

@@ -14,7 +14,7 @@ import { PlayerRow } from './PlayerRow.jsx';
 import classes from './PlayersPanel.module.css';
 import { usePlayerActions } from './usePlayerActions.js';
 
-function PlayerList({ label, players, actions, onOpen }) {
+function PlayerList({ label, players, delayedPlayerIds, actions, onOpen }) {
   if (players.length === 0) return null;
   return (
     <>
@@ -26,6 +26,7 @@ function PlayerList({ label, players, actions, onOpen }) {
           <PlayerRow
             key={player.playerId}
             player={player}
+            isDelayed={delayedPlayerIds.includes(player.playerId)}
             actions={actions}
             onOpen={() => onOpen(player.playerId)}
           />
@@ -36,7 +37,7 @@ function PlayerList({ label, players, actions, onOpen }) {
 }
 
 export function PlayersPanel({ className }) {
-  const { registrations, isConnected } = useControl();
+  const { registrations, delayedEntries, isConnected } = useControl();
   const actions = usePlayerActions();
   const searchInputRef = useRef(null);
   const [searchText, setSearchText] = useState('');
@@ -50,7 +51,8 @@ export function PlayersPanel({ className }) {
   const entrants = listEntrants(registrations);
   const matches = filterByName(entrants, searchText);
   const openPlayer = entrants.find(({ playerId }) => playerId === openPlayerId);
-  const listProps = { actions, onOpen: setOpenPlayerId };
+  const delayedPlayerIds = delayedEntries.map(({ command }) => command.playerId);
+  const listProps = { delayedPlayerIds, actions, onOpen: setOpenPlayerId };
 
   function handleSearchKeyDown(event) {
     const match = matches.length === 1 ? matches[0] : findByName(matches, searchText);
@@ -113,7 +115,12 @@ export function PlayersPanel({ className }) {
           <PlayerMenu player={openPlayer} actions={actions} onClose={closePlayerMenu} />
         )}
       </Modal>
-      <Modal opened={isLateEntryOpen} onClose={lateEntryDialog.close} title="Add a late entry">
+      <Modal
+        opened={isLateEntryOpen}
+        onClose={lateEntryDialog.close}
+        title="Add a late entry"
+        centered={false}
+      >
         <LateEntryForm onAdded={lateEntryDialog.close} />
       </Modal>
     </div>

@@ -1,20 +1,20 @@
 .tables {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr));
-  gap: 8px 12px;
+  gap: 16px 12px;
 }
 
 .table {
   width: 100%;
-  max-width: 520px;
+  max-width: 480px;
   margin-inline: auto;
-  padding: 26px 34px 40px;
+  padding: 18px 34px 30px;
 }
 
 .surface {
   position: relative;
   display: grid;
-  min-height: 184px;
+  min-height: 192px;
   aspect-ratio: 1.9;
   width: 100%;
   place-content: center;

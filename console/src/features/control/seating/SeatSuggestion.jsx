@@ -23,9 +23,8 @@ function MovingPlayerSelect({ tables, move, onChange }) {
   const { players } = tables.find(({ tableNo }) => tableNo === move.fromTableNo);
   return (
     <NativeSelect
-      label="Who moves"
-      description="Usually the player due the big blind"
-      flex="1 1 200px"
+      label="Who moves (usually the next big blind)"
+      flex="1 1 260px"
       maw={320}
       data={sortByDisplayName(players).map(({ playerId, displayName, seatNo }) => ({
         value: playerId,
@@ -69,7 +68,7 @@ export function SeatSuggestion(props) {
           <li key={move.playerId}>{describeMove(move, registrations)}</li>
         ))}
       </Text>
-      <Group gap="xs" align="flex-start">
+      <Group gap="xs" align="flex-end">
         {isBalance && (
           <MovingPlayerSelect
             tables={tables}
@@ -77,7 +76,7 @@ export function SeatSuggestion(props) {
             onChange={setMovingPlayerId}
           />
         )}
-        <SingleClickButton variant="light" mt={isBalance ? 29 : 0} onClick={applyMoves}>
+        <SingleClickButton variant="light" onClick={applyMoves}>
           Move {formatCount(suggestion.moves.length, 'player')}
         </SingleClickButton>
         {!isBalance && tables.length === 2 && (
