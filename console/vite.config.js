@@ -3,6 +3,8 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 export default defineConfig({
+  envDir: '..',
+  envPrefix: 'FELTNIGHT_',
   plugins: [
     react(),
     // Builds get a service worker that caches the app, so Run night reloads without a network. A

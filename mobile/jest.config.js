@@ -1,4 +1,4 @@
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
@@ -10,5 +10,17 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@shopify|@reduxjs|@notifee|@sentry|@?firebase|expo|immer|react-redux|react-error-boundary|standard-navigation))',
   ],
+};
+
+module.exports = {
   testTimeout: 120_000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/index.test.js', '<rootDir>/src/services/*.test.js'],
+    },
+  ],
 };

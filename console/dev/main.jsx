@@ -4,4 +4,5 @@ import { startConsole } from '../src/startConsole.jsx';
 startConsole({
   firebaseOptions: FIREBASE_OPTIONS,
   emulators: { host: HOST, ports: getClientPorts() },
+  operator: { name: 'Feltnight Development', email: 'hello@feltnight.test' },
 });

@@ -1,8 +1,16 @@
+// The release entry point.
+import { assertSettings } from '@feltnight/domain';
 import { startConsole } from './startConsole.jsx';
 
+const projectId = import.meta.env.FELTNIGHT_FIREBASE_PROJECT_ID;
+const apiKey = import.meta.env.FELTNIGHT_FIREBASE_API_KEY;
+
+assertSettings({ FELTNIGHT_FIREBASE_PROJECT_ID: projectId, FELTNIGHT_FIREBASE_API_KEY: apiKey });
+
 startConsole({
-  firebaseOptions: {
-    projectId: import.meta.env.VITE_FIREBASE_PROJECT_ID,
-    apiKey: import.meta.env.VITE_FIREBASE_API_KEY,
+  firebaseOptions: { projectId, apiKey },
+  operator: {
+    name: import.meta.env.FELTNIGHT_OPERATOR_NAME,
+    email: import.meta.env.FELTNIGHT_OPERATOR_EMAIL,
   },
 });

@@ -11,11 +11,12 @@ import { appLifecycle } from './services/appLifecycle.js';
 import { networkStatus } from './services/networkStatus.js';
 import { storage } from './services/storage.js';
 
-export function startConsole(apiOptions) {
+export function startConsole({ operator, ...apiOptions }) {
   const services = {
     api: createApi({ ...apiOptions, authPersistence: browserLocalPersistence }),
     webUrl: window.location.origin,
     crashReporter: { reportError: (error) => window.reportError(error) },
+    operator,
     appLifecycle,
     networkStatus,
     storage,

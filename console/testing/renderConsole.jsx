@@ -20,6 +20,7 @@ export async function renderConsole({ path = '/', user = USER, queries, ...optio
   };
   const services = {
     webUrl: 'https://feltnight.test',
+    operator: { name: 'Feltnight Test', email: 'hello@feltnight.test' },
     ...createFakeServices({ user, queries: { ...defaultQueries, ...queries }, ...options }),
   };
   const router = createMemoryRouter(routes, { initialEntries: [path] });

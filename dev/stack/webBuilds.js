@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { execa } from 'execa';
 import sirv from 'sirv';
+import { HOST } from '../settings.js';
 import { getStackDirectory, ROOT_DIRECTORY } from './environment.js';
 import { isPortInUse, listenOnPort } from './ports.js';
 
@@ -15,11 +17,21 @@ const BUILD_COMMANDS = {
     })`node dev/buildPreview.js ${outputDirectory}`,
 };
 
+// Serves the console under its deployed headers, with the emulators added to `connect-src`.
+function setHostingHeaders(response) {
+  const { hosting } = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'firebase.json'), 'utf8'));
+  for (const { key, value } of hosting.headers[0].headers) {
+    response.setHeader(key, value.replace('connect-src', `connect-src http://${HOST}:*`));
+  }
+}
+
 async function serveBuild(appName, ports) {
   if (await isPortInUse(ports[appName])) return async () => {};
   const outputDirectory = path.join(getStackDirectory(ports), appName);
   await BUILD_COMMANDS[appName](outputDirectory);
-  return listenOnPort(createServer(sirv(outputDirectory, { single: true })), ports[appName]);
+  const setHeaders = appName === 'console' ? setHostingHeaders : undefined;
+  const server = createServer(sirv(outputDirectory, { single: true, setHeaders }));
+  return listenOnPort(server, ports[appName]);
 }
 
 /**

@@ -83,6 +83,8 @@ export const theme = createTheme({
         closeButtonProps: { 'aria-label': 'Close' },
       },
     },
+    // The default, a header element, counts as a second page banner.
+    ModalHeader: { defaultProps: { component: 'div' } },
     SegmentedControl: { defaultProps: { color: 'brand', withItemsBorders: false } },
     Skeleton: { defaultProps: { radius: 'lg' } },
     Table: { defaultProps: { verticalSpacing: 'sm', tabularNums: true } },

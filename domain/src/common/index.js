@@ -1,4 +1,5 @@
 export * from './amounts.js';
+export * from './assertSettings.js';
 export * from './collections.js';
 export * from './documents.js';
 export * from './errors.js';

@@ -22,7 +22,7 @@ export function StatTile({ label, value, suffix, isHighlighted }) {
       </Text>
       <Text variant="heading" size={20} numberOfLines={1}>
         {value}
-        {Boolean(suffix) && <Text variant="caption"> {suffix}</Text>}
+        {Boolean(suffix) && <Text variant="caption">{`\u2002${suffix}`}</Text>}
       </Text>
     </Card>
   );

@@ -1,0 +1,40 @@
+import { LegalDocument } from '../components/LegalDocument.jsx';
+
+const SECTIONS = {
+  'What we store': [
+    'Your account: e-mail address, display name, a protected form of your password, your notification settings, the members you have blocked and how far you have read each chat.',
+    'Your play: clubs, registrations, seats, buy-in counts, finishing positions and points. If you organise, also what you did in a tournament and when.',
+    'Your messages, and the messages you have reported.',
+    'A random identifier for each device that receives your notifications, and a timestamp that keeps its clock right.',
+    'Names and results of guests, as an organiser enters or imports them.',
+  ],
+  'Who sees it': [
+    "Members of your club see your display name, your play and your messages. They don't see your e-mail address.",
+    'Organisers also see requests to join and reported messages.',
+    "Anyone with an account sees a public club's name, town and location to about a kilometre, and can join it and then read its venue notes and chat.",
+  ],
+  'Your location':
+    'If you allow it, the app uses your rough location to list clubs within 50 km. The area is sent as a search and is not saved to your account. The map is drawn by Apple or Google, who receive the area shown.',
+  'Who processes it for us': [
+    'Google Firebase holds the accounts and the database, and logs the network addresses of requests.',
+    'Our mail provider delivers sign-in links.',
+    "Sentry may receive a report when the phone app fails: the device's model, the app's version and where the code failed. It holds no e-mail address, sign-in token or message text.",
+  ],
+  'How long we keep it': [
+    'Your account and play stay until you delete the account. A deleted message loses its text at once.',
+    'Sign-in links expire after 15 minutes and undelivered notifications after 7 days.',
+    'Your device keeps a copy of your clubs for offline use. Signing out removes it.',
+  ],
+  'Deleting your account':
+    'Choose Delete account under Profile in the app, or under Account on this site. Your account and memberships are removed, and your results and messages are shown as "Former player", so that your clubs keep their history. Backups keep a copy until they expire.',
+};
+
+export function PrivacyPage() {
+  return (
+    <LegalDocument
+      title="Privacy"
+      summary="Feltnight stores what your club needs to play and keep score. It has no advertising, no tracking and no payment details, and your data is not sold."
+      sections={SECTIONS}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import './testing/mockNativeModules.js';
+import { render, screen } from '@testing-library/react-native';
+import { getApp } from 'firebase/app';
+import { AppRegistry } from 'react-native';
+
+const SETTINGS = {
+  FELTNIGHT_FIREBASE_PROJECT_ID: 'demo-release',
+  FELTNIGHT_FIREBASE_API_KEY: 'key',
+  FELTNIGHT_WEB_URL: 'https://feltnight.test',
+};
+
+test('a missing setting fails at once and is named', () => {
+  Object.assign(process.env, SETTINGS, { FELTNIGHT_WEB_URL: '' });
+  expect(() => jest.isolateModules(() => require('./index.js'))).toThrow('FELTNIGHT_WEB_URL');
+});
+
+test('the release entry point opens sign-in on the configured project', async () => {
+  Object.assign(process.env, SETTINGS);
+  const registerComponent = jest
+    .spyOn(AppRegistry, 'registerComponent')
+    .mockImplementation(() => {});
+  require('./index.js');
+  const [appName, getRootComponent] = registerComponent.mock.lastCall;
+  const RootComponent = getRootComponent();
+  render(<RootComponent />);
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  expect([appName, getApp().options.projectId]).toEqual(['Feltnight', 'demo-release']);
+});

@@ -1,0 +1,47 @@
+import { createApi } from '@feltnight/api';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+import { AppRegistry, Platform } from 'react-native';
+import SkeletonPlaceholder from 'react-native-skeleton-placeholder';
+import { App } from './App.js';
+import { name as appName } from './app.json';
+import { alerts } from './src/services/alerts.js';
+import { appLifecycle } from './src/services/appLifecycle.js';
+import { ClubMap } from './src/services/ClubMap.js';
+import { startCrashReporter } from './src/services/crashReporter.js';
+import { keepAwake } from './src/services/keepAwake.js';
+import { location } from './src/services/location.js';
+import { networkStatus } from './src/services/networkStatus.js';
+import { notifications, registerBackgroundHandler } from './src/services/notifications.js';
+import { sharing } from './src/services/sharing.js';
+
+/** Registers the app with the phone's native services. Both native entry points call it. */
+export function registerApp({ firebaseOptions, emulators, webUrl, sentryDsn, createPushGateway }) {
+  const crashReporter = startCrashReporter(sentryDsn);
+  const storage = AsyncStorage;
+  const api = createApi({
+    firebaseOptions,
+    emulators,
+    authPersistence: getReactNativePersistence(storage),
+  });
+  // Apple's map needs no key. Google's crashes without one.
+  const hasMap = Platform.OS === 'ios' || Boolean(process.env.FELTNIGHT_ANDROID_MAPS_KEY);
+  const services = {
+    api,
+    storage,
+    webUrl,
+    crashReporter,
+    alerts,
+    appLifecycle,
+    keepAwake,
+    location,
+    networkStatus,
+    notifications,
+    sharing,
+    SkeletonPlaceholder,
+    ClubMap: hasMap ? ClubMap : null,
+    pushGateway: createPushGateway({ api, notifications, storage }),
+  };
+  registerBackgroundHandler();
+  AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+}
