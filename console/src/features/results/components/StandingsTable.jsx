@@ -45,7 +45,11 @@ function PlayerCell({ row, onSelect }) {
   const label = (
     <PlayerLabel
       displayName={row.displayName}
-      detail={<Box hiddenFrom="sm">{describePlayerRecord(row)}</Box>}
+      detail={
+        <Box hiddenFrom="sm" style={{ whiteSpace: 'normal' }}>
+          {describePlayerRecord(row)}
+        </Box>
+      }
     />
   );
   if (!onSelect) return label;
@@ -77,7 +81,7 @@ export function StandingsTable({ rows, onSelect }) {
             <Table.Th w={72}>Rank</Table.Th>
             <Table.Th>Player</Table.Th>
             {columns.map(({ label }) => (
-              <Table.Th key={label} w={76} ta="right" visibleFrom="sm">
+              <Table.Th key={label} w={84} ta="right" visibleFrom="sm">
                 {label}
               </Table.Th>
             ))}

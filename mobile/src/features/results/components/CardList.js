@@ -17,6 +17,7 @@ export function CardList({ items, renderRow, header, hasBottomBar, ...props }) {
     <FlashList
       data={items}
       keyExtractor={({ id }) => id}
+      getItemType={(_, index) => (index === 0 ? 'first' : 'following')}
       renderItem={({ item, index }) => (
         <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item)}

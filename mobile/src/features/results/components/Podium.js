@@ -43,7 +43,7 @@ function PodiumColumn({ entry, isOwn, onSelect }) {
       <View style={[styles.ring, { borderColor: colors[medal] }]}>
         <Avatar displayName={entry.displayName} size={avatarSize} />
       </View>
-      <Text variant="strong" color={isOwn ? 'accent' : 'text'} align="center" numberOfLines={2}>
+      <Text variant="strong" color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
         {entry.displayName}
       </Text>
       <Row gap="xs" style={styles.detail}>

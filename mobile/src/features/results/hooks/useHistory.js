@@ -1,20 +1,8 @@
-import { usePagedQuery, useQuery } from '@feltnight/state';
+import { usePagedQuery } from '@feltnight/state';
 
 const PAGE_SIZE = 20;
 
 /** Returns the paged query of the club's finished tournaments. A null `clubId` disables it. */
 export function useHistory(clubId) {
   return usePagedQuery('finishedTournaments', clubId && { clubId }, PAGE_SIZE);
-}
-
-/**
- * Returns the query of one tournament. Without a connection it falls back to the stored history,
- * so that every result listed there opens.
- */
-export function useTournamentResults({ clubId, tournamentId }) {
-  const query = useQuery('tournament', { tournamentId });
-  const needsFallback = query.isStale && query.data?.state !== 'finished';
-  const history = useHistory(needsFallback ? clubId : null);
-  const storedTournament = history.data?.find(({ id }) => id === tournamentId);
-  return storedTournament ? { ...query, data: storedTournament, error: null } : query;
 }

@@ -14,7 +14,7 @@ import {
   useToast,
 } from '../../../components/index.js';
 import { ResultsBoard } from '../components/ResultsBoard.js';
-import { useTournamentResults } from '../hooks/useHistory.js';
+import { useTournamentResults } from '../hooks/useTournamentResults.js';
 
 const SKELETON_ROWS = [{ height: 220, columnCount: 3 }, { height: 66, columnCount: 3 }, 280];
 

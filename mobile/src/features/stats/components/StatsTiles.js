@@ -1,13 +1,18 @@
 import { calculatePlayerStats, formatNumber, formatOrdinal } from '@feltnight/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, IconTile, Text } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';
 
+// Below this width, "100.0%" in the display size is wider than its tile.
+const MIN_DISPLAY_TEXT_WIDTH = 360;
+
 function Tile({ icon, label, value }) {
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width / fontScale < MIN_DISPLAY_TEXT_WIDTH ? 'title' : 'display';
   return (
     <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <IconTile icon={icon} size={36} />
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+      <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
         {value}
       </Text>
       <Text variant="caption">{label}</Text>
