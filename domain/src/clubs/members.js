@@ -1,10 +1,5 @@
 import { object, string } from 'yup';
-import {
-  displayNameSchema,
-  isOrganiser,
-  normalizeSearchText,
-  sortByDisplayName,
-} from '../common/index.js';
+import { isOrganiser, normalizeSearchText, sortByDisplayName } from '../common/index.js';
 
 /** Returns the organisers and then the players of `memberships`, each sorted by name. */
 export function sortMemberships(memberships) {
@@ -23,7 +18,5 @@ export function searchMembers(members, searchText) {
     normalizeSearchText(displayName).includes(normalizedText),
   );
 }
-
-export const guestNameFormSchema = object({ displayName: displayNameSchema });
 
 export const guestLinkFormSchema = object({ memberId: string().required('Choose a member.') });

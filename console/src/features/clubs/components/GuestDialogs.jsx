@@ -1,7 +1,7 @@
 import {
   formatDate,
   guestLinkFormSchema,
-  guestNameFormSchema,
+  renameGuestSchema,
   sortByDisplayName,
 } from '@feltnight/domain';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
@@ -63,7 +63,7 @@ function GuestDialog({
 export function RenameGuestDialog({ guest, onClose }) {
   const form = useForm({
     defaultValues: { displayName: guest.displayName },
-    resolver: yupResolver(guestNameFormSchema),
+    resolver: yupResolver(renameGuestSchema.pick(['displayName'])),
   });
   return (
     <GuestDialog

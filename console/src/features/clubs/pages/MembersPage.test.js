@@ -1,0 +1,143 @@
+import { createRange, RefusalError } from '@feltnight/domain';
+import { buildMembership, getPlayerName, START_MS } from '@feltnight/domain/testing/builders.js';
+import { screen } from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
+import { expect, test, vi } from 'vitest';
+import { renderConsole } from '../../../../testing/renderConsole.jsx';
+
+const clubId = 'club-1';
+
+async function renderMembers(queries) {
+  const { api } = await renderConsole({
+    path: '/clubs/club-1/members',
+    api: {
+      executeClubOperation: vi.fn(async () => ({ joinCode: 'NEW234' })),
+      executeAccountOperation: vi.fn(async () => null),
+    },
+    queries: {
+      activeMemberships: [
+        buildMembership({ role: 'organiser' }),
+        buildMembership({ userId: 'priya', displayName: 'Priya' }),
+      ],
+      pendingMemberships: [
+        buildMembership({ userId: 'yara', displayName: 'Yara', status: 'pending' }),
+      ],
+      removedMemberships: [
+        buildMembership({ userId: 'tom', displayName: 'Tom', status: 'removed' }),
+      ],
+      guests: [{ id: 'rob', clubId, displayName: 'Rob', createdAt: START_MS }],
+      ...queries,
+    },
+  });
+  await screen.findByText('Invite players');
+  return api;
+}
+
+async function clickText(text) {
+  await userEvent.click(await screen.findByText(text));
+}
+
+async function clickLabel(label) {
+  await userEvent.click(await screen.findByLabelText(label));
+}
+
+function expectMemberOperation(api, operation, memberId) {
+  expect(api.executeClubOperation).toHaveBeenCalledExactlyOnceWith(operation, { clubId, memberId });
+}
+
+test('approves a request with one click', async () => {
+  const api = await renderMembers();
+  await clickLabel('Approve Yara');
+  expectMemberOperation(api, 'approveJoinRequest', 'yara');
+});
+
+test('declines a request after confirmation', async () => {
+  const api = await renderMembers();
+  await clickLabel('Decline Yara');
+  await clickText('Decline request');
+  expectMemberOperation(api, 'declineJoinRequest', 'yara');
+});
+
+test('removes a member after confirmation', async () => {
+  const api = await renderMembers();
+  await clickLabel('Manage Priya');
+  await clickText('Remove from club');
+  await clickText('Remove member');
+  expectMemberOperation(api, 'removeMember', 'priya');
+});
+
+test('sends nothing when the confirmation is cancelled', async () => {
+  const api = await renderMembers();
+  await clickLabel('Manage Priya');
+  await clickText('Make organiser');
+  await clickText('Cancel');
+  expect(api.executeClubOperation).not.toHaveBeenCalled();
+});
+
+test('shows the reason of a refused demotion', async () => {
+  const api = await renderMembers();
+  api.executeClubOperation.mockRejectedValue(new RefusalError('last-organiser', 'Not the last.'));
+  await clickLabel('Manage Maya');
+  await clickText('Make player');
+  await userEvent.click(await screen.findByRole('button', { name: 'Make player' }));
+  expect(await screen.findByText('Not the last.')).toBeInTheDocument();
+});
+
+test('reinstates a removed member', async () => {
+  const api = await renderMembers();
+  await clickText('Removed 1');
+  await clickLabel('Reinstate Tom');
+  expectMemberOperation(api, 'reinstateMember', 'tom');
+});
+
+test('finds one of 1,000 members while rendering a single page', async () => {
+  const activeMemberships = createRange(1000).map((index) =>
+    buildMembership({ userId: `player-${index}`, displayName: getPlayerName(index) }),
+  );
+  await renderMembers({ activeMemberships });
+  expect(screen.getAllByLabelText(/^Manage /)).toHaveLength(25);
+  await clickLabel('Find by name');
+  await userEvent.paste('zoe 41');
+  expect(screen.getByLabelText(/^Manage /)).toHaveAccessibleName('Manage Zoë 41');
+});
+
+test('renames a guest', async () => {
+  const api = await renderMembers();
+  await clickText('Guests 1');
+  await clickLabel('Rename Rob');
+  await userEvent.type(await screen.findByLabelText('Name'), 'ert{Enter}');
+  await screen.findByText('Guest renamed.');
+  expect(api.executeAccountOperation).toHaveBeenCalledWith(
+    'renameGuest',
+    { clubId, guestId: 'rob', displayName: 'Robert' },
+    expect.anything(),
+  );
+});
+
+test('links a guest to a member', async () => {
+  const api = await renderMembers();
+  await clickText('Guests 1');
+  await clickText('Link to member');
+  await clickText(/^Priya \(joined/);
+  await clickText('Move results');
+  await screen.findByText("Rob's results now belong to the member.");
+  expect(api.executeAccountOperation).toHaveBeenCalledWith(
+    'linkGuest',
+    { clubId, guestId: 'rob', memberId: 'priya' },
+    expect.anything(),
+  );
+});
+
+test('shows the invitation link', async () => {
+  await renderMembers();
+  expect(screen.getByLabelText('Invitation link')).toHaveValue(
+    'https://feltnight.test/join/RVR234',
+  );
+});
+
+test('replaces the join code after confirmation', async () => {
+  await renderMembers();
+  await clickText('New code');
+  await clickText('Replace code');
+  expect(await screen.findByText('The new code is NEW234.')).toBeInTheDocument();
+});

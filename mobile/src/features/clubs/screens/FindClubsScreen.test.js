@@ -1,0 +1,81 @@
+import { RefusalError } from '@feltnight/domain';
+import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PreviewClubMap } from '../../../../dev/fakes/PreviewClubMap.js';
+import { renderApp } from '../../../../testing/renderApp.js';
+
+// Jest cannot evaluate the dynamic imports of the town list.
+jest.mock('../../../../../domain/data/towns/index.js', () => ({
+  TOWN_LOADERS: { b: async () => require('../../../../../domain/data/towns/b.js') },
+}));
+
+const BRISTOL_CLUB = buildClub({ visibility: 'public' });
+const BATH_CLUB = buildClub({ id: 'club-2', name: 'Bath Aces', lat: 51.38, lng: -2.36 });
+
+function renderFindClubs({ queries, ...options } = {}) {
+  return renderApp({
+    path: 'find',
+    queries: { ownMemberships: [], publicClubs: [BATH_CLUB, BRISTOL_CLUB], ...queries },
+    api: { joinClub: jest.fn(async () => {}) },
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+test('lists the nearest club first', async () => {
+  await renderFindClubs();
+  const [first, second] = await screen.findAllByText(/^(Under )?\d+ km$/);
+  expect(first).toHaveTextContent('Under 1 km');
+  expect(second).toHaveTextContent('18 km');
+});
+
+test("joins a club under the user's display name", async () => {
+  const { api } = await renderFindClubs();
+  await pressButton('Join Bath Aces');
+  expect(api.joinClub).toHaveBeenCalledWith({
+    club: expect.objectContaining({ id: 'club-2' }),
+    displayName: 'Maya',
+  });
+});
+
+test('shows why a join was refused', async () => {
+  const { api } = await renderFindClubs();
+  api.joinClub.mockRejectedValue(new RefusalError('club-changed', 'This club has just changed.'));
+  await pressButton('Join Bath Aces');
+  expect(screen.getByText('This club has just changed.')).toBeOnTheScreen();
+});
+
+test("offers Open instead of Join for the user's own club", async () => {
+  await renderFindClubs({ queries: { ownMemberships: [buildMembership()] } });
+  expect(await screen.findByRole('button', { name: 'Open Riverside Poker Club' })).toBeEnabled();
+});
+
+test('suggests a code when no club is near', async () => {
+  await renderFindClubs({ queries: { publicClubs: [] } });
+  expect(await screen.findByRole('button', { name: 'I have a code' })).toBeOnTheScreen();
+});
+
+test('searches by town when location is denied', async () => {
+  const requestPosition = jest.fn().mockRejectedValue(new RefusalError('location-denied', 'Off.'));
+  await renderFindClubs({ services: { location: { requestPosition } } });
+  fireEvent.changeText(await screen.findByLabelText('Town'), 'Brsitol');
+  await pressButton('Bristol, England');
+  expect(await screen.findByText('Bath Aces')).toBeOnTheScreen();
+});
+
+test('has no map view without a map service', async () => {
+  await renderFindClubs();
+  await screen.findByText('Bath Aces');
+  expect(screen.queryByText('Map')).not.toBeOnTheScreen();
+});
+
+test("shows the club of the map's selected marker", async () => {
+  await renderFindClubs({ services: { ClubMap: PreviewClubMap } });
+  fireEvent.press(await screen.findByText('Map'));
+  await pressButton('Bath Aces');
+  expect(screen.getByRole('button', { name: 'Join Bath Aces' })).toBeOnTheScreen();
+});
