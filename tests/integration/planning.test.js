@@ -25,7 +25,7 @@ beforeAll(async () => {
   structure = await createStructure(club);
 });
 
-function execute(operation, input) {
+function executePlanningOperation(operation, input) {
   const data = { operation, input: { clubId: club.id, ...input } };
   return executeOperation(services, planningOperations, { userId: organiser.id, data });
 }
@@ -34,7 +34,7 @@ function execute(operation, input) {
 async function saveTournament(overrides, tournament = buildTournament({ id: generateId() })) {
   const values = convertTournamentToForm(tournament, club.timeZone);
   const ids = { tournamentId: tournament.id, structureId: structure.id };
-  await execute('saveTournament', { ...values, ...ids, ...overrides });
+  await executePlanningOperation('saveTournament', { ...values, ...ids, ...overrides });
   return readTournament(tournament);
 }
 
@@ -42,22 +42,22 @@ describe('blind structures', () => {
   test('stores levels with their indexes', async () => {
     const structureId = generateId();
     const levels = [buildLevel({ index: 7 }), buildLevel({ index: 7 })];
-    await execute('saveBlindStructure', { structureId, name: 'Short', levels });
+    await executePlanningOperation('saveBlindStructure', { structureId, name: 'Short', levels });
     const stored = await readDocument(`blindStructures/${structureId}`);
     expect(stored.levels.map(({ index }) => index)).toEqual([0, 1]);
   });
 
   test('refuses a structure that ends with a break', async () => {
     const input = { structureId: generateId(), name: 'Short', levels: buildLevels().slice(0, 3) };
-    await expect(execute('saveBlindStructure', input)).rejects.toMatchObject({
+    await expect(executePlanningOperation('saveBlindStructure', input)).rejects.toMatchObject({
       userMessage: "The first and last levels can't be breaks.",
     });
   });
 
   test('deletes a structure, also when the request is repeated', async () => {
     const { id: structureId } = await createStructure(club);
-    await execute('deleteBlindStructure', { structureId });
-    await execute('deleteBlindStructure', { structureId });
+    await executePlanningOperation('deleteBlindStructure', { structureId });
+    await executePlanningOperation('deleteBlindStructure', { structureId });
     expect(await readDocument(`blindStructures/${structureId}`)).toBeNull();
   });
 
@@ -65,9 +65,9 @@ describe('blind structures', () => {
     "%s refuses another club's id",
     async (operation) => {
       const { id: structureId, name, levels } = await createStructure(OTHER_CLUB);
-      await expect(execute(operation, { structureId, name, levels })).rejects.toMatchObject(
-        NOT_FOUND,
-      );
+      await expect(
+        executePlanningOperation(operation, { structureId, name, levels }),
+      ).rejects.toMatchObject(NOT_FOUND);
     },
   );
 });
@@ -77,7 +77,7 @@ describe('leagues', () => {
 
   test('stores a best-N league', async () => {
     const leagueId = generateId();
-    await execute('saveLeague', { ...values, leagueId, countedResultCount: 8 });
+    await executePlanningOperation('saveLeague', { ...values, leagueId, countedResultCount: 8 });
     expect(await readDocument(`leagues/${leagueId}`)).toEqual({
       ...values,
       id: leagueId,
@@ -88,12 +88,14 @@ describe('leagues', () => {
 
   test('requests a rebuild of the standings', async () => {
     const { resultsRevision } = await readDocument(`clubs/${club.id}`);
-    await execute('saveLeague', { ...values, leagueId: generateId() });
+    await executePlanningOperation('saveLeague', { ...values, leagueId: generateId() });
     expect((await readDocument(`clubs/${club.id}`)).resultsRevision).toBe(resultsRevision + 1);
   });
 
   test('refuses the id of the all-time table', async () => {
-    await expect(execute('saveLeague', { ...values, leagueId: 'all-time' })).rejects.toMatchObject({
+    await expect(
+      executePlanningOperation('saveLeague', { ...values, leagueId: 'all-time' }),
+    ).rejects.toMatchObject({
       code: 'invalid-input',
     });
   });
@@ -101,7 +103,7 @@ describe('leagues', () => {
   test('refuses to delete a league that a tournament uses', async () => {
     const { id: leagueId } = await createSeasonLeague(club);
     await createTournament(club, { leagueId, state: 'draft' });
-    await expect(execute('deleteLeague', { leagueId })).rejects.toMatchObject({
+    await expect(executePlanningOperation('deleteLeague', { leagueId })).rejects.toMatchObject({
       code: 'league-in-use',
     });
   });
@@ -109,14 +111,16 @@ describe('leagues', () => {
   test('deletes a league and unlinks its cancelled tournaments', async () => {
     const { id: leagueId } = await createSeasonLeague(club);
     const tournament = await createTournament(club, { leagueId, state: 'cancelled' });
-    await execute('deleteLeague', { leagueId });
+    await executePlanningOperation('deleteLeague', { leagueId });
     expect(await readDocument(`leagues/${leagueId}`)).toBeNull();
     expect((await readTournament(tournament)).leagueId).toBeNull();
   });
 
   test.each(['saveLeague', 'deleteLeague'])("%s refuses another club's id", async (operation) => {
     const { id: leagueId } = await createSeasonLeague(OTHER_CLUB);
-    await expect(execute(operation, { ...values, leagueId })).rejects.toMatchObject(NOT_FOUND);
+    await expect(
+      executePlanningOperation(operation, { ...values, leagueId }),
+    ).rejects.toMatchObject(NOT_FOUND);
   });
 });
 
@@ -212,7 +216,7 @@ describe('saveTournament', () => {
 describe('drafts', () => {
   test("publishing copies the structure's current levels", async () => {
     const draft = await createTournament(club, { state: 'draft', structureId: structure.id });
-    await execute('publishTournament', { tournamentId: draft.id });
+    await executePlanningOperation('publishTournament', { tournamentId: draft.id });
     expect(await readTournament(draft)).toMatchObject({
       state: 'scheduled',
       levels: structure.levels,
@@ -221,19 +225,21 @@ describe('drafts', () => {
 
   test('publishing again changes nothing', async () => {
     const tournament = await createTournament(club, { structureId: structure.id });
-    await execute('publishTournament', { tournamentId: tournament.id });
+    await executePlanningOperation('publishTournament', { tournamentId: tournament.id });
     expect((await readTournament(tournament)).levels).toEqual(tournament.levels);
   });
 
   test('deletes a draft', async () => {
     const draft = await createTournament(club, { state: 'draft' });
-    await execute('deleteDraftTournament', { tournamentId: draft.id });
+    await executePlanningOperation('deleteDraftTournament', { tournamentId: draft.id });
     expect(await readTournament(draft)).toBeNull();
   });
 
   test('refuses to delete a published tournament', async () => {
     const { id: tournamentId } = await createTournament(club);
-    await expect(execute('deleteDraftTournament', { tournamentId })).rejects.toMatchObject({
+    await expect(
+      executePlanningOperation('deleteDraftTournament', { tournamentId }),
+    ).rejects.toMatchObject({
       code: 'not-a-draft',
     });
   });
@@ -242,7 +248,9 @@ describe('drafts', () => {
     "%s refuses another club's id",
     async (operation) => {
       const { id: tournamentId } = await createTournament(OTHER_CLUB, { state: 'draft' });
-      await expect(execute(operation, { tournamentId })).rejects.toMatchObject(NOT_FOUND);
+      await expect(executePlanningOperation(operation, { tournamentId })).rejects.toMatchObject(
+        NOT_FOUND,
+      );
     },
   );
 });

@@ -134,10 +134,10 @@ test('overview and tournaments', async ({ apps }) => {
   await getLink(page, 'Tournaments').click();
   await captureBothWidths(page, 'tournaments', '6/24 registered');
   await getLink(page, 'Friday Deepstack').click();
-  await captureState(page, 'tournament-live', 'Starting stack');
+  await captureState(page, 'tournament-live', 'Details');
   await page.goBack();
   await getLink(page, 'Spring Opener').click();
-  await captureState(page, 'tournament-draft', 'Starting stack');
+  await captureState(page, 'tournament-draft', 'Details');
   await page.goBack();
   await getLink(page, 'League Night 7').click();
   await captureBothWidths(page, 'tournament', 'Priya');

@@ -50,7 +50,7 @@ export function LeagueFormModal({ league, today, onClose }) {
           control={control}
           name="name"
           label="Name"
-          placeholder="Spring League"
+          placeholder="e.g. Spring League"
           data-autofocus
         />
         <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">

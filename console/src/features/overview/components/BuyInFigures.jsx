@@ -9,11 +9,12 @@ import {
   readSummaryPages,
 } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
-import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { mdiFilter } from '@mdi/js';
 import { useMemo, useState } from 'react';
 import { Banner, EmptyState, Panel, StatTile } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
+import { StatTileRow } from '../../planning/components/StatTileRow.jsx';
 import { formatAmountLabel } from '../formatAmountLabel.js';
 import { FigureBreakdown } from './FigureBreakdown.jsx';
 import { FigureChart } from './FigureChart.jsx';
@@ -28,12 +29,12 @@ function FilteredFigures({ tournaments, leagues }) {
   const averageEntrantCount = Math.round(totals.entrantCount / totals.tournamentCount);
   return (
     <>
-      <SimpleGrid minColWidth={150} autoFlow="auto-fit" spacing="sm">
+      <StatTileRow>
         <StatTile label="Tournaments" value={formatNumber(totals.tournamentCount)} />
         <StatTile
           label="Entrants"
           value={formatNumber(totals.entrantCount)}
-          suffix={`${averageEntrantCount} on average`}
+          suffix={`about ${averageEntrantCount} a night`}
         />
         <StatTile label="Rebuys" value={formatNumber(totals.rebuyCount)} />
         <StatTile label="Buy-ins" value={formatNumber(totals.buyInCount)} suffix="with rebuys" />
@@ -44,7 +45,7 @@ function FilteredFigures({ tournaments, leagues }) {
             value={formatRecordedAmount(totals, currency)}
           />
         ))}
-      </SimpleGrid>
+      </StatTileRow>
       <FigureChart tournaments={tournaments} currencies={currencies} />
       <FigureBreakdown tournaments={tournaments} leagues={leagues} currencies={currencies} />
     </>

@@ -16,20 +16,21 @@ import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { formatAmountLabel } from '../formatAmountLabel.js';
 import { FigureTable } from './FigureTable.jsx';
 
-function createCountColumn(label, fieldName) {
+function createCountColumn(label, fieldName, visibleFrom) {
   return {
     label,
+    visibleFrom,
     getValue: (row) => row[fieldName],
     formatValue: (row) => formatNumber(row[fieldName]),
   };
 }
 
-const TOURNAMENTS_COLUMN = createCountColumn('Tournaments', 'tournamentCount');
-const ENTRANTS_COLUMN = createCountColumn('Entrants', 'entrantCount');
+const TOURNAMENTS_COLUMN = createCountColumn('Tournaments', 'tournamentCount', 'sm');
+const ENTRANTS_COLUMN = createCountColumn('Entrants', 'entrantCount', 'sm');
 
 function listBuyInColumns(currencies) {
   return [
-    createCountColumn('Rebuys', 'rebuyCount'),
+    createCountColumn('Rebuys', 'rebuyCount', 'sm'),
     createCountColumn('Buy-ins', 'buyInCount'),
     ...currencies.map((currency) => ({
       label: formatAmountLabel(currency, currencies),

@@ -77,6 +77,7 @@ export function FigureChart({ tournaments, currencies }) {
           dataKey="index"
           series={series}
           maxBarWidth={44}
+          barChartProps={{ margin: { top: 8, left: 10 } }}
           accessibilityLayer={false}
           gridColor={getColor('border')}
           textColor={getColor('textSecondary')}

@@ -1,4 +1,4 @@
-import { Box, Group, Pagination, Table, UnstyledButton } from '@mantine/core';
+import { Box, Group, Pagination, Table, Text, UnstyledButton } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
 import { useState } from 'react';
 import { Icon } from '../../../components/index.js';
@@ -13,9 +13,16 @@ function sortRows(rows, column, isAscending) {
   );
 }
 
-function SortableHeader({ label, direction, onClick }) {
+function describeHiddenColumns(row, columns) {
+  return columns
+    .filter(({ visibleFrom }) => visibleFrom)
+    .map(({ label, formatValue }) => `${label} ${formatValue(row)}`)
+    .join(' · ');
+}
+
+function SortableHeader({ column: { label, visibleFrom }, direction, onClick }) {
   return (
-    <Table.Th ta="right" aria-sort={direction} py={0}>
+    <Table.Th ta="right" aria-sort={direction} py={0} visibleFrom={visibleFrom}>
       <UnstyledButton className="label" h={44} fz="xs" onClick={onClick}>
         <Group component="span" gap={2} wrap="nowrap" style={{ whiteSpace: 'nowrap' }}>
           {direction && (
@@ -30,7 +37,8 @@ function SortableHeader({ label, direction, onClick }) {
 
 /**
  * A sortable, paged table. `renderName(row)` fills the first column, headed `nameLabel`. Each of
- * `columns` is `{ label, getValue, formatValue }`, both functions of a row.
+ * `columns` is `{ label, getValue(row), formatValue(row), visibleFrom }`. On a narrow screen, the
+ * columns with `visibleFrom` become a line of text under the name.
  */
 export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
   const [sorting, setSorting] = useState({ label: null, isAscending: false });
@@ -56,12 +64,12 @@ export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
           <Table.Thead>
             <Table.Tr>
               <Table.Th miw={150}>{nameLabel}</Table.Th>
-              {columns.map(({ label }) => (
+              {columns.map((column) => (
                 <SortableHeader
-                  key={label}
-                  label={label}
-                  direction={label === sorting.label ? direction : undefined}
-                  onClick={() => sortByColumn(label)}
+                  key={column.label}
+                  column={column}
+                  direction={column === sortedColumn ? direction : undefined}
+                  onClick={() => sortByColumn(column.label)}
                 />
               ))}
             </Table.Tr>
@@ -71,9 +79,18 @@ export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
               <Table.Tr key={getKey(row)} h={54}>
                 <Table.Th scope="row" fw={400} maw={320}>
                   {renderName(row)}
+                  <Text size="xs" c="dimmed" hiddenFrom="sm">
+                    {describeHiddenColumns(row, columns)}
+                  </Text>
                 </Table.Th>
-                {columns.map(({ label, formatValue }) => (
-                  <Table.Td key={label} ta="right" fz="md" style={{ whiteSpace: 'nowrap' }}>
+                {columns.map(({ label, formatValue, visibleFrom }) => (
+                  <Table.Td
+                    key={label}
+                    visibleFrom={visibleFrom}
+                    ta="right"
+                    fz="md"
+                    style={{ whiteSpace: 'nowrap' }}
+                  >
                     {formatValue(row)}
                   </Table.Td>
                 ))}

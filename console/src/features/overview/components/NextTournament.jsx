@@ -1,5 +1,5 @@
 import { isInProgress } from '@feltnight/domain';
-import { Stack, Text } from '@mantine/core';
+import { SimpleGrid, Text } from '@mantine/core';
 import { Panel, QueryState } from '../../../components/index.js';
 import { NewTournamentButton } from '../../planning/components/NewTournamentButton.jsx';
 import { TournamentSpotlight } from '../../planning/components/TournamentSpotlight.jsx';
@@ -20,11 +20,11 @@ function renderTournaments(tournaments) {
   const liveTournaments = tournaments.filter(isInProgress);
   const shownTournaments = liveTournaments.length > 0 ? liveTournaments : tournaments.slice(0, 1);
   return (
-    <Stack gap="sm" display="grid">
+    <SimpleGrid spacing="sm">
       {shownTournaments.map((tournament) => (
         <TournamentSpotlight key={tournament.id} tournament={tournament} />
       ))}
-    </Stack>
+    </SimpleGrid>
   );
 }
 

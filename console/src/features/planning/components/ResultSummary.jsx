@@ -14,9 +14,13 @@ const SHOWN_RESULT_COUNT = 5;
 export function ResultSummary({ tournament }) {
   const { entrantCount, buyInCount, rebuyCount } = calculateBuyInFigures([tournament]);
   return (
-    <>
+    <Stack gap="sm">
       <SimpleGrid cols={2} spacing="sm">
-        <StatTile label="Entrants" value={entrantCount} suffix={formatCount(rebuyCount, 'rebuy')} />
+        <StatTile
+          label="Entrants"
+          value={entrantCount}
+          suffix={`with ${formatCount(rebuyCount, 'rebuy')}`}
+        />
         <StatTile label="Buy-ins" value={formatBuyInTotal(tournament, buyInCount)} />
       </SimpleGrid>
       <Panel title="Top finishers">
@@ -34,6 +38,6 @@ export function ResultSummary({ tournament }) {
           ))}
         </Stack>
       </Panel>
-    </>
+    </Stack>
   );
 }

@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 import { Icon, Panel, StatTile } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
+import { StatTileRow } from './StatTileRow.jsx';
 
 function Detail({ icon, label, children }) {
   return (
@@ -24,10 +25,10 @@ function Detail({ icon, label, children }) {
 }
 
 /** Dates show in the device's zone; the club's time is added where that differs. */
-function describeStart(startsAt, timeZone) {
+function describeStart({ startsAt, state }, timeZone) {
   const deviceTime = formatDate(startsAt, 'time');
   const clubTime = convertMillisToZonedTime(startsAt, timeZone).time;
-  const text = `${formatDate(startsAt)}, ${formatDate(startsAt, 'weekdayTime')}`;
+  const text = `${formatDate(startsAt, state === 'finished' ? 'date' : 'weekdayDate')}, ${deviceTime}`;
   return clubTime === deviceTime ? text : `${text} (${clubTime} club time)`;
 }
 
@@ -51,7 +52,7 @@ export function TournamentDetails({ tournament }) {
     <Panel title="Details">
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <Detail icon={mdiCalendarClock} label="Start">
-          {importId ? formatDate(startsAt) : describeStart(startsAt, timeZone)}
+          {importId ? formatDate(startsAt) : describeStart(tournament, timeZone)}
         </Detail>
         <Detail icon={mdiTrophy} label="League">
           {leagueId ? <LeagueLink clubId={clubId} leagueId={leagueId} /> : 'No league'}
@@ -74,13 +75,13 @@ export function TournamentDetails({ tournament }) {
 export function StackTiles({ tournament }) {
   const { startingStack, rebuyStack } = tournament;
   return (
-    <SimpleGrid cols={{ base: 2, xs: 3 }} spacing="sm">
+    <StatTileRow>
       <StatTile label="Buy-in" value={formatBuyIn(tournament)} />
       <StatTile label="Starting stack" value={formatNumber(startingStack)} />
       <StatTile
         label="Rebuy stack"
         value={rebuyStack > 0 ? formatNumber(rebuyStack) : 'No rebuys'}
       />
-    </SimpleGrid>
+    </StatTileRow>
   );
 }

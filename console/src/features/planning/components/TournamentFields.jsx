@@ -29,7 +29,12 @@ export function ScheduleFields({ control, leagues }) {
     <Panel title="When and where">
       <Stack gap="sm">
         <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
-          <FormField control={control} name="title" label="Title" placeholder="Friday Deepstack" />
+          <FormField
+            control={control}
+            name="title"
+            label="Title"
+            placeholder="e.g. Friday Deepstack"
+          />
           <FormField
             control={control}
             name="leagueId"
@@ -53,7 +58,7 @@ export function ScheduleFields({ control, leagues }) {
           label="Venue note"
           component={Textarea}
           rows={2}
-          placeholder="Tom's place, ring the top bell"
+          placeholder="e.g. Tom's place, ring the top bell"
         />
       </Stack>
     </Panel>

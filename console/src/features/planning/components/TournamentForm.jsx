@@ -71,7 +71,7 @@ export function TournamentForm({ tournament, initialValues, leagues, structures 
         </Grid.Col>
       </Grid>
       <FormActions error={saveRequest.error}>
-        <Button variant="subtle" component={Link} to={backPath}>
+        <Button variant="default" visibleFrom="xs" component={Link} to={backPath}>
           Cancel
         </Button>
         <Button

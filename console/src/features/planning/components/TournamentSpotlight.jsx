@@ -59,6 +59,19 @@ function ScheduledFigures({ tournament, registrations }) {
   );
 }
 
+/** The clock and field of a live tournament, for a page that already names it. */
+export function LiveSummary({ tournament }) {
+  const { id: tournamentId, clubId } = tournament;
+  const registrations = useQuery('registrations', { clubId, tournamentId }).data;
+  return (
+    <section className={classes.card} aria-label="Live tournament">
+      <Group gap="12px 32px" justify="space-between">
+        <LiveFigures tournament={tournament} registrations={registrations} />
+      </Group>
+    </section>
+  );
+}
+
 /** A scheduled or live tournament at a glance, on the table's green. */
 export function TournamentSpotlight({ tournament }) {
   const { id: tournamentId, clubId, title, startsAt, venueNote, state } = tournament;

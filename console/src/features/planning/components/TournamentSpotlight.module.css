@@ -1,6 +1,5 @@
 .card {
   display: flex;
-  min-height: 196px;
   flex-direction: column;
   justify-content: space-between;
   gap: 20px;

@@ -1,6 +1,6 @@
 import { describeStructureLength, isInProgress } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
-import { Grid, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { useParams } from 'react-router';
 import {
   Banner,
@@ -16,8 +16,9 @@ import { NotFoundState } from '../components/NotFoundState.jsx';
 import { ResultSummary } from '../components/ResultSummary.jsx';
 import { TournamentActions } from '../components/TournamentActions.jsx';
 import { StackTiles, TournamentDetails } from '../components/TournamentDetails.jsx';
-import { TournamentSpotlight } from '../components/TournamentSpotlight.jsx';
+import { LiveSummary } from '../components/TournamentSpotlight.jsx';
 import { useClubTournament } from '../useClubTournament.js';
+import classes from './TournamentPage.module.css';
 
 const STATE_NOTICES = {
   draft: { children: 'Only organisers see this draft. Publish it to open registration.' },
@@ -43,26 +44,17 @@ function LevelsPanel({ tournament: { clubId, structureId, state, levels: copiedL
 function TournamentBody({ tournament }) {
   const { state, importId } = tournament;
   const hasRoster = state === 'scheduled' || state === 'cancelled';
-  const hasPlayerColumn = hasRoster || state === 'finished';
-  const levelsPanel = !importId && <LevelsPanel tournament={tournament} />;
   return (
-    <Grid gap="sm">
-      <Grid.Col span={{ base: 12, lg: 7 }}>
-        <Stack gap="sm">
-          {isInProgress(tournament) && <TournamentSpotlight tournament={tournament} />}
-          {!importId && <StackTiles tournament={tournament} />}
-          <TournamentDetails tournament={tournament} />
-          {hasPlayerColumn && levelsPanel}
-        </Stack>
-      </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 5 }}>
-        <Stack gap="sm">
-          {hasRoster && <RegistrationsPanel tournament={tournament} />}
-          {state === 'finished' && <ResultSummary tournament={tournament} />}
-          {!hasPlayerColumn && levelsPanel}
-        </Stack>
-      </Grid.Col>
-    </Grid>
+    <div className={classes.layout}>
+      <Stack gap="sm">
+        {isInProgress(tournament) && <LiveSummary tournament={tournament} />}
+        {!importId && <StackTiles tournament={tournament} />}
+        <TournamentDetails tournament={tournament} />
+      </Stack>
+      {hasRoster && <RegistrationsPanel tournament={tournament} />}
+      {state === 'finished' && <ResultSummary tournament={tournament} />}
+      {!importId && <LevelsPanel tournament={tournament} />}
+    </div>
   );
 }
 

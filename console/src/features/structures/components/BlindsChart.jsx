@@ -64,6 +64,7 @@ export function BlindsChart({ levels, height = 240 }) {
         series={[{ name: 'bigBlind', color: getColor('accent') }]}
         curveType="stepAfter"
         withDots={false}
+        areaChartProps={{ margin: { top: 8, left: 10 } }}
         accessibilityLayer={false}
         gridColor={getColor('border')}
         textColor={getColor('textSecondary')}

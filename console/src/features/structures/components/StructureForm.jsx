@@ -91,7 +91,7 @@ export function StructureForm({ existingId, initialValues, isGeneratorInitiallyO
                   control={control}
                   name="name"
                   label="Name"
-                  placeholder="Friday regular"
+                  placeholder="e.g. Friday regular"
                 />
               </Panel>
               <Panel title="Levels" description="Drag a row by its handle, or press Space on it.">
