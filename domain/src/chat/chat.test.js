@@ -16,7 +16,13 @@ const MINUTE_MS = 60_000;
 
 function buildRows(messageFields, context) {
   const messages = messageFields.map((fields) => buildMessage({ createdAt: NOW_MS, ...fields }));
-  const defaults = { userId: 'player-1', organiserIds: [], readAt: Infinity, nowMs: NOW_MS };
+  const defaults = {
+    userId: 'player-1',
+    organiserIds: [],
+    readAt: Infinity,
+    openedAt: NOW_MS,
+    nowMs: NOW_MS,
+  };
   return buildChatRows(messages, { ...defaults, ...context });
 }
 
@@ -63,6 +69,11 @@ describe('buildChatRows', () => {
       organiserIds: ['player-3'],
     });
     expect(rows.map(({ isFromOrganiser }) => isFromOrganiser)).toEqual([false, true]);
+  });
+
+  test('does not mark a message that arrives while the chat is open', () => {
+    const [row] = buildRows([{ createdAt: NOW_MS + 1 }], { readAt: 0 });
+    expect(row.isFirstUnread).toBe(false);
   });
 
   test('marks the first unread message that is neither own nor deleted', () => {

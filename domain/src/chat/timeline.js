@@ -25,8 +25,12 @@ export function formatMessageDay(epochMs, nowMs) {
  * Returns one row for each of `messages`, which are oldest first. While `hasOlderMessages`, the
  * first row has no `dayLabel`, because its day may begin on a page that is not loaded.
  */
-export function buildChatRows(messages, { userId, organiserIds, readAt, hasOlderMessages, nowMs }) {
-  const firstUnread = messages.find((message) => isUnreadMessage(message, { userId, readAt }));
+export function buildChatRows(messages, context) {
+  const { userId, organiserIds, readAt, openedAt, hasOlderMessages, nowMs } = context;
+  // A message that arrives while the chat is open needs no unread separator.
+  const firstUnread = messages.find(
+    (message) => message.createdAt <= openedAt && isUnreadMessage(message, { userId, readAt }),
+  );
 
   return messages.map((message, index) => {
     const previous = messages[index - 1];

@@ -1,6 +1,7 @@
 import { buildChatRows, excludeBlockedMessages } from '@feltnight/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectClockOffsetMs } from '../connection/index.js';
 import { useServerTime } from '../hooks/useClock.js';
 import { useQuery } from '../queries/useQuery.js';
 import { useProfile, useUser } from '../session/index.js';
@@ -58,6 +59,8 @@ export function useChat(clubId, { isVisible, includesBlockedMembers = false }) {
   const { query, messages, paging } = useMessagePages(clubId);
   const undeliveredMessages = useUndeliveredMessages(clubId, messages);
   const readAt = useInitialReadAt(clubId);
+  const clockOffsetMs = useSelector(selectClockOffsetMs);
+  const [openedAt] = useState(() => Date.now() + clockOffsetMs);
   const nowMs = useServerTime(DAY_LABEL_INTERVAL_MS);
   useReadMarker(clubId, { messages, userId, isVisible });
 
@@ -66,7 +69,7 @@ export function useChat(clubId, { isVisible, includesBlockedMembers = false }) {
   const rows = useMemo(() => {
     const visibleMessages = excludeBlockedMessages(messages, hiddenUserIds ?? []);
     const organiserIds = (organisers ?? []).map((membership) => membership.userId);
-    const context = { userId, organiserIds, readAt, hasOlderMessages, nowMs };
+    const context = { userId, organiserIds, readAt, openedAt, hasOlderMessages, nowMs };
     return buildChatRows([...visibleMessages, ...undeliveredMessages], context);
   }, [
     messages,
@@ -75,6 +78,7 @@ export function useChat(clubId, { isVisible, includesBlockedMembers = false }) {
     organisers,
     userId,
     readAt,
+    openedAt,
     hasOlderMessages,
     nowMs,
   ]);

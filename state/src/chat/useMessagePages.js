@@ -2,8 +2,8 @@ import { mergeMessagePages } from '@feltnight/domain';
 import { useMemo, useState } from 'react';
 import { useQueries, useQuery } from '../queries/useQuery.js';
 
-export const LATEST_PAGE_SIZE = 40;
-export const OLDER_PAGE_SIZE = 100;
+const LATEST_PAGE_SIZE = 40;
+const OLDER_PAGE_SIZE = 100;
 
 /**
  * Subscribes to the club's latest messages, and to one more page for each `loadOlderMessages`.

@@ -1,13 +1,16 @@
 import { describeError, sortByDisplayName } from '@feltnight/domain';
 import { useApi, useMemberships, useProfile, useQueries, useRequest } from '@feltnight/state';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Button,
   ListCard,
   ListRow,
-  SectionTitle,
+  Stack,
+  Text,
   useToast,
 } from '../../../components/index.js';
+import { spacing } from '../../../theme/index.js';
 
 // A profile stores only ids, so the names come from the clubs that the user is in.
 function useBlockedMembers() {
@@ -59,13 +62,20 @@ export function BlockedMembers() {
   const blockedMembers = useBlockedMembers();
   if (blockedMembers.length === 0) return null;
   return (
-    <>
-      <SectionTitle icon="account-cancel" title="Blocked members" />
+    <Stack gap="sm" style={styles.group}>
+      <Text role="heading" variant="label" style={styles.title}>
+        Blocked members
+      </Text>
       <ListCard>
         {blockedMembers.map((member) => (
           <BlockedMemberRow key={member.userId} member={member} />
         ))}
       </ListCard>
-    </>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { marginTop: spacing.xs },
+  title: { paddingHorizontal: spacing.xs },
+});

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/index.js';
-import { sizes, spacing } from '../../../theme/index.js';
+import { createStyles, sizes, spacing } from '../../../theme/index.js';
 import { MessageRow } from './MessageRow.js';
 
 const SCROLL_BEHAVIOR = {
@@ -15,6 +15,7 @@ const getRowKey = ({ message }) => message.id;
 const getRowType = ({ isOwn }) => (isOwn ? 'own' : 'other');
 
 function ListHeader({ paging }) {
+  const styles = useStyles();
   return (
     <View style={styles.header}>
       {paging.hasOlderMessages ? (
@@ -36,6 +37,7 @@ function ListHeader({ paging }) {
 }
 
 export function MessageList({ listRef, rows, paging, onSelect }) {
+  const styles = useStyles();
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const renderRow = useCallback(
     ({ item }) => <MessageRow {...item} onSelect={onSelect} />,
@@ -51,7 +53,6 @@ export function MessageList({ listRef, rows, paging, onSelect }) {
     <View style={styles.container}>
       <FlashList
         ref={listRef}
-        testID="message-list"
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
@@ -76,8 +77,8 @@ export function MessageList({ listRef, rows, paging, onSelect }) {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
+const useStyles = createStyles((colors) => ({
+  container: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   content: { paddingBottom: spacing.md },
   header: {
     minHeight: sizes.touchTarget,
@@ -85,4 +86,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
   },
   endButton: { position: 'absolute', right: sizes.gutter, bottom: spacing.md },
-});
+}));
