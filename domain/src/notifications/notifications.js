@@ -30,6 +30,8 @@ export function buildMessageNotification(club, message) {
       clubId: club.id,
       channelId: 'messages',
       senderId: message.userId,
+      // The phone compares it with the read marker, which holds a message's own time.
+      messageTimeMs: message.createdAt,
     },
   };
 }

@@ -18,9 +18,7 @@ export function createFakePushGateway(dependencies) {
   }) {
     const id = dependencies.api.generateId();
     const data = { path, clubId, channelId, senderId: null };
-    handlers.forEach((handleMessage) =>
-      handleMessage({ id, title, body, data, createdAt: Date.now() }),
-    );
+    handlers.forEach((handleMessage) => handleMessage({ id, title, body, data }));
   }
 
   function onMessage(handleMessage) {

@@ -36,7 +36,7 @@ export function createPushGateway({ api, notifications, storage }) {
       return token;
     },
 
-    /** Calls `handleMessage({ title, body, data, createdAt })`. Returns an unsubscribe function. */
+    /** Calls `handleMessage({ id, title, body, data })`. Returns an unsubscribe function. */
     onMessage(handleMessage) {
       function handleBatch(pushMessages) {
         selectNewestPerPath(pushMessages).forEach((pushMessage) => handleMessage(pushMessage));

@@ -13,9 +13,9 @@ function isChatOnScreen(clubId) {
   return routes[index].params.clubId === clubId;
 }
 
-function isAlreadySeen({ createdAt, data: { path, clubId } }, profile) {
+function isAlreadySeen({ data: { path, clubId, messageTimeMs } }, profile) {
   if (path !== buildChatPath(clubId)) return false;
-  return isChatOnScreen(clubId) || createdAt <= profile.chatReadAt[clubId];
+  return isChatOnScreen(clubId) || messageTimeMs <= profile.chatReadAt[clubId];
 }
 
 /** Registers the device, displays arriving notifications, and opens the screen of a tapped one. */

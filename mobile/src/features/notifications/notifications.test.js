@@ -11,8 +11,13 @@ import { navigationRef } from '../../navigation/navigationRef.js';
 import { PERMISSION_REQUESTED_KEY } from './usePushRegistration.js';
 
 function buildPushMessage(clubId) {
-  const data = { path: `clubs/${clubId}/chat`, clubId, channelId: 'messages' };
-  return { id: 'push-1', title: 'Club', body: 'Priya: Hi', createdAt: START_MS, data };
+  const data = {
+    path: `clubs/${clubId}/chat`,
+    clubId,
+    channelId: 'messages',
+    messageTimeMs: START_MS,
+  };
+  return { id: 'push-1', title: 'Club', body: 'Priya: Hi', data };
 }
 
 async function renderWithGateway({ launchData, ...options } = {}) {
@@ -76,7 +81,7 @@ describe('an arriving message', () => {
   });
 
   test('is not displayed when it has been read on another device', async () => {
-    const profile = buildProfile({ chatReadAt: { 'club-1': START_MS + 1 } });
+    const profile = buildProfile({ chatReadAt: { 'club-1': START_MS } });
     const { notifications, pushGateway } = await renderWithGateway({ queries: { profile } });
     pushGateway.emitMessage(buildPushMessage('club-1'));
     expect(notifications.displayNotification).not.toHaveBeenCalled();
