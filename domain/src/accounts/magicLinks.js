@@ -7,11 +7,14 @@ export const MAGIC_LINK_FAILURE_MESSAGE = 'Could not send link, try again';
 // Every link signs its holder in. The purpose selects the mail's wording and the next screen.
 const PURPOSES = ['signIn', 'resetPassword', 'verifyAddress', 'deleteAccount'];
 
+// A callable request carries an undefined field as null.
+const optionalTextSchema = string().transform((value) => value ?? undefined);
+
 export const sendMagicLinkSchema = object({
   email: emailSchema,
-  purpose: string().oneOf(PURPOSES, 'The request is not valid.').default('signIn'),
+  purpose: optionalTextSchema.oneOf(PURPOSES, 'The request is not valid.').default('signIn'),
   // A console path. A second slash or a backslash would let it name another host.
-  returnPath: string()
+  returnPath: optionalTextSchema
     .matches(/^\/(?!\/)[^\s\\]{0,500}$/, 'The request is not valid.')
     .default('/'),
 });

@@ -27,6 +27,7 @@ export function ProfileScreen() {
         <OptionGroup title="Notifications">
           <NotificationSettings />
         </OptionGroup>
+        <BlockedMembers />
         <OptionGroup title="This phone">
           <DeviceOptions />
         </OptionGroup>
@@ -36,7 +37,6 @@ export function ProfileScreen() {
         <OptionGroup title="About">
           <LegalOptions />
         </OptionGroup>
-        <BlockedMembers />
       </ScreenContent>
     </Screen>
   );

@@ -1,0 +1,159 @@
+import { buildStandingsId } from '@feltnight/domain';
+import { describe, expect, test } from 'vitest';
+import { propagateDisplayName } from '../../functions/src/accounts/propagateDisplayName.js';
+import { findPathsContaining } from '../support/accounts.js';
+import { createClient } from '../support/clients.js';
+import {
+  addMember,
+  createClub,
+  createTournament,
+  createUser,
+  findDocuments,
+  generateId,
+  readDocument,
+  storeDocument,
+} from '../support/fixtures.js';
+import { services } from '../support/stack.js';
+import { createFinishedTournament, readTournament, sendCommand } from '../support/tournaments.js';
+
+async function createClubWithGuest() {
+  const { club, organiser, members } = await createClub();
+  const guest = { id: generateId(), clubId: club.id, displayName: `G-${generateId()}` };
+  await storeDocument('guests', guest);
+  const api = await createClient(organiser);
+  const executeOperation = (name, input) =>
+    api.executeAccountOperation(name, { clubId: club.id, guestId: guest.id, ...input });
+  const playWithGuest = (opponent) =>
+    createFinishedTournament(club, { organiser, players: [guest, opponent] });
+  return { club, organiser, member: members[1], guest, executeOperation, playWithGuest };
+}
+
+describe('a new display name', () => {
+  test('replaces the old one in every document', async () => {
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const user = await createUser({ displayName: `U-${generateId()}` });
+    const { id: userId, displayName } = user;
+    await addMember(club, user, { role: 'organiser' });
+    await createFinishedTournament(club, { organiser: user, players: [user, organiser] });
+    await createTournament(club, { waitingList: [{ playerId: userId, displayName }] });
+    await storeDocument('messages', {
+      id: generateId(),
+      clubId: club.id,
+      userId,
+      displayName,
+      body: 'Hello',
+      createdAt: 0,
+      deleted: false,
+    });
+
+    await (await createClient(user)).updateDisplayName({ displayName: 'Renamed' });
+
+    await expect.poll(() => findPathsContaining([displayName])).toEqual([]);
+    expect(await findDocuments('registrations', { userId })).toMatchObject([
+      { displayName: 'Renamed', finishPosition: 1 },
+    ]);
+  });
+
+  test('changes no result when the event repeats', async () => {
+    const { club, organiser, members } = await createClub();
+    const tournament = await createFinishedTournament(club, { organiser, players: members });
+    await propagateDisplayName(services, organiser.id);
+    expect(await readTournament(tournament)).toEqual(tournament);
+  });
+});
+
+describe('linkGuest', () => {
+  test("moves the guest's results to the member", async () => {
+    const { club, organiser, member, executeOperation, playWithGuest } =
+      await createClubWithGuest();
+    await playWithGuest(organiser);
+    await createFinishedTournament(club, { organiser, players: [organiser, member] });
+
+    await executeOperation('linkGuest', { memberId: member.id });
+
+    expect(await findDocuments('registrations', { userId: member.id })).toHaveLength(2);
+    await expect
+      .poll(async () => (await readDocument(`standings/${buildStandingsId(club.id, null)}`))?.rows)
+      .toContainEqual(expect.objectContaining({ playerId: member.id, points: 19, winCount: 1 }));
+  });
+
+  test('leaves no document that refers to the guest', async () => {
+    const { organiser, member, guest, executeOperation, playWithGuest } =
+      await createClubWithGuest();
+    await playWithGuest(organiser);
+    await executeOperation('linkGuest', { memberId: member.id });
+    await expect.poll(() => findPathsContaining([guest.id, guest.displayName])).toEqual([]);
+  });
+
+  test('refuses when both played one tournament', async () => {
+    const { member, executeOperation, playWithGuest } = await createClubWithGuest();
+    await playWithGuest(member);
+    await expect(executeOperation('linkGuest', { memberId: member.id })).rejects.toMatchObject({
+      code: 'shared-tournament',
+    });
+  });
+
+  test("replaces the member's withdrawn registration with the guest's", async () => {
+    const { club, organiser, member, guest, executeOperation } = await createClubWithGuest();
+    const tournament = await createTournament(club, { players: [organiser, member, guest] });
+    await sendCommand(tournament, organiser, {
+      type: 'startTournament',
+      checkedInPlayerIds: [organiser.id, guest.id],
+    });
+    await executeOperation('linkGuest', { memberId: member.id });
+    expect(await findDocuments('registrations', { userId: member.id })).toMatchObject([
+      { status: 'playing' },
+    ]);
+  });
+
+  test("takes the member off the waiting list when they get the guest's seat", async () => {
+    const { club, organiser, member, guest, executeOperation } = await createClubWithGuest();
+    const waitingList = [{ playerId: member.id, displayName: member.displayName }];
+    const tournament = await createTournament(club, {
+      players: [organiser, guest],
+      capacity: 2,
+      waitingList,
+    });
+    await executeOperation('linkGuest', { memberId: member.id });
+    expect((await readTournament(tournament)).waitingList).toEqual([]);
+  });
+
+  test("refuses another club's member", async () => {
+    const [{ executeOperation }, otherClub] = await Promise.all([
+      createClubWithGuest(),
+      createClub({ memberCount: 1 }),
+    ]);
+    await expect(
+      executeOperation('linkGuest', { memberId: otherClub.organiser.id }),
+    ).rejects.toMatchObject({ code: 'not-found' });
+  });
+});
+
+describe('renameGuest', () => {
+  test('replaces the old name in every document', async () => {
+    const { organiser, guest, executeOperation, playWithGuest } = await createClubWithGuest();
+    const tournament = await playWithGuest(organiser);
+    await executeOperation('renameGuest', { displayName: 'Uncle Bob' });
+    expect((await readTournament(tournament)).results[0].displayName).toBe('Uncle Bob');
+    await expect.poll(() => findPathsContaining([guest.displayName])).toEqual([]);
+  });
+
+  test('refuses a name of one character', async () => {
+    const { executeOperation } = await createClubWithGuest();
+    await expect(executeOperation('renameGuest', { displayName: 'B' })).rejects.toMatchObject({
+      code: 'invalid-input',
+    });
+  });
+});
+
+test.each(['linkGuest', 'renameGuest'])("%s refuses another club's guest", async (name) => {
+  const { member, executeOperation } = await createClubWithGuest();
+  const { id: guestId } = await storeDocument('guests', {
+    id: generateId(),
+    clubId: 'other-club',
+    displayName: 'Bob',
+  });
+  await expect(
+    executeOperation(name, { guestId, memberId: member.id, displayName: 'Robert' }),
+  ).rejects.toMatchObject({ code: 'not-found' });
+});

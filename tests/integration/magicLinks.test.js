@@ -1,0 +1,141 @@
+import { createRange } from '@feltnight/domain';
+import { describe, expect, test } from 'vitest';
+import { sendMagicLink } from '../../functions/src/accounts/magicLinks.js';
+import { hashSecret } from '../../functions/src/common/index.js';
+import {
+  findPathsContaining,
+  generateEmail,
+  markUnverified,
+  readMagicLinkToken,
+} from '../support/accounts.js';
+import { createClient } from '../support/clients.js';
+import { createUser, findDocuments, readDocument } from '../support/fixtures.js';
+import { database, services } from '../support/stack.js';
+
+const INVALID_LINK = { code: 'invalid-link', userMessage: 'Could not send link, try again' };
+
+async function requestToken(api, email, purpose) {
+  await api.sendMagicLink({ email, purpose });
+  return readMagicLinkToken(email);
+}
+
+function getSignedInUser(api) {
+  return new Promise((resolve) => api.subscribeToUser(resolve));
+}
+
+describe('sendMagicLink', () => {
+  test('answers the same for a known and an unknown address', async () => {
+    const [api, { email }] = await Promise.all([createClient(), createUser()]);
+    expect(await api.sendMagicLink({ email })).toEqual(
+      await api.sendMagicLink({ email: generateEmail() }),
+    );
+  });
+
+  test('stores the token only as a hash', async () => {
+    const token = await requestToken(await createClient(), generateEmail());
+    expect(await findPathsContaining([token, hashSecret(token)])).toEqual([
+      `magicLinkTokens/${hashSecret(token)}`,
+    ]);
+  });
+
+  test('gives the token 15 minutes', async () => {
+    const token = await requestToken(await createClient(), generateEmail());
+    const { expiresAt } = await readDocument(`magicLinkTokens/${hashSecret(token)}`);
+    expect((expiresAt - Date.now()) / 60_000).toBeCloseTo(15, 0);
+  });
+
+  test('refuses a sixth link in an hour, whatever the case of the address', async () => {
+    const api = await createClient();
+    const email = generateEmail();
+    await Promise.all(createRange(5).map(() => api.sendMagicLink({ email })));
+    await expect(api.sendMagicLink({ email: email.toUpperCase() })).rejects.toMatchObject({
+      code: 'rate-limited',
+    });
+  });
+
+  test('refuses an invalid address', async () => {
+    const api = await createClient();
+    await expect(api.sendMagicLink({ email: 'maya' })).rejects.toMatchObject({
+      code: 'invalid-input',
+    });
+  });
+
+  test('reports a failed mail and keeps no token', async () => {
+    const input = { email: generateEmail(), purpose: 'signIn', returnPath: '/' };
+    const sendMail = () => Promise.reject(new Error('SMTP connection refused'));
+    await expect(sendMagicLink.execute({ ...services, sendMail }, input)).rejects.toMatchObject({
+      userMessage: 'Could not send link, try again',
+    });
+    expect(await findDocuments('magicLinkTokens', { email: input.email })).toEqual([]);
+  });
+});
+
+describe('exchangeMagicLink', () => {
+  test('signs an existing user in', async () => {
+    const [api, user] = await Promise.all([createClient(), createUser()]);
+    await api.redeemMagicLink(await requestToken(api, user.email));
+    expect(await getSignedInUser(api)).toMatchObject({ id: user.id });
+  });
+
+  test('creates a verified account for a new address', async () => {
+    const api = await createClient();
+    const email = generateEmail();
+    await api.redeemMagicLink(await requestToken(api, email));
+    expect(await getSignedInUser(api)).toMatchObject({ email, isEmailVerified: true });
+  });
+
+  test('refuses a token that was used', async () => {
+    const api = await createClient();
+    const token = await requestToken(api, generateEmail());
+    await api.redeemMagicLink(token);
+    await expect(api.redeemMagicLink(token)).rejects.toMatchObject(INVALID_LINK);
+  });
+
+  test('refuses an expired token', async () => {
+    const api = await createClient();
+    const token = await requestToken(api, generateEmail());
+    await database.doc(`magicLinkTokens/${hashSecret(token)}`).update({ expiresAt: new Date() });
+    await expect(api.redeemMagicLink(token)).rejects.toMatchObject(INVALID_LINK);
+  });
+
+  test('refuses a wrong token', async () => {
+    await expect((await createClient()).redeemMagicLink('wrong')).rejects.toMatchObject(
+      INVALID_LINK,
+    );
+  });
+
+  test("refuses another account's link until the user signs out", async () => {
+    const api = await createClient(await createUser());
+    const token = await requestToken(api, generateEmail());
+    await expect(api.redeemMagicLink(token)).rejects.toMatchObject({ code: 'other-account' });
+    await api.signOut();
+    await expect(api.redeemMagicLink(token)).resolves.toMatchObject({ purpose: 'signIn' });
+  });
+
+  test('keeps the password of a verified account', async () => {
+    const [api, user] = await Promise.all([createClient(), createUser()]);
+    await api.redeemMagicLink(await requestToken(api, user.email));
+    await expect(api.signIn(user)).resolves.toBeUndefined();
+  });
+
+  test('revokes the password and push tokens of an unverified account', async () => {
+    const [api, user] = await Promise.all([
+      createClient(),
+      createUser({ pushTokens: ['token-1'] }),
+    ]);
+    await markUnverified(user);
+    const outcome = await api.redeemMagicLink(await requestToken(api, user.email));
+    expect(outcome.isPasswordRevoked).toBe(true);
+    expect((await readDocument(`users/${user.id}`)).pushTokens).toEqual([]);
+    await expect(api.signIn(user)).rejects.toThrow();
+  });
+
+  test('verifies a signed-in account without revoking its password', async () => {
+    const user = await createUser();
+    await markUnverified(user);
+    const api = await createClient(user);
+    await api.redeemMagicLink(await requestToken(api, user.email, 'verifyAddress'));
+    await api.signIn(user);
+    expect(await getSignedInUser(api)).toMatchObject({ isEmailVerified: true });
+  });
+});
