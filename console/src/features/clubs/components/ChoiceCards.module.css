@@ -1,5 +1,7 @@
 .card {
-  height: 100%;
+  display: flex;
+  flex-direction: column;
+  align-items: stretch;
   padding: var(--mantine-spacing-sm);
   border-color: var(--color-border);
 }

@@ -12,6 +12,7 @@ import {
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
 import { ChoiceCards } from './ChoiceCards.jsx';
+import classes from './ClubForm.module.css';
 import { LocationFields } from './LocationFields.jsx';
 import { PointsFields } from './PointsFields.jsx';
 
@@ -131,8 +132,8 @@ export function ClubForm({ values, request, submitLabel, pointsDescription, onSa
           </Stack>
         </Panel>
       </SimpleGrid>
-      <ErrorBanner error={request.error} />
-      <Group justify="flex-end">
+      <Group justify="flex-end" className={classes.actions}>
+        <ErrorBanner error={request.error} flex="1 1 260px" />
         {formState.isDirty && (
           <Text size="sm" c="dimmed">
             Not saved yet

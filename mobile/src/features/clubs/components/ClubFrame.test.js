@@ -1,6 +1,6 @@
 import { RefusalError } from '@feltnight/domain';
 import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 function renderClub({ ownMemberships = [buildMembership()], ...queries } = {}) {
@@ -12,8 +12,7 @@ function renderClub({ ownMemberships = [buildMembership()], ...queries } = {}) {
 }
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function leaveClub() {
@@ -54,7 +53,7 @@ test('shows why leaving was refused', async () => {
   const { api } = await renderClub();
   api.executeClubOperation.mockRejectedValue(new RefusalError('last-organiser', 'Not the last.'));
   await leaveClub();
-  expect(screen.getByText('Not the last.')).toBeOnTheScreen();
+  expect(await screen.findByText('Not the last.')).toBeOnTheScreen();
 });
 
 test('shares an invitation with the code and the link', async () => {

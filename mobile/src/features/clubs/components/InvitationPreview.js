@@ -6,7 +6,7 @@ import {
 } from '@feltnight/domain';
 import { useApi, useIsOnline, useRequest } from '@feltnight/state';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
   Badge,
   Banner,
@@ -22,7 +22,7 @@ import {
   Skeleton,
   Text,
 } from '../../../components/index.js';
-import { spacing } from '../../../theme/index.js';
+import { createStyles, radii, spacing } from '../../../theme/index.js';
 import { useOwnMembership } from '../useOwnMembership.js';
 import { ClubHero } from './ClubHero.js';
 
@@ -34,6 +34,7 @@ const MEMBER_FEATURES = [
 const JOIN_LABELS = { public: 'Join club', private: 'Ask to join' };
 
 function ClubInvitation({ club, onJoin }) {
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const membership = useOwnMembership(club.id).data;
   const request = useRequest(onJoin);
@@ -41,9 +42,16 @@ function ClubInvitation({ club, onJoin }) {
     <>
       <ScreenContent hasBottomBar>
         <ClubHero style={styles.hero}>
-          <ClubEmblem clubId={club.id} size={64} />
+          <View style={styles.emblem}>
+            <ClubEmblem clubId={club.id} size={60} />
+          </View>
           <Badge tone="overlay" label="YOU'RE INVITED TO" style={styles.badge} />
-          <Text role="heading" variant="display" color="onDark">
+          <Text
+            role="heading"
+            variant="display"
+            size={club.name.length > 24 ? 24 : 32}
+            color="onDark"
+          >
             {club.name}
           </Text>
           <Text variant="small" color="onDarkSecondary">
@@ -110,7 +118,8 @@ export function InvitationPreview({ code, onJoin, onEnterCode }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+  emblem: { padding: 2, borderRadius: radii.md + 2, backgroundColor: colors.onDark },
   hero: { alignItems: 'flex-start' },
   badge: { marginTop: spacing.lg },
-});
+}));

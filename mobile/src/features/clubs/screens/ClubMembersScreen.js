@@ -59,6 +59,7 @@ function MemberList({ memberships }) {
       <FlashList
         data={matches}
         keyExtractor={({ id }) => id}
+        getItemType={(_, index) => (index === 0 || index === matches.length - 1 ? 'edge' : 'inner')}
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{

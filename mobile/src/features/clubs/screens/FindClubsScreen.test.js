@@ -1,6 +1,6 @@
 import { RefusalError } from '@feltnight/domain';
 import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { PreviewClubMap } from '../../../../dev/fakes/PreviewClubMap.js';
 import { renderApp } from '../../../../testing/renderApp.js';
 
@@ -22,8 +22,7 @@ function renderFindClubs({ queries, ...options } = {}) {
 }
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('lists the nearest club first', async () => {
@@ -46,7 +45,7 @@ test('shows why a join was refused', async () => {
   const { api } = await renderFindClubs();
   api.joinClub.mockRejectedValue(new RefusalError('club-changed', 'This club has just changed.'));
   await pressButton('Join Bath Aces');
-  expect(screen.getByText('This club has just changed.')).toBeOnTheScreen();
+  expect(await screen.findByText('This club has just changed.')).toBeOnTheScreen();
 });
 
 test("offers Open instead of Join for the user's own club", async () => {

@@ -1,6 +1,6 @@
 import { createTimeoutError, RefusalError } from '@feltnight/domain';
 import { buildMembership } from '@feltnight/domain/testing/builders.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 const CLUB = { id: 'club-1', name: 'Riverside Poker Club', visibility: 'private' };
@@ -14,8 +14,7 @@ function renderJoin({ path = 'join', ownMemberships = [], lookUpCode = async () 
 }
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitCode(text) {
@@ -36,7 +35,7 @@ test.each(['rvr234', 'https://feltnight.test/join/RVR234'])('joins with "%s"', a
 test('spends no look-up on an incomplete code', async () => {
   const { api } = await renderJoin();
   await submitCode('RVR');
-  expect(screen.getByText('A join code has 6 characters.')).toBeOnTheScreen();
+  expect(await screen.findByText('A join code has 6 characters.')).toBeOnTheScreen();
   expect(api.executeClubOperation).not.toHaveBeenCalled();
 });
 
@@ -44,7 +43,7 @@ test('shows why a code was refused', async () => {
   const refusal = new RefusalError('not-found', 'No club has that code.');
   await renderJoin({ lookUpCode: () => Promise.reject(refusal) });
   await submitCode('RVR234');
-  expect(screen.getByText('No club has that code.')).toBeOnTheScreen();
+  expect(await screen.findByText('No club has that code.')).toBeOnTheScreen();
 });
 
 test('tells a removed member why they cannot rejoin', async () => {
