@@ -16,7 +16,7 @@ test("finishing turns the phone's clock into results with points by table", asyn
   const phone = await apps.openPhone(members[1], {
     path: buildTournamentPath(tournament, 'clock'),
   });
-  await expect(phone.getByText('25 / 50').first()).toBeVisible();
+  await expect(phone.getByText('25 / 50').filter({ visible: true })).toBeVisible();
 
   await recordKnockouts(consolePage, ['Ines', 'Tom', 'Priya']);
   await getButton(consolePage, 'Knock out and finish').click();

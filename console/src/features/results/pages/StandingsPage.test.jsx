@@ -16,10 +16,16 @@ const TOURNAMENTS = [
 ];
 
 function renderStandings(search, queries) {
-  const standings = ({ leagueId }) => buildStandings(TOURNAMENTS, leagueId ? LEAGUE : undefined);
+  const readStandings = ({ leagueId }) =>
+    buildStandings(TOURNAMENTS, leagueId ? LEAGUE : undefined);
   return renderConsole({
     path: `/clubs/club-1/standings${search}`,
-    queries: { leagues: [LEAGUE], standings, leagueResults: TOURNAMENTS, ...queries },
+    queries: {
+      leagues: [LEAGUE],
+      standings: readStandings,
+      leagueResults: TOURNAMENTS,
+      ...queries,
+    },
   });
 }
 

@@ -15,14 +15,14 @@ const TOURNAMENTS = [
 ];
 
 function renderStandings({ leagues = [LEAGUE, ENDED_LEAGUE], path, ...queries } = {}) {
-  const standings = ({ leagueId }) =>
+  const readStandings = ({ leagueId }) =>
     buildStandings(
       TOURNAMENTS,
       leagues.find(({ id }) => id === leagueId),
     );
   return renderApp({
     path: path ?? 'clubs/club-1/standings',
-    queries: { leagues, standings, openTournaments: [], ...queries },
+    queries: { leagues, standings: readStandings, openTournaments: [], ...queries },
   });
 }
 
