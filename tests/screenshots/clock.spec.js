@@ -40,11 +40,15 @@ async function createScenario({ playerCount, getName = getPlayerName, ...overrid
     userId: null,
     displayName: getName(index),
   }));
-  await Promise.all(
-    guests.map((guest) =>
-      storeDocument('registrations', buildRegistration(tournament, guest, Date.now())),
-    ),
-  );
+  const batch = database.batch();
+  guests.forEach((guest) => {
+    const registration = buildRegistration(tournament, guest, Date.now());
+    batch.set(
+      database.doc(`registrations/${registration.id}`),
+      convertToStoredFields(registration),
+    );
+  });
+  await batch.commit();
   const playerIds = [organiser.id, ...guests.map(({ playerId }) => playerId)];
   const runCommand = (command) => sendCommand(tournament, organiser, command);
   return {
@@ -54,14 +58,12 @@ async function createScenario({ playerCount, getName = getPlayerName, ...overrid
     runCommand,
     startTournament: () => runCommand({ type: 'startTournament', checkedInPlayerIds: playerIds }),
     setClock: (currentLevel, elapsedMin) =>
-      database
-        .doc(`tournaments/${tournament.id}`)
-        .update(
-          convertToStoredFields({
-            currentLevel,
-            levelStartedAt: Date.now() - elapsedMin * MINUTE_MS,
-          }),
-        ),
+      database.doc(`tournaments/${tournament.id}`).update(
+        convertToStoredFields({
+          currentLevel,
+          levelStartedAt: Date.now() - elapsedMin * MINUTE_MS,
+        }),
+      ),
     async expireEvents() {
       const events = await findDocuments('tournamentEvents', { tournamentId: tournament.id });
       await Promise.all(
