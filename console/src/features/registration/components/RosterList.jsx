@@ -59,7 +59,7 @@ export function RosterList({ tournament, players, isWaiting }) {
     <SimpleGrid
       role="list"
       aria-label={isWaiting ? 'Waiting list' : 'Registered players'}
-      minColWidth={220}
+      minColWidth={204}
       spacing="xs"
     >
       {players.map((player, index) => (

@@ -1,4 +1,5 @@
-import { formatOrdinal } from '@feltnight/domain';
+import { formatOrdinal, formatSeat, isSeated } from '@feltnight/domain';
+import { useUser } from '@feltnight/state';
 import { Button, Fill, IconTile, Row, ScreenFooter, Text } from '../../../components/index.js';
 import { useRegistration } from '../useRegistration.js';
 import { RetryBanner } from './RetryBanner.js';
@@ -18,13 +19,19 @@ function StatusRow({ icon, tone, title, detail, children }) {
   );
 }
 
-function RegistrationControls({ registration, isLoading }) {
+function describeOwnSeat(registrations, userId) {
+  const ownRegistration = registrations?.find(({ playerId }) => playerId === userId);
+  if (!ownRegistration || !isSeated(ownRegistration)) return 'Your seat is saved.';
+  return `You're at ${formatSeat(ownRegistration)}.`;
+}
+
+function RegistrationControls({ registration, seatText, isLoading }) {
   const { status, waitingPosition, isPending, isDisabled } = registration;
   const buttonState = { isLoading: isPending || isLoading, disabled: isDisabled };
   const secondaryProps = { variant: 'secondary', isCompact: true, ...buttonState };
   if (status === 'registered') {
     return (
-      <StatusRow icon="check-circle" tone="success" title="You're in" detail="Your seat is saved.">
+      <StatusRow icon="check-circle" tone="success" title="You're in" detail={seatText}>
         <Button label="Unregister" {...secondaryProps} onPress={registration.unregister} />
       </StatusRow>
     );
@@ -69,11 +76,16 @@ function RegistrationControls({ registration, isLoading }) {
 }
 
 export function RegistrationFooter({ tournament, registrationsQuery }) {
+  const user = useUser();
   const registration = useRegistration(tournament, registrationsQuery.data);
   return (
     <ScreenFooter>
       <RetryBanner error={registration.error} onRetry={registration.retry} />
-      <RegistrationControls registration={registration} isLoading={registrationsQuery.isLoading} />
+      <RegistrationControls
+        registration={registration}
+        seatText={describeOwnSeat(registrationsQuery.data, user.id)}
+        isLoading={registrationsQuery.isLoading}
+      />
     </ScreenFooter>
   );
 }

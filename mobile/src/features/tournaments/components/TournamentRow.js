@@ -1,12 +1,15 @@
 import { formatDate, formatOrdinal, formatRegisteredCount } from '@feltnight/domain';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';
 import { spacing, useTheme } from '../../../theme/index.js';
 import { useRegistration } from '../useRegistration.js';
 import { DateTile } from './DateTile.js';
 import { RetryBanner } from './RetryBanner.js';
+
+// The action wraps onto its own line when less than this is left for the summary.
+const MIN_SUMMARY_WIDTH = 190;
 
 function StatusLabel({ icon, color, label }) {
   return (
@@ -55,6 +58,7 @@ function RowAction({ title, registration, isLoading }) {
 export function TournamentRow({ tournament, clubName }) {
   const navigation = useNavigation();
   const nowMs = useServerTime();
+  const { fontScale } = useWindowDimensions();
   const { id: tournamentId, clubId, title, startsAt } = tournament;
   const { data: registrations, isLoading } = useQuery('registrations', { clubId, tournamentId });
   const registration = useRegistration(tournament, registrations);
@@ -65,9 +69,9 @@ export function TournamentRow({ tournament, clubName }) {
     registrations && `${formatRegisteredCount(tournament, registrations)}\u00a0${countLabel}`;
   return (
     <View>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.row}>
         <Touchable
-          style={styles.summary}
+          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
           onPress={() => navigation.navigate('Tournament', { clubId, tournamentId })}
         >
           <DateTile epochMs={startsAt} />
@@ -91,12 +95,13 @@ export function TournamentRow({ tournament, clubName }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: spacing.md },
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.md,
   },
   registerButton: { minWidth: 82, gap: 0 },
   error: { marginBottom: spacing.md },

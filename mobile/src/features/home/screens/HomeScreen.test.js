@@ -1,0 +1,73 @@
+import { createTimeoutError } from '@feltnight/domain';
+import {
+  buildMembership,
+  buildRegistrations,
+  buildTournament,
+} from '@feltnight/domain/testing/builders.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../../testing/renderApp.js';
+
+const DAY_MS = 86_400_000;
+
+function buildTournaments(count) {
+  return Array.from({ length: count }, (_, index) =>
+    buildTournament({
+      id: `tournament-${index + 1}`,
+      title: `Night ${index + 1}`,
+      startsAt: Date.now() + (index + 1) * DAY_MS,
+    }),
+  );
+}
+
+test.each([
+  ['a new user', []],
+  ['a member', [buildMembership()]],
+])('offers both ways to join a club to %s', async (_, ownMemberships) => {
+  await renderApp({ queries: { ownMemberships } });
+  expect(await screen.findByRole('button', { name: 'Find a club' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join with code' })).toBeOnTheScreen();
+});
+
+test('shows a pending request', async () => {
+  await renderApp({ queries: { ownMemberships: [buildMembership({ status: 'pending' })] } });
+  expect(await screen.findByText('Request pending')).toBeOnTheScreen();
+});
+
+test('shows the next registered tournament behind several earlier ones', async () => {
+  const openTournaments = buildTournaments(6);
+  const ownRegistrations = buildRegistrations(1, openTournaments[5]);
+  await renderApp({ queries: { openTournaments, ownRegistrations } });
+  expect(await screen.findByText('Night 6')).toBeOnTheScreen();
+});
+
+test('registers with one tap', async () => {
+  await renderApp({
+    queries: { openTournaments: buildTournaments(1), registrations: [] },
+    api: { registerForTournament: async () => {} },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Register for Night 1' }));
+  expect(await screen.findByText("You're in")).toBeOnTheScreen();
+});
+
+test('says so when nothing is scheduled', async () => {
+  await renderApp({ queries: { openTournaments: [] } });
+  expect(await screen.findByText('Nothing scheduled')).toBeOnTheScreen();
+});
+
+test("shows one club's tournaments when another club fails to load", async () => {
+  await renderApp({
+    queries: {
+      ownMemberships: [buildMembership(), buildMembership({ clubId: 'club-2' })],
+      openTournaments: ({ clubId }) =>
+        clubId === 'club-1' ? buildTournaments(1) : createTimeoutError(10_000),
+    },
+  });
+  expect(await screen.findByText('Night 1')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('opens a club from its card', async () => {
+  await renderApp();
+  fireEvent.press(await screen.findByText('Riverside Poker Club'));
+  expect(await screen.findByRole('tab', { name: 'Upcoming', selected: true })).toBeOnTheScreen();
+});
