@@ -1,0 +1,126 @@
+import { describe, expect, test } from 'vitest';
+import { buildClubMessage, createMessage } from '../support/chat.js';
+import { createClient } from '../support/clients.js';
+import { createClub, createUser, findDocuments, readDocument } from '../support/fixtures.js';
+
+async function createChat() {
+  const { club, members, organiser } = await createClub();
+  const player = members[1];
+  const message = await createMessage(club, organiser);
+  const input = { clubId: club.id, messageId: message.id };
+  return { club, organiser, player, message, input };
+}
+
+async function createReportedChat() {
+  const chat = await createChat();
+  await (await createClient(chat.player)).executeClubOperation('reportMessage', chat.input);
+  return { ...chat, organiserApi: await createClient(chat.organiser) };
+}
+
+const listReports = (message) => findDocuments('messageReports', { messageId: message.id });
+
+describe('sendMessage', () => {
+  test('a repeated id stores one message', async () => {
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const api = await createClient(organiser);
+    const message = buildClubMessage(club, organiser);
+    await api.sendMessage(message);
+    await api.sendMessage(message);
+    expect(await findDocuments('messages', { clubId: club.id })).toHaveLength(1);
+  });
+
+  test('concurrent messages are stored in call order', async () => {
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const api = await createClient(organiser);
+    await Promise.all(
+      ['1', '2', '3'].map((body) => api.sendMessage(buildClubMessage(club, organiser, { body }))),
+    );
+    const messages = await api.fetchQuery('latestMessages', { clubId: club.id, maxCount: 5 });
+    expect(messages.map(({ body }) => body)).toEqual(['3', '2', '1']);
+  });
+
+  test('a stranger is refused', async () => {
+    const { club } = await createClub({ memberCount: 1 });
+    const stranger = await createUser();
+    const api = await createClient(stranger);
+    await expect(api.sendMessage(buildClubMessage(club, stranger))).rejects.toMatchObject({
+      code: 'permission-denied',
+    });
+  });
+});
+
+test('a read marker excludes the marked message from the unread query', async () => {
+  const { club, organiser } = await createClub({ memberCount: 1 });
+  const api = await createClient(organiser);
+  await api.sendMessage(buildClubMessage(club, organiser));
+  const [message] = await findDocuments('messages', { clubId: club.id });
+  await api.markChatRead(club.id, message.createdAt);
+  const readAt = (await readDocument(`users/${organiser.id}`)).chatReadAt[club.id];
+  expect(await api.fetchQuery('unreadMessages', { clubId: club.id, readAt, maxCount: 5 })).toEqual(
+    [],
+  );
+});
+
+describe('moderation', () => {
+  test('a repeated report is stored once', async () => {
+    const { player, message, input } = await createReportedChat();
+    await (await createClient(player)).executeClubOperation('reportMessage', input);
+    expect(await listReports(message)).toMatchObject([{ ...input, reporterId: player.id }]);
+  });
+
+  test('the own message cannot be reported', async () => {
+    const { organiser, input } = await createChat();
+    const api = await createClient(organiser);
+    await expect(api.executeClubOperation('reportMessage', input)).rejects.toMatchObject({
+      code: 'own-message',
+    });
+  });
+
+  test('a deleted message cannot be reported', async () => {
+    const { club, organiser, player } = await createChat();
+    const { id } = await createMessage(club, organiser, { deleted: true, body: '' });
+    const api = await createClient(player);
+    await expect(
+      api.executeClubOperation('reportMessage', { clubId: club.id, messageId: id }),
+    ).rejects.toMatchObject({ code: 'message-deleted' });
+  });
+
+  test('removal erases the body and the reports', async () => {
+    const { organiserApi, message, input } = await createReportedChat();
+    await organiserApi.executeClubOperation('removeMessage', input);
+    expect(await readDocument(`messages/${message.id}`)).toMatchObject({ deleted: true, body: '' });
+    expect(await listReports(message)).toEqual([]);
+  });
+
+  test('dismissal deletes the reports and keeps the message', async () => {
+    const { organiserApi, message, input } = await createReportedChat();
+    await organiserApi.executeClubOperation('dismissMessageReports', input);
+    expect(await readDocument(`messages/${message.id}`)).toEqual(message);
+    expect(await listReports(message)).toEqual([]);
+  });
+
+  test("the author's own deletion closes the reports", async () => {
+    const { organiserApi, message } = await createReportedChat();
+    await organiserApi.deleteMessage(message.id);
+    await expect.poll(() => listReports(message)).toEqual([]);
+  });
+
+  describe.each(['reportMessage', 'removeMessage', 'dismissMessageReports'])('%s', (operation) => {
+    async function executeInOtherClub(messageId) {
+      const { club, organiser } = await createClub({ memberCount: 1 });
+      return (await createClient(organiser)).executeClubOperation(operation, {
+        clubId: club.id,
+        messageId,
+      });
+    }
+
+    test("refuses another club's message", async () => {
+      const { message } = await createChat();
+      await expect(executeInOtherClub(message.id)).rejects.toMatchObject({ code: 'not-found' });
+    });
+
+    test('refuses a malformed id', async () => {
+      await expect(executeInOtherClub('a/b')).rejects.toMatchObject({ code: 'invalid-input' });
+    });
+  });
+});
