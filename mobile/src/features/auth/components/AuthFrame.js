@@ -23,7 +23,7 @@ export function AuthFrame({ error, children }) {
           </View>
           <Wordmark />
           <Text color="textSecondary" align="center">
-            Your home game, run like the main event.
+            Your club, your clock, your season.
           </Text>
         </Stack>
         {children}

@@ -7,10 +7,10 @@ import {
 } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator, Linking } from 'react-native';
-import { Banner, Button, Dialog, useToast } from '../../../components/index.js';
+import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
+import { Banner, Button, Card, Dialog, Row, Text, useToast } from '../../../components/index.js';
 import { navigationRef } from '../../../navigation/navigationRef.js';
-import { useTheme } from '../../../theme/index.js';
+import { createStyles, useTheme } from '../../../theme/index.js';
 import { NewPasswordDialog } from './NewPasswordDialog.js';
 
 function FailureDialog({ error, onRetry, onClose }) {
@@ -48,8 +48,25 @@ function DeletionDialog({ onClose }) {
   );
 }
 
-function ExchangeDialog({ token, onClose }) {
+// Not a Dialog, because iOS cannot present the next modal while it dismisses this one.
+function ProgressLayer() {
+  const styles = useStyles();
   const { colors } = useTheme();
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <Card>
+        <Row>
+          <ActivityIndicator aria-hidden color={colors.accent} />
+          <Text role="alert" aria-live="polite" variant="strong">
+            Checking your link…
+          </Text>
+        </Row>
+      </Card>
+    </View>
+  );
+}
+
+function ExchangeDialog({ token, onClose }) {
   const showToast = useToast();
   const request = useRequest(useApi().redeemMagicLink);
   const [outcome, setOutcome] = useState(null);
@@ -71,16 +88,7 @@ function ExchangeDialog({ token, onClose }) {
   if (outcome?.purpose === 'deleteAccount') return <DeletionDialog onClose={onClose} />;
   if (outcome)
     return <NewPasswordDialog message={describePasswordOffer(outcome)} onClose={onClose} />;
-  return (
-    <Dialog
-      icon="email-check"
-      title="Checking your link"
-      message="This takes a moment."
-      onClose={() => {}}
-    >
-      <ActivityIndicator aria-label="Loading" color={colors.accent} />
-    </Dialog>
-  );
+  return <ProgressLayer />;
 }
 
 /** Redeems each magic link that opens the app, in a dialog above whichever screen is showing. */
@@ -96,3 +104,7 @@ export function MagicLinkListener() {
 
   return token && <ExchangeDialog key={token} token={token} onClose={() => setToken(null)} />;
 }
+
+const useStyles = createStyles((colors) => ({
+  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+}));

@@ -15,6 +15,8 @@ import {
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 import { RenameDialog } from './RenameDialog.js';
 
+const LONG_NAME_LENGTH = 10;
+
 export function ProfileCard() {
   const styles = useStyles();
   const email = useUser()?.email;
@@ -28,7 +30,12 @@ export function ProfileCard() {
       <Row>
         <Avatar displayName={displayName} size={60} />
         <Fill style={styles.texts}>
-          <Text variant="title" size={20} color="onDark" numberOfLines={3}>
+          <Text
+            variant="title"
+            size={displayName.length > LONG_NAME_LENGTH ? 16 : 24}
+            color="onDark"
+            numberOfLines={3}
+          >
             {displayName}
           </Text>
           <Text variant="small" color="onDarkSecondary" numberOfLines={1}>
