@@ -4,6 +4,17 @@ import { emailSchema } from './accountSchemas.js';
 export const MAGIC_LINK_LIFETIME_MIN = 15;
 export const MAGIC_LINK_FAILURE_MESSAGE = 'Could not send link, try again';
 
+export const MAGIC_LINK_REQUEST_TEXTS = {
+  signIn: {
+    title: 'Sign in with a link',
+    message: "No password needed. We'll send a link that signs you in, or creates your account.",
+  },
+  resetPassword: {
+    title: 'Reset your password',
+    message: "We'll send a link that signs you in and lets you choose a new password.",
+  },
+};
+
 // Every link signs its holder in. The purpose selects the mail's wording and the next screen.
 const PURPOSES = ['signIn', 'resetPassword', 'verifyAddress', 'deleteAccount'];
 

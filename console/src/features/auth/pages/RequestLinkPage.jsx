@@ -1,4 +1,8 @@
-import { describeSentMagicLink, sendMagicLinkSchema } from '@feltnight/domain';
+import {
+  describeSentMagicLink,
+  MAGIC_LINK_REQUEST_TEXTS,
+  sendMagicLinkSchema,
+} from '@feltnight/domain';
 import { useMagicLinkRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Stack } from '@mantine/core';
@@ -8,17 +12,6 @@ import { Banner, ErrorBanner } from '../../../components/index.js';
 import { EmailField } from '../components/AccountFields.jsx';
 import { AuthFrame } from '../components/AuthFrame.jsx';
 
-const TEXTS = {
-  signIn: {
-    title: 'Sign in with a link',
-    message: "No password needed. We'll send a link that signs you in, or creates your account.",
-  },
-  resetPassword: {
-    title: 'Reset your password',
-    message: "We'll send a link that signs you in and lets you choose a new password.",
-  },
-};
-
 export function RequestLinkPage({ purpose, email, onBack }) {
   const { pathname, search } = useLocation();
   const request = useMagicLinkRequest();
@@ -27,7 +20,7 @@ export function RequestLinkPage({ purpose, email, onBack }) {
     resolver: yupResolver(sendMagicLinkSchema),
   });
   return (
-    <AuthFrame {...TEXTS[purpose]} error={request.error}>
+    <AuthFrame {...MAGIC_LINK_REQUEST_TEXTS[purpose]} error={request.error}>
       <Stack
         component="form"
         gap="sm"

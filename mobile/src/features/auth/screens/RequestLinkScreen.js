@@ -1,4 +1,9 @@
-import { describeError, describeSentMagicLink, sendMagicLinkSchema } from '@feltnight/domain';
+import {
+  describeError,
+  describeSentMagicLink,
+  MAGIC_LINK_REQUEST_TEXTS,
+  sendMagicLinkSchema,
+} from '@feltnight/domain';
 import { useMagicLinkRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
@@ -16,17 +21,6 @@ import {
 } from '../../../components/index.js';
 import { EmailField } from '../components/AccountFields.js';
 
-const TEXTS = {
-  signIn: {
-    title: 'Sign in with a link',
-    message: "No password needed. We'll send a link that signs you in, or creates your account.",
-  },
-  resetPassword: {
-    title: 'Reset your password',
-    message: "We'll send a link that signs you in and lets you choose a new password.",
-  },
-};
-
 export function RequestLinkScreen({ route }) {
   const { purpose, email } = route.params;
   const request = useMagicLinkRequest();
@@ -43,7 +37,7 @@ export function RequestLinkScreen({ route }) {
 
   return (
     <Screen isOffline={request.error?.code === 'offline'}>
-      <ScreenHeader title={TEXTS[purpose].title} />
+      <ScreenHeader title={MAGIC_LINK_REQUEST_TEXTS[purpose].title} />
       <ScreenContent>
         {request.sentEmail ? (
           <EmptyState
@@ -63,7 +57,7 @@ export function RequestLinkScreen({ route }) {
         ) : (
           <Card>
             <Stack>
-              <Text color="textSecondary">{TEXTS[purpose].message}</Text>
+              <Text color="textSecondary">{MAGIC_LINK_REQUEST_TEXTS[purpose].message}</Text>
               <EmailField
                 control={control}
                 autoFocus={!email}

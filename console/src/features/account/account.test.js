@@ -1,0 +1,41 @@
+import { RefusalError } from '@feltnight/domain';
+import { screen } from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
+import { expect, test, vi } from 'vitest';
+import { renderConsole } from '../../../testing/renderConsole.jsx';
+
+test('saves a new name', async () => {
+  const { api } = await renderConsole({ path: '/account', api: { updateDisplayName: vi.fn() } });
+  await userEvent.type(await screen.findByLabelText('Name'), ' K{Enter}');
+  await screen.findByText('Name saved.');
+  expect(api.updateDisplayName).toHaveBeenCalledWith({ displayName: 'Maya K' });
+});
+
+test('applies the chosen theme', async () => {
+  await renderConsole({ path: '/account' });
+  await userEvent.click(await screen.findByRole('radio', { name: 'Dark' }));
+  expect(document.documentElement).toHaveAttribute('data-mantine-color-scheme', 'dark');
+});
+
+test('signs out', async () => {
+  await renderConsole({ path: '/account', api: { signOut: vi.fn() } });
+  await userEvent.click(await screen.findByRole('button', { name: 'Sign out' }));
+  expect(await screen.findByLabelText('Password')).toBeInTheDocument();
+});
+
+test('offers a link to confirm a deletion after an old sign-in', async () => {
+  const deleteAccount = vi
+    .fn()
+    .mockRejectedValue(new RefusalError('reauthentication-required', ''));
+  const { api } = await renderConsole({
+    path: '/account/delete',
+    api: { deleteAccount, sendMagicLink: vi.fn() },
+  });
+  for (const name of ['Delete my account', 'Delete for good', 'Send me a link instead']) {
+    await userEvent.click(await screen.findByRole('button', { name }));
+  }
+  await screen.findByText(/We sent a link/);
+  expect(api.sendMagicLink).toHaveBeenCalledWith(
+    expect.objectContaining({ purpose: 'deleteAccount' }),
+  );
+});
