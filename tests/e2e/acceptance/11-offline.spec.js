@@ -1,0 +1,83 @@
+import { createClub, createTournament } from '../../support/fixtures.js';
+import { expect, test } from '../../support/test.js';
+import { createRunningTournament } from '../../support/tournaments.js';
+
+async function openHome(apps) {
+  const { club, members, organiser } = await createClub({ memberCount: 3 });
+  await createTournament(club, { title: 'Sunday Turbo', capacity: 8, players: [organiser] });
+  await createRunningTournament(club, { organiser, players: members });
+  const phone = await apps.openPhone(members[1]);
+  await expect(phone.getByText(/1\/8\sregistered/)).toBeVisible();
+  await expect(phone.getByText(/3\/3 left/)).toBeVisible();
+  return phone;
+}
+
+/** Waits until `page` has stored both tournaments' registrations, the last data to load. */
+async function waitForStoredData(page) {
+  const countStoredLists = () =>
+    page.evaluate(
+      () => localStorage.getItem('persist:feltnight-queries')?.match(/"registrations\\/g)?.length,
+    );
+  await expect.poll(countStoredLists).toBe(2);
+}
+
+/** Reloads without a network. The app's own files still load, as they do on a phone. */
+async function restartOffline(page) {
+  const context = page.context();
+  await context.route(`${new URL(page.url()).origin}/**`, async (route) => {
+    const response = await fetch(route.request().url());
+    const body = Buffer.from(await response.arrayBuffer());
+    await route.fulfill({ body, contentType: response.headers.get('content-type') });
+  });
+  // Chromium counts a fulfilled page as public, and would block its later requests to loopback.
+  await context.grantPermissions(['local-network-access']);
+  await context.setOffline(true);
+  await page.reload();
+}
+
+function findVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+test('a club opens on cached data with the Offline bar and Register disabled', async ({ apps }) => {
+  const phone = await openHome(apps);
+  await phone.context().setOffline(true);
+  await phone.getByRole('button', { name: /^Riverside Poker Club/ }).click();
+
+  await expect(phone.getByRole('tab', { name: 'Upcoming' })).toBeVisible();
+  await expect(findVisibleText(phone, 'Offline')).toBeVisible();
+  await expect(findVisibleText(phone, 'Sunday Turbo')).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Register for Sunday Turbo' })).toBeDisabled();
+});
+
+test('a restart without a network opens signed in on cached data', async ({ apps }) => {
+  const phone = await openHome(apps);
+  await waitForStoredData(phone);
+  await restartOffline(phone);
+
+  await test.step('Home shows the clubs', async () => {
+    await expect(findVisibleText(phone, 'Offline')).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Riverside Poker Club/ })).toBeVisible();
+  });
+
+  await test.step('the running clock counts down', async () => {
+    await phone.getByText('Open clock').click();
+    await expect(phone.getByText(/may be out of date/i).last()).toBeVisible();
+    const countdown = findVisibleText(phone, /^\d\d:\d\d$/).first();
+    await expect(countdown).not.toHaveText(await countdown.textContent());
+    await phone.getByRole('button', { name: 'Back' }).click();
+  });
+
+  const registerButton = phone.getByRole('button', { name: 'Register', exact: true });
+  await test.step('a tournament opens with Register disabled', async () => {
+    await phone.getByText('Sunday Turbo').click();
+    await expect(findVisibleText(phone, '1/8')).toBeVisible();
+    await expect(registerButton).toBeDisabled();
+  });
+
+  await test.step('Register works once the network returns', async () => {
+    await phone.context().setOffline(false);
+    await registerButton.click();
+    await expect(findVisibleText(phone, '2/8')).toBeVisible();
+  });
+});
