@@ -10,6 +10,7 @@ import {
 } from '../support/fixtures.js';
 import { buildWaitingList } from '../support/registration.js';
 import { captureScreenshots } from '../support/screenshots.js';
+import { database } from '../support/stack.js';
 import { expect, test } from '../support/test.js';
 import { createFinishedTournament, createRunningTournament } from '../support/tournaments.js';
 
@@ -38,6 +39,8 @@ async function captureTournament(phone, tournament, text, name) {
 test('Home, Upcoming and each state of a tournament', async ({ apps }) => {
   const { club, members, organiser } = await createClub({ memberCount: 10 });
   const [maya, ...others] = members;
+  // A notification of a new tournament would cover the header.
+  await database.doc(`users/${maya.id}`).update({ notifyTournaments: false });
   const league = await storeDocument('leagues', {
     id: generateId(),
     clubId: club.id,
