@@ -173,7 +173,7 @@ test('long names, large blinds and 200 players on the smallest screens', async (
     tvViewport: { width: 1280, height: 720 },
   });
   await scenario.runCommand({ type: 'drawSeats' });
-  await captureTv('long-seat-draw', 'Starting stack');
+  await captureTv('long-seat-draw', /^Seat draw · Page/);
   await scenario.startTournament();
   await scenario.setClock(4, 7.4);
   await captureBoth('long', 'Level 5');
