@@ -159,8 +159,9 @@ describe.each([
   });
 
   test('refuses a malformed memberId', async () => {
-    const input = { clubId: 'club-1', memberId: 'a/b' };
-    await expect(executeOperationAs({ id: 'player-1' }, operation, input)).rejects.toMatchObject({
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const input = { clubId: club.id, memberId: 'a/b' };
+    await expect(executeOperationAs(organiser, operation, input)).rejects.toMatchObject({
       code: 'invalid-input',
     });
   });
