@@ -8,7 +8,9 @@ async function fillField(label, text) {
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function submitSignIn(signIn) {

@@ -6,7 +6,9 @@ const createSessionApi = () => ({ signOut: jest.fn(), removePushToken: jest.fn()
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function confirmSignOut() {
