@@ -65,7 +65,7 @@ test('Run night in progress', async ({ apps }) => {
     .evaluateAll((seats) => seats.map((seat) => seat.title));
   await getButton(page, 'Pause').click();
   await recordKnockouts(page, seatLabels.slice(0, 3));
-  await expect(page.getByText('Clock paused · by Maya')).toBeVisible();
+  await expect(page.getByText('is out in 15th · by Maya')).toBeVisible();
   await captureState(page, '-balance', { fullPage: true });
 
   await page.setViewportSize(PHONE_VIEWPORT);

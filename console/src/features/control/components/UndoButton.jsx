@@ -20,6 +20,7 @@ export function UndoButton() {
     <SingleClickButton
       variant="default"
       className={classes.undoButton}
+      styles={{ label: { whiteSpace: 'normal', lineHeight: 1.15 } }}
       leftSection={<Icon path={mdiUndo} />}
       disabled={!isEnabled}
       onClick={undoEvent}
