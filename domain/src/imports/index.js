@@ -1,1 +1,4 @@
-export {};
+export * from './exportCsv.js';
+export * from './importPlan.js';
+export * from './importSchemas.js';
+export * from './parseResults.js';

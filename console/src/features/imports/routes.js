@@ -1,1 +1,7 @@
-export const importRoutes = [];
+export const importRoutes = [
+  {
+    area: 'club',
+    path: 'import',
+    loadPage: async () => (await import('./pages/ImportPage.jsx')).ImportPage,
+  },
+];

@@ -1,0 +1,107 @@
+import {
+  buildFiguresCsv,
+  buildResultsCsv,
+  buildStandingsCsv,
+  RefusalError,
+} from '@feltnight/domain';
+import { useApi, useQuery, useRequest } from '@feltnight/state';
+import { Button, NativeSelect, Paper, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { mdiDownload } from '@mdi/js';
+import { useState } from 'react';
+import { ErrorBanner, Icon, Panel } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+import { downloadCsv } from '../downloadCsv.js';
+import { fetchFinishedTournaments } from '../importRequests.js';
+
+const GROUPINGS = ['tournament', 'league', 'player'].map((value) => ({
+  value,
+  label: `By ${value}`,
+}));
+
+function assertHasRows(rows) {
+  if (!rows?.length)
+    throw new RefusalError('nothing-to-export', 'There are no results to export yet.');
+  return rows;
+}
+
+/** `buildCsv(value)` resolves with the file for the chosen one of `options`. */
+function ExportCard({ title, description, options, buildCsv }) {
+  const club = useClub();
+  const [value, setValue] = useState(options?.[0].value);
+  const request = useRequest(async () => {
+    const optionLabel = options?.find((option) => option.value === value).label;
+    downloadCsv([club.name, title, optionLabel].filter(Boolean).join(' - '), await buildCsv(value));
+  });
+  return (
+    <Paper component={Stack} gap="xs" p="md" bd="1px solid var(--color-border)">
+      <Title order={3}>{title}</Title>
+      <Text size="sm" c="dimmed" flex={1}>
+        {description}
+      </Text>
+      {options && (
+        <NativeSelect
+          aria-label={`${title} to export`}
+          data={options}
+          value={value}
+          onChange={(event) => setValue(event.currentTarget.value)}
+        />
+      )}
+      <ErrorBanner error={request.error} />
+      <Button
+        variant="default"
+        leftSection={<Icon path={mdiDownload} />}
+        loading={request.isPending}
+        onClick={() => request.execute()}
+      >
+        Export {title.toLowerCase()}
+      </Button>
+    </Paper>
+  );
+}
+
+export function ExportPanel() {
+  const api = useApi();
+  const club = useClub();
+  const clubId = club.id;
+  const leagueOptions = (useQuery('leagues', { clubId }).data ?? []).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+
+  async function buildFromTournaments(buildCsv, options) {
+    const [tournaments, leagues] = await Promise.all([
+      fetchFinishedTournaments(api, clubId),
+      api.fetchQuery('leagues', { clubId }),
+    ]);
+    return buildCsv(assertHasRows(tournaments), { ...options, leagues });
+  }
+
+  async function buildStandings(leagueId) {
+    const table = await api.fetchQuery('standings', { clubId, leagueId: leagueId || null });
+    return buildStandingsCsv(assertHasRows(table?.rows));
+  }
+
+  return (
+    <Panel title="Export" description="CSV files that open in Excel, Numbers and Google Sheets.">
+      <SimpleGrid cols={{ base: 1, sm: 3 }}>
+        <ExportCard
+          title="Results"
+          description="Every result of every finished tournament. Importing this file into another club gives the same standings."
+          buildCsv={() => buildFromTournaments(buildResultsCsv, { timeZone: club.timeZone })}
+        />
+        <ExportCard
+          title="Standings"
+          description="Rank, points, wins and best finish."
+          options={[{ value: '', label: 'All-time' }, ...leagueOptions]}
+          buildCsv={buildStandings}
+        />
+        <ExportCard
+          title="Buy-in figures"
+          description="The overview's entrants, rebuys and recorded amounts."
+          options={GROUPINGS}
+          buildCsv={(grouping) => buildFromTournaments(buildFiguresCsv, { grouping, club })}
+        />
+      </SimpleGrid>
+    </Panel>
+  );
+}

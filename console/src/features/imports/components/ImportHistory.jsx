@@ -1,0 +1,98 @@
+import { formatCount, formatDate } from '@feltnight/domain';
+import { useApi, useQuery, useRequest } from '@feltnight/state';
+import { Box, Button, Group, Stack, Text } from '@mantine/core';
+import {
+  Badge,
+  ErrorBanner,
+  Panel,
+  QueryState,
+  requestConfirmation,
+  showSuccess,
+} from '../../../components/index.js';
+import { useClub, useClubOperation } from '../../../navigation/clubContext.js';
+import { BULK_REQUEST } from '../importRequests.js';
+
+function ImportRow({
+  id: importId,
+  clubId,
+  sourceName,
+  createdAt,
+  tournamentCount,
+  resultCount,
+  isComplete,
+}) {
+  const api = useApi();
+  const finish = useClubOperation('finishImport');
+  const undo = useRequest(async () => {
+    let isDone = false;
+    while (!isDone)
+      ({ isDone } = await api.executeClubOperation(
+        'undoImport',
+        { clubId, importId },
+        BULK_REQUEST,
+      ));
+  });
+  const isInterrupted = !isComplete && !undo.isPending;
+
+  async function confirmUndo() {
+    const isConfirmed = await requestConfirmation({
+      title: `Undo the import of ${sourceName}?`,
+      message: `This removes ${formatCount(tournamentCount, 'tournament')}, with any corrections, and the guests and leagues that only they use.`,
+      confirmLabel: 'Undo import',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await undo.execute()).isSuccess) showSuccess('Import undone.');
+  }
+
+  return (
+    <Stack gap="xs">
+      <Group gap="xs">
+        <Box flex="1 1 160px" miw={0}>
+          <Text fw={700} truncate>
+            {sourceName}
+          </Text>
+          <Text size="sm" c="dimmed">
+            {formatDate(createdAt)} · {formatCount(tournamentCount, 'tournament')} ·{' '}
+            {formatCount(resultCount, 'result')}
+            {isInterrupted && '. Import the file again to add the rest.'}
+          </Text>
+        </Box>
+        {isInterrupted && (
+          <>
+            <Badge tone="warning">Interrupted</Badge>
+            <Button variant="default" loading={finish.isPending} onClick={() => finish.execute()}>
+              Keep these
+            </Button>
+          </>
+        )}
+        <Button
+          variant="danger"
+          aria-label={`Undo ${sourceName}`}
+          loading={undo.isPending}
+          onClick={confirmUndo}
+        >
+          Undo
+        </Button>
+      </Group>
+      <ErrorBanner error={undo.error ?? finish.error} />
+    </Stack>
+  );
+}
+
+export function ImportHistory() {
+  const query = useQuery('imports', { clubId: useClub().id });
+  if (query.data?.length === 0) return null;
+  return (
+    <Panel title="Earlier imports">
+      <QueryState query={query} skeletonHeights={[48]}>
+        {(imports) => (
+          <Stack>
+            {imports.map((storedImport) => (
+              <ImportRow key={storedImport.id} {...storedImport} />
+            ))}
+          </Stack>
+        )}
+      </QueryState>
+    </Panel>
+  );
+}

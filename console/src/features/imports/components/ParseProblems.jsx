@@ -1,0 +1,44 @@
+import { formatCount } from '@feltnight/domain';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { Badge, Panel } from '../../../components/index.js';
+import { formatCalendarDate } from '../formatCalendarDate.js';
+
+const MAX_SHOWN_ERROR_COUNT = 50;
+
+export function DateOrderQuestion({ ambiguousDate, onChoose }) {
+  return (
+    <Panel
+      title={`Which day is ${ambiguousDate.text}?`}
+      description="Your answer applies to every date in the file."
+    >
+      <Group gap="xs">
+        <Button variant="light" onClick={() => onChoose('dayFirst')}>
+          {formatCalendarDate(ambiguousDate.dayFirst)} (day first)
+        </Button>
+        <Button variant="light" onClick={() => onChoose('monthFirst')}>
+          {formatCalendarDate(ambiguousDate.monthFirst)} (month first)
+        </Button>
+      </Group>
+    </Panel>
+  );
+}
+
+export function RowErrors({ sourceName, errors }) {
+  const hiddenCount = errors.length - MAX_SHOWN_ERROR_COUNT;
+  return (
+    <Panel
+      title={`${formatCount(errors.length, 'row')} to fix in ${sourceName}`}
+      description="Nothing was imported. Fix the rows and try again."
+    >
+      <Stack role="alert" gap="xs">
+        {errors.slice(0, MAX_SHOWN_ERROR_COUNT).map(({ rowNumber, message }) => (
+          <Group key={rowNumber} gap="sm" wrap="nowrap" align="flex-start">
+            <Badge tone="danger">Row {rowNumber}</Badge>
+            <Text style={{ overflowWrap: 'anywhere' }}>{message}</Text>
+          </Group>
+        ))}
+        {hiddenCount > 0 && <Text c="dimmed">And {formatCount(hiddenCount, 'more row')}.</Text>}
+      </Stack>
+    </Panel>
+  );
+}
