@@ -13,7 +13,6 @@ const BASE_PORTS = {
   firestore: 8080,
   firestoreWebsocket: 9150,
   functions: 5001,
-  functionsInspector: 9229,
   tasks: 9499,
   eventarc: 9299,
   hub: 4400,

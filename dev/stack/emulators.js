@@ -7,6 +7,13 @@ import { HOST, PROJECT_ID } from '../settings.js';
 import { getFunctionSettings, getStackDirectory, ROOT_DIRECTORY } from './environment.js';
 
 const READY_TEXT = 'All emulators ready';
+// The Functions emulator starts one process for each concurrent request to a function.
+const MAX_CONCURRENT_REQUEST_COUNT = 3;
+const CALLABLE_NAMES = [
+  'executeTournamentCommand',
+  'executeClubOperation',
+  'executeAccountOperation',
+];
 
 async function writeJson(filePath, value) {
   await mkdir(path.dirname(filePath), { recursive: true });
@@ -62,6 +69,14 @@ function waitUntilReady(subprocess, logPath) {
   });
 }
 
+// A process takes seconds to start, which a first request would otherwise wait for.
+async function startCallableProcesses(ports) {
+  for (const name of CALLABLE_NAMES) {
+    const url = `http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/${name}`;
+    await Promise.all([fetch(url, { method: 'OPTIONS' }), fetch(url, { method: 'OPTIONS' })]);
+  }
+}
+
 /**
  * Starts the Auth, Firestore, Functions and Tasks emulators. With `dataDirectory`, data is loaded
  * from it and saved to it on stop. Returns `{ stop, exit, logPath }`.
@@ -83,8 +98,6 @@ export async function startEmulators({ ports, dataDirectory, shouldWatch = false
       'emulators:start',
       '--only=auth,firestore,functions,tasks',
       `--project=${PROJECT_ID}`,
-      // Runs all functions in one process. By default each concurrent request gets its own.
-      `--inspect-functions=${ports.functionsInspector}`,
       ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
     ],
     {
@@ -102,6 +115,7 @@ export async function startEmulators({ ports, dataDirectory, shouldWatch = false
         NO_UPDATE_NOTIFIER: '1',
         npm_config_offline: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_REQUEST_COUNT),
       },
     },
   );
@@ -118,6 +132,7 @@ export async function startEmulators({ ports, dataDirectory, shouldWatch = false
 
   try {
     await waitUntilReady(subprocess, logPath);
+    await startCallableProcesses(ports);
   } catch (error) {
     await stopEmulators();
     throw error;

@@ -3,14 +3,18 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { execa } from 'execa';
 import sirv from 'sirv';
+import { build } from 'vite';
 import { HOST } from '../settings.js';
 import { getStackDirectory, ROOT_DIRECTORY } from './environment.js';
 import { isPortInUse, listenOnPort } from './ports.js';
 
 const BUILD_COMMANDS = {
   console: (outputDirectory) =>
-    execa({ cwd: path.join(ROOT_DIRECTORY, 'console'), preferLocal: true })`vite build
-      --config dev/vite.config.js --outDir ${outputDirectory} --emptyOutDir --logLevel error`,
+    build({
+      configFile: path.join(ROOT_DIRECTORY, 'console/dev/vite.config.js'),
+      build: { outDir: outputDirectory, emptyOutDir: true },
+      logLevel: 'error',
+    }),
   preview: (outputDirectory) =>
     execa({
       cwd: path.join(ROOT_DIRECTORY, 'mobile'),

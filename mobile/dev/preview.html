@@ -20,6 +20,13 @@
       textarea {
         outline: none;
       }
+      /* As on a phone: a multiline input grows with its text, and a switch's thumb is white. */
+      textarea {
+        field-sizing: content;
+      }
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>
