@@ -60,11 +60,15 @@ function normalizeDecimal(text, label) {
   return compact.replace(/[.,](?=\d{3}[.,])/g, '').replace(',', '.');
 }
 
-/** Returns null for an empty cell. */
+/** Returns null for an empty cell, and 0 for a dash, which is how spreadsheets show 0. */
 export function parsePoints(text) {
+  if (/^[-–—]$/.test(text)) return 0;
   if (EMPTY_PATTERN.test(text)) return null;
   const decimal = normalizeDecimal(text.replace(/\s*(pts?|points?)$/i, ''), 'points');
-  if (!/^[-+]?(\d+\.?\d*|\.\d+)$/.test(decimal) || Math.abs(decimal) > MAX_IMPORTED_POINTS) {
+  if (
+    !/^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(decimal) ||
+    Math.abs(decimal) > MAX_IMPORTED_POINTS
+  ) {
     throw createCellError(`The points ${quoteCell(text)} must be a number up to 1,000,000.`);
   }
   return convertToHundredths(Number(decimal)) / 100;

@@ -1,0 +1,156 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { buildClub, START_MS } from '../../testing/builders.js';
+import { buildFinishedTournament } from '../../testing/playTournament.js';
+import { calculateStandings } from '../standings/index.js';
+import {
+  buildFiguresCsv,
+  buildImportTemplateCsv,
+  buildResultsCsv,
+  buildStandingsCsv,
+} from './exportCsv.js';
+import { buildImportPlan, matchImportedPlayers, selectNewTournaments } from './importPlan.js';
+import { parseResultsCsv } from './parseResults.js';
+
+const club = buildClub();
+const LEAGUES = [{ id: 'league-1', name: '=Spring, "26"', countedResultCount: 2 }];
+const NAMES = [
+  'Tom',
+  'Tom',
+  'tom',
+  'Former player',
+  'Former player',
+  '=SUM(A1)',
+  '+44',
+  '-x',
+  '@me',
+  "'=q",
+  'O\'Neil, "Ace"',
+  'Zoë; 李',
+  '007',
+  '🂡 Ace',
+];
+const DAY_MS = 86_400_000;
+
+const tournamentArbitrary = fc.record({
+  dayOffset: fc.nat(3),
+  title: fc.constantFrom('Turbo', '-Main; event', '12'),
+  leagueId: fc.constantFrom(null, 'league-1'),
+  buyInAmount: fc.constantFrom(0, 1999, 2000),
+  currency: fc.constantFrom('GBP', 'JPY', 'KWD'),
+  entries: fc.uniqueArray(
+    fc.record({
+      nameIndex: fc.nat(NAMES.length - 1),
+      hundredths: fc.integer({ min: -500, max: 500_000 }),
+      buyIns: fc.integer({ min: 1, max: 99 }),
+      isTied: fc.boolean(),
+    }),
+    { minLength: 2, selector: ({ nameIndex }) => nameIndex },
+  ),
+});
+
+function buildTournaments(generated) {
+  return generated.map(({ dayOffset, entries, ...fields }, index) => ({
+    ...fields,
+    id: `tournament-${index}`,
+    startsAt: START_MS + dayOffset * DAY_MS + index,
+    results: entries.map(({ nameIndex, hundredths, buyIns, isTied }, resultIndex) => ({
+      playerId: `player-${nameIndex}`,
+      displayName: NAMES[nameIndex],
+      finishPosition: resultIndex === 1 && isTied ? 1 : resultIndex + 1,
+      points: hundredths / 100,
+      buyIns,
+    })),
+  }));
+}
+
+function exportAndParse(tournaments) {
+  return parseResultsCsv(
+    buildResultsCsv(tournaments, { leagues: LEAGUES, timeZone: club.timeZone }),
+  ).tournaments;
+}
+
+function importIntoEmptyClub(tournaments) {
+  const parsed = exportAndParse(tournaments);
+  const matches = matchImportedPlayers(parsed, []);
+  // New ids equal the old ones, so that both sides compare directly.
+  const getNewId = (key) => (key.startsWith('league') ? 'league-1' : key.replace('guest id:', ''));
+  return buildImportPlan(parsed, {
+    matches,
+    clubPlayers: [],
+    leagues: [],
+    club,
+    buyInAmount: 0,
+    getNewId,
+  });
+}
+
+function checkProperty(checkTournaments) {
+  const arbitrary = fc
+    .array(tournamentArbitrary, { minLength: 1, maxLength: 8 })
+    .map(buildTournaments);
+  fc.assert(fc.property(arbitrary, checkTournaments), { seed: 20_270_115, numRuns: 100 });
+}
+
+test('export followed by import keeps every result', () => {
+  const selectFields = ({ title, leagueId, buyInAmount, currency, results }) => ({
+    title,
+    leagueId,
+    buyInAmount,
+    currency,
+    results,
+  });
+  checkProperty((tournaments) => {
+    const expected = tournaments.toSorted((first, second) => first.startsAt - second.startsAt);
+    expect(importIntoEmptyClub(tournaments).tournaments.map(selectFields)).toEqual(
+      expected.map(selectFields),
+    );
+  });
+});
+
+test('export followed by import keeps best-N league standings', () => {
+  const listRanks = (tournaments, league) =>
+    calculateStandings(
+      tournaments.filter(({ leagueId }) => leagueId),
+      league,
+    )
+      .map(({ playerId, rank, points }) => `${playerId} ${rank} ${points}`)
+      .sort();
+  checkProperty((tournaments) => {
+    const plan = importIntoEmptyClub(tournaments);
+    expect(listRanks(plan.tournaments, plan.newLeagues[0])).toEqual(
+      listRanks(tournaments, LEAGUES[0]),
+    );
+  });
+});
+
+test('an export imported into its own club adds nothing', () => {
+  const { tournament } = buildFinishedTournament();
+  expect(selectNewTournaments(exportAndParse([tournament]), [tournament])).toEqual([]);
+});
+
+test.each(['=1+1', '+44', '-x', '@me'])('the name %s stays text', (displayName) => {
+  const row = {
+    rank: 1,
+    displayName,
+    points: -2,
+    tournamentCount: 1,
+    winCount: 1,
+    bestFinish: 1,
+    droppedCount: 0,
+  };
+  expect(buildStandingsCsv([row]).split('\r\n')[1]).toBe(`1,"'${displayName}",-2,1,1,1,0`);
+});
+
+test('figures start with a byte order mark and have a column for each currency', () => {
+  const tournaments = ['GBP', 'JPY'].map(
+    (currency) => buildFinishedTournament({ playerCount: 2, currency }).tournament,
+  );
+  expect(buildFiguresCsv(tournaments, { grouping: 'league', leagues: [], club })).toBe(
+    '\ufeffLeague,Tournaments,Entrants,Rebuys,Buy-ins,Recorded (GBP),Recorded (JPY)\r\nNo league,2,4,0,4,40,4000',
+  );
+});
+
+test('the template imports without an error', () => {
+  expect(parseResultsCsv(buildImportTemplateCsv()).tournaments).toHaveLength(1);
+});
