@@ -2,6 +2,12 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
+// The town list is split by initial letter. Only the club form needs it, so it is not precached.
+function getChunkFileName({ facadeModuleId }) {
+  const isTownChunk = /\/data\/towns\/\w+\.js$/.test(facadeModuleId ?? '');
+  return isTownChunk ? 'assets/towns/[name]-[hash].js' : 'assets/[name]-[hash].js';
+}
+
 export default defineConfig({
   envDir: '..',
   envPrefix: 'FELTNIGHT_',
@@ -14,13 +20,16 @@ export default defineConfig({
       manifest: false,
       workbox: {
         globPatterns: ['**/*.{html,js,css,svg,ttf}'],
-        globIgnores: ['**/towns-*.js'],
+        globIgnores: ['assets/towns/**'],
         navigateFallbackDenylist: [/^\/__\//, /^\/\.well-known\//],
         clientsClaim: true,
         sourcemap: false,
       },
     }),
   ],
-  // The town list is one large chunk that loads on first use.
-  build: { chunkSizeWarningLimit: 2000 },
+  build: {
+    // The entry chunk holds Firebase, React and Mantine.
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: { output: { chunkFileNames: getChunkFileName } },
+  },
 });

@@ -17,6 +17,7 @@ window.ResizeObserver = class {
   disconnect() {}
 };
 window.HTMLElement.prototype.scrollIntoView = () => {};
+window.scrollTo = () => {};
 document.fonts = new EventTarget();
 
 afterEach(() => {

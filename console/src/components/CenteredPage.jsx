@@ -1,5 +1,6 @@
-import { Anchor, Group, Stack } from '@mantine/core';
+import { Anchor, Stack } from '@mantine/core';
 import { Link } from 'react-router';
+import { LegalLinks } from './LegalLinks.jsx';
 import { Wordmark } from './Logo.jsx';
 import { OfflineBar } from './OfflineBar.jsx';
 
@@ -23,14 +24,7 @@ export function CenteredPage({ width = 440, isOffline, children }) {
         </Anchor>
         {children}
       </Stack>
-      <Group component="footer" justify="center" p="md">
-        <Anchor component={Link} to="/privacy" size="sm" c="dimmed">
-          Privacy
-        </Anchor>
-        <Anchor component={Link} to="/terms" size="sm" c="dimmed">
-          Terms
-        </Anchor>
-      </Group>
+      <LegalLinks component="footer" justify="center" p="md" />
     </Stack>
   );
 }

@@ -20,7 +20,7 @@ const ERROR_APPEARANCES = {
 const DEFAULT_ERROR_APPEARANCE = { icon: mdiAlertCircle, title: "That didn't load" };
 
 /** A picture with `icon`, a title, one sentence, and the next actions as `children`. */
-export function EmptyState({ icon = mdiCardsHeart, title, message, children }) {
+export function EmptyState({ icon = mdiCardsHeart, title, titleOrder = 2, message, children }) {
   return (
     <Stack align="center" gap="xs" py={48} px="md" ta="center">
       <div className={classes.picture}>
@@ -32,10 +32,10 @@ export function EmptyState({ icon = mdiCardsHeart, title, message, children }) {
           <Icon path={icon} size={38} color="live" />
         </div>
       </div>
-      <Title order={2} fz={22} fw={800}>
+      <Title order={titleOrder} fz={22} fw={800}>
         {title}
       </Title>
-      <Text c="dimmed" maw={420}>
+      <Text c="dimmed" maw={420} style={{ overflowWrap: 'anywhere' }}>
         {message}
       </Text>
       {children && (
@@ -47,15 +47,17 @@ export function EmptyState({ icon = mdiCardsHeart, title, message, children }) {
   );
 }
 
-export function ErrorState({ error, onRetry }) {
+export function ErrorState({ error, onRetry, titleOrder, children }) {
   return (
     <EmptyState
       {...(ERROR_APPEARANCES[error.code] ?? DEFAULT_ERROR_APPEARANCE)}
+      titleOrder={titleOrder}
       message={describeError(error)}
     >
       <Button variant="default" leftSection={<Icon path={mdiRefresh} />} onClick={onRetry}>
         Retry
       </Button>
+      {children}
     </EmptyState>
   );
 }

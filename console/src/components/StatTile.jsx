@@ -15,7 +15,7 @@ export function StatTile({ label, value, suffix }) {
       <Text fz={{ base: 20, md: 28 }} fw={700} lh={1.3}>
         {value}
         {suffix && (
-          <Text span size="sm" c="dimmed" fw={500}>
+          <Text span size="sm" c="dimmed" fw={500} ml={5}>
             {' '}
             {suffix}
           </Text>

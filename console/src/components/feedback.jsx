@@ -27,6 +27,17 @@ export function requestConfirmation({
   });
 }
 
+/** Resolves with true when the user agrees to lose unsaved changes. */
+export function requestDiscardConfirmation({ title, message }) {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
 function showToast(message, tone, autoClose) {
   notifications.show({
     message,
@@ -43,4 +54,10 @@ export function showSuccess(message) {
 
 export function showError(error) {
   showToast(describeError(error), 'danger', 8000);
+}
+
+/** Shows `successMessage` or the error of a `useRequest` result. An ignored call shows nothing. */
+export function showOutcome({ isSuccess, error }, successMessage) {
+  if (isSuccess) showSuccess(successMessage);
+  else if (error) showError(error);
 }

@@ -1,15 +1,31 @@
+export { ActionMenu, ActionMenuItem } from './ActionMenu.jsx';
 export { Avatar, PlayerLabel } from './Avatar.jsx';
 export { Badge, TournamentStateBadge } from './Badge.jsx';
 export { Banner, ErrorBanner } from './Banner.jsx';
 export { CenteredPage } from './CenteredPage.jsx';
+export { ChartTooltip } from './ChartTooltip.jsx';
+export { DialogActions } from './DialogActions.jsx';
 export { EmptyState, ErrorState } from './EmptyState.jsx';
-export { requestConfirmation, showError, showSuccess } from './feedback.jsx';
+export {
+  requestConfirmation,
+  requestDiscardConfirmation,
+  showError,
+  showOutcome,
+  showSuccess,
+} from './feedback.jsx';
+export { FormActions } from './FormActions.jsx';
 export { FormField } from './FormField.jsx';
 export { Icon } from './Icon.jsx';
+export { LegalLinks } from './LegalLinks.jsx';
 export { Logo, Wordmark } from './Logo.jsx';
+export { MessagePage, PendingQueryPage } from './MessagePage.jsx';
+export { NotFoundState } from './NotFoundState.jsx';
 export { OfflineBar } from './OfflineBar.jsx';
+export { PagedItems } from './PagedItems.jsx';
 export { PageHeader } from './PageHeader.jsx';
 export { Panel } from './Panel.jsx';
 export { QueryState, SkeletonRows } from './QueryState.jsx';
+export { CURRENCY_OPTIONS, listLeagueOptions } from './selectOptions.js';
 export { StatTile } from './StatTile.jsx';
+export { StatTileRow } from './StatTileRow.jsx';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard.js';

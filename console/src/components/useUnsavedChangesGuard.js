@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { requestConfirmation } from './feedback.jsx';
+import { requestDiscardConfirmation } from './feedback.jsx';
 
 /** Asks before leaving while `isDirty`. Returns a function that lets the next navigation pass. */
 export function useUnsavedChangesGuard(isDirty) {
@@ -22,12 +22,9 @@ export function useUnsavedChangesGuard(isDirty) {
 
   useEffect(() => {
     if (blocker.state !== 'blocked') return;
-    requestConfirmation({
+    requestDiscardConfirmation({
       title: 'Leave without saving?',
       message: 'What you changed on this page will be lost.',
-      confirmLabel: 'Discard changes',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
     }).then((isConfirmed) => (isConfirmed ? blocker.proceed() : blocker.reset()));
   }, [blocker]);
 

@@ -1,12 +1,52 @@
 import { isOrganiser } from '@feltnight/domain';
-import { useMemberships, useQuery } from '@feltnight/state';
+import { useMemberships, useQuery, useUser } from '@feltnight/state';
 import { Button } from '@mantine/core';
-import { mdiLock } from '@mdi/js';
+import { mdiCellphone, mdiHelp } from '@mdi/js';
 import { useEffect } from 'react';
-import { Link, Outlet, useParams } from 'react-router';
-import { CenteredPage, EmptyState, QueryState } from '../components/index.js';
-import { ClubContext } from './clubContext.js';
+import { Link, Outlet, useLocation, useParams } from 'react-router';
+import { MessagePage, PendingQueryPage } from '../components/index.js';
+import { useConfirmedQuery } from '../hooks/useConfirmedQuery.js';
+import { isAppPath } from './appLinks.js';
+import { buildClubPath, ClubContext } from './clubContext.js';
 import { storeLastClubId } from './lastClub.js';
+import { OpenInAppButton } from './OpenInAppButton.jsx';
+
+function AccountButton() {
+  return (
+    <Button component={Link} to="/account" variant="default">
+      Account
+    </Button>
+  );
+}
+
+function OrganisersOnlyPage({ clubId }) {
+  const { pathname } = useLocation();
+  const { email } = useUser();
+  return (
+    <MessagePage
+      icon={mdiCellphone}
+      title="Organisers only"
+      message={`${email} doesn't organise this club. Players register and follow the clock in the Feltnight app.`}
+    >
+      <OpenInAppButton pathname={isAppPath(pathname) ? pathname : buildClubPath(clubId)} />
+      <Button component={Link} to="/" variant="default">
+        Go to my clubs
+      </Button>
+      <AccountButton />
+    </MessagePage>
+  );
+}
+
+function MissingClubPage() {
+  return (
+    <MessagePage icon={mdiHelp} title="Club not found" message="This club no longer exists.">
+      <Button component={Link} to="/clubs/new">
+        Create a club
+      </Button>
+      <AccountButton />
+    </MessagePage>
+  );
+}
 
 /** Provides the route's club to its pages, for its organisers only. */
 export function ClubGate() {
@@ -15,34 +55,27 @@ export function ClubGate() {
   const hasAccess = memberships.activeMemberships.some(
     (membership) => membership.clubId === clubId && isOrganiser(membership),
   );
+  // Stored memberships may predate a promotion, so they can grant access but not refuse it.
+  const confirmedMemberships = useConfirmedQuery(memberships);
   const club = useQuery('club', hasAccess ? { clubId } : null);
+  const query = hasAccess ? club : confirmedMemberships;
 
   useEffect(() => {
     if (hasAccess) storeLastClubId(clubId);
   }, [hasAccess, clubId]);
 
-  if (hasAccess && club.data) {
+  if (query.data === undefined) {
     return (
-      <ClubContext.Provider key={clubId} value={club.data}>
-        <Outlet />
-      </ClubContext.Provider>
+      <PendingQueryPage query={query}>
+        <AccountButton />
+      </PendingQueryPage>
     );
   }
+  if (!hasAccess) return <OrganisersOnlyPage clubId={clubId} />;
+  if (!club.data) return <MissingClubPage />;
   return (
-    <CenteredPage width={640}>
-      <QueryState query={hasAccess ? club : memberships}>
-        {() => (
-          <EmptyState
-            icon={mdiLock}
-            title="Organisers only"
-            message="You don't organise this club. Players follow it in the Feltnight app."
-          >
-            <Button component={Link} to="/">
-              Go to my clubs
-            </Button>
-          </EmptyState>
-        )}
-      </QueryState>
-    </CenteredPage>
+    <ClubContext.Provider key={clubId} value={club.data}>
+      <Outlet />
+    </ClubContext.Provider>
   );
 }

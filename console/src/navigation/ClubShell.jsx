@@ -1,10 +1,12 @@
-import { useProfile, useQuery } from '@feltnight/state';
-import { Anchor, AppShell, Box, Burger, Group } from '@mantine/core';
+import { groupReportsByMessage } from '@feltnight/domain';
+import { useProfile, useQuery, useUnreadLabel } from '@feltnight/state';
+import { AppShell, Box, Burger, Group, VisuallyHidden } from '@mantine/core';
 import { useDisclosure, useMediaQuery } from '@mantine/hooks';
 import {
   mdiAccountGroup,
   mdiCardsPlaying,
   mdiCog,
+  mdiFlag,
   mdiForum,
   mdiPodiumGold,
   mdiSwapVertical,
@@ -13,8 +15,7 @@ import {
   mdiViewDashboard,
 } from '@mdi/js';
 import { Link, NavLink, Outlet } from 'react-router';
-import { Badge, Icon, OfflineBar, PlayerLabel, Wordmark } from '../components/index.js';
-import { useUnreadLabel } from '../features/chat/useUnreadLabel.js';
+import { Badge, Icon, LegalLinks, OfflineBar, PlayerLabel, Wordmark } from '../components/index.js';
 import { CommandQueueProvider } from '../features/control/queue/CommandQueueProvider.jsx';
 import { buildClubPath, useClub } from './clubContext.js';
 import classes from './ClubShell.module.css';
@@ -32,11 +33,36 @@ const SECTIONS = [
   { segments: ['settings'], label: 'Club settings', icon: mdiCog },
 ];
 
+/** Returns the count of reported messages if there are any, or else the unread count. */
+function useMessagesBadge(clubId) {
+  const unreadLabel = useUnreadLabel(clubId);
+  const reports = useQuery('messageReports', { clubId }).data ?? [];
+  const reportedCount = groupReportsByMessage(reports).length;
+  if (reportedCount === 0) return { count: unreadLabel, description: 'unread' };
+  return { count: reportedCount, description: 'reported', icon: mdiFlag };
+}
+
+function SectionBadge({ count, description, icon }) {
+  if (!count) return null;
+  return (
+    <Badge
+      tone="live"
+      ml="auto"
+      title={`${count} ${description}`}
+      leftSection={icon && <Icon path={icon} size={13} />}
+    >
+      {count}
+      <VisuallyHidden> {description}</VisuallyHidden>
+    </Badge>
+  );
+}
+
 function SectionLinks({ onNavigate }) {
   const clubId = useClub().id;
+  const requestCount = useQuery('pendingMemberships', { clubId }).data?.length;
   const badges = {
-    Members: useQuery('pendingMemberships', { clubId }).data?.length,
-    Messages: useUnreadLabel(clubId),
+    Members: { count: requestCount, description: 'waiting' },
+    Messages: useMessagesBadge(clubId),
   };
   return SECTIONS.map(({ segments, label, icon }) => (
     <NavLink
@@ -48,11 +74,7 @@ function SectionLinks({ onNavigate }) {
     >
       <Icon path={icon} size={20} />
       {label}
-      {Boolean(badges[label]) && (
-        <Badge tone="live" ml="auto">
-          {badges[label]}
-        </Badge>
-      )}
+      <SectionBadge {...badges[label]} />
     </NavLink>
   ));
 }
@@ -64,14 +86,7 @@ function AccountLinks() {
       <Link to="/account" className={classes.link}>
         <PlayerLabel displayName={displayName} detail="Account" c="var(--color-text)" />
       </Link>
-      <Group gap="sm" px="sm" pt="xs">
-        <Anchor component={Link} to="/privacy" size="xs" c="dimmed">
-          Privacy
-        </Anchor>
-        <Anchor component={Link} to="/terms" size="xs" c="dimmed">
-          Terms
-        </Anchor>
-      </Group>
+      <LegalLinks size="xs" gap="sm" px="sm" pt="xs" />
     </Box>
   );
 }
@@ -85,6 +100,9 @@ export function ClubShell() {
       navbar={{ width: 228, breakpoint: 'md', collapsed: { mobile: !isMenuOpen } }}
       padding={{ base: 'sm', md: 24 }}
     >
+      <a href="#content" className={classes.skipLink}>
+        Skip to content
+      </a>
       {isNarrow && (
         <AppShell.Header>
           <Group h="100%" px="sm" justify="space-between">
@@ -109,7 +127,7 @@ export function ClubShell() {
         <SectionLinks onNavigate={menu.close} />
         <AccountLinks />
       </AppShell.Navbar>
-      <AppShell.Main>
+      <AppShell.Main id="content" tabIndex={-1} className={classes.main}>
         <Box maw={1400} mx="auto">
           <OfflineBar mb="sm" />
           <CommandQueueProvider>

@@ -25,3 +25,23 @@
   overflow-y: auto;
   border-color: var(--color-border);
 }
+
+.main {
+  outline: none;
+}
+
+.skipLink {
+  position: fixed;
+  z-index: 300;
+  top: 8px;
+  left: 8px;
+  padding: 12px 18px;
+  border-radius: var(--mantine-radius-md);
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+  font-weight: 700;
+}
+
+.skipLink:not(:focus) {
+  translate: 0 -200%;
+}

@@ -3,21 +3,19 @@ import { Button } from '@mantine/core';
 import { mdiAlertCircle, mdiMapMarkerQuestion } from '@mdi/js';
 import { useDispatch } from 'react-redux';
 import { Link } from 'react-router';
-import { CenteredPage, EmptyState } from '../components/index.js';
+import { MessagePage } from '../components/index.js';
 
 export function NotFoundPage() {
   return (
-    <CenteredPage>
-      <EmptyState
-        icon={mdiMapMarkerQuestion}
-        title="Page not found"
-        message="This address doesn't lead anywhere in Feltnight."
-      >
-        <Button component={Link} to="/">
-          Go to my clubs
-        </Button>
-      </EmptyState>
-    </CenteredPage>
+    <MessagePage
+      icon={mdiMapMarkerQuestion}
+      title="Page not found"
+      message="This address doesn't lead anywhere in Feltnight."
+    >
+      <Button component={Link} to="/">
+        Go to my clubs
+      </Button>
+    </MessagePage>
   );
 }
 
@@ -33,14 +31,15 @@ export function RecoveryPage() {
   }
 
   return (
-    <CenteredPage>
-      <EmptyState
-        icon={mdiAlertCircle}
-        title="Misdeal"
-        message="Something went wrong on this page. Your club's data is safe."
-      >
-        <Button onClick={reloadPage}>Reload</Button>
-      </EmptyState>
-    </CenteredPage>
+    <MessagePage
+      icon={mdiAlertCircle}
+      title="Something went wrong"
+      message="This page couldn't be shown. Your club's data is safe."
+    >
+      <Button onClick={reloadPage}>Reload</Button>
+      <Button component="a" href="/" variant="default">
+        Go to my clubs
+      </Button>
+    </MessagePage>
   );
 }

@@ -2,7 +2,7 @@ import { isOrganiser } from '@feltnight/domain';
 import { useMemberships } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { Link, Navigate } from 'react-router';
-import { CenteredPage, EmptyState, QueryState } from '../components/index.js';
+import { MessagePage, PendingQueryPage } from '../components/index.js';
 import { buildClubPath } from './clubContext.js';
 import { getLastClubId } from './lastClub.js';
 
@@ -12,23 +12,18 @@ export function StartPage() {
   const clubIds = memberships.activeMemberships.filter(isOrganiser).map(({ clubId }) => clubId);
   const clubId = clubIds.includes(getLastClubId()) ? getLastClubId() : clubIds[0];
   if (clubId) return <Navigate to={buildClubPath(clubId)} replace />;
+  if (!memberships.data) return <PendingQueryPage query={memberships} />;
   return (
-    <CenteredPage width={640}>
-      <QueryState query={memberships}>
-        {() => (
-          <EmptyState
-            title="Start your club"
-            message="Set up a club, invite your players and run your first night. Players join in the Feltnight app."
-          >
-            <Button component={Link} to="/clubs/new">
-              Create a club
-            </Button>
-            <Button component={Link} to="/account" variant="default">
-              Account
-            </Button>
-          </EmptyState>
-        )}
-      </QueryState>
-    </CenteredPage>
+    <MessagePage
+      title="Start your club"
+      message="Set up a club, invite your players and run your first night. Players join in the Feltnight app."
+    >
+      <Button component={Link} to="/clubs/new">
+        Create a club
+      </Button>
+      <Button component={Link} to="/account" variant="default">
+        Account
+      </Button>
+    </MessagePage>
   );
 }

@@ -11,6 +11,7 @@ import { resultRoutes } from '../features/results/routes.js';
 import { ClubGate } from './ClubGate.jsx';
 import { ClubShell } from './ClubShell.jsx';
 import { NotFoundPage, RecoveryPage } from './ErrorPages.jsx';
+import { RootLayout } from './RootLayout.jsx';
 import { StartPage } from './StartPage.jsx';
 
 /**
@@ -47,6 +48,7 @@ const clubRoute = {
 
 export const routes = [
   {
+    Component: RootLayout,
     ErrorBoundary: RecoveryPage,
     HydrateFallback: () => null,
     children: [

@@ -1,8 +1,9 @@
 import { RefusalError } from '@feltnight/domain';
-import { screen } from '@testing-library/react';
+import { screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
-import { expect, test, vi } from 'vitest';
-import { renderConsole } from '../../../testing/renderConsole.jsx';
+import { describe, expect, test, vi } from 'vitest';
+import { renderConsole, USER } from '../../../testing/renderConsole.jsx';
+import { createEntryStore } from '../control/queue/createEntryStore.js';
 
 test('saves a new name', async () => {
   const { api } = await renderConsole({ path: '/account', api: { updateDisplayName: vi.fn() } });
@@ -21,6 +22,34 @@ test('signs out', async () => {
   await renderConsole({ path: '/account', api: { signOut: vi.fn() } });
   await userEvent.click(await screen.findByRole('button', { name: 'Sign out' }));
   expect(await screen.findByLabelText('Password')).toBeInTheDocument();
+});
+
+describe('signing out with an unsent knockout', () => {
+  async function requestSignOut() {
+    const store = createEntryStore(localStorage, USER.id);
+    const entry = {
+      commandId: 'command-1',
+      command: { type: 'recordKnockout' },
+      status: 'pending',
+    };
+    store.saveEntry(entry, { isPersistent: true });
+    await renderConsole({ path: '/account', api: { signOut: vi.fn() } });
+    await userEvent.click(await screen.findByRole('button', { name: 'Sign out' }));
+  }
+
+  const listEntries = () => createEntryStore(localStorage, USER.id).getEntries();
+
+  test('keeps the command when the organiser stays', async () => {
+    await requestSignOut();
+    await userEvent.click(await screen.findByRole('button', { name: 'Stay signed in' }));
+    expect(listEntries()).toHaveLength(1);
+  });
+
+  test('erases the command once confirmed', async () => {
+    await requestSignOut();
+    await userEvent.click(await screen.findByRole('button', { name: 'Sign out anyway' }));
+    await waitFor(() => expect(listEntries()).toEqual([]));
+  });
 });
 
 test('offers a link to confirm a deletion after an old sign-in', async () => {

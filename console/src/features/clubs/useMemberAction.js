@@ -1,4 +1,4 @@
-import { requestConfirmation, showError, showSuccess } from '../../components/index.js';
+import { requestConfirmation, showOutcome } from '../../components/index.js';
 import { useClubOperation } from '../../navigation/clubContext.js';
 
 // By operation name. `describeConfirmation` and `describeSuccess` take the member's display name.
@@ -51,9 +51,8 @@ export function useMemberAction(operation, { userId, displayName }) {
   async function executeAction() {
     const confirmation = describeConfirmation?.(displayName);
     if (confirmation && !(await requestConfirmation(confirmation))) return;
-    const { isSuccess, error } = await request.execute({ memberId: userId });
-    if (isSuccess) showSuccess(describeSuccess(displayName));
-    if (error) showError(error);
+    const outcome = await request.execute({ memberId: userId });
+    showOutcome(outcome, describeSuccess(displayName));
   }
 
   return { execute: executeAction, isPending: request.isPending };

@@ -1,9 +1,9 @@
 import { formatDate, isInProgress } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { useNavigate } from 'react-router';
-import { requestConfirmation, showError, showSuccess } from '../../components/index.js';
+import { requestConfirmation, showOutcome } from '../../components/index.js';
+import { useDocumentId } from '../../hooks/useDocumentId.js';
 import { buildClubPath, useClubOperation } from '../../navigation/clubContext.js';
-import { useDocumentId } from './useDocumentId.js';
 
 function describeCancellation(tournament) {
   if (tournament.state === 'draft') return 'It moves to the cancelled list.';
@@ -29,21 +29,20 @@ export function useTournamentActions(tournament) {
 
   async function confirmAndExecute(request, successMessage, confirmation) {
     if (!(await requestConfirmation(confirmation))) return false;
-    const { isSuccess, error } = await request.execute({ tournamentId });
-    if (isSuccess) showSuccess(successMessage);
-    if (error) showError(error);
-    return isSuccess;
+    const outcome = await request.execute({ tournamentId });
+    showOutcome(outcome, successMessage);
+    return outcome.isSuccess;
   }
 
   const publishDraft = () =>
-    confirmAndExecute(publishRequest, `${title} published`, {
+    confirmAndExecute(publishRequest, `${title} published.`, {
       title: `Publish ${title}?`,
       message: `Members are notified, and can register until ${formatDate(startsAt, 'dateTime')}.`,
       confirmLabel: 'Publish',
     });
 
   const cancelTournament = () =>
-    confirmAndExecute(cancelRequest, `${title} cancelled`, {
+    confirmAndExecute(cancelRequest, `${title} cancelled.`, {
       title: `Cancel ${title}?`,
       message: `${describeCancellation(tournament)} This can't be undone.`,
       confirmLabel: 'Cancel tournament',
@@ -52,7 +51,7 @@ export function useTournamentActions(tournament) {
     });
 
   async function deleteDraft() {
-    const isDeleted = await confirmAndExecute(deleteRequest, `${title} deleted`, {
+    const isDeleted = await confirmAndExecute(deleteRequest, `${title} deleted.`, {
       title: `Delete the draft ${title}?`,
       message: "No player has seen it. This can't be undone.",
       confirmLabel: 'Delete draft',

@@ -1,7 +1,7 @@
 import { describeSentMagicLink } from '@feltnight/domain';
 import { useMagicLinkRequest, useUser } from '@feltnight/state';
 import { Button } from '@mantine/core';
-import { showError, showSuccess } from '../../../components/index.js';
+import { showOutcome } from '../../../components/index.js';
 
 /** Mails a link for `purpose` to the user's own address. */
 export function MagicLinkButton({ purpose, ...props }) {
@@ -9,9 +9,8 @@ export function MagicLinkButton({ purpose, ...props }) {
   const request = useMagicLinkRequest();
 
   async function sendLink() {
-    const { isSuccess, error } = await request.execute({ email, purpose, returnPath: '/account' });
-    if (isSuccess) showSuccess(describeSentMagicLink(email));
-    else if (error) showError(error);
+    const outcome = await request.execute({ email, purpose, returnPath: '/account' });
+    showOutcome(outcome, describeSentMagicLink(email));
   }
 
   return <Button variant="default" loading={request.isPending} onClick={sendLink} {...props} />;

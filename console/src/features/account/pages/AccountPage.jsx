@@ -1,8 +1,9 @@
-import { useProfile, useSignOut, useUser } from '@feltnight/state';
+import { useProfile, useUser } from '@feltnight/state';
 import { Button, Group, SegmentedControl, Stack, Text, useMantineColorScheme } from '@mantine/core';
 import { mdiCheckDecagram, mdiLogout } from '@mdi/js';
 import { Link } from 'react-router';
 import { Avatar, Badge, CenteredPage, Icon, PageHeader, Panel } from '../../../components/index.js';
+import { useConfirmedSignOut } from '../../auth/signOutHooks.js';
 import { MagicLinkButton } from '../components/MagicLinkButton.jsx';
 import { NamePanel } from '../components/NamePanel.jsx';
 
@@ -62,7 +63,7 @@ function ThemePanel() {
 
 export function AccountPage() {
   const { displayName } = useProfile().data;
-  const signOut = useSignOut();
+  const signOut = useConfirmedSignOut();
   return (
     <CenteredPage width={620}>
       <div>

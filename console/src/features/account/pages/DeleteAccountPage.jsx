@@ -1,5 +1,5 @@
 import { ACCOUNT_DELETION_EFFECTS, reauthenticationSchema } from '@feltnight/domain';
-import { useAccountDeletion, useSignOut, useUser } from '@feltnight/state';
+import { useAccountDeletion, useUser } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { mdiAccountOff, mdiCrown, mdiExitRun, mdiHistory } from '@mdi/js';
@@ -15,6 +15,7 @@ import {
   showSuccess,
 } from '../../../components/index.js';
 import { PasswordField } from '../../auth/components/AccountFields.jsx';
+import { useSignOutAndClearQueue } from '../../auth/signOutHooks.js';
 import { MagicLinkButton } from '../components/MagicLinkButton.jsx';
 
 const EFFECT_ICONS = {
@@ -53,7 +54,7 @@ function ReauthenticationPanel({ deletion }) {
 export function DeleteAccountPage() {
   const { email } = useUser();
   const navigate = useNavigate();
-  const signOut = useSignOut();
+  const signOut = useSignOutAndClearQueue();
   const deletion = useAccountDeletion(async () => {
     await signOut();
     navigate('/', { replace: true });

@@ -12,6 +12,7 @@ import { mdiCellphone, mdiMonitor } from '@mdi/js';
 import { useState } from 'react';
 import { Link, useLocation, useNavigate } from 'react-router';
 import { Banner, ErrorBanner, Icon, showSuccess } from '../../../components/index.js';
+import { APP_SCHEME } from '../../../navigation/appLinks.js';
 import { AuthFrame } from '../components/AuthFrame.jsx';
 import { NewPasswordPage } from './NewPasswordPage.jsx';
 
@@ -63,7 +64,7 @@ function LinkExchange({ token }) {
       <Stack gap="sm">
         <Button
           component="a"
-          href={buildMagicLinkUrl('feltnight://', token)}
+          href={buildMagicLinkUrl(APP_SCHEME, token)}
           leftSection={<Icon path={mdiCellphone} />}
         >
           Continue in the app

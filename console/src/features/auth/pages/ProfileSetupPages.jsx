@@ -1,15 +1,16 @@
 import { profileNameSchema } from '@feltnight/domain';
-import { useApi, useProfile, useRequest, useSignOut } from '@feltnight/state';
+import { useApi, useProfile, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Stack } from '@mantine/core';
 import { useForm } from 'react-hook-form';
-import { CenteredPage, ErrorBanner, ErrorState, SkeletonRows } from '../../../components/index.js';
+import { ErrorBanner, PendingQueryPage } from '../../../components/index.js';
 import { NameField } from '../components/AccountFields.jsx';
 import { AuthFrame } from '../components/AuthFrame.jsx';
+import { useConfirmedSignOut } from '../signOutHooks.js';
 
 function SignOutButton() {
   return (
-    <Button variant="subtle" onClick={useSignOut()}>
+    <Button variant="subtle" onClick={useConfirmedSignOut()}>
       Sign out
     </Button>
   );
@@ -41,11 +42,9 @@ export function ChooseNamePage() {
 }
 
 export function ProfileLoadingPage() {
-  const { error, retry } = useProfile();
   return (
-    <CenteredPage>
-      {error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonRows />}
-      {error && <SignOutButton />}
-    </CenteredPage>
+    <PendingQueryPage query={useProfile()}>
+      <SignOutButton />
+    </PendingQueryPage>
   );
 }

@@ -1,15 +1,31 @@
 import { createAccountSchema, signInSchema } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Stack, Tabs, Text } from '@mantine/core';
+import { Button, Divider, Stack, Tabs, Text } from '@mantine/core';
 import { mdiEmailFastOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useLocation } from 'react-router';
 import { ErrorBanner, Icon } from '../../../components/index.js';
+import { isAppPath } from '../../../navigation/appLinks.js';
+import { OpenInAppButton } from '../../../navigation/OpenInAppButton.jsx';
 import { EmailField, NameField, PasswordField } from '../components/AccountFields.jsx';
 import { AuthFrame } from '../components/AuthFrame.jsx';
 import classes from '../components/AuthFrame.module.css';
 import { RequestLinkPage } from './RequestLinkPage.jsx';
+
+/** Offers the app to a player who followed a shared link. Renders nothing on other paths. */
+function PlayerNotice() {
+  const { pathname } = useLocation();
+  if (!isAppPath(pathname)) return null;
+  return (
+    <Stack gap="xs">
+      <Text ta="center">Here to play? Register and follow the clock in the app.</Text>
+      <OpenInAppButton pathname={pathname} />
+      <Divider mt="xs" label="Organisers sign in here" />
+    </Stack>
+  );
+}
 
 export function SignInPage() {
   const api = useApi();
@@ -43,6 +59,7 @@ export function SignInPage() {
       message="Plan your tournaments, run the clock and keep the standings."
       error={request.error}
     >
+      <PlayerNotice />
       <Tabs
         variant="pills"
         value={mode}

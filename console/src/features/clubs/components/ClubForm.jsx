@@ -1,18 +1,18 @@
-import { clubSchema, CURRENCIES, NEARBY_RADIUS_KM } from '@feltnight/domain';
+import { clubSchema, NEARBY_RADIUS_KM } from '@feltnight/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Group, Select, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Button, Select, SimpleGrid, Stack, Text } from '@mantine/core';
 import { mdiEarth, mdiLock } from '@mdi/js';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   Banner,
-  ErrorBanner,
+  CURRENCY_OPTIONS,
+  FormActions,
   FormField,
   Panel,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
 import { ChoiceCards } from './ChoiceCards.jsx';
-import classes from './ClubForm.module.css';
 import { LocationFields } from './LocationFields.jsx';
 import { PointsFields } from './PointsFields.jsx';
 
@@ -30,10 +30,7 @@ const VISIBILITY_OPTIONS = [
     description: `Listed for players within ${NEARBY_RADIUS_KM} km.`,
   },
 ];
-const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
-  value: code,
-  label: `${code} · ${name}`,
-}));
+
 const SELECT_PROPS = {
   component: Select,
   searchable: true,
@@ -94,7 +91,7 @@ export function ClubForm({ values, request, submitLabel, pointsDescription, onSa
   }
 
   return (
-    <Stack component="form" noValidate onSubmit={form.handleSubmit(saveClub)}>
+    <form noValidate onSubmit={form.handleSubmit(saveClub)}>
       <SimpleGrid cols={{ base: 1, lg: 2 }} style={{ alignItems: 'start' }}>
         <Stack>
           <Panel title="Club">
@@ -132,8 +129,7 @@ export function ClubForm({ values, request, submitLabel, pointsDescription, onSa
           </Stack>
         </Panel>
       </SimpleGrid>
-      <Group justify="flex-end" className={classes.actions}>
-        <ErrorBanner error={request.error} flex="1 1 260px" />
+      <FormActions error={request.error}>
         {formState.isDirty && (
           <Text size="sm" c="dimmed">
             Not saved yet
@@ -142,7 +138,7 @@ export function ClubForm({ values, request, submitLabel, pointsDescription, onSa
         <Button type="submit" loading={request.isPending}>
           {submitLabel}
         </Button>
-      </Group>
-    </Stack>
+      </FormActions>
+    </form>
   );
 }

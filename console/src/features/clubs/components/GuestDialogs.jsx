@@ -6,9 +6,9 @@ import {
 } from '@feltnight/domain';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Group, Modal, Select, Stack, Text } from '@mantine/core';
+import { Button, Modal, Select, Stack, Text } from '@mantine/core';
 import { useForm } from 'react-hook-form';
-import { ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
+import { DialogActions, ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 
 // Both operations rewrite every result that the guest appears in.
@@ -47,14 +47,11 @@ function GuestDialog({
       <Stack component="form" noValidate onSubmit={form.handleSubmit(submitValues)}>
         {children}
         <ErrorBanner error={request.error} />
-        <Group justify="flex-end" gap="xs">
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
+        <DialogActions onCancel={onClose}>
           <Button type="submit" loading={request.isPending}>
             {submitLabel}
           </Button>
-        </Group>
+        </DialogActions>
       </Stack>
     </Modal>
   );

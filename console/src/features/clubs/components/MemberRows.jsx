@@ -1,9 +1,8 @@
 import { formatDate, isOrganiser } from '@feltnight/domain';
 import { useUser } from '@feltnight/state';
-import { ActionIcon, Button, Menu } from '@mantine/core';
-import { mdiAccountArrowDown, mdiAccountOff, mdiDotsHorizontal, mdiShieldAccount } from '@mdi/js';
-import { Badge, Icon } from '../../../components/index.js';
-import { getColor } from '../../../theme/theme.js';
+import { Button } from '@mantine/core';
+import { mdiAccountArrowDown, mdiAccountOff, mdiShieldAccount } from '@mdi/js';
+import { ActionMenu, ActionMenuItem, Badge } from '../../../components/index.js';
 import { useMemberAction } from '../useMemberAction.js';
 import { PersonRow } from './PersonList.jsx';
 
@@ -65,35 +64,22 @@ export function ActiveMemberRow({ person }) {
       detail={`${isOwn ? 'You · ' : ''}Joined ${formatDate(joinedAt)}`}
     >
       {hasOrganiserRole && <Badge>Organiser</Badge>}
-      <Menu position="bottom-end">
-        <Menu.Target>
-          <ActionIcon
-            aria-label={`Manage ${displayName}`}
-            loading={roleChange.isPending || removal.isPending}
-          >
-            <Icon path={mdiDotsHorizontal} size={20} />
-          </ActionIcon>
-        </Menu.Target>
-        <Menu.Dropdown>
-          <Menu.Item
-            mih={44}
-            leftSection={<Icon path={hasOrganiserRole ? mdiAccountArrowDown : mdiShieldAccount} />}
-            onClick={roleChange.execute}
-          >
-            {hasOrganiserRole ? 'Make player' : 'Make organiser'}
-          </Menu.Item>
-          {!isOwn && (
-            <Menu.Item
-              mih={44}
-              c={getColor('danger')}
-              leftSection={<Icon path={mdiAccountOff} />}
-              onClick={removal.execute}
-            >
-              Remove from club
-            </Menu.Item>
-          )}
-        </Menu.Dropdown>
-      </Menu>
+      <ActionMenu
+        label={`Manage ${displayName}`}
+        isLoading={roleChange.isPending || removal.isPending}
+      >
+        <ActionMenuItem
+          icon={hasOrganiserRole ? mdiAccountArrowDown : mdiShieldAccount}
+          onClick={roleChange.execute}
+        >
+          {hasOrganiserRole ? 'Make player' : 'Make organiser'}
+        </ActionMenuItem>
+        {!isOwn && (
+          <ActionMenuItem icon={mdiAccountOff} isDestructive onClick={removal.execute}>
+            Remove from club
+          </ActionMenuItem>
+        )}
+      </ActionMenu>
     </PersonRow>
   );
 }

@@ -1,9 +1,10 @@
 import { joinCodeFormSchema, normalizeJoinCode } from '@feltnight/domain';
-import { Button, List, Stack, Text, Title, VisuallyHidden } from '@mantine/core';
+import { Button, List, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { mdiCellphone, mdiKeyRemove } from '@mdi/js';
 import { useParams } from 'react-router';
 import { CenteredPage, EmptyState, Icon, Panel } from '../../../components/index.js';
+import { buildAppUrl } from '../../../navigation/appLinks.js';
 import { InvitationCard } from '../components/InvitationCard.jsx';
 
 function InvitationSteps({ joinCode }) {
@@ -21,7 +22,7 @@ function InvitationSteps({ joinCode }) {
         <InvitationCard joinCode={joinCode} />
         <Button
           component="a"
-          href={`feltnight://join/${joinCode}`}
+          href={buildAppUrl(`/join/${joinCode}`)}
           leftSection={<Icon path={mdiCellphone} />}
         >
           Continue in the app
@@ -50,14 +51,12 @@ export function JoinPage() {
       {joinCodeFormSchema.isValidSync({ joinCode }) ? (
         <InvitationSteps joinCode={joinCode} />
       ) : (
-        <>
-          <VisuallyHidden component="h1">Invitation</VisuallyHidden>
-          <EmptyState
-            icon={mdiKeyRemove}
-            title="This link is incomplete"
-            message="Ask whoever invited you to send it again, or to tell you the club's code."
-          />
-        </>
+        <EmptyState
+          titleOrder={1}
+          icon={mdiKeyRemove}
+          title="This link is incomplete"
+          message="Ask whoever invited you to send it again, or to tell you the club's code."
+        />
       )}
     </CenteredPage>
   );

@@ -2,13 +2,14 @@ import { useApi, useMemberships, useRequest } from '@feltnight/state';
 import { useState } from 'react';
 import { Navigate } from 'react-router';
 import { CenteredPage, PageHeader, SkeletonRows } from '../../../components/index.js';
+import { useDocumentId } from '../../../hooks/useDocumentId.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { buildNewClubValues } from '../clubFormValues.js';
 import { ClubForm } from '../components/ClubForm.jsx';
 
 export function NewClubPage() {
   const api = useApi();
-  const [clubId] = useState(api.generateId);
+  const clubId = useDocumentId();
   const [values] = useState(buildNewClubValues);
   const [isCreated, setIsCreated] = useState(false);
   const request = useRequest((settings) =>

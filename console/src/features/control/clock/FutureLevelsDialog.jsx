@@ -5,9 +5,13 @@ import { Button, Modal, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { array, object } from 'yup';
-import { Banner, requestConfirmation, showSuccess } from '../../../components/index.js';
+import {
+  Banner,
+  DialogActions,
+  requestDiscardConfirmation,
+  showSuccess,
+} from '../../../components/index.js';
 import { LevelsEditor } from '../../structures/components/LevelsEditor.jsx';
-import { DialogActions } from '../components/DialogActions.jsx';
 import { useControl } from '../hooks/controlContext.js';
 
 // The command checks the rules of the whole structure, which includes the levels already played.
@@ -41,12 +45,9 @@ export function FutureLevelsDialog({ onClose }) {
   async function requestClose() {
     const isConfirmed =
       !isDirty ||
-      (await requestConfirmation({
+      (await requestDiscardConfirmation({
         title: 'Close without saving?',
         message: 'Your changes to the later levels will be lost.',
-        confirmLabel: 'Discard changes',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
       }));
     if (isConfirmed) onClose();
   }

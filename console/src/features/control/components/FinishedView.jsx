@@ -1,23 +1,14 @@
-import { formatBuyInTotal, formatOrdinal, formatPoints, sumBy } from '@feltnight/domain';
+import { formatBuyInTotal, formatPoints, sumBy } from '@feltnight/domain';
 import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { mdiCrown } from '@mdi/js';
 import { Link } from 'react-router';
-import {
-  Avatar,
-  Icon,
-  Panel,
-  PlayerLabel,
-  requestConfirmation,
-  StatTile,
-} from '../../../components/index.js';
+import { Avatar, Icon, Panel, requestConfirmation, StatTile } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
+import { TopFinishersPanel } from '../../results/components/TopFinishersPanel.jsx';
 import { useControl } from '../hooks/controlContext.js';
 import { ControlHeader } from './ControlHeader.jsx';
 import { LatestEventsPanel } from './LatestEventsPanel.jsx';
-import classes from './Rows.module.css';
-
-const LISTED_RESULT_COUNT = 5;
 
 function WinnerPanel() {
   const { tournament, undoableEvents, isConnected, sendCommand } = useControl();
@@ -64,26 +55,6 @@ function WinnerPanel() {
   );
 }
 
-function TopResultsPanel({ results }) {
-  return (
-    <Panel title="Top finishers" pb="xs">
-      <ol className={classes.list}>
-        {results.slice(0, LISTED_RESULT_COUNT).map((result) => (
-          <li key={result.playerId} className={classes.row}>
-            <Text w={36} flex="none" c="dimmed" fw={600}>
-              {formatOrdinal(result.finishPosition)}
-            </Text>
-            <PlayerLabel displayName={result.displayName} flex={1} />
-            <Text fw={700} className="tabular">
-              {formatPoints(result.points)}
-            </Text>
-          </li>
-        ))}
-      </ol>
-    </Panel>
-  );
-}
-
 export function FinishedView() {
   const { tournament } = useControl();
   const buyInCount = sumBy(tournament.results, ({ buyIns }) => buyIns);
@@ -97,7 +68,7 @@ export function FinishedView() {
           <StatTile label="Buy-ins" value={formatBuyInTotal(tournament, buyInCount)} />
         </SimpleGrid>
         <SimpleGrid cols={{ base: 1, sm: 2 }}>
-          <TopResultsPanel results={tournament.results} />
+          <TopFinishersPanel results={tournament.results} />
           <LatestEventsPanel />
         </SimpleGrid>
       </Stack>

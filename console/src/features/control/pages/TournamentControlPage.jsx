@@ -1,8 +1,9 @@
 import { combineQueries, useApi, useIsOnline, useQuery } from '@feltnight/state';
 import { useEffect } from 'react';
 import { useParams } from 'react-router';
-import { QueryState } from '../../../components/index.js';
-import { useClub } from '../../../navigation/clubContext.js';
+import { NotFoundState, QueryState } from '../../../components/index.js';
+import { useClubTournament } from '../../../hooks/useClubTournament.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import classes from '../components/ControlLayout.module.css';
 import { EVENT_PAGE_SIZE } from '../components/EventLog.jsx';
 import { FinishedView } from '../components/FinishedView.jsx';
@@ -44,19 +45,19 @@ function useCommandWarmUp() {
 export function TournamentControlPage() {
   const { tournamentId } = useParams();
   const params = { clubId: useClub().id, tournamentId };
-  const query = combineQueries(
-    useQuery('tournament', { tournamentId }),
-    useQuery('registrations', params),
-  );
+  const query = combineQueries(useClubTournament(tournamentId), useQuery('registrations', params));
   const eventsQuery = useQuery('tournamentEvents', { ...params, maxCount: EVENT_PAGE_SIZE });
   useCommandWarmUp();
   return (
     <QueryState query={query} skeletonHeights={[44, 150, 84, 420]}>
       {([tournament]) =>
-        tournament?.clubId === params.clubId ? (
+        tournament ? (
           <TournamentControl key={tournament.id} query={query} eventsQuery={eventsQuery} />
         ) : (
-          <UnavailableView tournament={null} />
+          <NotFoundState
+            subject="Tournament"
+            listPath={buildClubPath(params.clubId, 'tournaments')}
+          />
         )
       }
     </QueryState>

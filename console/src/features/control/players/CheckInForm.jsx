@@ -1,9 +1,8 @@
 import { formatCount, LIMITS, sortByDisplayName } from '@feltnight/domain';
 import { Button, Checkbox, SimpleGrid, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
-import { Banner } from '../../../components/index.js';
+import { Banner, DialogActions } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
-import { DialogActions } from '../components/DialogActions.jsx';
 import { useControl } from '../hooks/controlContext.js';
 
 export function CheckInForm({ players, onCancel }) {

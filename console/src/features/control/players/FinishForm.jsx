@@ -1,8 +1,7 @@
 import { formatOrdinal, listRemainingPlayers } from '@feltnight/domain';
 import { Button, Text, UnstyledButton } from '@mantine/core';
 import { useState } from 'react';
-import { Badge, PlayerLabel } from '../../../components/index.js';
-import { DialogActions } from '../components/DialogActions.jsx';
+import { Badge, DialogActions, PlayerLabel } from '../../../components/index.js';
 import classes from '../components/Rows.module.css';
 import { useControl } from '../hooks/controlContext.js';
 

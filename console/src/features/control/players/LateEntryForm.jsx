@@ -2,6 +2,7 @@ import {
   displayNameSchema,
   formatSeat,
   listEntrants,
+  searchMembers,
   sortByDisplayName,
   validateInput,
 } from '@feltnight/domain';
@@ -18,7 +19,7 @@ import {
 } from '../../../components/index.js';
 import classes from '../components/Rows.module.css';
 import { useControl } from '../hooks/controlContext.js';
-import { filterByName, findByName } from './filterByName.js';
+import { findByName } from './findByName.js';
 
 function listClubPlayers([memberships, guests]) {
   return sortByDisplayName([
@@ -77,7 +78,7 @@ export function LateEntryForm({ onAdded }) {
 
   const entrants = listEntrants(registrations);
   const clubPlayers = listClubPlayers(query.data ?? [[], []]);
-  const candidates = filterByName(clubPlayers, name).filter(({ playerId }) =>
+  const candidates = searchMembers(clubPlayers, name).filter(({ playerId }) =>
     entrants.every((entrant) => entrant.playerId !== playerId),
   );
   const isNewName = name.trim() !== '' && Boolean(query.data) && !findByName(clubPlayers, name);

@@ -1,4 +1,9 @@
-import { listEliminatedPlayers, listEntrants, listRemainingPlayers } from '@feltnight/domain';
+import {
+  listEliminatedPlayers,
+  listEntrants,
+  listRemainingPlayers,
+  searchMembers,
+} from '@feltnight/domain';
 import { Button, Group, Modal, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiAccountPlus, mdiMagnify } from '@mdi/js';
@@ -7,7 +12,7 @@ import { Icon, Panel } from '../../../components/index.js';
 import rowClasses from '../components/Rows.module.css';
 import { useControl } from '../hooks/controlContext.js';
 import { useShortcuts } from '../hooks/useShortcuts.js';
-import { filterByName, findByName } from './filterByName.js';
+import { findByName } from './findByName.js';
 import { LateEntryForm } from './LateEntryForm.jsx';
 import { PlayerMenu } from './PlayerMenu.jsx';
 import { PlayerRow } from './PlayerRow.jsx';
@@ -49,7 +54,7 @@ export function PlayersPanel({ className }) {
   });
 
   const entrants = listEntrants(registrations);
-  const matches = filterByName(entrants, searchText);
+  const matches = searchMembers(entrants, searchText);
   const openPlayer = entrants.find(({ playerId }) => playerId === openPlayerId);
   const delayedPlayerIds = delayedEntries.map(({ command }) => command.playerId);
   const listProps = { delayedPlayerIds, actions, onOpen: setOpenPlayerId };

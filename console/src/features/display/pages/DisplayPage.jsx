@@ -4,6 +4,7 @@ import { Button } from '@mantine/core';
 import { useDocumentTitle, useIdle } from '@mantine/hooks';
 import { mdiAlertCircle, mdiCalendarRemove, mdiPencil } from '@mdi/js';
 import { useParams } from 'react-router';
+import { useClubTournament } from '../../../hooks/useClubTournament.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { ClockView } from '../components/ClockView.jsx';
 import { BlockedSoundHint, DisplayControls } from '../components/DisplayControls.jsx';
@@ -63,10 +64,10 @@ export function DisplayPage() {
   const { tournamentId } = useParams();
   const { id: clubId, name: clubName } = useClub();
   const query = combineQueries(
-    useQuery('tournament', { tournamentId }),
+    useClubTournament(tournamentId),
     useQuery('registrations', { clubId, tournamentId }),
   );
-  const tournament = query.data?.[0]?.clubId === clubId ? query.data[0] : null;
+  const tournament = query.data?.[0];
   const leagues = useQuery('leagues', tournament?.leagueId ? { clubId } : null);
   const league = leagues.data?.find(({ id }) => id === tournament.leagueId);
   const isConnected = useConnectionMonitor(query);

@@ -10,17 +10,17 @@ import { Box, Button, Group, Skeleton, Stack, Text, Title } from '@mantine/core'
 import { mdiDelete, mdiPencil, mdiPodiumGold } from '@mdi/js';
 import { Link } from 'react-router';
 import {
+  ActionMenu,
+  ActionMenuItem,
   Badge,
   Icon,
   Panel,
   PlayerLabel,
   requestConfirmation,
-  showError,
-  showSuccess,
+  showOutcome,
 } from '../../../components/index.js';
 import { buildClubPath, useClubOperation } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
-import { ActionMenu, ActionMenuItem } from '../../planning/components/ActionMenu.jsx';
 
 const PHASE_BADGES = {
   upcoming: { tone: 'accent', children: 'Upcoming' },
@@ -75,9 +75,8 @@ export function LeagueCard({ league, today, onEdit }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const { isSuccess, error } = await deleteRequest.execute({ leagueId: league.id });
-    if (isSuccess) showSuccess(`${league.name} deleted`);
-    if (error) showError(error);
+    const outcome = await deleteRequest.execute({ leagueId: league.id });
+    showOutcome(outcome, `${league.name} deleted.`);
   }
 
   return (

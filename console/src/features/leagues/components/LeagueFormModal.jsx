@@ -1,17 +1,18 @@
 import { addCalendarDays, leagueSchema } from '@feltnight/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Group, Modal, SimpleGrid, Stack } from '@mantine/core';
+import { Button, Modal, SimpleGrid, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import {
   Banner,
+  DialogActions,
   ErrorBanner,
   FormField,
   showSuccess,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
+import { useDocumentId } from '../../../hooks/useDocumentId.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
-import { useDocumentId } from '../../planning/useDocumentId.js';
 
 const DEFAULT_LENGTH_DAYS = 90;
 
@@ -35,7 +36,7 @@ export function LeagueFormModal({ league, today, onClose }) {
   async function saveLeague(values) {
     const { isSuccess } = await saveRequest.execute({ leagueId, ...values });
     if (!isSuccess) return;
-    showSuccess(`${values.name} saved`);
+    showSuccess(`${values.name} saved.`);
     onClose();
   }
 
@@ -67,14 +68,11 @@ export function LeagueFormModal({ league, today, onClose }) {
         />
         <ErrorBanner error={saveRequest.error} />
         {isDiscardRequested && <Banner tone="warning">Save or discard your changes.</Banner>}
-        <Group justify="flex-end" gap="xs" mt="xs">
-          <Button variant="default" onClick={onClose}>
-            {isDirty ? 'Discard' : 'Cancel'}
-          </Button>
+        <DialogActions cancelLabel={isDirty ? 'Discard' : 'Cancel'} onCancel={onClose}>
           <Button type="submit" loading={saveRequest.isPending}>
             Save league
           </Button>
-        </Group>
+        </DialogActions>
       </Stack>
     </Modal>
   );

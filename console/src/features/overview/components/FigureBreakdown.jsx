@@ -5,7 +5,7 @@ import {
   listLeagueFigures,
   listPlayerFigures,
   listTournamentFigures,
-  normalizeSearchText,
+  searchMembers,
 } from '@feltnight/domain';
 import { Anchor, SegmentedControl, Text, TextInput } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
@@ -99,9 +99,7 @@ function LeagueFigures({ tournaments, leagues, buyInColumns }) {
 function PlayerFigures({ tournaments, buyInColumns }) {
   const [searchText, setSearchText] = useState('');
   const players = useMemo(() => listPlayerFigures(tournaments), [tournaments]);
-  const rows = players.filter(({ displayName }) =>
-    normalizeSearchText(displayName).includes(normalizeSearchText(searchText)),
-  );
+  const rows = searchMembers(players, searchText);
   return (
     <>
       <TextInput

@@ -9,10 +9,9 @@ import {
 import { BarChart } from '@mantine/charts';
 import { ColorSwatch, Group, SegmentedControl } from '@mantine/core';
 import { useMemo, useState } from 'react';
-import { Panel } from '../../../components/index.js';
+import { ChartTooltip, Panel } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
-import { ChartTooltip } from '../../planning/components/ChartTooltip.jsx';
 
 const COUNT_SERIES = [
   { name: 'entrantCount', label: 'Entrants', color: getColor('primary') },

@@ -1,5 +1,6 @@
 import { NO_LEAGUE_FILTER } from '@feltnight/domain';
 import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
+import { listLeagueOptions } from '../../../components/index.js';
 
 export const EMPTY_FILTERS = { leagueId: '', fromDate: '', toDate: '' };
 
@@ -18,8 +19,7 @@ export function FigureFilters({ filters, leagues, onChange }) {
           label="League"
           w={{ base: '100%', sm: 200 }}
           data={[
-            { value: '', label: 'All tournaments' },
-            ...leagues.map(({ id, name }) => ({ value: id, label: name })),
+            ...listLeagueOptions(leagues, 'All tournaments'),
             { value: NO_LEAGUE_FILTER, label: 'No league' },
           ]}
         />

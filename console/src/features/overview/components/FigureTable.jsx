@@ -1,7 +1,7 @@
-import { Box, Group, Pagination, Table, Text, UnstyledButton } from '@mantine/core';
+import { Box, Group, Table, Text, UnstyledButton } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
 import { useState } from 'react';
-import { Icon } from '../../../components/index.js';
+import { Icon, PagedItems } from '../../../components/index.js';
 
 const PAGE_SIZE = 10;
 
@@ -42,77 +42,58 @@ function SortableHeader({ column: { label, visibleFrom }, direction, onClick }) 
  */
 export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
   const [sorting, setSorting] = useState({ label: null, isAscending: false });
-  const [requestedPage, setRequestedPage] = useState(1);
-  const pageCount = Math.ceil(rows.length / PAGE_SIZE);
-  const page = Math.min(requestedPage, pageCount);
   const sortedColumn = columns.find(({ label }) => label === sorting.label);
   const direction = sorting.isAscending ? 'ascending' : 'descending';
-  const pageRows = sortRows(rows, sortedColumn, sorting.isAscending).slice(
-    (page - 1) * PAGE_SIZE,
-    page * PAGE_SIZE,
-  );
+  const sortedRows = sortRows(rows, sortedColumn, sorting.isAscending);
 
   function sortByColumn(label) {
     setSorting({ label, isAscending: label === sorting.label && !sorting.isAscending });
-    setRequestedPage(1);
   }
 
   return (
-    <>
-      <Box style={{ overflowX: 'auto' }}>
-        <Table aria-label={`Figures by ${nameLabel.toLowerCase()}`} verticalSpacing={8}>
-          <Table.Thead>
-            <Table.Tr>
-              <Table.Th miw={150}>{nameLabel}</Table.Th>
-              {columns.map((column) => (
-                <SortableHeader
-                  key={column.label}
-                  column={column}
-                  direction={column === sortedColumn ? direction : undefined}
-                  onClick={() => sortByColumn(column.label)}
-                />
-              ))}
-            </Table.Tr>
-          </Table.Thead>
-          <Table.Tbody>
-            {pageRows.map((row) => (
-              <Table.Tr key={getKey(row)} h={54}>
-                <Table.Th scope="row" fw={400} maw={320}>
-                  {renderName(row)}
-                  <Text size="xs" c="dimmed" hiddenFrom="sm">
-                    {describeHiddenColumns(row, columns)}
-                  </Text>
-                </Table.Th>
-                {columns.map(({ label, formatValue, visibleFrom }) => (
-                  <Table.Td
-                    key={label}
-                    visibleFrom={visibleFrom}
-                    ta="right"
-                    fz="md"
-                    style={{ whiteSpace: 'nowrap' }}
-                  >
-                    {formatValue(row)}
-                  </Table.Td>
+    <PagedItems items={sortedRows} resetKey={sorting} pageSize={PAGE_SIZE}>
+      {(pageRows) => (
+        <Box style={{ overflowX: 'auto' }}>
+          <Table aria-label={`Figures by ${nameLabel.toLowerCase()}`} verticalSpacing={8}>
+            <Table.Thead>
+              <Table.Tr>
+                <Table.Th miw={150}>{nameLabel}</Table.Th>
+                {columns.map((column) => (
+                  <SortableHeader
+                    key={column.label}
+                    column={column}
+                    direction={column === sortedColumn ? direction : undefined}
+                    onClick={() => sortByColumn(column.label)}
+                  />
                 ))}
               </Table.Tr>
-            ))}
-          </Table.Tbody>
-        </Table>
-      </Box>
-      {pageCount > 1 && (
-        <Group justify="center" mt="sm">
-          <Pagination
-            total={pageCount}
-            value={page}
-            onChange={setRequestedPage}
-            size="lg"
-            gap={4}
-            siblings={0}
-            getControlProps={(control) => ({ 'aria-label': `Go to ${control} page` })}
-            getItemProps={(itemPage) => ({ 'aria-label': `Page ${itemPage}` })}
-          />
-        </Group>
+            </Table.Thead>
+            <Table.Tbody>
+              {pageRows.map((row) => (
+                <Table.Tr key={getKey(row)} h={54}>
+                  <Table.Th scope="row" fw={400} maw={320}>
+                    {renderName(row)}
+                    <Text size="xs" c="dimmed" hiddenFrom="sm">
+                      {describeHiddenColumns(row, columns)}
+                    </Text>
+                  </Table.Th>
+                  {columns.map(({ label, formatValue, visibleFrom }) => (
+                    <Table.Td
+                      key={label}
+                      visibleFrom={visibleFrom}
+                      ta="right"
+                      fz="md"
+                      style={{ whiteSpace: 'nowrap' }}
+                    >
+                      {formatValue(row)}
+                    </Table.Td>
+                  ))}
+                </Table.Tr>
+              ))}
+            </Table.Tbody>
+          </Table>
+        </Box>
       )}
-    </>
+    </PagedItems>
   );
 }

@@ -1,14 +1,7 @@
-import {
-  calculateBuyInFigures,
-  formatBuyInTotal,
-  formatCount,
-  formatOrdinal,
-  formatPoints,
-} from '@feltnight/domain';
-import { Group, SimpleGrid, Stack, Text } from '@mantine/core';
-import { Panel, PlayerLabel, StatTile } from '../../../components/index.js';
-
-const SHOWN_RESULT_COUNT = 5;
+import { calculateBuyInFigures, formatBuyInTotal, formatCount } from '@feltnight/domain';
+import { SimpleGrid, Stack } from '@mantine/core';
+import { StatTile } from '../../../components/index.js';
+import { TopFinishersPanel } from '../../results/components/TopFinishersPanel.jsx';
 
 /** The figures and top finishers of a finished tournament. */
 export function ResultSummary({ tournament }) {
@@ -23,21 +16,7 @@ export function ResultSummary({ tournament }) {
         />
         <StatTile label="Buy-ins" value={formatBuyInTotal(tournament, buyInCount)} />
       </SimpleGrid>
-      <Panel title="Top finishers">
-        <Stack gap="sm">
-          {tournament.results.slice(0, SHOWN_RESULT_COUNT).map((result) => (
-            <Group key={result.playerId} gap="sm" wrap="nowrap">
-              <Text w={32} flex="none" c="dimmed" fw={600}>
-                {formatOrdinal(result.finishPosition)}
-              </Text>
-              <PlayerLabel displayName={result.displayName} flex={1} />
-              <Text fw={700} flex="none" className="tabular">
-                {formatPoints(result.points)} pts
-              </Text>
-            </Group>
-          ))}
-        </Stack>
-      </Panel>
+      <TopFinishersPanel results={tournament.results} />
     </Stack>
   );
 }

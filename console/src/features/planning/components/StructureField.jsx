@@ -2,9 +2,9 @@ import { areLevelsEqual, describeStructureLength, STRUCTURE_PRESETS } from '@fel
 import { Button, NativeSelect, Stack, Text } from '@mantine/core';
 import { useController } from 'react-hook-form';
 import { Banner, ErrorBanner } from '../../../components/index.js';
+import { useDocumentId } from '../../../hooks/useDocumentId.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
 import { LevelTable } from '../../structures/components/LevelTable.jsx';
-import { useDocumentId } from '../useDocumentId.js';
 
 function PresetButton({ preset: { name, description, levels }, onAdded }) {
   const structureId = useDocumentId();

@@ -10,10 +10,9 @@ import {
   mdiSend,
 } from '@mdi/js';
 import { Link } from 'react-router';
-import { Icon } from '../../../components/index.js';
+import { ActionMenu, ActionMenuItem, Icon } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { useTournamentActions } from '../useTournamentActions.js';
-import { ActionMenu, ActionMenuItem } from './ActionMenu.jsx';
 
 function LinkButton({ icon, ...props }) {
   return <Button component={Link} leftSection={<Icon path={icon} />} {...props} />;

@@ -3,10 +3,9 @@ import { useQuery } from '@feltnight/state';
 import { Anchor, Center, Group, SimpleGrid, Text } from '@mantine/core';
 import { mdiCalendarClock, mdiMapMarker, mdiTableFurniture, mdiTrophy } from '@mdi/js';
 import { Link } from 'react-router';
-import { Icon, Panel, StatTile } from '../../../components/index.js';
+import { Icon, Panel, StatTile, StatTileRow } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
-import { StatTileRow } from './StatTileRow.jsx';
 
 function Detail({ icon, label, children }) {
   return (

@@ -1,14 +1,15 @@
-import { convertMillisToZonedTime, CURRENCIES, isValidCalendarDate } from '@feltnight/domain';
+import { convertMillisToZonedTime, isValidCalendarDate } from '@feltnight/domain';
 import { useServerTime } from '@feltnight/state';
 import { NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import { useWatch } from 'react-hook-form';
-import { Banner, FormField, Panel } from '../../../components/index.js';
+import {
+  Banner,
+  CURRENCY_OPTIONS,
+  FormField,
+  listLeagueOptions,
+  Panel,
+} from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
-
-const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
-  value: code,
-  label: `${code} · ${name}`,
-}));
 
 function PastStartWarning({ control }) {
   const now = convertMillisToZonedTime(useServerTime(), useClub().timeZone);
@@ -24,7 +25,7 @@ function PastStartWarning({ control }) {
 
 export function ScheduleFields({ control, leagues }) {
   const { timeZone } = useClub();
-  const leagueOptions = leagues.map(({ id, name }) => ({ value: id, label: name }));
+
   return (
     <Panel title="When and where">
       <Stack gap="sm">
@@ -40,7 +41,7 @@ export function ScheduleFields({ control, leagues }) {
             name="leagueId"
             label="League"
             component={NativeSelect}
-            data={[{ value: '', label: 'No league' }, ...leagueOptions]}
+            data={listLeagueOptions(leagues, 'No league')}
           />
           <FormField control={control} name="date" label="Date" type="date" />
           <FormField

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Link, useNavigate } from 'react-router';
 import {
+  FormActions,
   Icon,
   PageHeader,
   Panel,
@@ -13,9 +14,8 @@ import {
   TournamentStateBadge,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
+import { useDocumentId } from '../../../hooks/useDocumentId.js';
 import { buildClubPath, useClub, useClubOperation } from '../../../navigation/clubContext.js';
-import { useDocumentId } from '../useDocumentId.js';
-import { FormActions } from './FormActions.jsx';
 import { StructureField } from './StructureField.jsx';
 import { PlayFields, ScheduleFields } from './TournamentFields.jsx';
 
@@ -44,7 +44,7 @@ export function TournamentForm({ tournament, initialValues, leagues, structures 
       setError('capacity', { message: describeError(error) }, { shouldFocus: true });
     }
     if (!isSuccess) return;
-    showSuccess(`${values.title} ${shouldPublish ? 'published' : 'saved'}`);
+    showSuccess(`${values.title} ${shouldPublish ? 'published' : 'saved'}.`);
     allowNavigation();
     navigate(detailPath, { replace: true });
   }

@@ -9,13 +9,12 @@ import { Button } from '@mantine/core';
 import { mdiLock } from '@mdi/js';
 import { useState } from 'react';
 import { Link, useLocation, useParams, useSearchParams } from 'react-router';
-import { EmptyState, PageHeader, QueryState } from '../../../components/index.js';
+import { EmptyState, NotFoundState, PageHeader, QueryState } from '../../../components/index.js';
+import { useClubTournament } from '../../../hooks/useClubTournament.js';
+import { useConfirmedQuery } from '../../../hooks/useConfirmedQuery.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { sortStructures } from '../../structures/sortStructures.js';
-import { NotFoundState } from '../components/NotFoundState.jsx';
 import { TournamentForm } from '../components/TournamentForm.jsx';
-import { useClubTournament } from '../useClubTournament.js';
-import { useConfirmedQuery } from '../useConfirmedQuery.js';
 
 function NewTournament({ original, ...choices }) {
   const context = { ...choices, club: useClub(), nowMs: useServerTime() };

@@ -4,20 +4,20 @@ import { Stack } from '@mantine/core';
 import { useParams } from 'react-router';
 import {
   Banner,
+  NotFoundState,
   PageHeader,
   Panel,
   QueryState,
   TournamentStateBadge,
 } from '../../../components/index.js';
+import { useClubTournament } from '../../../hooks/useClubTournament.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { RegistrationsPanel } from '../../registration/components/RegistrationsPanel.jsx';
 import { LevelTable } from '../../structures/components/LevelTable.jsx';
-import { NotFoundState } from '../components/NotFoundState.jsx';
 import { ResultSummary } from '../components/ResultSummary.jsx';
 import { TournamentActions } from '../components/TournamentActions.jsx';
 import { StackTiles, TournamentDetails } from '../components/TournamentDetails.jsx';
 import { LiveSummary } from '../components/TournamentSpotlight.jsx';
-import { useClubTournament } from '../useClubTournament.js';
 import classes from './TournamentPage.module.css';
 
 const STATE_NOTICES = {

@@ -1,18 +1,18 @@
 import { displayNameSchema } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Group, Modal, Stack } from '@mantine/core';
-import { useState } from 'react';
+import { Button, Modal, Stack } from '@mantine/core';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import { ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
+import { DialogActions, ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
+import { useDocumentId } from '../../../hooks/useDocumentId.js';
 
 const guestFormSchema = object({ displayName: displayNameSchema });
 
 /** Creates a guest and registers them. A retry reuses `guestId`, so it adds no second guest. */
 export function NewGuestModal({ tournament: { id: tournamentId, clubId }, onClose }) {
   const api = useApi();
-  const [guestId] = useState(api.generateId);
+  const guestId = useDocumentId();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(guestFormSchema),
     defaultValues: { displayName: '' },
@@ -41,14 +41,11 @@ export function NewGuestModal({ tournament: { id: tournamentId, clubId }, onClos
           data-autofocus
         />
         <ErrorBanner error={request.error} />
-        <Group justify="flex-end" gap="xs">
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
+        <DialogActions onCancel={onClose}>
           <Button type="submit" loading={request.isPending}>
             Register guest
           </Button>
-        </Group>
+        </DialogActions>
       </Stack>
     </Modal>
   );

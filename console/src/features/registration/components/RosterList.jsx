@@ -2,13 +2,7 @@ import { formatDate, formatOrdinal } from '@feltnight/domain';
 import { useIsOnline } from '@feltnight/state';
 import { ActionIcon, Group, SimpleGrid } from '@mantine/core';
 import { mdiClose } from '@mdi/js';
-import {
-  Icon,
-  PlayerLabel,
-  requestConfirmation,
-  showError,
-  showSuccess,
-} from '../../../components/index.js';
+import { Icon, PlayerLabel, requestConfirmation, showOutcome } from '../../../components/index.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
 
 function describeWithdrawal({ title, waitingList }, isWaiting) {
@@ -29,9 +23,8 @@ function WithdrawButton({ tournament, player: { playerId, displayName }, isWaiti
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const { isSuccess, error } = await request.execute({ tournamentId: tournament.id, playerId });
-    if (isSuccess) showSuccess(`${displayName} is withdrawn.`);
-    if (error) showError(error);
+    const outcome = await request.execute({ tournamentId: tournament.id, playerId });
+    showOutcome(outcome, `${displayName} is withdrawn.`);
   }
 
   return (

@@ -7,8 +7,9 @@ import {
   Banner,
   ErrorBanner,
   FormField,
+  listLeagueOptions,
   Panel,
-  requestConfirmation,
+  requestDiscardConfirmation,
   showSuccess,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
@@ -62,12 +63,9 @@ export function CorrectionForm({ tournament, leagues, onClose }) {
   async function cancelCorrection() {
     const canClose =
       !isDirty ||
-      (await requestConfirmation({
+      (await requestDiscardConfirmation({
         title: 'Discard this correction?',
         message: `The results of ${tournament.title} stay as they are.`,
-        confirmLabel: 'Discard changes',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
       }));
     if (canClose) onClose();
   }
@@ -87,10 +85,7 @@ export function CorrectionForm({ tournament, leagues, onClose }) {
           autoFocus
           maw={360}
           mb="md"
-          data={[
-            { value: '', label: 'No league' },
-            ...leagues.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          data={listLeagueOptions(leagues, 'No league')}
         />
         <ol aria-label="Finishing order" className={classes.list}>
           {fields.map((player, index) => (

@@ -107,7 +107,7 @@ export function ResultsView({ tournament, leagues }) {
             <TournamentStateBadge state="finished" />
           )
         }
-        backPath={buildClubPath(clubId, 'tournaments')}
+        backPath={buildClubPath(clubId, 'tournaments', tournament.id)}
       >
         {!isCorrecting && (
           <>

@@ -1,21 +1,15 @@
+import { isInProgress } from '@feltnight/domain';
 import { combineQueries, useQuery } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { mdiTrophy } from '@mdi/js';
 import { Link, useParams } from 'react-router';
-import { EmptyState, PageHeader, QueryState } from '../../../components/index.js';
+import { EmptyState, NotFoundState, PageHeader, QueryState } from '../../../components/index.js';
+import { useClubTournament } from '../../../hooks/useClubTournament.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { ResultsView } from '../components/ResultsView.jsx';
 
 function describeMissingResults(tournament) {
-  if (!tournament) {
-    return {
-      title: 'Tournament not found',
-      message: 'It may have been deleted.',
-      actionLabel: 'Go to Tournaments',
-      pathSegments: [],
-    };
-  }
-  if (tournament.state === 'running' || tournament.state === 'paused') {
+  if (isInProgress(tournament)) {
     return {
       title: 'Still being played',
       message: 'The results appear here as soon as it ends.',
@@ -39,7 +33,7 @@ function MissingResults({ tournament }) {
   const { title, message, actionLabel, pathSegments } = describeMissingResults(tournament);
   return (
     <>
-      <PageHeader title={tournament?.title ?? 'Results'} backPath={listPath} />
+      <PageHeader title={tournament.title} backPath={listPath} />
       <EmptyState icon={mdiTrophy} title={title} message={message}>
         <Button component={Link} to={[listPath, ...pathSegments].join('/')}>
           {actionLabel}
@@ -52,14 +46,12 @@ function MissingResults({ tournament }) {
 export function ResultsPage() {
   const clubId = useClub().id;
   const { tournamentId } = useParams();
-  const query = combineQueries(
-    useQuery('tournament', { tournamentId }),
-    useQuery('leagues', { clubId }),
-  );
+  const listPath = buildClubPath(clubId, 'tournaments');
+  const query = combineQueries(useClubTournament(tournamentId), useQuery('leagues', { clubId }));
   return (
     <QueryState query={query} skeletonHeights={[44, 84, 420]}>
       {([tournament, leagues]) => {
-        if (tournament?.clubId !== clubId) return <MissingResults tournament={null} />;
+        if (!tournament) return <NotFoundState subject="Tournament" listPath={listPath} />;
         if (tournament.state !== 'finished') return <MissingResults tournament={tournament} />;
         return <ResultsView key={tournament.id} tournament={tournament} leagues={leagues} />;
       }}

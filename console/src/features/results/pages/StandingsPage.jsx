@@ -3,7 +3,12 @@ import { combineQueries, useQuery } from '@feltnight/state';
 import { Button, NativeSelect } from '@mantine/core';
 import { mdiPodiumGold } from '@mdi/js';
 import { Link, useSearchParams } from 'react-router';
-import { EmptyState, PageHeader, QueryState } from '../../../components/index.js';
+import {
+  EmptyState,
+  listLeagueOptions,
+  PageHeader,
+  QueryState,
+} from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { StandingsView } from '../components/StandingsView.jsx';
 
@@ -48,10 +53,7 @@ export function StandingsPage() {
             w={260}
             value={league?.id ?? ''}
             onChange={selectLeague}
-            data={[
-              { value: '', label: 'All-time' },
-              ...leagues.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
+            data={listLeagueOptions(leagues, 'All-time')}
           />
         )}
       </PageHeader>

@@ -11,8 +11,8 @@ import {
 import { AreaChart } from '@mantine/charts';
 import { Text } from '@mantine/core';
 import { ReferenceArea } from 'recharts';
+import { ChartTooltip } from '../../../components/index.js';
 import { getColor } from '../../../theme/theme.js';
-import { ChartTooltip } from '../../planning/components/ChartTooltip.jsx';
 
 const MAX_TIME_TICK_COUNT = 6;
 

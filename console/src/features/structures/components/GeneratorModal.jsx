@@ -8,9 +8,9 @@ import {
   structureGeneratorSchema,
 } from '@feltnight/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Checkbox, Group, Modal, NativeSelect, SimpleGrid, Text } from '@mantine/core';
+import { Button, Checkbox, Modal, NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import { useForm, useWatch } from 'react-hook-form';
-import { FormField } from '../../../components/index.js';
+import { DialogActions, FormField } from '../../../components/index.js';
 import { BlindsChart } from './BlindsChart.jsx';
 import { LevelTable } from './LevelTable.jsx';
 
@@ -104,12 +104,9 @@ export function GeneratorModal({ isOpen, onClose, onAccept }) {
         </SimpleGrid>
         <Checkbox {...register('hasAntes')} label="Big blind ante from level 3" mt="sm" />
         <Proposal control={control} />
-        <Group justify="flex-end" gap="xs" mt="md">
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
+        <DialogActions onCancel={onClose}>
           <Button type="submit">Use these levels</Button>
-        </Group>
+        </DialogActions>
       </form>
     </Modal>
   );

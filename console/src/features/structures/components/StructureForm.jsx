@@ -7,6 +7,7 @@ import { memo, useDeferredValue } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Link, useNavigate } from 'react-router';
 import {
+  FormActions,
   FormField,
   Icon,
   PageHeader,
@@ -14,9 +15,8 @@ import {
   showSuccess,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
+import { useDocumentId } from '../../../hooks/useDocumentId.js';
 import { buildClubPath, useClub, useClubOperation } from '../../../navigation/clubContext.js';
-import { FormActions } from '../../planning/components/FormActions.jsx';
-import { useDocumentId } from '../../planning/useDocumentId.js';
 import { BlindsChart } from './BlindsChart.jsx';
 import { GeneratorModal } from './GeneratorModal.jsx';
 import { LevelsEditor } from './LevelsEditor.jsx';
@@ -58,7 +58,7 @@ export function StructureForm({ existingId, initialValues, isGeneratorInitiallyO
   async function saveStructure(values) {
     const { isSuccess } = await saveRequest.execute({ structureId, ...values });
     if (!isSuccess) return;
-    showSuccess(`${values.name} saved`);
+    showSuccess(`${values.name} saved.`);
     allowNavigation();
     navigate(listPath);
   }

@@ -1,10 +1,9 @@
 import { LIMITS, STRUCTURE_PRESETS, suggestNextLevel } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
 import { useLocation, useParams, useSearchParams } from 'react-router';
-import { QueryState } from '../../../components/index.js';
+import { NotFoundState, QueryState } from '../../../components/index.js';
+import { useConfirmedQuery } from '../../../hooks/useConfirmedQuery.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
-import { NotFoundState } from '../../planning/components/NotFoundState.jsx';
-import { useConfirmedQuery } from '../../planning/useConfirmedQuery.js';
 import { StructureForm } from '../components/StructureForm.jsx';
 
 const COPY_SUFFIX = ' (copy)';

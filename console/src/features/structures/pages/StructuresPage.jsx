@@ -4,16 +4,16 @@ import { Button, SimpleGrid, Text, Title } from '@mantine/core';
 import { mdiAutoFix, mdiContentCopy, mdiDelete, mdiPencil, mdiPlus, mdiTimer } from '@mdi/js';
 import { Link } from 'react-router';
 import {
+  ActionMenu,
+  ActionMenuItem,
   EmptyState,
   Icon,
   PageHeader,
   QueryState,
   requestConfirmation,
-  showError,
-  showSuccess,
+  showOutcome,
 } from '../../../components/index.js';
 import { buildClubPath, useClub, useClubOperation } from '../../../navigation/clubContext.js';
-import { ActionMenu, ActionMenuItem } from '../../planning/components/ActionMenu.jsx';
 import { StructureCard } from '../components/StructureCard.jsx';
 import { sortStructures } from '../sortStructures.js';
 
@@ -30,9 +30,8 @@ function SavedStructureCard({ structure }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const { isSuccess, error } = await deleteRequest.execute({ structureId: structure.id });
-    if (isSuccess) showSuccess(`${structure.name} deleted`);
-    if (error) showError(error);
+    const outcome = await deleteRequest.execute({ structureId: structure.id });
+    showOutcome(outcome, `${structure.name} deleted.`);
   }
 
   return (

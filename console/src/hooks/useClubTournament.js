@@ -1,5 +1,5 @@
 import { useQuery } from '@feltnight/state';
-import { useClub } from '../../navigation/clubContext.js';
+import { useClub } from '../navigation/clubContext.js';
 
 /** Subscribes to a tournament. `data` is null when the current club has none with that id. */
 export function useClubTournament(tournamentId) {

@@ -1,8 +1,8 @@
 import { Button, Group } from '@mantine/core';
-import { getColor } from '../../../theme/theme.js';
+import { getColor } from '../theme/theme.js';
 
 /** Cancel beside the main button `children`. It stays in view while a long dialog scrolls. */
-export function DialogActions({ onCancel, children }) {
+export function DialogActions({ cancelLabel = 'Cancel', onCancel, children }) {
   return (
     <Group
       justify="flex-end"
@@ -15,7 +15,7 @@ export function DialogActions({ onCancel, children }) {
       style={{ zIndex: 2 }}
     >
       <Button variant="default" onClick={onCancel}>
-        Cancel
+        {cancelLabel}
       </Button>
       {children}
     </Group>

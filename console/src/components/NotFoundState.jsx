@@ -1,7 +1,8 @@
 import { Button } from '@mantine/core';
 import { mdiHelp } from '@mdi/js';
 import { Link } from 'react-router';
-import { EmptyState, PageHeader } from '../../../components/index.js';
+import { EmptyState } from './EmptyState.jsx';
+import { PageHeader } from './PageHeader.jsx';
 
 /** The page for a missing document. `subject` is its capitalised kind, such as "Tournament". */
 export function NotFoundState({ subject, listPath }) {

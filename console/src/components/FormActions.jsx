@@ -1,5 +1,5 @@
 import { Group } from '@mantine/core';
-import { ErrorBanner } from '../../../components/index.js';
+import { ErrorBanner } from './Banner.jsx';
 import classes from './FormActions.module.css';
 
 /** The buttons of a long form, kept in view together with the `error` of a refused save. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 /**
  * Withholds the stored data of `query` until the server has confirmed it or cannot be reached.
- * A form reads its initial values once, so they must not come from an outdated copy.
+ * Use it where an outdated copy would mislead, as in a form's initial values.
  */
 export function useConfirmedQuery(query) {
   const [isSettled, setIsSettled] = useState(false);

@@ -1,7 +1,7 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { mdiDotsHorizontal } from '@mdi/js';
-import { Icon } from '../../../components/index.js';
-import { getColor } from '../../../theme/theme.js';
+import { getColor } from '../theme/theme.js';
+import { Icon } from './Icon.jsx';
 
 /** A "more" button that opens its `ActionMenuItem` children. */
 export function ActionMenu({ label, isLoading, children }) {
