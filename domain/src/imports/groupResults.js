@@ -1,28 +1,5 @@
 import { formatOrdinal, LIMITS } from '../common/index.js';
 
-function createTournament({
-  importKey,
-  sourceId,
-  date,
-  title,
-  leagueName,
-  countedResultCount,
-  buyInAmount,
-  currency,
-}) {
-  return {
-    importKey,
-    sourceId,
-    date,
-    title,
-    leagueName,
-    countedResultCount,
-    buyInAmount,
-    currency,
-    entries: [],
-  };
-}
-
 function findConflict({ entries, buyInAmount, date }, entry) {
   const { displayName, finishPosition } = entry;
   const samePlayer = entries.find(({ playerId }) => playerId === entry.playerId);
@@ -33,7 +10,11 @@ function findConflict({ entries, buyInAmount, date }, entry) {
   if (samePosition && !(samePosition.isTie && entry.isTie)) {
     return `${displayName} and ${samePosition.displayName} (row ${samePosition.rowNumber}) both finish ${formatOrdinal(finishPosition)} on ${date}. For a tie, write T${finishPosition} for both.`;
   }
-  if (entry.buyInAmount !== null && buyInAmount !== null && entry.buyInAmount !== buyInAmount) {
+  if (
+    entry.tournament.buyInAmount !== null &&
+    buyInAmount !== null &&
+    entry.tournament.buyInAmount !== buyInAmount
+  ) {
     return `The buy-in amount differs from the other rows of ${date}. If this column counts buy-ins, name it "Buy-ins".`;
   }
   if (entries.length === LIMITS.maxPlayerCount) {
@@ -54,22 +35,22 @@ function buildResults(entries, displayNames) {
     .sort((first, second) => first.finishPosition - second.finishPosition);
 }
 
-/** Groups parsed rows by `importKey` into tournaments, oldest first. A player keeps their first spelling. */
+/** Groups parsed rows by `tournament.importKey` into tournaments, oldest first. A player keeps their first spelling. */
 export function groupResults(entries) {
   const tournamentsByKey = new Map();
   const displayNames = new Map();
   const errors = [];
   for (const entry of entries) {
-    if (!tournamentsByKey.has(entry.importKey))
-      tournamentsByKey.set(entry.importKey, createTournament(entry));
+    if (!tournamentsByKey.has(entry.tournament.importKey))
+      tournamentsByKey.set(entry.tournament.importKey, { ...entry.tournament, entries: [] });
     if (!displayNames.has(entry.playerId)) displayNames.set(entry.playerId, entry.displayName);
-    const tournament = tournamentsByKey.get(entry.importKey);
+    const tournament = tournamentsByKey.get(entry.tournament.importKey);
     const message = findConflict(tournament, entry);
     if (message) {
       errors.push({ rowNumber: entry.rowNumber, message });
     } else {
       tournament.entries.push(entry);
-      tournament.buyInAmount ??= entry.buyInAmount;
+      tournament.buyInAmount ??= entry.tournament.buyInAmount;
     }
   }
   const tournaments = [...tournamentsByKey.values()]

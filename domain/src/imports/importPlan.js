@@ -1,4 +1,4 @@
-import { normalizeSearchText, sortByDisplayName } from '../common/index.js';
+import { hashText, normalizeSearchText, sortByDisplayName } from '../common/index.js';
 import { calculatePoints } from '../points/index.js';
 
 const IMPORTED_TITLE = 'Poker night';
@@ -7,6 +7,11 @@ const IMPORTED_TITLE = 'Poker night';
 const FORMER_PLAYER_KEY = 'former player';
 export const MAX_CHUNK_RESULT_COUNT = 500;
 export const MAX_CHUNK_TOURNAMENT_COUNT = 100;
+
+// A hash, because a file's player id can be an account's, which must not outlive the account.
+function buildGuestImportKey(fileId) {
+  return String(hashText(fileId));
+}
 
 function groupByName(people) {
   const groups = new Map();
@@ -39,18 +44,19 @@ export function matchImportedPlayers(tournaments, clubPlayers) {
     playersByFileId.get(fileId).resultCount += 1;
   }
   const filePlayers = [...playersByFileId.values()];
-  const idsByFileId = new Map(
+  const knownIds = new Map(
     clubPlayers.flatMap(({ playerId, importKey }) => [
       [importKey, playerId],
       [`id:${playerId}`, playerId],
     ]),
   );
-  const matchedIds = new Set(filePlayers.map(({ fileId }) => idsByFileId.get(fileId)));
+  const findKnownId = (fileId) => knownIds.get(buildGuestImportKey(fileId)) ?? knownIds.get(fileId);
+  const matchedIds = new Set(filePlayers.map(({ fileId }) => findKnownId(fileId)));
   const clubGroups = groupByName(clubPlayers.filter(({ playerId }) => !matchedIds.has(playerId)));
   const fileGroups = groupByName(filePlayers);
 
   function findMatchId({ fileId, displayName }) {
-    if (idsByFileId.has(fileId)) return idsByFileId.get(fileId);
+    if (findKnownId(fileId)) return findKnownId(fileId);
     const key = normalizeSearchText(displayName);
     const isUnique = fileGroups.get(key).length === 1 && clubGroups.get(key)?.length === 1;
     return isUnique && key !== FORMER_PLAYER_KEY ? clubGroups.get(key)[0].playerId : null;
@@ -138,7 +144,7 @@ export function buildImportPlan(
     .map(({ fileId, displayName }) => ({
       id: identities.get(fileId).playerId,
       displayName,
-      importKey: fileId,
+      importKey: buildGuestImportKey(fileId),
     }));
   const { newLeagues, leagueIds } = planLeagues(parsedTournaments, leagues, getNewId);
 

@@ -56,7 +56,8 @@ describe('matchImportedPlayers', () => {
   });
 
   test('matches the guest of an earlier import after a rename', () => {
-    expect(findMatchId('Bo', [{ playerId: 'a', displayName: 'Bobby', importKey: 'bo' }])).toBe('a');
+    const { importKey } = planImport().newGuests.find(({ displayName }) => displayName === 'Bo');
+    expect(findMatchId('Bo', [{ playerId: 'a', displayName: 'Bobby', importKey }])).toBe('a');
   });
 });
 
@@ -101,4 +102,19 @@ test('splits a plan between whole tournaments', () => {
     newLeagues: [],
   });
   expect(chunks.map((chunk) => chunk.tournaments.length)).toEqual([2, 2, 1]);
+});
+
+test("a new guest does not store the file's player id", () => {
+  const text =
+    'date,player,position,player id\n2026-05-15,Bo,1,account-1\n2026-05-15,Al,2,account-2';
+  const parsed = parseResultsCsv(text).tournaments;
+  const matches = matchImportedPlayers(parsed, []);
+  const options = {
+    matches,
+    clubPlayers: [],
+    leagues: [],
+    club: buildClub(),
+    getNewId: () => 'new',
+  };
+  expect(JSON.stringify(buildImportPlan(parsed, options).newGuests)).not.toContain('account-');
 });

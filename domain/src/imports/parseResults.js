@@ -89,17 +89,19 @@ function parseRecord(record, options) {
   const currency = cells.currency ? parseCurrency(cells.currency) : options.currency;
   return {
     rowNumber,
-    importKey: [date, foldName(title), foldName(leagueName), sourceId].join('|'),
-    sourceId,
-    date,
-    title,
-    leagueName,
-    currency,
-    buyInAmount: parseBuyInAmount(cells.buyInAmount ?? '', currency),
-    countedResultCount: parseCount(cells.countedResultCount ?? '', 'results counted', {
-      min: 1,
-      max: 500,
-    }),
+    tournament: {
+      importKey: [date, foldName(title), foldName(leagueName), sourceId].join('|'),
+      sourceId,
+      date,
+      title,
+      leagueName,
+      currency,
+      buyInAmount: parseBuyInAmount(cells.buyInAmount ?? '', currency),
+      countedResultCount: parseCount(cells.countedResultCount ?? '', 'results counted', {
+        min: 1,
+        max: 500,
+      }),
+    },
     playerId: sourcePlayerId ? `id:${sourcePlayerId}` : foldName(displayName),
     displayName,
     ...parsePosition(cells.position),

@@ -1,14 +1,11 @@
-import { importChunkSchema, importIdsSchema } from '@feltnight/domain';
-import { incrementResultsRevision, listDocuments } from '../common/index.js';
+import { clubIdSchema, importChunkSchema, importIdsSchema } from '@feltnight/domain';
+import { incrementResultsRevision, listDocuments, queryClub } from '../common/index.js';
 import { importChunk } from './importChunk.js';
 import { undoImport } from './undoImport.js';
 
 /** Rebuilds the standings once for the whole import, and for any earlier one that was interrupted. */
 async function finishImport({ database }, { clubId }) {
-  const incompleteQuery = database
-    .collection('imports')
-    .where('clubId', '==', clubId)
-    .where('isComplete', '==', false);
+  const incompleteQuery = queryClub(database, 'imports', clubId).where('isComplete', '==', false);
   await database.runTransaction(async (transaction) => {
     const imports = await listDocuments(incompleteQuery, transaction);
     imports.forEach(({ id }) =>
@@ -22,7 +19,7 @@ export const importOperations = {
   importChunk: { access: 'organiser', schema: importChunkSchema, execute: importChunk },
   finishImport: {
     access: 'organiser',
-    schema: importIdsSchema.pick(['clubId']),
+    schema: clubIdSchema,
     execute: finishImport,
   },
   undoImport: { access: 'organiser', schema: importIdsSchema, execute: undoImport },

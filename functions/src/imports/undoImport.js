@@ -1,17 +1,28 @@
-import { buildRegistrationId, splitIntoChunks, sumBy } from '@feltnight/domain';
+import {
+  buildRegistrationId,
+  MAX_CHUNK_RESULT_COUNT,
+  splitIntoChunks,
+  sumBy,
+} from '@feltnight/domain';
 import {
   getDocument,
   getClubDocument,
   incrementResultsRevision,
   listDocuments,
+  queryClub,
 } from '../common/index.js';
 
 // Firestore's `in` filter takes at most 30 values.
 const TOURNAMENTS_PER_STEP = 30;
 const CONCURRENT_CHECK_COUNT = 50;
 
-function queryClub(database, collectionName, clubId) {
-  return database.collection(collectionName).where('clubId', '==', clubId);
+// A commit is limited to 10 MiB, and a delete counts the document's index entries too.
+function takeWithinResultLimit(tournaments) {
+  let resultCount = 0;
+  return tournaments.filter(({ results }) => {
+    resultCount += results.length;
+    return resultCount <= MAX_CHUNK_RESULT_COUNT;
+  });
 }
 
 // Returns the number of tournaments that it deleted, each with its registrations and events.
@@ -27,9 +38,8 @@ function deleteNextTournaments(database, { clubId, importId }) {
       '==',
       importId,
     );
-    const tournaments = await listDocuments(
-      tournamentQuery.limit(TOURNAMENTS_PER_STEP),
-      transaction,
+    const tournaments = takeWithinResultLimit(
+      await listDocuments(tournamentQuery.limit(TOURNAMENTS_PER_STEP), transaction),
     );
     if (tournaments.length === 0) return 0;
     const tournamentIds = tournaments.map(({ id }) => id);
