@@ -106,8 +106,14 @@ service cloud.firestore {
     }
 
     match /tournaments/{tournamentId} {
-      allow read: if (resource.data.state != 'draft' && isActiveMember(resource.data.clubId))
-        || isOrganiser(resource.data.clubId);
+      allow read: if isOrganiser(resource.data.clubId);
+      allow get: if resource.data.state != 'draft'
+        && !resource.data.get('wasDraft', false)
+        && isActiveMember(resource.data.clubId);
+      // A list of cancelled tournaments could include a cancelled draft.
+      allow list: if resource.data.state != 'draft'
+        && resource.data.state != 'cancelled'
+        && isActiveMember(resource.data.clubId);
 
       // A registration holds exactly one slot, so the number of slots enforces the capacity.
       match /slots/{slotId} {
@@ -182,7 +188,9 @@ service cloud.firestore {
 
     match /messages/{messageId} {
       allow read: if isActiveMember(resource.data.clubId);
+      // The id must pass the server's idSchema, or nobody could report or remove the message.
       allow create: if isUser(request.resource.data.userId)
+        && messageId.matches('^[A-Za-z0-9-]{1,128}$')
         && hasExactKeys(['clubId', 'userId', 'displayName', 'body', 'createdAt', 'deleted'])
         && isText(request.resource.data.body, 1, 1000)
         && request.resource.data.createdAt == request.time

@@ -17,5 +17,6 @@ const services = createServices({
 
 export default createFunctions(services, {
   mailSecrets: [smtpUrl],
-  taskRetryConfig: { maxAttempts: 20, minBackoffSeconds: 1, maxBackoffSeconds: 60 },
+  // About a day, like a trigger. Each task schedules the next, so a dropped one ends the chain.
+  taskRetryConfig: { maxAttempts: 1440, minBackoffSeconds: 1, maxBackoffSeconds: 60 },
 });

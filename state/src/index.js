@@ -3,7 +3,7 @@ export { useClock, useClockLevel, useServerTime } from './hooks/useClock.js';
 export { useRequest } from './hooks/useRequest.js';
 export { combineQueries, usePagedQuery, useQueries, useQuery } from './queries/useQuery.js';
 export { useApi, useServices } from './services.js';
-export { clearSession, selectUser, useMemberships, useProfile, useUser } from './session/index.js';
+export { clearSession, useMemberships, useProfile, useUser } from './session/index.js';
 export { StoreProvider } from './StoreProvider.js';
 export { clearQueryCache } from './queries/queriesSlice.js';
 export * from './alerts/index.js';

@@ -2,6 +2,7 @@ import { buildStandingsId } from '@feltnight/domain';
 import { expect, test, vi } from 'vitest';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount.js';
 import { incrementResultsRevision } from '../../functions/src/common/index.js';
+import { rewriteTournament } from '../../functions/src/identity/tournamentRewrites.js';
 import { findPathsContaining } from '../support/accounts.js';
 import { createClient } from '../support/clients.js';
 import {
@@ -23,6 +24,7 @@ import {
 } from '../support/tournaments.js';
 
 vi.mock('../../functions/src/common/revisions.js', { spy: true });
+vi.mock('../../functions/src/identity/tournamentRewrites.js', { spy: true });
 
 function executeDeletion(user, { signInAgeSec = 0 } = {}) {
   const authToken = { email: user.email, auth_time: Date.now() / 1000 - signInAgeSec };
@@ -135,9 +137,9 @@ test('frees the seat in a scheduled tournament', async () => {
 test('promotes the longest-standing member in place of the only organiser', async () => {
   const { club, organiser, members } = await createClub({ memberCount: 3 });
   await executeDeletion(organiser);
-  expect(await findDocuments('memberships', { clubId: club.id, role: 'organiser' })).toMatchObject([
-    { userId: members[1].id },
-  ]);
+  expect(
+    await findDocuments('memberships', { clubId: club.id, status: 'active', role: 'organiser' }),
+  ).toMatchObject([{ userId: members[1].id }]);
 });
 
 test('archives an empty club and makes it private', async () => {
@@ -180,4 +182,20 @@ test('finishes an interrupted deletion on a retry, under the same id', async () 
 
   expect((await readTournament(tournament)).results[0].playerId).toBe(deletion.formerPlayerId);
   await expect.poll(() => findPathsContaining([user.id])).toEqual([]);
+});
+
+test("an interrupted deletion of its publisher leaves a tournament's results usable", async () => {
+  const { club, organiser, members } = await createClub();
+  const user = members[1];
+  const tournament = await createFinishedTournament(club, {
+    organiser,
+    players: [user, organiser],
+    publishedBy: user.id,
+  });
+  vi.mocked(rewriteTournament).mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(executeDeletion(user)).rejects.toThrow('Interrupted');
+
+  await sendCommand(tournament, organiser, { type: 'reopenTournament' });
+
+  expect((await readTournament(tournament)).state).toBe('paused');
 });

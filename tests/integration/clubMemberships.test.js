@@ -82,14 +82,18 @@ describe('leaving and removal', () => {
     const { club, player, executeOnSelf } = await setUpClub();
     const tournament = await createTournament(club, { players: [player] });
     await executeOnSelf('leaveClub', player);
-    expect((await readRegistration(tournament, player)).status).toBe('withdrawn');
+    await expect
+      .poll(() => readRegistration(tournament, player))
+      .toMatchObject({ status: 'withdrawn' });
   });
 
   test('removal withdraws future registrations', async () => {
     const { club, player, executeOnMember } = await setUpClub();
     const tournament = await createTournament(club, { players: [player] });
     await executeOnMember('removeMember', player);
-    expect((await readRegistration(tournament, player)).status).toBe('withdrawn');
+    await expect
+      .poll(() => readRegistration(tournament, player))
+      .toMatchObject({ status: 'withdrawn' });
   });
 
   test.each(['leaveClub', 'cancelJoinRequest'])('%s cannot erase a removal', async (operation) => {
@@ -176,6 +180,14 @@ describe('the membership trigger', () => {
     await handleMembershipWrite(services, { before: null, after });
     await handleMembershipWrite(services, { before: null, after });
     expect((await readDocument(`clubs/${club.id}`)).memberCount).toBe(2);
+  });
+
+  test("keeps a reinstated member's registration when the removal's event is late", async () => {
+    const { club, player } = await setUpClub();
+    const tournament = await createTournament(club, { players: [player] });
+    const before = await readMembership(club, player);
+    await handleMembershipWrite(services, { before, after: { ...before, status: 'removed' } });
+    expect((await readRegistration(tournament, player)).status).toBe('registered');
   });
 
   test('does not undo a promotion when it runs late', async () => {

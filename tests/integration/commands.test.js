@@ -159,3 +159,15 @@ describe('guests', () => {
     await expect(api.executeClubOperation('createGuest', input)).rejects.toThrow('invalid-input');
   });
 });
+
+test('a cancelled draft stays hidden from players', async () => {
+  const { club, members, organiser } = await createClub();
+  const tournament = await createTournament(club, { state: 'draft' });
+  await sendCommand(tournament, organiser, { type: 'cancelTournament' });
+  const api = await createClient(members[1]);
+  await expect(api.fetchQuery('tournament', { tournamentId: tournament.id })).rejects.toMatchObject(
+    {
+      code: 'permission-denied',
+    },
+  );
+});

@@ -14,7 +14,12 @@ import {
   storeDocument,
 } from '../support/fixtures.js';
 import { services } from '../support/stack.js';
-import { createFinishedTournament, readTournament, sendCommand } from '../support/tournaments.js';
+import {
+  createFinishedTournament,
+  createRunningTournament,
+  readTournament,
+  sendCommand,
+} from '../support/tournaments.js';
 
 async function createClubWithGuest() {
   const { club, organiser, members } = await createClub();
@@ -103,6 +108,18 @@ describe('linkGuest', () => {
     await executeOperation('linkGuest', { memberId: member.id });
     expect(await findDocuments('registrations', { userId: member.id })).toMatchObject([
       { status: 'playing' },
+    ]);
+  });
+
+  test('lets a tournament in progress finish with the member in place of the guest', async () => {
+    const { club, organiser, member, guest, executeOperation } = await createClubWithGuest();
+    const players = [organiser, guest];
+    const tournament = await createRunningTournament(club, { organiser, players });
+    await executeOperation('linkGuest', { memberId: member.id });
+    await sendCommand(tournament, organiser, { type: 'recordKnockout', playerId: member.id });
+    expect((await readTournament(tournament)).results).toMatchObject([
+      { displayName: 'Maya' },
+      { playerId: member.id, displayName: 'Priya' },
     ]);
   });
 

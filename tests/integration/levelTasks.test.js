@@ -36,6 +36,24 @@ test('a task that is two levels late stores the current level and its true start
   });
 });
 
+test('the levels advance by themselves again after an outage across two changes', async () => {
+  // Two seconds are left of the break at index 2.
+  const { tournament, task } = await createUnscheduledTournament(50 - 2 / 60);
+  await advanceLevel(services, task);
+  await expect
+    .poll(() => readTournament(tournament))
+    .toMatchObject({ currentLevel: 3, levelStartedAt: tournament.levelStartedAt + 50 * MINUTE_MS });
+});
+
+test('a pause after an outage across two changes keeps the level that devices show', async () => {
+  const { tournament, organiser } = await createUnscheduledTournament(45);
+  await sendCommand(tournament, organiser, { type: 'pauseClock' });
+  expect(await readTournament(tournament)).toMatchObject({
+    currentLevel: 2,
+    pausedRemainingSec: expect.closeTo(300, -2),
+  });
+});
+
 test('a repeated task changes nothing', async () => {
   const { tournament, task } = await createUnscheduledTournament(21);
   await advanceLevel(services, task);

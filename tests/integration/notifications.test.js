@@ -63,6 +63,13 @@ describe('a message', () => {
     expect(await listTokens(fixture.club)).toEqual(['Priya']);
   });
 
+  test('reaches the others when a member stores a reference as a push token', async () => {
+    const { club, maya, tom } = await createClubWithTokens();
+    await updateProfile(tom, { pushTokens: [database.doc(`users/${tom.id}`)] });
+    await postMessage(club, maya);
+    expect(await listTokens(club)).toEqual(['Priya']);
+  });
+
   test('is not sent again after the phone has deleted its document', async () => {
     const { club, maya, priya } = await createClubWithTokens();
     const message = await postMessage(club, maya);
@@ -93,6 +100,14 @@ describe('a tournament', () => {
   test.each(['draft', 'finished'])('created as %s is not announced', async (state) => {
     const { club } = await createClubWithTokens();
     const after = await createTournament(club, { state });
+    await notifyOfTournamentChange(services, { eventId: generateId(), before: null, after });
+    expect(await listTokens(club)).toEqual([]);
+  });
+
+  test('is not announced by a publication event that arrives after its cancellation', async () => {
+    const { club } = await createClubWithTokens();
+    const tournament = await createTournament(club, { state: 'cancelled' });
+    const after = { ...tournament, state: 'scheduled' };
     await notifyOfTournamentChange(services, { eventId: generateId(), before: null, after });
     expect(await listTokens(club)).toEqual([]);
   });

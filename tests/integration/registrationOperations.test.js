@@ -3,7 +3,7 @@ import { executeOperation } from '../../functions/src/common/index.js';
 import {
   fillFreeSeats,
   registrationOperations,
-  withdrawFromScheduledTournaments,
+  withdrawFormerMember,
 } from '../../functions/src/registration/index.js';
 import {
   addMember,
@@ -153,20 +153,19 @@ describe.each(Object.keys(registrationOperations))('%s', (operation) => {
   });
 
   test('refuses a malformed tournamentId', async () => {
-    const request = executeOperation(services, registrationOperations, {
-      userId: 'user',
-      data: { operation, input: { clubId: 'club', tournamentId: 'a/b', playerId: 'player' } },
-    });
-    await expect(request).rejects.toThrow('invalid-input');
+    const { maya, runOperation } = await createFullTournament();
+    const input = { tournamentId: 'a/b', playerId: maya.id };
+    await expect(runOperation(maya, operation, input)).rejects.toThrow('invalid-input');
   });
 });
 
-describe('withdrawFromScheduledTournaments', () => {
+describe('withdrawFormerMember', () => {
   test('frees seats and waiting list entries, and can be repeated', async () => {
     const { club, tournament, tom } = await createFullTournament({ waitingCount: 2 });
     const otherTournament = await createTournament(club, { players: [tom] });
-    await withdrawFromScheduledTournaments(services, { clubId: club.id, playerId: tom.id });
-    await withdrawFromScheduledTournaments(services, { clubId: club.id, playerId: tom.id });
+    await addMember(club, tom, { status: 'removed' });
+    await withdrawFormerMember(services, { clubId: club.id, userId: tom.id });
+    await withdrawFormerMember(services, { clubId: club.id, userId: tom.id });
     expect(await listWaitingNames(tournament)).toEqual(['Ines']);
     expect(await listRegisteredNames(otherTournament)).toEqual([]);
   });
@@ -174,7 +173,9 @@ describe('withdrawFromScheduledTournaments', () => {
   test('leaves a running tournament unchanged', async () => {
     const { club, members: players, organiser } = await createClub();
     const { id } = await createRunningTournament(club, { organiser, players });
-    await withdrawFromScheduledTournaments(services, { clubId: club.id, playerId: organiser.id });
-    expect((await readDocument(`registrations/${id}_${organiser.id}`)).status).toBe('playing');
+    const [, player] = players;
+    await addMember(club, player, { status: 'removed' });
+    await withdrawFormerMember(services, { clubId: club.id, userId: player.id });
+    expect((await readDocument(`registrations/${id}_${player.id}`)).status).toBe('playing');
   });
 });

@@ -122,8 +122,8 @@ describe('memberships', () => {
 });
 
 describe('messages', () => {
-  function canPost(actor, overrides) {
-    return canSet(actor, 'messages/new', {
+  function canPost(actor, overrides, messageId = 'new') {
+    return canSet(actor, `messages/${messageId}`, {
       ...buildMessageFields(actor),
       createdAt: serverTimestamp(),
       ...overrides,
@@ -147,6 +147,13 @@ describe('messages', () => {
     ['a false date', { createdAt: new Date(0) }],
   ])('a message cannot have %s', async (_, overrides) => {
     expect(await canPost('member', overrides)).toBe(false);
+  });
+
+  test.each([
+    ['an underscore', 'a_b'],
+    ['129 characters', 'a'.repeat(129)],
+  ])('a message id cannot have %s', async (_, messageId) => {
+    expect(await canPost('member', {}, messageId)).toBe(false);
   });
 
   test.each(ACTORS)('a deletion by %s is allowed only for the owner', async (actor) => {

@@ -1,3 +1,5 @@
+import { isPlainObject } from '../common/index.js';
+
 export const FORMER_PLAYER_NAME = 'Former player';
 
 const ID_FIELD_PATTERN = /(player|user|actor|reporter)Ids?$|^publishedBy$/i;
@@ -9,10 +11,6 @@ const NAME_FIELDS = [
   ['userId', 'displayName'],
   ['actorId', 'actorName'],
 ];
-
-function isPlainObject(value) {
-  return Boolean(value) && Object.getPrototypeOf(value) === Object.prototype;
-}
 
 /**
  * Returns a copy of `document` in which every reference to `fromId`, at any depth, holds the id

@@ -65,6 +65,8 @@ export function startTournament({ tournament, registrations }, command, context)
   };
 }
 
+/** firestore.rules reads `wasDraft`, to keep a cancelled draft from the players. */
 export function cancelTournament({ tournament }) {
-  return { tournament: { ...tournament, state: 'cancelled', waitingList: [] } };
+  const wasDraft = tournament.state === 'draft';
+  return { tournament: { ...tournament, state: 'cancelled', wasDraft, waitingList: [] } };
 }

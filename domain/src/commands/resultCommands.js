@@ -25,11 +25,7 @@ function buildResults(registrations) {
 }
 
 /** Ranks the remaining players as `rankedPlayerIds`, winner first, and awards all points. */
-export function awardResults(
-  { tournament, registrations },
-  rankedPlayerIds,
-  { nowMs, clubName = null },
-) {
+function awardResults({ tournament, registrations }, rankedPlayerIds, { nowMs, clubName = null }) {
   const rankedRegistrations = rankedPlayerIds.reduceRight(
     (current, playerId) => eliminatePlayer(current, playerId),
     registrations,

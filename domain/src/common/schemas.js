@@ -1,4 +1,4 @@
-import { number, string } from 'yup';
+import { number, object, string } from 'yup';
 import { formatNumber } from './formatNumbers.js';
 import { LIMITS } from './limits.js';
 
@@ -6,6 +6,8 @@ import { LIMITS } from './limits.js';
 export const idSchema = string()
   .required('An id is missing.')
   .matches(/^[A-Za-z0-9-]{1,128}$/, 'An id is not valid.');
+
+export const clubIdSchema = object({ clubId: idSchema });
 
 export function createTextSchema(label, { minLength = 1, maxLength }) {
   const lengthMessage =

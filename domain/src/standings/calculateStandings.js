@@ -1,6 +1,9 @@
 import { sortByDisplayName, sumBy } from '../common/index.js';
 import { convertToHundredths } from '../points/index.js';
 
+// A row takes up to 300 bytes, and Firestore allows 1 MiB a document.
+const MAX_ROW_COUNT = 3000;
+
 function groupResultsByPlayer(tournaments) {
   const resultsByPlayerId = new Map();
   for (const result of tournaments.flatMap(({ results }) => results)) {
@@ -74,8 +77,8 @@ export function calculateStandings(tournaments, { countedResultCount } = {}) {
 }
 
 /**
- * Returns the content of a standings document. Each row's `previousRank` is its rank before the
- * last tournament, or null when the player had no result then.
+ * Returns the content of a standings document, with the best MAX_ROW_COUNT rows. Each row's
+ * `previousRank` is its rank before the last tournament, or null when the player had no result then.
  */
 export function buildStandingsTable(tournaments, options) {
   const sortedTournaments = sortChronologically(tournaments);
@@ -84,10 +87,12 @@ export function buildStandingsTable(tournaments, options) {
   return {
     tournamentCount: tournaments.length,
     lastTournamentId: sortedTournaments[tournaments.length - 1]?.id ?? null,
-    rows: calculateStandings(sortedTournaments, options).map((row) => ({
-      ...row,
-      previousRank: previousRanks.get(row.playerId) ?? null,
-    })),
+    rows: calculateStandings(sortedTournaments, options)
+      .slice(0, MAX_ROW_COUNT)
+      .map((row) => ({
+        ...row,
+        previousRank: previousRanks.get(row.playerId) ?? null,
+      })),
   };
 }
 

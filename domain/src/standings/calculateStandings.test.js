@@ -147,3 +147,13 @@ describe('listPlayerResults', () => {
     expect(results.filter(({ isDropped }) => isDropped)).toMatchObject([{ finishPosition: 5 }]);
   });
 });
+
+it('keeps the best 3,000 rows of a table, so that it fits one document', () => {
+  const results = Array.from({ length: 3001 }, (_, index) => ({
+    playerId: `player-${index}`,
+    displayName: 'Guest',
+    finishPosition: index + 1,
+    points: 0,
+  }));
+  expect(buildStandingsTable([{ id: 'tournament', results }]).rows.at(-1).rank).toBe(3000);
+});

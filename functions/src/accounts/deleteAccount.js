@@ -5,9 +5,15 @@ import {
   RefusalError,
   selectSuccessor,
 } from '@feltnight/domain';
-import { getDocument, getMembershipReference, listDocuments } from '../common/index.js';
-import { deleteMatches, listUserClubIds, rewriteIdentity } from '../identity/index.js';
-import { withdrawFromScheduledTournaments } from '../registration/index.js';
+import {
+  deleteMatches,
+  getDocument,
+  getMembershipReference,
+  listDocuments,
+  queryClub,
+} from '../common/index.js';
+import { listUserClubIds, rewriteIdentity } from '../identity/index.js';
+import { withdrawFormerMember } from '../registration/index.js';
 
 const MAX_SIGN_IN_AGE_SEC = 300;
 
@@ -49,7 +55,7 @@ function endMembership(database, clubId, userId) {
   return database.runTransaction(async (transaction) => {
     const [club, memberships] = await Promise.all([
       getDocument(database.doc(`clubs/${clubId}`), transaction),
-      listDocuments(database.collection('memberships').where('clubId', '==', clubId), transaction),
+      listDocuments(queryClub(database, 'memberships', clubId), transaction),
     ]);
     const others = memberships.filter((membership) => membership.userId !== userId);
     transaction.delete(getMembershipReference(database, clubId, userId));
@@ -66,7 +72,8 @@ function endMembership(database, clubId, userId) {
 async function anonymizeClubData(services, userId, { formerPlayerId, clubIds }) {
   for (const clubId of clubIds) {
     await endMembership(services.database, clubId, userId);
-    await withdrawFromScheduledTournaments(services, { clubId, playerId: userId });
+    // The membership trigger does this too, but it may run after the id has been rewritten.
+    await withdrawFormerMember(services, { clubId, userId });
   }
   await rewriteIdentity(services, {
     clubIds,

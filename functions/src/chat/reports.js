@@ -1,9 +1,5 @@
-export async function deleteMessageReports(database, messageId) {
-  const reports = await database
-    .collection('messageReports')
-    .where('messageId', '==', messageId)
-    .get();
-  const batch = database.batch();
-  reports.docs.forEach(({ ref }) => batch.delete(ref));
-  await batch.commit();
+import { deleteMatches } from '../common/index.js';
+
+export function deleteMessageReports(database, messageId) {
+  return deleteMatches(database.collection('messageReports').where('messageId', '==', messageId));
 }

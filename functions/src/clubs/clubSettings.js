@@ -1,8 +1,16 @@
-import { buildClubLocation, isOrganiser, RefusalError, STRUCTURE_PRESETS } from '@feltnight/domain';
+import {
+  buildClubLocation,
+  clubIdSchema,
+  clubSchema,
+  isOrganiser,
+  RefusalError,
+  STRUCTURE_PRESETS,
+} from '@feltnight/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { getDocument, getMembershipReference, listDocuments } from '../common/index.js';
-import { clubInputSchema } from './inputSchemas.js';
+import { getDocument, getMembershipReference, listDocuments, queryClub } from '../common/index.js';
 import { findUnusedJoinCode, replaceJoinCode } from './joinCodes.js';
+
+const clubInputSchema = clubIdSchema.concat(clubSchema);
 
 function writeNewClub(database, { clubId, settings, joinCode, profile }, transaction) {
   transaction.create(database.doc(`clubs/${clubId}`), {
@@ -57,7 +65,7 @@ export const updateClub = {
     database.runTransaction(async (transaction) => {
       const clubReference = database.doc(`clubs/${clubId}`);
       const club = await getDocument(clubReference, transaction);
-      const membershipQuery = database.collection('memberships').where('clubId', '==', clubId);
+      const membershipQuery = queryClub(database, 'memberships', clubId);
       const staleMemberships =
         settings.name === club.name ? [] : await listDocuments(membershipQuery, transaction);
 

@@ -1,7 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { generateJoinCode, joinCodeFormSchema, LIMITS, RefusalError } from '@feltnight/domain';
+import {
+  clubIdSchema,
+  generateJoinCode,
+  joinCodeFormSchema,
+  LIMITS,
+  RefusalError,
+} from '@feltnight/domain';
 import { consumeRateLimit, getDocument } from '../common/index.js';
-import { clubIdSchema } from './inputSchemas.js';
 
 const RANDOM_RANGE = 2 ** 32;
 

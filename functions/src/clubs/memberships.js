@@ -1,4 +1,4 @@
-import { isOrganiser, RefusalError } from '@feltnight/domain';
+import { clubIdSchema, idSchema, isOrganiser, RefusalError } from '@feltnight/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import {
   assertOrganiser,
@@ -6,9 +6,10 @@ import {
   getDocument,
   getMembershipReference,
   listDocuments,
+  queryActiveMemberships,
 } from '../common/index.js';
-import { withdrawFromScheduledTournaments } from '../registration/index.js';
-import { clubIdSchema, memberInputSchema } from './inputSchemas.js';
+
+const memberInputSchema = clubIdSchema.shape({ memberId: idSchema });
 
 const STATUS_MESSAGES = {
   pending: 'That player is still waiting for approval.',
@@ -25,11 +26,7 @@ function assertStatus({ id, status }, expectedStatus) {
 async function assertNotLastOrganiser(database, membership, transaction) {
   if (!isOrganiser(membership)) return;
   const { clubId } = membership;
-  const organiserQuery = database
-    .collection('memberships')
-    .where('clubId', '==', clubId)
-    .where('status', '==', 'active')
-    .where('role', '==', 'organiser');
+  const organiserQuery = queryActiveMemberships(database, clubId).where('role', '==', 'organiser');
   if ((await listDocuments(organiserQuery, transaction)).length > 1) return;
   throw new RefusalError(
     'last-organiser',
@@ -97,14 +94,6 @@ const markRemoved = createMemberExecutor(
   },
 );
 
-async function removeMember(services, input, caller) {
-  await markRemoved(services, input, caller);
-  await withdrawFromScheduledTournaments(services, {
-    clubId: input.clubId,
-    playerId: input.memberId,
-  });
-}
-
 /** Deletes the caller's membership only in `expectedStatus`, so a removal cannot be erased. */
 function deleteOwnMembership(database, { clubId, userId, expectedStatus }) {
   const reference = getMembershipReference(database, clubId, userId);
@@ -123,9 +112,8 @@ function deleteOwnMembership(database, { clubId, userId, expectedStatus }) {
   });
 }
 
-async function leaveClub(services, { clubId }, { userId }) {
-  await deleteOwnMembership(services.database, { clubId, userId, expectedStatus: 'active' });
-  await withdrawFromScheduledTournaments(services, { clubId, playerId: userId });
+function leaveClub({ database }, { clubId }, { userId }) {
+  return deleteOwnMembership(database, { clubId, userId, expectedStatus: 'active' });
 }
 
 function cancelJoinRequest({ database }, { clubId }, { userId }) {
@@ -137,7 +125,7 @@ export const membershipOperations = {
   cancelJoinRequest: { access: 'user', schema: clubIdSchema, execute: cancelJoinRequest },
   approveJoinRequest: createOrganiserOperation(createActivationExecutor('pending')),
   declineJoinRequest: createOrganiserOperation(deleteJoinRequest),
-  removeMember: createOrganiserOperation(removeMember),
+  removeMember: createOrganiserOperation(markRemoved),
   reinstateMember: createOrganiserOperation(createActivationExecutor('removed')),
   promoteMember: createOrganiserOperation(grantOrganiserRole),
   demoteMember: createOrganiserOperation(revokeOrganiserRole),

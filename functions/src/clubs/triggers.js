@@ -1,5 +1,6 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { getDocument, readSnapshot } from '../common/index.js';
+import { getDocument, queryActiveMemberships, readSnapshot } from '../common/index.js';
+import { withdrawFormerMember } from '../registration/index.js';
 
 function assignDefaultRole(database, membershipId) {
   const reference = database.doc(`memberships/${membershipId}`);
@@ -12,11 +13,7 @@ function assignDefaultRole(database, membershipId) {
 // Counts instead of incrementing, so a repeated or late event changes nothing.
 function updateMemberCount(database, clubId) {
   const clubReference = database.doc(`clubs/${clubId}`);
-  const countQuery = database
-    .collection('memberships')
-    .where('clubId', '==', clubId)
-    .where('status', '==', 'active')
-    .count();
+  const countQuery = queryActiveMemberships(database, clubId).count();
   return database.runTransaction(async (transaction) => {
     const club = await getDocument(clubReference, transaction);
     const memberCount = (await transaction.get(countQuery)).data().count;
@@ -27,10 +24,12 @@ function updateMemberCount(database, clubId) {
 }
 
 /** `before` and `after` are the membership around the write, or null where it did not exist. */
-export async function handleMembershipWrite({ database }, { before, after }) {
+export async function handleMembershipWrite(services, { before, after }) {
+  const { database } = services;
   if (after && !after.role) await assignDefaultRole(database, after.id);
   const wasActive = before?.status === 'active';
   const isActive = after?.status === 'active';
+  if (wasActive && !isActive) await withdrawFormerMember(services, before);
   if (wasActive !== isActive) await updateMemberCount(database, (after ?? before).clubId);
 }
 

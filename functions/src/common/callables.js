@@ -1,7 +1,6 @@
-import { idSchema, RefusalError, validateInput } from '@feltnight/domain';
+import { clubIdSchema, RefusalError, validateInput } from '@feltnight/domain';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
-import { object } from 'yup';
 import { assertActiveMember, assertOrganiser, assertSignedIn } from './access.js';
 import { getDocument, getMembershipReference } from './documents.js';
 
@@ -13,8 +12,6 @@ const HTTPS_CODES = {
   'invalid-input': 'invalid-argument',
   'rate-limited': 'resource-exhausted',
 };
-
-const clubIdSchema = object({ clubId: idSchema });
 
 const MEMBERSHIP_ASSERTIONS = { member: assertActiveMember, organiser: assertOrganiser };
 

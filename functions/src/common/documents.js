@@ -30,15 +30,28 @@ export function convertToStoredFields(document) {
   );
 }
 
+function assertInClub(document, { path }, clubId) {
+  if (document?.clubId === clubId) return;
+  throw new RefusalError('not-found', "That doesn't exist in this club any more.", {
+    path,
+    clubId,
+  });
+}
+
 /** Reads `reference`, and refuses unless the document exists and belongs to `clubId`. */
 export async function getClubDocument(reference, clubId, transaction) {
   const document = await getDocument(reference, transaction);
-  if (document?.clubId !== clubId) {
-    throw new RefusalError('not-found', "That doesn't exist in this club any more.", {
-      path: reference.path,
-      clubId,
-    });
-  }
+  assertInClub(document, reference, clubId);
+  return document;
+}
+
+/**
+ * Like `getClubDocument`, but returns null for a missing document, so that a create or a delete
+ * can be repeated.
+ */
+export async function findClubDocument(reference, clubId, transaction) {
+  const document = await getDocument(reference, transaction);
+  if (document) assertInClub(document, reference, clubId);
   return document;
 }
 
@@ -48,4 +61,16 @@ export function getMembershipReference(database, clubId, userId) {
 
 export function queryRegistrations(database, tournamentId) {
   return database.collection('registrations').where('tournamentId', '==', tournamentId);
+}
+
+export function queryClub(database, collectionName, clubId) {
+  return database.collection(collectionName).where('clubId', '==', clubId);
+}
+
+export function queryActiveMemberships(database, clubId) {
+  return queryClub(database, 'memberships', clubId).where('status', '==', 'active');
+}
+
+export function queryScheduledTournaments(database, clubId) {
+  return queryClub(database, 'tournaments', clubId).where('state', '==', 'scheduled');
 }

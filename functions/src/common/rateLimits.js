@@ -9,7 +9,7 @@ export function hashSecret(text) {
 }
 
 /** The id is a hash, so that the document holds neither an address nor a user id. */
-export function getRateLimitReference(database, key) {
+function getRateLimitReference(database, key) {
   return database.doc(`rateLimits/${hashSecret(key)}`);
 }
 

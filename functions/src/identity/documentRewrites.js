@@ -1,7 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { replaceIdentity, splitIntoChunks } from '@feltnight/domain';
+import { replaceIdentity } from '@feltnight/domain';
+import { listReferenceChunks } from '../common/index.js';
 
-const CHUNK_SIZE = 200;
+/** Returns true when `change` replaces only the name. */
+export function isRename({ fromId, identity }) {
+  return identity.playerId === fromId;
+}
 
 /** Writes the document of `snapshot` with `fromId` replaced, under a new id if its id holds it. */
 export function rewriteDocument(snapshot, { fromId, identity }, transaction) {
@@ -14,14 +18,6 @@ export function rewriteDocument(snapshot, { fromId, identity }, transaction) {
   transaction.set(snapshot.ref.parent.doc(id), fields);
 }
 
-async function listReferenceChunks(query) {
-  const { docs } = await query.select().get();
-  return splitIntoChunks(
-    docs.map(({ ref }) => ref),
-    CHUNK_SIZE,
-  );
-}
-
 /** Rewrites each document of `query`. It is read again in a transaction, so no write is lost. */
 export async function rewriteMatches(query, change) {
   for (const references of await listReferenceChunks(query)) {
@@ -29,13 +25,5 @@ export async function rewriteMatches(query, change) {
       const snapshots = await transaction.getAll(...references);
       snapshots.forEach((snapshot) => rewriteDocument(snapshot, change, transaction));
     });
-  }
-}
-
-export async function deleteMatches(query) {
-  for (const references of await listReferenceChunks(query)) {
-    const batch = query.firestore.batch();
-    references.forEach((reference) => batch.delete(reference));
-    await batch.commit();
   }
 }

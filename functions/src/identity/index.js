@@ -1,3 +1,2 @@
-export { deleteMatches } from './documentRewrites.js';
 export { listUserClubIds, rewriteIdentity } from './rewriteIdentity.js';
 export { assertNoSharedTournament } from './tournamentRewrites.js';

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@feltnight/domain';
-import { incrementResultsRevision, listDocuments } from '../common/index.js';
-import { deleteMatches, rewriteMatches } from './documentRewrites.js';
+import { deleteMatches, incrementResultsRevision, listDocuments } from '../common/index.js';
+import { isRename, rewriteMatches } from './documentRewrites.js';
 import { listTournamentIds, rewriteTournament } from './tournamentRewrites.js';
 
 const CONCURRENT_TOURNAMENT_COUNT = 8;
@@ -27,16 +27,12 @@ async function rewriteClubHistory(database, clubId, change) {
 }
 
 async function rewriteAccountReferences(database, change) {
-  const { fromId, identity } = change;
   const queryByField = (name, field, operator = '==') =>
-    database.collection(name).where(field, operator, fromId);
+    database.collection(name).where(field, operator, change.fromId);
 
   await rewriteMatches(queryByField('messages', 'userId'), change);
   await rewriteMatches(queryByField('tournamentEvents', 'actorId'), change);
-  if (identity.playerId === fromId) {
-    await rewriteMatches(queryByField('memberships', 'userId'), change);
-    return;
-  }
+  if (isRename(change)) return;
   await rewriteMatches(queryByField('tournaments', 'publishedBy'), change);
   await rewriteMatches(queryByField('messageReports', 'reporterId'), change);
   await rewriteMatches(queryByField('users', 'blockedUserIds', 'array-contains'), change);
@@ -51,6 +47,11 @@ async function rewriteAccountReferences(database, change) {
  */
 export async function rewriteIdentity({ database }, { clubIds, fromId, identity, isGuest }) {
   const change = { fromId, identity };
-  if (!isGuest) await rewriteAccountReferences(database, change);
+  // First, because the server copies the name of a new registration from the membership.
+  if (!isGuest && isRename(change)) {
+    await rewriteMatches(database.collection('memberships').where('userId', '==', fromId), change);
+  }
   for (const clubId of clubIds) await rewriteClubHistory(database, clubId, change);
+  // Last, because it would change the id in results and events apart from their registration.
+  if (!isGuest) await rewriteAccountReferences(database, change);
 }

@@ -1,21 +1,34 @@
-import { buildRegistrationId, RefusalError } from '@feltnight/domain';
-import { listDocuments, readSnapshot } from '../common/index.js';
-import { rewriteDocument } from './documentRewrites.js';
+import {
+  buildRegistrationId,
+  getWaitingPosition,
+  isActiveRegistration,
+  RefusalError,
+} from '@feltnight/domain';
+import {
+  listDocuments,
+  queryClub,
+  queryScheduledTournaments,
+  readSnapshot,
+} from '../common/index.js';
+import { isRename, rewriteDocument } from './documentRewrites.js';
 
-/** Returns the ids of the club's tournaments whose documents refer to `playerId`. */
+/** Returns the ids of the club's tournaments in which `playerId` has a registration or waits. */
 export async function listTournamentIds(database, clubId, playerId) {
-  const queryClub = (name) => database.collection(name).where('clubId', '==', clubId);
-  const [registrations, tournaments] = await Promise.all([
-    listDocuments(queryClub('registrations').where('playerId', '==', playerId)),
-    listDocuments(queryClub('tournaments').select('results', 'waitingList')),
-  ]);
-  const listingTournaments = tournaments.filter(({ results, waitingList }) =>
-    [...(results ?? []), ...(waitingList ?? [])].some((entry) => entry.playerId === playerId),
+  // The waiting lists are read first, so that a promotion between the two reads is not missed.
+  const scheduledTournaments = await listDocuments(
+    queryScheduledTournaments(database, clubId).select('waitingList'),
+  );
+  const registrations = await listDocuments(
+    queryClub(database, 'registrations', clubId)
+      .where('playerId', '==', playerId)
+      .select('tournamentId'),
   );
   return [
     ...new Set([
       ...registrations.map(({ tournamentId }) => tournamentId),
-      ...listingTournaments.map(({ id }) => id),
+      ...scheduledTournaments
+        .filter((tournament) => getWaitingPosition(tournament, playerId))
+        .map(({ id }) => id),
     ]),
   ];
 }
@@ -30,15 +43,10 @@ function readParticipation(database, tournamentId, playerIds, transaction) {
   return (transaction ?? database).getAll(...references);
 }
 
-function isParticipant(tournament, registration, playerId) {
-  if (tournament?.results?.some((result) => result.playerId === playerId)) return true;
-  return Boolean(registration) && registration.status !== 'withdrawn';
-}
-
-function assertSingleParticipant(snapshots, playerIds) {
+function assertSingleParticipant(snapshots) {
   const [tournament, ...registrations] = snapshots.map(readSnapshot);
   if (!tournament || tournament.state === 'cancelled') return;
-  if (!playerIds.every((id, index) => isParticipant(tournament, registrations[index], id))) return;
+  if (!registrations.every(isActiveRegistration)) return;
   const userMessage =
     tournament.state === 'scheduled'
       ? `Both are registered for ${tournament.title}. Remove one of them from it first.`
@@ -52,7 +60,7 @@ export async function assertNoSharedTournament(database, clubId, playerIds) {
     playerIds.map((playerId) => listTournamentIds(database, clubId, playerId)),
   );
   for (const tournamentId of firstIds.filter((id) => secondIds.includes(id))) {
-    assertSingleParticipant(await readParticipation(database, tournamentId, playerIds), playerIds);
+    assertSingleParticipant(await readParticipation(database, tournamentId, playerIds));
   }
 }
 
@@ -73,7 +81,7 @@ async function movePlayer(database, tournamentId, change, transaction) {
       database.collection('tournamentEvents').where('tournamentId', '==', tournamentId),
     ),
   ]);
-  assertSingleParticipant(snapshots, playerIds);
+  assertSingleParticipant(snapshots);
 
   const [tournament, source, target] = snapshots;
   [tournament, ...slots.docs, ...events.docs].forEach((snapshot) =>
@@ -99,7 +107,7 @@ async function movePlayer(database, tournamentId, change, transaction) {
  * covers them, so a tournament in progress stays consistent and its events can still be undone.
  */
 export function rewriteTournament(database, tournamentId, change) {
-  const rewritePlayer = change.fromId === change.identity.playerId ? renamePlayer : movePlayer;
+  const rewritePlayer = isRename(change) ? renamePlayer : movePlayer;
   return database.runTransaction((transaction) =>
     rewritePlayer(database, tournamentId, change, transaction),
   );

@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@feltnight/domain';
-import { getDocument, hashSecret } from '../common/index.js';
+import { deleteMatches, getDocument, hashSecret } from '../common/index.js';
 
 // Longer than the 24 hours for which a failed trigger is retried.
 const TIME_TO_LIVE_MS = 7 * 24 * 3_600_000;
@@ -58,16 +58,9 @@ export function createFirestorePushGateway(database) {
         isClosed: true,
         expiresAt: calculateExpiry(),
       });
-      const snapshot = await database
-        .collection('pushMessages')
-        .where('notificationId', '==', notificationId)
-        .select()
-        .get();
-      for (const chunk of splitIntoChunks(snapshot.docs, CHUNK_SIZE)) {
-        const batch = database.batch();
-        chunk.forEach(({ ref }) => batch.delete(ref));
-        await batch.commit();
-      }
+      await deleteMatches(
+        database.collection('pushMessages').where('notificationId', '==', notificationId),
+      );
     },
   };
 }

@@ -23,8 +23,9 @@ async function notifyOfMessage(services, messageId) {
 /** Notifies the club of a new message, and removes the notifications and reports of a deleted one. */
 export async function handleMessageChange(services, { before, after }) {
   if (!before) {
-    if (Date.now() - after.createdAt < MAX_MESSAGE_AGE_MS)
+    if (Date.now() - after.createdAt < MAX_MESSAGE_AGE_MS) {
       await notifyOfMessage(services, after.id);
+    }
   } else if (!before.deleted && (!after || after.deleted)) {
     await services.pushGateway.retractPushMessages(buildNotificationId(before));
     await deleteMessageReports(services.database, before.id);

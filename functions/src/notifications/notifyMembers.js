@@ -3,6 +3,7 @@ import {
   getDocument,
   getMembershipReference,
   listDocuments,
+  queryActiveMemberships,
   readSnapshot,
 } from '../common/index.js';
 
@@ -15,10 +16,7 @@ async function getDocuments(database, references, fieldMask) {
 }
 
 async function listActiveMemberships(database, clubId, userIds) {
-  if (!userIds) {
-    const memberships = database.collection('memberships').where('clubId', '==', clubId);
-    return listDocuments(memberships.where('status', '==', 'active').select('userId'));
-  }
+  if (!userIds) return listDocuments(queryActiveMemberships(database, clubId).select('userId'));
   const references = userIds.map((userId) => getMembershipReference(database, clubId, userId));
   const memberships = await getDocuments(database, references, ['userId', 'status']);
   return memberships.filter(({ status }) => status === 'active');

@@ -1,6 +1,10 @@
 import { buildStandingsId, formatCount, RefusalError } from '@feltnight/domain';
-import { incrementResultsRevision, listDocuments } from '../common/index.js';
-import { findClubDocument } from './findClubDocument.js';
+import {
+  findClubDocument,
+  incrementResultsRevision,
+  listDocuments,
+  queryClub,
+} from '../common/index.js';
 
 export async function saveLeague({ database }, { leagueId, ...league }) {
   const reference = database.doc(`leagues/${leagueId}`);
@@ -14,9 +18,7 @@ export async function saveLeague({ database }, { leagueId, ...league }) {
 /** Cancelled tournaments cannot be edited, so they are unlinked and do not block the delete. */
 export async function deleteLeague({ database }, { clubId, leagueId }) {
   const reference = database.doc(`leagues/${leagueId}`);
-  const tournamentsQuery = database
-    .collection('tournaments')
-    .where('clubId', '==', clubId)
+  const tournamentsQuery = queryClub(database, 'tournaments', clubId)
     .where('leagueId', '==', leagueId)
     .select('state');
 

@@ -1,5 +1,5 @@
 import { indexLevels } from '@feltnight/domain';
-import { findClubDocument } from './findClubDocument.js';
+import { findClubDocument } from '../common/index.js';
 
 export async function saveBlindStructure({ database }, { clubId, structureId, name, levels }) {
   const reference = database.doc(`blindStructures/${structureId}`);

@@ -4,9 +4,13 @@ import {
   isTournamentEditable,
   RefusalError,
 } from '@feltnight/domain';
-import { convertToStoredFields, getClubDocument, getDocument } from '../common/index.js';
+import {
+  convertToStoredFields,
+  findClubDocument,
+  getClubDocument,
+  getDocument,
+} from '../common/index.js';
 import { readRoster, writeRoster } from '../registration/index.js';
-import { findClubDocument } from './findClubDocument.js';
 
 const INITIAL_FIELDS = {
   state: 'draft',

@@ -1,4 +1,4 @@
 export { registrationOperations } from './operations.js';
 export { readRoster, writeRoster } from './rosters.js';
 export { createRegistrationTriggers, fillFreeSeats } from './triggers.js';
-export { withdrawFromScheduledTournaments } from './withdrawFromScheduledTournaments.js';
+export { withdrawFormerMember } from './withdrawFormerMember.js';

@@ -80,12 +80,12 @@ export function writeRoster(database, roster, { capacity }, transaction) {
   return writeRosterChanges(database, roster, resizeRoster(roster, capacity), transaction);
 }
 
-/** Applies `changeRoster` in a transaction. Does nothing unless the tournament is scheduled. */
+/** Writes `changeRoster(roster, transaction)`. Does nothing unless the tournament is scheduled. */
 export function updateScheduledRoster(database, tournamentId, changeRoster) {
   return database.runTransaction(async (transaction) => {
     const tournament = await getDocument(database.doc(`tournaments/${tournamentId}`), transaction);
     if (tournament?.state !== 'scheduled') return;
     const roster = await readRoster(database, tournament, transaction);
-    writeRosterChanges(database, roster, changeRoster(roster), transaction);
+    writeRosterChanges(database, roster, await changeRoster(roster, transaction), transaction);
   });
 }

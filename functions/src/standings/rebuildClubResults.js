@@ -1,5 +1,5 @@
 import { buildStandingsId, buildStandingsTable } from '@feltnight/domain';
-import { getDocument, listDocuments } from '../common/index.js';
+import { getDocument, listDocuments, queryClub } from '../common/index.js';
 import { writeClubSummary } from '../overview/index.js';
 
 const TOURNAMENT_FIELDS = [
@@ -11,10 +11,6 @@ const TOURNAMENT_FIELDS = [
   'currency',
   'results',
 ];
-
-function queryClub(database, collectionName, clubId) {
-  return database.collection(collectionName).where('clubId', '==', clubId);
-}
 
 /** Returns the content of the all-time table and of each league's table, by document id. */
 function buildTables(clubId, tournaments, leagues) {
@@ -58,7 +54,7 @@ export async function rebuildClubResults({ database }, clubId) {
     if (currentClub?.resultsRevision !== club.resultsRevision) return;
     const storedTables = await transaction.get(queryClub(database, 'standings', clubId).select());
 
-    await writeClubSummary(database, { clubId, tournaments }, transaction);
+    writeClubSummary(database, { clubId, tournaments }, transaction);
     for (const { id, ref } of storedTables.docs) {
       if (!tablesById.has(id)) transaction.delete(ref);
     }

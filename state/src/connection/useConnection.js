@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../services.js';
 import { selectIsNetworkAvailable } from './connectionSlice.js';
 
-const HEARTBEAT_INTERVAL_MS = 15_000;
+export const HEARTBEAT_INTERVAL_MS = 15_000;
 const RECOVERY_INTERVAL_MS = 2000;
 
 /** Returns false while the device reports no network. */
