@@ -1,6 +1,6 @@
 import { isOrganiser } from '@feltnight/domain';
 import { useMemberships, useQuery, useUser } from '@feltnight/state';
-import { Button } from '@mantine/core';
+import { Box, Button } from '@mantine/core';
 import { mdiCellphone, mdiHelp } from '@mdi/js';
 import { useEffect } from 'react';
 import { Link, Outlet, useLocation, useParams } from 'react-router';
@@ -28,7 +28,9 @@ function OrganisersOnlyPage({ clubId }) {
       title="Organisers only"
       message={`${email} doesn't organise this club. Players register and follow the clock in the Feltnight app.`}
     >
-      <OpenInAppButton pathname={isAppPath(pathname) ? pathname : buildClubPath(clubId)} />
+      <Box w="100%">
+        <OpenInAppButton pathname={isAppPath(pathname) ? pathname : buildClubPath(clubId)} />
+      </Box>
       <Button component={Link} to="/" variant="default">
         Go to my clubs
       </Button>

@@ -37,6 +37,11 @@ body {
   background: var(--color-background);
 }
 
+p,
+li {
+  text-wrap-style: pretty;
+}
+
 .mantine-focus-auto:focus-visible,
 a:focus-visible {
   outline-color: var(--color-accent);

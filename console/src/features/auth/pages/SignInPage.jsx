@@ -1,11 +1,11 @@
 import { createAccountSchema, signInSchema } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Divider, Stack, Tabs, Text } from '@mantine/core';
+import { Anchor, Button, Divider, Stack, Tabs, Text } from '@mantine/core';
 import { mdiEmailFastOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useLocation } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { ErrorBanner, Icon } from '../../../components/index.js';
 import { isAppPath } from '../../../navigation/appLinks.js';
 import { OpenInAppButton } from '../../../navigation/OpenInAppButton.jsx';
@@ -24,6 +24,24 @@ function PlayerNotice() {
       <OpenInAppButton pathname={pathname} />
       <Divider mt="xs" label="Organisers sign in here" />
     </Stack>
+  );
+}
+
+// The links open a new tab, so that the form keeps what was typed.
+function ConsentNotice() {
+  const linkProps = { component: Link, target: '_blank', inherit: true, underline: 'always' };
+  return (
+    <Text size="xs" c="dimmed" ta="center">
+      By continuing you accept the{' '}
+      <Anchor to="/terms" {...linkProps}>
+        terms
+      </Anchor>{' '}
+      and the{' '}
+      <Anchor to="/privacy" {...linkProps}>
+        privacy policy
+      </Anchor>
+      .
+    </Text>
   );
 }
 
@@ -92,9 +110,7 @@ export function SignInPage() {
               Send me a link instead
             </Button>
             {isNewAccount ? (
-              <Text size="xs" c="dimmed" ta="center">
-                By continuing you accept the terms and the privacy policy.
-              </Text>
+              <ConsentNotice />
             ) : (
               <Button variant="subtle" onClick={() => setLinkPurpose('resetPassword')}>
                 Forgot your password?

@@ -57,7 +57,10 @@ export function StandingsPage() {
           />
         )}
       </PageHeader>
-      <QueryState query={combineQueries(leaguesQuery, standingsQuery)} skeletonHeights={[480]}>
+      <QueryState
+        query={combineQueries(leaguesQuery, standingsQuery)}
+        skeletonHeights={[72, 52, 52, 52, 52, 52, 52]}
+      >
         {([, standings]) =>
           standings?.rows.length > 0 ? (
             <StandingsView key={standings.id} standings={standings} league={league} />
