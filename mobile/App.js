@@ -1,5 +1,6 @@
 import { StoreProvider } from '@feltnight/state';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Linking, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from './src/components/Dialog.js';
@@ -11,15 +12,17 @@ import { ThemeProvider } from './src/theme/ThemeProvider.js';
 
 /** The whole app. `services` come from the entry point; docs/architecture.md lists them. */
 export function App({ services }) {
+  // Linking returns the launch URL on every call. Recovery drops it, since it may cause the error.
+  const [launchLink, setLaunchLink] = useState(() => Linking.getInitialURL());
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StoreProvider services={services} persistedReducers={persistedReducers}>
           <ThemeProvider>
-            <RecoveryBoundary>
+            <RecoveryBoundary onReset={() => setLaunchLink(Promise.resolve(null))}>
               <ToastProvider>
                 <DialogProvider>
-                  <RootNavigator />
+                  <RootNavigator launchLink={launchLink} />
                 </DialogProvider>
               </ToastProvider>
             </RecoveryBoundary>

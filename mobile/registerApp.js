@@ -2,7 +2,6 @@ import { createApi } from '@feltnight/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 import { AppRegistry, Platform } from 'react-native';
-import SkeletonPlaceholder from 'react-native-skeleton-placeholder';
 import { App } from './App.js';
 import { name as appName } from './app.json';
 import { alerts } from './src/services/alerts.js';
@@ -14,6 +13,7 @@ import { location } from './src/services/location.js';
 import { networkStatus } from './src/services/networkStatus.js';
 import { notifications, registerBackgroundHandler } from './src/services/notifications.js';
 import { sharing } from './src/services/sharing.js';
+import { SkeletonPlaceholder } from './src/services/SkeletonPlaceholder.js';
 
 /** Registers the app with the phone's native services. Both native entry points call it. */
 export function registerApp({ firebaseOptions, emulators, webUrl, sentryDsn, createPushGateway }) {

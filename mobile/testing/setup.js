@@ -5,4 +5,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Tab transitions and lists update from timers. Fake ones fire only inside `act`.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+});
+
 configure({ asyncUtilTimeout: 15_000 });

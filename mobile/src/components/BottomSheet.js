@@ -7,19 +7,18 @@ import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
 
 /**
- * A panel at the bottom edge, for menus and pickers. iOS presents one modal at a time, so close
- * it before opening a Dialog or the share sheet.
+ * A panel at the bottom edge, for menus and pickers. iOS drops a modal that opens while another
+ * closes, so never follow it with a Dialog: use SheetConfirmation inside it.
  */
-export function BottomSheet({ isVisible, title, onClose, children }) {
+export function BottomSheet({ title, onClose, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  if (!isVisible) return null;
   return (
-    <Overlay isVisible onClose={onClose} style={styles.overlay}>
+    <Overlay onClose={onClose} style={styles.overlay}>
       <View style={[styles.sheet, { paddingBottom: bottom + spacing.lg }]}>
         <Row>
           <Fill>
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <Text role="heading" variant="heading" numberOfLines={3}>
               {title}
             </Text>
           </Fill>

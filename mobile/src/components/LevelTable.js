@@ -1,17 +1,18 @@
 import { formatBlinds, formatDate, formatNumber, getLevelNumber } from '@feltnight/domain';
 import { View } from 'react-native';
 import { createStyles, radii, spacing } from '../theme/index.js';
+import { useIsNarrow } from '../utils/useIsNarrow.js';
 import { ListCard } from './Card.js';
 import { Icon } from './Icon.js';
 import { Fill, Row } from './Layout.js';
 import { Text } from './Text.js';
 
-function LevelRow({ level, levelNumber, timeText, isCurrent, isPast }) {
+function LevelRow({ level, levelNumber, timeText, isCurrent, isPast, isNarrow }) {
   const styles = useStyles();
   const blindsColor = isPast ? 'textSecondary' : 'text';
   return (
     <Row gap="sm" accessible style={[styles.row, isCurrent && styles.current]}>
-      <View style={styles.number}>
+      <View style={isNarrow ? styles.narrowNumber : styles.number}>
         {level.isBreak ? (
           <Icon name="coffee" size={16} color="accent" />
         ) : (
@@ -24,9 +25,12 @@ function LevelRow({ level, levelNumber, timeText, isCurrent, isPast }) {
         <Text variant="small" weight={700} color={level.isBreak ? 'accent' : blindsColor}>
           {level.isBreak ? 'Break' : formatBlinds(level)}
         </Text>
+        {isNarrow && level.ante > 0 && (
+          <Text variant="caption">Ante {formatNumber(level.ante)}</Text>
+        )}
         {Boolean(level.note) && <Text variant="caption">{level.note}</Text>}
       </Fill>
-      {!level.isBreak && (
+      {!isNarrow && !level.isBreak && (
         <Text variant="small" color={blindsColor} isTabular>
           {level.ante ? formatNumber(level.ante) : '–'}
         </Text>
@@ -46,6 +50,8 @@ function LevelRow({ level, levelNumber, timeText, isCurrent, isPast }) {
 /** Lists `levels` with their durations, or with `startTimes` (epoch ms or null) when given. */
 export function LevelTable({ levels, startTimes, currentIndex = -1 }) {
   const styles = useStyles();
+  // Four columns would break the numbers across lines, so the ante moves below the blinds.
+  const isNarrow = useIsNarrow();
   function formatTime(level, index) {
     if (!startTimes) return level.durationMin;
     return startTimes[index] === null ? '–' : formatDate(startTimes[index], 'time');
@@ -53,13 +59,13 @@ export function LevelTable({ levels, startTimes, currentIndex = -1 }) {
   return (
     <ListCard>
       <Row gap="sm" style={styles.row}>
-        <Text variant="label" style={styles.number}>
-          Level
+        <Text variant="label" style={isNarrow ? styles.narrowNumber : styles.number}>
+          {isNarrow ? '#' : 'Level'}
         </Text>
         <Fill>
           <Text variant="label">Blinds</Text>
         </Fill>
-        <Text variant="label">Ante</Text>
+        {!isNarrow && <Text variant="label">Ante</Text>}
         <Text variant="label" style={styles.time}>
           {startTimes ? 'Starts' : 'Min'}
         </Text>
@@ -72,6 +78,7 @@ export function LevelTable({ levels, startTimes, currentIndex = -1 }) {
           timeText={formatTime(level, index)}
           isCurrent={index === currentIndex}
           isPast={index < currentIndex}
+          isNarrow={isNarrow}
         />
       ))}
     </ListCard>
@@ -82,5 +89,6 @@ const useStyles = createStyles((colors) => ({
   row: { minHeight: 38, marginHorizontal: -spacing.sm, padding: spacing.sm },
   current: { borderRadius: radii.sm, backgroundColor: colors.accentTint },
   number: { minWidth: 48 },
-  time: { minWidth: 56, textAlign: 'right' },
+  narrowNumber: { minWidth: 22 },
+  time: { minWidth: 52, textAlign: 'right' },
 }));

@@ -9,6 +9,7 @@ export function ListRow({
   leading,
   title,
   titleColor,
+  titleLineCount = 1,
   subtitle,
   subtitleLineCount = 1,
   trailing,
@@ -20,7 +21,7 @@ export function ListRow({
     <Surface style={[styles.row, style]} {...props}>
       {leading}
       <Fill>
-        <Text variant="strong" color={titleColor} numberOfLines={1}>
+        <Text variant="strong" color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -14,9 +14,9 @@ export function Logo({ size = 48, color = 'primary', style }) {
 
 export function Wordmark({ size = 32 }) {
   return (
-    <Text role="heading" weight={800} size={size}>
+    <Text role="heading" weight={800} size={size} allowFontScaling={false}>
       Felt
-      <Text weight={800} size={size} color="accent">
+      <Text weight={800} size={size} color="accent" allowFontScaling={false}>
         night
       </Text>
     </Text>

@@ -1,22 +1,24 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/index.js';
 
 /** A modal layer over a scrim. A tap on the scrim and Android's back button call `onClose`. */
-export function Overlay({ isVisible, onClose, style, children }) {
+export function Overlay({ onClose, style, children }) {
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={isVisible}
+      visible
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }, style]}>
         <Pressable
           aria-hidden
           focusable={false}

@@ -22,14 +22,20 @@ function RecoveryScreen({ resetErrorBoundary }) {
 }
 
 /** Reports a rendering error and offers a restart without the cached data that may have caused it. */
-export function RecoveryBoundary({ children }) {
+export function RecoveryBoundary({ onReset, children }) {
   const { crashReporter } = useServices();
   const dispatch = useDispatch();
+
+  function handleReset() {
+    dispatch(clearQueryCache());
+    onReset();
+  }
+
   return (
     <ErrorBoundary
       FallbackComponent={RecoveryScreen}
       onError={(error) => crashReporter.reportError(error)}
-      onReset={() => dispatch(clearQueryCache())}
+      onReset={handleReset}
     >
       {children}
     </ErrorBoundary>

@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, sizes, spacing } from '../theme/index.js';
+import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible.js';
+import { AlertText } from './AlertText.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
 import { Fill, Row } from './Layout.js';
@@ -11,11 +13,9 @@ import { Text } from './Text.js';
 function OfflineBar() {
   const styles = useStyles();
   return (
-    <Row gap="sm" role="alert" aria-live="polite" style={styles.offlineBar}>
+    <Row gap="sm" style={styles.offlineBar}>
       <Icon name="wifi-off" size={16} color="warning" />
-      <Text variant="small" weight={600} color="warning">
-        Offline
-      </Text>
+      <AlertText message="Offline" weight={600} color="warning" />
     </Row>
   );
 }
@@ -57,7 +57,8 @@ export function ScreenContent({ hasBottomBar, contentStyle, ...props }) {
 export function ScreenFooter({ hasBottomBar, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = hasBottomBar ? spacing.md : Math.max(bottom, spacing.md);
+  const isHomeBarCovered = useIsKeyboardVisible() || hasBottomBar;
+  const paddingBottom = isHomeBarCovered ? spacing.md : Math.max(bottom, spacing.md);
   return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }
 

@@ -25,7 +25,8 @@ export function SegmentedControl({ options, value, onChange }) {
               size={14}
               weight={isSelected ? 700 : 600}
               color={color}
-              numberOfLines={1}
+              align="center"
+              numberOfLines={2}
               style={styles.label}
             >
               {option.label}
@@ -54,7 +55,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
   },
   selected: { backgroundColor: colors.primary },

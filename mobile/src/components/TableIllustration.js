@@ -5,6 +5,9 @@ import { Logo } from './Logo.js';
 import { TableSurface } from './TableSurface.js';
 import { Text } from './Text.js';
 
+const HEIGHT = 164;
+const COMPACT_SCALE = 0.62;
+
 function PlayingCard({ icon, color, hasRank, style }) {
   const styles = useStyles();
   return (
@@ -20,10 +23,10 @@ function PlayingCard({ icon, color, hasRank, style }) {
 }
 
 /** Two cards on a table. The front card shows `icon`, or the ace of hearts without one. */
-export function TableIllustration({ icon }) {
+export function TableIllustration({ icon, isCompact }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isCompact && styles.compact]}>
       <View style={styles.table}>
         <TableSurface />
       </View>
@@ -40,7 +43,11 @@ export function TableIllustration({ icon }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  frame: { width: 264, height: 164 },
+  frame: { width: 264, height: HEIGHT },
+  compact: {
+    marginVertical: (-HEIGHT * (1 - COMPACT_SCALE)) / 2,
+    transform: [{ scale: COMPACT_SCALE }],
+  },
   table: {
     position: 'absolute',
     left: 0,

@@ -2,7 +2,9 @@ import { fontFamilies } from '@feltnight/theme';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from '../theme/index.js';
 
-const MAX_FONT_SCALE = 1.6;
+// Text that is already large grows less, as it does in the system fonts.
+const MAX_FONT_SCALES = { display: 1.15, title: 1.15, heading: 1.2 };
+const DEFAULT_MAX_FONT_SCALE = 1.6;
 
 /**
  * `variant` sets size and weight, and `size` and `weight` override them. `color` is a theme
@@ -13,7 +15,7 @@ export function Text({ variant = 'body', color, size, weight, align, isTabular, 
   const defaultColor = variant === 'caption' || variant === 'label' ? 'textSecondary' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
         styles[variant],
         { color: colors[color ?? defaultColor] },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 import { createStyles, radii, sizes, spacing, useTheme } from '../theme/index.js';
+import { AlertText } from './AlertText.js';
 import { Icon } from './Icon.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
@@ -51,11 +52,7 @@ export function TextField({
         />
         {trailing}
       </Row>
-      {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      {Boolean(error) && <AlertText message={error} />}
     </Stack>
   );
 }

@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radii, sizes, spacing } from '../theme/index.js';
@@ -11,13 +10,12 @@ const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
   const showToast = useCallback((message, tone = 'success') => setToast({ message, tone }), []);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -26,8 +24,8 @@ export function ToastProvider({ children }) {
     <ToastContext.Provider value={showToast}>
       {children}
       {toast && (
-        <Animated.View entering={FadeInUp} style={[styles.toast, { top: top + spacing.md }]}>
-          <Banner {...toast} />
+        <Animated.View entering={FadeInUp} style={[styles.toast, { top, left, right }]}>
+          <Banner isAlert {...toast} />
         </Animated.View>
       )}
     </ToastContext.Provider>
@@ -42,8 +40,8 @@ export function useToast() {
 const useStyles = createStyles((colors) => ({
   toast: {
     position: 'absolute',
-    left: sizes.gutter,
-    right: sizes.gutter,
+    marginTop: spacing.md,
+    marginHorizontal: sizes.gutter,
     pointerEvents: 'none',
     borderRadius: radii.md,
     backgroundColor: colors.card,

@@ -1,6 +1,6 @@
+import { useUnreadLabel } from '@feltnight/state';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ChatScreen } from '../features/chat/screens/ChatScreen.js';
-import { useUnreadLabel } from '../features/chat/useUnreadLabel.js';
 import { ClubFrame } from '../features/clubs/components/ClubFrame.js';
 import { HistoryScreen } from '../features/results/screens/HistoryScreen.js';
 import { StandingsScreen } from '../features/results/screens/StandingsScreen.js';

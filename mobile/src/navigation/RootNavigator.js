@@ -57,17 +57,20 @@ function SignedInNavigator({ initialLink }) {
   );
 }
 
-/** Only the signed-in navigator handles deep links, so one that arrives earlier waits for it. */
-export function RootNavigator() {
+/**
+ * Only the signed-in navigator handles deep links, so one that arrives earlier waits for it.
+ * `launchLink` is a promise of the URL that started the app, or of null.
+ */
+export function RootNavigator({ launchLink }) {
   const stage = useAccountStage();
-  const deferredLink = useDeferredLink(stage === 'ready');
+  const deferredLink = useDeferredLink(launchLink, stage === 'ready');
   return (
     <>
       {stage === 'signedOut' && <StackContainer routes={signedOutRoutes} />}
       {stage === 'loadingProfile' && <ProfileLoadingScreen />}
       {stage === 'missingProfile' && <ChooseNameScreen />}
       {stage === 'ready' && <SignedInNavigator initialLink={deferredLink} />}
-      <MagicLinkListener />
+      <MagicLinkListener launchLink={launchLink} />
     </>
   );
 }

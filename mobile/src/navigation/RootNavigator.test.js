@@ -1,5 +1,5 @@
 import { buildProfile } from '@feltnight/domain/testing/builders.js';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp, USER } from '../../testing/renderApp.js';
 
@@ -69,4 +69,13 @@ test('signs out when the account is deleted on another device', async () => {
   await findSelectedTab('Home');
   await act(async () => api.setQueryData('profile', null));
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
+
+test('restarts on Home when the launch link causes a rendering error', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const malformedTournament = { id: 'tournament-1', startsAt: 0, results: null };
+  await renderApp({ path: HISTORY_PATH, queries: { finishedTournaments: [malformedTournament] } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Start again' }));
+  expect(await findSelectedTab('Home')).toBeOnTheScreen();
+  logError.mockRestore();
 });

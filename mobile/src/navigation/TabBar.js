@@ -35,7 +35,13 @@ function Tab({ title, icon, badge, isFocused, onPress }) {
         )}
       </Animated.View>
       <Animated.View style={[styles.indicator, indicatorStyle]} />
-      <Text size={11} weight={isFocused ? 700 : 500} color={color} numberOfLines={1}>
+      <Text
+        size={11}
+        weight={isFocused ? 700 : 500}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
+      >
         {title}
       </Text>
     </Touchable>

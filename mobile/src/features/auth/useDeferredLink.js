@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 /**
- * Returns a promise of the last deep link that arrived before `isReady`, the one that started the
- * app included. After the first render with `isReady`, the link counts as opened and is dropped.
+ * Returns a promise of the last deep link that arrived before `isReady`, starting with `launchLink`.
+ * After the first render with `isReady`, the link counts as opened and is dropped.
  */
-export function useDeferredLink(isReady) {
-  const [deferredLink, setDeferredLink] = useState(() => Linking.getInitialURL());
+export function useDeferredLink(launchLink, isReady) {
+  const [deferredLink, setDeferredLink] = useState(launchLink);
 
   useEffect(() => {
     if (isReady) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, Touchable } from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
-import { useOpenWebPage } from '../useOpenWebPage.js';
+import { useOpenWebPage } from '../../../utils/useOpenWebPage.js';
 
 const PAGES = [
   { label: 'Terms', path: '/terms' },

@@ -8,7 +8,15 @@ import {
 import { useApi, useRequest } from '@feltnight/state';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, Dialog, Row, Text, useToast } from '../../../components/index.js';
+import {
+  AlertText,
+  Banner,
+  Button,
+  Card,
+  Dialog,
+  Row,
+  useToast,
+} from '../../../components/index.js';
 import { navigationRef } from '../../../navigation/navigationRef.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
 import { NewPasswordDialog } from './NewPasswordDialog.js';
@@ -57,9 +65,7 @@ function ProgressLayer() {
       <Card>
         <Row>
           <ActivityIndicator aria-hidden color={colors.accent} />
-          <Text role="alert" aria-live="polite" variant="strong">
-            Checking your link…
-          </Text>
+          <AlertText message="Checking your link…" variant="strong" color="text" />
         </Row>
       </Card>
     </View>
@@ -92,15 +98,15 @@ function ExchangeDialog({ token, onClose }) {
 }
 
 /** Redeems each magic link that opens the app, in a dialog above whichever screen is showing. */
-export function MagicLinkListener() {
+export function MagicLinkListener({ launchLink }) {
   const [token, setToken] = useState(null);
 
   useEffect(() => {
     const handleUrl = (url) => setToken((current) => parseMagicLinkToken(url) ?? current);
-    Linking.getInitialURL().then(handleUrl);
+    launchLink.then(handleUrl);
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
-  }, []);
+  }, [launchLink]);
 
   return token && <ExchangeDialog key={token} token={token} onClose={() => setToken(null)} />;
 }

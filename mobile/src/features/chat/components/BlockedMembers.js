@@ -1,16 +1,13 @@
 import { describeError, sortByDisplayName } from '@feltnight/domain';
 import { useApi, useMemberships, useProfile, useQueries, useRequest } from '@feltnight/state';
-import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Button,
   ListCard,
   ListRow,
-  Stack,
-  Text,
+  OptionGroup,
   useToast,
 } from '../../../components/index.js';
-import { spacing } from '../../../theme/index.js';
 
 // A profile stores only ids, so the names come from the clubs that the user is in.
 function useBlockedMembers() {
@@ -62,20 +59,12 @@ export function BlockedMembers() {
   const blockedMembers = useBlockedMembers();
   if (blockedMembers.length === 0) return null;
   return (
-    <Stack gap="sm" style={styles.group}>
-      <Text role="heading" variant="label" style={styles.title}>
-        Blocked members
-      </Text>
+    <OptionGroup title="Blocked members">
       <ListCard>
         {blockedMembers.map((member) => (
           <BlockedMemberRow key={member.userId} member={member} />
         ))}
       </ListCard>
-    </Stack>
+    </OptionGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { marginTop: spacing.xs },
-  title: { paddingHorizontal: spacing.xs },
-});

@@ -1,14 +1,12 @@
-import { describeError } from '@feltnight/domain';
-import { useApi, useRequest, useUser } from '@feltnight/state';
+import { useApi, useUser } from '@feltnight/state';
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
-  Banner,
   BottomSheet,
-  Button,
   Card,
   IconTile,
   ListRow,
+  SheetConfirmation,
   Stack,
   Text,
   useToast,
@@ -51,42 +49,21 @@ function listActions(api, message, userId) {
   return message.userId ? [reportAction, blockAction] : [reportAction];
 }
 
-function ActionConfirmation({ action, onClose }) {
-  const showToast = useToast();
-  const request = useRequest(action.sendRequest);
-
-  async function confirmAction() {
-    if (!(await request.execute()).isSuccess) return;
-    if (action.successMessage) showToast(action.successMessage);
-    onClose();
-  }
-
-  return (
-    <Stack>
-      <Text color="textSecondary">{action.explanation}</Text>
-      {request.error && <Banner message={describeError(request.error)} />}
-      <Stack gap="sm">
-        <Button
-          variant="danger"
-          label={action.confirmLabel}
-          isLoading={request.isPending}
-          onPress={confirmAction}
-        />
-        <Button variant="secondary" label="Cancel" onPress={onClose} />
-      </Stack>
-    </Stack>
-  );
-}
-
-/** Lists the actions on `message`, then confirms one in place: iOS presents one modal at a time. */
+/** Lists the actions on `message`, then confirms the selected one. */
 export function MessageActionsSheet({ message, onClose }) {
   const api = useApi();
+  const showToast = useToast();
   const userId = useUser()?.id;
   const [selectedAction, setSelectedAction] = useState(null);
   const author = message.userId === userId ? 'Your message' : message.displayName;
 
+  function handleSuccess() {
+    if (selectedAction.successMessage) showToast(selectedAction.successMessage);
+    onClose();
+  }
+
   return (
-    <BottomSheet isVisible title={selectedAction?.question ?? author} onClose={onClose}>
+    <BottomSheet title={selectedAction?.question ?? author} onClose={onClose}>
       <Stack>
         <Card>
           <Text selectable numberOfLines={6}>
@@ -94,7 +71,13 @@ export function MessageActionsSheet({ message, onClose }) {
           </Text>
         </Card>
         {selectedAction ? (
-          <ActionConfirmation action={selectedAction} onClose={onClose} />
+          <SheetConfirmation
+            message={selectedAction.explanation}
+            confirmLabel={selectedAction.confirmLabel}
+            sendRequest={selectedAction.sendRequest}
+            onSuccess={handleSuccess}
+            onCancel={onClose}
+          />
         ) : (
           <View>
             {listActions(api, message, userId).map((action) => (

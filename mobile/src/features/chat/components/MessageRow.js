@@ -1,7 +1,7 @@
 import { useIsOnline, useOutbox } from '@feltnight/state';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Badge, Button, Row, Stack, Text } from '../../../components/index.js';
+import { AlertText, Avatar, Badge, Button, Row, Stack, Text } from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
 import { MessageBubble } from './MessageBubble.js';
 import { DaySeparator, UnreadSeparator } from './MessageSeparators.js';
@@ -24,9 +24,11 @@ function FailureActions({ message }) {
   const { deliverMessage, discardMessage } = useOutbox();
   return (
     <>
-      <Text role="alert" aria-live="polite" variant="caption" color="danger" align="right">
-        {message.failureReason ? `Not sent. ${message.failureReason}` : 'Not sent'}
-      </Text>
+      <AlertText
+        message={message.failureReason ? `Not sent. ${message.failureReason}` : 'Not sent'}
+        variant="caption"
+        align="right"
+      />
       <Row gap="sm">
         <Button
           isCompact

@@ -1,15 +1,13 @@
 import { formatOrdinal } from '@feltnight/domain';
-import { Banner, Icon, Row, Text } from '../../../components/index.js';
+import { AlertText, Banner, Icon, Row } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 
 function PausedBanner() {
   const styles = useStyles();
   return (
-    <Row gap="sm" role="alert" aria-live="polite" style={styles.paused}>
+    <Row gap="sm" style={styles.paused}>
       <Icon name="pause" color="onPrimary" />
-      <Text variant="strong" color="onPrimary">
-        Paused
-      </Text>
+      <AlertText message="Paused" variant="strong" color="onPrimary" />
     </Row>
   );
 }
@@ -29,6 +27,7 @@ export function ClockNotices({ tournament, clockLevel, ownRegistration, isConnec
         <Banner
           tone="accent"
           icon="flag-checkered"
+          isAlert
           message={`You finished ${formatOrdinal(ownRegistration.finishPosition)}`}
         />
       )}

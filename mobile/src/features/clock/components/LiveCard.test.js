@@ -11,9 +11,7 @@ function renderHome() {
   return renderApp({ queries: { openTournaments: [tournament], registrations } });
 }
 
-beforeEach(() => jest.useFakeTimers({ now: START_MS + 444_000 }));
-
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(START_MS + 444_000));
 
 describe('LiveCard', () => {
   it("shows the countdown, the blinds and the user's seat", async () => {

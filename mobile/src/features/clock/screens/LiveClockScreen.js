@@ -6,13 +6,13 @@ import {
   Button,
   EmptyState,
   LiveBadge,
-  QueryState,
   Row,
   Screen,
   ScreenContent,
   ScreenHeader,
   Skeleton,
 } from '../../../components/index.js';
+import { TournamentQueryState } from '../../tournaments/components/TournamentQueryState.js';
 import { useTournament } from '../../tournaments/useTournament.js';
 import { ChimeToggle } from '../components/ChimeToggle.js';
 import { ClockContent } from '../components/ClockContent.js';
@@ -74,7 +74,7 @@ export function LiveClockScreen({ navigation, route }) {
         subtitle={club.data?.name}
         trailing={trailing}
       />
-      <QueryState query={query} skeletonRows={SKELETON_ROWS}>
+      <TournamentQueryState query={query} skeletonRows={SKELETON_ROWS}>
         {([, registrations]) =>
           hasClock(tournament) ? (
             <ClockContent
@@ -92,7 +92,7 @@ export function LiveClockScreen({ navigation, route }) {
             </ScreenContent>
           )
         }
-      </QueryState>
+      </TournamentQueryState>
     </Screen>
   );
 }

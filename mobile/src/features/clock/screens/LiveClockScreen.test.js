@@ -44,10 +44,6 @@ function sleepDevice({ appLifecycle }, minutes) {
   act(() => appLifecycle.enterForeground());
 }
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => jest.useRealTimers());
-
 describe('the clock', () => {
   it('shows the level, the countdown, the blinds and the time to the break', async () => {
     await renderClock(buildRunningTournament(), { elapsedSec: 444 });

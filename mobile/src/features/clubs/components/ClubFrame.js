@@ -1,10 +1,9 @@
 import { formatCount } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
 import { useState } from 'react';
-import { Screen, ScreenHeader } from '../../../components/index.js';
+import { IconButton, Screen, ScreenHeader } from '../../../components/index.js';
 import { useOwnMembership } from '../useOwnMembership.js';
-import { ClubMenu } from './ClubMenu.js';
-import { LeaveClubDialog } from './LeaveClubDialog.js';
+import { ClubMenuSheet } from './ClubMenuSheet.js';
 import { MembershipGate } from './MembershipGate.js';
 
 /** The header and menu above a club's tabs. Only active members see `children`. */
@@ -12,8 +11,8 @@ export function ClubFrame({ clubId, children }) {
   const membership = useOwnMembership(clubId).data;
   const isActive = membership?.status === 'active';
   const club = useQuery('club', isActive ? { clubId } : null).data;
-  // A copy, because the listener reports the deleted membership before the request returns.
-  const [membershipToLeave, setMembershipToLeave] = useState(null);
+  // A copy, because on leaving, the membership disappears before the request returns.
+  const [menuMembership, setMenuMembership] = useState(null);
 
   return (
     <Screen>
@@ -22,16 +21,17 @@ export function ClubFrame({ clubId, children }) {
         subtitle={club && `${club.town} · ${formatCount(club.memberCount, 'member')}`}
         trailing={
           isActive && (
-            <ClubMenu membership={membership} onLeave={() => setMembershipToLeave(membership)} />
+            <IconButton
+              icon="dots-horizontal"
+              label="Club menu"
+              onPress={() => setMenuMembership(membership)}
+            />
           )
         }
       />
       <MembershipGate clubId={clubId}>{children}</MembershipGate>
-      {membershipToLeave && (
-        <LeaveClubDialog
-          membership={membershipToLeave}
-          onClose={() => setMembershipToLeave(null)}
-        />
+      {menuMembership && (
+        <ClubMenuSheet membership={menuMembership} onClose={() => setMenuMembership(null)} />
       )}
     </Screen>
   );

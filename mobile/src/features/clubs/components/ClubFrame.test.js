@@ -1,6 +1,7 @@
 import { RefusalError } from '@feltnight/domain';
 import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 function renderClub({ ownMemberships = [buildMembership()], ...queries } = {}) {
@@ -47,6 +48,21 @@ test('leaves the club after confirmation', async () => {
   const { api } = await renderClub();
   await leaveClub();
   expect(api.executeClubOperation).toHaveBeenCalledWith('leaveClub', { clubId: 'club-1' });
+});
+
+test("confirms leaving in the menu's own modal", async () => {
+  await renderClub();
+  await pressButton('Club menu');
+  const menuModal = screen.UNSAFE_getByType(Modal);
+  await pressButton('Leave club');
+  expect(within(menuModal).getByRole('button', { name: 'Stay' })).toBeOnTheScreen();
+});
+
+test('announces a refusal to screen readers', async () => {
+  const { api } = await renderClub();
+  api.executeClubOperation.mockRejectedValue(new RefusalError('last-organiser', 'Refused.'));
+  await leaveClub();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Refused.');
 });
 
 test('shows why leaving was refused', async () => {

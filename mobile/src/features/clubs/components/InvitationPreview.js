@@ -14,6 +14,8 @@ import {
   ClubEmblem,
   EmptyState,
   ErrorState,
+  HeroCard,
+  HeroTitle,
   IconTile,
   ListCard,
   ListRow,
@@ -24,7 +26,6 @@ import {
 } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 import { useOwnMembership } from '../useOwnMembership.js';
-import { ClubHero } from './ClubHero.js';
 
 const MEMBER_FEATURES = [
   { icon: 'calendar-check', title: 'Tournaments', subtitle: 'Take your seat with one tap' },
@@ -41,26 +42,25 @@ function ClubInvitation({ club, onJoin }) {
   return (
     <>
       <ScreenContent hasBottomBar>
-        <ClubHero style={styles.hero}>
+        <HeroCard style={styles.hero}>
           <View style={styles.emblem}>
             <ClubEmblem clubId={club.id} size={60} />
           </View>
           <Badge tone="overlay" label="YOU'RE INVITED TO" style={styles.badge} />
-          <Text
-            role="heading"
-            variant="display"
-            size={club.name.length > 24 ? 24 : 32}
-            color="onDark"
-          >
-            {club.name}
-          </Text>
+          <HeroTitle title={club.name} />
           <Text variant="small" color="onDarkSecondary">
             {describeJoinPolicy(club)}
           </Text>
-        </ClubHero>
+        </HeroCard>
         <ListCard>
           {MEMBER_FEATURES.map(({ icon, ...rowProps }) => (
-            <ListRow key={icon} leading={<IconTile icon={icon} size={40} />} {...rowProps} />
+            <ListRow
+              key={icon}
+              leading={<IconTile icon={icon} size={40} />}
+              titleLineCount={2}
+              subtitleLineCount={2}
+              {...rowProps}
+            />
           ))}
         </ListCard>
       </ScreenContent>

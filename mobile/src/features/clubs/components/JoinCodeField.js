@@ -2,7 +2,7 @@ import { createRange, JOIN_CODE_LENGTH, normalizeJoinCode } from '@feltnight/dom
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
-import { Row, Stack, Text } from '../../../components/index.js';
+import { AlertText, Row, Stack, Text } from '../../../components/index.js';
 import { createStyles, radii, useTheme } from '../../../theme/index.js';
 
 /** The form's `joinCode` as one cell per character. A pasted invitation link yields its code. */
@@ -34,9 +34,7 @@ export function JoinCodeField({ control, onChange, onSubmit }) {
                 index === caretIndex && styles.focused,
               ]}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.3}>
-                {field.value[index]}
-              </Text>
+              <Text variant="title">{field.value[index]}</Text>
             </View>
           ))}
         </Row>
@@ -59,11 +57,7 @@ export function JoinCodeField({ control, onChange, onSubmit }) {
           style={styles.input}
         />
       </View>
-      {fieldState.error && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      {fieldState.error && <AlertText message={fieldState.error.message} />}
     </Stack>
   );
 }

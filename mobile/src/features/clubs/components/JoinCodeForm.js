@@ -2,8 +2,14 @@ import { describeError, JOIN_CODE_LENGTH, joinCodeFormSchema } from '@feltnight/
 import { useApi, useIsOnline, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { Banner, Button, ScreenContent, ScreenFooter, Text } from '../../../components/index.js';
-import { ClubHero } from './ClubHero.js';
+import {
+  Banner,
+  Button,
+  HeroCard,
+  ScreenContent,
+  ScreenFooter,
+  Text,
+} from '../../../components/index.js';
 import { JoinCodeField } from './JoinCodeField.js';
 
 /** `onJoin(club, joinCode)` rejects when the join is refused. */
@@ -22,7 +28,7 @@ export function JoinCodeForm({ onJoin }) {
   return (
     <>
       <ScreenContent hasBottomBar>
-        <ClubHero>
+        <HeroCard>
           <Text variant="title" color="onDark">
             Got a code?
           </Text>
@@ -30,7 +36,7 @@ export function JoinCodeForm({ onJoin }) {
             Every club has a {JOIN_CODE_LENGTH}-character code. Any of its members can share it with
             you.
           </Text>
-        </ClubHero>
+        </HeroCard>
         <JoinCodeField control={control} onChange={request.clearError} onSubmit={submitForm} />
         {request.error && <Banner message={describeError(request.error)} />}
       </ScreenContent>

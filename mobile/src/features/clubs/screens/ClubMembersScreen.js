@@ -1,15 +1,13 @@
 import { formatDate, isOrganiser, searchMembers, sortMemberships } from '@feltnight/domain';
 import { useQuery, useUser } from '@feltnight/state';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Avatar,
   Badge,
+  CardList,
   EmptyState,
   IconButton,
-  ListCardItem,
   ListRow,
   QueryState,
   Screen,
@@ -28,13 +26,13 @@ function MemberRow({ membership }) {
       leading={<Avatar displayName={displayName} />}
       title={displayName}
       subtitle={`${isOwn ? 'You · ' : ''}Joined ${formatDate(joinedAt)}`}
+      subtitleLineCount={2}
       trailing={isOrganiser(membership) && <Badge label="Organiser" />}
     />
   );
 }
 
 function MemberList({ memberships }) {
-  const { bottom } = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const deferredText = useDeferredValue(searchText);
   const sortedMemberships = useMemo(() => sortMemberships(memberships), [memberships]);
@@ -56,21 +54,10 @@ function MemberList({ memberships }) {
           onChangeText={setSearchText}
         />
       </View>
-      <FlashList
-        data={matches}
-        keyExtractor={({ id }) => id}
-        getItemType={(_, index) => (index === 0 || index === matches.length - 1 ? 'edge' : 'inner')}
+      <CardList
+        items={matches}
+        renderRow={(membership) => <MemberRow membership={membership} />}
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: sizes.gutter,
-          paddingBottom: bottom + spacing.xxl,
-        }}
-        renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            <MemberRow membership={item} />
-          </ListCardItem>
-        )}
         ListEmptyComponent={
           <EmptyState icon="magnify" title="Nobody by that name" message="Try fewer letters." />
         }

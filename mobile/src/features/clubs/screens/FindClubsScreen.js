@@ -12,6 +12,7 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { createStyles, radii, sizes, spacing } from '../../../theme/index.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { NearbyClubs } from '../components/NearbyClubs.js';
 import { TownSearch } from '../components/TownSearch.js';
 import { useSearchCenter } from '../useSearchCenter.js';
@@ -80,6 +81,7 @@ function ClubSearch() {
 }
 
 export function FindClubsScreen({ navigation }) {
+  const isNarrow = useIsNarrow();
   return (
     <Screen>
       <ScreenHeader
@@ -89,7 +91,7 @@ export function FindClubsScreen({ navigation }) {
           <Button
             isCompact
             variant="secondary"
-            icon="key"
+            icon={isNarrow ? undefined : 'key'}
             label="Enter code"
             onPress={() => navigation.navigate('JoinClub')}
           />

@@ -6,38 +6,30 @@ import {
   Banner,
   Button,
   Card,
+  HeroCard,
   QueryState,
   Screen,
   ScreenContent,
   ScreenFooter,
   ScreenHeader,
   Text,
-  useToast,
 } from '../../../components/index.js';
 import { createStyles, radii, spacing, useTheme } from '../../../theme/index.js';
-import { ClubHero } from '../components/ClubHero.js';
+import { useShareText } from '../../../utils/useShareText.js';
 import { MembershipGate } from '../components/MembershipGate.js';
 import { useOwnMembership } from '../useOwnMembership.js';
 
 function InvitationDetails({ club }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { sharing, webUrl } = useServices();
-  const showToast = useToast();
+  const { webUrl } = useServices();
+  const shareText = useShareText();
   const url = buildInvitationUrl(webUrl, club.joinCode);
-
-  async function shareInvitation() {
-    try {
-      await sharing.shareText(buildInvitationText(webUrl, club));
-    } catch {
-      showToast("Sharing didn't open. Try again.", 'danger');
-    }
-  }
 
   return (
     <>
       <ScreenContent hasBottomBar>
-        <ClubHero style={styles.hero}>
+        <HeroCard style={styles.hero}>
           <Text variant="heading" color="onDark" align="center">
             Scan to take a seat
           </Text>
@@ -57,12 +49,12 @@ function InvitationDetails({ club }) {
             aria-label={[...club.joinCode].join(' ')}
             variant="display"
             color="onDark"
-            maxFontSizeMultiplier={1.15}
+
             style={styles.joinCode}
           >
             {club.joinCode}
           </Text>
-        </ClubHero>
+        </HeroCard>
         <Card style={styles.link}>
           <Text variant="label">Link</Text>
           <Text selectable weight={500}>
@@ -76,7 +68,11 @@ function InvitationDetails({ club }) {
         />
       </ScreenContent>
       <ScreenFooter>
-        <Button label="Share invitation" icon="share-variant" onPress={shareInvitation} />
+        <Button
+          label="Share invitation"
+          icon="share-variant"
+          onPress={() => shareText(buildInvitationText(webUrl, club))}
+        />
       </ScreenFooter>
     </>
   );

@@ -1,10 +1,9 @@
 import { formatCount } from '@feltnight/domain';
-import { useQuery } from '@feltnight/state';
+import { useQuery, useUnreadLabel } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, ClubEmblem, Fill, Icon, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
-import { useUnreadLabel } from '../../chat/useUnreadLabel.js';
 import { ClubRankBadge } from '../../results/components/ClubRankBadge.js';
 
 export function ClubCard({ membership: { clubId, clubName } }) {

@@ -20,7 +20,7 @@ export function HomeHeader({ isNewUser }) {
     <Row style={styles.header}>
       <Fill>
         <Text variant="caption">{formatDate(nowMs, 'weekdayDate')}</Text>
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {displayName ? `${greeting}, ${displayName.split(' ')[0]}` : greeting}
         </Text>
       </Fill>

@@ -1,9 +1,8 @@
 import { isInProgress, selectUpcomingTournaments } from '@feltnight/domain';
 import { combineQueries, useQueries, useQuery, useUser } from '@feltnight/state';
-import { ListCard, SectionTitle, Skeleton } from '../../../components/index.js';
+import { ListCard, RetryBanner, SectionTitle, Skeleton } from '../../../components/index.js';
 import { LiveCard } from '../../clock/components/LiveCard.js';
 import { NothingScheduledCard } from '../../tournaments/components/NothingScheduledCard.js';
-import { RetryBanner } from '../../tournaments/components/RetryBanner.js';
 import { TournamentRow } from '../../tournaments/components/TournamentRow.js';
 
 const MAX_UPCOMING_COUNT = 3;

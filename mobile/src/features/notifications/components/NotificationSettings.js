@@ -1,16 +1,8 @@
 import { describeError } from '@feltnight/domain';
 import { useApi, useProfile, useRequest } from '@feltnight/state';
-import { StyleSheet, Switch } from 'react-native';
-import {
-  Banner,
-  Button,
-  IconTile,
-  ListCard,
-  ListRow,
-  Stack,
-  useToast,
-} from '../../../components/index.js';
-import { spacing, useTheme } from '../../../theme/index.js';
+import { StyleSheet } from 'react-native';
+import { Banner, Button, ListCard, Stack, SwitchRow, useToast } from '../../../components/index.js';
+import { spacing } from '../../../theme/index.js';
 import { useNotificationPermission } from '../useNotificationPermission.js';
 
 const TOGGLES = [
@@ -28,9 +20,8 @@ const TOGGLES = [
   },
 ];
 
-function ToggleRow({ toggle: { name, icon, title, subtitle } }) {
+function ToggleRow({ toggle: { name, ...rowProps } }) {
   const api = useApi();
-  const { colors } = useTheme();
   const showToast = useToast();
   const profile = useProfile().data;
   const request = useRequest((isEnabled) => api.setNotificationToggle(name, isEnabled));
@@ -41,21 +32,11 @@ function ToggleRow({ toggle: { name, icon, title, subtitle } }) {
   }
 
   return (
-    <ListRow
-      leading={<IconTile icon={icon} />}
-      title={title}
-      subtitle={subtitle}
-      subtitleLineCount={2}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={Boolean(profile?.[name])}
-          disabled={!profile}
-          onValueChange={saveToggle}
-          trackColor={{ true: colors.primary, false: colors.textSecondary }}
-          thumbColor={colors.onDark}
-        />
-      }
+    <SwitchRow
+      {...rowProps}
+      value={Boolean(profile?.[name])}
+      disabled={!profile}
+      onValueChange={saveToggle}
     />
   );
 }

@@ -2,8 +2,8 @@ import { useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ListCard, useConfirmation } from '../../../components/index.js';
+import { useOpenWebPage } from '../../../utils/useOpenWebPage.js';
 import { useDeviceSignOut } from '../../auth/useDeviceSignOut.js';
-import { useOpenWebPage } from '../../auth/useOpenWebPage.js';
 import { useOwnMagicLink } from '../useOwnMagicLink.js';
 import { OptionRow } from './OptionRow.js';
 

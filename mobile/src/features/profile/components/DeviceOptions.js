@@ -1,13 +1,20 @@
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { IconTile, ListCard, ListRow, SegmentedControl, Stack } from '../../../components/index.js';
+import {
+  IconTile,
+  ListCard,
+  ListRow,
+  SegmentedControl,
+  Stack,
+  SwitchRow,
+} from '../../../components/index.js';
 import {
   selectIsChimeEnabled,
   selectThemeName,
   setChimeEnabled,
   setThemeName,
 } from '../../../store/preferencesSlice.js';
-import { spacing, useTheme } from '../../../theme/index.js';
+import { spacing } from '../../../theme/index.js';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -17,7 +24,6 @@ const THEME_OPTIONS = [
 
 export function DeviceOptions() {
   const dispatch = useDispatch();
-  const { colors } = useTheme();
   const themeName = useSelector(selectThemeName);
   const isChimeEnabled = useSelector(selectIsChimeEnabled);
   return (
@@ -30,20 +36,12 @@ export function DeviceOptions() {
           onChange={(name) => dispatch(setThemeName(name))}
         />
       </Stack>
-      <ListRow
-        leading={<IconTile icon="bell-ring" />}
+      <SwitchRow
+        icon="bell-ring"
         title="Level chime"
         subtitle="A sound when the blinds go up"
-        subtitleLineCount={2}
-        trailing={
-          <Switch
-            aria-label="Level chime"
-            value={isChimeEnabled}
-            onValueChange={(isEnabled) => dispatch(setChimeEnabled(isEnabled))}
-            trackColor={{ true: colors.primary, false: colors.textSecondary }}
-            thumbColor={colors.onDark}
-          />
-        }
+        value={isChimeEnabled}
+        onValueChange={(isEnabled) => dispatch(setChimeEnabled(isEnabled))}
       />
     </ListCard>
   );

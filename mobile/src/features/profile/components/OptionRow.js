@@ -10,7 +10,8 @@ export function OptionRow({ icon, tone, trailingIcon = 'chevron-right', isLoadin
       aria-label={props.title}
       aria-busy={Boolean(isLoading)}
       titleColor={tone === 'danger' ? 'danger' : undefined}
-      subtitleLineCount={2}
+      titleLineCount={2}
+      subtitleLineCount={3}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         isLoading ? (

@@ -23,6 +23,7 @@ export function FinishRow({ finishPosition, points, title, subtitle, isDropped, 
       }
       title={title}
       titleColor={mutedColor}
+      titleLineCount={2}
       subtitle={subtitle}
       subtitleLineCount={2}
       trailing={

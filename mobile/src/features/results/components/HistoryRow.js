@@ -1,10 +1,11 @@
 import { formatCount, formatDate, formatOrdinal } from '@feltnight/domain';
 import { StyleSheet } from 'react-native';
-import { Badge, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';
+import { Badge, DateTile, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
-import { DateTile } from '../../tournaments/components/DateTile.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 
 export function HistoryRow({ tournament, userId, onPress }) {
+  const isNarrow = useIsNarrow();
   const { title, startsAt, results } = tournament;
   const ownPosition = results.find(({ playerId }) => playerId === userId)?.finishPosition;
   const winnerNames = results
@@ -32,7 +33,7 @@ export function HistoryRow({ tournament, userId, onPress }) {
         </Text>
         <Row gap="xs">
           {Boolean(winnerNames) && <Icon name="crown" size={14} color="accent" />}
-          <Text variant="caption" numberOfLines={1} style={styles.detail}>
+          <Text variant="caption" numberOfLines={2} style={styles.detail}>
             {[winnerNames, playerCount].filter(Boolean).join(' · ')}
           </Text>
         </Row>
@@ -40,7 +41,7 @@ export function HistoryRow({ tournament, userId, onPress }) {
       {Boolean(ownPosition) && (
         <Badge tone={ownPosition === 1 ? 'primary' : 'accent'} label={formatOrdinal(ownPosition)} />
       )}
-      <Icon name="chevron-right" color="textSecondary" />
+      {!isNarrow && <Icon name="chevron-right" color="textSecondary" />}
     </Touchable>
   );
 }

@@ -1,9 +1,8 @@
 import { selectPodiumEntries } from '@feltnight/domain';
 import { useUser } from '@feltnight/state';
 import { StyleSheet } from 'react-native';
-import { Card, ScreenFooter } from '../../../components/index.js';
+import { Card, CardList, ScreenFooter } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';
-import { CardList } from './CardList.js';
 import { LeaderboardRow } from './LeaderboardRow.js';
 import { Podium } from './Podium.js';
 

@@ -16,7 +16,7 @@ import {
   StatTileRow,
   Text,
 } from '../../../components/index.js';
-import { useHistory } from '../hooks/useHistory.js';
+import { useHistory } from '../useHistory.js';
 import { FinishRow } from './FinishRow.js';
 
 function ResultList({ results, onSelect }) {
@@ -49,7 +49,7 @@ export function PlayerResultsSheet({ clubId, league, row, onClose }) {
   }
 
   return (
-    <BottomSheet isVisible title={row.displayName} onClose={onClose}>
+    <BottomSheet title={row.displayName} onClose={onClose}>
       <Stack>
         <StatTileRow>
           <StatTile label="Rank" value={formatOrdinal(row.rank)} isHighlighted />

@@ -43,7 +43,12 @@ function PodiumColumn({ entry, isOwn, onSelect }) {
       <View style={[styles.ring, { borderColor: colors[medal] }]}>
         <Avatar displayName={entry.displayName} size={avatarSize} />
       </View>
-      <Text variant="strong" color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
+      <Text
+        variant="strong"
+        color={isOwn ? 'accent' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
         {entry.displayName}
       </Text>
       <Row gap="xs" style={styles.detail}>

@@ -1,36 +1,28 @@
-import { describeError } from '@feltnight/domain';
 import { useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import {
-  Banner,
   Button,
   EmptyState,
   ListCardItem,
   QueryState,
+  RetryBanner,
   ScreenContent,
   Skeleton,
   Text,
 } from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
 import { HistoryRow } from '../components/HistoryRow.js';
-import { useHistory } from '../hooks/useHistory.js';
+import { useHistory } from '../useHistory.js';
 
 function getYear(tournament) {
   return tournament && new Date(tournament.startsAt).getFullYear();
 }
 
 function NextPageStatus({ history }) {
-  if (history.loadMoreError) {
-    return (
-      <Banner
-        tone="warning"
-        message={describeError(history.loadMoreError)}
-        action={<Button label="Retry" variant="plain" isCompact onPress={history.retry} />}
-      />
-    );
-  }
+  if (history.loadMoreError)
+    return <RetryBanner error={history.loadMoreError} onRetry={history.retry} />;
   return history.isLoadingMore ? <Skeleton rows={[72]} /> : null;
 }
 

@@ -1,42 +1,33 @@
-import { buildResultsShareText, formatDate } from '@feltnight/domain';
-import { useQuery, useServices } from '@feltnight/state';
+import { buildResultsShareText, formatDate, isInProgress } from '@feltnight/domain';
+import { useQuery } from '@feltnight/state';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
   Button,
   EmptyState,
   IconButton,
-  QueryState,
   Screen,
   ScreenContent,
   ScreenHeader,
   Skeleton,
-  useToast,
 } from '../../../components/index.js';
+import { useShareText } from '../../../utils/useShareText.js';
+import { TournamentQueryState } from '../../tournaments/components/TournamentQueryState.js';
 import { ResultsBoard } from '../components/ResultsBoard.js';
-import { useTournamentResults } from '../hooks/useTournamentResults.js';
+import { useTournamentResults } from '../useTournamentResults.js';
 
 const SKELETON_ROWS = [{ height: 220, columnCount: 3 }, { height: 66, columnCount: 3 }, 280];
 
 function ShareButton({ tournament }) {
-  const { sharing } = useServices();
-  const showToast = useToast();
+  const shareText = useShareText();
   const club = useQuery('club', { clubId: tournament.clubId }).data;
-
-  async function shareResults() {
-    try {
-      await sharing.shareText(buildResultsShareText(tournament, club?.name));
-    } catch {
-      showToast("Couldn't share the results. Try again.", 'danger');
-    }
-  }
-
+  const shareResults = () => shareText(buildResultsShareText(tournament, club?.name));
   return <IconButton icon="share-variant" label="Share results" onPress={shareResults} />;
 }
 
 function MissingResults({ tournament, clubId }) {
   const navigation = useNavigation();
-  const willHaveResults = tournament && tournament.state !== 'cancelled';
+  const willHaveResults = tournament.state !== 'cancelled';
   return (
     <EmptyState
       icon="trophy"
@@ -44,7 +35,7 @@ function MissingResults({ tournament, clubId }) {
       message={
         willHaveResults
           ? 'They appear here as soon as the tournament ends.'
-          : 'This tournament was cancelled or removed, so it gave no points.'
+          : 'This tournament was cancelled, so it gave no points.'
       }
     >
       <Button label="Go to the club" onPress={() => navigation.popTo('Club', { clubId })} />
@@ -58,13 +49,13 @@ export function ResultsScreen({ navigation, route }) {
   const tournament = query.data;
   const isFinished = tournament?.state === 'finished';
   // Stored data may predate the finish, so only the server's answer leads back to the clock.
-  const isInProgress = query.isLive && ['running', 'paused'].includes(tournament?.state);
+  const isReopened = query.isLive && Boolean(tournament) && isInProgress(tournament);
   const isAwaitingServer = !query.isLive && !query.isStale;
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (isInProgress && isFocused) navigation.replace('LiveClock', { clubId, tournamentId });
-  }, [isInProgress, isFocused, navigation, clubId, tournamentId]);
+    if (isReopened && isFocused) navigation.replace('LiveClock', { clubId, tournamentId });
+  }, [isReopened, isFocused, navigation, clubId, tournamentId]);
 
   return (
     <Screen>
@@ -73,13 +64,13 @@ export function ResultsScreen({ navigation, route }) {
         subtitle={tournament && `${tournament.title} · ${formatDate(tournament.startsAt)}`}
         trailing={isFinished && <ShareButton tournament={tournament} />}
       />
-      <QueryState query={query} skeletonRows={SKELETON_ROWS}>
+      <TournamentQueryState query={query} skeletonRows={SKELETON_ROWS}>
         {() =>
           isFinished ? (
             <ResultsBoard tournament={tournament} />
           ) : (
             <ScreenContent>
-              {isInProgress || isAwaitingServer ? (
+              {isReopened || isAwaitingServer ? (
                 <Skeleton rows={SKELETON_ROWS} />
               ) : (
                 <MissingResults tournament={tournament} clubId={clubId} />
@@ -87,7 +78,7 @@ export function ResultsScreen({ navigation, route }) {
             </ScreenContent>
           )
         }
-      </QueryState>
+      </TournamentQueryState>
     </Screen>
   );
 }

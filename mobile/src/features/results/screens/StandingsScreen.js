@@ -3,12 +3,17 @@ import { useQuery, useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, QueryState, ScreenContent } from '../../../components/index.js';
+import {
+  Button,
+  EmptyState,
+  QueryState,
+  ScopePicker,
+  ScreenContent,
+} from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
-import { ScopePicker } from '../components/ScopePicker.js';
 import { StandingsBoard } from '../components/StandingsBoard.js';
 
-const TABLE_SKELETON_ROWS = [{ height: 210, columnCount: 3 }, 240];
+const TABLE_SKELETON_ROWS = [{ height: 210, columnCount: 3 }, 56, 56, 56, 56];
 
 function buildLeagueOption(league) {
   return { value: league.id, label: league.name, description: describeLeagueSeason(league) };

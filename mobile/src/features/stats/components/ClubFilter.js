@@ -1,5 +1,5 @@
 import { formatCount, formatDate } from '@feltnight/domain';
-import { ScopePicker } from '../../results/components/ScopePicker.js';
+import { ScopePicker } from '../../../components/index.js';
 
 function describeClubRecord({ clubId, isActive }, finishes) {
   const clubFinishes = finishes.filter((finish) => finish.clubId === clubId);

@@ -1,14 +1,11 @@
 import { calculatePlayerStats, formatNumber, formatOrdinal } from '@feltnight/domain';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Text } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';
-
-// Below this width, "100.0%" in the display size is wider than its tile.
-const MIN_DISPLAY_TEXT_WIDTH = 360;
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 
 function Tile({ icon, label, value }) {
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale < MIN_DISPLAY_TEXT_WIDTH ? 'title' : 'display';
+  const variant = useIsNarrow() ? 'title' : 'display';
   return (
     <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <IconTile icon={icon} size={36} />

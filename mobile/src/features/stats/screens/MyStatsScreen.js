@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  CardList,
   EmptyState,
   QueryState,
   Screen,
@@ -12,7 +13,6 @@ import {
   ScreenHeader,
 } from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
-import { CardList } from '../../results/components/CardList.js';
 import { FinishRow } from '../../results/components/FinishRow.js';
 import { ClubFilter } from '../components/ClubFilter.js';
 import { FinishesChart } from '../components/FinishesChart.js';

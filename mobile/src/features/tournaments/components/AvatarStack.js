@@ -1,16 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar, Text } from '../../../components/index.js';
 import { createStyles, radii } from '../../../theme/index.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 
 const AVATAR_SIZE = 36;
 const OVERLAP = 10;
-const NARROW_WINDOW_WIDTH = 370;
 
 /** Overlapping avatars. When `players` do not all fit, the last circle counts the rest. */
 export function AvatarStack({ players }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const maxCount = width / fontScale < NARROW_WINDOW_WIDTH ? 5 : 8;
+  const maxCount = useIsNarrow() ? 5 : 7;
   const shownPlayers = players.length > maxCount ? players.slice(0, maxCount - 1) : players;
   const hiddenCount = players.length - shownPlayers.length;
   return (

@@ -22,7 +22,7 @@ function PlayerRow({ player: { playerId, displayName }, detail }) {
 
 export function PlayerSheet({ title, players, waitingList, onClose }) {
   return (
-    <BottomSheet isVisible title={title} onClose={onClose}>
+    <BottomSheet title={title} onClose={onClose}>
       {players.map((player) => (
         <PlayerRow key={player.playerId} player={player} />
       ))}

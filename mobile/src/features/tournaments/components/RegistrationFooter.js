@@ -1,13 +1,22 @@
 import { formatOrdinal, formatSeat, isSeated } from '@feltnight/domain';
 import { useUser } from '@feltnight/state';
-import { Button, Fill, IconTile, Row, ScreenFooter, Text } from '../../../components/index.js';
+import {
+  Button,
+  Fill,
+  IconTile,
+  RetryBanner,
+  Row,
+  ScreenFooter,
+  Text,
+} from '../../../components/index.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { useRegistration } from '../useRegistration.js';
-import { RetryBanner } from './RetryBanner.js';
 
 function StatusRow({ icon, tone, title, detail, children }) {
+  const isNarrow = useIsNarrow();
   return (
     <Row>
-      <IconTile icon={icon} tone={tone} size={44} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} size={44} />}
       <Fill>
         <Text variant="strong" color={tone}>
           {title}

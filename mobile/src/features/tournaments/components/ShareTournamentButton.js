@@ -1,6 +1,7 @@
 import { formatBuyIn, formatDate } from '@feltnight/domain';
 import { useServices } from '@feltnight/state';
-import { IconButton, useToast } from '../../../components/index.js';
+import { IconButton } from '../../../components/index.js';
+import { useShareText } from '../../../utils/useShareText.js';
 
 // The venue note is left out: it is someone's address, and the text may reach non-members.
 function buildShareText(tournament, { clubName, webUrl }) {
@@ -13,16 +14,8 @@ function buildShareText(tournament, { clubName, webUrl }) {
 }
 
 export function ShareTournamentButton({ tournament, clubName }) {
-  const { sharing, webUrl } = useServices();
-  const showToast = useToast();
-
-  async function shareTournament() {
-    try {
-      await sharing.shareText(buildShareText(tournament, { clubName, webUrl }));
-    } catch {
-      showToast("Couldn't open sharing. Try again.", 'danger');
-    }
-  }
-
+  const { webUrl } = useServices();
+  const shareText = useShareText();
+  const shareTournament = () => shareText(buildShareText(tournament, { clubName, webUrl }));
   return <IconButton icon="share-variant" label="Share" onPress={shareTournament} />;
 }

@@ -10,6 +10,7 @@ import {
   Badge,
   Banner,
   LevelTable,
+  RetryBanner,
   ScreenContent,
   SectionTitle,
   Skeleton,
@@ -17,7 +18,6 @@ import {
   StatTileRow,
 } from '../../../components/index.js';
 import { PlayersCard } from './PlayersCard.js';
-import { RetryBanner } from './RetryBanner.js';
 import { TournamentHero } from './TournamentHero.js';
 
 const STATE_NOTICES = {

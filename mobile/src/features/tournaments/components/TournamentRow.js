@@ -2,11 +2,18 @@ import { formatDate, formatOrdinal, formatRegisteredCount } from '@feltnight/dom
 import { useQuery, useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';
+import {
+  Button,
+  DateTile,
+  Fill,
+  Icon,
+  RetryBanner,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
 import { spacing, useTheme } from '../../../theme/index.js';
 import { useRegistration } from '../useRegistration.js';
-import { DateTile } from './DateTile.js';
-import { RetryBanner } from './RetryBanner.js';
 
 // The action wraps onto its own line when less than this is left for the summary.
 const MIN_SUMMARY_WIDTH = 190;
@@ -42,7 +49,8 @@ function RegisterButton({ title, registration }) {
 function RowAction({ title, registration, isLoading }) {
   const { colors } = useTheme();
   const { status, waitingPosition } = registration;
-  if (isLoading) return <ActivityIndicator aria-label="Loading" color={colors.textSecondary} />;
+  if (isLoading)
+    return <ActivityIndicator accessibilityLabel="Loading" color={colors.textSecondary} />;
   if (status === 'registered') {
     return <StatusLabel icon="check-circle" color="success" label="You're in" />;
   }

@@ -1,18 +1,15 @@
 import { isInProgress, isOrganiser } from '@feltnight/domain';
-import { useMemberships, useQuery, useServices } from '@feltnight/state';
+import { useMemberships, useQuery } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { Linking, StyleSheet } from 'react-native';
 import {
   Button,
+  CardList,
   EmptyState,
-  ListCardItem,
   QueryState,
   ScreenContent,
   SectionTitle,
-  Stack,
 } from '../../../components/index.js';
-import { sizes, spacing } from '../../../theme/index.js';
+import { useOpenWebPage } from '../../../utils/useOpenWebPage.js';
 import { LiveCard } from '../../clock/components/LiveCard.js';
 import { NothingScheduledCard } from '../components/NothingScheduledCard.js';
 import { TournamentRow } from '../components/TournamentRow.js';
@@ -21,7 +18,7 @@ const SKELETON_ROWS = [32, 76, 76, 76];
 
 function NoTournaments({ clubId }) {
   const navigation = useNavigation();
-  const { webUrl } = useServices();
+  const openWebPage = useOpenWebPage();
   const { activeMemberships } = useMemberships();
   const canPlan = isOrganiser(activeMemberships.find((membership) => membership.clubId === clubId));
   return (
@@ -35,7 +32,7 @@ function NoTournaments({ clubId }) {
           <Button
             label="Plan one in the console"
             icon="open-in-new"
-            onPress={() => Linking.openURL(`${webUrl}/clubs/${clubId}/tournaments/new`)}
+            onPress={() => openWebPage(`/clubs/${clubId}/tournaments/new`)}
           />
         ) : (
           <Button
@@ -53,27 +50,20 @@ function NoTournaments({ clubId }) {
 function TournamentList({ tournaments }) {
   const scheduledTournaments = tournaments.filter(({ state }) => state === 'scheduled');
   return (
-    <FlashList
-      data={scheduledTournaments}
-      keyExtractor={({ id }) => id}
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <Stack style={styles.header}>
+    <CardList
+      items={scheduledTournaments}
+      hasBottomBar
+      header={
+        <>
           {tournaments.filter(isInProgress).map((tournament) => (
             <LiveCard key={tournament.id} tournament={tournament} />
           ))}
           <SectionTitle icon="calendar-check" title="Coming up" />
-        </Stack>
+        </>
       }
+      // The key stops a recycled row from keeping another tournament's request state.
+      renderRow={(tournament) => <TournamentRow key={tournament.id} tournament={tournament} />}
       ListEmptyComponent={NothingScheduledCard}
-      renderItem={({ item, index }) => (
-        <ListCardItem isFirst={index === 0} isLast={index === scheduledTournaments.length - 1}>
-          {/* The key stops a recycled row from keeping another tournament's request state. */}
-          <TournamentRow key={item.id} tournament={item} />
-        </ListCardItem>
-      )}
     />
   );
 }
@@ -92,8 +82,3 @@ export function UpcomingScreen({ clubId }) {
     </QueryState>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xxl },
-  header: { marginBottom: spacing.md },
-});

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListCardItem, Stack } from '../../../components/index.js';
-import { sizes, spacing } from '../../../theme/index.js';
+import { sizes, spacing } from '../theme/index.js';
+import { ListCardItem } from './Card.js';
+import { Stack } from './Layout.js';
 
 // Rows are re-sorted live, and following the first visible row would scroll the list by itself.
 const FIXED_SCROLL_POSITION = { disabled: true };

@@ -1,5 +1,6 @@
 import { describeError } from '@feltnight/domain';
-import { Banner, Button } from '../../../components/index.js';
+import { Banner } from './Banner.js';
+import { Button } from './Button.js';
 
 /** Shows the reason of a failed request with a Retry button. Renders nothing without `error`. */
 export function RetryBanner({ error, onRetry, style }) {

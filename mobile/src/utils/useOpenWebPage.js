@@ -1,6 +1,6 @@
 import { useServices } from '@feltnight/state';
 import { Linking } from 'react-native';
-import { useToast } from '../../components/index.js';
+import { useToast } from '../components/index.js';
 
 /** Returns a function that opens a `path` of the Feltnight website in the browser. */
 export function useOpenWebPage() {

@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { BottomSheet, Icon, ListRow, SegmentedControl } from '../../../components/index.js';
+import { BottomSheet } from './BottomSheet.js';
+import { Icon } from './Icon.js';
+import { ListRow } from './ListRow.js';
+import { SegmentedControl } from './SegmentedControl.js';
 
 /**
  * Two segments: `allLabel`, whose value is null, and one of `options`, which a sheet lists when
@@ -36,23 +39,21 @@ export function ScopePicker({ title, allLabel, options, suggestedOption, value, 
         value={value}
         onChange={handleSegmentChange}
       />
-      <BottomSheet
-        isVisible={isSheetVisible}
-        title={title}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        {options.map((option) => (
-          <ListRow
-            key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
-            title={option.label}
-            subtitle={option.description}
-            trailing={option.value === value && <Icon name="check-circle" color="accent" />}
-            onPress={() => selectOption(option)}
-          />
-        ))}
-      </BottomSheet>
+      {isSheetVisible && (
+        <BottomSheet title={title} onClose={() => setIsSheetVisible(false)}>
+          {options.map((option) => (
+            <ListRow
+              key={option.value}
+              role="radio"
+              aria-checked={option.value === value}
+              title={option.label}
+              subtitle={option.description}
+              trailing={option.value === value && <Icon name="check-circle" color="accent" />}
+              onPress={() => selectOption(option)}
+            />
+          ))}
+        </BottomSheet>
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { formatDate } from '@feltnight/domain';
 import { View } from 'react-native';
-import { Text } from '../../../components/index.js';
-import { createStyles, radii } from '../../../theme/index.js';
+import { createStyles, radii } from '../theme/index.js';
+import { Text } from './Text.js';
 
 export function DateTile({ epochMs }) {
   const styles = useStyles();
@@ -10,7 +10,7 @@ export function DateTile({ epochMs }) {
       <Text variant="label" size={11} weight={700} color="accent" maxFontSizeMultiplier={1.2}>
         {formatDate(epochMs, 'month')}
       </Text>
-      <Text variant="heading" size={20} maxFontSizeMultiplier={1.2}>
+      <Text variant="heading" size={20}>
         {formatDate(epochMs, 'dayOfMonth')}
       </Text>
     </View>

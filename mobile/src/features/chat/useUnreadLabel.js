@@ -1,1 +1,0 @@
-export { useUnreadLabel } from '@feltnight/state';
