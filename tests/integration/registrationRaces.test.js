@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { withdrawFormerMember } from '../../functions/src/registration/index.js';
 import { executeOperationAs } from '../support/clubs.js';
 import { createClub, createTournament, findDocuments } from '../support/fixtures.js';
 import {
@@ -7,6 +8,7 @@ import {
   listRegisteredNames,
   readSlotAssignments,
 } from '../support/registration.js';
+import { services } from '../support/stack.js';
 import { sendCommand } from '../support/tournaments.js';
 
 /** Resolves with `accepted`, or with the refusal's user message. */
@@ -81,10 +83,13 @@ test("racing with the member's removal leaves no seat taken", async () => {
   const tournament = await createTournament(club);
   const clients = await Promise.all(players.map(createPlayerClient));
 
-  const removeMember = ({ id }) =>
-    executeOperationAs(organiser, 'removeMember', { clubId: club.id, memberId: id });
+  // The trigger's handler is called too, because the emulator may queue its event for a long time.
+  async function removeMember({ id }) {
+    await executeOperationAs(organiser, 'removeMember', { clubId: club.id, memberId: id });
+    await withdrawFormerMember(services, { clubId: club.id, userId: id });
+  }
   await Promise.all([registerAll(clients, tournament), ...players.map(removeMember)]);
 
-  await expect.poll(() => listRegisteredNames(tournament)).toEqual([]);
+  expect(await listRegisteredNames(tournament)).toEqual([]);
   expect(await findDocuments(`tournaments/${tournament.id}/slots`)).toEqual([]);
 });
