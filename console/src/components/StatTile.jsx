@@ -1,4 +1,4 @@
-import { Paper, Text } from '@mantine/core';
+import { Group, Paper, Text } from '@mantine/core';
 
 /** A label over a figure, with an optional `suffix` after it. */
 export function StatTile({ label, value, suffix }) {
@@ -12,15 +12,17 @@ export function StatTile({ label, value, suffix }) {
       bd="1px solid var(--color-border)"
     >
       <div className="label">{label}</div>
-      <Text fz={{ base: 20, md: 28 }} fw={700} lh={1.3}>
-        {value}
+      <Group gap="0 8px" align="baseline">
+        <Text fz={{ base: 20, md: 28 }} fw={700} lh={1.3}>
+          {value}
+        </Text>
         {suffix && (
-          <Text span size="sm" c="dimmed" fw={500} ml={5}>
+          <Text size="sm" c="dimmed" fw={500}>
             {' '}
             {suffix}
           </Text>
         )}
-      </Text>
+      </Group>
     </Paper>
   );
 }

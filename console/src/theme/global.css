@@ -56,7 +56,15 @@ a:focus-visible {
 
 .mantine-Input-wrapper {
   --input-height-md: 44px;
+}
+
+/* Mantine's yellow is too faint on white, and it gives an invalid field no focus style. */
+:root .mantine-Input-wrapper[data-variant] {
   --input-bd-focus: var(--color-accent);
+}
+
+.mantine-Input-input:focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
 }
 
 .mantine-InputWrapper-label {

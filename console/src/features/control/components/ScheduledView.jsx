@@ -29,7 +29,7 @@ export function ScheduledView() {
       </Button>
       <Text size="sm" c="dimmed" ta="center">
         {hasEnoughPlayers
-          ? 'You check the players in first.'
+          ? 'Next, you tick who is here.'
           : 'It takes two players to start. Add them below.'}
       </Text>
     </Stack>

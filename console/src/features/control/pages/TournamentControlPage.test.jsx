@@ -50,6 +50,12 @@ describe('before the start', () => {
     expect(listCommands()).toMatchObject([{ checkedInPlayerIds: ['player-1', 'player-3'] }]);
   });
 
+  test('warns when the tournament is set for another day', async () => {
+    await renderPage(buildScheduledTournament({ startsAt: Date.UTC(2099, 0, 17, 12) }));
+    await clickButton('Start');
+    expect(await screen.findByText(/its results will carry that date/)).toBeInTheDocument();
+  });
+
   test('disables Start with one player', async () => {
     await renderPage(buildScheduledTournament({ playerCount: 1 }));
     expect(await findButton('Start')).toBeDisabled();

@@ -1,12 +1,25 @@
-import { formatCount, LIMITS, sortByDisplayName } from '@feltnight/domain';
+import { formatCount, formatDate, LIMITS, sortByDisplayName } from '@feltnight/domain';
+import { useServerTime } from '@feltnight/state';
 import { Button, Checkbox, SimpleGrid, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
 import { Banner, DialogActions } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 import { useControl } from '../hooks/controlContext.js';
 
+/** Warns of a start on another day than `startsAt`, which may mean the wrong tournament. */
+function DateWarning({ startsAt }) {
+  const nowMs = useServerTime();
+  if (formatDate(startsAt) === formatDate(nowMs)) return null;
+  return (
+    <Banner tone="warning" mb="sm">
+      This tournament is set for {formatDate(startsAt, 'weekdayDate')}, and its results will carry
+      that date. To change it, edit the tournament first.
+    </Banner>
+  );
+}
+
 export function CheckInForm({ players, onCancel }) {
-  const { isConnected, sendCommand } = useControl();
+  const { tournament, isConnected, sendCommand } = useControl();
   const { pointsSystem } = useClub();
   // Holding the absent ids keeps a player who registers meanwhile ticked.
   const absentIds = useSet();
@@ -17,6 +30,7 @@ export function CheckInForm({ players, onCancel }) {
 
   return (
     <>
+      <DateWarning startsAt={tournament.startsAt} />
       <Text size="sm" c="dimmed" mb="xs">
         Untick anyone who isn&apos;t here. You can add them later as a late entry.
       </Text>
