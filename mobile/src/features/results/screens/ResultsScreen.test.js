@@ -114,5 +114,10 @@ test('opens offline from the stored history', async () => {
 
 test('explains that a cancelled tournament has no results', async () => {
   await renderResults({ tournament: { ...TOURNAMENT, state: 'cancelled', results: null } });
-  expect(await screen.findByText(/cancelled or removed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/was cancelled/)).toBeOnTheScreen();
+});
+
+test('leads Home when the tournament no longer exists', async () => {
+  await renderResults({ tournament: null });
+  expect(await screen.findByRole('button', { name: 'Back to Home' })).toBeOnTheScreen();
 });
