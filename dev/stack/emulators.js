@@ -107,7 +107,7 @@ export async function startEmulators({ ports, dataDirectory, shouldWatch = false
       reject: false,
       stdin: 'ignore',
       // Its own process group keeps Ctrl-C from reaching it twice, which would skip the export.
-      detached: true,
+      detached: Boolean(dataDirectory),
       env: {
         XDG_CONFIG_HOME: path.join(directory, 'config'),
         TMPDIR: path.join(directory, 'tmp'),

@@ -66,7 +66,7 @@ test('a knockout works with the keyboard alone', async ({ apps }) => {
 test('actions queued offline survive a reload and a second tab, and are sent once', async ({
   apps,
 }) => {
-  const { page, tournament } = await openRunningTournament(apps);
+  const { page, tournament } = await openRunningTournament(apps, { serviceWorkers: 'allow' });
   await waitForOfflineCopy(page);
   await page.context().setOffline(true);
   await recordKnockouts(page, ['Tom']);

@@ -19,6 +19,7 @@ export function getLaunchOptions() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
       // Firestore's transport probes a public host after an error. This keeps it on loopback.

@@ -24,6 +24,8 @@ async function openApp(
     colorScheme: 'dark',
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // The console's service worker would download the whole app again in every context.
+    serviceWorkers: 'block',
     ...options,
   });
   deferCleanUp(() => context.close());
