@@ -1,6 +1,6 @@
 import { displayNameSchema, idSchema, RefusalError } from '@feltnight/domain';
 import { object } from 'yup';
-import { getClubDocument, getDocument } from '../common/index.js';
+import { findClubDocument, getDocument } from '../common/index.js';
 
 export const createGuest = {
   access: 'organiser',
@@ -9,10 +9,7 @@ export const createGuest = {
     database.runTransaction(async (transaction) => {
       const reference = database.doc(`guests/${guestId}`);
       await assertUnusedByUsers(database, guestId, transaction);
-      if (await getDocument(reference, transaction)) {
-        await getClubDocument(reference, clubId, transaction);
-        return;
-      }
+      if (await findClubDocument(reference, clubId, transaction)) return;
       transaction.create(reference, { clubId, displayName, createdAt: new Date() });
     }),
 };
