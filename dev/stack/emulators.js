@@ -21,18 +21,18 @@ async function writeJson(filePath, value) {
 }
 
 async function prepareStackDirectory(directory, ports) {
-  const address = (name) => ({ host: HOST, port: ports[name] });
+  const buildAddress = (name) => ({ host: HOST, port: ports[name] });
   await writeJson(path.join(directory, 'firebase.json'), {
     firestore: { rules: 'firestore.rules' },
     functions: { source: 'functions' },
     emulators: {
-      auth: address('auth'),
-      firestore: { ...address('firestore'), websocketPort: ports.firestoreWebsocket },
-      functions: address('functions'),
-      tasks: address('tasks'),
-      eventarc: address('eventarc'),
-      hub: address('hub'),
-      logging: address('logging'),
+      auth: buildAddress('auth'),
+      firestore: { ...buildAddress('firestore'), websocketPort: ports.firestoreWebsocket },
+      functions: buildAddress('functions'),
+      tasks: buildAddress('tasks'),
+      eventarc: buildAddress('eventarc'),
+      hub: buildAddress('hub'),
+      logging: buildAddress('logging'),
       ui: { enabled: false },
       singleProjectMode: false,
     },
@@ -73,7 +73,8 @@ function waitUntilReady(subprocess, logPath) {
 async function startCallableProcesses(ports) {
   for (const name of CALLABLE_NAMES) {
     const url = `http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/${name}`;
-    await Promise.all([fetch(url, { method: 'OPTIONS' }), fetch(url, { method: 'OPTIONS' })]);
+    const sendPreflight = () => fetch(url, { method: 'OPTIONS' });
+    await Promise.all(Array.from({ length: MAX_CONCURRENT_REQUEST_COUNT }, sendPreflight));
   }
 }
 

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listViolations } from '../support/accessibility.js';
 import { resolveClock } from '@feltnight/domain';
 import {
   buildClockPath,
@@ -83,7 +83,5 @@ test('the TV display has no accessibility violations', async ({ apps }) => {
   const tv = await apps.openConsole(organiser, { path, colorScheme: 'light' });
   await expect(tv.getByRole('region', { name: 'Seat draw' })).toBeVisible();
 
-  const { violations } = await new AxeBuilder({ page: tv }).analyze();
-
-  expect(violations).toEqual([]);
+  expect(await listViolations(tv)).toEqual([]);
 });

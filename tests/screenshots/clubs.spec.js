@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listViolations } from '../support/accessibility.js';
 import { buildLocationOptions, createApplicant } from '../support/clubs.js';
 import {
   addMember,
@@ -33,7 +33,7 @@ async function captureWithText(page, text, name) {
 
 async function captureConsolePage(page, name) {
   await captureScreenshots(page, `console/${name}`, { fullPage: true });
-  expect.soft((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect.soft(await listViolations(page)).toEqual([]);
 }
 
 test('finding clubs', async ({ apps }) => {

@@ -63,7 +63,7 @@ test('a server that does not answer', async ({ apps }) => {
 });
 
 test('no network', async ({ apps }) => {
-  const page = await openOverview(apps);
+  const page = await openOverview(apps, { serviceWorkers: 'allow' });
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
@@ -73,7 +73,7 @@ test('no network', async ({ apps }) => {
 });
 
 test('a page whose code fails to load', async ({ apps }) => {
-  const page = await openOverview(apps, { serviceWorkers: 'block' });
+  const page = await openOverview(apps);
   await page.route('**/MembersPage-*.js', (route) => route.abort());
   await page.getByRole('link', { name: 'Members' }).click();
   await captureWithHeading(page, 'Something went wrong', 'recovery');

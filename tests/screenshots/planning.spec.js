@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listViolations } from '../support/accessibility.js';
 import { createRange, STRUCTURE_PRESETS } from '@feltnight/domain';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
 import { rebuildClubResults } from '../../functions/src/standings/index.js';
@@ -31,7 +31,7 @@ function getEveningMs(weekOffset) {
 async function captureState(page, name, readyText, options = { fullPage: true }) {
   await expect(page.getByText(readyText).first()).toBeVisible();
   await captureScreenshots(page, `console/${name}`, options);
-  expect.soft((await new AxeBuilder({ page }).analyze()).violations, name).toEqual([]);
+  expect.soft(await listViolations(page), name).toEqual([]);
 }
 
 async function captureBothWidths(page, name, readyText) {

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listViolations } from '../support/accessibility.js';
 import { createRandomGenerator, createRange, shuffleItems } from '@feltnight/domain';
 import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
 import { buildTournamentPath, getButton } from '../support/controlPage.js';
@@ -45,7 +45,7 @@ async function capturePhone(page, name, expectedText) {
 async function captureConsole(page, name, expectedText) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   await captureScreenshots(page, `console/${name}`);
-  expect.soft((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect.soft(await listViolations(page)).toEqual([]);
 }
 
 test('a season on the phone', async ({ apps }) => {

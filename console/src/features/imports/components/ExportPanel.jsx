@@ -8,7 +8,7 @@ import { useApi, useQuery, useRequest } from '@feltnight/state';
 import { Button, NativeSelect, Paper, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { mdiDownload } from '@mdi/js';
 import { useState } from 'react';
-import { ErrorBanner, Icon, Panel } from '../../../components/index.js';
+import { ErrorBanner, Icon, listLeagueOptions, Panel } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 import { downloadCsv } from '../downloadCsv.js';
 import { fetchFinishedTournaments } from '../importRequests.js';
@@ -63,10 +63,7 @@ export function ExportPanel() {
   const api = useApi();
   const club = useClub();
   const clubId = club.id;
-  const leagueOptions = (useQuery('leagues', { clubId }).data ?? []).map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
+  const tableOptions = listLeagueOptions(useQuery('leagues', { clubId }).data ?? [], 'All-time');
 
   async function buildFromTournaments(buildCsv, options) {
     const [tournaments, leagues] = await Promise.all([
@@ -92,7 +89,7 @@ export function ExportPanel() {
         <ExportCard
           title="Standings"
           description="Rank, points, wins and best finish."
-          options={[{ value: '', label: 'All-time' }, ...leagueOptions]}
+          options={tableOptions}
           buildCsv={buildStandings}
         />
         <ExportCard

@@ -1,12 +1,12 @@
 import { formatCount, sortByDisplayName } from '@feltnight/domain';
-import { Select, SimpleGrid } from '@mantine/core';
+import { Select, SimpleGrid, Stack } from '@mantine/core';
 import { useMemo } from 'react';
-import { PlayerLabel } from '../../../components/index.js';
-import { PagedRows } from './PagedRows.jsx';
+import { PagedItems, PlayerLabel } from '../../../components/index.js';
 
 // Not a valid document id, so it cannot collide with a player's.
 const NEW_GUEST_VALUE = '(new)';
 const MAX_OPTION_COUNT = 50;
+const PAGE_SIZE = 25;
 
 export function NameMatches({ matches, clubPlayers, disabled, onChoose }) {
   const options = useMemo(
@@ -20,25 +20,27 @@ export function NameMatches({ matches, clubPlayers, disabled, onChoose }) {
     [clubPlayers],
   );
   return (
-    <PagedRows items={matches}>
-      {(visibleMatches) =>
-        visibleMatches.map(({ fileId, displayName, resultCount, matchId }) => (
-          <SimpleGrid key={fileId} cols={2} spacing="sm">
-            <PlayerLabel displayName={displayName} detail={formatCount(resultCount, 'result')} />
-            <Select
-              aria-label={`Match for ${displayName}`}
-              data={options}
-              limit={MAX_OPTION_COUNT}
-              searchable
-              allowDeselect={false}
-              disabled={disabled}
-              value={matchId ?? NEW_GUEST_VALUE}
-              onFocus={(event) => event.currentTarget.select()}
-              onChange={(value) => onChoose(fileId, value === NEW_GUEST_VALUE ? null : value)}
-            />
-          </SimpleGrid>
-        ))
-      }
-    </PagedRows>
+    <Stack gap="sm">
+      <PagedItems items={matches} pageSize={PAGE_SIZE}>
+        {(visibleMatches) =>
+          visibleMatches.map(({ fileId, displayName, resultCount, matchId }) => (
+            <SimpleGrid key={fileId} cols={2} spacing="sm">
+              <PlayerLabel displayName={displayName} detail={formatCount(resultCount, 'result')} />
+              <Select
+                aria-label={`Match for ${displayName}`}
+                data={options}
+                limit={MAX_OPTION_COUNT}
+                searchable
+                allowDeselect={false}
+                disabled={disabled}
+                value={matchId ?? NEW_GUEST_VALUE}
+                onFocus={(event) => event.currentTarget.select()}
+                onChange={(value) => onChoose(fileId, value === NEW_GUEST_VALUE ? null : value)}
+              />
+            </SimpleGrid>
+          ))
+        }
+      </PagedItems>
+    </Stack>
   );
 }

@@ -1,11 +1,11 @@
 import { calculateStandings, formatBuyIn, formatCount } from '@feltnight/domain';
 import { NativeSelect, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
-import { Panel } from '../../../components/index.js';
+import { listLeagueOptions, PagedItems, Panel } from '../../../components/index.js';
 import { StandingsTable } from '../../results/components/StandingsTable.jsx';
 import { formatCalendarDate } from '../formatCalendarDate.js';
-import { PagedRows } from './PagedRows.jsx';
 
+const PAGE_SIZE = 25;
 const VIEWS = ['Tournaments', 'Standings'];
 
 function PlannedTournament({ tournament, league }) {
@@ -41,10 +41,7 @@ function PlannedStandings({ tournaments, leagues }) {
     <Stack gap="xs">
       <NativeSelect
         aria-label="Table"
-        data={[
-          { value: '', label: 'All-time' },
-          ...leagues.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        data={listLeagueOptions(leagues, 'All-time')}
         value={leagueId}
         onChange={(event) => setLeagueId(event.currentTarget.value)}
       />
@@ -69,17 +66,19 @@ export function PlannedResults({ plan, records }) {
       {view === 'Standings' ? (
         <PlannedStandings tournaments={allTournaments} leagues={leagues} />
       ) : (
-        <PagedRows items={plan.tournaments}>
-          {(tournaments) =>
-            tournaments.map((tournament) => (
-              <PlannedTournament
-                key={tournament.importKey}
-                tournament={tournament}
-                league={leagues.find(({ id }) => id === tournament.leagueId)}
-              />
-            ))
-          }
-        </PagedRows>
+        <Stack gap="sm">
+          <PagedItems items={plan.tournaments} pageSize={PAGE_SIZE}>
+            {(tournaments) =>
+              tournaments.map((tournament) => (
+                <PlannedTournament
+                  key={tournament.importKey}
+                  tournament={tournament}
+                  league={leagues.find(({ id }) => id === tournament.leagueId)}
+                />
+              ))
+            }
+          </PagedItems>
+        </Stack>
       )}
     </Panel>
   );
