@@ -6,11 +6,10 @@ import {
   serverTimestamp,
   setDoc,
 } from 'firebase/firestore';
+import { estimateClockOffset } from './estimateClockOffset.js';
 import { awaitRequest } from './requests.js';
 import { readSnapshot } from './snapshots.js';
 
-const SAMPLE_COUNT = 3;
-const MAX_PROBE_COUNT = 9;
 const HEARTBEAT_TIMEOUT_MS = 3000;
 
 export function createConnectionApi({ auth, database }) {
@@ -29,18 +28,10 @@ export function createConnectionApi({ auth, database }) {
   }
 
   return {
-    /** Returns server time minus device time, from the fastest of three round trips. */
+    /** Returns server time minus device time. */
     async measureClockOffset() {
       await auth.authStateReady();
-      const samples = [];
-      for (let count = 0; count < MAX_PROBE_COUNT && samples.length < SAMPLE_COUNT; count += 1) {
-        const sample = await sampleClockOffset();
-        if (sample) samples.push(sample);
-      }
-      if (samples.length === 0) {
-        throw new Error(`No valid clock sample in ${MAX_PROBE_COUNT} probes`);
-      }
-      return samples.sort((first, second) => first.roundTripMs - second.roundTripMs)[0].offsetMs;
+      return estimateClockOffset(sampleClockOffset);
     },
 
     /** Reads a document that has no listener, so only the server can answer. */
