@@ -1,4 +1,5 @@
 import { useClockLevel } from '@feltnight/state';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Fill, Row, ScreenContent, Stack } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
@@ -16,12 +17,29 @@ import { EntrantTiles } from './EntrantTiles.js';
 import { SeatingChart } from './SeatingChart.js';
 import { SeatMoveDialog } from './SeatMoveDialog.js';
 
+const ClockDetails = memo(function ClockDetails({ levelIndex, columnWidth, ...entrantProps }) {
+  const { tournament, registrations, ownRegistration } = entrantProps;
+  return (
+    <>
+      <SeatingChart {...entrantProps} columnWidth={columnWidth} />
+      <DetailTabs
+        tournament={tournament}
+        registrations={registrations}
+        ownPlayerId={ownRegistration?.playerId}
+        levelIndex={levelIndex}
+      />
+    </>
+  );
+});
+
 /** The body of the live clock, for a scheduled, running or paused `tournament`. */
 export function ClockContent({ tournament, registrations, isConnected }) {
   const { isLandscape, columnWidth, ringDiameter, blindsWidth } = useClockLayout();
   const clockLevel = useClockLevel(tournament);
   const ownRegistration = useOwnRegistration(registrations);
   const seatMove = useSeatMove(ownRegistration);
+  // The details are slow to render, so a pause reaches the banner and the ring before them.
+  const deferredTournament = useDeferredValue(tournament);
   useKeepAwake();
   useLevelAlerts(tournament);
 
@@ -64,12 +82,11 @@ export function ClockContent({ tournament, registrations, isConnected }) {
         </Stack>
       )}
       <Stack style={columnStyle}>
-        <SeatingChart {...entrantProps} columnWidth={columnWidth} />
-        <DetailTabs
-          tournament={tournament}
-          registrations={registrations}
-          ownPlayerId={ownRegistration?.playerId}
+        <ClockDetails
+          {...entrantProps}
+          tournament={deferredTournament}
           levelIndex={clockLevel.levelIndex}
+          columnWidth={columnWidth}
         />
       </Stack>
       {seatMove && <SeatMoveDialog registration={ownRegistration} {...seatMove} />}
