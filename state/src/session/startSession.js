@@ -2,28 +2,35 @@ import { setClockOffset, setNetworkAvailability } from '../connection/connection
 import { clearSession, selectUser, setUser } from './sessionSlice.js';
 
 const CLOCK_RETRY_DELAY_MS = 5000;
+const CLOCK_REFINEMENT_DELAY_MS = 4000;
 
 /**
  * Keeps the user, the network status and the clock offset in `store` current. Call it after
  * rehydration. Returns a function that stops it.
  */
 export function startSession({ api, networkStatus, appLifecycle }, store) {
-  let retryTimer;
+  let clockTimer;
   let isMeasuring = false;
 
-  async function synchronizeClock() {
-    clearTimeout(retryTimer);
+  async function synchronizeClock({ isRefinement = false } = {}) {
+    clearTimeout(clockTimer);
     const state = store.getState();
     if (isMeasuring || !selectUser(state) || !state.connection.isNetworkAvailable) return;
     isMeasuring = true;
     try {
       store.dispatch(setClockOffset(await api.measureClockOffset()));
+      // Start-up and waking keep the app busy, which skews the round trips by tens of ms.
+      if (!isRefinement) clockTimer = setTimeout(refineClock, CLOCK_REFINEMENT_DELAY_MS);
     } catch {
       // The stored offset stays in use until a measurement succeeds.
-      retryTimer = setTimeout(synchronizeClock, CLOCK_RETRY_DELAY_MS);
+      clockTimer = setTimeout(refineClock, CLOCK_RETRY_DELAY_MS);
     } finally {
       isMeasuring = false;
     }
+  }
+
+  function refineClock() {
+    return synchronizeClock({ isRefinement: true });
   }
 
   function handleUserChange(user) {
@@ -45,10 +52,10 @@ export function startSession({ api, networkStatus, appLifecycle }, store) {
   const unsubscribers = [
     api.subscribeToUser(handleUserChange),
     networkStatus.subscribe(handleNetworkChange),
-    appLifecycle.subscribeToForeground(synchronizeClock),
+    appLifecycle.subscribeToForeground(() => synchronizeClock()),
   ];
   return () => {
-    clearTimeout(retryTimer);
+    clearTimeout(clockTimer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,0 +1,44 @@
+import { act } from '@testing-library/react';
+import { useSelector } from 'react-redux';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { renderStateHook } from '../../testing/renderStateHook.js';
+import { selectClockOffsetMs } from '../connection/connectionSlice.js';
+
+function renderClockOffset(measureClockOffset) {
+  return renderStateHook(() => useSelector(selectClockOffsetMs), { api: { measureClockOffset } });
+}
+
+const advanceOneMinute = () => act(() => vi.advanceTimersByTimeAsync(60_000));
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+test('the offset from start-up is refined exactly once', async () => {
+  const measureClockOffset = vi
+    .fn()
+    .mockResolvedValueOnce(550)
+    .mockResolvedValueOnce(500)
+    .mockResolvedValue(0);
+  const { result } = await renderClockOffset(measureClockOffset);
+  await advanceOneMinute();
+  expect(result.current).toBe(500);
+});
+
+test('a failed measurement is retried', async () => {
+  const measureClockOffset = vi
+    .fn()
+    .mockRejectedValueOnce(new Error('Test failure'))
+    .mockResolvedValue(500);
+  const { result } = await renderClockOffset(measureClockOffset);
+  await advanceOneMinute();
+  expect(result.current).toBe(500);
+});
+
+test('the offset is measured again on return to the foreground', async () => {
+  const measureClockOffset = vi.fn().mockResolvedValue(500);
+  const { result, services } = await renderClockOffset(measureClockOffset);
+  await advanceOneMinute();
+  measureClockOffset.mockResolvedValue(-600_000);
+  await act(async () => services.appLifecycle.enterForeground());
+  expect(result.current).toBe(-600_000);
+});
