@@ -3,6 +3,9 @@ import { render, screen } from '@testing-library/react-native';
 import { getApp } from 'firebase/app';
 import { AppRegistry } from 'react-native';
 
+// With a cold cache, `require` transforms the whole app inside the test.
+jest.setTimeout(600_000);
+
 const SETTINGS = {
   FELTNIGHT_FIREBASE_PROJECT_ID: 'demo-release',
   FELTNIGHT_FIREBASE_API_KEY: 'key',

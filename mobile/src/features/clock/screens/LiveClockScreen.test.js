@@ -124,6 +124,8 @@ describe('the clock', () => {
 
   it('uses no network on a tick', async () => {
     const { api } = await renderClock(buildRunningTournament());
+    // Lets the start-up measurements of server time finish.
+    await advanceTime(5);
     const spies = Object.keys(api).map((name) => jest.spyOn(api, name));
 
     await advanceTime(5);
