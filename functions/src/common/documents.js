@@ -30,7 +30,7 @@ export function convertToStoredFields(document) {
   );
 }
 
-function assertInClub(document, { path }, clubId) {
+export function assertInClub(document, { path }, clubId) {
   if (document?.clubId === clubId) return;
   throw new RefusalError('not-found', "That doesn't exist in this club any more.", {
     path,

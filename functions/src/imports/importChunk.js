@@ -6,7 +6,14 @@ import {
   scoreImportedResults,
   sumBy,
 } from '@feltnight/domain';
-import { convertToStoredFields, getDocument, hashSecret, readSnapshot } from '../common/index.js';
+import {
+  assertInClub,
+  convertToStoredFields,
+  findClubDocument,
+  getDocument,
+  hashSecret,
+  readSnapshot,
+} from '../common/index.js';
 
 const START_TIME = '19:30';
 
@@ -19,12 +26,6 @@ async function readDocuments(database, collectionName, ids, transaction) {
       .filter(({ exists }) => exists)
       .map((snapshot) => [snapshot.id, readSnapshot(snapshot)]),
   );
-}
-
-function assertInClub(documents, clubId) {
-  if (documents.some((document) => document && document.clubId !== clubId)) {
-    throw new RefusalError('not-found', "That doesn't exist in this club any more.", { clubId });
-  }
 }
 
 // Returns `{ playerId, userId, displayName }` by id, and the guests that must be created.
@@ -47,7 +48,7 @@ async function resolvePlayers(database, { clubId, tournaments, newGuests }, tran
       transaction,
     ),
   ]);
-  assertInClub([...guests.values()], clubId);
+  guests.forEach((guest, id) => assertInClub(guest, database.doc(`guests/${id}`), clubId));
   const missingGuests = newGuests.filter(
     ({ id }) => playerIds.includes(id) && !guests.has(id) && !users.has(id),
   );
@@ -74,7 +75,7 @@ async function resolvePlayers(database, { clubId, tournaments, newGuests }, tran
 async function listMissingLeagues(database, { clubId, tournaments, newLeagues }, transaction) {
   const leagueIds = [...new Set(tournaments.map(({ leagueId }) => leagueId).filter(Boolean))];
   const leagues = await readDocuments(database, 'leagues', leagueIds, transaction);
-  assertInClub([...leagues.values()], clubId);
+  leagues.forEach((league, id) => assertInClub(league, database.doc(`leagues/${id}`), clubId));
   return leagueIds
     .filter((leagueId) => !leagues.has(leagueId))
     .map((leagueId) => {
@@ -139,10 +140,9 @@ export async function importChunk({ database }, { clubId, importId, sourceName, 
 
   await database.runTransaction(async (transaction) => {
     const [storedImport, storedTournaments] = await Promise.all([
-      getDocument(importReference, transaction),
+      findClubDocument(importReference, clubId, transaction),
       readDocuments(database, 'tournaments', candidatesById.keys(), transaction),
     ]);
-    assertInClub([storedImport], clubId);
     const tournaments = [...candidatesById]
       .filter(([id]) => !storedTournaments.has(id))
       .map(([id, fields]) => ({ id, ...fields }));
