@@ -9,6 +9,16 @@ export const ACCOUNT_DELETION_EFFECTS = {
     "If you're a club's only organiser, its longest-standing member takes over. An empty club is archived.",
 };
 
+/** Returns the texts of the last question before the account of `email` is deleted. */
+export function buildAccountDeletionConfirmation(email) {
+  return {
+    title: 'Delete your account?',
+    message: `This deletes ${email} from Feltnight. It can't be undone.`,
+    confirmLabel: 'Delete for good',
+    isDestructive: true,
+  };
+}
+
 /** Returns the active membership to promote, or null when the club has an organiser or is empty. */
 export function selectSuccessor(remainingMemberships) {
   if (remainingMemberships.some(isOrganiser)) return null;

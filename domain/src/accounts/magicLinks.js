@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { INVALID_REQUEST_MESSAGE } from '../common/index.js';
 import { emailSchema } from './accountSchemas.js';
 
 export const MAGIC_LINK_LIFETIME_MIN = 15;
@@ -23,10 +24,10 @@ const optionalTextSchema = string().transform((value) => value ?? undefined);
 
 export const sendMagicLinkSchema = object({
   email: emailSchema,
-  purpose: optionalTextSchema.oneOf(PURPOSES, 'The request is not valid.').default('signIn'),
+  purpose: optionalTextSchema.oneOf(PURPOSES, INVALID_REQUEST_MESSAGE).default('signIn'),
   // A console path. A second slash or a backslash would let it name another host.
   returnPath: optionalTextSchema
-    .matches(/^\/(?!\/)[^\s\\]{0,500}$/, 'The request is not valid.')
+    .matches(/^\/(?!\/)[^\s\\]{0,500}$/, INVALID_REQUEST_MESSAGE)
     .default('/'),
 });
 

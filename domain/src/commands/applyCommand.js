@@ -1,4 +1,4 @@
-import { RefusalError } from '../common/index.js';
+import { createInvalidRequestError, RefusalError } from '../common/index.js';
 import {
   adjustLevelTime,
   pauseClock,
@@ -65,9 +65,7 @@ export function isClockCommand({ type }) {
  */
 export function applyCommand(state, command, context) {
   const { type } = command;
-  if (!Object.hasOwn(COMMANDS, type)) {
-    throw new RefusalError('unknown-command', 'The request is not valid.', { type });
-  }
+  if (!Object.hasOwn(COMMANDS, type)) throw createInvalidRequestError({ path: 'type' });
   const { handler, states } = COMMANDS[type];
   const tournamentState = state.tournament.state;
   if (!states.includes(tournamentState)) {

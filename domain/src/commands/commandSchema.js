@@ -1,5 +1,5 @@
 import { array, lazy, mixed, object, string } from 'yup';
-import { createIntegerSchema, idSchema, LIMITS } from '../common/index.js';
+import { createIntegerSchema, idSchema, INVALID_REQUEST_MESSAGE, LIMITS } from '../common/index.js';
 
 const PLAYER_COUNT_MESSAGE = `A tournament can have at most ${LIMITS.maxPlayerCount} players.`;
 
@@ -73,12 +73,10 @@ const FIELDS_BY_TYPE = {
 
 export const COMMAND_TYPES = Object.keys(FIELDS_BY_TYPE);
 
-const INVALID_MESSAGE = 'The request is not valid.';
-
 export const commandSchema = lazy((command) =>
   object({
-    type: string().required(INVALID_MESSAGE).oneOf(COMMAND_TYPES, INVALID_MESSAGE),
+    type: string().required(INVALID_REQUEST_MESSAGE).oneOf(COMMAND_TYPES, INVALID_REQUEST_MESSAGE),
     undoneEventId: idSchema.notRequired(),
     ...(COMMAND_TYPES.includes(command?.type) ? FIELDS_BY_TYPE[command.type] : {}),
-  }).required(INVALID_MESSAGE),
+  }).required(INVALID_REQUEST_MESSAGE),
 );

@@ -145,7 +145,7 @@ test.each([
     [{ type: 'addEntrant', playerId: 'guest-1' }],
     'player-count',
   ],
-  ['an unknown type', buildRunningTournament(), [{ type: 'toString' }], 'unknown-command'],
+  ['an unknown type', buildRunningTournament(), [{ type: 'toString' }], 'invalid-input'],
 ])('refuses %s', (_, state, commands, expectedCode) => {
   expect(() => applyCommands(state, commands)).toThrow(expectedCode);
 });

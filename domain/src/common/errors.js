@@ -13,6 +13,13 @@ export class RefusalError extends Error {
   }
 }
 
+export const INVALID_REQUEST_MESSAGE = 'The request is not valid.';
+
+/** Refuses input that no screen sends, so the user has nothing to correct. */
+export function createInvalidRequestError(context) {
+  return new RefusalError('invalid-input', INVALID_REQUEST_MESSAGE, context);
+}
+
 export function createOfflineError() {
   return new RefusalError('offline', "You're offline. Check your connection and try again.");
 }

@@ -1,7 +1,5 @@
 import { ValidationError } from 'yup';
-import { RefusalError } from './errors.js';
-
-const INVALID_MESSAGE = 'The request is not valid.';
+import { createInvalidRequestError, RefusalError } from './errors.js';
 
 /** Returns `input` cast by `schema` without unknown keys, or refuses with the first fault. */
 export function validateInput(schema, input) {
@@ -9,11 +7,11 @@ export function validateInput(schema, input) {
     return schema.required('The request is empty.').validateSync(input, { stripUnknown: true });
   } catch (error) {
     // yup runs transforms such as `trim` before its type check, so a mistyped value throws there.
-    if (error instanceof TypeError) throw new RefusalError('invalid-input', INVALID_MESSAGE);
+    if (error instanceof TypeError) throw createInvalidRequestError();
     if (!ValidationError.isError(error)) throw error;
+    const context = { path: error.path, type: error.type };
     // yup's default type message quotes the whole value, which may be large or private.
-    const isDefaultMessage = error.message.includes('but the final value was');
-    const userMessage = isDefaultMessage ? INVALID_MESSAGE : error.message;
-    throw new RefusalError('invalid-input', userMessage, { path: error.path, type: error.type });
+    if (error.message.includes('but the final value was')) throw createInvalidRequestError(context);
+    throw new RefusalError('invalid-input', error.message, context);
   }
 }

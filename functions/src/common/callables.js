@@ -1,4 +1,9 @@
-import { clubIdSchema, RefusalError, validateInput } from '@feltnight/domain';
+import {
+  clubIdSchema,
+  createInvalidRequestError,
+  RefusalError,
+  validateInput,
+} from '@feltnight/domain';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { assertActiveMember, assertOrganiser, assertSignedIn } from './access.js';
@@ -44,7 +49,7 @@ export function createCallable(options, handleRequest) {
 export async function executeOperation(services, operations, { userId, authToken, data }) {
   const name = data?.operation;
   if (typeof name !== 'string' || !Object.hasOwn(operations, name)) {
-    throw new RefusalError('invalid-input', 'The request is not valid.', { path: 'operation' });
+    throw createInvalidRequestError({ path: 'operation' });
   }
   const { access, schema, execute } = operations[name];
   if (access !== 'anyone') assertSignedIn(userId);

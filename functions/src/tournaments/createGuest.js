@@ -1,4 +1,4 @@
-import { displayNameSchema, idSchema, RefusalError } from '@feltnight/domain';
+import { createInvalidRequestError, displayNameSchema, idSchema } from '@feltnight/domain';
 import { object } from 'yup';
 import { findClubDocument, getDocument } from '../common/index.js';
 
@@ -17,6 +17,6 @@ export const createGuest = {
 // Guests and users share one id space, and a registration is readable by the user of its id.
 async function assertUnusedByUsers(database, guestId, transaction) {
   if (await getDocument(database.doc(`users/${guestId}`), transaction)) {
-    throw new RefusalError('invalid-input', 'The request is not valid.', { path: 'guestId' });
+    throw createInvalidRequestError({ path: 'guestId' });
   }
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   applyCommand,
   commandSchema,
+  createInvalidRequestError,
   createRandomGenerator,
   idSchema,
   isClockCommand,
@@ -118,9 +119,7 @@ async function runCommand(
   ]);
   assertOrganiser(membership);
   if (storedEvent?.tournamentId === tournamentId) return;
-  if (storedEvent) {
-    throw new RefusalError('invalid-input', 'The request is not valid.', { path: 'commandId' });
-  }
+  if (storedEvent) throw createInvalidRequestError({ path: 'commandId' });
 
   const { undoneEventId } = command;
   if (undoneEventId) await assertUndoable(database, tournament, undoneEventId, transaction);
