@@ -1,5 +1,4 @@
 import { isOrganiser, RefusalError } from '@feltnight/domain';
-import { getDocument, getMembershipReference } from './documents.js';
 
 export function assertSignedIn(userId) {
   if (!userId) throw new RefusalError('unauthenticated', 'Sign in to continue.');
@@ -15,20 +14,4 @@ export function assertOrganiser(membership) {
   if (!isOrganiser(membership)) {
     throw new RefusalError('not-an-organiser', 'Only an organiser of this club can do that.');
   }
-}
-
-/** Returns `{ playerId, userId, displayName }` of an active member or a guest of `clubId`. */
-export async function getClubPlayer(database, { clubId, playerId }, transaction) {
-  const [membership, guest] = await Promise.all([
-    getDocument(getMembershipReference(database, clubId, playerId), transaction),
-    getDocument(database.doc(`guests/${playerId}`), transaction),
-  ]);
-  if (membership?.status === 'active') {
-    return { playerId, userId: playerId, displayName: membership.displayName };
-  }
-  if (guest?.clubId === clubId) return { playerId, userId: null, displayName: guest.displayName };
-  throw new RefusalError('unknown-player', "That player isn't a member or guest of this club.", {
-    clubId,
-    playerId,
-  });
 }

@@ -13,6 +13,7 @@ import {
   getDocument,
   hashSecret,
   readSnapshot,
+  selectClubPlayer,
 } from '../common/index.js';
 
 const START_TIME = '19:30';
@@ -52,14 +53,13 @@ async function resolvePlayers(database, { clubId, tournaments, newGuests }, tran
   const missingGuests = newGuests.filter(
     ({ id }) => playerIds.includes(id) && !guests.has(id) && !users.has(id),
   );
-  missingGuests.forEach((guest) => guests.set(guest.id, guest));
+  missingGuests.forEach((guest) => guests.set(guest.id, { ...guest, clubId }));
 
   const players = playerIds.map((playerId) => {
     const membership = memberships.get(buildMembershipId(clubId, playerId));
-    if (membership?.status === 'active')
-      return { playerId, userId: playerId, displayName: membership.displayName };
-    if (guests.has(playerId))
-      return { playerId, userId: null, displayName: guests.get(playerId).displayName };
+    const guest = guests.get(playerId);
+    const player = selectClubPlayer({ clubId, playerId }, { membership, guest });
+    if (player) return player;
     throw new RefusalError(
       'unknown-player',
       'A matched player has left the club. Check the names and import again.',

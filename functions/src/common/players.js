@@ -1,0 +1,28 @@
+import { RefusalError } from '@feltnight/domain';
+import { getDocument, getMembershipReference } from './documents.js';
+
+/**
+ * Returns `{ playerId, userId, displayName }` when `membership` is active or `guest` belongs to
+ * `clubId`, and otherwise null. Either document may be missing.
+ */
+export function selectClubPlayer({ clubId, playerId }, { membership, guest }) {
+  if (membership?.status === 'active') {
+    return { playerId, userId: playerId, displayName: membership.displayName };
+  }
+  if (guest?.clubId === clubId) return { playerId, userId: null, displayName: guest.displayName };
+  return null;
+}
+
+/** Returns the `selectClubPlayer` result for `playerId`, or refuses when there is none. */
+export async function getClubPlayer(database, { clubId, playerId }, transaction) {
+  const [membership, guest] = await Promise.all([
+    getDocument(getMembershipReference(database, clubId, playerId), transaction),
+    getDocument(database.doc(`guests/${playerId}`), transaction),
+  ]);
+  const player = selectClubPlayer({ clubId, playerId }, { membership, guest });
+  if (player) return player;
+  throw new RefusalError('unknown-player', "That player isn't a member or guest of this club.", {
+    clubId,
+    playerId,
+  });
+}
