@@ -1,7 +1,8 @@
 export { selectClockOffsetMs, useConnectionMonitor, useIsOnline } from './connection/index.js';
 export { useClock, useClockLevel, useServerTime } from './hooks/useClock.js';
 export { useRequest } from './hooks/useRequest.js';
-export { combineQueries, usePagedQuery, useQueries, useQuery } from './queries/useQuery.js';
+export { usePagedQuery } from './queries/usePagedQuery.js';
+export { combineQueries, useQueries, useQuery } from './queries/useQuery.js';
 export { useApi, useServices } from './services.js';
 export { clearSession, useMemberships, useProfile, useUser } from './session/index.js';
 export { StoreProvider } from './StoreProvider.js';

@@ -1,5 +1,6 @@
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 import { queryClub } from './queryClub.js';
+import { selectPage } from './selectPage.js';
 
 function queryTournaments(database, clubId, states, ...constraints) {
   return queryClub(database, 'tournaments', clubId, where('state', 'in', states), ...constraints);
@@ -14,11 +15,11 @@ export const tournamentQueries = {
   draftTournaments: (database, { clubId }) =>
     queryTournaments(database, clubId, ['draft'], orderBy('startsAt')),
 
-  finishedTournaments: (database, { clubId, maxCount }) =>
-    queryTournaments(database, clubId, ['finished'], orderBy('startsAt', 'desc'), limit(maxCount)),
+  finishedTournaments: (database, { clubId, ...page }) =>
+    queryTournaments(database, clubId, ['finished'], ...selectPage('startsAt', page)),
 
-  cancelledTournaments: (database, { clubId, maxCount }) =>
-    queryTournaments(database, clubId, ['cancelled'], orderBy('startsAt', 'desc'), limit(maxCount)),
+  cancelledTournaments: (database, { clubId, ...page }) =>
+    queryTournaments(database, clubId, ['cancelled'], ...selectPage('startsAt', page)),
 
   registrations: (database, { clubId, tournamentId }) =>
     queryClub(database, 'registrations', clubId, where('tournamentId', '==', tournamentId)),
@@ -30,14 +31,13 @@ export const tournamentQueries = {
       where('status', '==', 'registered'),
     ),
 
-  tournamentEvents: (database, { clubId, tournamentId, maxCount }) =>
+  tournamentEvents: (database, { clubId, tournamentId, ...page }) =>
     queryClub(
       database,
       'tournamentEvents',
       clubId,
       where('tournamentId', '==', tournamentId),
-      orderBy('createdAt', 'desc'),
-      limit(maxCount),
+      ...selectPage('createdAt', page),
     ),
 
   leagues: (database, { clubId }) =>

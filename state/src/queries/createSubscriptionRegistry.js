@@ -1,5 +1,6 @@
 import { createTimeoutError, describeError, REQUEST_TIMEOUT_MS } from '@feltnight/domain';
 import { closeListener, markStale, openListener, receiveData } from './queriesSlice.js';
+import { shareUnchangedData } from './shareUnchangedData.js';
 
 /** The key is also the serialized request, with `params` in a fixed order. */
 export function buildQueryKey(queryName, params) {
@@ -25,7 +26,7 @@ export function createSubscriptionRegistry(api, store) {
       REQUEST_TIMEOUT_MS,
     );
 
-    function handleData(data, { isFromCache }) {
+    function handleData(snapshotData, { isFromCache }) {
       // Firestore's cache is empty after a restart, so its snapshots never replace stored data.
       if (isFromCache) {
         const wasLive = store.getState().queries.listeners[key]?.status === 'live';
@@ -33,6 +34,7 @@ export function createSubscriptionRegistry(api, store) {
         return;
       }
       clearTimeout(timer);
+      const data = shareUnchangedData(store.getState().queries.entries[key]?.data, snapshotData);
       const clubId = params.clubId ?? data?.clubId ?? null;
       const entry = { data, clubId, receivedAt: Date.now(), isTransient };
       store.dispatch(receiveData({ key, queryName, entry }));

@@ -10,6 +10,9 @@ const MAX_ENTRY_COUNT = 200;
  */
 const initialState = { entries: {}, listeners: {} };
 
+// One shared object, so that opening a listener does not render its new component a second time.
+export const CONNECTING_LISTENER = { status: 'connecting', error: null };
+
 function deleteInactiveClubEntries(state, memberships) {
   const activeClubIds = memberships
     .filter(({ status }) => status === 'active')
@@ -34,7 +37,7 @@ const queriesSlice = createSlice({
   initialState,
   reducers: {
     openListener(state, { payload: { key } }) {
-      state.listeners[key] = { status: 'connecting', error: null };
+      state.listeners[key] = CONNECTING_LISTENER;
     },
     receiveData(state, { payload: { key, queryName, entry } }) {
       state.entries[key] = freeze(entry);

@@ -1,13 +1,14 @@
 import { createOfflineError } from '@feltnight/domain';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectIsNetworkAvailable } from '../connection/connectionSlice.js';
 import { useServices } from '../services.js';
 import { buildQueryKey } from './createSubscriptionRegistry.js';
+import { CONNECTING_LISTENER } from './queriesSlice.js';
 
 const OFFLINE_ERROR = createOfflineError();
 
-const DISABLED_QUERY = {
+export const DISABLED_QUERY = {
   data: undefined,
   error: null,
   isLoading: false,
@@ -33,7 +34,7 @@ export function useQueries(queryName, paramsList) {
     shallowEqual,
   );
   const listeners = useSelector(
-    ({ queries }) => keys.map((key) => queries.listeners[key]),
+    ({ queries }) => keys.map((key) => queries.listeners[key] ?? CONNECTING_LISTENER),
     shallowEqual,
   );
 
@@ -42,14 +43,14 @@ export function useQueries(queryName, paramsList) {
       keys.map((key, index) => {
         const data = dataList[index];
         const listener = listeners[index];
-        const failure = isOnline ? (listener?.error ?? null) : OFFLINE_ERROR;
+        const failure = isOnline ? listener.error : OFFLINE_ERROR;
         const error = data === undefined ? failure : null;
         return {
           data,
           error,
           isLoading: data === undefined && !error,
-          isLive: isOnline && listener?.status === 'live',
-          isStale: !isOnline || listener?.status === 'stale',
+          isLive: isOnline && listener.status === 'live',
+          isStale: !isOnline || listener.status === 'stale',
           retry: () => subscriptions.restartSubscription(key),
         };
       }),
@@ -78,38 +79,5 @@ export function combineQueries(...queries) {
     isLive: queries.every(({ isLive }) => isLive),
     isStale: queries.some(({ isStale }) => isStale),
     retry: () => queries.filter(({ isLive }) => !isLive).forEach((query) => query.retry()),
-  };
-}
-
-/**
- * Subscribes to a list query that takes `maxCount`, and raises it by `pageSize` on `loadMore`.
- * Only the first page is stored for offline use.
- */
-export function usePagedQuery(queryName, params, pageSize) {
-  const baseKey = params && buildQueryKey(queryName, params);
-  const [paging, setPaging] = useState({ baseKey, pageCount: 1 });
-  const pageCount = paging.baseKey === baseKey ? paging.pageCount : 1;
-
-  const buildPageParams = (count) =>
-    count === 1
-      ? { ...params, maxCount: pageSize }
-      : { ...params, maxCount: count * pageSize, isTransient: true };
-  const current = useQuery(queryName, params && buildPageParams(pageCount));
-  const isLoadingMore = pageCount > 1 && current.data === undefined;
-  // The shorter list stays subscribed and on screen until the longer one arrives.
-  const previous = useQuery(queryName, isLoadingMore ? buildPageParams(pageCount - 1) : null);
-
-  const hasMore = isLoadingMore || current.data?.length === pageCount * pageSize;
-  const loadMore = useCallback(() => {
-    if (hasMore && !isLoadingMore) setPaging({ baseKey, pageCount: pageCount + 1 });
-  }, [baseKey, hasMore, isLoadingMore, pageCount]);
-
-  return {
-    ...(isLoadingMore ? previous : current),
-    retry: current.retry,
-    hasMore,
-    isLoadingMore: isLoadingMore && !current.error,
-    loadMoreError: isLoadingMore ? current.error : null,
-    loadMore,
   };
 }

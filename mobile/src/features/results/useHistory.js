@@ -1,8 +1,8 @@
 import { usePagedQuery } from '@feltnight/state';
 
-const PAGE_SIZE = 20;
+const PAGING = { orderField: 'startsAt', pageSize: 20 };
 
 /** Returns the paged query of the club's finished tournaments. A null `clubId` disables it. */
 export function useHistory(clubId) {
-  return usePagedQuery('finishedTournaments', clubId && { clubId }, PAGE_SIZE);
+  return usePagedQuery('finishedTournaments', clubId && { clubId }, PAGING);
 }

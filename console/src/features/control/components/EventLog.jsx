@@ -10,7 +10,7 @@ export function EventLog({ tournament, registrations, renderAction }) {
   const events = usePagedQuery(
     'tournamentEvents',
     { clubId: tournament.clubId, tournamentId: tournament.id },
-    EVENT_PAGE_SIZE,
+    { orderField: 'createdAt', pageSize: EVENT_PAGE_SIZE },
   );
   return (
     <QueryState query={events} skeletonHeights={[36, 36, 36]}>

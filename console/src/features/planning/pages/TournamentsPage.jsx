@@ -77,7 +77,11 @@ function PlannedTournaments({ clubId, leagues }) {
 }
 
 function PastTournaments({ clubId, leagues, view: { queryName, ...emptyState } }) {
-  const query = usePagedQuery(queryName, { clubId }, PAGE_SIZE);
+  const query = usePagedQuery(
+    queryName,
+    { clubId },
+    { orderField: 'startsAt', pageSize: PAGE_SIZE },
+  );
 
   function renderList(tournaments) {
     if (tournaments.length === 0) return <EmptyState {...emptyState} />;

@@ -1,6 +1,7 @@
 import { createRange } from '@feltnight/domain';
 import { buildRegistrations, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
+import { createPagedList } from '@feltnight/state/testing/createPagedList.js';
 import { screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { expect, test } from 'vitest';
@@ -40,7 +41,7 @@ test('loads older finished tournaments on request', async () => {
   const history = createRange(21, 1).map((number) =>
     buildPlayedTournament({ id: `night-${number}`, title: `Night ${number}` }),
   );
-  const finishedTournaments = ({ maxCount }) => history.slice(0, maxCount);
+  const finishedTournaments = createPagedList(history);
   await renderList({ finishedTournaments }, '?view=finished');
   await userEvent.click(await screen.findByText('Show older'));
   expect(await screen.findByText('Night 21')).toBeVisible();

@@ -1,5 +1,6 @@
 import { createRange } from '@feltnight/domain';
 import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
+import { createPagedList } from '@feltnight/state/testing/createPagedList.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../testing/renderApp.js';
 
@@ -24,10 +25,11 @@ test('requests the next page at the end of the list', async () => {
   const tournaments = createRange(30).map((index) =>
     buildScoredTournament([1, 2], { weekIndex: -index }),
   );
-  const readPage = jest.fn(({ maxCount }) => tournaments.slice(0, maxCount));
+  const readPage = jest.fn(createPagedList(tournaments));
   await renderHistory(readPage);
   fireEvent(await screen.findByText('2027'), 'endReached');
-  expect(readPage).toHaveBeenLastCalledWith(expect.objectContaining({ maxCount: 40 }));
+  const { startsAt, id } = tournaments[19];
+  expect(readPage).toHaveBeenCalledWith(expect.objectContaining({ after: [startsAt, id] }));
 });
 
 test('explains an empty history', async () => {
