@@ -1,3 +1,4 @@
+import { isPlainObject } from '@feltnight/domain';
 import { createSlice } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { receiveData } from '../queries/queriesSlice.js';
@@ -8,11 +9,27 @@ import { clearSession } from '../session/sessionSlice.js';
 const initialState = { draftsByClubId: {}, outgoingMessages: [] };
 
 // A send cannot outlast the process, so one that was in progress has failed.
-function restoreOutgoingMessages(state, { payload }) {
-  if (!Array.isArray(payload?.outgoingMessages)) return;
-  state.outgoingMessages = payload.outgoingMessages
-    .filter(({ status }) => status !== 'sent')
+function restoreOutgoingMessages(storedMessages) {
+  if (!Array.isArray(storedMessages)) return [];
+  return storedMessages
+    .filter((message) => typeof message?.body === 'string' && message.status !== 'sent')
     .map((message) => ({ ...message, status: 'failed', failureReason: null }));
+}
+
+function restoreDrafts(storedDrafts) {
+  if (!isPlainObject(storedDrafts)) return {};
+  return Object.fromEntries(
+    Object.entries(storedDrafts).filter(([, draft]) => typeof draft === 'string'),
+  );
+}
+
+// This receives the REHYDRATE of every slice. The other slices' payloads have neither field.
+function restoreOutbox(state, { payload }) {
+  const { draftsByClubId, outgoingMessages } = payload ?? {};
+  if (draftsByClubId !== undefined) state.draftsByClubId = restoreDrafts(draftsByClubId);
+  if (outgoingMessages !== undefined) {
+    state.outgoingMessages = restoreOutgoingMessages(outgoingMessages);
+  }
 }
 
 function deleteInactiveClubData(state, { payload: { queryName, entry } }) {
@@ -50,7 +67,7 @@ const outboxSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(clearSession, () => initialState)
-      .addCase(REHYDRATE, restoreOutgoingMessages)
+      .addCase(REHYDRATE, restoreOutbox)
       .addCase(receiveData, deleteInactiveClubData),
 });
 
