@@ -13,7 +13,7 @@ test.each(['dev/settings.js', 'mobile/dev/index.js', 'domain/testing/builders.js
   },
 );
 
-test.each(['mobile/src/services/device.js', 'node_modules/library/dev/index.js'])(
+test.each(['mobile/src/services/alerts.js', 'node_modules/library/dev/index.js'])(
   'accepts %s',
   (modulePath) => {
     expect(checkModule(modulePath)).not.toThrow();

@@ -5,19 +5,34 @@ import { assertSettings } from '@feltnight/domain';
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 
-export const CLIENT_SETTING_NAMES = [
+const CLIENT_SETTING_NAMES = [
   'FELTNIGHT_FIREBASE_PROJECT_ID',
   'FELTNIGHT_FIREBASE_API_KEY',
   'FELTNIGHT_WEB_URL',
 ];
 
-/** Loads `.env` and returns the values of `names`. Exits with one line when any is missing. */
-export function requireSettings(names) {
+// Links are built by appending a path to the value.
+function assertWebUrl(webUrl) {
+  if (!/^https:\/\/[^/]+$/.test(webUrl)) {
+    throw new Error(
+      `FELTNIGHT_WEB_URL must be an https origin without a trailing slash, not "${webUrl}".`,
+    );
+  }
+}
+
+/**
+ * Loads `.env`, and returns the settings that every release needs and those of `extraNames`. Exits
+ * with one line when any is missing or malformed.
+ */
+export function requireSettings(extraNames) {
   const settingsPath = path.join(ROOT_DIRECTORY, '.env');
   if (existsSync(settingsPath)) process.loadEnvFile(settingsPath);
-  const settings = Object.fromEntries(names.map((name) => [name, process.env[name]]));
+  const settings = Object.fromEntries(
+    [...CLIENT_SETTING_NAMES, ...extraNames].map((name) => [name, process.env[name]]),
+  );
   try {
     assertSettings(settings);
+    assertWebUrl(settings.FELTNIGHT_WEB_URL);
   } catch (error) {
     console.error(error.message);
     process.exit(1);

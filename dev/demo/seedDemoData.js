@@ -12,6 +12,7 @@ import { DEMO_PASSWORD } from './logins.js';
 const HOUR_MS = 3_600_000;
 const ELAPSED_MS = 97 * 60_000;
 
+// The Swedish locale writes dates as YYYY-MM-DD.
 const formatDayOffset = (dayOffset) => getDateAfterDays(dayOffset).toLocaleDateString('sv');
 
 /** Returns the club's documents, other than its tournaments, as `[collectionPath, document]`. */

@@ -56,8 +56,9 @@ export function startDevServers(ports) {
         `http://${HOST}:${ports.preview}/dev/preview.bundle?platform=web`,
       );
       const body = await response.text();
-      if (!response.ok)
+      if (!response.ok) {
         console.error(`The phone preview failed to bundle: ${JSON.parse(body).message}`);
+      }
     },
     stop() {
       servers.forEach((server) => server.kill());

@@ -1,20 +1,21 @@
 import { execa } from 'execa';
 import { isPortInUse } from './ports.js';
 
+// macOS has a `java` on PATH even without a JDK, so only running it shows that it works.
 const PROGRAMS = [
-  { name: 'java', advice: 'Install a JDK, version 17 or later.' },
-  { name: 'firebase', advice: 'Install it with "npm install -g firebase-tools@14".' },
+  { name: 'java', probe: ['java', '-version'], advice: 'Install a JDK, version 17 or later.' },
+  {
+    name: 'firebase',
+    probe: ['which', 'firebase'],
+    advice: 'Install it with "npm install -g firebase-tools@14".',
+  },
 ];
-
-async function isOnPath(programName) {
-  const { failed } = await execa('which', [programName], { reject: false });
-  return !failed;
-}
 
 /** Throws a one-line error for the first missing program or taken port of `portsByName`. */
 export async function assertPrerequisites(portsByName) {
-  for (const { name, advice } of PROGRAMS) {
-    if (!(await isOnPath(name))) throw new Error(`${name} is not on PATH. ${advice}`);
+  for (const { name, probe, advice } of PROGRAMS) {
+    const { failed } = await execa({ reject: false })`${probe}`;
+    if (failed) throw new Error(`${name} is not on PATH. ${advice}`);
   }
   for (const [name, port] of Object.entries(portsByName)) {
     if (await isPortInUse(port)) {
