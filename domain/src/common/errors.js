@@ -20,6 +20,10 @@ export function createInvalidRequestError(context) {
   return new RefusalError('invalid-input', INVALID_REQUEST_MESSAGE, context);
 }
 
+export function createNotMemberError() {
+  return new RefusalError('not-a-member', "You're not a member of this club.");
+}
+
 export function createOfflineError() {
   return new RefusalError('offline', "You're offline. Check your connection and try again.");
 }

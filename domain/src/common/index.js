@@ -2,6 +2,7 @@ export * from './amounts.js';
 export * from './assertSettings.js';
 export * from './collections.js';
 export * from './documents.js';
+export * from './durations.js';
 export * from './errors.js';
 export * from './formatDates.js';
 export * from './formatNumbers.js';

@@ -1,5 +1,9 @@
 import { linkGuestSchema, RefusalError, renameGuestSchema } from '@feltnight/domain';
-import { getClubDocument, getMembershipReference } from '../common/index.js';
+import {
+  deleteUnregisteredGuest,
+  getClubDocument,
+  getMembershipReference,
+} from '../common/index.js';
 import { assertNoSharedTournament, rewriteIdentity } from '../identity/index.js';
 
 function rewriteGuest(services, { clubId, guestId }, identity) {
@@ -11,9 +15,8 @@ export const linkGuest = {
   schema: linkGuestSchema,
   async execute(services, { clubId, guestId, memberId }) {
     const { database } = services;
-    const guestReference = database.doc(`guests/${guestId}`);
     const [, { status, displayName }] = await Promise.all([
-      getClubDocument(guestReference, clubId),
+      getClubDocument(database.doc(`guests/${guestId}`), clubId),
       getClubDocument(getMembershipReference(database, clubId, memberId), clubId),
     ]);
     if (status !== 'active') {
@@ -23,13 +26,12 @@ export const linkGuest = {
       });
     }
     await assertNoSharedTournament(database, clubId, [guestId, memberId]);
-    await rewriteGuest(
-      services,
-      { clubId, guestId },
-      { playerId: memberId, userId: memberId, displayName },
-    );
-    // Last, so that the organiser can repeat an interrupted link.
-    await guestReference.delete();
+    const identity = { playerId: memberId, userId: memberId, displayName };
+    // The guest is deleted last, so that the organiser can repeat an interrupted link. Until then
+    // it can be entered in another tournament, which needs another pass.
+    do {
+      await rewriteGuest(services, { clubId, guestId }, identity);
+    } while (!(await deleteUnregisteredGuest(database, { clubId, guestId })));
   },
 };
 

@@ -1,13 +1,15 @@
-import { isOrganiser, RefusalError } from '@feltnight/domain';
+import { createNotMemberError, isOrganiser, RefusalError } from '@feltnight/domain';
+
+export function createSignInError() {
+  return new RefusalError('unauthenticated', 'Sign in to continue.');
+}
 
 export function assertSignedIn(userId) {
-  if (!userId) throw new RefusalError('unauthenticated', 'Sign in to continue.');
+  if (!userId) throw createSignInError();
 }
 
 export function assertActiveMember(membership) {
-  if (membership?.status !== 'active') {
-    throw new RefusalError('not-a-member', "You're not a member of this club.");
-  }
+  if (membership?.status !== 'active') throw createNotMemberError();
 }
 
 export function assertOrganiser(membership) {

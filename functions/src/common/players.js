@@ -1,4 +1,5 @@
 import { RefusalError } from '@feltnight/domain';
+import { deleteIfUnreferenced } from './deleteIfUnreferenced.js';
 import { getDocument, getMembershipReference } from './documents.js';
 
 /**
@@ -24,5 +25,14 @@ export async function getClubPlayer(database, { clubId, playerId }, transaction)
   throw new RefusalError('unknown-player', "That player isn't a member or guest of this club.", {
     clubId,
     playerId,
+  });
+}
+
+/** Deletes the guest unless it has a registration. Returns true when it is deleted. */
+export function deleteUnregisteredGuest(database, { clubId, guestId }) {
+  return deleteIfUnreferenced(database.doc(`guests/${guestId}`), {
+    clubId,
+    collectionName: 'registrations',
+    field: 'playerId',
   });
 }

@@ -5,8 +5,10 @@ import {
   sumBy,
 } from '@feltnight/domain';
 import {
-  getDocument,
+  deleteIfUnreferenced,
+  deleteUnregisteredGuest,
   getClubDocument,
+  getDocument,
   incrementResultsRevision,
   listDocuments,
   queryClub,
@@ -14,7 +16,11 @@ import {
 
 // Firestore's `in` filter takes at most 30 values.
 const TOURNAMENTS_PER_STEP = 30;
-const CONCURRENT_CHECK_COUNT = 50;
+const CONCURRENT_DELETE_COUNT = 50;
+
+function queryImported(database, collectionName, { clubId, importId }) {
+  return queryClub(database, collectionName, clubId).where('importId', '==', importId);
+}
 
 // A commit is limited to 10 MiB, and a delete counts the document's index entries too.
 function takeWithinResultLimit(tournaments) {
@@ -33,11 +39,7 @@ function deleteNextTournaments(database, { clubId, importId }) {
       clubId,
       transaction,
     );
-    const tournamentQuery = queryClub(database, 'tournaments', clubId).where(
-      'importId',
-      '==',
-      importId,
-    );
+    const tournamentQuery = queryImported(database, 'tournaments', { clubId, importId });
     const tournaments = takeWithinResultLimit(
       await listDocuments(tournamentQuery.limit(TOURNAMENTS_PER_STEP), transaction),
     );
@@ -63,21 +65,25 @@ function deleteNextTournaments(database, { clubId, importId }) {
   });
 }
 
-// Deletes the import's documents of `collectionName` to which no document of `usedIn` refers.
-async function deleteUnused(database, { clubId, importId }, { collectionName, usedIn, field }) {
-  const { docs } = await queryClub(database, collectionName, clubId)
-    .where('importId', '==', importId)
-    .get();
-  for (const snapshots of splitIntoChunks(docs, CONCURRENT_CHECK_COUNT)) {
+function deleteUnusedLeague(database, { clubId, leagueId }) {
+  return deleteIfUnreferenced(database.doc(`leagues/${leagueId}`), {
+    clubId,
+    collectionName: 'tournaments',
+    field: 'leagueId',
+  });
+}
+
+// A guest or a league that another tournament has used since the import is kept.
+async function deleteGuestsAndLeagues(database, { clubId, importId }) {
+  const listImported = (collectionName) =>
+    listDocuments(queryImported(database, collectionName, { clubId, importId }).select());
+  for (const guests of splitIntoChunks(await listImported('guests'), CONCURRENT_DELETE_COUNT)) {
     await Promise.all(
-      snapshots.map(async ({ id, ref }) => {
-        const uses = await queryClub(database, usedIn, clubId)
-          .where(field, '==', id)
-          .limit(1)
-          .get();
-        if (uses.empty) await ref.delete();
-      }),
+      guests.map(({ id: guestId }) => deleteUnregisteredGuest(database, { clubId, guestId })),
     );
+  }
+  for (const { id: leagueId } of await listImported('leagues')) {
+    await deleteUnusedLeague(database, { clubId, leagueId });
   }
 }
 
@@ -87,16 +93,7 @@ export async function undoImport({ database }, ids) {
   if (!(await getDocument(importReference))) return { isDone: true };
   if ((await deleteNextTournaments(database, ids)) > 0) return { isDone: false };
 
-  await deleteUnused(database, ids, {
-    collectionName: 'guests',
-    usedIn: 'registrations',
-    field: 'playerId',
-  });
-  await deleteUnused(database, ids, {
-    collectionName: 'leagues',
-    usedIn: 'tournaments',
-    field: 'leagueId',
-  });
+  await deleteGuestsAndLeagues(database, ids);
   const batch = database.batch().delete(importReference);
   incrementResultsRevision(database, ids.clubId, batch);
   await batch.commit();
