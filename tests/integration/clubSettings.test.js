@@ -84,6 +84,25 @@ describe('updateClub', () => {
     expect(memberships.map(({ clubName }) => clubName)).toEqual(['Harbour Aces', 'Harbour Aces']);
   });
 
+  async function renameAfterRemoval() {
+    const { club, organiser, members } = await createClub();
+    const input = { clubId: club.id, memberId: members[1].id };
+    await executeOperationAs(organiser, 'removeMember', input);
+    await updateClubAs(organiser, club, { name: 'Harbour Aces' });
+    return { club, organiser, member: members[1], input };
+  }
+
+  test('hides a new name from a removed member', async () => {
+    const { club, member } = await renameAfterRemoval();
+    expect((await readMembership(club, member)).clubName).toBe(club.name);
+  });
+
+  test('a reinstated member gets the new name', async () => {
+    const { club, organiser, member, input } = await renameAfterRemoval();
+    await executeOperationAs(organiser, 'reinstateMember', input);
+    expect((await readMembership(club, member)).clubName).toBe('Harbour Aces');
+  });
+
   test('moves the geohash with the position', async () => {
     const { club, organiser } = await createClub({ memberCount: 1 });
     const { geohash } = await updateClubAs(organiser, club, { lat: 55.95, lng: -3.2 });

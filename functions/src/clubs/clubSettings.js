@@ -58,6 +58,12 @@ export const createClub = {
     }),
 };
 
+// A removed member can still read their membership, so it keeps the name that they knew.
+async function listCurrentMemberships(database, clubId, transaction) {
+  const memberships = await listDocuments(queryClub(database, 'memberships', clubId), transaction);
+  return memberships.filter(({ status }) => status !== 'removed');
+}
+
 export const updateClub = {
   access: 'organiser',
   schema: clubInputSchema,
@@ -65,9 +71,10 @@ export const updateClub = {
     database.runTransaction(async (transaction) => {
       const clubReference = database.doc(`clubs/${clubId}`);
       const club = await getDocument(clubReference, transaction);
-      const membershipQuery = queryClub(database, 'memberships', clubId);
       const staleMemberships =
-        settings.name === club.name ? [] : await listDocuments(membershipQuery, transaction);
+        settings.name === club.name
+          ? []
+          : await listCurrentMemberships(database, clubId, transaction);
 
       // Every signed-in user could read the code while the club was public.
       if (club.visibility === 'public' && settings.visibility === 'private') {

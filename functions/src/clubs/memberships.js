@@ -55,10 +55,13 @@ function createOrganiserOperation(execute) {
 }
 
 function createActivationExecutor(expectedStatus) {
-  return createMemberExecutor(({ transaction, reference, membership }) => {
+  return createMemberExecutor(async ({ database, transaction, reference, membership }) => {
     if (membership.status === 'active') return;
     assertStatus(membership, expectedStatus);
+    // A rename of the club skips removed members.
+    const club = await getDocument(database.doc(`clubs/${membership.clubId}`), transaction);
     transaction.update(reference, {
+      clubName: club.name,
       status: 'active',
       role: 'player',
       joinedAt: FieldValue.serverTimestamp(),
