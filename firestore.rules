@@ -4,10 +4,6 @@ rules_version = '2';
 // Whatever is not matched here, such as joinCodes, magicLinkTokens and rateLimits, is denied.
 service cloud.firestore {
   match /databases/{database}/documents {
-    function isUser(userId) {
-      return request.auth != null && request.auth.uid == userId;
-    }
-
     function buildPath(collectionName, documentId) {
       return /databases/$(database)/documents/$(collectionName)/$(documentId);
     }
@@ -16,12 +12,24 @@ service cloud.firestore {
       return get(buildPath(collectionName, documentId)).data;
     }
 
+    // When a magic link verifies an address and revokes its password, the earlier ID tokens are
+    // those that still say unverified. A verified address costs no look-up.
+    function isSignedIn() {
+      return request.auth != null
+        && (request.auth.token.get('email_verified', false)
+          || !exists(buildPath('tokenRevocations', request.auth.uid)));
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
     function getOwnMembership(clubId) {
       return getData('memberships', clubId + '_' + request.auth.uid);
     }
 
     function isActiveMember(clubId) {
-      return request.auth != null && getOwnMembership(clubId).status == 'active';
+      return isSignedIn() && getOwnMembership(clubId).status == 'active';
     }
 
     function isOrganiser(clubId) {
@@ -73,7 +81,7 @@ service cloud.firestore {
     }
 
     match /clubs/{clubId} {
-      allow read: if request.auth != null && resource.data.visibility == 'public';
+      allow read: if isSignedIn() && resource.data.visibility == 'public';
       allow get: if isActiveMember(clubId);
     }
 

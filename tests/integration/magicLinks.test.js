@@ -1,5 +1,6 @@
 import { createRange } from '@feltnight/domain';
 import { describe, expect, test } from 'vitest';
+import { FIREBASE_OPTIONS, HOST } from '../../dev/settings.js';
 import { sendMagicLink } from '../../functions/src/accounts/magicLinks.js';
 import { hashSecret } from '../../functions/src/common/index.js';
 import {
@@ -9,8 +10,8 @@ import {
   readMagicLinkToken,
 } from '../support/accounts.js';
 import { createClient } from '../support/clients.js';
-import { createUser, findDocuments, readDocument } from '../support/fixtures.js';
-import { database, services } from '../support/stack.js';
+import { createUser, findDocuments, generateId, readDocument } from '../support/fixtures.js';
+import { database, ports, services } from '../support/stack.js';
 
 const INVALID_LINK = { code: 'invalid-link', userMessage: 'Could not send link, try again' };
 
@@ -63,10 +64,54 @@ describe('sendMagicLink', () => {
   test('reports a failed mail and keeps no token', async () => {
     const input = { email: generateEmail(), purpose: 'signIn', returnPath: '/' };
     const sendMail = () => Promise.reject(new Error('SMTP connection refused'));
-    await expect(sendMagicLink.execute({ ...services, sendMail }, input)).rejects.toMatchObject({
+    const request = sendMagicLink.execute({ ...services, sendMail }, input, {
+      clientNetwork: null,
+    });
+    await expect(request).rejects.toMatchObject({
       userMessage: 'Could not send link, try again',
     });
     expect(await findDocuments('magicLinkTokens', { email: input.email })).toEqual([]);
+  });
+});
+
+describe('the limit per network', () => {
+  const silentServices = { ...services, sendMail: async () => {} };
+
+  function sendLinkFrom(clientNetwork, email = generateEmail()) {
+    const input = { email, purpose: 'signIn', returnPath: '/' };
+    return sendMagicLink.execute(silentServices, input, { clientNetwork });
+  }
+
+  async function recordSentLinks(clientNetwork, linkCount) {
+    const key = `magic-link-network:${clientNetwork}`;
+    const attemptTimes = Array(linkCount).fill(Date.now());
+    await database.doc(`rateLimits/${hashSecret(key)}`).set({ attemptTimes });
+  }
+
+  test('allows the 100th link in an hour and refuses the next', async () => {
+    await recordSentLinks('192.0.2.1', 99);
+    await sendLinkFrom('192.0.2.1');
+    await expect(sendLinkFrom('192.0.2.1')).rejects.toMatchObject({ code: 'rate-limited' });
+  });
+
+  test("leaves the address's own limit unused when it refuses", async () => {
+    const email = generateEmail();
+    await recordSentLinks('192.0.2.2', 100);
+    await Promise.allSettled(createRange(5).map(() => sendLinkFrom('192.0.2.2', email)));
+    await expect(sendLinkFrom(generateId(), email)).resolves.toBeUndefined();
+  });
+
+  test("applies to the address in the callable's X-Forwarded-For header", async () => {
+    await recordSentLinks('192.0.2.3', 100);
+    const url = `http://${HOST}:${ports.functions}/${FIREBASE_OPTIONS.projectId}/us-central1/executeAccountOperation`;
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': '192.0.2.3' },
+      body: JSON.stringify({
+        data: { operation: 'sendMagicLink', input: { email: generateEmail() } },
+      }),
+    });
+    expect(response.status).toBe(429);
   });
 });
 

@@ -14,6 +14,7 @@ import {
   getDatabase,
   isAllowed,
   resetDocuments,
+  seedDocuments,
   setUpRulesEnvironment,
 } from './rulesEnvironment.js';
 import { ACTIVE_ACTORS, ACTORS, buildSeedDocuments, SIGNED_IN_ACTORS } from './seedDocuments.js';
@@ -56,6 +57,7 @@ const READERS_BY_PATH = {
   'joinCodes/ABC234': [],
   'magicLinkTokens/hash': [],
   'rateLimits/hash': [],
+  'tokenRevocations/user': [],
   'unlisted/document': [],
 };
 
@@ -64,6 +66,13 @@ describe.each(Object.entries(READERS_BY_PATH))('%s', (documentPath, readers) => 
     expect(await listAllowedActors((database) => getDoc(doc(database, documentPath)))).toEqual(
       readers,
     );
+  });
+
+  test('is read by nobody whose token is revoked', async () => {
+    await seedDocuments(
+      Object.fromEntries(SIGNED_IN_ACTORS.map((actor) => [`tokenRevocations/${actor}`, {}])),
+    );
+    expect(await listAllowedActors((database) => getDoc(doc(database, documentPath)))).toEqual([]);
   });
 
   test('takes a role or an entitlement from nobody', async () => {
@@ -127,6 +136,7 @@ test.each([
     'joinCodes',
     'magicLinkTokens',
     'rateLimits',
+    'tokenRevocations',
   ].map((name) => [name, {}, []]),
 ])('%s where %j is listed by %j', async (collectionPath, filters, expectedActors) => {
   const constraints = Object.entries(filters).map(([field, value]) => where(field, '==', value));

@@ -87,6 +87,11 @@ describe('registering', () => {
     expect(await canWrite('member', buildRegisterWrites('member'))).toBe(false);
   });
 
+  test('is denied with a revoked token', async () => {
+    await seedDocuments({ 'tokenRevocations/member': {} });
+    expect(await canWrite('member', buildRegisterWrites('member'))).toBe(false);
+  });
+
   test('is denied a second time', async () => {
     expect(await canWrite('owner', buildRegisterWrites('owner'))).toBe(false);
   });

@@ -10,7 +10,10 @@ import { buildSeedDocuments } from './seedDocuments.js';
 let environment;
 const databases = new Map();
 
-/** Returns Firestore as `actor`, one of ACTORS. An actor's user id is its name. */
+/**
+ * Returns Firestore as `actor`, one of ACTORS. An actor's user id is its name, and its
+ * address is unverified, which makes the rules do the most look-ups.
+ */
 export function getDatabase(actor) {
   if (!databases.has(actor)) {
     const context =

@@ -115,6 +115,7 @@ export function buildSeedDocuments() {
     'pushReceipts/receipt': { isClosed: true },
     'magicLinkTokens/hash': { userId: 'owner' },
     'rateLimits/hash': { attemptTimes: [] },
+    'tokenRevocations/user': { expiresAt: new Date(0) },
     'unlisted/document': { ...inClub, userId: 'owner' },
   };
 }

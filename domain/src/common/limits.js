@@ -7,6 +7,9 @@ export const LIMITS = {
   maxLevelDurationMin: 240,
   maxChipCount: 1_000_000_000,
   maxBuyInCount: 99,
+  // In major units, whatever the currency.
+  maxBuyInAmount: 100_000_000,
+  maxCountedResultCount: 500,
   minDisplayNameLength: 2,
   maxDisplayNameLength: 30,
   maxTitleLength: 60,
@@ -15,6 +18,8 @@ export const LIMITS = {
   maxImportByteCount: 5 * 1024 * 1024,
   maxImportRowCount: 20_000,
   maxMagicLinksPerHour: 5,
+  // Three each for a club of 30 that shares one Wi-Fi, and some more.
+  maxMagicLinksPerNetworkPerHour: 100,
   maxJoinCodeLookupsPerHour: 20,
 };
 

@@ -9,6 +9,7 @@ import {
   deleteMatches,
   getDocument,
   getMembershipReference,
+  getRevocationReference,
   listDocuments,
   queryClub,
 } from '../common/index.js';
@@ -102,6 +103,7 @@ export const deleteAccount = {
     await deleteMatches(
       database.collection('magicLinkTokens').where('email', '==', authToken.email),
     );
+    await getRevocationReference(database, userId).delete();
     await database.doc(`clockProbes/${userId}`).delete();
     await database.doc(`users/${userId}`).delete();
     await deleteAuthUser(auth, userId);

@@ -5,11 +5,17 @@ import {
   LIMITS,
   MAGIC_LINK_FAILURE_MESSAGE,
   MAGIC_LINK_LIFETIME_MIN,
+  MINUTE_MS,
   RefusalError,
   sendMagicLinkSchema,
 } from '@feltnight/domain';
 import { error as logError } from 'firebase-functions/logger';
-import { consumeRateLimit, getDocument, hashSecret } from '../common/index.js';
+import {
+  consumeRateLimit,
+  getDocument,
+  hashSecret,
+  revokeUnverifiedTokens,
+} from '../common/index.js';
 import { buildMagicLinkMail } from './magicLinkMail.js';
 
 function generateSecret() {
@@ -20,20 +26,39 @@ function getTokenReference(database, token) {
   return database.doc(`magicLinkTokens/${hashSecret(token)}`);
 }
 
+function consumeNetworkLimit(database, clientNetwork) {
+  const maxCount = LIMITS.maxMagicLinksPerNetworkPerHour;
+  return consumeRateLimit(database, {
+    key: `magic-link-network:${clientNetwork}`,
+    maxCount,
+    userMessage: `We can send ${maxCount} links an hour from one network. Try again later, or switch to another connection.`,
+  });
+}
+
+function consumeAddressLimit(database, email) {
+  const maxCount = LIMITS.maxMagicLinksPerHour;
+  return consumeRateLimit(database, {
+    key: `magic-link:${email}`,
+    maxCount,
+    userMessage: `We can send ${maxCount} links an hour to one address. Try again later.`,
+  });
+}
+
 /** Never looks the address up, so neither its answer nor its timing shows who has an account. */
 export const sendMagicLink = {
   access: 'anyone',
   schema: sendMagicLinkSchema,
-  async execute({ database, getWebUrl, sendMail }, { email, purpose, returnPath }) {
-    const maxCount = LIMITS.maxMagicLinksPerHour;
-    await consumeRateLimit(database, {
-      key: `magic-link:${email}`,
-      maxCount,
-      userMessage: `We can send ${maxCount} links an hour to one address. Try again later.`,
-    });
+  async execute(
+    { database, getWebUrl, sendMail },
+    { email, purpose, returnPath },
+    { clientNetwork },
+  ) {
+    // First, so that a refused caller cannot use up the limits of other people's addresses.
+    if (clientNetwork) await consumeNetworkLimit(database, clientNetwork);
+    await consumeAddressLimit(database, email);
     const token = generateSecret();
     const reference = getTokenReference(database, token);
-    const expiresAt = new Date(Date.now() + MAGIC_LINK_LIFETIME_MIN * 60_000);
+    const expiresAt = new Date(Date.now() + MAGIC_LINK_LIFETIME_MIN * MINUTE_MS);
     await reference.create({ email, purpose, returnPath, expiresAt });
     const url = buildMagicLinkUrl(`${getWebUrl()}/`, token);
     try {
@@ -79,6 +104,7 @@ async function getOrCreateUser(auth, email) {
 async function revokeCredentials({ auth, database }, userId) {
   await auth.updateUser(userId, { password: generateSecret() });
   await auth.revokeRefreshTokens(userId);
+  await revokeUnverifiedTokens(database, userId);
   const profileReference = database.doc(`users/${userId}`);
   if (await getDocument(profileReference)) await profileReference.update({ pushTokens: [] });
 }

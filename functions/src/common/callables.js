@@ -7,7 +7,9 @@ import {
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { assertActiveMember, assertOrganiser, assertSignedIn } from './access.js';
+import { getClientNetwork } from './clientNetwork.js';
 import { getDocument, getMembershipReference } from './documents.js';
+import { assertTokenNotRevoked } from './revocations.js';
 
 const HTTPS_CODES = {
   unauthenticated: 'unauthenticated',
@@ -31,11 +33,19 @@ function convertToHttpsError(error) {
   return new HttpsError('unknown', 'Unhandled error in callable');
 }
 
-/** Wraps `handleRequest({ userId, authToken, data })` so that refusals reach the client intact. */
+/**
+ * Wraps `handleRequest({ userId, authToken, clientNetwork, data })` so that refusals reach the
+ * client intact.
+ */
 export function createCallable(options, handleRequest) {
-  return onCall(options, async ({ auth, data }) => {
+  return onCall(options, async ({ auth, data, rawRequest }) => {
     try {
-      return await handleRequest({ userId: auth?.uid ?? null, authToken: auth?.token, data });
+      return await handleRequest({
+        userId: auth?.uid ?? null,
+        authToken: auth?.token,
+        clientNetwork: getClientNetwork(rawRequest.headers),
+        data,
+      });
     } catch (error) {
       throw convertToHttpsError(error);
     }
@@ -46,20 +56,22 @@ export function createCallable(options, handleRequest) {
  * Runs `operations[data.operation]`. An operation is `{ access, schema, execute }`. `access` is
  * `anyone`, `user`, `member` or `organiser`; the last two are checked against `input.clubId`.
  */
-export async function executeOperation(services, operations, { userId, authToken, data }) {
+export async function executeOperation(services, operations, { data, ...caller }) {
   const name = data?.operation;
   if (typeof name !== 'string' || !Object.hasOwn(operations, name)) {
     throw createInvalidRequestError({ path: 'operation' });
   }
   const { access, schema, execute } = operations[name];
-  if (access !== 'anyone') assertSignedIn(userId);
+  if (access !== 'anyone') {
+    assertSignedIn(caller.userId);
+    await assertTokenNotRevoked(services.database, caller);
+  }
 
-  let membership = null;
   if (access !== 'anyone' && access !== 'user') {
     const { clubId } = validateInput(clubIdSchema, data.input ?? null);
-    membership = await getDocument(getMembershipReference(services.database, clubId, userId));
-    MEMBERSHIP_ASSERTIONS[access](membership);
+    const reference = getMembershipReference(services.database, clubId, caller.userId);
+    MEMBERSHIP_ASSERTIONS[access](await getDocument(reference));
   }
   const input = validateInput(schema, data.input ?? null);
-  return (await execute(services, input, { userId, authToken, membership })) ?? null;
+  return (await execute(services, input, caller)) ?? null;
 }

@@ -1,14 +1,12 @@
 import { createHash } from 'node:crypto';
-import { RefusalError } from '@feltnight/domain';
+import { HOUR_MS, RefusalError } from '@feltnight/domain';
 import { getDocument } from './documents.js';
-
-const WINDOW_MS = 3_600_000;
 
 export function hashSecret(text) {
   return createHash('sha256').update(text).digest('hex');
 }
 
-/** The id is a hash, so that the document holds neither an address nor a user id. */
+/** The id is a hash, so that the document holds no e-mail address, IP address or user id. */
 function getRateLimitReference(database, key) {
   return database.doc(`rateLimits/${hashSecret(key)}`);
 }
@@ -19,13 +17,13 @@ export function consumeRateLimit(database, { key, maxCount, userMessage }) {
   return database.runTransaction(async (transaction) => {
     const nowMs = Date.now();
     const stored = await getDocument(reference, transaction);
-    const attemptTimes = (stored?.attemptTimes ?? []).filter((time) => time > nowMs - WINDOW_MS);
+    const attemptTimes = (stored?.attemptTimes ?? []).filter((time) => time > nowMs - HOUR_MS);
     if (attemptTimes.length >= maxCount) {
       throw new RefusalError('rate-limited', userMessage, { maxCount });
     }
     transaction.set(reference, {
       attemptTimes: [...attemptTimes, nowMs],
-      expiresAt: new Date(nowMs + WINDOW_MS),
+      expiresAt: new Date(nowMs + HOUR_MS),
     });
   });
 }
