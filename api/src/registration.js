@@ -4,6 +4,7 @@ import {
   buildMembershipId,
   buildRegistration,
   buildRegistrationId,
+  createNotMemberError,
   createTimeoutError,
   createTournamentFullError,
   isActiveRegistration,
@@ -88,9 +89,7 @@ async function fetchClaimInputs({ references }) {
     getDocFromServer(references.profile).then(readSnapshot),
     catchDenial(getDocsFromServer(references.slots), () => null),
   ]);
-  if (membership?.status !== 'active' || !slots) {
-    throw new RefusalError('not-a-member', "You're not a member of this club.");
-  }
+  if (membership?.status !== 'active' || !slots) throw createNotMemberError();
   return {
     displayName: profile.displayName,
     takenSlotIndexes: slots.docs.map(({ id }) => Number(id)),

@@ -1,5 +1,10 @@
 import { object, string } from 'yup';
-import { displayNameSchema, idSchema } from '../common/index.js';
+import {
+  createTextSchema,
+  DISPLAY_NAME_LENGTHS,
+  displayNameSchema,
+  idSchema,
+} from '../common/index.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
@@ -14,6 +19,11 @@ export const emailSchema = string()
   .email(INVALID_EMAIL_MESSAGE)
   .matches(/@.+\./, { message: INVALID_EMAIL_MESSAGE, excludeEmptyString: true });
 
+const ownNameSchema = createTextSchema('Name', {
+  ...DISPLAY_NAME_LENGTHS,
+  requiredMessage: 'Enter your name.',
+});
+
 const currentPasswordSchema = string().required('Enter your password.');
 
 const SHORT_PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
@@ -25,12 +35,12 @@ const newPasswordSchema = string()
 export const signInSchema = object({ email: emailSchema, password: currentPasswordSchema });
 
 export const createAccountSchema = object({
-  displayName: displayNameSchema,
+  displayName: ownNameSchema,
   email: emailSchema,
   password: newPasswordSchema,
 });
 
-export const profileNameSchema = object({ displayName: displayNameSchema });
+export const profileNameSchema = object({ displayName: ownNameSchema });
 export const setPasswordSchema = object({ password: newPasswordSchema });
 export const reauthenticationSchema = object({ password: currentPasswordSchema });
 export const deleteAccountSchema = object({});

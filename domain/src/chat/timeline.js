@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
-import { formatDate } from '../common/index.js';
+import { formatDate, MINUTE_MS } from '../common/index.js';
 import { isUnreadMessage } from './unread.js';
 
-const MAX_GROUP_GAP_MS = 5 * 60_000;
+const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
 /** Merges pages that may overlap into one list, oldest message first. */
 export function mergeMessagePages(pages) {

@@ -1,6 +1,4 @@
-import { sumBy } from '../common/index.js';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS, sumBy } from '../common/index.js';
 
 export function getLevelDurationMs(level) {
   return level.durationMin * MINUTE_MS;

@@ -1,4 +1,5 @@
 import { distanceBetween, geohashForLocation, geohashQueryBounds } from 'geofire-common';
+import { groupBy } from '../common/index.js';
 
 export const NEARBY_RADIUS_KM = 50;
 
@@ -38,11 +39,7 @@ export function selectNearbyClubs(clubs, center) {
 
 /** Returns one `{ id, lat, lng, title, clubs }` per position. Clubs of a town often share one. */
 export function buildClubMarkers(clubs) {
-  const clubsByPosition = new Map();
-  for (const club of clubs) {
-    const id = `${club.lat},${club.lng}`;
-    clubsByPosition.set(id, [...(clubsByPosition.get(id) ?? []), club]);
-  }
+  const clubsByPosition = groupBy(clubs, ({ lat, lng }) => `${lat},${lng}`);
   return [...clubsByPosition].map(([id, markerClubs]) => {
     const [{ lat, lng, name, town }] = markerClubs;
     const title = markerClubs.length === 1 ? name : `${markerClubs.length} clubs in ${town}`;

@@ -7,9 +7,7 @@ import {
   resolveClock,
   setClockPosition,
 } from '../clock/index.js';
-import { RefusalError, validateInput } from '../common/index.js';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS, RefusalError, validateInput } from '../common/index.js';
 
 function resolveExpectedClock(tournament, expectedLevelIndex, nowMs) {
   const clock = resolveClock(tournament, nowMs);

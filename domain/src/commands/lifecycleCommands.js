@@ -1,5 +1,6 @@
 import { RefusalError } from '../common/index.js';
 import { filterByStatus } from '../entrants/index.js';
+import { WITHDRAWN_REGISTRATION_FIELDS } from '../registration/index.js';
 import { drawRandomSeats, getSeatsPerTable, isSeated } from '../seating/index.js';
 import { assertPlayerCount } from './playerCommands.js';
 import { NO_SEAT, seatPlayer } from './registrationUpdates.js';
@@ -12,15 +13,13 @@ function checkInPlayers(tournament, registrations, checkedInPlayerIds) {
     throw new RefusalError(
       'not-registered',
       'A ticked player has just unregistered. Check the list and start again.',
-      {
-        playerId: unknownPlayerId,
-      },
+      { playerId: unknownPlayerId },
     );
   }
   return registrations.map((registration) => {
     if (registration.status !== 'registered') return registration;
     if (!checkedInPlayerIds.includes(registration.playerId)) {
-      return { ...registration, status: 'withdrawn', slotIndex: null, ...NO_SEAT };
+      return { ...registration, ...WITHDRAWN_REGISTRATION_FIELDS };
     }
     // `seatsPerTable` may have been lowered since the draw.
     const hasValidSeat =

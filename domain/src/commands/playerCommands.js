@@ -29,12 +29,12 @@ export function addEntrant({ tournament, registrations }, command, context) {
   }
   assertPlayerCount(entrants.length + 1);
   // A withdrawn registration of the same player is replaced.
-  const withNewcomer = [
+  const extendedRegistrations = [
     ...registrations.filter((registration) => registration.playerId !== playerId),
     buildRegistration(tournament, { playerId, userId, displayName }, context.nowMs),
   ];
   const seatedRegistrations = seatPlayer(
-    { tournament, registrations: withNewcomer },
+    { tournament, registrations: extendedRegistrations },
     playerId,
     context,
   );

@@ -1,14 +1,17 @@
 import { RefusalError } from '../common/index.js';
-import { filterByStatus, listEliminatedPlayers, listEntrants } from '../entrants/index.js';
+import {
+  filterByStatus,
+  isEntrant,
+  listEliminatedPlayers,
+  listEntrants,
+} from '../entrants/index.js';
 import { calculatePoints } from '../points/index.js';
 import { changeClockState } from './clockCommands.js';
 import { assertSamePlayers, eliminatePlayer, seatPlayer } from './registrationUpdates.js';
 
 function updateEntrants(registrations, getChanges) {
   return registrations.map((registration) =>
-    listEntrants([registration]).length === 0
-      ? registration
-      : { ...registration, ...getChanges(registration) },
+    isEntrant(registration) ? { ...registration, ...getChanges(registration) } : registration,
   );
 }
 

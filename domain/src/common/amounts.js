@@ -1,5 +1,8 @@
 import currencies from 'currency-codes/data.js';
 import { formatNumber } from './formatNumbers.js';
+import { LIMITS } from './limits.js';
+
+export const BUY_IN_LIMIT_MESSAGE = `Buy-in can be at most ${formatNumber(LIMITS.maxBuyInAmount)}.`;
 
 // ISO 4217 digits. Intl's own digits follow cash usage and differ for currencies such as HUF.
 const DIGITS_BY_CURRENCY = new Map(currencies.map(({ code, digits }) => [code, digits]));
@@ -10,16 +13,33 @@ export function getMinorUnitDigits(currency) {
   return DIGITS_BY_CURRENCY.get(currency);
 }
 
+export function convertToMajorUnits(minorUnits, currency) {
+  return minorUnits / 10 ** getMinorUnitDigits(currency);
+}
+
+export function exceedsBuyInLimit(minorUnits, currency) {
+  return convertToMajorUnits(minorUnits, currency) > LIMITS.maxBuyInAmount;
+}
+
+function countShownDigits(amount, currency) {
+  return Number.isInteger(amount) ? 0 : getMinorUnitDigits(currency);
+}
+
 export function formatAmount(minorUnits, currency) {
-  const digits = getMinorUnitDigits(currency);
-  const amount = minorUnits / 10 ** digits;
-  const shownDigits = Number.isInteger(amount) ? 0 : digits;
+  const amount = convertToMajorUnits(minorUnits, currency);
+  const shownDigits = countShownDigits(amount, currency);
   return new Intl.NumberFormat('en-US', {
     style: 'currency',
     currency,
     minimumFractionDigits: shownDigits,
     maximumFractionDigits: shownDigits,
   }).format(amount);
+}
+
+/** The inverse of `parseAmount`: "20" or "19.99", without a symbol or group separators. */
+export function formatAmountInput(minorUnits, currency) {
+  const amount = convertToMajorUnits(minorUnits, currency);
+  return amount.toFixed(countShownDigits(amount, currency));
 }
 
 export function formatBuyIn({ buyInAmount, currency }) {

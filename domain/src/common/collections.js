@@ -7,6 +7,17 @@ export function createRange(length, start = 0) {
   return Array.from({ length }, (_, index) => start + index);
 }
 
+/** Like `Map.groupBy`, which Hermes lacks. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
 export function splitIntoChunks(items, chunkSize) {
   return createRange(Math.ceil(items.length / chunkSize)).map((chunkIndex) =>
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),

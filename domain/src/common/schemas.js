@@ -9,14 +9,16 @@ export const idSchema = string()
 
 export const clubIdSchema = object({ clubId: idSchema });
 
-export function createTextSchema(label, { minLength = 1, maxLength }) {
+export function createTextSchema(
+  label,
+  { minLength = 1, maxLength, requiredMessage = `${label} is required.` },
+) {
   const lengthMessage =
     minLength > 1
       ? `${label} must be ${minLength} to ${maxLength} characters.`
       : `${label} can be at most ${formatNumber(maxLength)} characters.`;
   const schema = string().typeError(`${label} must be text.`).trim().max(maxLength, lengthMessage);
   if (minLength === 0) return schema.default('');
-  const requiredMessage = `${label} is required.`;
   return schema
     .required(requiredMessage)
     .min(minLength, ({ value }) => (value ? lengthMessage : requiredMessage));
@@ -32,7 +34,9 @@ export function createIntegerSchema(label, { min, max }) {
     .max(max, rangeMessage);
 }
 
-export const displayNameSchema = createTextSchema('Name', {
+export const DISPLAY_NAME_LENGTHS = {
   minLength: LIMITS.minDisplayNameLength,
   maxLength: LIMITS.maxDisplayNameLength,
-});
+};
+
+export const displayNameSchema = createTextSchema('Name', DISPLAY_NAME_LENGTHS);

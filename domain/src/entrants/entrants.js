@@ -24,8 +24,12 @@ export function filterByStatus(registrations, ...statuses) {
   return registrations.filter(({ status }) => statuses.includes(status));
 }
 
+export function isEntrant({ status }) {
+  return status === 'playing' || status === 'eliminated';
+}
+
 export function listEntrants(registrations) {
-  return filterByStatus(registrations, 'playing', 'eliminated');
+  return registrations.filter(isEntrant);
 }
 
 export function listRemainingPlayers(registrations) {

@@ -61,9 +61,9 @@ const SYNONYMS = {
   tournamentId: ['tournamentid'],
 };
 
-export const REQUIRED_COLUMNS = ['date', 'player', 'position'];
+const REQUIRED_COLUMNS = ['date', 'player', 'position'];
 
-const MAX_HEADER_ROW_INDEX = 50;
+export const HEADER_SEARCH_ROW_COUNT = 50;
 
 function normalizeHeading(cell) {
   return normalizeSearchText(String(cell ?? ''))
@@ -83,7 +83,7 @@ function findColumnIndexes(row) {
 /** Returns `{ rowIndex, columnIndexes, missingColumns }` of the row that is most like a header. */
 export function findHeader(rows) {
   const candidates = (rows.length > 0 ? rows : [[]])
-    .slice(0, MAX_HEADER_ROW_INDEX)
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map((row, rowIndex) => {
       const columnIndexes = findColumnIndexes(row);
       const missingColumns = REQUIRED_COLUMNS.filter((column) => !(column in columnIndexes));

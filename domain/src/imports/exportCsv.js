@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { getMinorUnitDigits } from '../common/index.js';
+import { convertToMajorUnits } from '../common/index.js';
 import {
   calculateBuyInFigures,
   listLeagueFigures,
@@ -22,10 +22,6 @@ function buildCsv(rows, columns) {
     BYTE_ORDER_MARK +
     Papa.unparse([Object.keys(columns), ...data], { escapeFormulae: FORMULA_PATTERN })
   );
-}
-
-function convertToMajorUnits(minorUnits, currency) {
-  return minorUnits / 10 ** getMinorUnitDigits(currency);
 }
 
 function formatPosition({ finishPosition, tournament }) {

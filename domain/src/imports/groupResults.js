@@ -35,16 +35,21 @@ function buildResults(entries, displayNames) {
     .sort((first, second) => first.finishPosition - second.finishPosition);
 }
 
-/** Groups parsed rows by `tournament.importKey` into tournaments, oldest first. A player keeps their first spelling. */
+/**
+ * Groups parsed rows by `tournament.importKey` into tournaments, oldest first. A player keeps
+ * their first spelling.
+ */
 export function groupResults(entries) {
   const tournamentsByKey = new Map();
   const displayNames = new Map();
   const errors = [];
   for (const entry of entries) {
-    if (!tournamentsByKey.has(entry.tournament.importKey))
-      tournamentsByKey.set(entry.tournament.importKey, { ...entry.tournament, entries: [] });
+    const { importKey } = entry.tournament;
+    if (!tournamentsByKey.has(importKey)) {
+      tournamentsByKey.set(importKey, { ...entry.tournament, entries: [] });
+    }
     if (!displayNames.has(entry.playerId)) displayNames.set(entry.playerId, entry.displayName);
-    const tournament = tournamentsByKey.get(entry.tournament.importKey);
+    const tournament = tournamentsByKey.get(importKey);
     const message = findConflict(tournament, entry);
     if (message) {
       errors.push({ rowNumber: entry.rowNumber, message });

@@ -1,10 +1,13 @@
-import { hashText, normalizeSearchText, sortByDisplayName } from '../common/index.js';
+import { FORMER_PLAYER_NAME } from '../accounts/index.js';
+import { groupBy, hashText, normalizeSearchText, sortByDisplayName } from '../common/index.js';
 import { calculatePoints } from '../points/index.js';
+import { groupResultsByPlayer } from '../standings/index.js';
 
 const IMPORTED_TITLE = 'Poker night';
 
 // Deleted accounts share this name, so it identifies nobody.
-const FORMER_PLAYER_KEY = 'former player';
+const FORMER_PLAYER_KEY = normalizeSearchText(FORMER_PLAYER_NAME);
+
 export const MAX_CHUNK_RESULT_COUNT = 500;
 export const MAX_CHUNK_TOURNAMENT_COUNT = 100;
 
@@ -13,14 +16,8 @@ function buildGuestImportKey(fileId) {
   return String(hashText(fileId));
 }
 
-function groupByName(people) {
-  const groups = new Map();
-  for (const person of people) {
-    const key = normalizeSearchText(person.displayName);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(person);
-  }
-  return groups;
+function groupByName(players) {
+  return groupBy(players, ({ displayName }) => normalizeSearchText(displayName));
 }
 
 /** Returns the tournaments of the file that the club's `finishedTournaments` do not hold yet. */
@@ -37,13 +34,10 @@ export function selectNewTournaments(tournaments, finishedTournaments) {
  * guest. A name matches only when it is unique in both the file and the club.
  */
 export function matchImportedPlayers(tournaments, clubPlayers) {
-  const playersByFileId = new Map();
-  for (const { playerId: fileId, displayName } of tournaments.flatMap(({ results }) => results)) {
-    if (!playersByFileId.has(fileId))
-      playersByFileId.set(fileId, { fileId, displayName, resultCount: 0 });
-    playersByFileId.get(fileId).resultCount += 1;
-  }
-  const filePlayers = [...playersByFileId.values()];
+  const filePlayers = groupResultsByPlayer(tournaments).map((results) => {
+    const [{ playerId: fileId, displayName }] = results;
+    return { fileId, displayName, resultCount: results.length };
+  });
   const knownIds = new Map(
     clubPlayers.flatMap(({ playerId, importKey }) => [
       [importKey, playerId],
@@ -107,13 +101,14 @@ function planLeagues(tournaments, leagues, getNewId) {
   return { newLeagues, leagueIds };
 }
 
-function findClash(tournaments) {
+function describeDuplicateMatch(tournaments) {
   for (const { date, results } of tournaments) {
     const repeated = results.find(
       ({ playerId }, index) => results.findIndex((other) => other.playerId === playerId) !== index,
     );
-    if (repeated)
+    if (repeated) {
       return `Two names that played on ${date} are both matched to ${repeated.displayName}.`;
+    }
   }
   return null;
 }
@@ -168,7 +163,7 @@ export function buildImportPlan(
       results: scoreImportedResults(identifiedResults, club.pointsSystem).results,
     };
   });
-  return { tournaments, newGuests, newLeagues, clashMessage: findClash(tournaments) };
+  return { tournaments, newGuests, newLeagues, clashMessage: describeDuplicateMatch(tournaments) };
 }
 
 /** Splits a plan into requests of whole tournaments, each with the new guests and leagues it uses. */

@@ -1,8 +1,10 @@
 import { array, number, object } from 'yup';
 import {
+  BUY_IN_LIMIT_MESSAGE,
   createIntegerSchema,
   createTextSchema,
   displayNameSchema,
+  exceedsBuyInLimit,
   idSchema,
   LIMITS,
 } from '../common/index.js';
@@ -26,7 +28,15 @@ const importedTournamentSchema = tournamentSchema
   .shape({
     importKey: importKeySchema,
     orderInDay: createIntegerSchema('Order', { min: 0, max: LIMITS.maxImportRowCount }),
-    buyInAmount: createIntegerSchema('Buy-in', { min: 0, max: 10_000_000_000 }),
+    buyInAmount: number()
+      .required()
+      .integer()
+      .min(0)
+      .test(
+        'buy-in-limit',
+        BUY_IN_LIMIT_MESSAGE,
+        (minorUnits, { parent }) => !exceedsBuyInLimit(minorUnits, parent.currency),
+      ),
     results: array(resultSchema.required())
       .required(PLAYER_COUNT_MESSAGE)
       .min(LIMITS.minPlayerCount, PLAYER_COUNT_MESSAGE)

@@ -1,4 +1,11 @@
-import { getMinorUnitDigits, LIMITS, parseAmount, RefusalError } from '../common/index.js';
+import {
+  BUY_IN_LIMIT_MESSAGE,
+  exceedsBuyInLimit,
+  getMinorUnitDigits,
+  LIMITS,
+  parseAmount,
+  RefusalError,
+} from '../common/index.js';
 import { convertToHundredths } from '../points/index.js';
 
 export const MAX_IMPORTED_POINTS = 1_000_000;
@@ -96,7 +103,9 @@ export function parseCurrency(text) {
 export function parseBuyInAmount(text, currency) {
   if (EMPTY_PATTERN.test(text)) return null;
   const amount = parseAmount(text.replace(/[$€£¥\s]/g, '').replace(/[.,]0{1,2}$/, ''), currency);
-  if (amount === null)
+  if (amount === null) {
     throw createCellError(`The buy-in ${quoteCell(text)} must be an amount such as 20 or 19.99.`);
+  }
+  if (exceedsBuyInLimit(amount, currency)) throw createCellError(BUY_IN_LIMIT_MESSAGE);
   return amount;
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../common/index.js';
 import { isValidCalendarDate } from '../planning/index.js';
 
 const MONTH_NAMES =
@@ -8,7 +9,6 @@ const WEEKDAY_PATTERN = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)
 const TIME_PATTERN = /[t\s,]+(at )?\d{1,2}:\d\d.*$/;
 // Day 0 of a spreadsheet's date serial numbers.
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 function buildDate(year, month, day) {
   const fullYear = year.length === 2 ? `20${year}` : year;
@@ -27,8 +27,9 @@ function readUnambiguousDate(text, tokens) {
   if (/^\d{8}$/.test(text)) return buildDate(text.slice(0, 4), text.slice(4, 6), text.slice(6));
   if (tokens.length !== 3) return null;
   const [first, second, third] = tokens;
-  if (first.length === 4 && !findMonth(first))
+  if (first.length === 4 && !findMonth(first)) {
     return buildDate(first, findMonth(second) || second, third);
+  }
   if (findMonth(first)) return buildDate(third, findMonth(first), second);
   return findMonth(second) ? buildDate(third, findMonth(second), first) : null;
 }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { formatNumber, LIMITS, RefusalError } from '../common/index.js';
-import { findHeader, selectBestHeader } from './columns.js';
+import { DISPLAY_NAME_LENGTHS, formatNumber, LIMITS, RefusalError } from '../common/index.js';
+import { findHeader, HEADER_SEARCH_ROW_COUNT, selectBestHeader } from './columns.js';
 import { groupResults } from './groupResults.js';
 import {
   createCellError,
@@ -18,10 +18,6 @@ import { inferDateOrder, readDateCandidates } from './parseDates.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const ORDER_NAMES = { dayFirst: 'day first', monthFirst: 'month first' };
 const TITLE_LENGTHS = { maxLength: LIMITS.maxTitleLength };
-const NAME_LENGTHS = {
-  minLength: LIMITS.minDisplayNameLength,
-  maxLength: LIMITS.maxDisplayNameLength,
-};
 
 export const FILE_SIZE_MESSAGE = 'The file is larger than the limit of 5 MB.';
 
@@ -81,7 +77,7 @@ function parseRecord(record, options) {
     );
   }
   const date = parseDate(record, options);
-  const displayName = parseName(cells.player, 'player name', NAME_LENGTHS);
+  const displayName = parseName(cells.player, 'player name', DISPLAY_NAME_LENGTHS);
   const title = parseName(cells.title ?? '', 'title', TITLE_LENGTHS);
   const leagueName = parseName(cells.league ?? '', 'league', TITLE_LENGTHS);
   const sourceId = parseName(cells.tournamentId ?? '', 'tournament id', { maxLength: 128 });
@@ -99,7 +95,7 @@ function parseRecord(record, options) {
       buyInAmount: parseBuyInAmount(cells.buyInAmount ?? '', currency),
       countedResultCount: parseCount(cells.countedResultCount ?? '', 'results counted', {
         min: 1,
-        max: 500,
+        max: LIMITS.maxCountedResultCount,
       }),
     },
     playerId: sourcePlayerId ? `id:${sourcePlayerId}` : foldName(displayName),
@@ -156,8 +152,9 @@ export function parseResultRows(
     );
   }
   const records = listRecords(rows, header);
-  if (records.length === 0)
+  if (records.length === 0) {
     return createFailure(header.rowIndex + 1, 'There are no results below the header.');
+  }
   if (records.length > LIMITS.maxImportRowCount) {
     const { rowNumber } = records[LIMITS.maxImportRowCount];
     return createFailure(
@@ -202,13 +199,12 @@ export function parseResultsCsv(text, options) {
     Papa.parse(content, { delimiter, newline: '\n', preview });
   // Papa's own guess counts fields per line, which a title row or decimal commas mislead.
   const delimiter = selectBestHeader(DELIMITERS, (candidate) =>
-    findHeader(parseContent(candidate, 50).data),
+    findHeader(parseContent(candidate, HEADER_SEARCH_ROW_COUNT).data),
   );
   const { data, errors } = parseContent(delimiter);
-  if (errors.length > 0)
-    return createFailure(
-      errors[0].row + 1,
-      'A quotation mark is not closed, or has text after it.',
-    );
+  if (errors.length > 0) {
+    const rowNumber = errors[0].row + 1;
+    return createFailure(rowNumber, 'A quotation mark is not closed, or has text after it.');
+  }
   return parseResultRows(data, options);
 }

@@ -142,6 +142,11 @@ describe('an error names its row and cause, and nothing is returned', () => {
   test.each([
     ['an empty file', '', 'Not found: date, player, position'],
     ['a missing column', 'date,player\n2026-05-15,Bo', 'Not found: position'],
+    [
+      'a buy-in over the limit',
+      'date,player,position,buy-in\n2026-05-15,Bo,1,100000001',
+      'at most 100,000,000',
+    ],
     ['a header alone', CLEAN_LINES[0], 'no results'],
     ['more than 5 MB', 'x'.repeat(5 * 1024 * 1024 + 1), '5 MB'],
   ])('%s', (_, text, expectedCause) => {

@@ -2,17 +2,17 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { object, string } from 'yup';
 import {
+  BUY_IN_LIMIT_MESSAGE,
   createIntegerSchema,
   createTextSchema,
-  formatNumber,
+  exceedsBuyInLimit,
   getMinorUnitDigits,
   idSchema,
   LIMITS,
   parseAmount,
 } from '../common/index.js';
 
-const MAX_BUY_IN = 100_000_000;
-const MAX_COUNTED_RESULT_COUNT = 500;
+const MAX_BUY_IN_LENGTH = 20;
 
 const convertBlankToNull = (value, originalValue) => (originalValue === '' ? null : value);
 
@@ -37,8 +37,9 @@ function validateBuyIn(text, { parent: { currency }, createError }) {
     const example = digits === 0 ? 'a whole amount, such as 2000' : 'an amount such as 20 or 19.99';
     return createError({ message: `Buy-in must be ${example}.` });
   }
-  if (minorUnits <= MAX_BUY_IN * 10 ** digits) return true;
-  return createError({ message: `Buy-in can be at most ${formatNumber(MAX_BUY_IN)}.` });
+  if (exceedsBuyInLimit(minorUnits, currency))
+    return createError({ message: BUY_IN_LIMIT_MESSAGE });
+  return true;
 }
 
 export const leagueSchema = object({
@@ -51,7 +52,7 @@ export const leagueSchema = object({
   ),
   countedResultCount: createIntegerSchema('Results counted', {
     min: 1,
-    max: MAX_COUNTED_RESULT_COUNT,
+    max: LIMITS.maxCountedResultCount,
   })
     .nullable()
     .default(null)
@@ -81,6 +82,7 @@ export const tournamentSchema = object({
   buyIn: string()
     .trim()
     .required('Buy-in is required. Enter 0 to play for points only.')
+    .max(MAX_BUY_IN_LENGTH, BUY_IN_LIMIT_MESSAGE)
     .test('amount', validateBuyIn),
   currency: string()
     .required('Choose a currency.')

@@ -1,14 +1,10 @@
-import { getMinorUnitDigits, parseAmount } from '../common/index.js';
+import { formatAmountInput, parseAmount } from '../common/index.js';
 import { DEFAULT_SEATS_PER_TABLE } from '../seating/index.js';
 import { addCalendarDays, convertMillisToZonedTime, convertZonedTimeToMillis } from './clubTime.js';
 
-const DAYS_PER_WEEK = 7;
+export const DEFAULT_START_TIME = '19:30';
 
-function formatAmountInput(minorUnits, currency) {
-  const digits = getMinorUnitDigits(currency);
-  const amount = minorUnits / 10 ** digits;
-  return amount.toFixed(Number.isInteger(amount) ? 0 : digits);
-}
+const DAYS_PER_WEEK = 7;
 
 /** Returns `upcoming`, `current` or `ended` for the YYYY-MM-DD `date`. */
 export function getLeaguePhase({ startDate, endDate }, date) {
@@ -52,7 +48,7 @@ export function buildNewTournamentForm({ club, leagues, structures, nowMs }) {
   return {
     title: '',
     date,
-    time: '19:30',
+    time: DEFAULT_START_TIME,
     venueNote: '',
     leagueId: leagues.find((league) => getLeaguePhase(league, date) === 'current')?.id ?? '',
     capacity: 18,

@@ -1,8 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatCount, formatDuration } from '../common/index.js';
+import { formatCount, formatDuration, MINUTE_MS } from '../common/index.js';
 import { countFreeSeats, listRegisteredPlayers } from './availability.js';
-
-const MINUTE_MS = 60_000;
 
 /** Returns "Starting soon", "Starts in 2 h 15 min", "Starts tomorrow" or "Starts in 9 days". */
 export function describeTimeUntilStart({ startsAt }, nowMs) {

@@ -1,6 +1,4 @@
-import { object } from 'yup';
 import { idSchema } from '../common/index.js';
+import { tournamentIdsSchema } from '../planning/index.js';
 
-export const waitingListRequestSchema = object({ clubId: idSchema, tournamentId: idSchema });
-
-export const rosterPlayerRequestSchema = waitingListRequestSchema.shape({ playerId: idSchema });
+export const rosterPlayerRequestSchema = tournamentIdsSchema.shape({ playerId: idSchema });

@@ -1,16 +1,13 @@
-import { sortByDisplayName, sumBy } from '../common/index.js';
+import { groupBy, sortByDisplayName, sumBy } from '../common/index.js';
 import { convertToHundredths } from '../points/index.js';
 
 // A row takes up to 300 bytes, and Firestore allows 1 MiB a document.
 const MAX_ROW_COUNT = 3000;
 
-function groupResultsByPlayer(tournaments) {
-  const resultsByPlayerId = new Map();
-  for (const result of tournaments.flatMap(({ results }) => results)) {
-    if (!resultsByPlayerId.has(result.playerId)) resultsByPlayerId.set(result.playerId, []);
-    resultsByPlayerId.get(result.playerId).push(result);
-  }
-  return [...resultsByPlayerId.values()];
+/** Returns one list of results for each player, in the order of `tournaments`. */
+export function groupResultsByPlayer(tournaments) {
+  const allResults = tournaments.flatMap(({ results }) => results);
+  return [...groupBy(allResults, ({ playerId }) => playerId).values()];
 }
 
 function selectCountedResults(results, countedResultCount) {

@@ -38,10 +38,10 @@ export function describeStandingChange(row, league) {
 
 /** Compares `row` with the best other row of the sorted `rows`: "16.5 behind the lead". */
 export function describeGapToLead(row, rows) {
-  const rival = rows.find(({ playerId }) => playerId !== row.playerId);
-  if (!rival) return 'top of the table';
-  if (rival.rank === row.rank) return 'sharing the lead';
-  const gap = (convertToHundredths(row.points) - convertToHundredths(rival.points)) / 100;
+  const bestOtherRow = rows.find(({ playerId }) => playerId !== row.playerId);
+  if (!bestOtherRow) return 'top of the table';
+  if (bestOtherRow.rank === row.rank) return 'sharing the lead';
+  const gap = (convertToHundredths(row.points) - convertToHundredths(bestOtherRow.points)) / 100;
   if (gap === 0) return row.rank === 1 ? 'ahead on the tie-break' : 'behind on the tie-break';
   return gap > 0 ? `${formatPoints(gap)} ahead` : `${formatPoints(-gap)} behind the lead`;
 }

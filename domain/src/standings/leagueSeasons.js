@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { isInProgress } from '../clock/index.js';
 import { formatDate } from '../common/index.js';
 
 const FEATURED_DAYS_AFTER_END = 30;
@@ -27,10 +28,10 @@ export function findFeaturedLeague(leagues, nowMs) {
  */
 export function listLeagueChampions(league, rows, { openTournaments = [], nowMs }) {
   if (!league || countDaysSince(league.endDate, nowMs) <= 0) return [];
-  const isInProgress = openTournaments.some(
-    ({ leagueId, state }) => leagueId === league.id && state !== 'scheduled',
+  const hasTournamentInProgress = openTournaments.some(
+    (tournament) => tournament.leagueId === league.id && isInProgress(tournament),
   );
-  return isInProgress ? [] : rows.filter(({ rank }) => rank === 1);
+  return hasTournamentInProgress ? [] : rows.filter(({ rank }) => rank === 1);
 }
 
 /** Returns "Priya is the Winter League champion" for one or more `champions`. */

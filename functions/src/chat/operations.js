@@ -1,9 +1,8 @@
-import { idSchema, RefusalError } from '@feltnight/domain';
-import { object } from 'yup';
+import { clubIdSchema, idSchema, RefusalError } from '@feltnight/domain';
 import { getClubDocument } from '../common/index.js';
 import { deleteMessageReports } from './reports.js';
 
-const schema = object({ clubId: idSchema, messageId: idSchema });
+const schema = clubIdSchema.shape({ messageId: idSchema });
 
 function reportMessage({ database }, { clubId, messageId }, { userId }) {
   return database.runTransaction(async (transaction) => {

@@ -17,10 +17,6 @@ async function finishImport({ database }, { clubId }) {
 
 export const importOperations = {
   importChunk: { access: 'organiser', schema: importChunkSchema, execute: importChunk },
-  finishImport: {
-    access: 'organiser',
-    schema: clubIdSchema,
-    execute: finishImport,
-  },
+  finishImport: { access: 'organiser', schema: clubIdSchema, execute: finishImport },
   undoImport: { access: 'organiser', schema: importIdsSchema, execute: undoImport },
 };

@@ -1,8 +1,8 @@
-import { splitIntoChunks } from '@feltnight/domain';
+import { DAY_MS, splitIntoChunks } from '@feltnight/domain';
 import { deleteMatches, getDocument, hashSecret } from '../common/index.js';
 
 // Longer than the 24 hours for which a failed trigger is retried.
-const TIME_TO_LIVE_MS = 7 * 24 * 3_600_000;
+const TIME_TO_LIVE_MS = 7 * DAY_MS;
 const CHUNK_SIZE = 400;
 
 /**

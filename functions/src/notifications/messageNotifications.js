@@ -1,10 +1,10 @@
-import { buildMessageNotification } from '@feltnight/domain';
+import { buildMessageNotification, HOUR_MS } from '@feltnight/domain';
 import { deleteMessageReports } from '../chat/index.js';
 import { getDocument } from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';
 
-// A restored backup creates old messages again, and those are not news.
-const MAX_MESSAGE_AGE_MS = 3_600_000;
+// A restored backup creates old messages again, which must not be announced.
+const MAX_MESSAGE_AGE_MS = HOUR_MS;
 
 const buildNotificationId = (message) => `message-${message.id}`;
 

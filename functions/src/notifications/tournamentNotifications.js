@@ -2,6 +2,7 @@ import {
   buildCancellationNotification,
   buildPublicationNotification,
   buildSeatNotification,
+  isActiveRegistration,
 } from '@feltnight/domain';
 import { getDocument, listDocuments, queryRegistrations } from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';
@@ -9,7 +10,7 @@ import { notifyMembers } from './notifyMembers.js';
 async function listRegisteredUserIds(database, tournamentId) {
   const registrations = await listDocuments(queryRegistrations(database, tournamentId));
   return registrations
-    .filter(({ userId, status }) => userId && status !== 'withdrawn')
+    .filter((registration) => registration.userId && isActiveRegistration(registration))
     .map(({ userId }) => userId);
 }
 

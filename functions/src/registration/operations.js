@@ -8,7 +8,7 @@ import {
   removeFromRoster,
   removeFromWaitingList,
   rosterPlayerRequestSchema,
-  waitingListRequestSchema,
+  tournamentIdsSchema,
 } from '@feltnight/domain';
 import { getClubDocument, getClubPlayer } from '../common/index.js';
 import { readRoster, writeRosterChanges } from './rosters.js';
@@ -53,12 +53,8 @@ async function withdrawPlayer({ database }, input) {
 }
 
 export const registrationOperations = {
-  joinWaitingList: { access: 'member', schema: waitingListRequestSchema, execute: joinWaitingList },
-  leaveWaitingList: {
-    access: 'member',
-    schema: waitingListRequestSchema,
-    execute: leaveWaitingList,
-  },
+  joinWaitingList: { access: 'member', schema: tournamentIdsSchema, execute: joinWaitingList },
+  leaveWaitingList: { access: 'member', schema: tournamentIdsSchema, execute: leaveWaitingList },
   registerPlayer: {
     access: 'organiser',
     schema: rosterPlayerRequestSchema,

@@ -1,4 +1,4 @@
-import { buildStandingsId, buildStandingsTable } from '@feltnight/domain';
+import { buildStandingsId, buildStandingsTable, groupBy } from '@feltnight/domain';
 import { getDocument, listDocuments, queryClub } from '../common/index.js';
 import { writeClubSummary } from '../overview/index.js';
 
@@ -14,16 +14,13 @@ const TOURNAMENT_FIELDS = [
 
 /** Returns the content of the all-time table and of each league's table, by document id. */
 function buildTables(clubId, tournaments, leagues) {
-  const tournamentsByLeagueId = new Map(leagues.map(({ id }) => [id, []]));
-  for (const tournament of tournaments) {
-    tournamentsByLeagueId.get(tournament.leagueId)?.push(tournament);
-  }
+  const tournamentsByLeagueId = groupBy(tournaments, ({ leagueId }) => leagueId);
   const tables = [
     { clubId, leagueId: null, ...buildStandingsTable(tournaments) },
     ...leagues.map(({ id, countedResultCount }) => ({
       clubId,
       leagueId: id,
-      ...buildStandingsTable(tournamentsByLeagueId.get(id), { countedResultCount }),
+      ...buildStandingsTable(tournamentsByLeagueId.get(id) ?? [], { countedResultCount }),
     })),
   ];
   return new Map(tables.map((table) => [buildStandingsId(clubId, table.leagueId), table]));

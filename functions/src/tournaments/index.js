@@ -23,8 +23,8 @@ export function createTournamentFunctions(services, { taskRetryConfig }) {
 
     advanceLevel: onTaskDispatched({ retryConfig: taskRetryConfig }, async ({ data }) => {
       const isDone = await advanceLevel(services, data);
-      if (!isDone)
-        throw new HttpsError('unavailable', `levelEndsAt ${data.levelEndsAt} is in the future`);
+      if (isDone) return;
+      throw new HttpsError('unavailable', `levelEndsAt ${data.levelEndsAt} is in the future`);
     }),
   };
 }
