@@ -1,4 +1,4 @@
-import { COMMAND_TYPES } from '@feltnight/domain';
+import { COMMAND_TYPES, validateInput } from '@feltnight/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { executeOperation } from '../../functions/src/common/index.js';
 import { ACCOUNT_OPERATIONS, CLUB_OPERATIONS } from '../../functions/src/operations.js';
@@ -150,6 +150,18 @@ describe('arguments', () => {
         expect(await callCommand('organiser', { [fieldName]: badValue })).toBe('invalid-input');
       },
     );
+  });
+
+  // A request is refused at its first invalid field, so each field is also checked alone.
+  describe.each(BAD_VALUES.filter(([, badValue]) => badValue))('a single %s', (_, badValue) => {
+    const operationFields = Object.entries(OPERATIONS).flatMap(([name, { schema }]) =>
+      Object.keys(schema.fields).map((fieldName) => [fieldName, name]),
+    );
+
+    test.each(operationFields)('%s is refused by %s', (fieldName, name) => {
+      const fieldSchema = OPERATIONS[name].schema.pick([fieldName]);
+      expect(() => validateInput(fieldSchema, { [fieldName]: badValue })).toThrow('invalid-input');
+    });
   });
 
   const FIELDLESS_COMMANDS = [

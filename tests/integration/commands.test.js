@@ -98,6 +98,29 @@ describe('repeated and concurrent delivery', () => {
     expect((await readTournament(tournament)).currentLevel).toBe(1);
   });
 
+  test('a pause delivered again after the resume leaves the clock running', async () => {
+    const { tournament, executeCommand } = await createRunningFixture();
+    const commandId = await executeCommand({ type: 'pauseClock' });
+    await executeCommand({ type: 'resumeClock' });
+    await executeCommand({ type: 'pauseClock' }, commandId);
+    expect((await readTournament(tournament)).state).toBe('running');
+  });
+
+  test('a second rebuy that arrives before the first is refused', async () => {
+    const { members, executeCommand } = await createRunningFixture();
+    const rebuy = { type: 'addRebuy', playerId: members[1].id, expectedBuyInCount: 2 };
+    await expect(executeCommand(rebuy)).rejects.toThrow('stale-buy-ins');
+  });
+
+  test('a knockout that arrives after the finish leaves the results unchanged', async () => {
+    const { members, tournament, executeCommand } = await createRunningFixture();
+    const rankedPlayerIds = members.map(({ id }) => id);
+    await executeCommand({ type: 'finishTournament', rankedPlayerIds });
+    await expect(executeCommand(buildKnockout(members[0]))).rejects.toThrow('invalid-state');
+    const { results } = await readTournament(tournament);
+    expect(results.map(({ playerId }) => playerId)).toEqual(rankedPlayerIds);
+  });
+
   test('an event can be undone only once', async () => {
     const { executeCommand } = await createRunningFixture();
     const undoneEventId = await executeCommand({ type: 'drawSeats' });
@@ -115,6 +138,36 @@ describe("another club's ids", () => {
     const { organiser: outsider } = await createClub({ memberCount: 1 });
     await expect(executeCommand({ type: 'addEntrant', playerId: outsider.id })).rejects.toThrow(
       'unknown-player',
+    );
+  });
+
+  test('its guest cannot enter', async () => {
+    const { executeCommand } = await createRunningFixture();
+    const guest = await storeDocument('guests', { id: generateId(), clubId: generateId() });
+    await expect(executeCommand({ type: 'addEntrant', playerId: guest.id })).rejects.toThrow(
+      'unknown-player',
+    );
+  });
+
+  test('its event cannot be undone', async () => {
+    const [fixture, otherFixture] = await Promise.all([
+      createRunningFixture(),
+      createRunningFixture(),
+    ]);
+    const undoneEventId = await otherFixture.executeCommand({ type: 'drawSeats' });
+    await expect(fixture.executeCommand({ type: 'drawSeats', undoneEventId })).rejects.toThrow(
+      'already-undone',
+    );
+  });
+
+  test('its command id is not taken for a repeat', async () => {
+    const [fixture, otherFixture] = await Promise.all([
+      createRunningFixture(),
+      createRunningFixture(),
+    ]);
+    const commandId = await otherFixture.executeCommand({ type: 'pauseClock' });
+    await expect(fixture.executeCommand({ type: 'pauseClock' }, commandId)).rejects.toThrow(
+      'invalid-input',
     );
   });
 
@@ -150,6 +203,14 @@ describe('guests', () => {
     await api.executeClubOperation('createGuest', input);
     await api.executeClubOperation('createGuest', input);
     expect(await findDocuments('guests', { clubId: club.id })).toHaveLength(1);
+  });
+
+  test("a guest cannot take the id of another club's guest", async () => {
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const guest = await storeDocument('guests', { id: generateId(), clubId: generateId() });
+    const api = await createClient(organiser);
+    const input = { clubId: club.id, guestId: guest.id, displayName: 'Gus' };
+    await expect(api.executeClubOperation('createGuest', input)).rejects.toThrow('not-found');
   });
 
   test("a guest cannot take a user's id", async () => {

@@ -135,6 +135,15 @@ test.each(['guests', 'leagues'])(
   },
 );
 
+test("another club's import cannot be extended", async () => {
+  const { buildImported, sendChunk } = await createImportFixture();
+  const { id: importId } = await storeDocument('imports', {
+    id: generateId(),
+    clubId: generateId(),
+  });
+  await expect(sendChunk([buildImported('2026-05-15')], { importId })).rejects.toThrow('not-found');
+});
+
 test("another club's import cannot be undone", async () => {
   const { callOperation } = await createImportFixture();
   const { id: importId } = await storeDocument('imports', {

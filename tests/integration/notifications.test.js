@@ -79,6 +79,14 @@ describe('a message', () => {
     expect(await listTokens(club)).toEqual(['Tom']);
   });
 
+  test('is not sent by a creation event that arrives after its deletion', async () => {
+    const { club, maya } = await createClubWithTokens();
+    const message = await createMessage(club, maya, { deleted: true, body: '' });
+    const after = { ...message, deleted: false, body: 'Hello' };
+    await handleMessageChange(services, { before: null, after });
+    expect(await listTokens(club)).toEqual([]);
+  });
+
   test('leaves no text in pushMessages once deleted', async () => {
     const { club, maya } = await createClubWithTokens();
     const message = await postMessage(club, maya);
@@ -118,6 +126,16 @@ describe('a tournament', () => {
     const tournament = await createTournament(club, { players: [maya, priya] });
     await sendCommand(tournament, maya, { type: 'cancelTournament' });
     await expect.poll(() => listTokens(club, 'Cancelled')).toEqual(['Priya']);
+  });
+
+  test('that is cancelled notifies once when the trigger repeats', async () => {
+    const { club, maya, priya } = await createClubWithTokens();
+    const before = await createTournament(club, { players: [maya, priya] });
+    await sendCommand(before, maya, { type: 'cancelTournament' });
+    const change = { eventId: generateId(), before, after: await readTournament(before) };
+    await notifyOfTournamentChange(services, change);
+    await notifyOfTournamentChange(services, change);
+    expect(await listTokens(club, 'Cancelled')).toEqual(['Priya']);
   });
 
   describe('with Tom on the waiting list', () => {
@@ -164,6 +182,17 @@ describe('a request to join', () => {
     await expect
       .poll(() => listPushMessages(club))
       .toMatchObject([{ token: 'Tom', data: { path: `clubs/${club.id}` } }]);
+  });
+
+  test('notifies nobody when the event arrives after a removal', async () => {
+    const { club, tom } = await createClubWithTokens();
+    const membership = await addMember(club, tom, { status: 'removed' });
+    await notifyOfMembershipChange(services, {
+      eventId: generateId(),
+      before: { ...membership, status: 'pending' },
+      after: { ...membership, status: 'active' },
+    });
+    expect(await listTokens(club)).toEqual([]);
   });
 
   test('notifies once when its trigger repeats', async () => {
