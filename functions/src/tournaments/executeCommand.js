@@ -13,6 +13,7 @@ import { object } from 'yup';
 import {
   assertOrganiser,
   assertSignedIn,
+  assertTokenNotRevoked,
   convertToStoredFields,
   getClubDocument,
   getClubPlayer,
@@ -100,7 +101,7 @@ function writeEvent(database, { commandId, undoneEventId = null, ...event }, tra
 
 async function runCommand(
   database,
-  { userId, tournamentId, commandId, command, nowMs },
+  { userId, authToken, tournamentId, commandId, command, nowMs },
   transaction,
 ) {
   const snapshots = await transaction.getAll(
@@ -116,6 +117,7 @@ async function runCommand(
     isClockCommand(command)
       ? []
       : listDocuments(queryRegistrations(database, tournamentId), transaction),
+    assertTokenNotRevoked(database, { userId, authToken }),
   ]);
   assertOrganiser(membership);
   if (storedEvent?.tournamentId === tournamentId) return;
@@ -152,7 +154,7 @@ async function runCommand(
 }
 
 /** Applies `data.command` in one transaction. A repeated `data.commandId` changes nothing. */
-export async function executeCommand({ database }, { userId, data }) {
+export async function executeCommand({ database }, { userId, authToken, data }) {
   assertSignedIn(userId);
   if (data?.isWarmUp === true) {
     await database.doc(`users/${userId}`).get();
@@ -160,6 +162,6 @@ export async function executeCommand({ database }, { userId, data }) {
   }
   const request = validateInput(requestSchema, data ?? null);
   await database.runTransaction((transaction) =>
-    runCommand(database, { ...request, userId, nowMs: Date.now() }, transaction),
+    runCommand(database, { ...request, userId, authToken, nowMs: Date.now() }, transaction),
   );
 }
