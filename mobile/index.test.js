@@ -1,6 +1,7 @@
 import './testing/mockNativeModules.js';
 import { render, screen } from '@testing-library/react-native';
 import { getApp } from 'firebase/app';
+import { getAuth } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 
 // With a cold cache, `require` transforms the whole app inside the test.
@@ -28,4 +29,10 @@ test('the release entry point opens sign-in on the configured project', async ()
   render(<RootComponent />);
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   expect([appName, getApp().options.projectId]).toEqual(['Feltnight', 'demo-release']);
+});
+
+test('the release entry point connects to no emulator', () => {
+  Object.assign(process.env, SETTINGS);
+  require('./index.js');
+  expect(getAuth().emulatorConfig).toBeNull();
 });

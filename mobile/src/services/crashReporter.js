@@ -21,6 +21,8 @@ export function startCrashReporter(dsn) {
     enabled: Boolean(dsn),
     enableNative: Boolean(dsn),
     sendDefaultPii: false,
+    // A session reports every launch, with an installation id. Only failures may be sent.
+    enableAutoSessionTracking: false,
     // Breadcrumbs record URLs, console output and the labels of what was tapped.
     maxBreadcrumbs: 0,
     beforeSend: removeUserData,

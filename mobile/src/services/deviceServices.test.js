@@ -2,10 +2,11 @@ import '../../testing/mockNativeModules.js';
 import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { PermissionsAndroid, Platform, Share, Vibration } from 'react-native';
+import { AppState, PermissionsAndroid, Platform, Share, Vibration } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import Sound from 'react-native-sound';
 import { alerts } from './alerts.js';
+import { appLifecycle } from './appLifecycle.js';
 import { startCrashReporter } from './crashReporter.js';
 import { keepAwake } from './keepAwake.js';
 import { location } from './location.js';
@@ -70,6 +71,11 @@ describe('crashReporter', () => {
     expect(filterEvent(event)).toEqual(event);
   });
 
+  test('does not report launches', () => {
+    startCrashReporter('https://key@127.0.0.1/1');
+    expect(Sentry.init.mock.lastCall[0].enableAutoSessionTracking).toBe(false);
+  });
+
   test('is disabled without a DSN', () => {
     startCrashReporter(undefined);
     expect(Sentry.init.mock.lastCall[0]).toMatchObject({ enabled: false, enableNative: false });
@@ -85,6 +91,24 @@ test.each([
   networkStatus.subscribe(onChange);
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
   expect(onChange).toHaveBeenLastCalledWith(expected);
+});
+
+test.each([
+  ['active', 1],
+  ['inactive', 0],
+  ['background', 0],
+])('appLifecycle reports the state %s %i times', (state, expectedCount) => {
+  const onForeground = jest.fn();
+  appLifecycle.subscribeToForeground(onForeground);
+  const [, handleChange] = AppState.addEventListener.mock.lastCall;
+  handleChange(state);
+  expect(onForeground).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('the chime mixes with other audio, which needs the flag on Android only', () => {
+  alerts.playChime();
+  const expectedFlag = Platform.select({ android: true, ios: false });
+  expect(Sound.setCategory).toHaveBeenLastCalledWith('Ambient', expectedFlag);
 });
 
 test('the chime is released after it has played', () => {
