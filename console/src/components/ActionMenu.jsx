@@ -6,7 +6,7 @@ import { Icon } from './Icon.jsx';
 /** A "more" button that opens its `ActionMenuItem` children. */
 export function ActionMenu({ label, isLoading, children }) {
   return (
-    <Menu position="bottom-end" shadow="md">
+    <Menu position="bottom-end">
       <Menu.Target>
         <ActionIcon aria-label={label} loading={isLoading}>
           <Icon path={mdiDotsHorizontal} size={20} />

@@ -1,40 +1,30 @@
+// Lists render these hundreds of times, so they use plain elements and classes.
 import { getAvatarColor, getInitial } from '@feltnight/theme';
-import { Center, Group, Text } from '@mantine/core';
-import { getColor } from '../theme/theme.js';
+import { Box } from '@mantine/core';
+import classes from './Avatar.module.css';
 
 export function Avatar({ displayName, size = 34 }) {
+  const background = getAvatarColor(displayName);
   return (
-    <Center
+    <div
       aria-hidden
-      w={size}
-      h={size}
-      flex="none"
-      bdrs="50%"
-      bg={getAvatarColor(displayName)}
-      c={getColor('onPrimary')}
-      fz={size * 0.42}
-      fw={700}
+      className={classes.avatar}
+      style={{ width: size, height: size, fontSize: size * 0.42, background }}
     >
       {getInitial(displayName)}
-    </Center>
+    </div>
   );
 }
 
 /** An avatar beside a name, with an optional `detail` line. */
 export function PlayerLabel({ displayName, detail, ...props }) {
   return (
-    <Group gap="sm" wrap="nowrap" miw={0} {...props}>
+    <Box className={classes.label} {...props}>
       <Avatar displayName={displayName} />
-      <div style={{ minWidth: 0 }}>
-        <Text fw={700} lh={1.25} truncate>
-          {displayName}
-        </Text>
-        {detail && (
-          <Text component="div" size="xs" c="dimmed" truncate>
-            {detail}
-          </Text>
-        )}
+      <div className={classes.lines}>
+        <div className={classes.name}>{displayName}</div>
+        {detail && <div className={classes.detail}>{detail}</div>}
       </div>
-    </Group>
+    </Box>
   );
 }

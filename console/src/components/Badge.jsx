@@ -1,5 +1,7 @@
 import { Badge as MantineBadge } from '@mantine/core';
+import { mdiCircle } from '@mdi/js';
 import { getColor } from '../theme/theme.js';
+import { Icon } from './Icon.jsx';
 
 const TONES = {
   accent: { fill: 'accentTint', text: 'accent' },
@@ -14,7 +16,7 @@ const TONES = {
 const STATE_BADGES = {
   draft: { tone: 'neutral', children: 'Draft' },
   scheduled: { tone: 'accent', children: 'Scheduled' },
-  running: { tone: 'live', children: 'Live', leftSection: <span aria-hidden>•</span> },
+  running: { tone: 'live', children: 'Live', leftSection: <Icon path={mdiCircle} size={8} /> },
   paused: { tone: 'paused', children: 'Paused' },
   finished: { tone: 'success', children: 'Finished' },
   cancelled: { tone: 'danger', children: 'Cancelled' },

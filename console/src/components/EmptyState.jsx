@@ -35,7 +35,7 @@ export function EmptyState({ icon = mdiCardsHeart, title, titleOrder = 2, messag
       <Title order={titleOrder} fz={22} fw={800}>
         {title}
       </Title>
-      <Text c="dimmed" maw={420} style={{ overflowWrap: 'anywhere' }}>
+      <Text c="dimmed" maw={420} className={classes.message}>
         {message}
       </Text>
       {children && (

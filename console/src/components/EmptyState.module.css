@@ -31,3 +31,8 @@
   left: 102px;
   rotate: 9deg;
 }
+
+.message {
+  overflow-wrap: anywhere;
+  text-wrap: balance;
+}

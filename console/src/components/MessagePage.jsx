@@ -1,4 +1,4 @@
-import { useDocumentTitle } from '@mantine/hooks';
+import { usePageTitle } from '../hooks/usePageTitle.js';
 import { CenteredPage } from './CenteredPage.jsx';
 import { EmptyState, ErrorState } from './EmptyState.jsx';
 import { SkeletonRows } from './QueryState.jsx';
@@ -7,7 +7,7 @@ const PAGE_WIDTH = 640;
 
 /** A whole page that holds one EmptyState, and takes its props. */
 export function MessagePage({ title, ...props }) {
-  useDocumentTitle(`${title} · Feltnight`);
+  usePageTitle(title);
   return (
     <CenteredPage width={PAGE_WIDTH}>
       <EmptyState title={title} titleOrder={1} {...props} />

@@ -1,12 +1,12 @@
 import { ActionIcon, Group, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
 import { mdiChevronLeft } from '@mdi/js';
 import { Link } from 'react-router';
+import { usePageTitle } from '../hooks/usePageTitle.js';
 import { Icon } from './Icon.jsx';
 
 /** The page's heading, which is also the document title. `children` are its actions. */
 export function PageHeader({ title, description, badge, backPath, children }) {
-  useDocumentTitle(`${title} · Feltnight`);
+  usePageTitle(title);
   return (
     <Group justify="space-between" mb="md" mih={44} gap="sm">
       <Group gap="sm" wrap="nowrap" miw={0}>

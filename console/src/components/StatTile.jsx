@@ -1,7 +1,7 @@
 import { Group, Paper, Text } from '@mantine/core';
 
-/** A label over a figure, with an optional `suffix` after it. */
-export function StatTile({ label, value, suffix }) {
+/** A label over a figure, with an optional `suffix`. `isDense` makes room for a long one. */
+export function StatTile({ label, value, suffix, isDense }) {
   return (
     <Paper
       role="group"
@@ -13,7 +13,7 @@ export function StatTile({ label, value, suffix }) {
     >
       <div className="label">{label}</div>
       <Group gap="0 8px" align="baseline">
-        <Text fz={{ base: 20, md: 28 }} fw={700} lh={1.3}>
+        <Text fz={isDense ? 20 : { base: 20, md: 28 }} fw={700} lh={1.3}>
           {value}
         </Text>
         {suffix && (

@@ -63,6 +63,15 @@ a:focus-visible {
   --input-bd-focus: var(--color-accent);
 }
 
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
+/* Mantine's red placeholder in an invalid field reads as a typed value. */
+.mantine-Input-input::placeholder {
+  color: var(--color-text-secondary);
+}
+
 .mantine-Input-input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
@@ -87,15 +96,25 @@ a:focus-visible {
   background: var(--color-raised);
 }
 
+.mantine-SegmentedControl-label {
+  font-weight: 600;
+}
+
 .mantine-SegmentedControl-label:not([data-active]) {
   color: var(--color-text-secondary);
+}
+
+.mantine-Checkbox-input:not(:checked),
+.mantine-RadioIndicator-indicator:not([data-checked]) {
+  border-color: var(--color-text-secondary);
 }
 
 .mantine-Table-table {
   --table-border-color: var(--color-border);
 }
 
-.mantine-Table-thead .mantine-Table-th,
+thead th,
+thead .mantine-Table-th,
 .label {
   color: var(--color-text-secondary);
   font-size: 0.75rem;
@@ -106,4 +125,26 @@ a:focus-visible {
 
 .tabular {
   font-variant-numeric: tabular-nums;
+}
+
+.plain-list {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+/* For rows of long lists, where a Mantine button in each takes too long to mount. */
+:where(.plain-button) {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  text-align: start;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
+.plain-button:focus-visible {
+  outline: 2px solid var(--color-accent);
 }

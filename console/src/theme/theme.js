@@ -71,10 +71,12 @@ export const theme = createTheme({
     Button: { defaultProps: { size: 'md' } },
     Checkbox: { defaultProps: { size: 'md', radius: 6 } },
     CloseButton: { defaultProps: { 'aria-label': 'Close' } },
+    Combobox: { defaultProps: { shadow: 'md' } },
     Input: { defaultProps: { size: 'md' } },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
     },
+    Menu: { defaultProps: { shadow: 'md' } },
     Modal: {
       defaultProps: {
         centered: true,
@@ -86,18 +88,14 @@ export const theme = createTheme({
     // The default, a header element, counts as a second page banner.
     ModalHeader: { defaultProps: { component: 'div' } },
     SegmentedControl: { defaultProps: { color: 'brand', withItemsBorders: false } },
+    Select: { defaultProps: { size: 'md', comboboxProps: { keepMounted: false } } },
     Skeleton: { defaultProps: { radius: 'lg' } },
     Table: { defaultProps: { verticalSpacing: 'sm', tabularNums: true } },
     ...Object.fromEntries(
-      [
-        'Autocomplete',
-        'NativeSelect',
-        'NumberInput',
-        'PasswordInput',
-        'Select',
-        'Textarea',
-        'TextInput',
-      ].map((name) => [name, { defaultProps: { size: 'md' } }]),
+      ['NativeSelect', 'NumberInput', 'PasswordInput', 'Textarea', 'TextInput'].map((name) => [
+        name,
+        { defaultProps: { size: 'md' } },
+      ]),
     ),
   },
 });

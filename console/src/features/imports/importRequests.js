@@ -1,5 +1,5 @@
 // One request of an import stores up to 500 results, and one read may return years of them.
-export const BULK_REQUEST = { timeoutMs: 60_000 };
+const BULK_REQUEST = { timeoutMs: 60_000 };
 
 // Firestore's highest query limit.
 const MAX_TOURNAMENT_COUNT = 10_000;
@@ -32,4 +32,19 @@ export async function fetchClubRecords(api, clubId) {
     })),
   ];
   return { finishedTournaments, leagues, clubPlayers };
+}
+
+export function storeImportChunk(api, input) {
+  return api.executeClubOperation('importChunk', input, BULK_REQUEST);
+}
+
+/** Marks the club's imports as complete, which rebuilds its standings. */
+export function finishImport(api, clubId) {
+  return api.executeClubOperation('finishImport', { clubId }, BULK_REQUEST);
+}
+
+/** Each request removes part of the import, so this repeats until the server reports `isDone`. */
+export async function undoImport(api, ids) {
+  const { isDone } = await api.executeClubOperation('undoImport', ids, BULK_REQUEST);
+  if (!isDone) await undoImport(api, ids);
 }

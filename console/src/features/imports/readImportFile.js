@@ -6,8 +6,9 @@ const UNSUPPORTED_PATTERN = /\.(xls|xlsb|ods|numbers|pdf|docx?)$/i;
 
 async function readContent(file) {
   const buffer = await file.arrayBuffer();
-  if (/\.xls[xm]$/i.test(file.name))
+  if (/\.xls[xm]$/i.test(file.name)) {
     return { sheets: (await readWorkbook(buffer)).map(({ data }) => data) };
+  }
   const bytes = new Uint8Array(buffer);
   return { text: new TextDecoder(detect(bytes) ?? undefined).decode(bytes) };
 }

@@ -8,7 +8,7 @@ import {
 import { useApi, useRequest } from '@feltnight/state';
 import { useMemo, useState } from 'react';
 import { useClub } from '../../navigation/clubContext.js';
-import { BULK_REQUEST } from './importRequests.js';
+import { finishImport, storeImportChunk } from './importRequests.js';
 
 function createIdCache(api) {
   const idsByKey = new Map();
@@ -58,10 +58,10 @@ export function useImportPlan({ sourceName, parsedTournaments, records }) {
     const ids = { clubId: club.id, importId: getNewId('import') };
     for (const [chunkIndex, chunk] of chunks.entries()) {
       setStoredFraction(chunkIndex / chunks.length);
-      await api.executeClubOperation('importChunk', { ...ids, sourceName, ...chunk }, BULK_REQUEST);
+      await storeImportChunk(api, { ...ids, sourceName, ...chunk });
     }
     setStoredFraction(1);
-    await api.executeClubOperation('finishImport', ids, BULK_REQUEST);
+    await finishImport(api, club.id);
   });
 
   return {

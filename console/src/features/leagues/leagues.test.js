@@ -37,9 +37,14 @@ test('links a league to its standings', async () => {
 });
 
 test('names the champion of an ended league', async () => {
-  const standings = { tournamentCount: 4, rows: [{ rank: 1, displayName: 'Priya', points: 30 }] };
+  const standings = {
+    tournamentCount: 4,
+    rows: [{ playerId: 'priya', rank: 1, displayName: 'Priya', points: 30 }],
+  };
   await renderLeagues({ queries: { standings } });
-  expect(await screen.findByRole('article')).toHaveTextContent('PriyaChampion after 4 tournaments');
+  expect(await screen.findByRole('article')).toHaveTextContent(
+    'Priya is the Autumn League champion',
+  );
 });
 
 test('saves how many results count', async () => {

@@ -1,4 +1,8 @@
-import { ACCOUNT_DELETION_EFFECTS, reauthenticationSchema } from '@feltnight/domain';
+import {
+  ACCOUNT_DELETION_EFFECTS,
+  buildAccountDeletionConfirmation,
+  reauthenticationSchema,
+} from '@feltnight/domain';
 import { useAccountDeletion, useUser } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Group, Stack, Text } from '@mantine/core';
@@ -62,12 +66,7 @@ export function DeleteAccountPage() {
   });
 
   async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete your account?',
-      message: `This deletes ${email} from Feltnight. It can't be undone.`,
-      confirmLabel: 'Delete for good',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestConfirmation(buildAccountDeletionConfirmation(email));
     if (isConfirmed) await deletion.execute();
   }
 

@@ -1,12 +1,12 @@
 import { Stack, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
 import { CenteredPage, Logo, Panel } from '../../../components/index.js';
+import { usePageTitle } from '../../../hooks/usePageTitle.js';
 import { getColor } from '../../../theme/theme.js';
 import classes from './AuthFrame.module.css';
 
 /** One card under the wordmark. A network `error` shows the Offline bar. */
 export function AuthFrame({ title, message, error, children }) {
-  useDocumentTitle(`${title} · Feltnight`);
+  usePageTitle(title);
   return (
     <CenteredPage width={460} isOffline={error?.code === 'offline'}>
       <Panel p={0} style={{ overflow: 'hidden' }}>

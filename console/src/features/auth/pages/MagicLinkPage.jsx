@@ -8,6 +8,7 @@ import {
 } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { Button, Stack } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { mdiCellphone, mdiMonitor } from '@mdi/js';
 import { useState } from 'react';
 import { Link, useLocation, useNavigate } from 'react-router';
@@ -35,6 +36,8 @@ function LinkExchange({ token }) {
   const navigate = useNavigate();
   const request = useRequest(useApi().redeemMagicLink);
   const [outcome, setOutcome] = useState(null);
+  // A device with a mouse is unlikely to have the phone app, so the console is its main action.
+  const hasMouse = useMediaQuery('(pointer: fine)', false, { getInitialValueInEffect: false });
 
   function leavePage({ purpose, returnPath }) {
     navigate(purpose === 'deleteAccount' ? '/account/delete' : returnPath, { replace: true });
@@ -48,10 +51,11 @@ function LinkExchange({ token }) {
     else leavePage(value);
   }
 
-  if (outcome)
+  if (outcome) {
     return (
       <NewPasswordPage message={describePasswordOffer(outcome)} onDone={() => leavePage(outcome)} />
     );
+  }
   if (request.error?.userMessage && !isConnectionError(request.error)) {
     return <RefusedLink message={request.error.userMessage} />;
   }
@@ -64,13 +68,14 @@ function LinkExchange({ token }) {
       <Stack gap="sm">
         <Button
           component="a"
+          variant={hasMouse ? 'default' : 'filled'}
           href={buildMagicLinkUrl(APP_SCHEME, token)}
           leftSection={<Icon path={mdiCellphone} />}
         >
           Continue in the app
         </Button>
         <Button
-          variant="default"
+          variant={hasMouse ? 'filled' : 'default'}
           leftSection={<Icon path={mdiMonitor} />}
           loading={request.isPending}
           onClick={redeemLink}

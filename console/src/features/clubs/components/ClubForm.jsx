@@ -36,7 +36,6 @@ const SELECT_PROPS = {
   searchable: true,
   allowDeselect: false,
   nothingFoundMessage: 'No match',
-  comboboxProps: { keepMounted: false },
 };
 
 // The browser's list omits aliases, and another browser may have stored one.

@@ -41,8 +41,8 @@ export function LocationFields({ form: { control, setValue } }) {
       </SimpleGrid>
       <Group gap="xs">
         <Text size="sm" c="dimmed" flex="1 1 220px">
-          Choosing a town fills these in. They are rounded to about 1 km, so they never point at a
-          home.
+          Choosing a town fills these in. They are rounded to about 1&nbsp;km, so they never point
+          at a home.
         </Text>
         <Button
           variant="default"

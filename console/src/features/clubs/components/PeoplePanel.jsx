@@ -1,9 +1,9 @@
 import { formatNumber, searchMembers, sortMemberships } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
-import { Button, Group, SegmentedControl, TextInput } from '@mantine/core';
+import { Button, Group, SegmentedControl } from '@mantine/core';
 import { mdiAccountGroup, mdiAccountOff, mdiAccountQuestion, mdiMagnify } from '@mdi/js';
 import { useMemo, useState } from 'react';
-import { EmptyState, Icon, Panel, QueryState } from '../../../components/index.js';
+import { EmptyState, Panel, QueryState, SearchInput } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 import { GuestRow } from './GuestRow.jsx';
 import { ActiveMemberRow, RemovedMemberRow } from './MemberRows.jsx';
@@ -84,19 +84,16 @@ export function PeoplePanel() {
         <SegmentedControl
           aria-label="Group"
           flex="1 1 320px"
-          styles={{ label: { paddingBlock: 7, fontWeight: 600 } }}
+          styles={{ label: { paddingBlock: 7 } }}
           data={groupOptions}
           value={groupName}
           onChange={setGroupName}
         />
-        <TextInput
-          type="search"
-          aria-label="Find by name"
-          placeholder="Find by name"
+        <SearchInput
+          label="Find by name"
           flex="1 1 200px"
-          leftSection={<Icon path={mdiMagnify} />}
           value={searchText}
-          onChange={(event) => setSearchText(event.currentTarget.value)}
+          onChange={setSearchText}
         />
       </Group>
       <QueryState query={queries[groupName]} skeletonHeights={[52, 52, 52, 52, 52]}>

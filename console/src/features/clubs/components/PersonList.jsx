@@ -21,7 +21,7 @@ export function PersonList({ label, people, Row }) {
   return (
     <PagedItems items={people} pageSize={PAGE_SIZE}>
       {(pagePeople) => (
-        <ul aria-label={label} className={classes.list}>
+        <ul aria-label={label} className="plain-list">
           {pagePeople.map((person) => (
             <Row key={person.id} person={person} />
           ))}

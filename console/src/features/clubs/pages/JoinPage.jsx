@@ -1,9 +1,9 @@
 import { joinCodeFormSchema, normalizeJoinCode } from '@feltnight/domain';
 import { Button, List, Stack, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
 import { mdiCellphone, mdiKeyRemove } from '@mdi/js';
 import { useParams } from 'react-router';
 import { CenteredPage, EmptyState, Icon, Panel } from '../../../components/index.js';
+import { usePageTitle } from '../../../hooks/usePageTitle.js';
 import { buildAppUrl } from '../../../navigation/appLinks.js';
 import { InvitationCard } from '../components/InvitationCard.jsx';
 
@@ -45,7 +45,7 @@ function InvitationSteps({ joinCode }) {
 /** The web page behind an invitation link. It names no club, because the visitor is signed out. */
 export function JoinPage() {
   const joinCode = normalizeJoinCode(useParams().code);
-  useDocumentTitle('Invitation · Feltnight');
+  usePageTitle('Invitation');
   return (
     <CenteredPage>
       {joinCodeFormSchema.isValidSync({ joinCode }) ? (

@@ -118,6 +118,7 @@ test('links a guest to a member', async () => {
   const api = await renderMembers();
   await clickText('Guests 1');
   await clickText('Link to member');
+  await userEvent.click(screen.getByPlaceholderText('Find a member'));
   await clickText(/^Priya \(joined/);
   await clickText('Move results');
   await screen.findByText("Rob's results now belong to the member.");

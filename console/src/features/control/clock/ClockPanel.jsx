@@ -43,7 +43,7 @@ function BreakCountdown({ tournament }) {
 
 function describeNextLevel(nextBlindLevel) {
   if (!nextBlindLevel) return 'The last level repeats';
-  const ante = nextBlindLevel.ante > 0 ? `, ante ${formatNumber(nextBlindLevel.ante)}` : '';
+  const ante = nextBlindLevel.ante > 0 ? `, ante\u00a0${formatNumber(nextBlindLevel.ante)}` : '';
   return `Next ${formatBlinds(nextBlindLevel)}${ante}`;
 }
 
@@ -61,9 +61,16 @@ export function ClockPanel({ controls = <ClockControls /> }) {
       <div className={classes.blinds}>
         <div className="label">{isBreak ? 'Blinds after the break' : 'Blinds'}</div>
         <div className={classes.blindFigures}>
-          {formatBlinds(blindLevel)}{' '}
+          <span>{formatBlinds(blindLevel)}</span>{' '}
           {blindLevel.ante > 0 && (
-            <Text span fz={20} fw={700} c={getColor('accent')} style={{ whiteSpace: 'nowrap' }}>
+            <Text
+              span
+              fz={20}
+              fw={700}
+              lh={1.3}
+              c={getColor('accent')}
+              style={{ whiteSpace: 'nowrap' }}
+            >
               Ante {formatNumber(blindLevel.ante)}
             </Text>
           )}

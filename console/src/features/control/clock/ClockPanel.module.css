@@ -10,9 +10,9 @@
 }
 
 .countdown {
-  font-size: 72px;
+  font-size: min(72px, 22cqw);
   font-weight: 700;
-  letter-spacing: -0.02em;
+  letter-spacing: 0.02em;
   line-height: 1;
 }
 
@@ -27,7 +27,11 @@
 }
 
 .blindFigures {
-  font-size: 32px;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 10px;
+  font-size: min(32px, 9.4cqw);
   font-weight: 700;
   line-height: 1.2;
 }
@@ -46,10 +50,20 @@
   padding-inline: 0;
 }
 
+.adjustments :global(.mantine-Button-label) {
+  gap: 3px;
+}
+
+@container page (max-width: 340px) {
+  .adjustments :global(.mantine-Button-label) svg {
+    display: none;
+  }
+}
+
 @container page (min-width: 660px) {
   .time {
     flex: 0 0 auto;
-    min-width: 236px;
+    min-width: 250px;
   }
 
   .countdown {

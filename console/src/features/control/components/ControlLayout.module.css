@@ -36,7 +36,7 @@
 
 @container page (min-width: 660px) {
   .stats {
-    grid-template-columns: 0.8fr 1.3fr 1fr 1.1fr;
+    grid-template-columns: repeat(4, auto);
   }
 }
 

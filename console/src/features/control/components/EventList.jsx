@@ -20,7 +20,7 @@ export function EventList({ tournament, registrations, events, renderAction }) {
     );
   }
   return (
-    <ol className={classes.list} aria-label="Event log">
+    <ol className="plain-list" aria-label="Event log">
       {events.map((event) => (
         <li key={event.id} className={classes.row}>
           <Text size="sm" c="dimmed" flex="none" className="tabular">

@@ -1,9 +1,7 @@
 import { usePagedQuery } from '@feltnight/state';
-import { Button } from '@mantine/core';
-import { ErrorBanner, QueryState } from '../../../components/index.js';
+import { LoadMoreButton, QueryState } from '../../../components/index.js';
+import { EVENT_PAGE_SIZE } from '../hooks/useLatestEvents.js';
 import { EventList } from './EventList.jsx';
-
-export const EVENT_PAGE_SIZE = 30;
 
 /** The tournament's stored events, newest first, a page at a time. It has no heading or frame. */
 export function EventLog({ tournament, registrations, renderAction }) {
@@ -22,18 +20,9 @@ export function EventLog({ tournament, registrations, renderAction }) {
             events={data}
             renderAction={renderAction}
           />
-          <ErrorBanner error={events.loadMoreError} mt="xs" />
-          {events.hasMore && (
-            <Button
-              variant="default"
-              fullWidth
-              mt="xs"
-              loading={events.isLoadingMore}
-              onClick={events.loadMoreError ? events.retry : events.loadMore}
-            >
-              Show earlier
-            </Button>
-          )}
+          <LoadMoreButton query={events} mt="xs">
+            Show earlier
+          </LoadMoreButton>
         </>
       )}
     </QueryState>

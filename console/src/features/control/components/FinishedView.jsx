@@ -31,7 +31,7 @@ function WinnerPanel() {
       bg={`radial-gradient(circle at 50% 0, ${getColor('accentTint')}, ${getColor('card')} 70%)`}
     >
       <Stack align="center" gap={4} ta="center">
-        <Icon path={mdiCrown} size={44} color="accent" />
+        <Icon path={mdiCrown} size={44} color="gold" />
         <Avatar displayName={winner.displayName} size={88} />
         <Title order={2} fz={40} fw={800} mt="xs" style={{ overflowWrap: 'anywhere' }}>
           {winner.displayName} wins

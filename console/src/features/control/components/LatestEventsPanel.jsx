@@ -4,6 +4,7 @@ import { Badge, Panel, QueryState } from '../../../components/index.js';
 import { describeEvent } from '../events/describeEvent.js';
 import { buildUndoCommand } from '../events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
+import { useLatestEvents } from '../hooks/useLatestEvents.js';
 import { EventList } from './EventList.jsx';
 import { EventLog } from './EventLog.jsx';
 import { SingleClickButton } from './SingleClickButton.jsx';
@@ -21,6 +22,7 @@ function EventAction({ event }) {
         <SingleClickButton
           variant="subtle"
           px="sm"
+          mr={-8}
           flex="none"
           aria-label={`Undo “${describeEvent(event, registrations)}”`}
           onClick={() => sendCommand(buildUndoCommand(event))}
@@ -33,7 +35,8 @@ function EventAction({ event }) {
 }
 
 export function LatestEventsPanel(props) {
-  const { tournament, registrations, events, eventsQuery } = useControl();
+  const { tournament, registrations, events } = useControl();
+  const eventsQuery = useLatestEvents(tournament.clubId, tournament.id);
   const [isLogOpen, logDialog] = useDisclosure();
   const listProps = {
     tournament,
@@ -45,7 +48,7 @@ export function LatestEventsPanel(props) {
       title="Latest"
       actions={
         events.length > LATEST_EVENT_COUNT && (
-          <Button variant="subtle" px="sm" my={-10} onClick={logDialog.open}>
+          <Button variant="subtle" px="sm" my={-10} mr={-8} onClick={logDialog.open}>
             Full log
           </Button>
         )

@@ -15,7 +15,7 @@ export function ShortcutsButton() {
         <Icon path={mdiKeyboardOutline} size={20} />
       </ActionIcon>
       <Modal opened={isOpen} onClose={dialog.close} title="Keyboard shortcuts">
-        <ul className={classes.list}>
+        <ul className="plain-list">
           {SHORTCUTS.map(({ name, keys, label }) => (
             <li key={name} className={classes.row}>
               <Text flex={1}>{label}</Text>

@@ -1,12 +1,13 @@
 import { Button } from '@mantine/core';
 
 /**
- * A Button that ignores the second click of a double click. Commands apply at once, so that click
- * would repeat the action, or hit the row that has moved under the pointer.
+ * A button that ignores the second click of a double click. Commands apply at once, so that click
+ * would repeat the action, or hit the row that has moved under the pointer. It renders `as` a
+ * Mantine Button by default.
  */
-export function SingleClickButton({ onClick, ...props }) {
+export function SingleClickButton({ as: Component = Button, onClick, ...props }) {
   function handleClick(event) {
     if (event.detail <= 1) onClick();
   }
-  return <Button onClick={handleClick} {...props} />;
+  return <Component type="button" onClick={handleClick} {...props} />;
 }

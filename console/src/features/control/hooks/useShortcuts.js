@@ -20,8 +20,8 @@ export function useShortcutSetting() {
 function isShortcutEvent(event) {
   const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
   const isTyping = event.target.matches?.('input, textarea, select');
-  const isDialogOpen = document.querySelector('[role="dialog"]') !== null;
-  return !hasModifier && !event.repeat && !isTyping && !isDialogOpen;
+  const isOverlayOpen = document.querySelector('[role="dialog"], [role="menu"]') !== null;
+  return !hasModifier && !event.repeat && !isTyping && !isOverlayOpen;
 }
 
 /** Calls `handlers[name]` on a key of the shortcut `name`. A null handler disables it. */

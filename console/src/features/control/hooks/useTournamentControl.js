@@ -1,6 +1,6 @@
 import { createOfflineError, RefusalError } from '@feltnight/domain';
 import { selectClockOffsetMs, useApi, useConnectionMonitor } from '@feltnight/state';
-import { useDebouncedValue } from '@mantine/hooks';
+import { useCallbackRef, useDebouncedValue } from '@mantine/hooks';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { showError } from '../../../components/index.js';
@@ -14,11 +14,11 @@ import { isDeferrable } from '../queue/createCommandQueue.js';
 // `recentCommandIds` consistent with the registrations and events beside it.
 const SNAPSHOT_SETTLE_MS = 16;
 
-function useSettledSnapshot(query, eventsQuery) {
+function useSettledSnapshot(query, events) {
   const [tournament, registrations] = query.data;
   const snapshot = useMemo(
-    () => ({ tournament, registrations, events: eventsQuery.data ?? [] }),
-    [tournament, registrations, eventsQuery.data],
+    () => ({ tournament, registrations, events: events ?? [] }),
+    [tournament, registrations, events],
   );
   return useDebouncedValue(snapshot, SNAPSHOT_SETTLE_MS)[0];
 }
@@ -26,23 +26,27 @@ function useSettledSnapshot(query, eventsQuery) {
 /**
  * Returns the tournament, registrations and events with the queued commands applied, and
  * `sendCommand(command)`, which returns the command's event, or null after showing why not.
- * `query.data` must be `[tournament, registrations]`.
+ * `query.data` must be `[tournament, registrations]`, and `events` is undefined while loading.
  */
-export function useTournamentControl(query, eventsQuery) {
+export function useTournamentControl(query, events) {
   const api = useApi();
   const clockOffsetMs = useSelector(selectClockOffsetMs);
   const { queue, entries } = useCommandQueue();
-  const snapshot = useSettledSnapshot(query, eventsQuery);
+  const snapshot = useSettledSnapshot(query, events);
   const state = useMemo(() => applyEntries(snapshot, entries), [snapshot, entries]);
   const undoableEvents = useMemo(() => listUndoableEvents(state), [state]);
-
-  const delayedEntries = listUnappliedEntries(snapshot.tournament, entries).filter(
-    ({ status, isDelayed }) => status === 'pending' && isDelayed,
+  const delayedEntries = useMemo(
+    () =>
+      listUnappliedEntries(snapshot.tournament, entries).filter(
+        ({ status, isDelayed }) => status === 'pending' && isDelayed,
+      ),
+    [snapshot.tournament, entries],
   );
+
   const isReconnecting = !useConnectionMonitor(query) || delayedEntries.length > 0;
   const isConnected = query.isLive && !isReconnecting;
 
-  function sendCommand(command) {
+  const sendCommand = useCallbackRef((command) => {
     const entry = {
       commandId: api.generateId(),
       tournamentId: state.tournament.id,
@@ -60,15 +64,10 @@ export function useTournamentControl(query, eventsQuery) {
       showError(error);
       return null;
     }
-  }
+  });
 
-  return {
-    ...state,
-    eventsQuery,
-    undoableEvents,
-    delayedEntries,
-    isConnected,
-    isReconnecting,
-    sendCommand,
-  };
+  return useMemo(
+    () => ({ ...state, undoableEvents, delayedEntries, isConnected, isReconnecting, sendCommand }),
+    [state, undoableEvents, delayedEntries, isConnected, isReconnecting, sendCommand],
+  );
 }

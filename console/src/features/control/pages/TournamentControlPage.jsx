@@ -1,16 +1,16 @@
 import { combineQueries, useApi, useIsOnline, useQuery } from '@feltnight/state';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useParams } from 'react-router';
 import { NotFoundState, QueryState } from '../../../components/index.js';
 import { useClubTournament } from '../../../hooks/useClubTournament.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import classes from '../components/ControlLayout.module.css';
-import { EVENT_PAGE_SIZE } from '../components/EventLog.jsx';
 import { FinishedView } from '../components/FinishedView.jsx';
 import { InProgressView } from '../components/InProgressView.jsx';
 import { ScheduledView } from '../components/ScheduledView.jsx';
 import { UnavailableView } from '../components/UnavailableView.jsx';
-import { ControlContext } from '../hooks/controlContext.js';
+import { ControlContext, useControl } from '../hooks/controlContext.js';
+import { useLatestEvents } from '../hooks/useLatestEvents.js';
 import { useTournamentControl } from '../hooks/useTournamentControl.js';
 
 const VIEWS_BY_STATE = {
@@ -20,15 +20,22 @@ const VIEWS_BY_STATE = {
   finished: FinishedView,
 };
 
-function TournamentControl({ query, eventsQuery }) {
-  const control = useTournamentControl(query, eventsQuery);
-  const View = VIEWS_BY_STATE[control.tournament.state];
-  if (!View) return <UnavailableView tournament={control.tournament} />;
+// Memoized, so that it renders when the context changes and not for each listener's snapshot.
+const ControlView = memo(function ControlView() {
+  const { tournament } = useControl();
+  const View = VIEWS_BY_STATE[tournament.state];
+  if (!View) return <UnavailableView tournament={tournament} />;
   return (
-    <ControlContext.Provider value={control}>
-      <div className={classes.page}>
-        <View />
-      </div>
+    <div className={classes.page}>
+      <View />
+    </div>
+  );
+});
+
+function TournamentControl({ query, events }) {
+  return (
+    <ControlContext.Provider value={useTournamentControl(query, events)}>
+      <ControlView />
     </ControlContext.Provider>
   );
 }
@@ -46,13 +53,13 @@ export function TournamentControlPage() {
   const { tournamentId } = useParams();
   const params = { clubId: useClub().id, tournamentId };
   const query = combineQueries(useClubTournament(tournamentId), useQuery('registrations', params));
-  const eventsQuery = useQuery('tournamentEvents', { ...params, maxCount: EVENT_PAGE_SIZE });
+  const events = useLatestEvents(params.clubId, tournamentId).data;
   useCommandWarmUp();
   return (
     <QueryState query={query} skeletonHeights={[44, 150, 84, 420]}>
       {([tournament]) =>
         tournament ? (
-          <TournamentControl key={tournament.id} query={query} eventsQuery={eventsQuery} />
+          <TournamentControl key={tournament.id} query={query} events={events} />
         ) : (
           <NotFoundState
             subject="Tournament"

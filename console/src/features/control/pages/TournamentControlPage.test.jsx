@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { createRange, RefusalError } from '@feltnight/domain';
 import { buildMembership } from '@feltnight/domain/testing/builders.js';
 import {
   applyCommands,
@@ -13,7 +13,7 @@ import { renderConsole } from '../../../../testing/renderConsole.jsx';
 const buildPausedTournament = (options) =>
   buildRunningTournament({ playerCount: 4, state: 'paused', pausedRemainingSec: 300, ...options });
 
-async function renderPage({ tournament, registrations } = buildPausedTournament(), options) {
+async function renderPage(queries = buildPausedTournament()) {
   const api = {
     executeTournamentCommand: vi.fn(async () => {}),
     executeClubOperation: vi.fn(async () => {}),
@@ -21,14 +21,12 @@ async function renderPage({ tournament, registrations } = buildPausedTournament(
   const services = await renderConsole({
     path: '/clubs/club-1/tournaments/tournament-1/run',
     queries: {
-      tournament,
-      registrations,
       tournamentEvents: [],
       guests: [],
       activeMemberships: [buildMembership({ userId: 'player-9', displayName: 'Ben' })],
+      ...queries,
     },
     api,
-    ...options,
   });
   await screen.findByRole('heading', { level: 1 });
   const listCommands = () =>
@@ -163,6 +161,17 @@ describe('players', () => {
     await clickButton('Add');
     await clickButton(/^Ben/, await findDialog());
     expect(await screen.findByText(/^Ben sits at table 1, seat \d\.$/)).toBeInTheDocument();
+  });
+
+  test('lists the first 30 late-entry candidates of a large club', async () => {
+    const state = buildPausedTournament();
+    const activeMemberships = createRange(31, 10).map((number) =>
+      buildMembership({ userId: `member-${number}`, displayName: `Member ${number}` }),
+    );
+    await renderPage({ ...state, activeMemberships });
+    await clickButton('Add');
+    expect(await screen.findByText('Type a name to search all 31.')).toBeInTheDocument();
+    expect(screen.queryByText('Member 40')).not.toBeInTheDocument();
   });
 
   test("refuses a guest's name that is too short", async () => {

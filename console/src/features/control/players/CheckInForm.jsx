@@ -1,19 +1,30 @@
 import { formatCount, formatDate, LIMITS, sortByDisplayName } from '@feltnight/domain';
 import { useServerTime } from '@feltnight/state';
-import { Button, Checkbox, SimpleGrid, Text } from '@mantine/core';
+import { Anchor, Button, Checkbox, SimpleGrid, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
+import { Link } from 'react-router';
 import { Banner, DialogActions } from '../../../components/index.js';
-import { useClub } from '../../../navigation/clubContext.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { useControl } from '../hooks/controlContext.js';
 
 /** Warns of a start on another day than `startsAt`, which may mean the wrong tournament. */
-function DateWarning({ startsAt }) {
+function DateWarning({ tournament: { id, clubId, startsAt } }) {
   const nowMs = useServerTime();
   if (formatDate(startsAt) === formatDate(nowMs)) return null;
   return (
     <Banner tone="warning" mb="sm">
       This tournament is set for {formatDate(startsAt, 'weekdayDate')}, and its results will carry
-      that date. To change it, edit the tournament first.
+      that date. To change it,{' '}
+      <Anchor
+        component={Link}
+        to={buildClubPath(clubId, 'tournaments', id, 'edit')}
+        inherit
+        c="inherit"
+        underline="always"
+      >
+        edit the tournament
+      </Anchor>{' '}
+      first.
     </Banner>
   );
 }
@@ -30,7 +41,7 @@ export function CheckInForm({ players, onCancel }) {
 
   return (
     <>
-      <DateWarning startsAt={tournament.startsAt} />
+      <DateWarning tournament={tournament} />
       <Text size="sm" c="dimmed" mb="xs">
         Untick anyone who isn&apos;t here. You can add them later as a late entry.
       </Text>

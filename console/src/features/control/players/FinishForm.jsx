@@ -33,7 +33,7 @@ export function FinishForm({ onCancel }) {
           ? 'Everyone has a position.'
           : `Who finishes ${formatOrdinal(rankedPlayerIds.length + 1)}?`}
       </Text>
-      <ul className={classes.list}>
+      <ul className="plain-list">
         {players.map(({ playerId, displayName }) => {
           const position = rankedPlayerIds.indexOf(playerId) + 1;
           return (

@@ -1,12 +1,12 @@
 import {
   displayNameSchema,
+  formatNumber,
   formatSeat,
   listEntrants,
   searchMembers,
-  sortByDisplayName,
   validateInput,
 } from '@feltnight/domain';
-import { combineQueries, useApi, useQuery, useRequest } from '@feltnight/state';
+import { useApi, useRequest } from '@feltnight/state';
 import { Button, Stack, Text, TextInput, UnstyledButton } from '@mantine/core';
 import { mdiAccountPlus, mdiPlus } from '@mdi/js';
 import { useRef, useState } from 'react';
@@ -17,16 +17,12 @@ import {
   QueryState,
   showSuccess,
 } from '../../../components/index.js';
+import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import classes from '../components/Rows.module.css';
 import { useControl } from '../hooks/controlContext.js';
 import { findByName } from './findByName.js';
 
-function listClubPlayers([memberships, guests]) {
-  return sortByDisplayName([
-    ...memberships.map(({ userId, displayName }) => ({ playerId: userId, userId, displayName })),
-    ...guests.map(({ id, displayName }) => ({ playerId: id, userId: null, displayName })),
-  ]);
-}
+const MAX_CANDIDATE_COUNT = 30;
 
 /** Returns a request that creates a guest and resolves with the new player. */
 function useCreateGuest(clubId) {
@@ -44,7 +40,7 @@ function useCreateGuest(clubId) {
 
 function CandidateList({ players, isDisabled, onPick }) {
   return (
-    <ul className={classes.list} aria-label="Not in this tournament">
+    <ul className="plain-list" aria-label="Not in this tournament">
       {players.map((player) => (
         <li key={player.playerId} className={classes.row}>
           <UnstyledButton
@@ -69,15 +65,12 @@ function CandidateList({ players, isDisabled, onPick }) {
 export function LateEntryForm({ onAdded }) {
   const { tournament, registrations, isConnected, sendCommand } = useControl();
   const { clubId } = tournament;
-  const query = combineQueries(
-    useQuery('activeMemberships', { clubId }),
-    useQuery('guests', { clubId }),
-  );
+  const query = useClubPlayers(clubId);
   const guestRequest = useCreateGuest(clubId);
   const [name, setName] = useState('');
 
   const entrants = listEntrants(registrations);
-  const clubPlayers = listClubPlayers(query.data ?? [[], []]);
+  const clubPlayers = query.data ?? [];
   const candidates = searchMembers(clubPlayers, name).filter(({ playerId }) =>
     entrants.every((entrant) => entrant.playerId !== playerId),
   );
@@ -114,12 +107,17 @@ export function LateEntryForm({ onAdded }) {
       <QueryState query={query} skeletonHeights={[48, 48, 48]}>
         {() => (
           <CandidateList
-            players={candidates}
+            players={candidates.slice(0, MAX_CANDIDATE_COUNT)}
             isDisabled={!isConnected || guestRequest.isPending}
             onPick={addEntrant}
           />
         )}
       </QueryState>
+      {candidates.length > MAX_CANDIDATE_COUNT && (
+        <Text size="sm" c="dimmed" ta="center">
+          Type a name to search all {formatNumber(candidates.length)}.
+        </Text>
+      )}
       {query.data && candidates.length === 0 && !isNewName && (
         <Text c="dimmed" ta="center" py="sm">
           {name.trim()

@@ -1,9 +1,10 @@
 import { formatCount, formatOrdinal, formatShortSeat } from '@feltnight/domain';
-import { Box, Group, UnstyledButton } from '@mantine/core';
 import { mdiChevronRight, mdiCloudSyncOutline } from '@mdi/js';
+import { memo } from 'react';
 import { Icon, PlayerLabel } from '../../../components/index.js';
-import classes from '../components/Rows.module.css';
+import rowClasses from '../components/Rows.module.css';
 import { SingleClickButton } from '../components/SingleClickButton.jsx';
+import classes from './PlayerRow.module.css';
 
 function describePlayer(player) {
   return [
@@ -17,43 +18,56 @@ function describePlayer(player) {
     .join(' · ');
 }
 
-/** On a phone the row has no buttons of its own, so a stray tap while scrolling changes nothing. */
-export function PlayerRow({ player, isDelayed, actions, onOpen }) {
+function RowAction(props) {
+  return <SingleClickButton as="button" className={`plain-button ${classes.action}`} {...props} />;
+}
+
+/** Each handler receives `player`. `onRebuy` is null when the tournament has no rebuys. */
+export const PlayerRow = memo(function PlayerRow({
+  player,
+  isDelayed,
+  onOpen,
+  onRebuy,
+  onKnockout,
+}) {
+  const { displayName, status } = player;
   return (
-    <li className={classes.row}>
-      <UnstyledButton className={classes.rowButton} aria-haspopup="dialog" onClick={onOpen}>
-        <PlayerLabel displayName={player.displayName} detail={describePlayer(player)} flex={1} />
+    <li className={rowClasses.row}>
+      <button
+        type="button"
+        className={`plain-button ${rowClasses.rowButton}`}
+        aria-haspopup="dialog"
+        onClick={() => onOpen(player)}
+      >
+        <PlayerLabel displayName={displayName} detail={describePlayer(player)} flex={1} />
         {isDelayed && (
-          <Box role="img" aria-label="Waiting to be sent" title="Waiting to be sent" lh={0}>
+          <span
+            role="img"
+            aria-label="Waiting to be sent"
+            title="Waiting to be sent"
+            className={classes.icon}
+          >
             <Icon path={mdiCloudSyncOutline} color="warning" />
-          </Box>
+          </span>
         )}
-        <Box hiddenFrom="sm" lh={0}>
+        <span className={classes.chevron}>
           <Icon path={mdiChevronRight} size={22} color="textSecondary" />
-        </Box>
-      </UnstyledButton>
-      <Group visibleFrom="sm" gap={6} wrap="nowrap">
-        {actions.addRebuy && (
-          <SingleClickButton
-            variant="default"
-            px={10}
-            aria-label={`Rebuy for ${player.displayName}`}
-            onClick={() => actions.addRebuy(player)}
-          >
-            Rebuy
-          </SingleClickButton>
-        )}
-        {player.status === 'playing' && (
-          <SingleClickButton
-            variant="danger"
-            px={10}
-            aria-label={`Knock out ${player.displayName}`}
-            onClick={() => actions.recordKnockout(player)}
-          >
-            Knock out
-          </SingleClickButton>
-        )}
-      </Group>
+        </span>
+      </button>
+      {onRebuy && (
+        <RowAction aria-label={`Rebuy for ${displayName}`} onClick={() => onRebuy(player)}>
+          Rebuy
+        </RowAction>
+      )}
+      {status === 'playing' && (
+        <RowAction
+          data-destructive
+          aria-label={`Knock out ${displayName}`}
+          onClick={() => onKnockout(player)}
+        >
+          Knock out
+        </RowAction>
+      )}
     </li>
   );
-}
+});

@@ -4,12 +4,12 @@ import {
   listRemainingPlayers,
   searchMembers,
 } from '@feltnight/domain';
-import { Button, Group, Modal, Text, TextInput } from '@mantine/core';
+import { Button, Group, Modal, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { mdiAccountPlus, mdiMagnify } from '@mdi/js';
-import { useRef, useState } from 'react';
-import { Icon, Panel } from '../../../components/index.js';
-import rowClasses from '../components/Rows.module.css';
+import { mdiAccountPlus } from '@mdi/js';
+import { useCallback, useRef, useState } from 'react';
+import { Icon, Panel, SearchInput } from '../../../components/index.js';
+import { useProgressiveList } from '../../../hooks/useProgressiveList.js';
 import { useControl } from '../hooks/controlContext.js';
 import { useShortcuts } from '../hooks/useShortcuts.js';
 import { findByName } from './findByName.js';
@@ -19,21 +19,23 @@ import { PlayerRow } from './PlayerRow.jsx';
 import classes from './PlayersPanel.module.css';
 import { usePlayerActions } from './usePlayerActions.js';
 
-function PlayerList({ label, players, delayedPlayerIds, actions, onOpen }) {
+const INITIAL_ROW_COUNT = 24;
+
+function PlayerList({ label, players, delayedPlayerIds, ...rowHandlers }) {
+  const renderedPlayers = useProgressiveList(players, INITIAL_ROW_COUNT);
   if (players.length === 0) return null;
   return (
     <>
       <Text className="label" fz="xs" fw={600} c="dimmed" mt="sm">
         {label} · {players.length}
       </Text>
-      <ul className={rowClasses.list} aria-label={label}>
-        {players.map((player) => (
+      <ul className="plain-list" aria-label={label}>
+        {renderedPlayers.map((player) => (
           <PlayerRow
             key={player.playerId}
             player={player}
             isDelayed={delayedPlayerIds.includes(player.playerId)}
-            actions={actions}
-            onOpen={() => onOpen(player.playerId)}
+            {...rowHandlers}
           />
         ))}
       </ul>
@@ -57,7 +59,12 @@ export function PlayersPanel({ className }) {
   const matches = searchMembers(entrants, searchText);
   const openPlayer = entrants.find(({ playerId }) => playerId === openPlayerId);
   const delayedPlayerIds = delayedEntries.map(({ command }) => command.playerId);
-  const listProps = { delayedPlayerIds, actions, onOpen: setOpenPlayerId };
+  const listProps = {
+    delayedPlayerIds,
+    onOpen: useCallback(({ playerId }) => setOpenPlayerId(playerId), []),
+    onRebuy: actions.addRebuy,
+    onKnockout: actions.recordKnockout,
+  };
 
   function handleSearchKeyDown(event) {
     const match = matches.length === 1 ? matches[0] : findByName(matches, searchText);
@@ -79,15 +86,12 @@ export function PlayersPanel({ className }) {
     <div className={`${className} ${classes.cell}`}>
       <Panel aria-label="Entrants" className={classes.panel} pb="xs">
         <Group gap="xs" wrap="nowrap">
-          <TextInput
+          <SearchInput
             ref={searchInputRef}
-            type="search"
+            label="Find a player"
             flex={1}
-            aria-label="Find a player"
-            placeholder="Find a player"
-            leftSection={<Icon path={mdiMagnify} />}
             value={searchText}
-            onChange={(event) => setSearchText(event.currentTarget.value)}
+            onChange={setSearchText}
             onKeyDown={handleSearchKeyDown}
           />
           <Button

@@ -1,4 +1,5 @@
 import { listRemainingPlayers } from '@feltnight/domain';
+import { useCallbackRef } from '@mantine/hooks';
 import { requestConfirmation } from '../../../components/index.js';
 import { buildUndoCommand } from '../events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
@@ -15,7 +16,8 @@ export function usePlayerActions() {
     return others.length === 1 ? others[0] : null;
   }
 
-  async function recordKnockout({ playerId, displayName }) {
+  // The two actions of a row keep their identity, so that an unchanged row does not render.
+  const recordKnockout = useCallbackRef(async ({ playerId, displayName }) => {
     const winner = findWinnerWithout(playerId);
     if (winner) {
       const isConfirmed = await requestConfirmation({
@@ -26,11 +28,11 @@ export function usePlayerActions() {
       if (!isConfirmed) return;
     }
     sendCommand({ type: 'recordKnockout', playerId });
-  }
+  });
 
-  function addRebuy({ playerId, buyIns }) {
+  const addRebuy = useCallbackRef(({ playerId, buyIns }) => {
     sendCommand({ type: 'addRebuy', playerId, expectedBuyInCount: buyIns });
-  }
+  });
 
   // The original event is marked as undone when it is recent enough to be loaded.
   function sendUndoCommand(command) {

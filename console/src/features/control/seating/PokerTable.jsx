@@ -1,6 +1,4 @@
-import { calculateSeatPosition, formatCount } from '@feltnight/domain';
-import { Text } from '@mantine/core';
-import { getColor } from '../../../theme/theme.js';
+import { formatCount } from '@feltnight/domain';
 import classes from './PokerTable.module.css';
 import { Seat } from './Seat.jsx';
 
@@ -9,24 +7,19 @@ export function PokerTable({ table, selectedPlayerId, onSeatPress }) {
   return (
     <div role="group" aria-label={`Table ${tableNo}`} className={classes.table}>
       <div className={classes.surface}>
-        <Text fw={700} lh={1.2}>
-          Table {tableNo}
-        </Text>
-        <Text size="xs" c={getColor('onDarkSecondary')}>
-          {formatCount(players.length, 'player')}
-        </Text>
-        {seats.map(({ seatNo, player }) => {
-          const { x, y } = calculateSeatPosition(seatNo, seats.length);
-          return (
-            <Seat
-              key={seatNo}
-              seat={{ tableNo, seatNo, player }}
-              style={{ left: `${x * 100}%`, top: `${y * 100}%` }}
-              isSelected={player?.playerId === selectedPlayerId}
-              onPress={onSeatPress}
-            />
-          );
-        })}
+        <div className={classes.tableName}>Table {tableNo}</div>
+        <div className={classes.playerCount}>{formatCount(players.length, 'player')}</div>
+        {seats.map(({ seatNo, player }) => (
+          <Seat
+            key={seatNo}
+            tableNo={tableNo}
+            seatNo={seatNo}
+            seatCount={seats.length}
+            player={player}
+            isSelected={player?.playerId === selectedPlayerId}
+            onPress={onSeatPress}
+          />
+        ))}
       </div>
     </div>
   );

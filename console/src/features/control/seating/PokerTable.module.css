@@ -26,6 +26,16 @@
   text-align: center;
 }
 
+.tableName {
+  font-weight: 700;
+  line-height: 1.2;
+}
+
+.playerCount {
+  color: var(--color-on-dark-secondary);
+  font-size: 12px;
+}
+
 .seat {
   position: relative;
   display: grid;
@@ -33,7 +43,6 @@
   height: 44px;
   place-items: center;
   border-radius: 50%;
-  touch-action: manipulation;
   user-select: none;
 }
 
@@ -82,8 +91,8 @@
   position: absolute;
   top: 35px;
   left: 50%;
-  max-width: 76px;
-  padding: 0 7px;
+  max-width: 70px;
+  padding: 0 6px;
   overflow: hidden;
   border-radius: 999px;
   background: var(--color-table-rail);

@@ -1,6 +1,7 @@
 import { useDraggable, useDroppable } from '@dnd-kit/core';
-import { UnstyledButton } from '@mantine/core';
+import { calculateSeatPosition } from '@feltnight/domain';
 import { useMergedRef } from '@mantine/hooks';
+import { memo } from 'react';
 import { Avatar } from '../../../components/index.js';
 import classes from './PokerTable.module.css';
 
@@ -9,21 +10,34 @@ function buildSeatLabel({ tableNo, seatNo, player }) {
   return `Table ${tableNo}, seat ${seatNo}: ${player?.displayName ?? 'empty'}`;
 }
 
+function buildPositionStyle(seatNo, seatCount) {
+  const { x, y } = calculateSeatPosition(seatNo, seatCount);
+  return { left: `${x * 100}%`, top: `${y * 100}%` };
+}
+
 /**
- * A button that is both a drag source and a drop target. `seat` is `{ tableNo, seatNo, player }`;
- * `player` is null for an empty seat, and `tableNo` is null for a player without a seat.
+ * A button that is both a drag source and a drop target. `player` is null for an empty seat, and
+ * `tableNo` is undefined for a player without a seat. Calls `onPress({ tableNo, seatNo, player })`.
  */
-export function Seat({ seat, isSelected, onPress, style }) {
-  const { tableNo, seatNo, player } = seat;
+export const Seat = memo(function Seat({
+  tableNo,
+  seatNo,
+  seatCount,
+  player,
+  isSelected,
+  onPress,
+}) {
+  const seat = { tableNo, seatNo, player };
   const id = tableNo ? `${tableNo}:${seatNo}` : player.playerId;
   const draggable = useDraggable({ id, data: seat, disabled: !player });
   const droppable = useDroppable({ id, data: seat, disabled: !tableNo });
   const ref = useMergedRef(draggable.setNodeRef, droppable.setNodeRef);
   return (
-    <UnstyledButton
+    <button
       ref={ref}
-      className={classes.seat}
-      style={style}
+      type="button"
+      className={`plain-button ${classes.seat}`}
+      style={tableNo && buildPositionStyle(seatNo, seatCount)}
       aria-label={buildSeatLabel(seat)}
       aria-pressed={player ? isSelected : undefined}
       title={player?.displayName}
@@ -45,6 +59,6 @@ export function Seat({ seat, isSelected, onPress, style }) {
       ) : (
         <span className={classes.emptySeat}>{seatNo}</span>
       )}
-    </UnstyledButton>
+    </button>
   );
-}
+});

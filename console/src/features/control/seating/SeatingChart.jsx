@@ -20,11 +20,15 @@ import {
   sortByDisplayName,
 } from '@feltnight/domain';
 import { Center } from '@mantine/core';
+import { useCallbackRef } from '@mantine/hooks';
 import { Avatar } from '../../../components/index.js';
+import { useProgressiveList } from '../../../hooks/useProgressiveList.js';
 import { useControl } from '../hooks/controlContext.js';
 import { PokerTable } from './PokerTable.jsx';
 import classes from './PokerTable.module.css';
 import { Seat } from './Seat.jsx';
+
+const INITIAL_TABLE_COUNT = 4;
 
 // A short press stays a click, and a swipe still scrolls the page.
 const MOUSE_OPTIONS = { activationConstraint: { distance: 6 } };
@@ -88,6 +92,10 @@ export function SeatingChart({ selectedPlayer, onSelect }) {
     useSensor(MouseSensor, MOUSE_OPTIONS),
     useSensor(TouchSensor, TOUCH_OPTIONS),
   );
+  const tables = useProgressiveList(
+    listVisibleTables(tournament, registrations),
+    INITIAL_TABLE_COUNT,
+  );
   const unseatedPlayers = listSeatablePlayers(registrations).filter((player) => !isSeated(player));
 
   function movePlayer({ playerId }, { tableNo, seatNo, player: occupant }) {
@@ -96,10 +104,10 @@ export function SeatingChart({ selectedPlayer, onSelect }) {
     sendCommand({ type: 'movePlayers', moves: [{ playerId, tableNo, seatNo }] });
   }
 
-  function handleSeatPress(seat) {
+  const handleSeatPress = useCallbackRef((seat) => {
     if (selectedPlayer && seat.tableNo) movePlayer(selectedPlayer, seat);
     else onSelect(seat.player === selectedPlayer ? null : (seat.player?.playerId ?? null));
-  }
+  });
 
   function handleDragEnd({ active, over }) {
     const player = active.data.current?.player;
@@ -120,7 +128,7 @@ export function SeatingChart({ selectedPlayer, onSelect }) {
     >
       <div onKeyDown={handleKeyDown}>
         <div className={classes.tables} data-moving={Boolean(selectedPlayer) || undefined}>
-          {listVisibleTables(tournament, registrations).map((table) => (
+          {tables.map((table) => (
             <PokerTable
               key={table.tableNo}
               table={table}
@@ -136,7 +144,7 @@ export function SeatingChart({ selectedPlayer, onSelect }) {
               {sortByDisplayName(unseatedPlayers).map((player) => (
                 <Seat
                   key={player.playerId}
-                  seat={{ tableNo: null, seatNo: null, player }}
+                  player={player}
                   isSelected={player === selectedPlayer}
                   onPress={handleSeatPress}
                 />

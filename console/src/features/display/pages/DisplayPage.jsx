@@ -1,10 +1,11 @@
 import { describeError } from '@feltnight/domain';
 import { combineQueries, useClockAlerts, useConnectionMonitor, useQuery } from '@feltnight/state';
 import { Button } from '@mantine/core';
-import { useDocumentTitle, useIdle } from '@mantine/hooks';
+import { useIdle } from '@mantine/hooks';
 import { mdiAlertCircle, mdiCalendarRemove, mdiPencil } from '@mdi/js';
 import { useParams } from 'react-router';
 import { useClubTournament } from '../../../hooks/useClubTournament.js';
+import { usePageTitle } from '../../../hooks/usePageTitle.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { ClockView } from '../components/ClockView.jsx';
 import { BlockedSoundHint, DisplayControls } from '../components/DisplayControls.jsx';
@@ -75,7 +76,7 @@ export function DisplayPage() {
   const sound = useSound();
   const title = tournament?.title ?? 'TV display';
   useWakeLock();
-  useDocumentTitle(`${title} · Feltnight`);
+  usePageTitle(title);
 
   const exitPath = buildClubPath(clubId, 'tournaments', tournamentId, 'run');
   return (

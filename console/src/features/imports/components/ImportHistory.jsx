@@ -9,8 +9,8 @@ import {
   requestConfirmation,
   showSuccess,
 } from '../../../components/index.js';
-import { useClub, useClubOperation } from '../../../navigation/clubContext.js';
-import { BULK_REQUEST } from '../importRequests.js';
+import { useClub } from '../../../navigation/clubContext.js';
+import { finishImport, undoImport } from '../importRequests.js';
 
 function ImportRow({
   id: importId,
@@ -22,16 +22,8 @@ function ImportRow({
   isComplete,
 }) {
   const api = useApi();
-  const finish = useClubOperation('finishImport');
-  const undo = useRequest(async () => {
-    let isDone = false;
-    while (!isDone)
-      ({ isDone } = await api.executeClubOperation(
-        'undoImport',
-        { clubId, importId },
-        BULK_REQUEST,
-      ));
-  });
+  const finish = useRequest(() => finishImport(api, clubId));
+  const undo = useRequest(() => undoImport(api, { clubId, importId }));
   const isInterrupted = !isComplete && !undo.isPending;
 
   async function confirmUndo() {

@@ -76,6 +76,7 @@ export function SourcePicker({ request, pastedText, onPastedTextChange }) {
             label="Or paste cells from your spreadsheet"
             placeholder={'Date\tPlayer\tPosition\n2026-03-20\tSam\t1\n2026-03-20\tAlex\t2'}
             rows={5}
+            styles={{ input: { tabSize: '112px' } }}
             wrap="off"
             value={pastedText}
             onChange={(event) => onPastedTextChange(event.currentTarget.value)}

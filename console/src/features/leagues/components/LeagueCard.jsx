@@ -1,12 +1,12 @@
 import {
+  describeChampions,
   describeLeagueSeason,
   formatCount,
-  formatPoints,
   getLeaguePhase,
   listLeagueChampions,
 } from '@feltnight/domain';
 import { useQuery, useServerTime } from '@feltnight/state';
-import { Box, Button, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
+import { Box, Button, Center, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
 import { mdiDelete, mdiPencil, mdiPodiumGold } from '@mdi/js';
 import { Link } from 'react-router';
 import {
@@ -15,12 +15,16 @@ import {
   Badge,
   Icon,
   Panel,
-  PlayerLabel,
   requestConfirmation,
   showOutcome,
 } from '../../../components/index.js';
-import { buildClubPath, useClubOperation } from '../../../navigation/clubContext.js';
+import { useClubOperation } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
+import { buildStandingsPath } from '../../results/buildStandingsPath.js';
+import { RankedList } from '../../results/components/RankedList.jsx';
+
+const LEADER_COUNT = 5;
+const LEADERS_MIN_HEIGHT = 120;
 
 const PHASE_BADGES = {
   upcoming: { tone: 'accent', children: 'Upcoming' },
@@ -35,31 +39,39 @@ function describeCountedResults({ countedResultCount }) {
     : `Best ${countedResultCount} results count`;
 }
 
-function LeagueLeader({ league }) {
+function LeagueLeaders({ league }) {
   const nowMs = useServerTime();
   const openTournaments = useQuery('openTournaments', { clubId: league.clubId }).data;
   const query = useQuery('standings', { clubId: league.clubId, leagueId: league.id });
-  if (query.isLoading) return <Skeleton h={62} radius="md" />;
-  const leaders = query.data?.rows.filter(({ rank }) => rank === 1) ?? [];
-  const hasChampion = listLeagueChampions(league, leaders, { openTournaments, nowMs }).length > 0;
-  return (
-    <Group h={62} px="sm" bdrs="md" bg={getColor('raised')} wrap="nowrap" justify="space-between">
-      {leaders.length === 0 ? (
-        <Text size="sm" c="dimmed">
-          {query.error ? "The standings didn't load." : 'No results yet.'}
+  if (query.isLoading) return <Skeleton h={LEADERS_MIN_HEIGHT} flex="1 0 auto" radius="md" />;
+
+  const rows = query.data?.rows ?? [];
+  if (rows.length === 0) {
+    return (
+      <Center mih={LEADERS_MIN_HEIGHT} flex={1} p="md" bdrs="md" bg={getColor('raised')}>
+        <Text size="sm" c="dimmed" ta="center">
+          {query.error
+            ? "The standings didn't load."
+            : 'No results yet. Choose this league when you plan a tournament.'}
         </Text>
-      ) : (
-        <>
-          <PlayerLabel
-            displayName={leaders.map(({ displayName }) => displayName).join(', ')}
-            detail={`${hasChampion ? 'Champion' : 'Leading'} after ${formatCount(query.data.tournamentCount, 'tournament')}`}
-          />
-          <Text fw={700} c={getColor('accent')} flex="none">
-            {formatPoints(leaders[0].points)} pts
-          </Text>
-        </>
-      )}
-    </Group>
+      </Center>
+    );
+  }
+  const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
+  return (
+    <Box flex={1} p="sm" bdrs="md" bg={getColor('raised')}>
+      <Text
+        size="sm"
+        fw={600}
+        mb="sm"
+        c={getColor(champions.length > 0 ? 'accent' : 'textSecondary')}
+      >
+        {champions.length > 0
+          ? describeChampions(champions, league)
+          : `After ${formatCount(query.data.tournamentCount, 'tournament')}`}
+      </Text>
+      <RankedList entries={rows.slice(0, LEADER_COUNT)} />
+    </Box>
   );
 }
 
@@ -82,7 +94,7 @@ export function LeagueCard({ league, today, onEdit }) {
   return (
     <Panel component="article" aria-label={league.name}>
       <Stack h="100%" gap="sm">
-        <Box flex={1}>
+        <div>
           <Group justify="space-between" align="flex-start" wrap="nowrap" gap="xs">
             <Title order={2} style={{ overflowWrap: 'anywhere' }}>
               {league.name}
@@ -95,12 +107,12 @@ export function LeagueCard({ league, today, onEdit }) {
           <Text size="sm" c="dimmed">
             {describeCountedResults(league)}
           </Text>
-        </Box>
-        <LeagueLeader league={league} />
+        </div>
+        <LeagueLeaders league={league} />
         <Group gap="xs">
           <Button
             component={Link}
-            to={`${buildClubPath(league.clubId, 'standings')}?league=${league.id}`}
+            to={buildStandingsPath(league.clubId, league.id)}
             variant="default"
             flex={1}
             leftSection={<Icon path={mdiPodiumGold} />}

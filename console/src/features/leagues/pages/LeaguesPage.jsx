@@ -30,7 +30,7 @@ export function LeaguesPage() {
       );
     }
     return (
-      <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }} spacing="sm">
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
         {leagues.map((league) => (
           <LeagueCard
             key={league.id}
@@ -50,7 +50,7 @@ export function LeaguesPage() {
           New league
         </Button>
       </PageHeader>
-      <QueryState query={query} skeletonHeights={[230, 230]}>
+      <QueryState query={query} skeletonHeights={[420]}>
         {renderLeagues}
       </QueryState>
       {openForm && (

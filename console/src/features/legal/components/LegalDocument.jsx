@@ -7,7 +7,7 @@ export function LegalDocument({ title, summary, sections }) {
   const { operator } = useServices();
   return (
     <CenteredPage width={760}>
-      <Panel p="xl">
+      <Panel p={{ base: 'lg', sm: 'xl' }}>
         <PageHeader title={title} />
         <Stack gap="lg">
           <Text size="lg">{summary}</Text>

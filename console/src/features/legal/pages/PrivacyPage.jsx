@@ -6,6 +6,7 @@ const SECTIONS = {
     'Your play: clubs, registrations, seats, buy-in counts, finishing positions and points. If you organise, also what you did in a tournament and when.',
     'Your messages, and the messages you have reported.',
     'A random identifier for each device that receives your notifications, and a timestamp that keeps its clock right.',
+    'When a sign-in link is requested, a scrambled form of the e-mail address and of the network address, to limit how many are sent. Both expire after an hour.',
     'Names and results of guests, as an organiser enters or imports them.',
   ],
   'Who sees it': [

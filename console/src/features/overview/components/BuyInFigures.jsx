@@ -9,15 +9,20 @@ import {
   readSummaryPages,
 } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
-import { Button, Group, Stack, Text, Title } from '@mantine/core';
+import { Button, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
 import { mdiFilter } from '@mdi/js';
-import { useMemo, useState } from 'react';
+import { lazy, Suspense, useMemo, useState } from 'react';
 import { Banner, EmptyState, Panel, StatTile, StatTileRow } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 import { formatAmountLabel } from '../formatAmountLabel.js';
 import { FigureBreakdown } from './FigureBreakdown.jsx';
-import { FigureChart } from './FigureChart.jsx';
 import { EMPTY_FILTERS, FigureFilters } from './FigureFilters.jsx';
+
+// The chart library is larger than the rest of the page, which does not wait for it.
+const FigureChart = lazy(async () => ({
+  default: (await import('./FigureChart.jsx')).FigureChart,
+}));
+const CHART_PANEL_HEIGHT = 334;
 
 // A date input reports years such as 0002 while one is being typed.
 const readDate = (text) => (isValidCalendarDate(text) ? text : null);
@@ -45,7 +50,9 @@ function FilteredFigures({ tournaments, leagues }) {
           />
         ))}
       </StatTileRow>
-      <FigureChart tournaments={tournaments} currencies={currencies} />
+      <Suspense fallback={<Skeleton height={CHART_PANEL_HEIGHT} />}>
+        <FigureChart tournaments={tournaments} currencies={currencies} />
+      </Suspense>
       <FigureBreakdown tournaments={tournaments} leagues={leagues} currencies={currencies} />
     </>
   );

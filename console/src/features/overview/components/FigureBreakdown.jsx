@@ -7,12 +7,12 @@ import {
   listTournamentFigures,
   searchMembers,
 } from '@feltnight/domain';
-import { Anchor, SegmentedControl, Text, TextInput } from '@mantine/core';
-import { mdiMagnify } from '@mdi/js';
+import { Anchor, SegmentedControl, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { Link } from 'react-router';
-import { Icon, Panel, PlayerLabel } from '../../../components/index.js';
+import { Panel, PlayerLabel, SearchInput } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { buildStandingsPath } from '../../results/buildStandingsPath.js';
 import { formatAmountLabel } from '../formatAmountLabel.js';
 import { FigureTable } from './FigureTable.jsx';
 
@@ -40,25 +40,16 @@ function listBuyInColumns(currencies) {
   ];
 }
 
-function NameLink({ path, children }) {
-  return (
-    <Anchor
-      component={Link}
-      to={buildClubPath(useClub().id, path)}
-      c="inherit"
-      fw={700}
-      lineClamp={2}
-    >
-      {children}
-    </Anchor>
-  );
+function NameLink(props) {
+  return <Anchor component={Link} c="inherit" fw={700} lineClamp={2} {...props} />;
 }
 
 function TournamentFigures({ tournaments, leagues, buyInColumns }) {
+  const clubId = useClub().id;
   const rows = useMemo(() => listTournamentFigures(tournaments), [tournaments]);
   const renderName = ({ id, title, startsAt, leagueId }) => (
     <>
-      <NameLink path={`tournaments/${id}/results`}>{title}</NameLink>
+      <NameLink to={buildClubPath(clubId, 'tournaments', id, 'results')}>{title}</NameLink>
       <Text size="xs" c="dimmed" lineClamp={1}>
         {[formatDate(startsAt), leagues.find((league) => league.id === leagueId)?.name]
           .filter(Boolean)
@@ -78,10 +69,11 @@ function TournamentFigures({ tournaments, leagues, buyInColumns }) {
 }
 
 function LeagueFigures({ tournaments, leagues, buyInColumns }) {
+  const clubId = useClub().id;
   const rows = useMemo(() => listLeagueFigures(tournaments, leagues), [tournaments, leagues]);
   const renderName = ({ leagueId, name }) =>
     leagueId ? (
-      <NameLink path={`standings?league=${leagueId}`}>{name}</NameLink>
+      <NameLink to={buildStandingsPath(clubId, leagueId)}>{name}</NameLink>
     ) : (
       <Text>{name}</Text>
     );
@@ -102,15 +94,7 @@ function PlayerFigures({ tournaments, buyInColumns }) {
   const rows = searchMembers(players, searchText);
   return (
     <>
-      <TextInput
-        aria-label="Find a player"
-        placeholder="Find a player"
-        type="search"
-        maw={320}
-        leftSection={<Icon path={mdiMagnify} />}
-        value={searchText}
-        onChange={(event) => setSearchText(event.currentTarget.value)}
-      />
+      <SearchInput label="Find a player" maw={320} value={searchText} onChange={setSearchText} />
       <FigureTable
         nameLabel="Player"
         renderName={({ displayName }) => <PlayerLabel displayName={displayName} />}

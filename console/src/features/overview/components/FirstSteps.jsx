@@ -1,9 +1,10 @@
-import { Anchor, Center, Paper, SimpleGrid, Text, VisuallyHidden } from '@mantine/core';
-import { mdiCheck } from '@mdi/js';
+import { Box, Center, SimpleGrid, Text, VisuallyHidden } from '@mantine/core';
+import { mdiCheck, mdiChevronRight } from '@mdi/js';
 import { Link } from 'react-router';
 import { Icon, Panel } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
+import classes from './FirstSteps.module.css';
 
 function listSteps(club, [firstTournament]) {
   return [
@@ -36,13 +37,13 @@ export function FirstSteps({ openTournaments }) {
 
   return (
     <Panel title="First steps" description={`${doneCount} of ${steps.length} done`}>
-      <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="sm">
+      <SimpleGrid cols={{ base: 1, lg: 3 }} spacing="sm">
         {steps.map(({ title, message, path, isDone }, index) => (
-          <Paper key={title} p="md" bg={getColor('raised')}>
+          <Link key={title} to={buildClubPath(club.id, path)} className={classes.step}>
             <Center
               w={32}
               h={32}
-              mb="xs"
+              flex="none"
               bdrs="50%"
               fw={700}
               bg={getColor(isDone ? 'successTint' : 'primary')}
@@ -50,14 +51,17 @@ export function FirstSteps({ openTournaments }) {
             >
               {isDone ? <Icon path={mdiCheck} /> : index + 1}
             </Center>
-            <Anchor component={Link} to={buildClubPath(club.id, path)} fw={700}>
-              {title}
-              {isDone && <VisuallyHidden> (done)</VisuallyHidden>}
-            </Anchor>
-            <Text size="sm" c="dimmed">
-              {message}
-            </Text>
-          </Paper>
+            <Box flex={1}>
+              <Text fw={700}>
+                {title}
+                {isDone && <VisuallyHidden> (done)</VisuallyHidden>}
+              </Text>
+              <Text size="sm" c="dimmed">
+                {message}
+              </Text>
+            </Box>
+            <Icon path={mdiChevronRight} size={22} color="textSecondary" />
+          </Link>
         ))}
       </SimpleGrid>
     </Panel>

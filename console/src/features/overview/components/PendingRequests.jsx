@@ -45,7 +45,7 @@ export function PendingRequests() {
 
   return (
     <Panel
-      title="Join requests"
+      title="Requests to join"
       actions={requestCount > 0 && <Badge tone="live">{requestCount}</Badge>}
       display="flex"
       style={{ flexDirection: 'column' }}

@@ -32,7 +32,7 @@ async function renderOverview(tournaments, queries) {
       ...queries,
     },
   });
-  await screen.findByText('Join requests');
+  await screen.findByText('Requests to join');
 }
 
 function readRow(name) {

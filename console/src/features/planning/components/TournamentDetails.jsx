@@ -4,8 +4,9 @@ import { Anchor, Center, Group, SimpleGrid, Text } from '@mantine/core';
 import { mdiCalendarClock, mdiMapMarker, mdiTableFurniture, mdiTrophy } from '@mdi/js';
 import { Link } from 'react-router';
 import { Icon, Panel, StatTile, StatTileRow } from '../../../components/index.js';
-import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { useClub } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
+import { buildStandingsPath } from '../../results/buildStandingsPath.js';
 
 function Detail({ icon, label, children }) {
   return (
@@ -34,11 +35,7 @@ function describeStart({ startsAt, state }, timeZone) {
 function LeagueLink({ clubId, leagueId }) {
   const league = useQuery('leagues', { clubId }).data?.find(({ id }) => id === leagueId);
   return (
-    <Anchor
-      component={Link}
-      to={`${buildClubPath(clubId, 'standings')}?league=${leagueId}`}
-      inherit
-    >
+    <Anchor component={Link} to={buildStandingsPath(clubId, leagueId)} inherit>
       {league?.name ?? 'League standings'}
     </Anchor>
   );

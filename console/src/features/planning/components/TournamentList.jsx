@@ -85,7 +85,7 @@ function TournamentRow({ tournament, leagueName }) {
 
 export function TournamentList({ tournaments, leagues = [] }) {
   return (
-    <ul className={classes.list}>
+    <ul className="plain-list">
       {tournaments.map((tournament) => (
         <TournamentRow
           key={tournament.id}

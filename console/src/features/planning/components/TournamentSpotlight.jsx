@@ -15,6 +15,7 @@ import { Link } from 'react-router';
 import { Icon, TournamentStateBadge } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
+import { NewTournamentButton } from './NewTournamentButton.jsx';
 import classes from './TournamentSpotlight.module.css';
 
 function Figure({ label, className = '', children }) {
@@ -109,6 +110,24 @@ export function TournamentSpotlight({ tournament }) {
           {isLive ? 'Open the clock' : 'Open tournament'}
         </Button>
       </Group>
+    </section>
+  );
+}
+
+/** The same card for a club in which no tournament is open. */
+export function EmptySpotlight() {
+  return (
+    <section className={classes.card} aria-label="Next tournament">
+      <div>
+        <div className={classes.label}>Next tournament</div>
+        <Title order={2} fz={28} fw={800} mt={4}>
+          Nothing planned
+        </Title>
+        <Text c={getColor('onDarkSecondary')}>
+          Publish a tournament and your members can register from their phones with one tap.
+        </Text>
+      </div>
+      <NewTournamentButton w="fit-content">Plan a tournament</NewTournamentButton>
     </section>
   );
 }

@@ -43,7 +43,7 @@ function LevelsPanel({ tournament: { clubId, structureId, state, levels: copiedL
 
 function TournamentBody({ tournament }) {
   const { state, importId } = tournament;
-  const hasRoster = state === 'scheduled' || state === 'cancelled';
+  const hasRoster = state !== 'draft' && state !== 'finished';
   return (
     <div className={classes.layout}>
       <Stack gap="sm">

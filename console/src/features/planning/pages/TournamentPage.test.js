@@ -1,6 +1,7 @@
 import { RefusalError } from '@feltnight/domain';
 import { buildTournament } from '@feltnight/domain/testing/builders.js';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
+import { applyCommands, buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
 import { screen, within } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { expect, test, vi } from 'vitest';
@@ -8,10 +9,10 @@ import { renderConsole } from '../../../../testing/renderConsole.jsx';
 
 const IDS = { clubId: 'club-1', tournamentId: 'tournament-1' };
 
-function renderTournament(tournament) {
+function renderTournament(tournament, registrations = []) {
   return renderConsole({
     path: '/clubs/club-1/tournaments/tournament-1',
-    queries: { tournament, registrations: [] },
+    queries: { tournament, registrations },
     api: { executeClubOperation: vi.fn(), executeTournamentCommand: vi.fn() },
   });
 }
@@ -53,6 +54,14 @@ test('keeps the tournament when the cancellation is declined', async () => {
   await selectAction('Cancel tournament');
   await clickDialogButton('Keep it');
   expect(api.executeTournamentCommand).not.toHaveBeenCalled();
+});
+
+test('lists who is out of a live tournament', async () => {
+  const { tournament, registrations } = applyCommands(buildRunningTournament({ playerCount: 3 }), [
+    { type: 'recordKnockout', playerId: 'player-3' },
+  ]);
+  await renderTournament(tournament, registrations);
+  expect(await screen.findByLabelText('Registered players')).toHaveTextContent('TomOut in 3rd');
 });
 
 test('shows the buy-in figures of a finished tournament', async () => {

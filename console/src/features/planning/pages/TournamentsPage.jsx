@@ -1,11 +1,11 @@
 import { isInProgress } from '@feltnight/domain';
 import { combineQueries, usePagedQuery, useQuery } from '@feltnight/state';
-import { Button, SegmentedControl, Stack } from '@mantine/core';
+import { SegmentedControl, Stack } from '@mantine/core';
 import { mdiCalendarPlus, mdiCalendarRemove, mdiFlagCheckered } from '@mdi/js';
 import { useSearchParams } from 'react-router';
 import {
   EmptyState,
-  ErrorBanner,
+  LoadMoreButton,
   PageHeader,
   Panel,
   QueryState,
@@ -90,17 +90,7 @@ function PastTournaments({ clubId, leagues, view: { queryName, ...emptyState } }
         <Panel py={6}>
           <TournamentList tournaments={tournaments} leagues={leagues} />
         </Panel>
-        <ErrorBanner error={query.loadMoreError} />
-        {query.hasMore && (
-          <Button
-            variant="default"
-            mx="auto"
-            loading={query.isLoadingMore}
-            onClick={query.loadMoreError ? query.retry : query.loadMore}
-          >
-            {query.loadMoreError ? 'Retry' : 'Show older'}
-          </Button>
-        )}
+        <LoadMoreButton query={query}>Show older</LoadMoreButton>
       </>
     );
   }

@@ -1,21 +1,21 @@
-import { sortByDisplayName } from '@feltnight/domain';
-import { combineQueries, useIsOnline, useQuery } from '@feltnight/state';
+import { useIsOnline } from '@feltnight/state';
 import { Button, Group, Loader, Select, Stack } from '@mantine/core';
 import { mdiAccountPlus, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { ErrorBanner, Icon, showSuccess } from '../../../components/index.js';
+import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
 import { NewGuestModal } from './NewGuestModal.jsx';
 
-function buildOptionGroups([memberships, guests], registeredPlayers) {
+const MAX_OPTION_COUNT = 50;
+
+function buildOptionGroups(clubPlayers, registeredPlayers) {
   const registeredIds = new Set(registeredPlayers.map(({ playerId }) => playerId));
-  const buildOptions = (players, idField) =>
-    sortByDisplayName(players)
-      .map((player) => ({ value: player[idField], label: player.displayName }))
-      .filter(({ value }) => !registeredIds.has(value));
+  const candidates = clubPlayers.filter(({ playerId }) => !registeredIds.has(playerId));
+  const buildOption = ({ playerId, displayName }) => ({ value: playerId, label: displayName });
   return [
-    { group: 'Members', items: buildOptions(memberships, 'userId') },
-    { group: 'Guests', items: buildOptions(guests, 'id') },
+    { group: 'Members', items: candidates.filter(({ userId }) => userId).map(buildOption) },
+    { group: 'Guests', items: candidates.filter(({ userId }) => !userId).map(buildOption) },
   ];
 }
 
@@ -23,10 +23,7 @@ function buildOptionGroups([memberships, guests], registeredPlayers) {
 export function AddPlayerControls({ tournament, registeredPlayers }) {
   const { id: tournamentId, clubId } = tournament;
   const isOnline = useIsOnline();
-  const playersQuery = combineQueries(
-    useQuery('activeMemberships', { clubId }),
-    useQuery('guests', { clubId }),
-  );
+  const playersQuery = useClubPlayers(clubId);
   const request = useClubOperation('registerPlayer');
   const [searchText, setSearchText] = useState('');
   const [isGuestModalOpen, setIsGuestModalOpen] = useState(false);
@@ -46,12 +43,13 @@ export function AddPlayerControls({ tournament, registeredPlayers }) {
           aria-label="Register a member or guest"
           placeholder="Register a member or guest"
           nothingFoundMessage="Nobody left to register by that name"
-          flex="1 1 240px"
+          flex="999 1 240px"
           searchable
+          limit={MAX_OPTION_COUNT}
           disabled={!isOnline}
           readOnly={request.isPending}
           leftSection={isBusy ? <Loader size="xs" color="gray" /> : <Icon path={mdiMagnify} />}
-          data={buildOptionGroups(playersQuery.data ?? [[], []], registeredPlayers)}
+          data={buildOptionGroups(playersQuery.data ?? [], registeredPlayers)}
           value={null}
           searchValue={searchText}
           onSearchChange={setSearchText}
@@ -59,6 +57,7 @@ export function AddPlayerControls({ tournament, registeredPlayers }) {
         />
         <Button
           variant="default"
+          flex="1 0 auto"
           leftSection={<Icon path={mdiAccountPlus} />}
           disabled={!isOnline}
           onClick={() => setIsGuestModalOpen(true)}

@@ -11,11 +11,6 @@ import { Badge, Banner, Panel, QueryState } from '../../../components/index.js';
 import { AddPlayerControls } from './AddPlayerControls.jsx';
 import { RosterList } from './RosterList.jsx';
 
-const EMPTY_MESSAGES = {
-  draft: 'Registration opens when you publish this tournament.',
-  scheduled: 'Nobody has registered yet. Members register with one tap in the app.',
-};
-
 function ScheduledRoster({ tournament, players }) {
   const { capacity, waitingList } = tournament;
   return (
@@ -48,7 +43,9 @@ function PlayerList({ tournament, players }) {
   if (players.length > 0) return <RosterList tournament={tournament} players={players} />;
   return (
     <Text c="dimmed" ta="center" py="lg">
-      {EMPTY_MESSAGES[tournament.state] ?? 'Nobody registered.'}
+      {tournament.state === 'scheduled'
+        ? 'Nobody has registered yet. Members register with one tap in the app.'
+        : 'Nobody registered.'}
     </Text>
   );
 }

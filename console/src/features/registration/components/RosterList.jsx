@@ -1,9 +1,10 @@
-import { formatDate, formatOrdinal } from '@feltnight/domain';
+import { formatDate, formatOrdinal, formatShortSeat, isInProgress } from '@feltnight/domain';
 import { useIsOnline } from '@feltnight/state';
-import { ActionIcon, Group, SimpleGrid } from '@mantine/core';
+import { Loader } from '@mantine/core';
 import { mdiClose } from '@mdi/js';
 import { Icon, PlayerLabel, requestConfirmation, showOutcome } from '../../../components/index.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
+import classes from './RosterList.module.css';
 
 function describeWithdrawal({ title, waitingList }, isWaiting) {
   if (isWaiting) return `They lose their place on the waiting list for ${title}.`;
@@ -28,20 +29,26 @@ function WithdrawButton({ tournament, player: { playerId, displayName }, isWaiti
   }
 
   return (
-    <ActionIcon
-      variant="subtle"
+    <button
+      type="button"
+      className={`plain-button ${classes.withdrawButton}`}
       aria-label={`Withdraw ${displayName}`}
       title="Withdraw"
       disabled={!isOnline}
-      loading={request.isPending}
       onClick={withdrawPlayer}
     >
-      <Icon path={mdiClose} />
-    </ActionIcon>
+      {request.isPending ? <Loader size="xs" color="gray" /> : <Icon path={mdiClose} />}
+    </button>
   );
 }
 
-function describeRegistration({ userId, createdAt }) {
+function describeRegistration(tournament, registration) {
+  const { status, finishPosition, userId, createdAt } = registration;
+  if (isInProgress(tournament) && status !== 'registered') {
+    return status === 'playing'
+      ? formatShortSeat(registration)
+      : `Out in ${formatOrdinal(finishPosition)}`;
+  }
   const date = formatDate(createdAt, 'dayMonth');
   return userId ? `Registered ${date}` : `Guest · ${date}`;
 }
@@ -49,36 +56,26 @@ function describeRegistration({ userId, createdAt }) {
 /** `players` are registrations, or the entries of the waiting list when `isWaiting` is set. */
 export function RosterList({ tournament, players, isWaiting }) {
   return (
-    <SimpleGrid
-      role="list"
+    <ul
       aria-label={isWaiting ? 'Waiting list' : 'Registered players'}
-      minColWidth={204}
-      spacing="xs"
+      className={`plain-list ${classes.list}`}
     >
       {players.map((player, index) => (
-        <Group
-          key={player.playerId}
-          role="listitem"
-          wrap="nowrap"
-          gap={0}
-          mih={54}
-          pl="xs"
-          pr={4}
-          bdrs="md"
-          bd="1px solid var(--color-border)"
-        >
+        <li key={player.playerId} className={classes.item}>
           <PlayerLabel
             flex={1}
             displayName={player.displayName}
             detail={
-              isWaiting ? `${formatOrdinal(index + 1)} in line` : describeRegistration(player)
+              isWaiting
+                ? `${formatOrdinal(index + 1)} in line`
+                : describeRegistration(tournament, player)
             }
           />
           {tournament.state === 'scheduled' && (
             <WithdrawButton tournament={tournament} player={player} isWaiting={isWaiting} />
           )}
-        </Group>
+        </li>
       ))}
-    </SimpleGrid>
+    </ul>
   );
 }

@@ -16,7 +16,6 @@ import {
 import { getColor } from '../../../theme/theme.js';
 import { useResultCommand } from '../useResultCommand.js';
 import { CorrectionRow } from './CorrectionRow.jsx';
-import classes from './CorrectionRow.module.css';
 
 function buildFormValues({ leagueId, results }, leagues) {
   return {
@@ -87,7 +86,7 @@ export function CorrectionForm({ tournament, leagues, onClose }) {
           mb="md"
           data={listLeagueOptions(leagues, 'No league')}
         />
-        <ol aria-label="Finishing order" className={classes.list}>
+        <ol aria-label="Finishing order" className="plain-list">
           {fields.map((player, index) => (
             <CorrectionRow
               key={player.id}

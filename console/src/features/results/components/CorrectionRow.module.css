@@ -1,9 +1,3 @@
-.list {
-  margin: 0;
-  padding: 0;
-  list-style: none;
-}
-
 .row {
   display: flex;
   flex-wrap: wrap;

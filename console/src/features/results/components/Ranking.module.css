@@ -1,18 +1,3 @@
-.table {
-  table-layout: fixed;
-}
-
-.playerButton {
-  display: block;
-  width: 100%;
-  min-height: 44px;
-  border-radius: var(--mantine-radius-sm);
-}
-
-.playerButton:hover p {
-  text-decoration: underline;
-}
-
 .rank {
   display: inline-grid;
   flex: none;

@@ -1,45 +1,33 @@
 import { formatPoints } from '@feltnight/domain';
-import { Table } from '@mantine/core';
 import { PlayerLabel } from '../../../components/index.js';
 import { Rank } from './Rank.jsx';
-import classes from './Ranking.module.css';
+import classes from './RankingTable.module.css';
 
 export function ResultsTable({ results }) {
   return (
-    <Table
-      aria-label="Results"
-      className={classes.table}
-      verticalSpacing="xs"
-      horizontalSpacing={4}
-    >
-      <Table.Thead>
-        <Table.Tr>
-          <Table.Th w={60}>Finish</Table.Th>
-          <Table.Th>Player</Table.Th>
-          <Table.Th w={70} ta="right">
-            Buy-ins
-          </Table.Th>
-          <Table.Th w={{ base: 64, sm: 100 }} ta="right">
-            Points
-          </Table.Th>
-        </Table.Tr>
-      </Table.Thead>
-      <Table.Tbody>
+    <table aria-label="Results" className={classes.table}>
+      <thead>
+        <tr>
+          <th className={classes.rankHeader}>Finish</th>
+          <th>Player</th>
+          <th className={classes.count}>Buy-ins</th>
+          <th className={classes.points}>Points</th>
+        </tr>
+      </thead>
+      <tbody>
         {results.map(({ playerId, displayName, finishPosition, buyIns, points }) => (
-          <Table.Tr key={playerId}>
-            <Table.Td>
+          <tr key={playerId}>
+            <td>
               <Rank rank={finishPosition} />
-            </Table.Td>
-            <Table.Td>
+            </td>
+            <td>
               <PlayerLabel displayName={displayName} />
-            </Table.Td>
-            <Table.Td ta="right">{buyIns}</Table.Td>
-            <Table.Td ta="right" fz="md" fw={700}>
-              {formatPoints(points)}
-            </Table.Td>
-          </Table.Tr>
+            </td>
+            <td className={classes.count}>{buyIns}</td>
+            <td className={classes.points}>{formatPoints(points)}</td>
+          </tr>
         ))}
-      </Table.Tbody>
-    </Table>
+      </tbody>
+    </table>
   );
 }

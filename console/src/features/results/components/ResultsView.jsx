@@ -17,6 +17,7 @@ import {
 } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { EventLog } from '../../control/components/EventLog.jsx';
+import { buildStandingsPath } from '../buildStandingsPath.js';
 import { useResultCommand } from '../useResultCommand.js';
 import { CorrectionForm } from './CorrectionForm.jsx';
 import { PodiumPanel } from './PodiumPanel.jsx';
@@ -94,7 +95,7 @@ export function ResultsView({ tournament, leagues }) {
   const isOnline = useIsOnline();
   const [isCorrecting, correction] = useDisclosure();
   const league = leagues.find(({ id }) => id === tournament.leagueId);
-  const standingsPath = buildClubPath(clubId, 'standings') + (league ? `?league=${league.id}` : '');
+  const standingsPath = buildStandingsPath(clubId, league?.id);
   return (
     <>
       <PageHeader

@@ -6,13 +6,12 @@ import {
   formatOrdinal,
   formatPoints,
 } from '@feltnight/domain';
-import { Box, Button, Group, Table, Text, UnstyledButton } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { mdiArrowDownBold, mdiArrowUpBold } from '@mdi/js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Icon, PlayerLabel } from '../../../components/index.js';
-import { getColor } from '../../../theme/theme.js';
 import { Rank } from './Rank.jsx';
-import classes from './Ranking.module.css';
+import classes from './RankingTable.module.css';
 
 const PAGE_SIZE = 100;
 
@@ -22,22 +21,20 @@ const RECORD_COLUMNS = [
   { label: 'Best', formatCell: (row) => formatOrdinal(row.bestFinish) },
 ];
 const DROPPED_COLUMN = { label: 'Dropped', formatCell: (row) => row.droppedCount || '–' };
+const RECORD_CELL_CLASS = `${classes.count} ${classes.record}`;
 
 function RankChange({ rankChange }) {
   if (rankChange === 0) return null;
   return (
-    <Group
+    <span
       role="img"
       aria-label={describeRankChange(rankChange)}
-      gap={0}
-      wrap="nowrap"
-      c={getColor(rankChange > 0 ? 'success' : 'textSecondary')}
+      className={classes.rankChange}
+      data-up={rankChange > 0 || undefined}
     >
       <Icon path={rankChange > 0 ? mdiArrowUpBold : mdiArrowDownBold} size={13} />
-      <Text size="xs" fw={700}>
-        {Math.abs(rankChange)}
-      </Text>
-    </Group>
+      {Math.abs(rankChange)}
+    </span>
   );
 }
 
@@ -45,18 +42,18 @@ function PlayerCell({ row, onSelect }) {
   const label = (
     <PlayerLabel
       displayName={row.displayName}
-      detail={
-        <Box hiddenFrom="sm" style={{ whiteSpace: 'normal' }}>
-          {describePlayerRecord(row)}
-        </Box>
-      }
+      detail={<div className={classes.recordLine}>{describePlayerRecord(row)}</div>}
     />
   );
   if (!onSelect) return label;
   return (
-    <UnstyledButton className={classes.playerButton} onClick={() => onSelect(row.playerId)}>
+    <button
+      type="button"
+      className={`plain-button ${classes.playerButton}`}
+      onClick={() => onSelect(row.playerId)}
+    >
       {label}
-    </UnstyledButton>
+    </button>
   );
 }
 
@@ -64,56 +61,47 @@ function PlayerCell({ row, onSelect }) {
  * `rows` come from `calculateStandings` or a standings document. `onSelect(playerId)`, when
  * given, makes each name a button.
  */
-export function StandingsTable({ rows, onSelect }) {
+export const StandingsTable = memo(function StandingsTable({ rows, onSelect }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasDroppedResults = rows.some(({ droppedCount }) => droppedCount > 0);
   const columns = hasDroppedResults ? [...RECORD_COLUMNS, DROPPED_COLUMN] : RECORD_COLUMNS;
   return (
     <>
-      <Table
-        aria-label="Standings"
-        className={classes.table}
-        verticalSpacing={6}
-        horizontalSpacing={4}
-      >
-        <Table.Thead>
-          <Table.Tr>
-            <Table.Th w={72}>Rank</Table.Th>
-            <Table.Th>Player</Table.Th>
+      <table aria-label="Standings" className={classes.table}>
+        <thead>
+          <tr>
+            <th className={classes.rankHeader}>Rank</th>
+            <th>Player</th>
             {columns.map(({ label }) => (
-              <Table.Th key={label} w={84} ta="right" visibleFrom="sm">
+              <th key={label} className={RECORD_CELL_CLASS}>
                 {label}
-              </Table.Th>
+              </th>
             ))}
-            <Table.Th w={{ base: 68, sm: 92 }} ta="right">
-              Points
-            </Table.Th>
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
+            <th className={classes.points}>Points</th>
+          </tr>
+        </thead>
+        <tbody>
           {rows.slice(0, visibleCount).map((row) => (
-            <Table.Tr key={row.playerId}>
-              <Table.Td>
-                <Group gap={4} wrap="nowrap">
+            <tr key={row.playerId}>
+              <td>
+                <div className={classes.rankCell}>
                   <Rank rank={row.rank} />
                   <RankChange rankChange={calculateRankChange(row)} />
-                </Group>
-              </Table.Td>
-              <Table.Td>
+                </div>
+              </td>
+              <td>
                 <PlayerCell row={row} onSelect={onSelect} />
-              </Table.Td>
+              </td>
               {columns.map(({ label, formatCell }) => (
-                <Table.Td key={label} ta="right" visibleFrom="sm">
+                <td key={label} className={RECORD_CELL_CLASS}>
                   {formatCell(row)}
-                </Table.Td>
+                </td>
               ))}
-              <Table.Td ta="right" fz="md" fw={700}>
-                {formatPoints(row.points)}
-              </Table.Td>
-            </Table.Tr>
+              <td className={classes.points}>{formatPoints(row.points)}</td>
+            </tr>
           ))}
-        </Table.Tbody>
-      </Table>
+        </tbody>
+      </table>
       {rows.length > visibleCount && (
         <Button
           variant="default"
@@ -126,4 +114,4 @@ export function StandingsTable({ rows, onSelect }) {
       )}
     </>
   );
-}
+});

@@ -1,26 +1,15 @@
-import { formatPoints } from '@feltnight/domain';
-import { Group, Stack, Text } from '@mantine/core';
-import { Panel, PlayerLabel } from '../../../components/index.js';
-import { Rank } from './Rank.jsx';
+import { Panel } from '../../../components/index.js';
+import { RankedList } from './RankedList.jsx';
 
 const LISTED_RESULT_COUNT = 5;
 
 export function TopFinishersPanel({ results }) {
+  const entries = results
+    .slice(0, LISTED_RESULT_COUNT)
+    .map((result) => ({ ...result, rank: result.finishPosition }));
   return (
     <Panel title="Top finishers">
-      <Stack component="ol" gap="sm" m={0} p={0}>
-        {results
-          .slice(0, LISTED_RESULT_COUNT)
-          .map(({ playerId, displayName, finishPosition, points }) => (
-            <Group key={playerId} component="li" gap="sm" wrap="nowrap">
-              <Rank rank={finishPosition} />
-              <PlayerLabel displayName={displayName} flex={1} />
-              <Text fw={700} flex="none" className="tabular">
-                {formatPoints(points)} pts
-              </Text>
-            </Group>
-          ))}
-      </Stack>
+      <RankedList entries={entries} />
     </Panel>
   );
 }

@@ -34,8 +34,14 @@ export function StandingsPage() {
   const [searchParams, setSearchParams] = useSearchParams();
   const leaguesQuery = useQuery('leagues', { clubId });
   const leagues = leaguesQuery.data;
-  const league = leagues?.find(({ id }) => id === searchParams.get('league')) ?? null;
-  const standingsQuery = useQuery('standings', leagues && { clubId, leagueId: league?.id ?? null });
+  const requestedLeagueId = searchParams.get('league');
+  const league = leagues?.find(({ id }) => id === requestedLeagueId) ?? null;
+  // The all-time table loads at once. A league's waits until the league is known to exist.
+  const isTableKnown = !requestedLeagueId || leagues !== undefined;
+  const standingsQuery = useQuery(
+    'standings',
+    isTableKnown ? { clubId, leagueId: league?.id ?? null } : null,
+  );
 
   function selectLeague({ target: { value } }) {
     setSearchParams(value ? { league: value } : {}, { replace: true });

@@ -1,0 +1,21 @@
+import { formatPoints } from '@feltnight/domain';
+import { Group, Stack, Text } from '@mantine/core';
+import { PlayerLabel } from '../../../components/index.js';
+import { Rank } from './Rank.jsx';
+
+/** A short ranking. `entries` are sorted `{ playerId, displayName, rank, points }`. */
+export function RankedList({ entries, ...props }) {
+  return (
+    <Stack component="ol" gap="sm" m={0} p={0} {...props}>
+      {entries.map(({ playerId, displayName, rank, points }) => (
+        <Group key={playerId} component="li" gap="sm" wrap="nowrap">
+          <Rank rank={rank} />
+          <PlayerLabel displayName={displayName} flex={1} />
+          <Text fw={700} flex="none" className="tabular">
+            {formatPoints(points)} pts
+          </Text>
+        </Group>
+      ))}
+    </Stack>
+  );
+}

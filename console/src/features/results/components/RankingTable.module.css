@@ -1,0 +1,86 @@
+/* These tables hold hundreds of rows, so their cells are plain elements. */
+.table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: var(--mantine-font-size-sm);
+  font-variant-numeric: tabular-nums;
+  table-layout: fixed;
+}
+
+:where(.table) :is(th, td) {
+  padding: 6px 4px;
+  text-align: left;
+}
+
+.table td {
+  height: 56px;
+  border-top: 1px solid var(--color-border);
+}
+
+.rankHeader {
+  width: 72px;
+}
+
+.count {
+  width: 84px;
+  text-align: right;
+}
+
+.points {
+  width: 92px;
+  text-align: right;
+}
+
+td.points {
+  font-size: var(--mantine-font-size-md);
+  font-weight: 700;
+}
+
+.rankCell,
+.rankChange {
+  display: flex;
+  align-items: center;
+}
+
+.rankChange {
+  margin-left: 4px;
+  color: var(--color-text-secondary);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 700;
+}
+
+.rankChange[data-up] {
+  color: var(--color-success);
+}
+
+.playerButton {
+  display: block;
+  width: 100%;
+  min-height: 44px;
+  border-radius: var(--mantine-radius-sm);
+}
+
+.playerButton:hover {
+  color: var(--color-accent);
+}
+
+.recordLine {
+  display: none;
+  white-space: normal;
+}
+
+/* On a phone, a line under the name replaces the record's columns. */
+@media (max-width: 47.99em) {
+  .record {
+    display: none;
+  }
+
+  .recordLine {
+    display: block;
+  }
+
+  .count,
+  .points {
+    width: 68px;
+  }
+}
