@@ -8,9 +8,10 @@ import { Text } from './Text.js';
 
 /**
  * A panel at the bottom edge, for menus and pickers. iOS drops a modal that opens while another
- * closes, so never follow it with a Dialog: use SheetConfirmation inside it.
+ * closes, so never follow it with a Dialog: use SheetConfirmation inside it. `children`
+ * scroll, unless `hasOwnList` says that they are a virtualized list.
  */
-export function BottomSheet({ title, onClose, children }) {
+export function BottomSheet({ title, onClose, hasOwnList, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -24,7 +25,11 @@ export function BottomSheet({ title, onClose, children }) {
           </Fill>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        {hasOwnList ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        )}
       </View>
     </Overlay>
   );

@@ -1,13 +1,11 @@
 import { describeError } from '@feltnight/domain';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Stack } from './Layout.js';
 import { TableIllustration } from './TableIllustration.js';
 import { Text } from './Text.js';
 
-// In a shorter window, the full-size picture pushes the actions out of view.
-const MIN_FULL_SIZE_HEIGHT = 700;
 const ERROR_APPEARANCES = {
   offline: { icon: 'wifi-off', title: 'No connection' },
   timeout: { icon: 'timer-sand', title: 'No answer yet' },
@@ -17,10 +15,9 @@ const DEFAULT_ERROR_APPEARANCE = { icon: 'alert-circle', title: "That didn't loa
 
 /** A picture, a title, one sentence, and the next actions as `children`. */
 export function EmptyState({ icon, title, message, children }) {
-  const { height, fontScale } = useWindowDimensions();
   return (
     <Stack gap="sm" style={styles.container}>
-      <TableIllustration icon={icon} isCompact={height / fontScale < MIN_FULL_SIZE_HEIGHT} />
+      <TableIllustration icon={icon} />
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
@@ -48,8 +45,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
   title: { marginTop: spacing.lg },
   actions: { alignSelf: 'stretch', marginTop: spacing.lg },

@@ -1,4 +1,10 @@
-import { formatBlinds, formatDate, formatNumber, getLevelNumber } from '@feltnight/domain';
+import {
+  formatBlinds,
+  formatCount,
+  formatDate,
+  formatNumber,
+  getLevelNumber,
+} from '@feltnight/domain';
 import { View } from 'react-native';
 import { createStyles, radii, spacing } from '../theme/index.js';
 import { useIsNarrow } from '../utils/useIsNarrow.js';
@@ -7,11 +13,27 @@ import { Icon } from './Icon.js';
 import { Fill, Row } from './Layout.js';
 import { Text } from './Text.js';
 
-function LevelRow({ level, levelNumber, timeText, isCurrent, isPast, isNarrow }) {
+function describeLevel(level, levelNumber, startTime) {
+  const parts = [
+    level.isBreak ? 'Break' : `Level ${levelNumber}, blinds ${formatBlinds(level)}`,
+    level.ante > 0 && `ante ${formatNumber(level.ante)}`,
+    formatCount(level.durationMin, 'minute'),
+    startTime && `starts at ${formatDate(startTime, 'time')}`,
+    level.note,
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+function LevelRow({ level, levelNumber, startTime, timeText, isCurrent, isPast, isNarrow }) {
   const styles = useStyles();
   const blindsColor = isPast ? 'textSecondary' : 'text';
   return (
-    <Row gap="sm" accessible style={[styles.row, isCurrent && styles.current]}>
+    <Row
+      gap="sm"
+      accessible
+      aria-label={describeLevel(level, levelNumber, startTime)}
+      style={[styles.row, isCurrent && styles.current]}
+    >
       <View style={isNarrow ? styles.narrowNumber : styles.number}>
         {level.isBreak ? (
           <Icon name="coffee" size={16} color="accent" />
@@ -75,6 +97,7 @@ export function LevelTable({ levels, startTimes, currentIndex = -1 }) {
           key={index}
           level={level}
           levelNumber={getLevelNumber(levels, index)}
+          startTime={startTimes?.[index]}
           timeText={formatTime(level, index)}
           isCurrent={index === currentIndex}
           isPast={index < currentIndex}

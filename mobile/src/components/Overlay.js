@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/index.js';
 
-/** A modal layer over a scrim. A tap on the scrim and Android's back button call `onClose`. */
+/** A modal layer over a scrim. A tap on it, Android's Back and VoiceOver's escape close it. */
 export function Overlay({ onClose, style, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -18,7 +18,11 @@ export function Overlay({ onClose, style, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }, style]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, { paddingTop: top }, style]}
+      >
         <Pressable
           aria-hidden
           focusable={false}

@@ -4,6 +4,11 @@ import { Icon } from './Icon.js';
 import { ListRow } from './ListRow.js';
 import { SegmentedControl } from './SegmentedControl.js';
 
+function RadioIcon({ isChecked }) {
+  if (isChecked) return <Icon name="check-circle" size={24} color="accent" />;
+  return <Icon name="circle-outline" size={24} color="textSecondary" />;
+}
+
 /**
  * Two segments: `allLabel`, whose value is null, and one of `options`, which a sheet lists when
  * there are several. `options` are `{ value, label, description }`. While `value` is null, the
@@ -20,11 +25,10 @@ export function ScopePicker({ title, allLabel, options, suggestedOption, value, 
   };
 
   function handleSegmentChange(segmentValue) {
-    if (segmentValue !== null && hasChoice && (value !== null || !shownOption)) {
-      setIsSheetVisible(true);
-    } else {
-      onChange(segmentValue);
-    }
+    const isAllSegment = segmentValue === null;
+    const isSuggestion = value === null && Boolean(suggestedOption);
+    if (isAllSegment || isSuggestion || !hasChoice) onChange(segmentValue);
+    else setIsSheetVisible(true);
   }
 
   function selectOption(option) {
@@ -48,7 +52,7 @@ export function ScopePicker({ title, allLabel, options, suggestedOption, value, 
               aria-checked={option.value === value}
               title={option.label}
               subtitle={option.description}
-              trailing={option.value === value && <Icon name="check-circle" color="accent" />}
+              trailing={<RadioIcon isChecked={option.value === value} />}
               onPress={() => selectOption(option)}
             />
           ))}

@@ -53,6 +53,11 @@ export function ScreenContent({ hasBottomBar, contentStyle, ...props }) {
   );
 }
 
+/** Controls pinned between the header and the body. */
+export function ScreenToolbar({ children }) {
+  return <View style={useStyles().toolbar}>{children}</View>;
+}
+
 /** A bar pinned below the body. Set `hasBottomBar` when a tab bar lies below it. */
 export function ScreenFooter({ hasBottomBar, children }) {
   const styles = useStyles();
@@ -90,6 +95,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   offlineBar: { justifyContent: 'center', padding: 6, backgroundColor: colors.warningTint },
   header: { minHeight: 68, paddingHorizontal: sizes.gutter, paddingVertical: spacing.md },
+  toolbar: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.gutter },
   footer: {
     gap: spacing.sm,

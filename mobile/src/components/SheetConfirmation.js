@@ -1,7 +1,6 @@
-import { describeError } from '@feltnight/domain';
 import { useRequest } from '@feltnight/state';
-import { Banner } from './Banner.js';
 import { Button } from './Button.js';
+import { ErrorBanner } from './ErrorBanner.js';
 import { Stack } from './Layout.js';
 import { Text } from './Text.js';
 
@@ -23,7 +22,7 @@ export function SheetConfirmation({
   return (
     <Stack>
       <Text color="textSecondary">{message}</Text>
-      {request.error && <Banner message={describeError(request.error)} />}
+      <ErrorBanner error={request.error} />
       <Stack gap="sm">
         <Button
           variant="danger"

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, radii, spacing } from '../theme/index.js';
+import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible.js';
 import { Icon } from './Icon.js';
 import { Logo } from './Logo.js';
 import { TableSurface } from './TableSurface.js';
@@ -7,6 +8,8 @@ import { Text } from './Text.js';
 
 const HEIGHT = 164;
 const COMPACT_SCALE = 0.62;
+// In a shorter window, the full-size picture pushes the actions out of view.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 function PlayingCard({ icon, color, hasRank, style }) {
   const styles = useStyles();
@@ -23,8 +26,10 @@ function PlayingCard({ icon, color, hasRank, style }) {
 }
 
 /** Two cards on a table. The front card shows `icon`, or the ace of hearts without one. */
-export function TableIllustration({ icon, isCompact }) {
+export function TableIllustration({ icon }) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
     <View aria-hidden style={[styles.frame, isCompact && styles.compact]}>
       <View style={styles.table}>
@@ -42,7 +47,20 @@ export function TableIllustration({ icon, isCompact }) {
   );
 }
 
+/** A TableIllustration above a form. It is hidden while the keyboard needs the space. */
+export function FormIllustration({ icon }) {
+  const styles = useStyles();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible) return null;
+  return (
+    <View style={styles.formHeader}>
+      <TableIllustration icon={icon} />
+    </View>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
+  formHeader: { alignItems: 'center', paddingVertical: spacing.xl },
   frame: { width: 264, height: HEIGHT },
   compact: {
     marginVertical: (-HEIGHT * (1 - COMPACT_SCALE)) / 2,

@@ -5,7 +5,7 @@ import { Keyboard, Platform } from 'react-native';
 const EVENT_PREFIX = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
 
 export function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(`${EVENT_PREFIX}Show`, () => setIsVisible(true)),

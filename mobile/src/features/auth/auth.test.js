@@ -1,16 +1,10 @@
 import { createOfflineError, RefusalError } from '@feltnight/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../testing/pressButton.js';
 import { renderApp } from '../../../testing/renderApp.js';
 
 async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 async function submitSignIn(signIn) {

@@ -1,15 +1,9 @@
 import { RefusalError } from '@feltnight/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../testing/pressButton.js';
 import { renderApp, USER } from '../../../testing/renderApp.js';
 
 const createSessionApi = () => ({ signOut: jest.fn(), removePushToken: jest.fn() });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
 
 async function confirmSignOut() {
   await pressButton('Sign out');

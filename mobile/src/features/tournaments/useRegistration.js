@@ -30,12 +30,12 @@ function useRegistrationRequests(tournament, registrations) {
   const clockOffsetMs = useSelector(selectClockOffsetMs);
   const input = { clubId: tournament.clubId, tournamentId: tournament.id };
   return {
-    async register() {
+    async registerUser() {
       await api.registerForTournament({ tournament, registrations, displayName, clockOffsetMs });
       AccessibilityInfo.announceForAccessibility(`You're in for ${tournament.title}`);
       return { status: 'registered' };
     },
-    async unregister() {
+    async withdrawUser() {
       await api.withdrawFromTournament({ tournament });
       return { status: 'open' };
     },
@@ -93,8 +93,8 @@ export function useRegistration(tournament, registrations = []) {
     isDisabled: !isOnline,
     error: isConnectionError(request.error) ? result?.error : null,
     retry: () => sendRequest(result.requestName),
-    register: () => sendRequest('register'),
-    unregister: () => confirmRequest('unregister', buildUnregisterPrompt(tournament, nowMs)),
+    registerUser: () => sendRequest('registerUser'),
+    withdrawUser: () => confirmRequest('withdrawUser', buildUnregisterPrompt(tournament, nowMs)),
     leaveWaitingList: () =>
       confirmRequest('leaveWaitingList', buildLeaveWaitingListPrompt(tournament)),
   };

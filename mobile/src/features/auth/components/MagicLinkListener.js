@@ -1,5 +1,4 @@
 import {
-  describeError,
   describePasswordOffer,
   isConnectionError,
   MAGIC_LINK_LIFETIME_MIN,
@@ -10,10 +9,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import {
   AlertText,
-  Banner,
   Button,
   Card,
   Dialog,
+  ErrorBanner,
   Row,
   useToast,
 } from '../../../components/index.js';
@@ -30,7 +29,7 @@ function FailureDialog({ error, onRetry, onClose }) {
       message={`A link works once, for ${MAGIC_LINK_LIFETIME_MIN} minutes.`}
       onClose={onClose}
     >
-      <Banner message={describeError(error)} />
+      <ErrorBanner error={error} />
       {isConnectionError(error) && <Button label="Retry" icon="refresh" onPress={onRetry} />}
       <Button label="Close" variant="secondary" onPress={onClose} />
     </Dialog>

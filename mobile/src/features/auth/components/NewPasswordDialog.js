@@ -1,8 +1,8 @@
-import { describeError, setPasswordSchema } from '@feltnight/domain';
+import { setPasswordSchema } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { Banner, Button, Dialog, useToast } from '../../../components/index.js';
+import { Button, Dialog, ErrorBanner, useToast } from '../../../components/index.js';
 import { PasswordField } from './AccountFields.js';
 
 export function NewPasswordDialog({ message, onClose }) {
@@ -20,7 +20,7 @@ export function NewPasswordDialog({ message, onClose }) {
   return (
     <Dialog icon="lock-reset" title="Choose a new password" message={message} onClose={onClose}>
       <PasswordField control={control} label="New password" isNew onSubmitEditing={submitForm} />
-      {request.error && <Banner message={describeError(request.error)} />}
+      <ErrorBanner error={request.error} />
       <Button label="Save password" isLoading={request.isPending} onPress={submitForm} />
       <Button label="Not now" variant="secondary" onPress={onClose} />
     </Dialog>

@@ -1,12 +1,12 @@
-import { describeError, profileNameSchema } from '@feltnight/domain';
+import { profileNameSchema } from '@feltnight/domain';
 import { useApi, useProfile, useRequest, useSignOut } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
-  Banner,
   Button,
   Card,
+  ErrorBanner,
   ErrorState,
   Screen,
   ScreenContent,
@@ -40,7 +40,7 @@ export function ChooseNameScreen() {
           </Text>
           <Text color="textSecondary">Your clubs see this name in seating, results and chat.</Text>
           <NameField control={control} enterKeyHint="done" onSubmitEditing={submitForm} />
-          {request.error && <Banner message={describeError(request.error)} />}
+          <ErrorBanner error={request.error} />
           <Button label="Continue" isLoading={request.isPending} onPress={submitForm} />
           <SignOutButton />
         </Stack>

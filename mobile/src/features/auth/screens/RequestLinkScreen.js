@@ -1,5 +1,4 @@
 import {
-  describeError,
   describeSentMagicLink,
   MAGIC_LINK_REQUEST_TEXTS,
   sendMagicLinkSchema,
@@ -8,10 +7,11 @@ import { useMagicLinkRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import {
-  Banner,
   Button,
   Card,
   EmptyState,
+  ErrorBanner,
+  FormIllustration,
   Screen,
   ScreenContent,
   ScreenHeader,
@@ -33,7 +33,6 @@ export function RequestLinkScreen({ route }) {
     const { isSuccess } = await request.execute(fields);
     if (isSuccess && request.sentEmail) showToast('We sent another link.');
   });
-  const errorBanner = request.error && <Banner message={describeError(request.error)} />;
 
   return (
     <Screen isOffline={request.error?.code === 'offline'}>
@@ -45,7 +44,7 @@ export function RequestLinkScreen({ route }) {
             title="Check your inbox"
             message={describeSentMagicLink(request.sentEmail)}
           >
-            {errorBanner}
+            <ErrorBanner error={request.error} />
             <Button
               label="Send again"
               variant="secondary"
@@ -55,19 +54,22 @@ export function RequestLinkScreen({ route }) {
             <Button label="Use another address" variant="plain" onPress={request.clearSentEmail} />
           </EmptyState>
         ) : (
-          <Card>
-            <Stack>
-              <Text color="textSecondary">{MAGIC_LINK_REQUEST_TEXTS[purpose].message}</Text>
-              <EmailField
-                control={control}
-                autoFocus={!email}
-                enterKeyHint="send"
-                onSubmitEditing={submitForm}
-              />
-              {errorBanner}
-              <Button label="Send link" isLoading={request.isPending} onPress={submitForm} />
-            </Stack>
-          </Card>
+          <>
+            <FormIllustration icon="email-fast" />
+            <Card>
+              <Stack>
+                <Text color="textSecondary">{MAGIC_LINK_REQUEST_TEXTS[purpose].message}</Text>
+                <EmailField
+                  control={control}
+                  autoFocus={!email}
+                  enterKeyHint="send"
+                  onSubmitEditing={submitForm}
+                />
+                <ErrorBanner error={request.error} />
+                <Button label="Send link" isLoading={request.isPending} onPress={submitForm} />
+              </Stack>
+            </Card>
+          </>
         )}
       </ScreenContent>
     </Screen>

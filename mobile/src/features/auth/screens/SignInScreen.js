@@ -1,9 +1,9 @@
-import { createAccountSchema, describeError, signInSchema } from '@feltnight/domain';
+import { createAccountSchema, signInSchema } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Banner, Button, Card, SegmentedControl, Stack } from '../../../components/index.js';
+import { Button, Card, ErrorBanner, SegmentedControl, Stack } from '../../../components/index.js';
 import { EmailField, NameField, PasswordField } from '../components/AccountFields.js';
 import { AuthFrame } from '../components/AuthFrame.js';
 import { LegalLinks } from '../components/LegalLinks.js';
@@ -50,7 +50,7 @@ export function SignInScreen({ navigation }) {
           {isNewAccount && <NameField control={control} {...buildNextKeyProps('email')} />}
           <EmailField control={control} {...buildNextKeyProps('password')} />
           <PasswordField control={control} isNew={isNewAccount} onSubmitEditing={submitForm} />
-          {request.error && <Banner message={describeError(request.error)} />}
+          <ErrorBanner error={request.error} />
           <Button
             label={isNewAccount ? 'Create account' : 'Sign in'}
             isLoading={request.isPending}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import {
   BottomSheet,
-  Card,
   IconTile,
   ListRow,
   SheetConfirmation,
@@ -11,6 +10,7 @@ import {
   Text,
   useToast,
 } from '../../../components/index.js';
+import { createStyles, spacing } from '../../../theme/index.js';
 
 function listActions(api, message, userId) {
   const { id: messageId, clubId, displayName } = message;
@@ -51,6 +51,7 @@ function listActions(api, message, userId) {
 
 /** Lists the actions on `message`, then confirms the selected one. */
 export function MessageActionsSheet({ message, onClose }) {
+  const styles = useStyles();
   const api = useApi();
   const showToast = useToast();
   const userId = useUser()?.id;
@@ -65,11 +66,11 @@ export function MessageActionsSheet({ message, onClose }) {
   return (
     <BottomSheet title={selectedAction?.question ?? author} onClose={onClose}>
       <Stack>
-        <Card>
+        <View style={styles.quote}>
           <Text selectable numberOfLines={6}>
             {message.body}
           </Text>
-        </Card>
+        </View>
         {selectedAction ? (
           <SheetConfirmation
             message={selectedAction.explanation}
@@ -94,3 +95,12 @@ export function MessageActionsSheet({ message, onClose }) {
     </BottomSheet>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  quote: {
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.primary,
+  },
+}));

@@ -12,7 +12,12 @@ const SCROLL_BEHAVIOR = {
 };
 
 const getRowKey = ({ message }) => message.id;
-const getRowType = ({ isOwn }) => (isOwn ? 'own' : 'other');
+
+// A cell is recycled only within its type, so that it need not mount or unmount an author line.
+function getRowType({ isOwn, isFirstOfGroup }) {
+  if (isOwn) return 'own';
+  return isFirstOfGroup ? 'withAuthor' : 'withoutAuthor';
+}
 
 function ListHeader({ paging }) {
   const styles = useStyles();
@@ -83,6 +88,7 @@ const useStyles = createStyles((colors) => ({
   header: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingTop: spacing.xxl,
     paddingHorizontal: sizes.gutter,
   },
   endButton: { position: 'absolute', right: sizes.gutter, bottom: spacing.md },

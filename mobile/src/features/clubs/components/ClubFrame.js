@@ -1,7 +1,7 @@
-import { formatCount } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
 import { useState } from 'react';
 import { IconButton, Screen, ScreenHeader } from '../../../components/index.js';
+import { describeClub } from '../describeClub.js';
 import { useOwnMembership } from '../useOwnMembership.js';
 import { ClubMenuSheet } from './ClubMenuSheet.js';
 import { MembershipGate } from './MembershipGate.js';
@@ -18,7 +18,7 @@ export function ClubFrame({ clubId, children }) {
     <Screen>
       <ScreenHeader
         title={club?.name ?? membership?.clubName ?? 'Club'}
-        subtitle={club && `${club.town} · ${formatCount(club.memberCount, 'member')}`}
+        subtitle={club && describeClub(club)}
         trailing={
           isActive && (
             <IconButton

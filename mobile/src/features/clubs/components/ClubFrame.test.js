@@ -1,7 +1,8 @@
 import { RefusalError } from '@feltnight/domain';
 import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal } from 'react-native';
+import { pressButton } from '../../../../testing/pressButton.js';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 function renderClub({ ownMemberships = [buildMembership()], ...queries } = {}) {
@@ -10,10 +11,6 @@ function renderClub({ ownMemberships = [buildMembership()], ...queries } = {}) {
     queries: { ownMemberships, ...queries },
     api: { executeClubOperation: jest.fn(async () => null) },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function leaveClub() {

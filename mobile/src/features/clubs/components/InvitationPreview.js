@@ -9,10 +9,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import {
   Badge,
-  Banner,
   Button,
   ClubEmblem,
   EmptyState,
+  ErrorBanner,
   ErrorState,
   HeroCard,
   HeroTitle,
@@ -65,7 +65,7 @@ function ClubInvitation({ club, onJoin }) {
         </ListCard>
       </ScreenContent>
       <ScreenFooter>
-        {request.error && <Banner message={describeError(request.error)} />}
+        <ErrorBanner error={request.error} />
         <Button
           label={membership && !request.isPending ? 'Open club' : JOIN_LABELS[club.visibility]}
           isLoading={request.isPending}
@@ -87,7 +87,7 @@ function LookupError({ error, onRetry, onEnterCode }) {
       title="This invitation didn't work"
       message={describeError(error)}
     >
-      <Button label="Enter a code" icon="key" onPress={onEnterCode} />
+      <Button label="Enter a code" icon="key-variant" onPress={onEnterCode} />
     </EmptyState>
   );
 }

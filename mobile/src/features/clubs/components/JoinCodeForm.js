@@ -1,10 +1,10 @@
-import { describeError, JOIN_CODE_LENGTH, joinCodeFormSchema } from '@feltnight/domain';
+import { JOIN_CODE_LENGTH, joinCodeFormSchema } from '@feltnight/domain';
 import { useApi, useIsOnline, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import {
-  Banner,
   Button,
+  ErrorBanner,
   HeroCard,
   ScreenContent,
   ScreenFooter,
@@ -38,7 +38,7 @@ export function JoinCodeForm({ onJoin }) {
           </Text>
         </HeroCard>
         <JoinCodeField control={control} onChange={request.clearError} onSubmit={submitForm} />
-        {request.error && <Banner message={describeError(request.error)} />}
+        <ErrorBanner error={request.error} />
       </ScreenContent>
       <ScreenFooter>
         <Button

@@ -51,7 +51,11 @@ function NoAccessState({ membership }) {
       title="Members only"
       message="You're not a member of this club. Ask one of its players for the join code."
     >
-      <Button label="Enter a code" icon="key" onPress={() => navigation.replace('JoinClub')} />
+      <Button
+        label="Enter a code"
+        icon="key-variant"
+        onPress={() => navigation.replace('JoinClub')}
+      />
       <Button label="Back to Home" variant="secondary" onPress={openHome} />
     </EmptyState>
   );

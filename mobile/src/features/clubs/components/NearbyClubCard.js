@@ -1,19 +1,10 @@
-import { describeError, formatCount, formatDistance } from '@feltnight/domain';
+import { formatDistance } from '@feltnight/domain';
 import { useApi, useIsOnline, useProfile, useRequest } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import {
-  Banner,
-  Button,
-  Card,
-  ClubEmblem,
-  Fill,
-  Row,
-  Text,
-  useToast,
-} from '../../../components/index.js';
-import { spacing } from '../../../theme/index.js';
+import { Button, ErrorBanner, Text, useToast } from '../../../components/index.js';
 import { useOwnMembership } from '../useOwnMembership.js';
+import { ClubSummaryCard } from './ClubSummaryCard.js';
 
 const STATUS_LABELS = {
   active: { label: 'Member', color: 'success', actionLabel: 'Open' },
@@ -35,53 +26,44 @@ export function NearbyClubCard({ club }) {
     if (isSuccess) showToast(`You joined ${club.name}.`);
   }
 
+  const action = status ? (
+    <Button
+      isCompact
+      variant="secondary"
+      label={status.actionLabel}
+      aria-label={`${status.actionLabel} ${club.name}`}
+      style={styles.action}
+      onPress={() => navigation.navigate('Club', { clubId: club.id })}
+    />
+  ) : (
+    <Button
+      isCompact
+      label="Join"
+      aria-label={`Join ${club.name}`}
+      isLoading={request.isPending}
+      disabled={!isOnline || !profile}
+      style={styles.action}
+      onPress={joinClub}
+    />
+  );
   return (
-    <Card style={styles.card}>
-      <Row>
-        <ClubEmblem clubId={club.id} />
-        <Fill>
-          <Text variant="strong" numberOfLines={2}>
-            {club.name}
+    <ClubSummaryCard
+      clubId={club.id}
+      name={club.name}
+      club={club}
+      trailing={action}
+      footer={!status && <ErrorBanner error={request.error} />}
+    >
+      <Text variant="caption" weight={700} color="accent">
+        {formatDistance(club.distanceKm)}
+        {status && (
+          <Text variant="caption" weight={700} color={status.color}>
+            {` · ${status.label}`}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {club.town} · {formatCount(club.memberCount, 'member')}
-          </Text>
-          <Text variant="caption" weight={700} color="accent">
-            {formatDistance(club.distanceKm)}
-            {status && (
-              <Text variant="caption" weight={700} color={status.color}>
-                {` · ${status.label}`}
-              </Text>
-            )}
-          </Text>
-        </Fill>
-        {status ? (
-          <Button
-            isCompact
-            variant="secondary"
-            label={status.actionLabel}
-            aria-label={`${status.actionLabel} ${club.name}`}
-            style={styles.action}
-            onPress={() => navigation.navigate('Club', { clubId: club.id })}
-          />
-        ) : (
-          <Button
-            isCompact
-            label="Join"
-            aria-label={`Join ${club.name}`}
-            isLoading={request.isPending}
-            disabled={!isOnline || !profile}
-            style={styles.action}
-            onPress={joinClub}
-          />
         )}
-      </Row>
-      {request.error && !status && <Banner message={describeError(request.error)} />}
-    </Card>
+      </Text>
+    </ClubSummaryCard>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md },
-  action: { minWidth: 64 },
-});
+const styles = StyleSheet.create({ action: { minWidth: 64 } });

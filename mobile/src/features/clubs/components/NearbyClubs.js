@@ -9,6 +9,7 @@ import {
   EmptyState,
   QueryState,
   ScreenContent,
+  ScreenToolbar,
   SegmentedControl,
   Text,
 } from '../../../components/index.js';
@@ -40,7 +41,11 @@ function NoClubsState({ onChooseTown }) {
         title="No public clubs here yet"
         message={`There are none within ${NEARBY_RADIUS_KM} km. Most clubs are private, so ask a friend for their code.`}
       >
-        <Button label="I have a code" icon="key" onPress={() => navigation.navigate('JoinClub')} />
+        <Button
+          label="I have a code"
+          icon="key-variant"
+          onPress={() => navigation.navigate('JoinClub')}
+        />
         <Button label="Try another town" variant="secondary" onPress={onChooseTown} />
       </EmptyState>
     </ScreenContent>
@@ -53,9 +58,9 @@ function ClubResults({ center, clubs }) {
   return (
     <>
       {ClubMap && (
-        <View style={styles.viewControl}>
+        <ScreenToolbar>
           <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
-        </View>
+        </ScreenToolbar>
       )}
       {view === 'map' ? (
         <NearbyClubsMap center={center} clubs={clubs} />
@@ -91,7 +96,6 @@ export function NearbyClubs({ center, onChooseTown }) {
 }
 
 const styles = StyleSheet.create({
-  viewControl: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
   list: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
   item: { paddingBottom: spacing.sm },
 });

@@ -1,25 +1,14 @@
-import { Button, Card, ClubEmblem, Fill, Icon, Row, Text } from '../../../components/index.js';
+import { Button, Fill, Icon, Row, Text } from '../../../components/index.js';
 import { useCancelJoinRequest } from '../useCancelJoinRequest.js';
+import { ClubSummaryCard } from './ClubSummaryCard.js';
 
 export function PendingClubCard({ membership }) {
   const { cancelJoinRequest, isCancelling } = useCancelJoinRequest(membership);
   return (
-    <Card>
-      <Row>
-        <ClubEmblem clubId={membership.clubId} />
-        <Fill>
-          <Text variant="strong" numberOfLines={2}>
-            {membership.clubName}
-          </Text>
-          <Row gap="xs">
-            <Icon name="timer-sand" size={14} color="warning" />
-            <Fill>
-              <Text variant="caption" weight={600} color="warning">
-                Request pending
-              </Text>
-            </Fill>
-          </Row>
-        </Fill>
+    <ClubSummaryCard
+      clubId={membership.clubId}
+      name={membership.clubName}
+      trailing={
         <Button
           isCompact
           variant="secondary"
@@ -28,7 +17,16 @@ export function PendingClubCard({ membership }) {
           isLoading={isCancelling}
           onPress={cancelJoinRequest}
         />
+      }
+    >
+      <Row gap="xs">
+        <Icon name="timer-sand" size={14} color="warning" />
+        <Fill>
+          <Text variant="caption" weight={600} color="warning">
+            Request pending
+          </Text>
+        </Fill>
       </Row>
-    </Card>
+    </ClubSummaryCard>
   );
 }

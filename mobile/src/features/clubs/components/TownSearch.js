@@ -1,11 +1,11 @@
-import { describeError, formatTown, TOWN_DATA_CREDIT } from '@feltnight/domain';
+import { formatTown, TOWN_DATA_CREDIT } from '@feltnight/domain';
 import { useTownSearch } from '@feltnight/state';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import {
-  Banner,
   Button,
   EmptyState,
+  ErrorBanner,
   Fill,
   Icon,
   IconButton,
@@ -16,8 +16,10 @@ import {
   Skeleton,
   Text,
   TextField,
+  useToast,
 } from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
+import { useBackButton } from '../../../utils/useBackButton.js';
 
 const LOCATION_MESSAGES = {
   'location-denied':
@@ -27,7 +29,7 @@ const LOCATION_MESSAGES = {
 
 function TownResults({ search: { towns, error, isSearching }, onSelect }) {
   if (towns.length === 0 && isSearching) return <Skeleton rows={[56, 56, 56]} />;
-  if (error) return <Banner message={describeError(error)} />;
+  if (error) return <ErrorBanner error={error} />;
   if (towns.length === 0) {
     return (
       <EmptyState
@@ -58,10 +60,26 @@ function TownResults({ search: { towns, error, isSearching }, onSelect }) {
   );
 }
 
+// After a refusal, the system no longer asks, so the permission can be granted only there.
+function SettingsButton() {
+  const showToast = useToast();
+
+  async function openSettings() {
+    try {
+      await Linking.openSettings();
+    } catch {
+      showToast("Open your phone's settings and choose Feltnight.", 'warning');
+    }
+  }
+
+  return <Button label="Open settings" variant="plain" onPress={openSettings} />;
+}
+
 /** `onClose` is absent when there is no earlier search to return to. */
 export function TownSearch({ locationError, onSelect, onUseLocation, onClose }) {
   const [text, setText] = useState('');
   const search = useTownSearch(text);
+  useBackButton(onClose);
   const locationMessage =
     LOCATION_MESSAGES[locationError?.code] ?? 'Search by town to see the public clubs around it.';
   return (
@@ -95,6 +113,7 @@ export function TownSearch({ locationError, onSelect, onUseLocation, onClose }) 
               variant="secondary"
               onPress={onUseLocation}
             />
+            {locationError?.code === 'location-denied' && <SettingsButton />}
           </EmptyState>
         )}
       </ScreenContent>

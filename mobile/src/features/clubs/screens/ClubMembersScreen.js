@@ -1,7 +1,6 @@
 import { formatDate, isOrganiser, searchMembers, sortMemberships } from '@feltnight/domain';
 import { useQuery, useUser } from '@feltnight/state';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Badge,
@@ -12,9 +11,9 @@ import {
   QueryState,
   Screen,
   ScreenHeader,
+  ScreenToolbar,
   TextField,
 } from '../../../components/index.js';
-import { sizes, spacing } from '../../../theme/index.js';
 import { MembershipGate } from '../components/MembershipGate.js';
 import { useOwnMembership } from '../useOwnMembership.js';
 
@@ -23,6 +22,7 @@ function MemberRow({ membership }) {
   const isOwn = userId === useUser()?.id;
   return (
     <ListRow
+      accessible
       leading={<Avatar displayName={displayName} />}
       title={displayName}
       subtitle={`${isOwn ? 'You · ' : ''}Joined ${formatDate(joinedAt)}`}
@@ -42,7 +42,7 @@ function MemberList({ memberships }) {
   );
   return (
     <>
-      <View style={styles.search}>
+      <ScreenToolbar>
         <TextField
           isLabelHidden
           label="Find a member"
@@ -53,7 +53,7 @@ function MemberList({ memberships }) {
           value={searchText}
           onChangeText={setSearchText}
         />
-      </View>
+      </ScreenToolbar>
       <CardList
         items={matches}
         renderRow={(membership) => <MemberRow membership={membership} />}
@@ -98,7 +98,3 @@ export function ClubMembersScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
-});

@@ -91,7 +91,7 @@ export function FindClubsScreen({ navigation }) {
           <Button
             isCompact
             variant="secondary"
-            icon={isNarrow ? undefined : 'key'}
+            icon={isNarrow ? undefined : 'key-variant'}
             label="Enter code"
             onPress={() => navigation.navigate('JoinClub')}
           />

@@ -1,7 +1,9 @@
 import { RefusalError } from '@feltnight/domain';
 import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
 import { PreviewClubMap } from '../../../../dev/fakes/PreviewClubMap.js';
+import { pressButton } from '../../../../testing/pressButton.js';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 // Jest cannot evaluate the dynamic imports of the town list.
@@ -19,10 +21,6 @@ function renderFindClubs({ queries, ...options } = {}) {
     api: { joinClub: jest.fn(async () => {}) },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('lists the nearest club first', async () => {
@@ -64,6 +62,22 @@ test('searches by town when location is denied', async () => {
   fireEvent.changeText(await screen.findByLabelText('Town'), 'Brsitol');
   await pressButton('Bristol, England');
   expect(await screen.findByText('Bath Aces')).toBeOnTheScreen();
+});
+
+test("opens the phone's settings when location is denied", async () => {
+  const requestPosition = jest.fn().mockRejectedValue(new RefusalError('location-denied', 'Off.'));
+  await renderFindClubs({ services: { location: { requestPosition } } });
+  await pressButton('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("Android's Back closes the town search", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderFindClubs();
+  await pressButton('Near you. Change town');
+  const [, handleBack] = addEventListener.mock.lastCall;
+  await act(async () => handleBack());
+  expect(screen.getByText('Bath Aces')).toBeOnTheScreen();
 });
 
 test('has no map view without a map service', async () => {

@@ -49,7 +49,6 @@ function InvitationDetails({ club }) {
             aria-label={[...club.joinCode].join(' ')}
             variant="display"
             color="onDark"
-
             style={styles.joinCode}
           >
             {club.joinCode}

@@ -1,6 +1,7 @@
 import { createTimeoutError, RefusalError } from '@feltnight/domain';
 import { buildMembership } from '@feltnight/domain/testing/builders.js';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../testing/pressButton.js';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 const CLUB = { id: 'club-1', name: 'Riverside Poker Club', visibility: 'private' };
@@ -11,10 +12,6 @@ function renderJoin({ path = 'join', ownMemberships = [], lookUpCode = async () 
     queries: { ownMemberships },
     api: { executeClubOperation: jest.fn(lookUpCode), joinClub: jest.fn(async () => {}) },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitCode(text) {

@@ -1,6 +1,6 @@
 import { isInProgress, selectUpcomingTournaments } from '@feltnight/domain';
 import { combineQueries, useQueries, useQuery, useUser } from '@feltnight/state';
-import { ListCard, RetryBanner, SectionTitle, Skeleton } from '../../../components/index.js';
+import { ErrorBanner, ListCard, SectionTitle, Skeleton } from '../../../components/index.js';
 import { LiveCard } from '../../clock/components/LiveCard.js';
 import { NothingScheduledCard } from '../../tournaments/components/NothingScheduledCard.js';
 import { TournamentRow } from '../../tournaments/components/TournamentRow.js';
@@ -44,7 +44,7 @@ export function TournamentSections({ memberships }) {
       )}
       {isEmpty && isLoading && <Skeleton rows={[162]} />}
       {isEmpty && !isLoading && !error && <NothingScheduledCard />}
-      <RetryBanner error={error} onRetry={retry} />
+      <ErrorBanner error={error} onRetry={retry} />
     </>
   );
 }

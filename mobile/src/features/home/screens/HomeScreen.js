@@ -5,12 +5,14 @@ import {
   Screen,
   ScreenContent,
   SectionTitle,
+  Skeleton,
 } from '../../../components/index.js';
 import { PendingClubCard } from '../../clubs/components/PendingClubCard.js';
 import { ClubCard } from '../components/ClubCard.js';
 import { HomeHeader } from '../components/HomeHeader.js';
 import { JoinClubButtons } from '../components/JoinClubButtons.js';
 import { TournamentSections } from '../components/TournamentSections.js';
+import { useHasBeenFocused } from '../useHasBeenFocused.js';
 
 const SKELETON_ROWS = [32, 162, 32, 74, 74];
 
@@ -40,6 +42,9 @@ function NewUserContent({ pendingMemberships }) {
 }
 
 function MemberContent({ activeMemberships, pendingMemberships }) {
+  // A deep link mounts Home below its target, whose queries must not wait behind those of Home.
+  const hasBeenFocused = useHasBeenFocused();
+  if (!hasBeenFocused) return <Skeleton rows={SKELETON_ROWS} />;
   return (
     <>
       <TournamentSections memberships={activeMemberships} />

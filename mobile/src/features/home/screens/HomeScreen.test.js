@@ -5,6 +5,7 @@ import {
   buildTournament,
 } from '@feltnight/domain/testing/builders.js';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../testing/pressButton.js';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 const DAY_MS = 86_400_000;
@@ -70,4 +71,20 @@ test('opens a club from its card', async () => {
   await renderApp();
   fireEvent.press(await screen.findByText('Riverside Poker Club'));
   expect(await screen.findByRole('tab', { name: 'Upcoming', selected: true })).toBeOnTheScreen();
+});
+
+describe('below a deep link', () => {
+  const options = { path: 'join', queries: { openTournaments: buildTournaments(1) } };
+
+  test('reads no tournaments', async () => {
+    const { api } = await renderApp(options);
+    await screen.findByText('Got a code?');
+    expect(api.countListeners('openTournaments')).toBe(0);
+  });
+
+  test('shows its tournaments after Back', async () => {
+    await renderApp(options);
+    await pressButton('Back');
+    expect(await screen.findByText('Night 1')).toBeOnTheScreen();
+  });
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Button, Fill, HeroCard, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { RenameDialog } from './RenameDialog.js';
 
 const MAX_SHORT_NAME_LENGTH = 12;
@@ -13,15 +14,14 @@ export function ProfileCard() {
   const displayName = useProfile().data?.displayName ?? '';
   const clubCount = useMemberships().activeMemberships.length;
   const [isRenaming, setIsRenaming] = useState(false);
+  const isNarrow = useIsNarrow();
+  const isLongName = displayName.length > MAX_SHORT_NAME_LENGTH;
   return (
     <HeroCard style={styles.card}>
       <Row>
-        <Avatar displayName={displayName} size={56} />
+        {!(isNarrow && isLongName) && <Avatar displayName={displayName} size={56} />}
         <Fill>
-          <Text
-            variant={displayName.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'title'}
-            color="onDark"
-          >
+          <Text variant={isLongName ? 'heading' : 'title'} color="onDark">
             {displayName}
           </Text>
           <Text variant="small" color="onDarkSecondary" numberOfLines={1}>

@@ -1,8 +1,8 @@
-import { describeError, profileNameSchema } from '@feltnight/domain';
+import { profileNameSchema } from '@feltnight/domain';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { Banner, Button, Dialog, useToast } from '../../../components/index.js';
+import { Button, Dialog, ErrorBanner, useToast } from '../../../components/index.js';
 import { NameField } from '../../auth/components/AccountFields.js';
 
 export function RenameDialog({ displayName, onClose }) {
@@ -25,7 +25,7 @@ export function RenameDialog({ displayName, onClose }) {
       onClose={onClose}
     >
       <NameField control={control} autoFocus enterKeyHint="done" onSubmitEditing={submitForm} />
-      {request.error && <Banner message={describeError(request.error)} />}
+      <ErrorBanner error={request.error} />
       <Button label="Save" isLoading={request.isPending} onPress={submitForm} />
       <Button label="Cancel" variant="secondary" onPress={onClose} />
     </Dialog>

@@ -1,12 +1,17 @@
-import { ACCOUNT_DELETION_EFFECTS, describeError, reauthenticationSchema } from '@feltnight/domain';
+import {
+  ACCOUNT_DELETION_EFFECTS,
+  buildAccountDeletionConfirmation,
+  reauthenticationSchema,
+} from '@feltnight/domain';
 import { useAccountDeletion, useUser } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import {
-  Banner,
   Button,
   Card,
+  ErrorBanner,
   Fill,
+  FormIllustration,
   IconTile,
   Row,
   Screen,
@@ -35,10 +40,7 @@ function ConfirmationStep({ deletion, email }) {
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       icon: 'delete',
-      title: 'Delete your account?',
-      message: `This deletes ${email} from Feltnight. It can't be undone.`,
-      confirmLabel: 'Delete for good',
-      isDestructive: true,
+      ...buildAccountDeletionConfirmation(email),
     });
     if (isConfirmed) await deletion.execute();
   }
@@ -46,6 +48,7 @@ function ConfirmationStep({ deletion, email }) {
   return (
     <>
       <ScreenContent hasBottomBar>
+        <FormIllustration icon="account-remove" />
         <Card>
           <Stack gap="lg">
             <Text role="heading" variant="heading">
@@ -63,7 +66,7 @@ function ConfirmationStep({ deletion, email }) {
         </Card>
       </ScreenContent>
       <ScreenFooter>
-        {deletion.error && <Banner message={describeError(deletion.error)} />}
+        <ErrorBanner error={deletion.error} />
         <Button
           label="Delete my account"
           variant="danger"
@@ -84,6 +87,7 @@ function ReauthenticationStep({ deletion }) {
   const submitForm = handleSubmit((fields) => deletion.execute(fields));
   return (
     <ScreenContent>
+      <FormIllustration icon="shield-lock" />
       <Card>
         <Stack>
           <Text role="heading" variant="heading">
@@ -93,7 +97,7 @@ function ReauthenticationStep({ deletion }) {
             You signed in a while ago. Enter your password, or use a link.
           </Text>
           <PasswordField control={control} onSubmitEditing={submitForm} />
-          {deletion.error && <Banner message={describeError(deletion.error)} />}
+          <ErrorBanner error={deletion.error} />
           <Button
             label="Delete for good"
             variant="danger"

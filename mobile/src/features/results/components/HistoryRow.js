@@ -1,17 +1,14 @@
 import { formatCount, formatDate, formatOrdinal } from '@feltnight/domain';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, DateTile, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
-import { useIsNarrow } from '../../../utils/useIsNarrow.js';
+import { formatWinnerNames } from '../formatWinnerNames.js';
 
-export function HistoryRow({ tournament, userId, onPress }) {
-  const isNarrow = useIsNarrow();
+export const HistoryRow = memo(function HistoryRow({ tournament, userId, isNarrow, onSelect }) {
   const { title, startsAt, results } = tournament;
   const ownPosition = results.find(({ playerId }) => playerId === userId)?.finishPosition;
-  const winnerNames = results
-    .filter(({ finishPosition }) => finishPosition === 1)
-    .map(({ displayName }) => displayName)
-    .join(' & ');
+  const winnerNames = formatWinnerNames(results);
   const playerCount = formatCount(results.length, 'player');
   const labelParts = [
     title,
@@ -23,7 +20,7 @@ export function HistoryRow({ tournament, userId, onPress }) {
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => onSelect(tournament)}
       style={styles.row}
     >
       <DateTile epochMs={startsAt} />
@@ -44,7 +41,7 @@ export function HistoryRow({ tournament, userId, onPress }) {
       {!isNarrow && <Icon name="chevron-right" color="textSecondary" />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },

@@ -1,5 +1,6 @@
 import { selectPodiumEntries } from '@feltnight/domain';
 import { useUser } from '@feltnight/state';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, CardList, ScreenFooter } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';
@@ -13,12 +14,16 @@ import { Podium } from './Podium.js';
  */
 export function Leaderboard({ entries, ownDetail, notice, summary, hasTabBar, onSelect }) {
   const userId = useUser()?.id;
-  const podiumEntries = selectPodiumEntries(entries);
+  const podiumEntries = useMemo(() => selectPodiumEntries(entries), [entries]);
+  const listedEntries = useMemo(
+    () => entries.slice(podiumEntries.length),
+    [entries, podiumEntries],
+  );
   const ownEntry = entries.find(({ playerId }) => playerId === userId);
   return (
     <>
       <CardList
-        items={entries.slice(podiumEntries.length)}
+        items={listedEntries}
         keyExtractor={({ playerId }) => playerId}
         renderRow={(entry) => (
           <LeaderboardRow entry={entry} isOwn={entry === ownEntry} onSelect={onSelect} />

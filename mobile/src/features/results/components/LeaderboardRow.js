@@ -1,10 +1,11 @@
 import { formatPoints } from '@feltnight/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, ListRow, Row, Text } from '../../../components/index.js';
 import { describeEntry } from './describeEntry.js';
 import { RankChange } from './RankChange.js';
 
-export function LeaderboardRow({ entry, isOwn, onSelect, ...props }) {
+export const LeaderboardRow = memo(function LeaderboardRow({ entry, isOwn, onSelect }) {
   return (
     <ListRow
       accessible
@@ -30,9 +31,8 @@ export function LeaderboardRow({ entry, isOwn, onSelect, ...props }) {
         </View>
       }
       onPress={onSelect && (() => onSelect(entry.playerId))}
-      {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ rank: { minWidth: 22 }, score: { alignItems: 'flex-end' } });

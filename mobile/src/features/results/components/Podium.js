@@ -1,5 +1,5 @@
 import { formatOrdinal, formatPoints } from '@feltnight/domain';
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Avatar, Icon, Row, Text, Touchable } from '../../../components/index.js';
@@ -7,6 +7,7 @@ import { radii, spacing, useTheme } from '../../../theme/index.js';
 import { describeEntry } from './describeEntry.js';
 import { RankChange } from './RankChange.js';
 
+const MAX_SHORT_NAME_LENGTH = 10;
 const APPEARANCES_BY_RANK = {
   1: { medal: 'gold', avatarSize: 66, blockHeight: 92 },
   2: { medal: 'silver', avatarSize: 52, blockHeight: 72 },
@@ -45,6 +46,7 @@ function PodiumColumn({ entry, isOwn, onSelect }) {
       </View>
       <Text
         variant="strong"
+        size={entry.displayName.length > MAX_SHORT_NAME_LENGTH ? 14 : 16}
         color={isOwn ? 'accent' : 'text'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
@@ -69,7 +71,7 @@ function PodiumColumn({ entry, isOwn, onSelect }) {
 }
 
 /** Shows up to three sorted `entries`, with the first in the middle. */
-export function Podium({ entries, ownPlayerId, onSelect }) {
+export const Podium = memo(function Podium({ entries, ownPlayerId, onSelect }) {
   const [first, second, third] = entries;
   return (
     <View style={styles.podium}>
@@ -83,7 +85,7 @@ export function Podium({ entries, ownPlayerId, onSelect }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   podium: {

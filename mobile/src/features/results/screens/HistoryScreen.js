@@ -1,18 +1,20 @@
 import { useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
+  ErrorBanner,
   ListCardItem,
   QueryState,
-  RetryBanner,
   ScreenContent,
   Skeleton,
   Text,
 } from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { HistoryRow } from '../components/HistoryRow.js';
 import { useHistory } from '../useHistory.js';
 
@@ -21,20 +23,23 @@ function getYear(tournament) {
 }
 
 function NextPageStatus({ history }) {
-  if (history.loadMoreError)
-    return <RetryBanner error={history.loadMoreError} onRetry={history.retry} />;
-  return history.isLoadingMore ? <Skeleton rows={[72]} /> : null;
+  if (history.isLoadingMore) return <Skeleton rows={[72]} />;
+  return <ErrorBanner error={history.loadMoreError} onRetry={history.retry} />;
 }
 
 function HistoryList({ history }) {
   const navigation = useNavigation();
   const userId = useUser()?.id;
+  const isNarrow = useIsNarrow();
   const tournaments = history.data;
+  const openResults = useCallback(
+    ({ id, clubId }) => navigation.navigate('Results', { clubId, tournamentId: id }),
+    [navigation],
+  );
 
   function renderTournament({ item: tournament, index }) {
     const year = getYear(tournament);
     const isFirstOfYear = year !== getYear(tournaments[index - 1]);
-    const params = { clubId: tournament.clubId, tournamentId: tournament.id };
     return (
       <>
         {isFirstOfYear && (
@@ -46,7 +51,8 @@ function HistoryList({ history }) {
           <HistoryRow
             tournament={tournament}
             userId={userId}
-            onPress={() => navigation.navigate('Results', params)}
+            isNarrow={isNarrow}
+            onSelect={openResults}
           />
         </ListCardItem>
       </>

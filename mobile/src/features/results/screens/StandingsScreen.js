@@ -2,15 +2,14 @@ import { describeLeagueSeason, findFeaturedLeague } from '@feltnight/domain';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
   QueryState,
   ScopePicker,
   ScreenContent,
+  ScreenToolbar,
 } from '../../../components/index.js';
-import { sizes, spacing } from '../../../theme/index.js';
 import { StandingsBoard } from '../components/StandingsBoard.js';
 
 const TABLE_SKELETON_ROWS = [{ height: 210, columnCount: 3 }, 56, 56, 56, 56];
@@ -47,7 +46,7 @@ function LeagueStandings({ clubId, leagues }) {
   return (
     <>
       {leagues.length > 0 && (
-        <View style={styles.picker}>
+        <ScreenToolbar>
           <ScopePicker
             title="Choose a league"
             allLabel="All-time"
@@ -56,7 +55,7 @@ function LeagueStandings({ clubId, leagues }) {
             value={leagueId}
             onChange={setSelectedLeagueId}
           />
-        </View>
+        </ScreenToolbar>
       )}
       <QueryState query={query} skeletonRows={TABLE_SKELETON_ROWS}>
         {(standings) =>
@@ -79,7 +78,3 @@ export function StandingsScreen({ clubId }) {
     </QueryState>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
-});

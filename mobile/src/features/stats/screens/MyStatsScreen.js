@@ -2,7 +2,6 @@ import { formatCount, formatDate, sortChronologically } from '@feltnight/domain'
 import { useMemberships, useQuery, useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
   CardList,
@@ -11,8 +10,8 @@ import {
   Screen,
   ScreenContent,
   ScreenHeader,
+  ScreenToolbar,
 } from '../../../components/index.js';
-import { sizes, spacing } from '../../../theme/index.js';
 import { FinishRow } from '../../results/components/FinishRow.js';
 import { ClubFilter } from '../components/ClubFilter.js';
 import { FinishesChart } from '../components/FinishesChart.js';
@@ -83,14 +82,14 @@ function PlayerStats({ registrations }) {
   const finishes = clubId ? allFinishes.filter((finish) => finish.clubId === clubId) : allFinishes;
   return (
     <>
-      <View style={styles.filter}>
+      <ScreenToolbar>
         <ClubFilter
           clubs={clubs}
           finishes={allFinishes}
           clubId={clubId}
           onChange={setSelectedClubId}
         />
-      </View>
+      </ScreenToolbar>
       {finishes.length > 0 ? (
         <FinishList key={clubId} finishes={finishes} clubs={clubs} />
       ) : (
@@ -112,7 +111,3 @@ export function MyStatsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
-});

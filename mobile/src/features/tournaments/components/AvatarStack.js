@@ -4,7 +4,7 @@ import { createStyles, radii } from '../../../theme/index.js';
 import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 
 const AVATAR_SIZE = 36;
-const OVERLAP = 10;
+const OVERLAP = 8;
 
 /** Overlapping avatars. When `players` do not all fit, the last circle counts the rest. */
 export function AvatarStack({ players }) {

@@ -1,13 +1,17 @@
 import { formatOrdinal } from '@feltnight/domain';
 import { useUser } from '@feltnight/state';
-import { StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { Avatar, Badge, BottomSheet, ListRow, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
+
+// Enough to fill the tallest sheet, so that it opens at its final height.
+const INITIAL_ROW_COUNT = 20;
 
 function PlayerRow({ player: { playerId, displayName }, detail }) {
   const isOwn = playerId === useUser().id;
   return (
     <ListRow
+      accessible
       leading={<Avatar displayName={displayName} />}
       title={displayName}
       trailing={
@@ -20,24 +24,31 @@ function PlayerRow({ player: { playerId, displayName }, detail }) {
   );
 }
 
+function renderPlayer({ item, index, section }) {
+  const detail = section.isWaitingList && `${formatOrdinal(index + 1)} in line`;
+  return <PlayerRow player={item} detail={detail} />;
+}
+
+function renderSectionHeader({ section }) {
+  if (!section.isWaitingList || section.data.length === 0) return null;
+  return (
+    <Text role="heading" variant="label" style={styles.heading}>
+      Waiting list
+    </Text>
+  );
+}
+
 export function PlayerSheet({ title, players, waitingList, onClose }) {
   return (
-    <BottomSheet title={title} onClose={onClose}>
-      {players.map((player) => (
-        <PlayerRow key={player.playerId} player={player} />
-      ))}
-      {waitingList.length > 0 && (
-        <Text role="heading" variant="label" style={styles.heading}>
-          Waiting list
-        </Text>
-      )}
-      {waitingList.map((player, index) => (
-        <PlayerRow
-          key={player.playerId}
-          player={player}
-          detail={`${formatOrdinal(index + 1)} in line`}
-        />
-      ))}
+    <BottomSheet title={title} hasOwnList onClose={onClose}>
+      <SectionList
+        sections={[{ data: players }, { data: waitingList, isWaitingList: true }]}
+        keyExtractor={({ playerId }) => playerId}
+        renderItem={renderPlayer}
+        renderSectionHeader={renderSectionHeader}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={INITIAL_ROW_COUNT}
+      />
     </BottomSheet>
   );
 }

@@ -14,6 +14,8 @@ import { AvatarStack } from './AvatarStack.js';
 import { PlayerSheet } from './PlayerSheet.js';
 
 const LOW_SEAT_COUNT = 2;
+// More names than this never fit on the card's one line.
+const MAX_NAME_COUNT = 20;
 
 function summarizeRegistered(tournament, registrations) {
   const players = listRegisteredPlayers(registrations);
@@ -54,12 +56,18 @@ export function PlayersCard({ tournament, registrations }) {
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isScheduled = tournament.state === 'scheduled';
-  const summary = (isScheduled ? summarizeRegistered : summarizeStarted)(tournament, registrations);
+  const summary = isScheduled
+    ? summarizeRegistered(tournament, registrations)
+    : summarizeStarted(tournament, registrations);
   const { title, players, waitingList, countText, caption } = summary;
   const hasPlayers = players.length > 0;
   return (
     <>
-      <Card style={styles.card} onPress={hasPlayers ? () => setIsSheetVisible(true) : undefined}>
+      <Card
+        aria-label={`${title}: ${countText}, ${caption}`}
+        style={styles.card}
+        onPress={hasPlayers ? () => setIsSheetVisible(true) : undefined}
+      >
         <Row gap="sm">
           <Fill>
             {hasPlayers ? (
@@ -84,7 +92,10 @@ export function PlayersCard({ tournament, registrations }) {
           <Row gap="sm">
             <Fill>
               <Text variant="caption" numberOfLines={1}>
-                {players.map(({ displayName }) => displayName).join(', ')}
+                {players
+                  .slice(0, MAX_NAME_COUNT)
+                  .map(({ displayName }) => displayName)
+                  .join(', ')}
               </Text>
             </Fill>
             <Text variant="caption" weight={700} color="accent">

@@ -2,9 +2,9 @@ import { formatOrdinal, formatSeat, isSeated } from '@feltnight/domain';
 import { useUser } from '@feltnight/state';
 import {
   Button,
+  ErrorBanner,
   Fill,
   IconTile,
-  RetryBanner,
   Row,
   ScreenFooter,
   Text,
@@ -34,6 +34,11 @@ function describeOwnSeat(registrations, userId) {
   return `You're at ${formatSeat(ownRegistration)}.`;
 }
 
+function getRegisterHint({ status, isDisabled }) {
+  if (isDisabled) return "You can register when you're back online.";
+  return status === 'full' ? 'Every seat is taken, but you can wait for one.' : null;
+}
+
 function RegistrationControls({ registration, seatText, isLoading }) {
   const { status, waitingPosition, isPending, isDisabled } = registration;
   const buttonState = { isLoading: isPending || isLoading, disabled: isDisabled };
@@ -41,7 +46,7 @@ function RegistrationControls({ registration, seatText, isLoading }) {
   if (status === 'registered') {
     return (
       <StatusRow icon="check-circle" tone="success" title="You're in" detail={seatText}>
-        <Button label="Unregister" {...secondaryProps} onPress={registration.unregister} />
+        <Button label="Unregister" {...secondaryProps} onPress={registration.withdrawUser} />
       </StatusRow>
     );
   }
@@ -72,12 +77,13 @@ function RegistrationControls({ registration, seatText, isLoading }) {
       />
     );
   }
+  const hint = getRegisterHint(registration);
   return (
     <>
-      <Button label="Register" {...buttonState} onPress={registration.register} />
-      {isDisabled && (
+      <Button label="Register" {...buttonState} onPress={registration.registerUser} />
+      {hint && (
         <Text variant="caption" align="center">
-          You can register when you're back online.
+          {hint}
         </Text>
       )}
     </>
@@ -89,7 +95,7 @@ export function RegistrationFooter({ tournament, registrationsQuery }) {
   const registration = useRegistration(tournament, registrationsQuery.data);
   return (
     <ScreenFooter>
-      <RetryBanner error={registration.error} onRetry={registration.retry} />
+      <ErrorBanner error={registration.error} onRetry={registration.retry} />
       <RegistrationControls
         registration={registration}
         seatText={describeOwnSeat(registrationsQuery.data, user.id)}

@@ -9,14 +9,15 @@ import { useUser } from '@feltnight/state';
 import {
   Badge,
   Banner,
+  ErrorBanner,
   LevelTable,
-  RetryBanner,
   ScreenContent,
   SectionTitle,
   Skeleton,
   StatTile,
   StatTileRow,
 } from '../../../components/index.js';
+import { formatWinnerNames } from '../../results/formatWinnerNames.js';
 import { PlayersCard } from './PlayersCard.js';
 import { TournamentHero } from './TournamentHero.js';
 
@@ -26,8 +27,9 @@ const STATE_NOTICES = {
 };
 
 function describeOutcome(results, userId) {
+  const winnerNames = formatWinnerNames(results);
+  const winnerText = winnerNames ? `${winnerNames} won.` : 'The results are in.';
   const ownResult = results.find(({ playerId }) => playerId === userId);
-  const winnerText = `${results[0].displayName} won.`;
   if (!ownResult) return winnerText;
   const pointsText = `${formatPoints(ownResult.points)} points`;
   if (ownResult.finishPosition === 1) return `You won, for ${pointsText}.`;
@@ -38,7 +40,7 @@ function PlayersSection({ tournament, registrationsQuery: { data, error, retry }
   if (data || tournament.results) {
     return <PlayersCard tournament={tournament} registrations={data} />;
   }
-  return error ? <RetryBanner error={error} onRetry={retry} /> : <Skeleton rows={[120]} />;
+  return error ? <ErrorBanner error={error} onRetry={retry} /> : <Skeleton rows={[120]} />;
 }
 
 export function TournamentDetails({ tournament, registrationsQuery }) {

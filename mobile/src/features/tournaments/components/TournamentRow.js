@@ -5,9 +5,9 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import {
   Button,
   DateTile,
+  ErrorBanner,
   Fill,
   Icon,
-  RetryBanner,
   Row,
   Text,
   Touchable,
@@ -31,7 +31,7 @@ function StatusLabel({ icon, color, label }) {
 
 // While pending, the spinner replaces the label, so that the row does not reflow.
 function RegisterButton({ title, registration }) {
-  const { status, isPending, isDisabled, register } = registration;
+  const { status, isPending, isDisabled, registerUser } = registration;
   return (
     <Button
       label={isPending ? '' : 'Register'}
@@ -41,7 +41,7 @@ function RegisterButton({ title, registration }) {
       isLoading={isPending}
       disabled={isDisabled}
       style={styles.registerButton}
-      onPress={register}
+      onPress={registerUser}
     />
   );
 }
@@ -97,7 +97,7 @@ export function TournamentRow({ tournament, clubName }) {
         </Touchable>
         <RowAction title={title} registration={registration} isLoading={isLoading} />
       </Row>
-      <RetryBanner error={registration.error} onRetry={registration.retry} style={styles.error} />
+      <ErrorBanner error={registration.error} onRetry={registration.retry} style={styles.error} />
     </View>
   );
 }

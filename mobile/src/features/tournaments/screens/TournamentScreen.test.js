@@ -5,6 +5,7 @@ import {
   buildRunningTournament,
 } from '@feltnight/domain/testing/playTournament.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../testing/pressButton.js';
 import { renderApp } from '../../../../testing/renderApp.js';
 
 const PATH = 'clubs/club-1/tournaments/tournament-1';
@@ -15,13 +16,6 @@ function renderTournament({ registrations = WITHOUT_USER, api, ...overrides } = 
   const startsAt = Date.now() + 86_400_000;
   const tournament = buildTournament({ capacity: 8, startsAt, ...overrides });
   return renderApp({ path: PATH, queries: { tournament, registrations }, api });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 describe('details', () => {
@@ -59,6 +53,23 @@ describe('details', () => {
   test('offers the results once finished', async () => {
     await renderApp({ path: PATH, queries: buildFinishedTournament({ playerCount: 3 }) });
     expect(await screen.findByRole('button', { name: 'See results' })).toBeOnTheScreen();
+  });
+
+  test('names both winners of a tie', async () => {
+    const { tournament } = buildFinishedTournament({ playerCount: 3 });
+    const results = ['Priya', 'Tom'].map((displayName) => ({
+      playerId: displayName,
+      displayName,
+      finishPosition: 1,
+    }));
+    await renderApp({ path: PATH, queries: { tournament: { ...tournament, results } } });
+    expect(await screen.findByText('Priya & Tom won.')).toBeOnTheScreen();
+  });
+
+  test('describes each level to a screen reader', async () => {
+    await renderTournament();
+    const label = 'Level 2, blinds 50 / 100, ante 100, 20 minutes';
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   });
 
   test('says that it was cancelled', async () => {

@@ -1,0 +1,15 @@
+import { describeError } from '@feltnight/domain';
+import { Banner } from './Banner.js';
+import { Button } from './Button.js';
+
+/** Shows the reason of `error`, and Retry when `onRetry` is given. Renders nothing without one. */
+export function ErrorBanner({ error, onRetry, style }) {
+  if (!error) return null;
+  return (
+    <Banner
+      message={describeError(error)}
+      action={onRetry && <Button label="Retry" variant="secondary" isCompact onPress={onRetry} />}
+      style={style}
+    />
+  );
+}

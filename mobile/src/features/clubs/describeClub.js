@@ -1,0 +1,6 @@
+import { formatCount } from '@feltnight/domain';
+
+/** Returns "Bristol · 26 members". */
+export function describeClub({ town, memberCount }) {
+  return `${town} · ${formatCount(memberCount, 'member')}`;
+}
