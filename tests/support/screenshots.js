@@ -9,11 +9,18 @@ function waitForPaint(page) {
 }
 
 /** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */
-export async function captureScreenshots(page, name, options) {
+export async function captureScreenshots(page, name, { fullPage, ...options } = {}) {
+  const viewport = page.viewportSize();
+  // Playwright's own `fullPage` leaves sticky and fixed elements at the old viewport's edge.
+  if (fullPage) {
+    const height = await page.evaluate(() => document.documentElement.scrollHeight);
+    await page.setViewportSize({ ...viewport, height });
+  }
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await waitForPaint(page);
     const filePath = path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`);
     await page.screenshot({ path: filePath, animations: 'disabled', ...options });
   }
+  if (fullPage) await page.setViewportSize(viewport);
 }

@@ -7,10 +7,14 @@ const MIN_RING_DIAMETER = 216;
 const MAX_RING_DIAMETER = 360;
 const HEADER_HEIGHT = 68;
 // The blinds, the tiles and one table, which share the first screenful with the ring in portrait.
-const PORTRAIT_DETAILS_HEIGHT = 420;
+const PORTRAIT_DETAILS_HEIGHT = 452;
+const NOTICE_HEIGHT = 49;
 
-/** Returns the live clock's sizes for the current window. `blindsWidth` is that card's width. */
-export function useClockLayout() {
+/**
+ * Returns the live clock's sizes for the current window. In portrait the ring shrinks to fit
+ * `noticeCount` banners above it. `blindsWidth` is that card's width.
+ */
+export function useClockLayout(noticeCount = 0) {
   const { width, height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isLandscape = width > height;
@@ -20,7 +24,10 @@ export function useClockLayout() {
 
   const availableDiameter = isLandscape
     ? Math.min(bodyHeight - spacing.lg, contentWidth * 0.45)
-    : Math.min(bodyHeight - PORTRAIT_DETAILS_HEIGHT, columnWidth * 0.8);
+    : Math.min(
+        bodyHeight - PORTRAIT_DETAILS_HEIGHT - noticeCount * NOTICE_HEIGHT,
+        columnWidth * 0.8,
+      );
   const ringDiameter = Math.min(Math.max(availableDiameter, MIN_RING_DIAMETER), MAX_RING_DIAMETER);
   const blindsWidth = isLandscape ? contentWidth - ringDiameter - spacing.xxl : columnWidth;
   return { isLandscape, columnWidth, ringDiameter, blindsWidth };

@@ -2,12 +2,6 @@
   container-type: inline-size;
 }
 
-.list {
-  margin: 0;
-  padding: 0;
-  list-style: none;
-}
-
 .header,
 .row {
   display: grid;

@@ -12,7 +12,6 @@ import {
   verticalListSortingStrategy,
 } from '@dnd-kit/sortable';
 import { useMemo } from 'react';
-import classes from './LevelsEditor.module.css';
 
 const KEYBOARD_OPTIONS = { coordinateGetter: sortableKeyboardCoordinates, scrollBehavior: 'auto' };
 const MODIFIERS = [({ transform }) => ({ ...transform, x: 0 })];
@@ -48,7 +47,7 @@ export function SortableLevelList({ fields, onMove, children }) {
       onDragEnd={handleDragEnd}
     >
       <SortableContext items={ids} strategy={verticalListSortingStrategy}>
-        <ol className={classes.list} aria-label="Levels and breaks">
+        <ol className="plain-list" aria-label="Levels and breaks">
           {children}
         </ol>
       </SortableContext>

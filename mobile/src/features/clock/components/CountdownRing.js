@@ -26,7 +26,10 @@ function getPhase({ state }, clock) {
 
 function getCaption(phase, tournament, clock) {
   if (phase === 'notStarted') {
-    return { icon: 'calendar-clock', text: formatDate(tournament.startsAt, 'weekdayTime') };
+    return {
+      icon: 'calendar-clock',
+      text: `Starts ${formatDate(tournament.startsAt, 'weekdayTime')}`,
+    };
   }
   if (phase === 'finalMinute') return { icon: 'timer-sand', text: 'Final minute' };
   if (clock.isBreak) return { icon: 'coffee', text: `Level ${clock.levelNumber + 1} is next` };

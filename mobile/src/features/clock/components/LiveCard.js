@@ -27,6 +27,7 @@ import {
   Text,
 } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { useOwnRegistration } from '../useOwnRegistration.js';
 import { useSeatMove } from '../useSeatMove.js';
 
@@ -71,6 +72,7 @@ export function LiveCard({ tournament }) {
   const seatMove = useSeatMove(ownRegistration);
   const clockLevel = useClockLevel(tournament);
   const { blindLevel } = clockLevel;
+  const isNarrow = useIsNarrow();
 
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('LiveClock', params)}>
@@ -84,9 +86,9 @@ export function LiveCard({ tournament }) {
       </Row>
       <View style={styles.body}>
         <CardCountdown tournament={tournament} />
-        <View style={styles.level}>
+        <View style={[styles.level, isNarrow && styles.narrowLevel]}>
           <Text variant="label">{formatLevelTitle(clockLevel)}</Text>
-          <Text variant="heading" size={22} align="right">
+          <Text variant="heading" size={22}>
             {formatBlinds(blindLevel)}
           </Text>
           {blindLevel.ante > 0 && (
@@ -142,12 +144,14 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   digits: { letterSpacing: 1 },
-  level: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  level: { flexShrink: 1, alignItems: 'flex-end' },
+  narrowLevel: { alignItems: 'flex-start' },
   notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   action: {

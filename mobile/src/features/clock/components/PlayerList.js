@@ -1,5 +1,5 @@
 import { formatCount, formatOrdinal, formatShortSeat, isSeated } from '@feltnight/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Avatar, Badge, Button, Card, ListCard, ListRow, Text } from '../../../components/index.js';
 
 const INITIAL_ROW_COUNT = 12;
@@ -9,7 +9,7 @@ function formatStanding(registration) {
   return isSeated(registration) ? formatShortSeat(registration) : null;
 }
 
-function PlayerRow({ registration, isOwn }) {
+const PlayerRow = memo(function PlayerRow({ registration, isOwn }) {
   const { displayName, buyIns } = registration;
   const standing = formatStanding(registration);
   return (
@@ -22,7 +22,7 @@ function PlayerRow({ registration, isOwn }) {
       trailing={standing && <Badge tone={isOwn ? 'accent' : 'neutral'} label={standing} />}
     />
   );
-}
+});
 
 /** Lists `registrations` with each player's seat or finishing position. */
 export function PlayerList({ registrations, ownPlayerId, emptyMessage }) {

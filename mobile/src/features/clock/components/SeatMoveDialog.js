@@ -1,7 +1,7 @@
 import { formatSeat } from '@feltnight/domain';
 import { useServices } from '@feltnight/state';
 import { useEffect } from 'react';
-import { Button, Dialog, Text } from '../../../components/index.js';
+import { AlertText, Button, Dialog } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 
 /** Vibrates and covers the clock until the user confirms the new seat of `registration`. */
@@ -21,9 +21,13 @@ export function SeatMoveDialog({ registration, previousSeat, acknowledgeMove }) 
       message={`Take your chips from ${formatSeat(previousSeat)} to`}
       onClose={acknowledgeMove}
     >
-      <Text role="alert" variant="display" color="accent" align="center" style={styles.seat}>
-        {`Table ${tableNo}, seat ${seatNo}`}
-      </Text>
+      <AlertText
+        message={`Table ${tableNo}, seat ${seatNo}`}
+        variant="display"
+        color="accent"
+        align="center"
+        style={styles.seat}
+      />
       <Button label="Got it" onPress={acknowledgeMove} />
     </Dialog>
   );

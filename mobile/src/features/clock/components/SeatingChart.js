@@ -1,5 +1,5 @@
 import { listTables } from '@feltnight/domain';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Banner, IconButton, Row, Text } from '../../../components/index.js';
@@ -73,8 +73,13 @@ function TablePager({ tables, ownPlayerId, width }) {
 }
 
 /** One swipeable page per table, the user's own first. It extends into the screen's gutters. */
-export function SeatingChart({ tournament, registrations, ownRegistration, columnWidth }) {
-  const tables = listTables(tournament, registrations);
+export const SeatingChart = memo(function SeatingChart({
+  seatsPerTable,
+  registrations,
+  ownRegistration,
+  columnWidth,
+}) {
+  const tables = listTables({ seatsPerTable }, registrations);
   if (tables.length === 0) {
     return <Banner tone="accent" icon="shuffle-variant" message="Seats appear after the draw." />;
   }
@@ -90,7 +95,7 @@ export function SeatingChart({ tournament, registrations, ownRegistration, colum
       width={width}
     />
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   pager: { marginHorizontal: -sizes.gutter },
