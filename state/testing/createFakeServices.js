@@ -55,6 +55,7 @@ function createFakeApi({ user, queries, apiOverrides }) {
     emitCachedData: (queryName, data) =>
       findListeners(queryName).forEach(({ onData }) => onData(data, { isFromCache: true })),
     countListeners: (queryName) => findListeners(queryName).length,
+    listOpenQueryNames: () => [...listeners].map(({ queryName }) => queryName).sort(),
     ...apiOverrides,
   };
 }
