@@ -4,6 +4,7 @@ import { createMessage } from '../support/chat.js';
 import { createApplicant } from '../support/clubs.js';
 import { getButton, getStatTile } from '../support/controlPage.js';
 import { createClub, createTournament, findDocuments, storeDocument } from '../support/fixtures.js';
+import { joinRows, pasteCells, RESULT_ROWS, uploadFile } from '../support/importPage.js';
 import { createSeasonLeague, createStructure } from '../support/planning.js';
 import { services } from '../support/stack.js';
 import { expect, test } from '../support/test.js';
@@ -77,19 +78,30 @@ async function openPath(page, path) {
 }
 
 /** Checks every rule in the light scheme, contrast in the dark one, and the narrow layout. */
-async function checkPage(page, path) {
+async function checkState(page, stateName) {
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(WIDE_VIEWPORT);
-  await openPath(page, path);
-  expect.soft(await listViolations(page), `${path} in light`).toEqual([]);
+  await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', 'light');
+  expect.soft(await listViolations(page), `${stateName} in light`).toEqual([]);
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', 'dark');
   const darkViolations = await listViolations(page, { rules: ['color-contrast'] });
-  expect.soft(darkViolations, `${path} in dark`).toEqual([]);
+  expect.soft(darkViolations, `${stateName} in dark`).toEqual([]);
 
   await page.setViewportSize(NARROW_VIEWPORT);
-  await expect.poll(() => measureHorizontalOverflow(page), `${path} at 390 px`).toBe(0);
+  await expect.poll(() => measureHorizontalOverflow(page), `${stateName} at 390 px`).toBe(0);
+}
+
+async function checkPage(page, path) {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await openPath(page, path);
+  await checkState(page, path);
+}
+
+async function openImportPage(apps) {
+  const { club, organiser } = await createClub();
+  return apps.openConsole(organiser, { path: `/clubs/${club.id}/import`, ...PAGE_OPTIONS });
 }
 
 /** Presses Tab until `locator` has the focus. */
@@ -126,6 +138,33 @@ test("an organiser's pages pass axe in both schemes and fit a phone", async ({ a
   const page = await apps.openConsole(organiser, { path: '/account', ...PAGE_OPTIONS });
   await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
   for (const path of paths) await checkPage(page, path);
+});
+
+test("an import's problems pass axe in both schemes and fit a phone", async ({ apps }) => {
+  const page = await openImportPage(apps);
+  await pasteCells(page, 'date,player,position\n05/06/2026,Maya,1\n05/06/2026,Bo,2');
+  await expect(page.getByRole('region', { name: /^Which day is/ })).toBeFocused();
+  await checkState(page, 'date question');
+
+  await uploadFile(page, 'results.csv', joinRows([...RESULT_ROWS, ['soon', '', 'Bo', 1, 1]]));
+  await expect(page.getByRole('region', { name: /^1 row to fix/ })).toBeFocused();
+  await checkState(page, 'row errors');
+});
+
+test("an import's preview and history pass axe in both schemes and fit a phone", async ({
+  apps,
+}) => {
+  const page = await openImportPage(apps);
+  await uploadFile(page, 'results.csv', joinRows(RESULT_ROWS));
+  await expect(page.getByText('Who is who')).toBeVisible();
+  await checkState(page, 'planned tournaments');
+
+  await page.getByRole('radiogroup', { name: 'View' }).getByText('Standings').click();
+  await checkState(page, 'planned standings');
+
+  await getButton(page, 'Import 2 tournaments').click();
+  await expect(getButton(page, 'Undo results.csv')).toBeVisible();
+  await checkState(page, 'import history');
 });
 
 test('an organiser runs a tournament with the keyboard alone', async ({ apps }) => {

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { createRange, indexLevels } from '@feltnight/domain';
 import { buildLevel } from '@feltnight/domain/testing/builders.js';
+import { listViolations } from '../support/accessibility.js';
 import {
   buildTournamentPath,
   getButton,
@@ -12,14 +12,12 @@ import { captureScreenshots } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 import { createRunningTournament, sendCommand } from '../support/tournaments.js';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21aa'];
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 async function captureState(page, name, options) {
   await page.evaluate(() => window.scrollTo(0, 0));
   await captureScreenshots(page, `console/run-night${name}`, options);
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
-  expect.soft(violations).toEqual([]);
+  expect.soft(await listViolations(page)).toEqual([]);
 }
 
 async function captureDialog(page, name, opener) {

@@ -153,7 +153,7 @@ test('overview and tournaments', async ({ apps }) => {
 test('leagues and blind structures', async ({ apps }) => {
   const { club, organiser } = await createActiveClub();
   const page = await apps.openConsole(organiser, { path: `/clubs/${club.id}/leagues` });
-  await captureBothWidths(page, 'leagues', 'Champion after');
+  await captureBothWidths(page, 'leagues', 'Autumn League champion');
   await getButton(page, 'New league').click();
   await captureDialog(page, 'league-form', 'Results counted');
   await getButton(page, 'Cancel').click();

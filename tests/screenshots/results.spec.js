@@ -1,6 +1,6 @@
-import { listViolations } from '../support/accessibility.js';
 import { createRandomGenerator, createRange, shuffleItems } from '@feltnight/domain';
 import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
+import { listViolations } from '../support/accessibility.js';
 import { buildTournamentPath, getButton } from '../support/controlPage.js';
 import { addMember, createClub, generateId, storeDocument } from '../support/fixtures.js';
 import { readStandings, storeLeague } from '../support/results.js';

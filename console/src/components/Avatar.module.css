@@ -35,5 +35,6 @@
   white-space: nowrap;
   color: var(--color-text-secondary);
   font-size: var(--mantine-font-size-xs);
+  font-weight: 400;
   line-height: 1.4;
 }

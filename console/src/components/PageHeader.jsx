@@ -16,7 +16,7 @@ export function PageHeader({ title, description, badge, backPath, children }) {
           </ActionIcon>
         )}
         <div>
-          <Group gap="sm">
+          <Group gap="2px 12px">
             <Title order={1} fw={800} style={{ overflowWrap: 'anywhere' }}>
               {title}
             </Title>

@@ -6,18 +6,11 @@ import { useEffect } from 'react';
 import { Link, Outlet, useLocation, useParams } from 'react-router';
 import { MessagePage, PendingQueryPage } from '../components/index.js';
 import { useConfirmedQuery } from '../hooks/useConfirmedQuery.js';
+import { AccountButton } from './AccountButton.jsx';
 import { isAppPath } from './appLinks.js';
 import { buildClubPath, ClubContext } from './clubContext.js';
 import { storeLastClubId } from './lastClub.js';
 import { OpenInAppButton } from './OpenInAppButton.jsx';
-
-function AccountButton() {
-  return (
-    <Button component={Link} to="/account" variant="default">
-      Account
-    </Button>
-  );
-}
 
 function OrganisersOnlyPage({ clubId }) {
   const { pathname } = useLocation();

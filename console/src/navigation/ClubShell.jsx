@@ -114,6 +114,7 @@ export function ClubShell() {
               size="sm"
               w={44}
               h={44}
+              p={13}
             />
           </Group>
         </AppShell.Header>

@@ -3,6 +3,7 @@ import { useMemberships } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { Link, Navigate } from 'react-router';
 import { MessagePage, PendingQueryPage } from '../components/index.js';
+import { AccountButton } from './AccountButton.jsx';
 import { buildClubPath } from './clubContext.js';
 import { getLastClubId } from './lastClub.js';
 
@@ -12,7 +13,13 @@ export function StartPage() {
   const clubIds = memberships.activeMemberships.filter(isOrganiser).map(({ clubId }) => clubId);
   const clubId = clubIds.includes(getLastClubId()) ? getLastClubId() : clubIds[0];
   if (clubId) return <Navigate to={buildClubPath(clubId)} replace />;
-  if (!memberships.data) return <PendingQueryPage query={memberships} />;
+  if (!memberships.data) {
+    return (
+      <PendingQueryPage query={memberships}>
+        <AccountButton />
+      </PendingQueryPage>
+    );
+  }
   return (
     <MessagePage
       title="Start your club"
@@ -21,9 +28,7 @@ export function StartPage() {
       <Button component={Link} to="/clubs/new">
         Create a club
       </Button>
-      <Button component={Link} to="/account" variant="default">
-        Account
-      </Button>
+      <AccountButton />
     </MessagePage>
   );
 }

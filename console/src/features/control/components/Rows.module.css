@@ -16,6 +16,7 @@
   gap: 8px;
   min-width: 0;
   min-height: 54px;
+  padding-block: 4px;
   border-radius: var(--mantine-radius-sm);
   outline-offset: -2px;
 }

@@ -18,7 +18,9 @@ export function PendingRequests() {
       <Stack gap="xs" flex={1}>
         {requestCount === 0 && (
           <Text c="dimmed">
-            Nobody is waiting. The club has {formatCount(club.memberCount, 'member')}.
+            Nobody is waiting.
+            <br />
+            The club has {formatCount(club.memberCount, 'member')}.
           </Text>
         )}
         {sortByDisplayName(memberships)

@@ -59,7 +59,7 @@ export function TournamentDetails({ tournament }) {
               {venueNote || 'No venue note'}
             </Detail>
             <Detail icon={mdiTableFurniture} label="Capacity">
-              {capacity} players, {seatsPerTable} a table
+              {capacity} players, {seatsPerTable} per table
             </Detail>
           </>
         )}

@@ -3,6 +3,7 @@ import {
   describeFreeSeats,
   filterByStatus,
   formatRegisteredCount,
+  isInProgress,
   sortByDisplayName,
 } from '@feltnight/domain';
 import { useQuery } from '@feltnight/state';
@@ -64,7 +65,7 @@ export function RegistrationsPanel({ tournament }) {
   const Roster = isScheduled ? ScheduledRoster : PlayerList;
   return (
     <Panel
-      title="Registrations"
+      title={isInProgress(tournament) ? 'Entrants' : 'Registrations'}
       description={hasCount && `${formatRegisteredCount(tournament, players)} registered`}
       actions={
         hasCount && (

@@ -8,7 +8,7 @@
   display: flex;
   align-items: center;
   min-height: 54px;
-  padding: 0 4px 0 var(--mantine-spacing-xs);
+  padding: 4px 4px 4px var(--mantine-spacing-xs);
   border: 1px solid var(--color-border);
   border-radius: var(--mantine-radius-md);
 }

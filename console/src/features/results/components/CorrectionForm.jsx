@@ -13,8 +13,8 @@ import {
   showSuccess,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
-import { getColor } from '../../../theme/theme.js';
 import { useResultCommand } from '../useResultCommand.js';
+import classes from './Correction.module.css';
 import { CorrectionRow } from './CorrectionRow.jsx';
 
 function buildFormValues({ leagueId, results }, leagues) {
@@ -98,7 +98,7 @@ export function CorrectionForm({ tournament, leagues, onClose }) {
             />
           ))}
         </ol>
-        <Stack gap="xs" pos="sticky" bottom={0} py="md" bg={getColor('card')} style={{ zIndex: 2 }}>
+        <Stack gap="xs" className={classes.footer}>
           {hasNewerCorrection && !request.isPending && (
             <Banner tone="warning">
               These results changed while you were editing. Saving replaces that change.

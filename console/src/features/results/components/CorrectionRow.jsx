@@ -2,7 +2,7 @@ import { formatOrdinal, formatPoints } from '@feltnight/domain';
 import { ActionIcon, Group, NumberInput, Text } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
 import { FormField, Icon, PlayerLabel } from '../../../components/index.js';
-import classes from './CorrectionRow.module.css';
+import classes from './Correction.module.css';
 import { Rank } from './Rank.jsx';
 
 // `aria-disabled` keeps the keyboard focus on a button whose row has just reached an end.

@@ -79,8 +79,12 @@ td.points {
     display: block;
   }
 
-  .count,
-  .points {
+  .rankHeader,
+  .count {
     width: 68px;
+  }
+
+  .points {
+    width: 62px;
   }
 }

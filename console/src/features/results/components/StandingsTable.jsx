@@ -39,10 +39,12 @@ function RankChange({ rankChange }) {
 }
 
 function PlayerCell({ row, onSelect }) {
+  // A no-break space keeps each count on the line of its noun.
+  const record = describePlayerRecord(row).replaceAll(/(\d) (?=\w)/g, '$1\u00a0');
   const label = (
     <PlayerLabel
       displayName={row.displayName}
-      detail={<div className={classes.recordLine}>{describePlayerRecord(row)}</div>}
+      detail={<div className={classes.recordLine}>{record}</div>}
     />
   );
   if (!onSelect) return label;
