@@ -184,6 +184,31 @@ test('finishes an interrupted deletion on a retry, under the same id', async () 
   await expect.poll(() => findPathsContaining([user.id])).toEqual([]);
 });
 
+test('finishes a deletion that was interrupted after the profile was deleted', async () => {
+  const user = await createUser();
+  vi.spyOn(services.auth, 'deleteUser').mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(executeDeletion(user)).rejects.toThrow('Interrupted');
+
+  await executeDeletion(user);
+
+  await expect(services.auth.getUser(user.id)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+});
+
+test("the only organiser's successor finishes the tournament in progress", async () => {
+  const { club, organiser, members } = await createClub({ memberCount: 3 });
+  const [, priya, tom] = members;
+  const tournament = await createRunningTournament(club, { organiser, players: members });
+
+  await executeDeletion(organiser);
+  await sendCommand(tournament, priya, { type: 'recordKnockout', playerId: tom.id });
+  await sendCommand(tournament, priya, { type: 'recordKnockout', playerId: priya.id });
+
+  const { results } = await readTournament(tournament);
+  expect(results.map(({ displayName }) => displayName)).toEqual(['Former player', 'Priya', 'Tom']);
+});
+
 test("an interrupted deletion of its publisher leaves a tournament's results usable", async () => {
   const { club, organiser, members } = await createClub();
   const user = members[1];

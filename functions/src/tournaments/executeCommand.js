@@ -109,7 +109,7 @@ async function runCommand(
     database.doc(`tournamentEvents/${commandId}`),
   );
   const [tournament, storedEvent] = snapshots.map(readSnapshot);
-  // A missing tournament gets a stranger's refusal, which hides whether the id exists.
+  // A missing tournament gets a non-member's refusal, which hides whether the id exists.
   if (!tournament) assertOrganiser(null);
   const { clubId } = tournament;
   const [membership, registrations] = await Promise.all([
