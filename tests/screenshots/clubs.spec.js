@@ -94,6 +94,8 @@ test("a club's menu", async ({ apps }) => {
   await captureWithText(phone, 'Your past results stay', 'phone/club-leave');
   await phone.goto(`/clubs/${club.id}/members`);
   await captureWithText(phone, 'Priya', 'phone/club-members');
+  await phone.getByLabel('Find a member').fill('Quentin');
+  await captureWithText(phone, 'Nobody by that name', 'phone/club-members-no-match');
   await clickButton(phone, 'Invite players');
   await captureWithText(phone, 'Scan to take a seat', 'phone/invite');
   await phone.setViewportSize(NARROW_PHONE);

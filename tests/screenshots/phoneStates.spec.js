@@ -12,7 +12,10 @@ import { expect, test } from '../support/test.js';
 import { createFinishedTournament, createRunningTournament } from '../support/tournaments.js';
 import { emulateFontScale } from './fontScale.js';
 
+// Otherwise a picture catches the tab indicator in motion.
+const REDUCED_MOTION_OPTIONS = { reducedMotion: 'reduce' };
 const LARGE_TEXT_OPTIONS = {
+  ...REDUCED_MOTION_OPTIONS,
   viewport: { width: 320, height: 640 },
   preparePage: (page) => emulateFontScale(page, 1.3),
 };
@@ -121,14 +124,37 @@ test('account screens at 130% text', async ({ apps }) => {
 test('loading and timeout', async ({ apps }) => {
   const { club, organiser } = await createClub({ memberCount: 1 });
   const link = await createNetworkLink(['firestore']);
-  const options = { path: `/clubs/${club.id}`, portOverrides: link.portOverrides };
+  const options = {
+    ...REDUCED_MOTION_OPTIONS,
+    path: `/clubs/${club.id}`,
+    portOverrides: link.portOverrides,
+  };
   const page = await apps.openPhone(organiser, options);
   await expect(findText(page, 'Nothing scheduled')).toBeVisible();
   link.dropConnections();
-  await clickRole(page, 'tab', 'Standings');
+  await clickRole(page, 'tab', 'History');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreenshots(page, 'phone/loading');
   await captureState(page, 'timeout', 'Retry');
+});
+
+test('offline, with and without stored data', async ({ apps }) => {
+  const { club, organiser } = await createClub({ memberCount: 1 });
+  await createTournament(club);
+  const page = await apps.openPhone(organiser, REDUCED_MOTION_OPTIONS);
+  await expect(findText(page, '0/24')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureState(page, 'home-offline', 'Offline');
+  await clickRole(page, 'tab', 'My stats');
+  await captureState(page, 'offline-no-data', 'No connection');
+});
+
+test('the results of a cancelled tournament', async ({ apps }) => {
+  const { club, organiser } = await createClub({ memberCount: 1 });
+  const tournament = await createTournament(club, { state: 'cancelled' });
+  const path = `/clubs/${club.id}/tournaments/${tournament.id}/results`;
+  const page = await apps.openPhone(organiser, { path });
+  await captureState(page, 'results-cancelled', 'No results');
 });
 
 test("another club's screens", async ({ apps }) => {

@@ -50,7 +50,11 @@ test('Home, Upcoming and each state of a tournament', async ({ apps }) => {
     countedResultCount: null,
   });
   const players = [others[0], maya, ...others.slice(1, 5)];
-  const finished = await createFinishedTournament(club, { organiser, players });
+  const finished = await createFinishedTournament(club, {
+    organiser,
+    players,
+    leagueId: league.id,
+  });
   const running = await createRunningTournament(club, { organiser, players, elapsedMs: 444_000 });
   const registered = await createTournament(club, {
     title: 'Winter League, night 7',
@@ -74,6 +78,7 @@ test('Home, Upcoming and each state of a tournament', async ({ apps }) => {
   });
 
   const phone = await apps.openPhone(maya);
+  await expect(phone.getByText('2nd', { exact: true })).toBeVisible();
   await captureWhenVisible(phone, /6\/6 left/, 'phone/home');
   await phone.goto(`/clubs/${club.id}`);
   await captureWhenVisible(phone, /7\/8/, 'phone/upcoming');
@@ -137,6 +142,9 @@ test('long names on a narrow phone', async ({ apps }) => {
   await captureTournament(phone, tournament, 'Unregister', 'narrow');
   await phone.getByText('Structure').last().scrollIntoViewIfNeeded();
   await captureScreenshots(phone, 'phone/tournament-narrow-scrolled');
+  await phone.getByText("Who's coming").click();
+  await expect(phone.getByRole('button', { name: 'Close' })).toBeVisible();
+  await captureScreenshots(phone, 'phone/tournament-narrow-players');
 });
 
 test("the console's registrations", async ({ apps }) => {
