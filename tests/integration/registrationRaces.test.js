@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { withdrawFormerMember } from '../../functions/src/registration/index.js';
+import { createClient } from '../support/clients.js';
 import { executeOperationAs } from '../support/clubs.js';
 import { createClub, createTournament, findDocuments } from '../support/fixtures.js';
 import {
   changeCapacity,
-  createPlayerClient,
   listRegisteredNames,
   readSlotAssignments,
 } from '../support/registration.js';
@@ -19,11 +19,26 @@ function getOutcome(request) {
   );
 }
 
-// On a busy machine 50 clients can exceed the request timeout, after which a user taps Retry.
-function registerWithRetries(client, tournament) {
-  return client.register(tournament).catch((error) => {
+async function signInPlayer(user) {
+  return { api: await createClient(user), displayName: user.displayName };
+}
+
+// A request times out on a busy machine, or when the emulator sends a corrupt gRPC frame under
+// concurrent writes. The apps then restart the connection, and the user taps Retry.
+function registerWithRetries({ api, displayName }, tournament) {
+  return api.registerForTournament({ tournament, displayName }).catch(async (error) => {
     if (error.code !== 'timeout') throw error;
-    return registerWithRetries(client, tournament);
+    await api.restartConnection();
+    return registerWithRetries({ api, displayName }, tournament);
+  });
+}
+
+// The server SDK retries a transaction that lost a lock when the error says "transaction has
+// expired". The emulator words that error differently. Remove this once the two agree.
+function retryClosedTransaction(runTransaction) {
+  return runTransaction().catch((error) => {
+    if (!error.message.includes('Transaction is invalid or closed')) throw error;
+    return retryClosedTransaction(runTransaction);
   });
 }
 
@@ -34,7 +49,7 @@ function registerAll(clients, tournament) {
 test('50 users racing for 8 seats give 8 registrations and 42 "Tournament full"', async () => {
   const { club, members } = await createClub({ memberCount: 50 });
   const tournament = await createTournament(club, { capacity: 8 });
-  const clients = await Promise.all(members.map(createPlayerClient));
+  const clients = await Promise.all(members.map(signInPlayer));
 
   const outcomes = await registerAll(clients, tournament);
 
@@ -51,12 +66,12 @@ test('racing with Start leaves no registration in the registered status', async 
   const { club, members, organiser } = await createClub({ memberCount: 6 });
   const players = members.slice(0, 2);
   const tournament = await createTournament(club, { players });
-  const clients = await Promise.all(members.slice(2).map(createPlayerClient));
+  const clients = await Promise.all(members.slice(2).map(signInPlayer));
   const command = { type: 'startTournament', checkedInPlayerIds: players.map(({ id }) => id) };
 
   const [outcomes] = await Promise.all([
     registerAll(clients, tournament),
-    sendCommand(tournament, organiser, command),
+    retryClosedTransaction(() => sendCommand(tournament, organiser, command)),
   ]);
 
   expect(await listRegisteredNames(tournament)).toEqual([]);
@@ -68,10 +83,14 @@ test('racing with Start leaves no registration in the registered status', async 
 test('racing with a lowered capacity leaves every slot below the capacity', async () => {
   const { club, members } = await createClub({ memberCount: 5 });
   const tournament = await createTournament(club, { capacity: 200 });
-  const clients = await Promise.all(members.map(createPlayerClient));
+  const clients = await Promise.all(members.map(signInPlayer));
 
-  await Promise.all([registerAll(clients, tournament), changeCapacity(tournament, 5)]);
+  const [outcomes] = await Promise.all([
+    registerAll(clients, tournament),
+    retryClosedTransaction(() => changeCapacity(tournament, 5)),
+  ]);
 
+  expect(outcomes).toEqual(Array(5).fill('accepted'));
   const { bySlots, byRegistrations } = await readSlotAssignments(tournament);
   expect(Object.keys(bySlots)).toEqual(['0', '1', '2', '3', '4']);
   expect(byRegistrations).toEqual(bySlots);
@@ -81,12 +100,14 @@ test("racing with the member's removal leaves no seat taken", async () => {
   const { club, members, organiser } = await createClub({ memberCount: 4 });
   const players = members.slice(1);
   const tournament = await createTournament(club);
-  const clients = await Promise.all(players.map(createPlayerClient));
+  const clients = await Promise.all(players.map(signInPlayer));
 
   // The trigger's handler is called too, because the emulator may queue its event for a long time.
   async function removeMember({ id }) {
     await executeOperationAs(organiser, 'removeMember', { clubId: club.id, memberId: id });
-    await withdrawFormerMember(services, { clubId: club.id, userId: id });
+    await retryClosedTransaction(() =>
+      withdrawFormerMember(services, { clubId: club.id, userId: id }),
+    );
   }
   await Promise.all([registerAll(clients, tournament), ...players.map(removeMember)]);
 
