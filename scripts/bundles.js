@@ -25,7 +25,8 @@ export async function buildPhoneBundle(platform) {
     'node_modules/hermes-compiler/hermesc',
     HERMES_BINARIES[process.platform],
   );
-  await execa`${compilerPath} -w -O -emit-binary -out ${bytecodePath} ${bundlePath}`;
+  // Gradle's flags. With a source map, the debug information is left out of the bytecode.
+  await execa`${compilerPath} -w -O -output-source-map -emit-binary -out ${bytecodePath} ${bundlePath}`;
 }
 
 /** Writes `dist/console`. */
