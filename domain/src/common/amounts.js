@@ -25,15 +25,24 @@ function countShownDigits(amount, currency) {
   return Number.isInteger(amount) ? 0 : getMinorUnitDigits(currency);
 }
 
+// Creating a format takes far longer than using it.
+const formatsByKey = new Map();
+
+function getCurrencyFormat(currency, digits) {
+  const key = `${currency}:${digits}`;
+  if (!formatsByKey.has(key)) {
+    const digitOptions = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+    formatsByKey.set(
+      key,
+      new Intl.NumberFormat('en-US', { style: 'currency', currency, ...digitOptions }),
+    );
+  }
+  return formatsByKey.get(key);
+}
+
 export function formatAmount(minorUnits, currency) {
   const amount = convertToMajorUnits(minorUnits, currency);
-  const shownDigits = countShownDigits(amount, currency);
-  return new Intl.NumberFormat('en-US', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: shownDigits,
-    maximumFractionDigits: shownDigits,
-  }).format(amount);
+  return getCurrencyFormat(currency, countShownDigits(amount, currency)).format(amount);
 }
 
 /** The inverse of `parseAmount`: "20" or "19.99", without a symbol or group separators. */
