@@ -2,6 +2,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, persistStore } from 'redux-persist';
 import { outboxReducer } from './chat/outboxSlice.js';
 import { connectionReducer } from './connection/connectionSlice.js';
+import { createTypeCheckTransform } from './createTypeCheckTransform.js';
 import { queriesReducer } from './queries/queriesSlice.js';
 import { queryCacheTransform } from './queries/queryCacheTransform.js';
 import { sessionReducer } from './session/sessionSlice.js';
@@ -16,9 +17,16 @@ const WRITE_THROTTLE_MS = 250;
  * has its own storage key, so a corrupt value resets that slice alone.
  */
 export function createAppStore({ storage, persistedReducers = {} }) {
-  function persistSlice(key, reducer, options) {
-    const config = { key: `feltnight-${key}`, version: STORAGE_VERSION, storage, timeout: 0 };
-    return persistReducer({ ...config, migrate: createMigrate(MIGRATIONS), ...options }, reducer);
+  function persistSlice(key, reducer, { transforms = [], ...options } = {}) {
+    const config = {
+      key: `feltnight-${key}`,
+      version: STORAGE_VERSION,
+      storage,
+      timeout: 0,
+      migrate: createMigrate(MIGRATIONS),
+      transforms: [...transforms, createTypeCheckTransform(reducer(undefined, { type: 'init' }))],
+    };
+    return persistReducer({ ...config, ...options }, reducer);
   }
 
   const appReducers = Object.entries(persistedReducers).map(([key, reducer]) => [

@@ -1,4 +1,3 @@
-import { isPlainObject } from '@feltnight/domain';
 import { createSlice } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { receiveData } from '../queries/queriesSlice.js';
@@ -10,14 +9,12 @@ const initialState = { draftsByClubId: {}, outgoingMessages: [] };
 
 // A send cannot outlast the process, so one that was in progress has failed.
 function restoreOutgoingMessages(storedMessages) {
-  if (!Array.isArray(storedMessages)) return [];
   return storedMessages
     .filter((message) => typeof message?.body === 'string' && message.status !== 'sent')
     .map((message) => ({ ...message, status: 'failed', failureReason: null }));
 }
 
 function restoreDrafts(storedDrafts) {
-  if (!isPlainObject(storedDrafts)) return {};
   return Object.fromEntries(
     Object.entries(storedDrafts).filter(([, draft]) => typeof draft === 'string'),
   );

@@ -30,7 +30,7 @@ function selectEntriesToStore(entries) {
 
 function selectValidEntries(storedEntries) {
   return Object.fromEntries(
-    Object.entries(storedEntries ?? {}).filter(
+    Object.entries(storedEntries).filter(
       ([, entry]) => typeof entry?.data === 'object' && typeof entry.receivedAt === 'number',
     ),
   );
