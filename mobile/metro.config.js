@@ -8,6 +8,8 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Metro's cache does not see the inlined settings by itself.
   cacheVersion: JSON.stringify(readPhoneSettings()),
   watchFolders: [rootDirectory],
+  // Debug builds request lazy bundles, whose URLs cannot name a module outside this directory.
+  server: { rewriteRequestUrl: (url) => url.replace('lazy=true', 'lazy=false') },
   resolver: {
     nodeModulesPaths: [__dirname, rootDirectory].map((base) => path.join(base, 'node_modules')),
     blockList: ['.local', 'screenshots', 'dist', '[a-z]+/dist'].map(
