@@ -90,6 +90,21 @@ describe('linkGuest', () => {
     await expect.poll(() => findPathsContaining([guest.id, guest.displayName])).toEqual([]);
   });
 
+  test('leaves no name of a member whose account is being deleted', async () => {
+    const { club, organiser, member, executeOperation, playWithGuest } =
+      await createClubWithGuest();
+    const tournament = await playWithGuest(organiser);
+    const deletion = { formerPlayerId: generateId(), clubIds: [club.id] };
+    await services.database.doc(`users/${member.id}`).update({ deletion });
+
+    await executeOperation('linkGuest', { memberId: member.id });
+
+    expect((await readTournament(tournament)).results[0]).toMatchObject({
+      playerId: deletion.formerPlayerId,
+      displayName: 'Former player',
+    });
+  });
+
   test('refuses when both played one tournament', async () => {
     const { member, executeOperation, playWithGuest } = await createClubWithGuest();
     await playWithGuest(member);

@@ -70,17 +70,26 @@ function endMembership(database, clubId, userId) {
   });
 }
 
+function rewriteAsFormerPlayer(services, userId, { formerPlayerId, clubIds }) {
+  const identity = { playerId: formerPlayerId, userId: null, displayName: FORMER_PLAYER_NAME };
+  return rewriteIdentity(services, { clubIds, fromId: userId, identity });
+}
+
 async function anonymizeClubData(services, userId, { formerPlayerId, clubIds }) {
   for (const clubId of clubIds) {
     await endMembership(services.database, clubId, userId);
     // The membership trigger does this too, but it may run after the id has been rewritten.
     await withdrawFormerMember(services, { clubId, userId });
   }
-  await rewriteIdentity(services, {
-    clubIds,
-    fromId: userId,
-    identity: { playerId: formerPlayerId, userId: null, displayName: FORMER_PLAYER_NAME },
-  });
+  await rewriteAsFormerPlayer(services, userId, { formerPlayerId, clubIds });
+}
+
+/** Anonymizes `userId` in `clubId` again when that account is deleted or being deleted. */
+export async function repeatAnonymization(services, { clubId, userId }) {
+  const profile = await getDocument(services.database.doc(`users/${userId}`));
+  if (profile && !profile.deletion) return;
+  const formerPlayerId = profile?.deletion.formerPlayerId ?? randomUUID();
+  await rewriteAsFormerPlayer(services, userId, { formerPlayerId, clubIds: [clubId] });
 }
 
 async function deleteAuthUser(auth, userId) {

@@ -5,6 +5,7 @@ import {
   getMembershipReference,
 } from '../common/index.js';
 import { assertNoSharedTournament, rewriteIdentity } from '../identity/index.js';
+import { repeatAnonymization } from './deleteAccount.js';
 
 function rewriteGuest(services, { clubId, guestId }, identity) {
   return rewriteIdentity(services, { clubIds: [clubId], fromId: guestId, identity, isGuest: true });
@@ -32,6 +33,8 @@ export const linkGuest = {
     do {
       await rewriteGuest(services, { clubId, guestId }, identity);
     } while (!(await deleteUnregisteredGuest(database, { clubId, guestId })));
+    // A deletion of the member's account may have finished its rewrite before this one.
+    await repeatAnonymization(services, { clubId, userId: memberId });
   },
 };
 
