@@ -57,7 +57,7 @@ test('a server that does not answer', async ({ apps }) => {
   const link = await createNetworkLink(['firestore']);
   const page = await openOverview(apps, { portOverrides: link.portOverrides });
   link.dropConnections();
-  await page.getByRole('link', { name: 'Standings' }).click();
+  await page.getByRole('link', { name: 'Standings', exact: true }).click();
   await captureWithHeading(page, 'Standings', 'loading');
   await captureWithHeading(page, 'No answer yet', 'timeout');
 });
@@ -68,13 +68,13 @@ test('no network', async ({ apps }) => {
   await page.context().setOffline(true);
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await captureScreenshots(page, 'console/offline');
-  await page.getByRole('link', { name: 'Standings' }).click();
+  await page.getByRole('link', { name: 'Standings', exact: true }).click();
   await captureWithHeading(page, 'No connection', 'offline-not-stored');
 });
 
 test('a page whose code fails to load', async ({ apps }) => {
   const page = await openOverview(apps);
   await page.route('**/MembersPage-*.js', (route) => route.abort());
-  await page.getByRole('link', { name: 'Members' }).click();
+  await page.getByRole('link', { name: 'Members', exact: true }).click();
   await captureWithHeading(page, 'Something went wrong', 'recovery');
 });

@@ -56,7 +56,7 @@ export function TournamentControlPage() {
   const events = useLatestEvents(params.clubId, tournamentId).data;
   useCommandWarmUp();
   return (
-    <QueryState query={query} skeletonHeights={[44, 150, 84, 420]}>
+    <QueryState query={query} skeletonHeights={[44, 150, [84, 84, 84, 84], [420, 420]]}>
       {([tournament]) =>
         tournament ? (
           <TournamentControl key={tournament.id} query={query} events={events} />

@@ -82,7 +82,7 @@ export function TournamentPage() {
   }
 
   return (
-    <QueryState query={query} skeletonHeights={[44, 84, 180, 320]}>
+    <QueryState query={query} skeletonHeights={[44, [84, 84, 84, 84], [420, 420]]}>
       {renderTournament}
     </QueryState>
   );

@@ -49,7 +49,7 @@ export function ResultsPage() {
   const listPath = buildClubPath(clubId, 'tournaments');
   const query = combineQueries(useClubTournament(tournamentId), useQuery('leagues', { clubId }));
   return (
-    <QueryState query={query} skeletonHeights={[44, 84, 420]}>
+    <QueryState query={query} skeletonHeights={[44, [84, 84, 84, 84], [420, 260]]}>
       {([tournament, leagues]) => {
         if (!tournament) return <NotFoundState subject="Tournament" listPath={listPath} />;
         if (tournament.state !== 'finished') return <MissingResults tournament={tournament} />;

@@ -44,7 +44,7 @@ export function StructureFormPage() {
   }
 
   return (
-    <QueryState query={query} skeletonHeights={[44, 100, 480]}>
+    <QueryState query={query} skeletonHeights={[44, [580, 320]]}>
       {renderForm}
     </QueryState>
   );

@@ -109,7 +109,7 @@ export function StructuresPage() {
           New structure
         </Button>
       </PageHeader>
-      <QueryState query={query} skeletonHeights={[230, 230]}>
+      <QueryState query={query} skeletonHeights={[[230, 230, 230]]}>
         {(structures) => (
           <>
             {structures.length === 0 && (
