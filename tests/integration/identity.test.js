@@ -105,6 +105,17 @@ describe('linkGuest', () => {
     });
   });
 
+  test("frees the guest's seat when the member's account is being deleted", async () => {
+    const { club, member, guest, executeOperation } = await createClubWithGuest();
+    const tournament = await createTournament(club, { players: [guest] });
+    const deletion = { formerPlayerId: generateId(), clubIds: [club.id] };
+    await services.database.doc(`users/${member.id}`).update({ deletion });
+
+    await executeOperation('linkGuest', { memberId: member.id });
+
+    expect(await findDocuments(`tournaments/${tournament.id}/slots`)).toEqual([]);
+  });
+
   test('refuses when both played one tournament', async () => {
     const { member, executeOperation, playWithGuest } = await createClubWithGuest();
     await playWithGuest(member);

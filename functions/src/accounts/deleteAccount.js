@@ -70,26 +70,25 @@ function endMembership(database, clubId, userId) {
   });
 }
 
-function rewriteAsFormerPlayer(services, userId, { formerPlayerId, clubIds }) {
-  const identity = { playerId: formerPlayerId, userId: null, displayName: FORMER_PLAYER_NAME };
-  return rewriteIdentity(services, { clubIds, fromId: userId, identity });
-}
-
 async function anonymizeClubData(services, userId, { formerPlayerId, clubIds }) {
   for (const clubId of clubIds) {
     await endMembership(services.database, clubId, userId);
     // The membership trigger does this too, but it may run after the id has been rewritten.
     await withdrawFormerMember(services, { clubId, userId });
   }
-  await rewriteAsFormerPlayer(services, userId, { formerPlayerId, clubIds });
+  await rewriteIdentity(services, {
+    clubIds,
+    fromId: userId,
+    identity: { playerId: formerPlayerId, userId: null, displayName: FORMER_PLAYER_NAME },
+  });
 }
 
-/** Anonymizes `userId` in `clubId` again when that account is deleted or being deleted. */
+/** Anonymizes a member of `clubId` again when their account is deleted or being deleted. */
 export async function repeatAnonymization(services, { clubId, userId }) {
   const profile = await getDocument(services.database.doc(`users/${userId}`));
   if (profile && !profile.deletion) return;
-  const formerPlayerId = profile?.deletion.formerPlayerId ?? randomUUID();
-  await rewriteAsFormerPlayer(services, userId, { formerPlayerId, clubIds: [clubId] });
+  const deletion = profile?.deletion ?? { formerPlayerId: randomUUID(), clubIds: [clubId] };
+  await anonymizeClubData(services, userId, deletion);
 }
 
 async function deleteAuthUser(auth, userId) {
