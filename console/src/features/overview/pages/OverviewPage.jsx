@@ -49,7 +49,7 @@ export function OverviewPage() {
           <NextTournament query={tournamentsQuery} />
           <PendingRequests />
         </div>
-        <QueryState query={figuresQuery} skeletonHeights={[[84, 84, 84, 84], 320, 320]}>
+        <QueryState query={figuresQuery} skeletonHeights={[[84, 84, 84, 84, 84], 320, 320]}>
           {renderFigures}
         </QueryState>
       </Stack>

@@ -82,7 +82,7 @@ export function TournamentPage() {
   }
 
   return (
-    <QueryState query={query} skeletonHeights={[44, [84, 84, 84, 84], [420, 420]]}>
+    <QueryState query={query} skeletonHeights={[44, [480, 320]]}>
       {renderTournament}
     </QueryState>
   );

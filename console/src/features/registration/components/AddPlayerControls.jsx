@@ -1,5 +1,5 @@
 import { useIsOnline } from '@feltnight/state';
-import { Button, Group, Loader, Select, Stack } from '@mantine/core';
+import { Button, defaultOptionsFilter, Group, Loader, Select, Stack } from '@mantine/core';
 import { mdiAccountPlus, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { ErrorBanner, Icon, showSuccess } from '../../../components/index.js';
@@ -7,7 +7,7 @@ import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
 import { NewGuestModal } from './NewGuestModal.jsx';
 
-const MAX_OPTION_COUNT = 50;
+const MAX_GROUP_OPTION_COUNT = 50;
 
 function buildOptionGroups(clubPlayers, registeredPlayers) {
   const registeredIds = new Set(registeredPlayers.map(({ playerId }) => playerId));
@@ -17,6 +17,13 @@ function buildOptionGroups(clubPlayers, registeredPlayers) {
     { group: 'Members', items: candidates.filter(({ userId }) => userId).map(buildOption) },
     { group: 'Guests', items: candidates.filter(({ userId }) => !userId).map(buildOption) },
   ];
+}
+
+// Select's own `limit` counts across groups, so a long list of members would hide every guest.
+function filterOptionGroups({ options, search }) {
+  return options.flatMap((group) =>
+    defaultOptionsFilter({ options: [group], search, limit: MAX_GROUP_OPTION_COUNT }),
+  );
 }
 
 /** Registers a member or guest as soon as one is picked. */
@@ -45,7 +52,7 @@ export function AddPlayerControls({ tournament, registeredPlayers }) {
           nothingFoundMessage="Nobody left to register by that name"
           flex="999 1 240px"
           searchable
-          limit={MAX_OPTION_COUNT}
+          filter={filterOptionGroups}
           disabled={!isOnline}
           readOnly={request.isPending}
           leftSection={isBusy ? <Loader size="xs" color="gray" /> : <Icon path={mdiMagnify} />}

@@ -1,4 +1,4 @@
-import { createTimeoutError } from '@feltnight/domain';
+import { createRange, createTimeoutError } from '@feltnight/domain';
 import {
   buildMembership,
   buildRegistrations,
@@ -11,7 +11,7 @@ import { renderConsole } from '../../../../testing/renderConsole.jsx';
 
 const IDS = { clubId: 'club-1', tournamentId: 'tournament-1' };
 
-async function renderPanel({ executeClubOperation = vi.fn(), ...overrides } = {}) {
+async function renderPanel({ executeClubOperation = vi.fn(), queries, ...overrides } = {}) {
   await renderConsole({
     path: '/clubs/club-1/tournaments/tournament-1',
     queries: {
@@ -23,6 +23,7 @@ async function renderPanel({ executeClubOperation = vi.fn(), ...overrides } = {}
       ],
       guests: [{ id: 'guest-1', clubId: 'club-1', displayName: 'Gus' }],
       leagues: [],
+      ...queries,
     },
     api: { executeClubOperation },
   });
@@ -42,6 +43,14 @@ test('offers only the members and guests who are not registered', async () => {
   await renderPanel();
   const options = await openPlayerOptions();
   expect(options.map(({ textContent }) => textContent)).toEqual(['Tom', 'Gus']);
+});
+
+test('offers the guests of a club with many members', async () => {
+  const activeMemberships = createRange(60).map((index) =>
+    buildMembership({ userId: `member-${index}` }),
+  );
+  await renderPanel({ queries: { activeMemberships } });
+  expect((await openPlayerOptions()).at(-1)).toHaveTextContent('Gus');
 });
 
 test('registers the picked member', async () => {

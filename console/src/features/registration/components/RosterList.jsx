@@ -34,7 +34,7 @@ function WithdrawButton({ tournament, player: { playerId, displayName }, isWaiti
       className={`plain-button ${classes.withdrawButton}`}
       aria-label={`Withdraw ${displayName}`}
       title="Withdraw"
-      disabled={!isOnline}
+      disabled={!isOnline || request.isPending}
       onClick={withdrawPlayer}
     >
       {request.isPending ? <Loader size="xs" color="gray" /> : <Icon path={mdiClose} />}
