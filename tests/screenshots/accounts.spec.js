@@ -15,7 +15,7 @@ async function captureWithText(page, text, name, options) {
   await captureScreenshots(page, name, options);
 }
 
-// The fixtures' addresses are 20 random characters, which no picture should show.
+// The fixtures' addresses are 20 random characters, which no screenshot should show.
 function generateReadableEmail() {
   return `maya.${randomInt(1000, 10_000)}@feltnight.test`;
 }

@@ -12,7 +12,7 @@ import { expect, test } from '../support/test.js';
 import { createFinishedTournament, createRunningTournament } from '../support/tournaments.js';
 import { emulateFontScale } from './fontScale.js';
 
-// Otherwise a picture catches the tab indicator in motion.
+// Otherwise a screenshot shows the tab indicator in motion.
 const REDUCED_MOTION_OPTIONS = { reducedMotion: 'reduce' };
 const LARGE_TEXT_OPTIONS = {
   ...REDUCED_MOTION_OPTIONS,

@@ -122,13 +122,14 @@ export async function createTournament(club, { players = [], ...overrides } = {}
     startsAt: Date.now() + DAY_MS,
     ...overrides,
   });
+  const firstRegisteredAt = Date.now() - players.length;
   const batch = database.batch();
   batch.set(database.doc(`tournaments/${tournament.id}`), convertToStoredFields(tournament));
   players.forEach(({ id, displayName }, slotIndex) => {
     const registration = buildRegistration(
       tournament,
       { playerId: id, userId: id, displayName },
-      Date.now(),
+      firstRegisteredAt + slotIndex,
     );
     batch.set(
       database.doc(`registrations/${registration.id}`),

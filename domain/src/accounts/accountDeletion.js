@@ -9,7 +9,7 @@ export const ACCOUNT_DELETION_EFFECTS = {
     "If you're a club's only organiser, its longest-standing member takes over. An empty club is archived.",
 };
 
-/** Returns the texts of the last question before the account of `email` is deleted. */
+/** Returns the confirmation dialog's options for deleting the account of `email`. */
 export function buildAccountDeletionConfirmation(email) {
   return {
     title: 'Delete your account?',

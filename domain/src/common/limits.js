@@ -18,7 +18,7 @@ export const LIMITS = {
   maxImportByteCount: 5 * 1024 * 1024,
   maxImportRowCount: 20_000,
   maxMagicLinksPerHour: 5,
-  // Three each for a club of 30 that shares one Wi-Fi, and some more.
+  // Allows 3 links for each of 30 users behind one IP address, plus a margin.
   maxMagicLinksPerNetworkPerHour: 100,
   maxJoinCodeLookupsPerHour: 20,
 };
