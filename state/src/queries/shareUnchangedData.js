@@ -1,19 +1,20 @@
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import isDeepEqual from 'fast-deep-equal';
+
+function keepIfEqual(previousValue, nextValue) {
+  return isDeepEqual(previousValue, nextValue) ? previousValue : nextValue;
+}
 
 /**
- * Returns `nextData` with each part that equals `previousData` replaced by that part, so memoized
- * components skip it. The documents of a list are matched by `id`.
+ * Returns `nextData`, a document or a list, with the objects of `previousData` in place of equal
+ * ones, so that memoized components skip them. The documents of a list are matched by `id`.
  */
 export function shareUnchangedData(previousData, nextData) {
   if (!Array.isArray(previousData) || !Array.isArray(nextData)) {
-    return copyWithStructuralSharing(previousData, nextData);
+    return keepIfEqual(previousData, nextData);
   }
   const previousById = new Map(previousData.map((document) => [document?.id, document]));
   const documents = nextData.map((document) =>
-    copyWithStructuralSharing(previousById.get(document.id), document),
+    keepIfEqual(previousById.get(document.id), document),
   );
-  const isUnchanged =
-    documents.length === previousData.length &&
-    documents.every((document, index) => document === previousData[index]);
-  return isUnchanged ? previousData : documents;
+  return keepIfEqual(previousData, documents);
 }
