@@ -20,10 +20,12 @@ async function startTournament() {
 }
 
 async function openScreens(apps, { tournament, members, organiser }) {
-  return Promise.all([
+  const [controlPage, phone] = await Promise.all([
     openControlPage(apps, organiser, tournament),
     apps.openPhone(members[1], { path: buildClockPath(tournament) }),
   ]);
+  await expect(getVisibleText(phone, '3/3')).toBeVisible();
+  return [controlPage, phone];
 }
 
 // Only an update schedules a level task, so a new document stays on its stored level.
