@@ -22,6 +22,8 @@ async function openScreens(apps) {
     apps.openConsole(organiser, { path: buildDisplayPath(tournament) }),
     apps.openPhone(members[1], { path: buildClockPath(tournament) }),
   ]);
+  await expect(getStatTile(tv, 'Registered')).toContainText('24/24');
+  await expect(getVisibleText(phone, '24/24')).toBeVisible();
   return { tournament, members, first, second, tv, phone };
 }
 

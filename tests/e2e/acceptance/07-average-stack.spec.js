@@ -23,6 +23,7 @@ test('9 entrants, a rebuy and 4 knockouts leave 5/9 with an average of 20,000', 
     openControlPage(apps, organiser, tournament),
     apps.openPhone(members[1], { path: buildClockPath(tournament) }),
   ]);
+  await expect(phone.getByLabel('Players: 9/9').filter({ visible: true })).toBeVisible();
 
   await getButton(controlPage, 'Rebuy for Tom').click();
   await recordKnockouts(controlPage, ['Ben', 'Sam', 'Noor', 'Dev']);
