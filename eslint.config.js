@@ -1,4 +1,7 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import js from '@eslint/js';
+import { importX } from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -8,6 +11,27 @@ const NO_DEV_CODE = {
   regex: '(^|/)(dev|testing)(/|$)',
   message: 'Production code must not import from a dev/ or testing/ directory.',
 };
+
+// A feature may import only the features listed before it, so that no two import each other.
+const FEATURES_BY_APP = {
+  console: ['commands', 'structures', 'registration', 'results', 'control', 'planning', 'auth'],
+  mobile: ['notifications', 'auth', 'chat', 'clubs', 'results', 'clock', 'tournaments'],
+};
+
+// A feature that is not listed may import every listed one, and no other feature may import it.
+function listFeatureZones([appName, orderedFeatures]) {
+  const directory = path.join(import.meta.dirname, appName, 'src/features');
+  return readdirSync(directory).map((feature) => {
+    const index = orderedFeatures.indexOf(feature);
+    const importableFeatures = index === -1 ? orderedFeatures : orderedFeatures.slice(0, index);
+    return {
+      target: path.join(directory, feature),
+      from: directory,
+      except: [feature, ...importableFeatures],
+      message: 'See FEATURES_BY_APP in eslint.config.js.',
+    };
+  });
+}
 
 function restrictImports(files, ...forbiddenPatterns) {
   const patterns = forbiddenPatterns.map((regex) => ({
@@ -27,11 +51,21 @@ export default [
   {
     files: ['**/*.{js,jsx}'],
     languageOptions: {
+      ecmaVersion: 'latest',
+      sourceType: 'module',
       globals: globals['shared-node-browser'],
       parserOptions: { ecmaFeatures: { jsx: true } },
     },
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/extensions': ['.js', '.jsx'], 'import-x/ignore': ['node_modules'] },
     rules: {
       eqeqeq: 'error',
+      'import-x/named': 'error',
+      'import-x/no-restricted-paths': [
+        'error',
+        { zones: Object.entries(FEATURES_BY_APP).flatMap(listFeatureZones) },
+      ],
+      'import-x/no-unresolved': ['error', { ignore: ['^(?!\\.|@feltnight/)'] }],
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
@@ -79,7 +113,7 @@ export default [
   },
   restrictImports(['domain/src/**/*.js'], '^(firebase|react|node:|@feltnight/)'),
   restrictImports(['api/src/**/*.js'], '^react', '^@feltnight/(?!domain)'),
-  restrictImports(['state/src/**/*.js'], '^firebase', '^@feltnight/(?!domain)'),
+  restrictImports(['state/src/**/*.js'], '^firebase', '^@feltnight/(?!domain|api/)'),
   restrictImports(['functions/src/**/*.js'], '^react', '^@feltnight/(?!domain|theme)'),
   restrictImports(
     ['{mobile,console}/src/**/*.{js,jsx}', 'mobile/{index,App}.js'],

@@ -1,5 +1,5 @@
 // The release entry point. Babel inlines the settings.
-import { assertSettings } from '@feltnight/domain';
+import { assertSettings } from '@feltnight/domain/common';
 import { registerApp } from './registerApp.js';
 import { createPushGateway } from './src/services/createPushGateway.js';
 

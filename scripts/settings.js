@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { assertSettings } from '@feltnight/domain';
+import { assertSettings } from '@feltnight/domain/common';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');

@@ -5,19 +5,17 @@ import {
   updatePassword,
 } from 'firebase/auth';
 import { doc, updateDoc } from 'firebase/firestore';
+import { DELETE_ACCOUNT, EXCHANGE_MAGIC_LINK, SEND_MAGIC_LINK } from './operations/index.js';
 import { awaitRequest } from './requests.js';
 
-// The server rewrites the user's whole history before it answers.
-const DELETION_TIMEOUT_MS = 60_000;
-
-export function createAccountApi({ auth, database, executeAccountOperation }) {
+export function createAccountApi({ auth, database, executeOperation }) {
   return {
     /** `request` is `{ email, purpose?, returnPath? }`. */
-    sendMagicLink: (request) => executeAccountOperation('sendMagicLink', request),
+    sendMagicLink: (request) => executeOperation(SEND_MAGIC_LINK, request),
 
     /** Consumes `token` and signs in. Returns `{ purpose, returnPath, isPasswordRevoked }`. */
     async redeemMagicLink(token) {
-      const { customToken, ...outcome } = await executeAccountOperation('exchangeMagicLink', {
+      const { customToken, ...outcome } = await executeOperation(EXCHANGE_MAGIC_LINK, {
         token,
       });
       await awaitRequest(signInWithCustomToken(auth, customToken));
@@ -35,7 +33,7 @@ export function createAccountApi({ auth, database, executeAccountOperation }) {
         const credential = EmailAuthProvider.credential(auth.currentUser.email, password);
         await awaitRequest(reauthenticateWithCredential(auth.currentUser, credential));
       }
-      await executeAccountOperation('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
+      await executeOperation(DELETE_ACCOUNT);
     },
   };
 }

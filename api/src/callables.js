@@ -8,11 +8,9 @@ export function createCallableApi({ functions }) {
   }
 
   return {
-    executeClubOperation: (operation, input, { timeoutMs } = {}) =>
-      callFunction('executeClubOperation', { operation, input }, timeoutMs),
-
-    executeAccountOperation: (operation, input = {}, { timeoutMs } = {}) =>
-      callFunction('executeAccountOperation', { operation, input }, timeoutMs),
+    /** The first argument is a value of `@feltnight/api/operations`. */
+    executeOperation: ({ functionName, name, timeoutMs }, input = {}) =>
+      callFunction(functionName, { operation: name, input }, timeoutMs),
 
     /** The server applies each `commandId` at most once. */
     executeTournamentCommand: ({ tournamentId, commandId, command }) =>

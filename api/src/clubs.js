@@ -1,4 +1,4 @@
-import { buildMembershipId, RefusalError } from '@feltnight/domain';
+import { buildMembershipId, RefusalError } from '@feltnight/domain/common';
 import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
 import { awaitRequest } from './requests.js';
 import { readSnapshot } from './snapshots.js';

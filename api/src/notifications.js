@@ -1,4 +1,4 @@
-import { appendPushToken } from '@feltnight/domain';
+import { appendPushToken } from '@feltnight/domain/notifications';
 import {
   arrayRemove,
   collection,

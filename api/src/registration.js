@@ -1,20 +1,22 @@
 import {
-  assertRegistrationOpen,
-  assertTournamentScheduled,
   buildMembershipId,
-  buildRegistration,
   buildRegistrationId,
   createNotMemberError,
   createTimeoutError,
+  pickRandomItem,
+  RefusalError,
+  REQUEST_TIMEOUT_MS,
+} from '@feltnight/domain/common';
+import {
+  assertRegistrationOpen,
+  assertTournamentScheduled,
   createTournamentFullError,
   isActiveRegistration,
   listFreeSlotIndexes,
   listTakenSlotIndexes,
-  pickRandomItem,
-  RefusalError,
-  REQUEST_TIMEOUT_MS,
   WITHDRAWN_REGISTRATION_FIELDS,
-} from '@feltnight/domain';
+} from '@feltnight/domain/registration';
+import { buildRegistration } from '@feltnight/domain/tournament';
 import {
   collection,
   doc,

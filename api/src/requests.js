@@ -3,7 +3,7 @@ import {
   createTimeoutError,
   RefusalError,
   REQUEST_TIMEOUT_MS,
-} from '@feltnight/domain';
+} from '@feltnight/domain/common';
 
 const WRONG_CREDENTIALS_MESSAGE = "That e-mail address and password don't match.";
 

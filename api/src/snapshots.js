@@ -1,4 +1,4 @@
-import { convertTimestampsToMillis } from '@feltnight/domain';
+import { convertTimestampsToMillis } from '@feltnight/domain/common';
 
 /**
  * Returns `{ id, ...fields }` with timestamps as epoch milliseconds, or null for a missing

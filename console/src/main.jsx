@@ -1,5 +1,5 @@
 // The release entry point.
-import { assertSettings } from '@feltnight/domain';
+import { assertSettings } from '@feltnight/domain/common';
 import { startConsole } from './startConsole.jsx';
 
 const projectId = import.meta.env.FELTNIGHT_FIREBASE_PROJECT_ID;

@@ -1,12 +1,6 @@
-import {
-  applyCommand,
-  buildRegistration,
-  createRandomGenerator,
-  filterByStatus,
-  pickRandomItem,
-  shuffleItems,
-  STRUCTURE_PRESETS,
-} from '@feltnight/domain';
+import { createRandomGenerator, pickRandomItem, shuffleItems } from '@feltnight/domain/common';
+import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
+import { applyCommand, buildRegistration, filterByStatus } from '@feltnight/domain/tournament';
 import { buildTournament } from '@feltnight/domain/testing/builders.js';
 
 const TOURNAMENT_DURATION_MS = 4 * 3_600_000;

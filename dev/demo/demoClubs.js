@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@feltnight/domain';
+import { normalizeSearchText } from '@feltnight/domain/common';
 import { PLAYER_NAMES } from '@feltnight/domain/testing/builders.js';
 
 export function buildDemoUser(displayName) {

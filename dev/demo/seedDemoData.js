@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { STRUCTURE_PRESETS } from '@feltnight/domain';
+import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { buildClub, buildMembership, buildProfile } from '@feltnight/domain/testing/builders.js';
 import { geohashForLocation } from 'geofire-common';
 import { convertToStoredFields } from '../../functions/src/common/index.js';

@@ -1,4 +1,6 @@
-import { buildStandingsId, buildStandingsTable, calculatePoints } from '../src/index.js';
+import { buildStandingsId } from '../src/common/index.js';
+import { calculatePoints } from '../src/points/index.js';
+import { buildStandingsTable } from '../src/standings/index.js';
 import { buildClub, buildTournament, getPlayerName, START_MS } from './builders.js';
 
 const WEEK_MS = 7 * 24 * 3_600_000;

@@ -1,4 +1,6 @@
-import { buildMembershipId, buildRegistration, indexLevels } from '../src/index.js';
+import { indexLevels } from '../src/clock/index.js';
+import { buildMembershipId } from '../src/common/index.js';
+import { buildRegistration } from '../src/tournament/index.js';
 
 export const START_MS = Date.UTC(2027, 0, 15, 19, 30);
 

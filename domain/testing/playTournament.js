@@ -1,4 +1,5 @@
-import { applyCommand, createRandomGenerator } from '../src/index.js';
+import { createRandomGenerator } from '../src/common/index.js';
+import { applyCommand } from '../src/tournament/index.js';
 import { buildClub, buildRegistrations, buildTournament, START_MS } from './builders.js';
 
 /** Applies `commands` in order at `nowMs`. Returns the last result of `applyCommand`. */

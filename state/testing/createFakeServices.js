@@ -33,13 +33,13 @@ function createFakeApi({ user, queries, apiOverrides }) {
       onChange(user);
       return () => {};
     },
-    subscribeToQuery(queryName, params, observer) {
+    subscribeToQuery({ name: queryName }, params, observer) {
       const listener = { queryName, params, ...observer };
       listeners.add(listener);
       deliverData(listener);
       return () => listeners.delete(listener);
     },
-    fetchQuery: async (queryName, params) => readData(queryName, params),
+    fetchQuery: async (query, params) => readData(query.name, params),
     measureClockOffset: async () => 0,
     pingServer: async () => {},
     restartConnection: async () => {},

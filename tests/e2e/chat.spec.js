@@ -1,4 +1,4 @@
-import { createRange } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
 import { buildClubMessage, createMessage, storeMessages, submitMessage } from '../support/chat.js';
 import { createClub, findDocuments } from '../support/fixtures.js';
 import { createNetworkLink } from '../support/tcpProxy.js';

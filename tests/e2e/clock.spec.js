@@ -1,5 +1,5 @@
 import { listViolations } from '../support/accessibility.js';
-import { resolveClock } from '@feltnight/domain';
+import { resolveClock } from '@feltnight/domain/clock';
 import {
   buildClockPath,
   buildDisplayPath,

@@ -1,4 +1,5 @@
-import { indexLevels } from '@feltnight/domain';
+import { DELETE_ACCOUNT } from '@feltnight/api/operations';
+import { indexLevels } from '@feltnight/domain/clock';
 import { buildLevel } from '@feltnight/domain/testing/builders.js';
 import { buildClockPath, getVisibleText, readRemainingSec } from '../support/clock.js';
 import { createClient } from '../support/clients.js';
@@ -59,7 +60,7 @@ test('a player who deletes their account stays in the tournament as Former playe
   const [controlPage, phone] = await openScreens(apps, scenario);
 
   const api = await createClient(scenario.members[2]);
-  await api.executeAccountOperation('deleteAccount');
+  await api.executeOperation(DELETE_ACCOUNT);
 
   await expect(getVisibleText(phone, 'Former player')).toBeVisible();
   await getButton(controlPage, 'Knock out Former player').click();

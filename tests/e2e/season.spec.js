@@ -1,3 +1,4 @@
+import { REGISTER_PLAYER } from '@feltnight/api/operations';
 import { createClient } from '../support/clients.js';
 import { getButton, getStatTile, recordKnockouts } from '../support/controlPage.js';
 import {
@@ -55,7 +56,7 @@ async function registerPlayers(club, organiser, players) {
   const api = await createClient(organiser);
   for (const { id: tournamentId } of await findDocuments('tournaments', { clubId: club.id })) {
     for (const { id: playerId } of players) {
-      await api.executeClubOperation('registerPlayer', { clubId: club.id, tournamentId, playerId });
+      await api.executeOperation(REGISTER_PLAYER, { clubId: club.id, tournamentId, playerId });
     }
   }
 }

@@ -1,4 +1,5 @@
-import { createRange, indexLevels, LIMITS } from '@feltnight/domain';
+import { indexLevels } from '@feltnight/domain/clock';
+import { createRange, LIMITS } from '@feltnight/domain/common';
 import { buildLevel, buildLevels } from '@feltnight/domain/testing/builders.js';
 import { getButton } from '../support/controlPage.js';
 import { createClub, readDocument } from '../support/fixtures.js';

@@ -1,4 +1,4 @@
-import { buildStandingsId } from '@feltnight/domain';
+import { buildStandingsId } from '@feltnight/domain/common';
 import { expect, test, vi } from 'vitest';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount.js';
 import { incrementResultsRevision } from '../../functions/src/common/index.js';

@@ -1,4 +1,6 @@
-import { COMMAND_TYPES, validateInput } from '@feltnight/domain';
+import { ROTATE_JOIN_CODE } from '@feltnight/api/operations';
+import { validateInput } from '@feltnight/domain/common';
+import { COMMAND_TYPES } from '@feltnight/domain/tournament';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { executeOperation } from '../../functions/src/common/index.js';
 import { ACCOUNT_OPERATIONS, CLUB_OPERATIONS } from '../../functions/src/operations.js';
@@ -111,12 +113,12 @@ describe('access', () => {
 
   test('a refusal reaches the client with its code and text', async () => {
     const api = await createClient(users.member);
-    await expect(
-      api.executeClubOperation('rotateJoinCode', { clubId: club.id }),
-    ).rejects.toMatchObject({
-      code: 'not-an-organiser',
-      userMessage: 'Only an organiser of this club can do that.',
-    });
+    await expect(api.executeOperation(ROTATE_JOIN_CODE, { clubId: club.id })).rejects.toMatchObject(
+      {
+        code: 'not-an-organiser',
+        userMessage: 'Only an organiser of this club can do that.',
+      },
+    );
   });
 });
 

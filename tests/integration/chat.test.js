@@ -1,3 +1,5 @@
+import { DISMISS_MESSAGE_REPORTS, REMOVE_MESSAGE, REPORT_MESSAGE } from '@feltnight/api/operations';
+import { LATEST_MESSAGES_QUERY, UNREAD_MESSAGES_QUERY } from '@feltnight/api/queries';
 import { describe, expect, test } from 'vitest';
 import { buildClubMessage, createMessage } from '../support/chat.js';
 import { createClient } from '../support/clients.js';
@@ -13,7 +15,7 @@ async function createChat() {
 
 async function createReportedChat() {
   const chat = await createChat();
-  await (await createClient(chat.player)).executeClubOperation('reportMessage', chat.input);
+  await (await createClient(chat.player)).executeOperation(REPORT_MESSAGE, chat.input);
   return { ...chat, organiserApi: await createClient(chat.organiser) };
 }
 
@@ -35,7 +37,7 @@ describe('sendMessage', () => {
     await Promise.all(
       ['1', '2', '3'].map((body) => api.sendMessage(buildClubMessage(club, organiser, { body }))),
     );
-    const messages = await api.fetchQuery('latestMessages', { clubId: club.id, maxCount: 5 });
+    const messages = await api.fetchQuery(LATEST_MESSAGES_QUERY, { clubId: club.id, maxCount: 5 });
     expect(messages.map(({ body }) => body)).toEqual(['3', '2', '1']);
   });
 
@@ -56,22 +58,22 @@ test('a read marker excludes the marked message from the unread query', async ()
   const [message] = await findDocuments('messages', { clubId: club.id });
   await api.markChatRead(club.id, message.createdAt);
   const readAt = (await readDocument(`users/${organiser.id}`)).chatReadAt[club.id];
-  expect(await api.fetchQuery('unreadMessages', { clubId: club.id, readAt, maxCount: 5 })).toEqual(
-    [],
-  );
+  expect(
+    await api.fetchQuery(UNREAD_MESSAGES_QUERY, { clubId: club.id, readAt, maxCount: 5 }),
+  ).toEqual([]);
 });
 
 describe('moderation', () => {
   test('a repeated report is stored once', async () => {
     const { player, message, input } = await createReportedChat();
-    await (await createClient(player)).executeClubOperation('reportMessage', input);
+    await (await createClient(player)).executeOperation(REPORT_MESSAGE, input);
     expect(await listReports(message)).toMatchObject([{ ...input, reporterId: player.id }]);
   });
 
   test('the own message cannot be reported', async () => {
     const { organiser, input } = await createChat();
     const api = await createClient(organiser);
-    await expect(api.executeClubOperation('reportMessage', input)).rejects.toMatchObject({
+    await expect(api.executeOperation(REPORT_MESSAGE, input)).rejects.toMatchObject({
       code: 'own-message',
     });
   });
@@ -81,20 +83,20 @@ describe('moderation', () => {
     const { id } = await createMessage(club, organiser, { deleted: true, body: '' });
     const api = await createClient(player);
     await expect(
-      api.executeClubOperation('reportMessage', { clubId: club.id, messageId: id }),
+      api.executeOperation(REPORT_MESSAGE, { clubId: club.id, messageId: id }),
     ).rejects.toMatchObject({ code: 'message-deleted' });
   });
 
   test('removal erases the body and the reports', async () => {
     const { organiserApi, message, input } = await createReportedChat();
-    await organiserApi.executeClubOperation('removeMessage', input);
+    await organiserApi.executeOperation(REMOVE_MESSAGE, input);
     expect(await readDocument(`messages/${message.id}`)).toMatchObject({ deleted: true, body: '' });
     expect(await listReports(message)).toEqual([]);
   });
 
   test('dismissal deletes the reports and keeps the message', async () => {
     const { organiserApi, message, input } = await createReportedChat();
-    await organiserApi.executeClubOperation('dismissMessageReports', input);
+    await organiserApi.executeOperation(DISMISS_MESSAGE_REPORTS, input);
     expect(await readDocument(`messages/${message.id}`)).toEqual(message);
     expect(await listReports(message)).toEqual([]);
   });
@@ -105,10 +107,10 @@ describe('moderation', () => {
     await expect.poll(() => listReports(message)).toEqual([]);
   });
 
-  describe.each(['reportMessage', 'removeMessage', 'dismissMessageReports'])('%s', (operation) => {
+  describe.each([REPORT_MESSAGE, REMOVE_MESSAGE, DISMISS_MESSAGE_REPORTS])('%s', (operation) => {
     async function executeInOtherClub(messageId) {
       const { club, organiser } = await createClub({ memberCount: 1 });
-      return (await createClient(organiser)).executeClubOperation(operation, {
+      return (await createClient(organiser)).executeOperation(operation, {
         clubId: club.id,
         messageId,
       });

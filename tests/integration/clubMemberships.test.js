@@ -1,4 +1,4 @@
-import { buildRegistrationId } from '@feltnight/domain';
+import { buildRegistrationId } from '@feltnight/domain/common';
 import { describe, expect, test } from 'vitest';
 import { handleMembershipWrite } from '../../functions/src/clubs/triggers.js';
 import { createApplicant, executeOperationAs, readMembership } from '../support/clubs.js';

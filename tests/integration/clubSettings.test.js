@@ -1,4 +1,6 @@
-import { createRandomGenerator, generateJoinCode, STRUCTURE_PRESETS } from '@feltnight/domain';
+import { generateJoinCode } from '@feltnight/domain/clubs';
+import { createRandomGenerator } from '@feltnight/domain/common';
+import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { buildClub } from '@feltnight/domain/testing/builders.js';
 import { describe, expect, test } from 'vitest';
 import { findUnusedJoinCode } from '../../functions/src/clubs/joinCodes.js';

@@ -1,3 +1,5 @@
+import { CREATE_GUEST } from '@feltnight/api/operations';
+import { TOURNAMENT_QUERY } from '@feltnight/api/queries';
 import { describe, expect, test } from 'vitest';
 import { createClient } from '../support/clients.js';
 import {
@@ -187,7 +189,7 @@ describe('guests', () => {
     const { club, organiser, executeCommand, readRegistration } = await createRunningFixture();
     const guestId = generateId();
     const api = await createClient(organiser);
-    await api.executeClubOperation('createGuest', { clubId: club.id, guestId, displayName: 'Gus' });
+    await api.executeOperation(CREATE_GUEST, { clubId: club.id, guestId, displayName: 'Gus' });
     await executeCommand({ type: 'addEntrant', playerId: guestId, displayName: 'Other' });
     expect(await readRegistration({ id: guestId })).toMatchObject({
       displayName: 'Gus',
@@ -200,8 +202,8 @@ describe('guests', () => {
     const { club, organiser } = await createClub({ memberCount: 1 });
     const api = await createClient(organiser);
     const input = { clubId: club.id, guestId: generateId(), displayName: 'Gus' };
-    await api.executeClubOperation('createGuest', input);
-    await api.executeClubOperation('createGuest', input);
+    await api.executeOperation(CREATE_GUEST, input);
+    await api.executeOperation(CREATE_GUEST, input);
     expect(await findDocuments('guests', { clubId: club.id })).toHaveLength(1);
   });
 
@@ -210,14 +212,14 @@ describe('guests', () => {
     const guest = await storeDocument('guests', { id: generateId(), clubId: generateId() });
     const api = await createClient(organiser);
     const input = { clubId: club.id, guestId: guest.id, displayName: 'Gus' };
-    await expect(api.executeClubOperation('createGuest', input)).rejects.toThrow('not-found');
+    await expect(api.executeOperation(CREATE_GUEST, input)).rejects.toThrow('not-found');
   });
 
   test("a guest cannot take a user's id", async () => {
     const { club, organiser } = await createClub({ memberCount: 1 });
     const api = await createClient(organiser);
     const input = { clubId: club.id, guestId: organiser.id, displayName: 'Gus' };
-    await expect(api.executeClubOperation('createGuest', input)).rejects.toThrow('invalid-input');
+    await expect(api.executeOperation(CREATE_GUEST, input)).rejects.toThrow('invalid-input');
   });
 });
 
@@ -226,9 +228,9 @@ test('a cancelled draft stays hidden from players', async () => {
   const tournament = await createTournament(club, { state: 'draft' });
   await sendCommand(tournament, organiser, { type: 'cancelTournament' });
   const api = await createClient(members[1]);
-  await expect(api.fetchQuery('tournament', { tournamentId: tournament.id })).rejects.toMatchObject(
-    {
-      code: 'permission-denied',
-    },
-  );
+  await expect(
+    api.fetchQuery(TOURNAMENT_QUERY, { tournamentId: tournament.id }),
+  ).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
 });

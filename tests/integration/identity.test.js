@@ -1,4 +1,5 @@
-import { buildStandingsId } from '@feltnight/domain';
+import { LINK_GUEST, RENAME_GUEST } from '@feltnight/api/operations';
+import { buildStandingsId } from '@feltnight/domain/common';
 import { describe, expect, test } from 'vitest';
 import { propagateDisplayName } from '../../functions/src/accounts/propagateDisplayName.js';
 import { findPathsContaining } from '../support/accounts.js';
@@ -26,8 +27,8 @@ async function createClubWithGuest() {
   const guest = { id: generateId(), clubId: club.id, displayName: `G-${generateId()}` };
   await storeDocument('guests', guest);
   const api = await createClient(organiser);
-  const executeOperation = (name, input) =>
-    api.executeAccountOperation(name, { clubId: club.id, guestId: guest.id, ...input });
+  const executeOperation = (operation, input) =>
+    api.executeOperation(operation, { clubId: club.id, guestId: guest.id, ...input });
   const playWithGuest = (opponent) =>
     createFinishedTournament(club, { organiser, players: [guest, opponent] });
   return { club, organiser, member: members[1], guest, executeOperation, playWithGuest };
@@ -74,7 +75,7 @@ describe('linkGuest', () => {
     await playWithGuest(organiser);
     await createFinishedTournament(club, { organiser, players: [organiser, member] });
 
-    await executeOperation('linkGuest', { memberId: member.id });
+    await executeOperation(LINK_GUEST, { memberId: member.id });
 
     expect(await findDocuments('registrations', { userId: member.id })).toHaveLength(2);
     await expect
@@ -86,7 +87,7 @@ describe('linkGuest', () => {
     const { organiser, member, guest, executeOperation, playWithGuest } =
       await createClubWithGuest();
     await playWithGuest(organiser);
-    await executeOperation('linkGuest', { memberId: member.id });
+    await executeOperation(LINK_GUEST, { memberId: member.id });
     await expect.poll(() => findPathsContaining([guest.id, guest.displayName])).toEqual([]);
   });
 
@@ -97,7 +98,7 @@ describe('linkGuest', () => {
     const deletion = { formerPlayerId: generateId(), clubIds: [club.id] };
     await services.database.doc(`users/${member.id}`).update({ deletion });
 
-    await executeOperation('linkGuest', { memberId: member.id });
+    await executeOperation(LINK_GUEST, { memberId: member.id });
 
     expect((await readTournament(tournament)).results[0]).toMatchObject({
       playerId: deletion.formerPlayerId,
@@ -111,7 +112,7 @@ describe('linkGuest', () => {
     const deletion = { formerPlayerId: generateId(), clubIds: [club.id] };
     await services.database.doc(`users/${member.id}`).update({ deletion });
 
-    await executeOperation('linkGuest', { memberId: member.id });
+    await executeOperation(LINK_GUEST, { memberId: member.id });
 
     expect(await findDocuments(`tournaments/${tournament.id}/slots`)).toEqual([]);
   });
@@ -119,7 +120,7 @@ describe('linkGuest', () => {
   test('refuses when both played one tournament', async () => {
     const { member, executeOperation, playWithGuest } = await createClubWithGuest();
     await playWithGuest(member);
-    await expect(executeOperation('linkGuest', { memberId: member.id })).rejects.toMatchObject({
+    await expect(executeOperation(LINK_GUEST, { memberId: member.id })).rejects.toMatchObject({
       code: 'shared-tournament',
     });
   });
@@ -131,7 +132,7 @@ describe('linkGuest', () => {
       type: 'startTournament',
       checkedInPlayerIds: [organiser.id, guest.id],
     });
-    await executeOperation('linkGuest', { memberId: member.id });
+    await executeOperation(LINK_GUEST, { memberId: member.id });
     expect(await findDocuments('registrations', { userId: member.id })).toMatchObject([
       { status: 'playing' },
     ]);
@@ -141,7 +142,7 @@ describe('linkGuest', () => {
     const { club, organiser, member, guest, executeOperation } = await createClubWithGuest();
     const players = [organiser, guest];
     const tournament = await createRunningTournament(club, { organiser, players });
-    await executeOperation('linkGuest', { memberId: member.id });
+    await executeOperation(LINK_GUEST, { memberId: member.id });
     await sendCommand(tournament, organiser, { type: 'recordKnockout', playerId: member.id });
     expect((await readTournament(tournament)).results).toMatchObject([
       { displayName: 'Maya' },
@@ -157,7 +158,7 @@ describe('linkGuest', () => {
       capacity: 2,
       waitingList,
     });
-    await executeOperation('linkGuest', { memberId: member.id });
+    await executeOperation(LINK_GUEST, { memberId: member.id });
     expect((await readTournament(tournament)).waitingList).toEqual([]);
   });
 
@@ -167,7 +168,7 @@ describe('linkGuest', () => {
       createClub({ memberCount: 1 }),
     ]);
     await expect(
-      executeOperation('linkGuest', { memberId: otherClub.organiser.id }),
+      executeOperation(LINK_GUEST, { memberId: otherClub.organiser.id }),
     ).rejects.toMatchObject({ code: 'not-found' });
   });
 });
@@ -176,20 +177,20 @@ describe('renameGuest', () => {
   test('replaces the old name in every document', async () => {
     const { organiser, guest, executeOperation, playWithGuest } = await createClubWithGuest();
     const tournament = await playWithGuest(organiser);
-    await executeOperation('renameGuest', { displayName: 'Uncle Bob' });
+    await executeOperation(RENAME_GUEST, { displayName: 'Uncle Bob' });
     expect((await readTournament(tournament)).results[0].displayName).toBe('Uncle Bob');
     await expect.poll(() => findPathsContaining([guest.displayName])).toEqual([]);
   });
 
   test('refuses a name of one character', async () => {
     const { executeOperation } = await createClubWithGuest();
-    await expect(executeOperation('renameGuest', { displayName: 'B' })).rejects.toMatchObject({
+    await expect(executeOperation(RENAME_GUEST, { displayName: 'B' })).rejects.toMatchObject({
       code: 'invalid-input',
     });
   });
 });
 
-test.each(['linkGuest', 'renameGuest'])("%s refuses another club's guest", async (name) => {
+test.each([LINK_GUEST, RENAME_GUEST])("%s refuses another club's guest", async (name) => {
   const { member, executeOperation } = await createClubWithGuest();
   const { id: guestId } = await storeDocument('guests', {
     id: generateId(),

@@ -1,3 +1,5 @@
+import { FINISH_IMPORT, IMPORT_CHUNK, UNDO_IMPORT } from '@feltnight/api/operations';
+import { OWN_FINISHES_QUERY } from '@feltnight/api/queries';
 import { expect, test } from 'vitest';
 import { createClient } from '../support/clients.js';
 import {
@@ -34,10 +36,10 @@ async function createImportFixture() {
       { playerId: guest.id, finishPosition: 2, points: 4, buyIns: 2 },
     ],
   });
-  const callOperation = (name, input) =>
-    api.executeClubOperation(name, { clubId: club.id, importId, ...input });
+  const callOperation = (operation, input) =>
+    api.executeOperation(operation, { clubId: club.id, importId, ...input });
   const sendChunk = (tournaments, input) =>
-    callOperation('importChunk', {
+    callOperation(IMPORT_CHUNK, {
       sourceName: 'results.csv',
       tournaments,
       newGuests: [guest],
@@ -46,7 +48,7 @@ async function createImportFixture() {
     });
 
   async function undoImport() {
-    while (!(await callOperation('undoImport')).isDone);
+    while (!(await callOperation(UNDO_IMPORT)).isDone);
   }
 
   async function countDocuments() {
@@ -80,14 +82,14 @@ const NO_DOCUMENTS = { tournaments: 0, registrations: 0, guests: 0, leagues: 0, 
 test('a finished import reaches the standings with its given points', async () => {
   const { buildImported, sendChunk, callOperation, readStandings } = await createImportFixture();
   await sendChunk([buildImported('2026-05-15'), buildImported('2026-05-22')]);
-  await callOperation('finishImport');
+  await callOperation(FINISH_IMPORT);
   await expect.poll(readStandings).toEqual(['Maya 25', 'Gus 8']);
 });
 
 test("an imported result reaches the member's own stats", async () => {
   const { api, organiser, buildImported, sendChunk } = await createImportFixture();
   await sendChunk([buildImported('2026-05-15')]);
-  expect(await api.fetchQuery('ownFinishes', { userId: organiser.id })).toMatchObject([
+  expect(await api.fetchQuery(OWN_FINISHES_QUERY, { userId: organiser.id })).toMatchObject([
     { finishPosition: 1, entrantCount: 2, startsAt: Date.UTC(2026, 4, 15, 18, 30) },
   ]);
 });
@@ -150,7 +152,7 @@ test("another club's import cannot be undone", async () => {
     id: generateId(),
     clubId: generateId(),
   });
-  await expect(callOperation('undoImport', { importId })).rejects.toThrow('not-found');
+  await expect(callOperation(UNDO_IMPORT, { importId })).rejects.toThrow('not-found');
 });
 
 test('undo removes everything that the import stored', async () => {

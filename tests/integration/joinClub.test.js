@@ -1,4 +1,5 @@
-import { listNearbyGeohashRanges } from '@feltnight/domain';
+import { PUBLIC_CLUBS_QUERY } from '@feltnight/api/queries';
+import { listNearbyGeohashRanges } from '@feltnight/domain/clubs';
 import { expect, test } from 'vitest';
 import { createClient } from '../support/clients.js';
 import { executeOperationAs, readMembership } from '../support/clubs.js';
@@ -57,7 +58,7 @@ test('the nearby query returns public clubs and hides private ones', async () =>
   const api = await createClient(await createUser());
 
   const clubLists = await Promise.all(
-    listNearbyGeohashRanges(position).map((range) => api.fetchQuery('publicClubs', range)),
+    listNearbyGeohashRanges(position).map((range) => api.fetchQuery(PUBLIC_CLUBS_QUERY, range)),
   );
 
   const clubIds = clubLists.flat().map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { getLevelEndTime } from '@feltnight/domain';
+import { getLevelEndTime } from '@feltnight/domain/clock';
 import { expect, test } from 'vitest';
 import { advanceLevel } from '../../functions/src/tournaments/levelTasks.js';
 import { createClub, createTournament } from '../support/fixtures.js';

@@ -1,4 +1,4 @@
-import { createRange } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
 import { describe, expect, test } from 'vitest';
 import { FIREBASE_OPTIONS, HOST } from '../../dev/settings.js';
 import { sendMagicLink } from '../../functions/src/accounts/magicLinks.js';

@@ -1,4 +1,5 @@
-import { createRange } from '@feltnight/domain';
+import { LEAVE_WAITING_LIST, PUBLISH_TOURNAMENT, WITHDRAW_PLAYER } from '@feltnight/api/operations';
+import { createRange } from '@feltnight/domain/common';
 import { describe, expect, test } from 'vitest';
 import {
   handleMessageChange,
@@ -101,7 +102,7 @@ describe('a tournament', () => {
     await updateProfile(tom, { notifyTournaments: false });
     const { id } = await createTournament(club, { state: 'draft' });
     const api = await createClient(maya);
-    await api.executeClubOperation('publishTournament', { clubId: club.id, tournamentId: id });
+    await api.executeOperation(PUBLISH_TOURNAMENT, { clubId: club.id, tournamentId: id });
     await expect.poll(() => listTokens(club, 'New tournament')).toEqual(['Priya']);
   });
 
@@ -160,13 +161,13 @@ describe('a tournament', () => {
     test('notifies him when he gets a seat', async () => {
       const { club, maya, priya, input } = await createFullTournament();
       const api = await createClient(maya);
-      await api.executeClubOperation('withdrawPlayer', { ...input, playerId: priya.id });
+      await api.executeOperation(WITHDRAW_PLAYER, { ...input, playerId: priya.id });
       await expect.poll(() => listTokens(club, 'You have a seat')).toEqual(['Tom']);
     });
 
     test('does not notify him when he leaves the list', async () => {
       const { club, tom, tournament, input } = await createFullTournament();
-      await (await createClient(tom)).executeClubOperation('leaveWaitingList', input);
+      await (await createClient(tom)).executeOperation(LEAVE_WAITING_LIST, input);
       const change = { before: tournament, after: await readTournament(tournament) };
       await notifyOfTournamentChange(services, { eventId: generateId(), ...change });
       expect(await listTokens(club, 'You have a seat')).toEqual([]);

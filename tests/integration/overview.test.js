@@ -1,4 +1,6 @@
-import { calculateBuyInFigures, createRange, readSummaryPages } from '@feltnight/domain';
+import { CLUB_SUMMARY_PAGES_QUERY } from '@feltnight/api/queries';
+import { createRange } from '@feltnight/domain/common';
+import { calculateBuyInFigures, readSummaryPages } from '@feltnight/domain/overview';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
 import { expect, test } from 'vitest';
 import { writeClubSummary } from '../../functions/src/overview/index.js';
@@ -28,7 +30,7 @@ test("a finished tournament reaches the organiser's overview", async () => {
   const api = await createClient(organiser);
   const fetchFigures = async () =>
     calculateBuyInFigures(
-      readSummaryPages(await api.fetchQuery('clubSummaryPages', { clubId: club.id })),
+      readSummaryPages(await api.fetchQuery(CLUB_SUMMARY_PAGES_QUERY, { clubId: club.id })),
     );
   await expect
     .poll(fetchFigures)

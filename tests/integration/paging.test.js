@@ -1,4 +1,5 @@
-import { createRange } from '@feltnight/domain';
+import { CANCELLED_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
+import { createRange } from '@feltnight/domain/common';
 import { expect, test } from 'vitest';
 import { createClient } from '../support/clients.js';
 import { createClub, createTournament } from '../support/fixtures.js';
@@ -8,7 +9,8 @@ test('a cursor splits tournaments that start at the same time without a gap or a
   const fields = { state: 'cancelled', startsAt: Date.UTC(2026, 0, 2) };
   await Promise.all(createRange(4).map(() => createTournament(club, fields)));
   const api = await createClient(organiser);
-  const fetchPage = (page) => api.fetchQuery('cancelledTournaments', { clubId: club.id, ...page });
+  const fetchPage = (page) =>
+    api.fetchQuery(CANCELLED_TOURNAMENTS_QUERY, { clubId: club.id, ...page });
   const tournaments = await fetchPage({ maxCount: 4 });
 
   const cursor = [tournaments[1].startsAt, tournaments[1].id];

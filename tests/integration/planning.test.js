@@ -1,4 +1,4 @@
-import { convertTournamentToForm } from '@feltnight/domain';
+import { convertTournamentToForm } from '@feltnight/domain/planning';
 import { buildLevel, buildLevels, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { executeOperation } from '../../functions/src/common/index.js';

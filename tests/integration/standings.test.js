@@ -1,3 +1,4 @@
+import { LEAGUE_RESULTS_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
 import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
 import { describe, expect, test, vi } from 'vitest';
 import { rebuildClubResults } from '../../functions/src/standings/index.js';
@@ -49,8 +50,10 @@ describe('the resultsRevision trigger', () => {
     const { club, members, league, tournament } = await finishLeagueTournament();
     const api = await createClient(members[1]);
     const params = { clubId: club.id, leagueId: league.id };
-    expect(await api.fetchQuery('standings', params)).toMatchObject({ tournamentCount: 1 });
-    expect(await api.fetchQuery('leagueResults', params)).toMatchObject([{ id: tournament.id }]);
+    expect(await api.fetchQuery(STANDINGS_QUERY, params)).toMatchObject({ tournamentCount: 1 });
+    expect(await api.fetchQuery(LEAGUE_RESULTS_QUERY, params)).toMatchObject([
+      { id: tournament.id },
+    ]);
   });
 });
 

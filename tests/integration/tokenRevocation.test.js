@@ -1,3 +1,5 @@
+import { ROTATE_JOIN_CODE } from '@feltnight/api/operations';
+import { PROFILE_QUERY } from '@feltnight/api/queries';
 import { describe, expect, test } from 'vitest';
 import { findPathsContaining, markUnverified, readMagicLinkToken } from '../support/accounts.js';
 import { createClient } from '../support/clients.js';
@@ -15,11 +17,11 @@ async function revokePassword() {
 }
 
 function readProfile(api, { organiser }) {
-  return api.fetchQuery('profile', { userId: organiser.id });
+  return api.fetchQuery(PROFILE_QUERY, { userId: organiser.id });
 }
 
 function rotateJoinCode(api, { club }) {
-  return api.executeClubOperation('rotateJoinCode', { clubId: club.id });
+  return api.executeOperation(ROTATE_JOIN_CODE, { clubId: club.id });
 }
 
 function deleteAccount(api) {

@@ -1,4 +1,6 @@
-import { buildRegistration, createRange, indexLevels } from '@feltnight/domain';
+import { indexLevels } from '@feltnight/domain/clock';
+import { createRange } from '@feltnight/domain/common';
+import { buildRegistration } from '@feltnight/domain/tournament';
 import { buildBreak, buildLevel, getPlayerName } from '@feltnight/domain/testing/builders.js';
 import { convertToStoredFields } from '../../functions/src/common/index.js';
 import { buildClockPath, buildDisplayPath, getVisibleText } from '../support/clock.js';

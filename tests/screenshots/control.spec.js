@@ -1,4 +1,5 @@
-import { createRange, indexLevels } from '@feltnight/domain';
+import { indexLevels } from '@feltnight/domain/clock';
+import { createRange } from '@feltnight/domain/common';
 import { buildLevel } from '@feltnight/domain/testing/builders.js';
 import { listViolations } from '../support/accessibility.js';
 import {

@@ -1,4 +1,4 @@
-import { indexLevels } from '@feltnight/domain';
+import { indexLevels } from '@feltnight/domain/clock';
 import { buildBreak, buildLevel } from '@feltnight/domain/testing/builders.js';
 import { createMessage } from '../support/chat.js';
 import { buildClockPath } from '../support/clock.js';

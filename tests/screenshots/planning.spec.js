@@ -1,5 +1,6 @@
 import { listViolations } from '../support/accessibility.js';
-import { createRange, STRUCTURE_PRESETS } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
+import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
 import { rebuildClubResults } from '../../functions/src/standings/index.js';
 import { getButton } from '../support/controlPage.js';

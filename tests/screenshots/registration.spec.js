@@ -1,4 +1,4 @@
-import { createRange } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
 import { buildLevel } from '@feltnight/domain/testing/builders.js';
 import {
   addMember,

@@ -1,4 +1,4 @@
-import { createRandomGenerator, createRange, shuffleItems } from '@feltnight/domain';
+import { createRandomGenerator, createRange, shuffleItems } from '@feltnight/domain/common';
 import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
 import { listViolations } from '../support/accessibility.js';
 import { buildTournamentPath, getButton } from '../support/controlPage.js';

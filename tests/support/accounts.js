@@ -1,4 +1,4 @@
-import { buildMagicLinkUrl, parseMagicLinkToken } from '@feltnight/domain';
+import { buildMagicLinkUrl, parseMagicLinkToken } from '@feltnight/domain/accounts';
 import { listMails } from './clients.js';
 import { generateId } from './fixtures.js';
 import { database, services } from './stack.js';

@@ -1,4 +1,4 @@
-import { buildMembershipId } from '@feltnight/domain';
+import { buildMembershipId } from '@feltnight/domain/common';
 import { executeOperation } from '../../functions/src/common/index.js';
 import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
 import { addMember, createUser, readDocument } from './fixtures.js';

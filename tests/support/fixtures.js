@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { buildRegistration, createRange } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
+import { buildRegistration } from '@feltnight/domain/tournament';
 import {
   buildClub,
   buildMembership,

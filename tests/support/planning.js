@@ -1,4 +1,4 @@
-import { STRUCTURE_PRESETS } from '@feltnight/domain';
+import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { generateId, storeDocument } from './fixtures.js';
 
 export function createStructure(club, overrides) {

@@ -1,4 +1,4 @@
-import { listRegisteredPlayers } from '@feltnight/domain';
+import { listRegisteredPlayers } from '@feltnight/domain/registration';
 import { readRoster, writeRoster } from '../../functions/src/registration/index.js';
 import { getDocument } from '../../functions/src/common/index.js';
 import { createClient } from './clients.js';

@@ -1,4 +1,4 @@
-import { buildStandingsId } from '@feltnight/domain';
+import { buildStandingsId } from '@feltnight/domain/common';
 import { buildOpenLeague } from '@feltnight/domain/testing/buildResults.js';
 import { generateId, readDocument, storeDocument } from './fixtures.js';
 

@@ -1,4 +1,4 @@
-import { hashText } from '@feltnight/domain';
+import { hashText } from '@feltnight/domain/common';
 
 // Each avatar colour keeps a contrast of at least 4.5:1 with black text.
 const AVATAR_COLORS = [

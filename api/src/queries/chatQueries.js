@@ -1,4 +1,5 @@
 import { doc, limit, orderBy, where } from 'firebase/firestore';
+import { defineQuery } from './defineQuery.js';
 import { queryClub } from './queryClub.js';
 
 function queryMessages(database, clubId, ...constraints) {
@@ -9,24 +10,38 @@ function queryMessages(database, clubId, ...constraints) {
 const whereFrom = (fromAt) => where('createdAt', '>=', new Date(fromAt));
 const whereUntil = (untilAt) => where('createdAt', '<', new Date(untilAt + 1));
 
-export const chatQueries = {
-  message: (database, { messageId }) => doc(database, 'messages', messageId),
+export const MESSAGE_QUERY = defineQuery('message', (database, { messageId }) =>
+  doc(database, 'messages', messageId),
+);
 
-  latestMessages: (database, { clubId, maxCount }) =>
-    queryMessages(database, clubId, limit(maxCount)),
+export const LATEST_MESSAGES_QUERY = defineQuery(
+  'latestMessages',
+  (database, { clubId, maxCount }) => queryMessages(database, clubId, limit(maxCount)),
+);
 
-  messagesFrom: (database, { clubId, fromAt }) =>
-    queryMessages(database, clubId, whereFrom(fromAt)),
+export const MESSAGES_FROM_QUERY = defineQuery('messagesFrom', (database, { clubId, fromAt }) =>
+  queryMessages(database, clubId, whereFrom(fromAt)),
+);
 
-  messagesUntil: (database, { clubId, untilAt, maxCount }) =>
+export const MESSAGES_UNTIL_QUERY = defineQuery(
+  'messagesUntil',
+  (database, { clubId, untilAt, maxCount }) =>
     queryMessages(database, clubId, whereUntil(untilAt), limit(maxCount)),
+);
 
-  unreadMessages: (database, { clubId, readAt, maxCount }) =>
+export const UNREAD_MESSAGES_QUERY = defineQuery(
+  'unreadMessages',
+  (database, { clubId, readAt, maxCount }) =>
     queryMessages(database, clubId, whereFrom(readAt + 1), limit(maxCount)),
+);
 
-  messageReports: (database, { clubId }) => queryClub(database, 'messageReports', clubId),
+export const MESSAGE_REPORTS_QUERY = defineQuery('messageReports', (database, { clubId }) =>
+  queryClub(database, 'messageReports', clubId),
+);
 
-  organiserMemberships: (database, { clubId }) =>
+export const ORGANISER_MEMBERSHIPS_QUERY = defineQuery(
+  'organiserMemberships',
+  (database, { clubId }) =>
     queryClub(
       database,
       'memberships',
@@ -34,4 +49,4 @@ export const chatQueries = {
       where('status', '==', 'active'),
       where('role', '==', 'organiser'),
     ),
-};
+);

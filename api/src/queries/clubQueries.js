@@ -1,31 +1,41 @@
 import { collection, doc, endAt, orderBy, query, startAt, where } from 'firebase/firestore';
+import { defineQuery } from './defineQuery.js';
 import { queryClub } from './queryClub.js';
 
-export const clubQueries = {
-  profile: (database, { userId }) => doc(database, 'users', userId),
+export const PROFILE_QUERY = defineQuery('profile', (database, { userId }) =>
+  doc(database, 'users', userId),
+);
 
-  ownMemberships: (database, { userId }) =>
-    query(collection(database, 'memberships'), where('userId', '==', userId)),
+export const OWN_MEMBERSHIPS_QUERY = defineQuery('ownMemberships', (database, { userId }) =>
+  query(collection(database, 'memberships'), where('userId', '==', userId)),
+);
 
-  club: (database, { clubId }) => doc(database, 'clubs', clubId),
+export const CLUB_QUERY = defineQuery('club', (database, { clubId }) =>
+  doc(database, 'clubs', clubId),
+);
 
-  publicClubs: (database, { startHash, endHash }) =>
-    query(
-      collection(database, 'clubs'),
-      where('visibility', '==', 'public'),
-      orderBy('geohash'),
-      startAt(startHash),
-      endAt(endHash),
-    ),
+export const PUBLIC_CLUBS_QUERY = defineQuery('publicClubs', (database, { startHash, endHash }) =>
+  query(
+    collection(database, 'clubs'),
+    where('visibility', '==', 'public'),
+    orderBy('geohash'),
+    startAt(startHash),
+    endAt(endHash),
+  ),
+);
 
-  activeMemberships: (database, { clubId }) =>
-    queryClub(database, 'memberships', clubId, where('status', '==', 'active')),
+export const ACTIVE_MEMBERSHIPS_QUERY = defineQuery('activeMemberships', (database, { clubId }) =>
+  queryClub(database, 'memberships', clubId, where('status', '==', 'active')),
+);
 
-  pendingMemberships: (database, { clubId }) =>
-    queryClub(database, 'memberships', clubId, where('status', '==', 'pending')),
+export const PENDING_MEMBERSHIPS_QUERY = defineQuery('pendingMemberships', (database, { clubId }) =>
+  queryClub(database, 'memberships', clubId, where('status', '==', 'pending')),
+);
 
-  removedMemberships: (database, { clubId }) =>
-    queryClub(database, 'memberships', clubId, where('status', '==', 'removed')),
+export const REMOVED_MEMBERSHIPS_QUERY = defineQuery('removedMemberships', (database, { clubId }) =>
+  queryClub(database, 'memberships', clubId, where('status', '==', 'removed')),
+);
 
-  guests: (database, { clubId }) => queryClub(database, 'guests', clubId),
-};
+export const GUESTS_QUERY = defineQuery('guests', (database, { clubId }) =>
+  queryClub(database, 'guests', clubId),
+);

@@ -6,21 +6,6 @@ import {
 } from 'firebase/firestore';
 import { awaitRequest, normalizeError } from '../requests.js';
 import { readSnapshot } from '../snapshots.js';
-import { chatQueries } from './chatQueries.js';
-import { clubQueries } from './clubQueries.js';
-import { importQueries } from './importQueries.js';
-import { overviewQueries } from './overviewQueries.js';
-import { resultQueries } from './resultQueries.js';
-import { tournamentQueries } from './tournamentQueries.js';
-
-const QUERIES = {
-  ...clubQueries,
-  ...tournamentQueries,
-  ...resultQueries,
-  ...overviewQueries,
-  ...chatQueries,
-  ...importQueries,
-};
 
 // Unchanged documents keep their object identity, so memoized rows do not re-render.
 function createListReader() {
@@ -35,15 +20,10 @@ function createListReader() {
 }
 
 export function createQueryApi({ database }) {
-  function buildQuery(queryName, params) {
-    if (!QUERIES[queryName]) throw new RangeError(`Unknown queryName ${queryName}`);
-    return QUERIES[queryName](database, params);
-  }
-
   return {
     /** Calls `onData(data, { isFromCache })` with a document, null or a list. */
-    subscribeToQuery(queryName, params, { onData, onError }) {
-      const target = buildQuery(queryName, params);
+    subscribeToQuery(query, params, { onData, onError }) {
+      const target = query.buildTarget(database, params);
       const readData = target instanceof DocumentReference ? readSnapshot : createListReader();
       return onSnapshot(
         target,
@@ -54,8 +34,8 @@ export function createQueryApi({ database }) {
     },
 
     /** Reads the query once from the server. */
-    async fetchQuery(queryName, params, { timeoutMs } = {}) {
-      const target = buildQuery(queryName, params);
+    async fetchQuery(query, params, { timeoutMs } = {}) {
+      const target = query.buildTarget(database, params);
       if (target instanceof DocumentReference) {
         return readSnapshot(await awaitRequest(getDocFromServer(target), timeoutMs));
       }

@@ -1,7 +1,7 @@
 import { orderBy } from 'firebase/firestore';
+import { defineQuery } from './defineQuery.js';
 import { queryClub } from './queryClub.js';
 
-export const importQueries = {
-  imports: (database, { clubId }) =>
-    queryClub(database, 'imports', clubId, orderBy('createdAt', 'desc')),
-};
+export const IMPORTS_QUERY = defineQuery('imports', (database, { clubId }) =>
+  queryClub(database, 'imports', clubId, orderBy('createdAt', 'desc')),
+);

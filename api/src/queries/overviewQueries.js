@@ -1,6 +1,6 @@
 import { collection } from 'firebase/firestore';
+import { defineQuery } from './defineQuery.js';
 
-export const overviewQueries = {
-  clubSummaryPages: (database, { clubId }) =>
-    collection(database, 'clubSummaries', clubId, 'pages'),
-};
+export const CLUB_SUMMARY_PAGES_QUERY = defineQuery('clubSummaryPages', (database, { clubId }) =>
+  collection(database, 'clubSummaries', clubId, 'pages'),
+);

@@ -1,4 +1,5 @@
 import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { defineQuery } from './defineQuery.js';
 import { queryClub } from './queryClub.js';
 import { selectPage } from './selectPage.js';
 
@@ -6,32 +7,47 @@ function queryTournaments(database, clubId, states, ...constraints) {
   return queryClub(database, 'tournaments', clubId, where('state', 'in', states), ...constraints);
 }
 
-export const tournamentQueries = {
-  tournament: (database, { tournamentId }) => doc(database, 'tournaments', tournamentId),
+export const TOURNAMENT_QUERY = defineQuery('tournament', (database, { tournamentId }) =>
+  doc(database, 'tournaments', tournamentId),
+);
 
-  openTournaments: (database, { clubId }) =>
-    queryTournaments(database, clubId, ['scheduled', 'running', 'paused'], orderBy('startsAt')),
+export const OPEN_TOURNAMENTS_QUERY = defineQuery('openTournaments', (database, { clubId }) =>
+  queryTournaments(database, clubId, ['scheduled', 'running', 'paused'], orderBy('startsAt')),
+);
 
-  draftTournaments: (database, { clubId }) =>
-    queryTournaments(database, clubId, ['draft'], orderBy('startsAt')),
+export const DRAFT_TOURNAMENTS_QUERY = defineQuery('draftTournaments', (database, { clubId }) =>
+  queryTournaments(database, clubId, ['draft'], orderBy('startsAt')),
+);
 
-  finishedTournaments: (database, { clubId, ...page }) =>
+export const FINISHED_TOURNAMENTS_QUERY = defineQuery(
+  'finishedTournaments',
+  (database, { clubId, ...page }) =>
     queryTournaments(database, clubId, ['finished'], ...selectPage('startsAt', page)),
+);
 
-  cancelledTournaments: (database, { clubId, ...page }) =>
+export const CANCELLED_TOURNAMENTS_QUERY = defineQuery(
+  'cancelledTournaments',
+  (database, { clubId, ...page }) =>
     queryTournaments(database, clubId, ['cancelled'], ...selectPage('startsAt', page)),
+);
 
-  registrations: (database, { clubId, tournamentId }) =>
+export const REGISTRATIONS_QUERY = defineQuery(
+  'registrations',
+  (database, { clubId, tournamentId }) =>
     queryClub(database, 'registrations', clubId, where('tournamentId', '==', tournamentId)),
+);
 
-  ownRegistrations: (database, { userId }) =>
-    query(
-      collection(database, 'registrations'),
-      where('userId', '==', userId),
-      where('status', '==', 'registered'),
-    ),
+export const OWN_REGISTRATIONS_QUERY = defineQuery('ownRegistrations', (database, { userId }) =>
+  query(
+    collection(database, 'registrations'),
+    where('userId', '==', userId),
+    where('status', '==', 'registered'),
+  ),
+);
 
-  tournamentEvents: (database, { clubId, tournamentId, ...page }) =>
+export const TOURNAMENT_EVENTS_QUERY = defineQuery(
+  'tournamentEvents',
+  (database, { clubId, tournamentId, ...page }) =>
     queryClub(
       database,
       'tournamentEvents',
@@ -39,9 +55,12 @@ export const tournamentQueries = {
       where('tournamentId', '==', tournamentId),
       ...selectPage('createdAt', page),
     ),
+);
 
-  leagues: (database, { clubId }) =>
-    queryClub(database, 'leagues', clubId, orderBy('startDate', 'desc')),
+export const LEAGUES_QUERY = defineQuery('leagues', (database, { clubId }) =>
+  queryClub(database, 'leagues', clubId, orderBy('startDate', 'desc')),
+);
 
-  blindStructures: (database, { clubId }) => queryClub(database, 'blindStructures', clubId),
-};
+export const BLIND_STRUCTURES_QUERY = defineQuery('blindStructures', (database, { clubId }) =>
+  queryClub(database, 'blindStructures', clubId),
+);

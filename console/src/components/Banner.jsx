@@ -1,4 +1,4 @@
-import { describeError } from '@feltnight/domain';
+import { describeError } from '@feltnight/domain/common';
 import { Group, Text } from '@mantine/core';
 import { mdiAlert, mdiAlertCircle, mdiCheckCircle, mdiInformation } from '@mdi/js';
 import { getColor } from '../theme/theme.js';

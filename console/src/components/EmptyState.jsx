@@ -1,4 +1,4 @@
-import { describeError } from '@feltnight/domain';
+import { describeError } from '@feltnight/domain/common';
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import {
   mdiAlertCircle,

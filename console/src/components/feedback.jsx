@@ -1,4 +1,4 @@
-import { describeError } from '@feltnight/domain';
+import { describeError } from '@feltnight/domain/common';
 import { Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import { notifications } from '@mantine/notifications';

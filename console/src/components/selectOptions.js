@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@feltnight/domain';
+import { CURRENCIES } from '@feltnight/domain/common';
 
 export const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
   value: code,

@@ -1,4 +1,5 @@
-import { sortByDisplayName } from '@feltnight/domain';
+import { ACTIVE_MEMBERSHIPS_QUERY, GUESTS_QUERY } from '@feltnight/api/queries';
+import { sortByDisplayName } from '@feltnight/domain/common';
 import { combineQueries, useQuery } from '@feltnight/state';
 import { useMemo } from 'react';
 
@@ -13,8 +14,8 @@ function listClubPlayers(memberships, guests) {
 /** Subscribes to everyone who can enter a tournament. A guest's `userId` is null. */
 export function useClubPlayers(clubId) {
   const query = combineQueries(
-    useQuery('activeMemberships', { clubId }),
-    useQuery('guests', { clubId }),
+    useQuery(ACTIVE_MEMBERSHIPS_QUERY, { clubId }),
+    useQuery(GUESTS_QUERY, { clubId }),
   );
   const [memberships, guests] = query.data ?? [];
   const data = useMemo(

@@ -1,4 +1,5 @@
-import { isOrganiser } from '@feltnight/domain';
+import { CLUB_QUERY } from '@feltnight/api/queries';
+import { isOrganiser } from '@feltnight/domain/common';
 import { useMemberships, useQuery, useUser } from '@feltnight/state';
 import { Box, Button } from '@mantine/core';
 import { mdiCellphone, mdiHelp } from '@mdi/js';
@@ -52,7 +53,7 @@ export function ClubGate() {
   );
   // Stored memberships may predate a promotion, so they can grant access but not refuse it.
   const confirmedMemberships = useConfirmedQuery(memberships);
-  const club = useQuery('club', hasAccess ? { clubId } : null);
+  const club = useQuery(CLUB_QUERY, hasAccess ? { clubId } : null);
   const query = hasAccess ? club : confirmedMemberships;
 
   useEffect(() => {

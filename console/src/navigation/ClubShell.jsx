@@ -1,4 +1,5 @@
-import { groupReportsByMessage } from '@feltnight/domain';
+import { MESSAGE_REPORTS_QUERY, PENDING_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { groupReportsByMessage } from '@feltnight/domain/chat';
 import { useProfile, useQuery, useUnreadLabel } from '@feltnight/state';
 import { AppShell, Box, Burger, Group, VisuallyHidden } from '@mantine/core';
 import { useDisclosure, useMediaQuery } from '@mantine/hooks';
@@ -16,7 +17,7 @@ import {
 } from '@mdi/js';
 import { Link, NavLink, Outlet } from 'react-router';
 import { Badge, Icon, LegalLinks, OfflineBar, PlayerLabel, Wordmark } from '../components/index.js';
-import { CommandQueueProvider } from '../features/control/queue/CommandQueueProvider.jsx';
+import { CommandQueueProvider } from '../features/commands/queue/CommandQueueProvider.jsx';
 import { buildClubPath, useClub } from './clubContext.js';
 import classes from './ClubShell.module.css';
 import { ClubSwitcher } from './ClubSwitcher.jsx';
@@ -36,7 +37,7 @@ const SECTIONS = [
 /** Returns the count of reported messages if there are any, or else the unread count. */
 function useMessagesBadge(clubId) {
   const unreadLabel = useUnreadLabel(clubId);
-  const reports = useQuery('messageReports', { clubId }).data ?? [];
+  const reports = useQuery(MESSAGE_REPORTS_QUERY, { clubId }).data ?? [];
   const reportedCount = groupReportsByMessage(reports).length;
   if (reportedCount === 0) return { count: unreadLabel, description: 'unread' };
   return { count: reportedCount, description: 'reported', icon: mdiFlag };
@@ -59,7 +60,7 @@ function SectionBadge({ count, description, icon }) {
 
 function SectionLinks({ onNavigate }) {
   const clubId = useClub().id;
-  const requestCount = useQuery('pendingMemberships', { clubId }).data?.length;
+  const requestCount = useQuery(PENDING_MEMBERSHIPS_QUERY, { clubId }).data?.length;
   const badges = {
     Members: { count: requestCount, description: 'waiting' },
     Messages: useMessagesBadge(clubId),

@@ -1,4 +1,4 @@
-import { isOrganiser } from '@feltnight/domain';
+import { isOrganiser } from '@feltnight/domain/common';
 import { useMemberships } from '@feltnight/state';
 import { Button, Menu, Text } from '@mantine/core';
 import { mdiChevronDown, mdiPlus } from '@mdi/js';

@@ -1,4 +1,4 @@
-import { isOrganiser } from '@feltnight/domain';
+import { isOrganiser } from '@feltnight/domain/common';
 import { useMemberships } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { Link, Navigate } from 'react-router';

@@ -12,7 +12,7 @@ export function useClub() {
 export function useClubOperation(operation) {
   const api = useApi();
   const club = useClub();
-  return useRequest((input) => api.executeClubOperation(operation, { clubId: club.id, ...input }));
+  return useRequest((input) => api.executeOperation(operation, { clubId: club.id, ...input }));
 }
 
 /** `buildClubPath('c', 'tournaments', 't')` returns `/clubs/c/tournaments/t`. */

@@ -5,9 +5,12 @@ import { clubRoutes } from '../features/clubs/routes.js';
 import { controlRoutes } from '../features/control/routes.js';
 import { displayRoutes } from '../features/display/routes.js';
 import { importRoutes } from '../features/imports/routes.js';
+import { leagueRoutes } from '../features/leagues/routes.js';
 import { legalRoutes } from '../features/legal/routes.js';
+import { overviewRoutes } from '../features/overview/routes.js';
 import { planningRoutes } from '../features/planning/routes.js';
 import { resultRoutes } from '../features/results/routes.js';
+import { structureRoutes } from '../features/structures/routes.js';
 import { ClubGate } from './ClubGate.jsx';
 import { ClubShell } from './ClubShell.jsx';
 import { NotFoundPage, RecoveryPage } from './ErrorPages.jsx';
@@ -26,9 +29,12 @@ const featureRoutes = [
   ...controlRoutes,
   ...displayRoutes,
   ...importRoutes,
+  ...leagueRoutes,
   ...legalRoutes,
+  ...overviewRoutes,
   ...planningRoutes,
   ...resultRoutes,
+  ...structureRoutes,
 ];
 
 function listRoutes(area) {

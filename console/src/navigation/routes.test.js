@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { buildMembership } from '@feltnight/domain/testing/builders.js';
 import { screen } from '@testing-library/react';
 import { describe, expect, test } from 'vitest';

@@ -1,5 +1,5 @@
 import { createRange, RefusalError } from '../common/index.js';
-import { filterByStatus } from '../entrants/index.js';
+import { filterByStatus } from '../tournament/entries.js';
 
 export function createTournamentFullError({ id, capacity }) {
   return new RefusalError('tournament-full', 'Tournament full', { tournamentId: id, capacity });

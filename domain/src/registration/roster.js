@@ -1,7 +1,7 @@
 // A roster is `{ tournament, registrations }` before the start. These functions return a new
 // roster, in which unchanged registrations keep their object identity.
 import { formatCount, LIMITS, RefusalError } from '../common/index.js';
-import { buildRegistration } from '../entrants/index.js';
+import { buildRegistration } from '../tournament/entries.js';
 import {
   createTournamentFullError,
   getWaitingPosition,

@@ -1,5 +1,5 @@
 import { createRange } from '../common/index.js';
-import { filterByStatus } from '../entrants/index.js';
+import { filterByStatus } from '../tournament/entries.js';
 
 export const DEFAULT_SEATS_PER_TABLE = 9;
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   deleteAccountSchema,
   FORMER_PLAYER_NAME,
-  RefusalError,
   selectSuccessor,
-} from '@feltnight/domain';
+} from '@feltnight/domain/accounts';
+import { RefusalError } from '@feltnight/domain/common';
 import {
   deleteMatches,
   getDocument,

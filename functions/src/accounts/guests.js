@@ -1,4 +1,5 @@
-import { linkGuestSchema, RefusalError, renameGuestSchema } from '@feltnight/domain';
+import { linkGuestSchema, renameGuestSchema } from '@feltnight/domain/accounts';
+import { RefusalError } from '@feltnight/domain/common';
 import {
   deleteUnregisteredGuest,
   getClubDocument,

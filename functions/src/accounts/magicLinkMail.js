@@ -1,4 +1,4 @@
-import { MAGIC_LINK_LIFETIME_MIN } from '@feltnight/domain';
+import { MAGIC_LINK_LIFETIME_MIN } from '@feltnight/domain/accounts';
 import { darkColors, lightColors } from '@feltnight/theme';
 
 const TEXTS = {

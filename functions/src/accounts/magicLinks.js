@@ -2,13 +2,11 @@ import { randomBytes } from 'node:crypto';
 import {
   buildMagicLinkUrl,
   exchangeMagicLinkSchema,
-  LIMITS,
   MAGIC_LINK_FAILURE_MESSAGE,
   MAGIC_LINK_LIFETIME_MIN,
-  MINUTE_MS,
-  RefusalError,
   sendMagicLinkSchema,
-} from '@feltnight/domain';
+} from '@feltnight/domain/accounts';
+import { LIMITS, MINUTE_MS, RefusalError } from '@feltnight/domain/common';
 import { error as logError } from 'firebase-functions/logger';
 import {
   consumeRateLimit,

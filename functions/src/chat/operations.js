@@ -1,4 +1,4 @@
-import { clubIdSchema, idSchema, RefusalError } from '@feltnight/domain';
+import { clubIdSchema, idSchema, RefusalError } from '@feltnight/domain/common';
 import { getClubDocument } from '../common/index.js';
 import { deleteMessageReports } from './reports.js';
 

@@ -1,11 +1,6 @@
-import {
-  buildClubLocation,
-  clubIdSchema,
-  clubSchema,
-  isOrganiser,
-  RefusalError,
-  STRUCTURE_PRESETS,
-} from '@feltnight/domain';
+import { buildClubLocation, clubSchema } from '@feltnight/domain/clubs';
+import { clubIdSchema, isOrganiser, RefusalError } from '@feltnight/domain/common';
+import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getDocument, getMembershipReference, listDocuments, queryClub } from '../common/index.js';
 import { findUnusedJoinCode, replaceJoinCode } from './joinCodes.js';

@@ -1,11 +1,6 @@
 import { randomInt } from 'node:crypto';
-import {
-  clubIdSchema,
-  generateJoinCode,
-  joinCodeFormSchema,
-  LIMITS,
-  RefusalError,
-} from '@feltnight/domain';
+import { generateJoinCode, joinCodeFormSchema } from '@feltnight/domain/clubs';
+import { clubIdSchema, LIMITS, RefusalError } from '@feltnight/domain/common';
 import { consumeRateLimit, getDocument } from '../common/index.js';
 
 const RANDOM_RANGE = 2 ** 32;

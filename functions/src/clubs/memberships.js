@@ -1,4 +1,4 @@
-import { clubIdSchema, idSchema, isOrganiser, RefusalError } from '@feltnight/domain';
+import { clubIdSchema, idSchema, isOrganiser, RefusalError } from '@feltnight/domain/common';
 import { FieldValue } from 'firebase-admin/firestore';
 import {
   assertOrganiser,

@@ -1,4 +1,4 @@
-import { createNotMemberError, isOrganiser, RefusalError } from '@feltnight/domain';
+import { createNotMemberError, isOrganiser, RefusalError } from '@feltnight/domain/common';
 
 export function createSignInError() {
   return new RefusalError('unauthenticated', 'Sign in to continue.');

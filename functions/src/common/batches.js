@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@feltnight/domain';
+import { splitIntoChunks } from '@feltnight/domain/common';
 
 // Keeps each commit, with its index entries, far below Firestore's 10 MiB.
 const CHUNK_SIZE = 200;

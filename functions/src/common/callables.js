@@ -3,7 +3,7 @@ import {
   createInvalidRequestError,
   RefusalError,
   validateInput,
-} from '@feltnight/domain';
+} from '@feltnight/domain/common';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { assertActiveMember, assertOrganiser, assertSignedIn } from './access.js';

@@ -1,4 +1,8 @@
-import { buildMembershipId, convertTimestampsToMillis, RefusalError } from '@feltnight/domain';
+import {
+  buildMembershipId,
+  convertTimestampsToMillis,
+  RefusalError,
+} from '@feltnight/domain/common';
 
 /** Returns `{ id, ...fields }` with timestamps as epoch milliseconds, or null when missing. */
 export function readSnapshot(snapshot) {

@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { deleteIfUnreferenced } from './deleteIfUnreferenced.js';
 import { getDocument, getMembershipReference } from './documents.js';
 

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { HOUR_MS, RefusalError } from '@feltnight/domain';
+import { HOUR_MS, RefusalError } from '@feltnight/domain/common';
 import { getDocument } from './documents.js';
 
 export function hashSecret(text) {

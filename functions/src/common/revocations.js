@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@feltnight/domain';
+import { HOUR_MS } from '@feltnight/domain/common';
 import { createSignInError } from './access.js';
 import { getDocument } from './documents.js';
 

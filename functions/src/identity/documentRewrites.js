@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { replaceIdentity } from '@feltnight/domain';
+import { replaceIdentity } from '@feltnight/domain/accounts';
 import { listReferenceChunks } from '../common/index.js';
 
 /** Returns true when `change` replaces only the name. */

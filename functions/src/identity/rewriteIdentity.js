@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@feltnight/domain';
+import { splitIntoChunks } from '@feltnight/domain/common';
 import { deleteMatches, incrementResultsRevision, listDocuments } from '../common/index.js';
 import { isRename, rewriteMatches } from './documentRewrites.js';
 import { listTournamentIds, rewriteTournament } from './tournamentRewrites.js';

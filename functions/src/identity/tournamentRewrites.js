@@ -1,9 +1,5 @@
-import {
-  buildRegistrationId,
-  getWaitingPosition,
-  isActiveRegistration,
-  RefusalError,
-} from '@feltnight/domain';
+import { buildRegistrationId, RefusalError } from '@feltnight/domain/common';
+import { getWaitingPosition, isActiveRegistration } from '@feltnight/domain/registration';
 import {
   listDocuments,
   queryClub,

@@ -1,12 +1,7 @@
-import {
-  buildMembershipId,
-  buildRegistration,
-  convertZonedTimeToMillis,
-  DEFAULT_START_TIME,
-  RefusalError,
-  scoreImportedResults,
-  sumBy,
-} from '@feltnight/domain';
+import { buildMembershipId, RefusalError, sumBy } from '@feltnight/domain/common';
+import { scoreImportedResults } from '@feltnight/domain/imports';
+import { convertZonedTimeToMillis, DEFAULT_START_TIME } from '@feltnight/domain/planning';
+import { buildRegistration } from '@feltnight/domain/tournament';
 import {
   assertInClub,
   convertToStoredFields,

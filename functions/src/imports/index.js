@@ -1,4 +1,5 @@
-import { clubIdSchema, importChunkSchema, importIdsSchema } from '@feltnight/domain';
+import { clubIdSchema } from '@feltnight/domain/common';
+import { importChunkSchema, importIdsSchema } from '@feltnight/domain/imports';
 import { incrementResultsRevision, listDocuments, queryClub } from '../common/index.js';
 import { importChunk } from './importChunk.js';
 import { undoImport } from './undoImport.js';

@@ -1,9 +1,5 @@
-import {
-  buildRegistrationId,
-  MAX_CHUNK_RESULT_COUNT,
-  splitIntoChunks,
-  sumBy,
-} from '@feltnight/domain';
+import { buildRegistrationId, splitIntoChunks, sumBy } from '@feltnight/domain/common';
+import { MAX_CHUNK_RESULT_COUNT } from '@feltnight/domain/imports';
 import {
   deleteIfUnreferenced,
   deleteUnregisteredGuest,

@@ -1,4 +1,4 @@
-import { DAY_MS, splitIntoChunks } from '@feltnight/domain';
+import { DAY_MS, splitIntoChunks } from '@feltnight/domain/common';
 import { deleteMatches, getDocument, hashSecret } from '../common/index.js';
 
 // Longer than the 24 hours for which a failed trigger is retried.

@@ -1,4 +1,4 @@
-import { buildApprovalNotification } from '@feltnight/domain';
+import { buildApprovalNotification } from '@feltnight/domain/notifications';
 import { notifyMembers } from './notifyMembers.js';
 
 /** Tells a user that their request to join was approved. */

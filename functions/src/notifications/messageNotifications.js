@@ -1,4 +1,5 @@
-import { buildMessageNotification, HOUR_MS } from '@feltnight/domain';
+import { HOUR_MS } from '@feltnight/domain/common';
+import { buildMessageNotification } from '@feltnight/domain/notifications';
 import { deleteMessageReports } from '../chat/index.js';
 import { getDocument } from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';

@@ -1,4 +1,4 @@
-import { selectPushRecipients } from '@feltnight/domain';
+import { selectPushRecipients } from '@feltnight/domain/notifications';
 import {
   getDocument,
   getMembershipReference,

@@ -2,8 +2,8 @@ import {
   buildCancellationNotification,
   buildPublicationNotification,
   buildSeatNotification,
-  isActiveRegistration,
-} from '@feltnight/domain';
+} from '@feltnight/domain/notifications';
+import { isActiveRegistration } from '@feltnight/domain/registration';
 import { getDocument, listDocuments, queryRegistrations } from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';
 

@@ -1,4 +1,5 @@
-import { buildSummaryPages, createRange, MAX_SUMMARY_PAGE_COUNT, sumBy } from '@feltnight/domain';
+import { createRange, sumBy } from '@feltnight/domain/common';
+import { buildSummaryPages, MAX_SUMMARY_PAGE_COUNT } from '@feltnight/domain/overview';
 
 /**
  * Replaces the club's overview totals with those of `tournaments`, which are all its finished

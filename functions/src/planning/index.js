@@ -5,7 +5,7 @@ import {
   saveTournamentRequestSchema,
   structureIdsSchema,
   tournamentIdsSchema,
-} from '@feltnight/domain';
+} from '@feltnight/domain/planning';
 import { deleteLeague, saveLeague } from './leagues.js';
 import { deleteBlindStructure, saveBlindStructure } from './structures.js';
 import { deleteDraftTournament, publishTournament, saveTournament } from './tournaments.js';

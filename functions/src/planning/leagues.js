@@ -1,4 +1,4 @@
-import { buildStandingsId, formatCount, RefusalError } from '@feltnight/domain';
+import { buildStandingsId, formatCount, RefusalError } from '@feltnight/domain/common';
 import {
   findClubDocument,
   incrementResultsRevision,

@@ -1,4 +1,4 @@
-import { indexLevels } from '@feltnight/domain';
+import { indexLevels } from '@feltnight/domain/clock';
 import { findClubDocument } from '../common/index.js';
 
 export async function saveBlindStructure({ database }, { clubId, structureId, name, levels }) {

@@ -1,9 +1,6 @@
-import {
-  convertFormToTournament,
-  isSeated,
-  isTournamentEditable,
-  RefusalError,
-} from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
+import { convertFormToTournament, isTournamentEditable } from '@feltnight/domain/planning';
+import { isSeated } from '@feltnight/domain/seating';
 import {
   convertToStoredFields,
   findClubDocument,

@@ -1,3 +1,4 @@
+import { tournamentIdsSchema } from '@feltnight/domain/planning';
 import {
   addToRoster,
   addToWaitingList,
@@ -8,8 +9,7 @@ import {
   removeFromRoster,
   removeFromWaitingList,
   rosterPlayerRequestSchema,
-  tournamentIdsSchema,
-} from '@feltnight/domain';
+} from '@feltnight/domain/registration';
 import { getClubDocument, getClubPlayer } from '../common/index.js';
 import { readRoster, writeRosterChanges } from './rosters.js';
 

@@ -1,5 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { listRegisteredPlayers, promoteWaitingPlayers, resizeRoster } from '@feltnight/domain';
+import {
+  listRegisteredPlayers,
+  promoteWaitingPlayers,
+  resizeRoster,
+} from '@feltnight/domain/registration';
 import {
   convertToStoredFields,
   getDocument,

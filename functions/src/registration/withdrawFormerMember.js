@@ -1,4 +1,4 @@
-import { removeFromRoster } from '@feltnight/domain';
+import { removeFromRoster } from '@feltnight/domain/registration';
 import {
   getDocument,
   getMembershipReference,

@@ -1,4 +1,5 @@
-import { buildStandingsId, buildStandingsTable, groupBy } from '@feltnight/domain';
+import { buildStandingsId, groupBy } from '@feltnight/domain/common';
+import { buildStandingsTable } from '@feltnight/domain/standings';
 import { getDocument, listDocuments, queryClub } from '../common/index.js';
 import { writeClubSummary } from '../overview/index.js';
 

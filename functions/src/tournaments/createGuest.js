@@ -1,4 +1,4 @@
-import { createInvalidRequestError, displayNameSchema, idSchema } from '@feltnight/domain';
+import { createInvalidRequestError, displayNameSchema, idSchema } from '@feltnight/domain/common';
 import { object } from 'yup';
 import { findClubDocument, getDocument } from '../common/index.js';
 

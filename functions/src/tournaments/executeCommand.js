@@ -1,14 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  applyCommand,
-  commandSchema,
   createInvalidRequestError,
   createRandomGenerator,
   idSchema,
-  isClockCommand,
   RefusalError,
   validateInput,
-} from '@feltnight/domain';
+} from '@feltnight/domain/common';
+import { applyCommand, commandSchema, isClockCommand } from '@feltnight/domain/tournament';
 import { object } from 'yup';
 import {
   assertOrganiser,

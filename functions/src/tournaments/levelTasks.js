@@ -1,4 +1,4 @@
-import { anchorClock, getLevelEndTime } from '@feltnight/domain';
+import { anchorClock, getLevelEndTime } from '@feltnight/domain/clock';
 import { convertToStoredFields, getDocument } from '../common/index.js';
 
 /** Enqueues `advanceLevel` for the end of the stored level whenever a write changes that time. */

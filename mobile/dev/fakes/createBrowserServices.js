@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { networkStatus } from '../../../console/src/services/networkStatus.js';
 
 function requestPosition() {

@@ -1,4 +1,4 @@
-import { formatDate } from '@feltnight/domain';
+import { formatDate } from '@feltnight/domain/common';
 import { View } from 'react-native';
 import { createStyles, radii } from '../theme/index.js';
 import { Text } from './Text.js';

@@ -1,4 +1,4 @@
-import { describeError } from '@feltnight/domain';
+import { describeError } from '@feltnight/domain/common';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/index.js';
 import { Button } from './Button.js';

@@ -1,4 +1,4 @@
-import { describeError } from '@feltnight/domain';
+import { describeError } from '@feltnight/domain/common';
 import { Banner } from './Banner.js';
 import { Button } from './Button.js';
 

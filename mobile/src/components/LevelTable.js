@@ -1,10 +1,5 @@
-import {
-  formatBlinds,
-  formatCount,
-  formatDate,
-  formatNumber,
-  getLevelNumber,
-} from '@feltnight/domain';
+import { getLevelNumber } from '@feltnight/domain/clock';
+import { formatBlinds, formatCount, formatDate, formatNumber } from '@feltnight/domain/common';
 import { View } from 'react-native';
 import { createStyles, radii, spacing } from '../theme/index.js';
 import { useIsNarrow } from '../utils/useIsNarrow.js';

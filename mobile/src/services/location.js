@@ -1,4 +1,4 @@
-import { RefusalError, REQUEST_TIMEOUT_MS } from '@feltnight/domain';
+import { RefusalError, REQUEST_TIMEOUT_MS } from '@feltnight/domain/common';
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 

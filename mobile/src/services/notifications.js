@@ -1,4 +1,4 @@
-import { NOTIFICATION_CHANNELS } from '@feltnight/domain';
+import { NOTIFICATION_CHANNELS } from '@feltnight/domain/notifications';
 import { darkColors } from '@feltnight/theme';
 import notifee, {
   AndroidImportance,

@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { buildProfile } from '@feltnight/domain/testing/builders.js';
 import { act } from '@testing-library/react';
 import { expect, test } from 'vitest';

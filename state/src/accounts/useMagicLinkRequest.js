@@ -1,4 +1,5 @@
-import { MAGIC_LINK_FAILURE_MESSAGE, RefusalError } from '@feltnight/domain';
+import { MAGIC_LINK_FAILURE_MESSAGE } from '@feltnight/domain/accounts';
+import { RefusalError } from '@feltnight/domain/common';
 import { useState } from 'react';
 import { useRequest } from '../hooks/useRequest.js';
 import { useApi } from '../services.js';

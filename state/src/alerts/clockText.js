@@ -1,4 +1,4 @@
-import { formatNumber } from '@feltnight/domain';
+import { formatNumber } from '@feltnight/domain/common';
 
 export function formatLevelTitle({ isBreak, levelNumber }) {
   return isBreak ? 'Break' : `Level ${levelNumber}`;

@@ -1,4 +1,4 @@
-import { getLevelDurationMs } from '@feltnight/domain';
+import { getLevelDurationMs } from '@feltnight/domain/clock';
 
 const FINAL_MINUTE_MS = 60_000;
 // An alert noticed later than this is dropped, so a device that slept plays no missed sounds.

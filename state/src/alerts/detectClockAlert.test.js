@@ -1,4 +1,4 @@
-import { resolveClock } from '@feltnight/domain';
+import { resolveClock } from '@feltnight/domain/clock';
 import { buildLevels, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { describe, expect, it } from 'vitest';
 import { describeClockAlert } from './clockText.js';

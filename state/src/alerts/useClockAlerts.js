@@ -1,4 +1,4 @@
-import { resolveClock } from '@feltnight/domain';
+import { resolveClock } from '@feltnight/domain/clock';
 import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { selectClockOffsetMs } from '../connection/index.js';

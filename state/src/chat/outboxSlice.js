@@ -1,3 +1,4 @@
+import { OWN_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
 import { createSlice } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { receiveData } from '../queries/queriesSlice.js';
@@ -30,7 +31,7 @@ function restoreOutbox(state, { payload }) {
 }
 
 function deleteInactiveClubData(state, { payload: { queryName, entry } }) {
-  if (queryName !== 'ownMemberships') return;
+  if (queryName !== OWN_MEMBERSHIPS_QUERY.name) return;
   const isActiveClub = (clubId) =>
     entry.data.some((membership) => membership.clubId === clubId && membership.status === 'active');
   state.outgoingMessages = state.outgoingMessages.filter(({ clubId }) => isActiveClub(clubId));

@@ -1,4 +1,5 @@
-import { buildChatRows, excludeBlockedMessages } from '@feltnight/domain';
+import { ORGANISER_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { buildChatRows, excludeBlockedMessages } from '@feltnight/domain/chat';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectClockOffsetMs } from '../connection/index.js';
@@ -55,7 +56,7 @@ function useInitialReadAt(clubId) {
 export function useChat(clubId, { isVisible, includesBlockedMembers = false }) {
   const userId = useUser()?.id;
   const blockedUserIds = useProfile().data?.blockedUserIds;
-  const organisers = useQuery('organiserMemberships', { clubId }).data;
+  const organisers = useQuery(ORGANISER_MEMBERSHIPS_QUERY, { clubId }).data;
   const { query, messages, paging } = useMessagePages(clubId);
   const undeliveredMessages = useUndeliveredMessages(clubId, messages);
   const readAt = useInitialReadAt(clubId);

@@ -1,4 +1,9 @@
-import { mergeMessagePages } from '@feltnight/domain';
+import {
+  LATEST_MESSAGES_QUERY,
+  MESSAGES_FROM_QUERY,
+  MESSAGES_UNTIL_QUERY,
+} from '@feltnight/api/queries';
+import { mergeMessagePages } from '@feltnight/domain/chat';
 import { useMemo, useState } from 'react';
 import { useQueries, useQuery } from '../queries/useQuery.js';
 
@@ -11,14 +16,14 @@ const OLDER_PAGE_SIZE = 100;
  */
 export function useMessagePages(clubId) {
   const [cursors, setCursors] = useState([]);
-  const latest = useQuery('latestMessages', { clubId, maxCount: LATEST_PAGE_SIZE });
+  const latest = useQuery(LATEST_MESSAGES_QUERY, { clubId, maxCount: LATEST_PAGE_SIZE });
   const olderPages = useQueries(
-    'messagesUntil',
+    MESSAGES_UNTIL_QUERY,
     cursors.map((untilAt) => ({ clubId, untilAt, maxCount: OLDER_PAGE_SIZE, isTransient: true })),
   );
   // New messages push others out of the latest page. This fills the gap to the first older page.
   const gap = useQuery(
-    'messagesFrom',
+    MESSAGES_FROM_QUERY,
     cursors.length > 0 ? { clubId, fromAt: cursors[0], isTransient: true } : null,
   );
 

@@ -1,4 +1,5 @@
-import { describeError, inspectDraft, isConnectionError, RefusalError } from '@feltnight/domain';
+import { inspectDraft } from '@feltnight/domain/chat';
+import { describeError, isConnectionError, RefusalError } from '@feltnight/domain/common';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectClockOffsetMs, useIsOnline } from '../connection/index.js';

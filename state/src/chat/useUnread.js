@@ -1,9 +1,10 @@
+import { UNREAD_MESSAGES_QUERY } from '@feltnight/api/queries';
 import {
   excludeBlockedMessages,
   formatUnreadLabel,
   getChatReadAt,
   isUnreadMessage,
-} from '@feltnight/domain';
+} from '@feltnight/domain/chat';
 import { useEffect } from 'react';
 import { useIsOnline } from '../connection/index.js';
 import { useQuery } from '../queries/useQuery.js';
@@ -25,7 +26,7 @@ export function useUnreadLabel(clubId) {
   const profile = useProfile().data;
   const readAt = useChatReadAt(clubId);
   const { data: messages } = useQuery(
-    'unreadMessages',
+    UNREAD_MESSAGES_QUERY,
     readAt === null ? null : { clubId, readAt, maxCount: UNREAD_QUERY_SIZE, isTransient: true },
   );
   if (!messages) return null;

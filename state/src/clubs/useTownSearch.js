@@ -1,4 +1,5 @@
-import { MIN_TOWN_SEARCH_LENGTH, RefusalError, searchTowns } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
+import { MIN_TOWN_SEARCH_LENGTH, searchTowns } from '@feltnight/domain/towns';
 import { useEffect, useState } from 'react';
 
 const DEBOUNCE_MS = 100;

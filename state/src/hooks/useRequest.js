@@ -1,4 +1,4 @@
-import { createOfflineError, RefusalError } from '@feltnight/domain';
+import { createOfflineError, RefusalError } from '@feltnight/domain/common';
 import { useRef, useState } from 'react';
 import { useIsOnline } from '../connection/index.js';
 import { useServices } from '../services.js';

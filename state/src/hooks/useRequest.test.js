@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { act } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
 import { renderStateHook } from '../../testing/renderStateHook.js';

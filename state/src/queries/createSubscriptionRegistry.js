@@ -1,13 +1,13 @@
-import { createTimeoutError, describeError, REQUEST_TIMEOUT_MS } from '@feltnight/domain';
+import { createTimeoutError, describeError, REQUEST_TIMEOUT_MS } from '@feltnight/domain/common';
 import { closeListener, markStale, openListener, receiveData } from './queriesSlice.js';
 import { shareUnchangedData } from './shareUnchangedData.js';
 
 /** The key is also the serialized request, with `params` in a fixed order. */
-export function buildQueryKey(queryName, params) {
+export function buildQueryKey(query, params) {
   const sortedParams = Object.keys(params)
     .sort()
     .map((name) => [name, params[name]]);
-  return JSON.stringify([queryName, Object.fromEntries(sortedParams)]);
+  return JSON.stringify([query.name, Object.fromEntries(sortedParams)]);
 }
 
 function serializeError(error) {
@@ -18,7 +18,7 @@ function serializeError(error) {
 export function createSubscriptionRegistry(api, store) {
   const subscriptions = new Map();
 
-  function startListener(key) {
+  function startListener(query, key) {
     const [queryName, { isTransient = false, ...params }] = JSON.parse(key);
     const reportError = (error) => store.dispatch(markStale({ key, error: serializeError(error) }));
     const timer = setTimeout(
@@ -46,7 +46,7 @@ export function createSubscriptionRegistry(api, store) {
     }
 
     store.dispatch(openListener({ key }));
-    const unsubscribe = api.subscribeToQuery(queryName, params, {
+    const unsubscribe = api.subscribeToQuery(query, params, {
       onData: handleData,
       onError: handleError,
     });
@@ -58,9 +58,9 @@ export function createSubscriptionRegistry(api, store) {
 
   return {
     /** Opens the listener of `key` if needed. Returns a function that releases this use of it. */
-    acquireSubscription(key) {
+    acquireSubscription(query, key) {
       if (!subscriptions.has(key)) {
-        subscriptions.set(key, { useCount: 0, stopListener: startListener(key) });
+        subscriptions.set(key, { query, useCount: 0, stopListener: startListener(query, key) });
       }
       const subscription = subscriptions.get(key);
       subscription.useCount += 1;
@@ -80,7 +80,7 @@ export function createSubscriptionRegistry(api, store) {
       if (!subscription) return;
       const hasTimedOut = store.getState().queries.listeners[key]?.error?.code === 'timeout';
       subscription.stopListener();
-      subscription.stopListener = startListener(key);
+      subscription.stopListener = startListener(subscription.query, key);
       if (hasTimedOut) api.restartConnection();
     },
   };

@@ -1,3 +1,4 @@
+import { OWN_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
 import { createSlice, freeze } from '@reduxjs/toolkit';
 import { clearSession } from '../session/sessionSlice.js';
 
@@ -44,7 +45,7 @@ const queriesSlice = createSlice({
       if (state.listeners[key]?.status !== 'live') {
         state.listeners[key] = { status: 'live', error: null };
       }
-      if (queryName === 'ownMemberships') deleteInactiveClubEntries(state, entry.data);
+      if (queryName === OWN_MEMBERSHIPS_QUERY.name) deleteInactiveClubEntries(state, entry.data);
     },
     markStale(state, { payload: { key, error } }) {
       state.listeners[key] = { status: 'stale', error };

@@ -17,25 +17,25 @@ function listPageParams(params, cursors, pageSize) {
 
 function mergePages(pages) {
   if (pages.length === 0) return DISABLED_QUERY;
-  const query = combineQueries(...pages);
-  return { ...query, data: query.data?.flat() };
+  const combined = combineQueries(...pages);
+  return { ...combined, data: combined.data?.flat() };
 }
 
 /**
  * Subscribes to a list query that uses `selectPage(orderField)`, and to `pageSize` more documents
  * on each `loadMore`. Only the first page is stored for offline use.
  */
-export function usePagedQuery(queryName, params, { orderField, pageSize }) {
-  const baseKey = params && buildQueryKey(queryName, params);
+export function usePagedQuery(query, params, { orderField, pageSize }) {
+  const baseKey = params && buildQueryKey(query, params);
   const [paging, setPaging] = useState({ baseKey, cursors: NO_CURSORS });
   const cursors = paging.baseKey === baseKey ? paging.cursors : NO_CURSORS;
 
-  const pages = useQueries(queryName, params ? listPageParams(params, cursors, pageSize) : []);
+  const pages = useQueries(query, params ? listPageParams(params, cursors, pageSize) : []);
   const current = useMemo(() => mergePages(pages), [pages]);
   const isLoadingMore = cursors.length > 0 && current.data === undefined;
   // The shorter list stays subscribed and on screen until the longer one arrives.
   const previousPages = useQueries(
-    queryName,
+    query,
     isLoadingMore ? listPageParams(params, cursors.slice(0, -1), pageSize) : [],
   );
   const previous = useMemo(() => mergePages(previousPages), [previousPages]);

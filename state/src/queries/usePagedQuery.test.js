@@ -1,4 +1,5 @@
-import { createRange } from '@feltnight/domain';
+import { TOURNAMENT_EVENTS_QUERY } from '@feltnight/api/queries';
+import { createRange } from '@feltnight/domain/common';
 import { act } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
 import { createPagedList } from '../../testing/createPagedList.js';
@@ -8,10 +9,14 @@ import { usePagedQuery } from './usePagedQuery.js';
 const EVENTS = createRange(7).map((index) => ({ id: `event-${index}`, createdAt: 100 - index }));
 
 const useEvents = () =>
-  usePagedQuery('events', { clubId: 'club-1' }, { orderField: 'createdAt', pageSize: 2 });
+  usePagedQuery(
+    TOURNAMENT_EVENTS_QUERY,
+    { clubId: 'club-1' },
+    { orderField: 'createdAt', pageSize: 2 },
+  );
 
 async function renderPages(pageCount, events = createPagedList(EVENTS)) {
-  const view = await renderStateHook(useEvents, { queries: { events } });
+  const view = await renderStateHook(useEvents, { queries: { tournamentEvents: events } });
   for (let count = 1; count < pageCount; count += 1) {
     await act(async () => view.result.current.loadMore());
   }
@@ -44,6 +49,6 @@ test('a new page reads only itself and the page before it', async () => {
 test('a new document pushes no other out of the loaded pages', async () => {
   const { result, services } = await renderPages(2);
   const events = [{ id: 'new-event', createdAt: 101 }, ...EVENTS];
-  act(() => services.api.setQueryData('events', createPagedList(events)));
+  act(() => services.api.setQueryData('tournamentEvents', createPagedList(events)));
   expect(result.current.data).toEqual(events.slice(0, 5));
 });

@@ -1,4 +1,4 @@
-import { createOfflineError } from '@feltnight/domain';
+import { createOfflineError } from '@feltnight/domain/common';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectIsNetworkAvailable } from '../connection/connectionSlice.js';
@@ -17,16 +17,16 @@ export const DISABLED_QUERY = {
   retry: () => {},
 };
 
-/** Subscribes to `queryName` once for each element of `paramsList`. See `useQuery`. */
-export function useQueries(queryName, paramsList) {
+/** Subscribes to `query` once for each element of `paramsList`. See `useQuery`. */
+export function useQueries(query, paramsList) {
   const { subscriptions } = useServices();
-  const joinedKeys = paramsList.map((params) => buildQueryKey(queryName, params)).join('\n');
+  const joinedKeys = paramsList.map((params) => buildQueryKey(query, params)).join('\n');
   const keys = useMemo(() => joinedKeys.split('\n').filter(Boolean), [joinedKeys]);
 
   useEffect(() => {
-    const releaseFunctions = keys.map((key) => subscriptions.acquireSubscription(key));
+    const releaseFunctions = keys.map((key) => subscriptions.acquireSubscription(query, key));
     return () => releaseFunctions.forEach((releaseSubscription) => releaseSubscription());
-  }, [subscriptions, keys]);
+  }, [subscriptions, query, keys]);
 
   const isOnline = useSelector(selectIsNetworkAvailable);
   const dataList = useSelector(
@@ -59,13 +59,13 @@ export function useQueries(queryName, paramsList) {
 }
 
 /**
- * Subscribes to a query of `api/src/queries` while mounted; null `params` disable it.
+ * Subscribes to a value of `@feltnight/api/queries` while mounted; null `params` disable it.
  * `data` is stored data until the server answers, and undefined when there is none. `error` is
  * set only when there is no `data` to show. `isLive` means that the server has confirmed `data`,
  * and `isStale` that updates have stopped.
  */
-export function useQuery(queryName, params) {
-  return useQueries(queryName, params ? [params] : [])[0] ?? DISABLED_QUERY;
+export function useQuery(query, params) {
+  return useQueries(query, params ? [params] : [])[0] ?? DISABLED_QUERY;
 }
 
 /** Merges `queries` into one whose `data` is the list of their data, once all have some. */

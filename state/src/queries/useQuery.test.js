@@ -1,4 +1,5 @@
-import { RefusalError } from '@feltnight/domain';
+import { LEAGUES_QUERY } from '@feltnight/api/queries';
+import { RefusalError } from '@feltnight/domain/common';
 import { buildMembership } from '@feltnight/domain/testing/builders.js';
 import { act } from '@testing-library/react';
 import { afterEach, describe, expect, test, vi } from 'vitest';
@@ -14,7 +15,7 @@ const QUERIES_KEY = 'persist:feltnight-queries';
 
 function useLeagues() {
   useMemberships();
-  return { ...useQuery('leagues', { clubId: 'club-1' }), persistor: useServices().persistor };
+  return { ...useQuery(LEAGUES_QUERY, { clubId: 'club-1' }), persistor: useServices().persistor };
 }
 
 async function createStorageWith(leagues) {

@@ -1,3 +1,4 @@
+import { OWN_MEMBERSHIPS_QUERY, PROFILE_QUERY } from '@feltnight/api/queries';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useQuery } from '../queries/useQuery.js';
@@ -11,13 +12,13 @@ export function useUser() {
 /** Returns the query of `users/{userId}`. Its `data` is null until a display name is chosen. */
 export function useProfile() {
   const user = useUser();
-  return useQuery('profile', user && { userId: user.id });
+  return useQuery(PROFILE_QUERY, user && { userId: user.id });
 }
 
 /** Returns the query of the user's memberships, plus the confirmed ones by status and name. */
 export function useMemberships() {
   const user = useUser();
-  const query = useQuery('ownMemberships', user && { userId: user.id });
+  const query = useQuery(OWN_MEMBERSHIPS_QUERY, user && { userId: user.id });
   return useMemo(() => {
     // The rules refuse a club's documents until the server has stored the membership.
     const confirmedMemberships = (query.data ?? [])

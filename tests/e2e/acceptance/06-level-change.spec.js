@@ -1,4 +1,4 @@
-import { indexLevels } from '@feltnight/domain';
+import { indexLevels } from '@feltnight/domain/clock';
 import { buildLevel } from '@feltnight/domain/testing/builders.js';
 import { convertToStoredFields } from '../../../functions/src/common/index.js';
 import { buildClockPath, buildDisplayPath, getVisibleText } from '../../support/clock.js';

@@ -1,9 +1,10 @@
-import { RefusalError } from '@feltnight/domain';
+import { DELETE_ACCOUNT } from '@feltnight/api/operations';
+import { RefusalError } from '@feltnight/domain/common';
 import { screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { describe, expect, test, vi } from 'vitest';
 import { renderConsole, USER } from '../../../testing/renderConsole.jsx';
-import { createEntryStore } from '../control/queue/createEntryStore.js';
+import { createEntryStore } from '../commands/queue/createEntryStore.js';
 
 test('saves a new name', async () => {
   const { api } = await renderConsole({ path: '/account', api: { updateDisplayName: vi.fn() } });
@@ -65,6 +66,6 @@ test('offers a link to confirm a deletion after an old sign-in', async () => {
   }
   await screen.findByText(/We sent a link/);
   expect(api.sendMagicLink).toHaveBeenCalledWith(
-    expect.objectContaining({ purpose: 'deleteAccount' }),
+    expect.objectContaining({ purpose: DELETE_ACCOUNT }),
   );
 });

@@ -1,7 +1,7 @@
-import { formatCount } from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
 import { useSignOut, useUser } from '@feltnight/state';
 import { requestConfirmation } from '../../components/index.js';
-import { createEntryStore } from '../control/queue/createEntryStore.js';
+import { createEntryStore } from '../commands/queue/createEntryStore.js';
 
 /** Returns a function that signs out and erases the user's queued tournament commands. */
 export function useSignOutAndClearQueue() {

@@ -1,3 +1,4 @@
+import { REMOVE_MESSAGE } from '@feltnight/api/operations';
 import { useApi, useRequest, useUser } from '@feltnight/state';
 import { requestConfirmation, showError } from '../../components/index.js';
 
@@ -8,7 +9,7 @@ export function useMessageRemoval({ id: messageId, clubId, userId, displayName }
   const request = useRequest(() =>
     isOwn
       ? api.deleteMessage(messageId)
-      : api.executeClubOperation('removeMessage', { clubId, messageId }),
+      : api.executeOperation(REMOVE_MESSAGE, { clubId, messageId }),
   );
 
   async function removeMessage() {

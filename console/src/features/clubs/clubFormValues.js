@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@feltnight/domain';
+import { CURRENCIES } from '@feltnight/domain/common';
 
 const DEFAULT_POINTS_TABLE = [10, 7, 5, 3, 2];
 // Accounting units whose codes sort before their country's own currency.

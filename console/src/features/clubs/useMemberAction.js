@@ -46,7 +46,7 @@ const ACTIONS = {
 /** `execute()` asks for confirmation where needed, runs `operation` and shows the outcome. */
 export function useMemberAction(operation, { userId, displayName }) {
   const request = useClubOperation(operation);
-  const { describeConfirmation, describeSuccess } = ACTIONS[operation];
+  const { describeConfirmation, describeSuccess } = ACTIONS[operation.name];
 
   async function executeAction() {
     const confirmation = describeConfirmation?.(displayName);

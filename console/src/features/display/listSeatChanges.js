@@ -1,4 +1,5 @@
-import { isSeated, listRemainingPlayers } from '@feltnight/domain';
+import { isSeated } from '@feltnight/domain/seating';
+import { listRemainingPlayers } from '@feltnight/domain/tournament';
 
 // Long enough to finish a hand, and in a large tournament to page through every player.
 const MIN_VISIBLE_DURATION_MS = 90_000;

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@feltnight/domain';
+import { splitIntoChunks } from '@feltnight/domain/common';
 import { useServerTime } from '@feltnight/state';
 
 const PAGE_DURATION_MS = 8000;

@@ -1,4 +1,4 @@
-import { formatDate } from '@feltnight/domain';
+import { formatDate } from '@feltnight/domain/common';
 
 /** Formats a YYYY-MM-DD date, which has no time zone. */
 export function formatCalendarDate(date) {

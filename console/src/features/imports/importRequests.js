@@ -1,4 +1,12 @@
-// One request of an import stores up to 500 results, and one read may return years of them.
+import { FINISH_IMPORT, IMPORT_CHUNK, UNDO_IMPORT } from '@feltnight/api/operations';
+import {
+  ACTIVE_MEMBERSHIPS_QUERY,
+  FINISHED_TOURNAMENTS_QUERY,
+  GUESTS_QUERY,
+  LEAGUES_QUERY,
+} from '@feltnight/api/queries';
+
+// One read may return years of results.
 const BULK_REQUEST = { timeoutMs: 60_000 };
 
 // Firestore's highest query limit.
@@ -6,7 +14,7 @@ const MAX_TOURNAMENT_COUNT = 10_000;
 
 export function fetchFinishedTournaments(api, clubId) {
   return api.fetchQuery(
-    'finishedTournaments',
+    FINISHED_TOURNAMENTS_QUERY,
     { clubId, maxCount: MAX_TOURNAMENT_COUNT },
     BULK_REQUEST,
   );
@@ -16,7 +24,9 @@ export function fetchFinishedTournaments(api, clubId) {
 export async function fetchClubRecords(api, clubId) {
   const [finishedTournaments, leagues, memberships, guests] = await Promise.all([
     fetchFinishedTournaments(api, clubId),
-    ...['leagues', 'activeMemberships', 'guests'].map((name) => api.fetchQuery(name, { clubId })),
+    ...[LEAGUES_QUERY, ACTIVE_MEMBERSHIPS_QUERY, GUESTS_QUERY].map((query) =>
+      api.fetchQuery(query, { clubId }),
+    ),
   ]);
   const clubPlayers = [
     ...memberships.map(({ userId, displayName }) => ({
@@ -35,16 +45,16 @@ export async function fetchClubRecords(api, clubId) {
 }
 
 export function storeImportChunk(api, input) {
-  return api.executeClubOperation('importChunk', input, BULK_REQUEST);
+  return api.executeOperation(IMPORT_CHUNK, input);
 }
 
 /** Marks the club's imports as complete, which rebuilds its standings. */
 export function finishImport(api, clubId) {
-  return api.executeClubOperation('finishImport', { clubId }, BULK_REQUEST);
+  return api.executeOperation(FINISH_IMPORT, { clubId });
 }
 
 /** Each request removes part of the import, so this repeats until the server reports `isDone`. */
 export async function undoImport(api, ids) {
-  const { isDone } = await api.executeClubOperation('undoImport', ids, BULK_REQUEST);
+  const { isDone } = await api.executeOperation(UNDO_IMPORT, ids);
   if (!isDone) await undoImport(api, ids);
 }

@@ -1,4 +1,5 @@
-import { FILE_SIZE_MESSAGE, LIMITS, RefusalError } from '@feltnight/domain';
+import { LIMITS, RefusalError } from '@feltnight/domain/common';
+import { FILE_SIZE_MESSAGE } from '@feltnight/domain/imports';
 import { detect } from 'chardet';
 import readWorkbook from 'read-excel-file/universal';
 

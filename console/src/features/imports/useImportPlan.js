@@ -1,10 +1,10 @@
+import { parseAmount } from '@feltnight/domain/common';
 import {
   buildImportPlan,
   matchImportedPlayers,
-  parseAmount,
   selectNewTournaments,
   splitImportPlan,
-} from '@feltnight/domain';
+} from '@feltnight/domain/imports';
 import { useApi, useRequest } from '@feltnight/state';
 import { useMemo, useState } from 'react';
 import { useClub } from '../../navigation/clubContext.js';

@@ -1,4 +1,5 @@
-import { RefusalError } from '@feltnight/domain';
+import { SAVE_LEAGUE } from '@feltnight/api/operations';
+import { RefusalError } from '@feltnight/domain/common';
 import { screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { expect, test, vi } from 'vitest';
@@ -13,13 +14,13 @@ const LEAGUE = {
   countedResultCount: null,
 };
 
-async function renderLeagues({ queries, executeClubOperation = vi.fn(async () => null) } = {}) {
+async function renderLeagues({ queries, executeOperation = vi.fn(async () => null) } = {}) {
   await renderConsole({
     path: '/clubs/club-1/leagues',
     queries: { leagues: [LEAGUE], standings: null, ...queries },
-    api: { executeClubOperation },
+    api: { executeOperation },
   });
-  return executeClubOperation;
+  return executeOperation;
 }
 
 async function selectAction(name) {
@@ -48,11 +49,11 @@ test('names the champion of an ended league', async () => {
 });
 
 test('saves how many results count', async () => {
-  const executeClubOperation = await renderLeagues();
+  const executeOperation = await renderLeagues();
   await selectAction('Edit');
   await userEvent.type(screen.getByLabelText('Results counted'), '8{Enter}');
   const { id: leagueId, ...fields } = LEAGUE;
-  expect(executeClubOperation).toHaveBeenCalledWith('saveLeague', {
+  expect(executeOperation).toHaveBeenCalledWith(SAVE_LEAGUE, {
     ...fields,
     leagueId,
     countedResultCount: 8,
@@ -68,7 +69,7 @@ test('keeps a changed form open on Escape', async () => {
 
 test('shows why a league cannot be deleted', async () => {
   const error = new RefusalError('league-in-use', 'This league still has 2 tournaments.');
-  await renderLeagues({ executeClubOperation: () => Promise.reject(error) });
+  await renderLeagues({ executeOperation: () => Promise.reject(error) });
   await selectAction('Delete');
   await userEvent.click(await screen.findByText('Delete league'));
   expect(await screen.findByText(error.userMessage)).toBeInTheDocument();

@@ -1,4 +1,6 @@
-import { formatDate, isInProgress } from '@feltnight/domain';
+import { DELETE_DRAFT_TOURNAMENT, PUBLISH_TOURNAMENT } from '@feltnight/api/operations';
+import { isInProgress } from '@feltnight/domain/clock';
+import { formatDate } from '@feltnight/domain/common';
 import { useApi, useRequest } from '@feltnight/state';
 import { useNavigate } from 'react-router';
 import { requestConfirmation, showOutcome } from '../../components/index.js';
@@ -17,8 +19,8 @@ export function useTournamentActions(tournament) {
   const api = useApi();
   const navigate = useNavigate();
   const commandId = useDocumentId();
-  const publishRequest = useClubOperation('publishTournament');
-  const deleteRequest = useClubOperation('deleteDraftTournament');
+  const publishRequest = useClubOperation(PUBLISH_TOURNAMENT);
+  const deleteRequest = useClubOperation(DELETE_DRAFT_TOURNAMENT);
   const cancelRequest = useRequest(() =>
     api.executeTournamentCommand({
       tournamentId,

@@ -1,3 +1,4 @@
+import { DELETE_BLIND_STRUCTURE } from '@feltnight/api/operations';
 import { buildLevels } from '@feltnight/domain/testing/builders.js';
 import { screen, within } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -7,13 +8,13 @@ import { renderConsole } from '../../../testing/renderConsole.jsx';
 const STRUCTURE = { id: 'structure-1', clubId: 'club-1', name: 'Regular', levels: buildLevels() };
 
 async function renderStructures(path = '', blindStructures = [STRUCTURE]) {
-  const executeClubOperation = vi.fn(async () => null);
+  const executeOperation = vi.fn(async () => null);
   await renderConsole({
     path: `/clubs/club-1/structures${path}`,
     queries: { blindStructures },
-    api: { executeClubOperation },
+    api: { executeOperation },
   });
-  return executeClubOperation;
+  return executeOperation;
 }
 
 async function replaceText(label, text) {
@@ -31,20 +32,20 @@ test('offers the presets to a club without structures', async () => {
 });
 
 test('deletes a structure after confirmation', async () => {
-  const executeClubOperation = await renderStructures();
+  const executeOperation = await renderStructures();
   await userEvent.click(await screen.findByLabelText('More actions for Regular'));
   await clickText('Delete');
   await clickText('Delete structure');
-  expect(executeClubOperation).toHaveBeenCalledWith('deleteBlindStructure', {
+  expect(executeOperation).toHaveBeenCalledWith(DELETE_BLIND_STRUCTURE, {
     clubId: 'club-1',
     structureId: 'structure-1',
   });
 });
 
 test('saves a duplicate under a new id', async () => {
-  const executeClubOperation = await renderStructures('/new?copy=structure-1');
+  const executeOperation = await renderStructures('/new?copy=structure-1');
   await clickText('Save structure');
-  expect(executeClubOperation.mock.calls[0][1]).toMatchObject({
+  expect(executeOperation.mock.calls[0][1]).toMatchObject({
     structureId: 'generated-1',
     name: 'Regular (copy)',
     levels: STRUCTURE.levels,

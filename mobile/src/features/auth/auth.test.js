@@ -1,4 +1,5 @@
-import { createOfflineError, RefusalError } from '@feltnight/domain';
+import { DELETE_ACCOUNT } from '@feltnight/api/operations';
+import { createOfflineError, RefusalError } from '@feltnight/domain/common';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../testing/pressButton.js';
 import { renderApp } from '../../../testing/renderApp.js';
@@ -94,7 +95,7 @@ describe('magic link', () => {
   });
 
   test('continues to the deletion that the link confirms', async () => {
-    const redeemMagicLink = jest.fn().mockResolvedValue({ purpose: 'deleteAccount' });
+    const redeemMagicLink = jest.fn().mockResolvedValue({ purpose: DELETE_ACCOUNT });
     await renderApp({ path: 'link#token=abc', api: { redeemMagicLink } });
     await pressButton('Continue');
     expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeOnTheScreen();

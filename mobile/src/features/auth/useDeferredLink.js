@@ -1,4 +1,4 @@
-import { parseMagicLinkToken } from '@feltnight/domain';
+import { parseMagicLinkToken } from '@feltnight/domain/accounts';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 

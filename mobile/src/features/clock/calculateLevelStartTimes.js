@@ -1,4 +1,4 @@
-import { calculateLevelOffsetsMin, getLevelDurationMs } from '@feltnight/domain';
+import { calculateLevelOffsetsMin, getLevelDurationMs } from '@feltnight/domain/clock';
 
 function getCurrentLevelStartMs(tournament, nowMs) {
   const { state, levels, currentLevel, levelStartedAt, pausedRemainingSec, startsAt } = tournament;

@@ -1,4 +1,4 @@
-import { isSeated } from '@feltnight/domain';
+import { isSeated } from '@feltnight/domain/seating';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { acknowledgeSeat, selectAcknowledgedSeats } from './seatsSlice.js';

@@ -1,4 +1,4 @@
-import { formatCount } from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
 
 /** Returns "Bristol · 26 members". */
 export function describeClub({ town, memberCount }) {

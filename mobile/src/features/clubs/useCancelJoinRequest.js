@@ -1,4 +1,5 @@
-import { describeError } from '@feltnight/domain';
+import { CANCEL_JOIN_REQUEST } from '@feltnight/api/operations';
+import { describeError } from '@feltnight/domain/common';
 import { useApi, useRequest } from '@feltnight/state';
 import { useConfirmation, useToast } from '../../components/index.js';
 
@@ -7,7 +8,7 @@ export function useCancelJoinRequest({ clubId, clubName }) {
   const api = useApi();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const request = useRequest(() => api.executeClubOperation('cancelJoinRequest', { clubId }));
+  const request = useRequest(() => api.executeOperation(CANCEL_JOIN_REQUEST, { clubId }));
 
   async function cancelJoinRequest() {
     const isConfirmed = await requestConfirmation({

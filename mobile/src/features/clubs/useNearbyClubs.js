@@ -1,4 +1,5 @@
-import { listNearbyGeohashRanges, selectNearbyClubs } from '@feltnight/domain';
+import { PUBLIC_CLUBS_QUERY } from '@feltnight/api/queries';
+import { listNearbyGeohashRanges, selectNearbyClubs } from '@feltnight/domain/clubs';
 import { combineQueries, useQueries } from '@feltnight/state';
 import { useMemo } from 'react';
 
@@ -9,7 +10,7 @@ export function useNearbyClubs(center) {
     ...range,
     isTransient: true,
   }));
-  const rangeQueries = useQueries('publicClubs', paramsList);
+  const rangeQueries = useQueries(PUBLIC_CLUBS_QUERY, paramsList);
   return useMemo(() => {
     const query = combineQueries(...rangeQueries);
     return { ...query, data: query.data && selectNearbyClubs(query.data.flat(), center) };

@@ -1,4 +1,4 @@
-import { buildChatPath } from '@feltnight/domain';
+import { buildChatPath } from '@feltnight/domain/notifications';
 import { useProfile, useServices } from '@feltnight/state';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';

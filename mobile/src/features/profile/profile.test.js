@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../testing/pressButton.js';
 import { renderApp, USER } from '../../../testing/renderApp.js';

@@ -1,4 +1,5 @@
-import { describeError, describeSentMagicLink } from '@feltnight/domain';
+import { describeSentMagicLink } from '@feltnight/domain/accounts';
+import { describeError } from '@feltnight/domain/common';
 import { useMagicLinkRequest, useUser } from '@feltnight/state';
 import { useToast } from '../../components/index.js';
 

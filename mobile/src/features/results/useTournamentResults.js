@@ -1,3 +1,4 @@
+import { TOURNAMENT_QUERY } from '@feltnight/api/queries';
 import { useQuery } from '@feltnight/state';
 import { useHistory } from './useHistory.js';
 
@@ -6,7 +7,7 @@ import { useHistory } from './useHistory.js';
  * so that every result listed there opens.
  */
 export function useTournamentResults({ clubId, tournamentId }) {
-  const query = useQuery('tournament', { tournamentId });
+  const query = useQuery(TOURNAMENT_QUERY, { tournamentId });
   const needsFallback = query.isStale && query.data?.state !== 'finished';
   const history = useHistory(needsFallback ? clubId : null);
   const storedTournament = history.data?.find(({ id }) => id === tournamentId);

@@ -1,9 +1,6 @@
-import {
-  describeError,
-  getRegistrationStatus,
-  getWaitingPosition,
-  isConnectionError,
-} from '@feltnight/domain';
+import { JOIN_WAITING_LIST, LEAVE_WAITING_LIST } from '@feltnight/api/operations';
+import { describeError, isConnectionError } from '@feltnight/domain/common';
+import { getRegistrationStatus, getWaitingPosition } from '@feltnight/domain/registration';
 import {
   selectClockOffsetMs,
   useApi,
@@ -40,11 +37,11 @@ function useRegistrationRequests(tournament, registrations) {
       return { status: 'open' };
     },
     async joinWaitingList() {
-      const { waitingPosition } = await api.executeClubOperation('joinWaitingList', input);
+      const { waitingPosition } = await api.executeOperation(JOIN_WAITING_LIST, input);
       return { status: waitingPosition ? 'waiting' : 'registered', waitingPosition };
     },
     async leaveWaitingList() {
-      await api.executeClubOperation('leaveWaitingList', input);
+      await api.executeOperation(LEAVE_WAITING_LIST, input);
       return { status: 'full' };
     },
   };

@@ -1,4 +1,4 @@
-import { describeSentMagicLink } from '@feltnight/domain';
+import { describeSentMagicLink } from '@feltnight/domain/accounts';
 import { useMagicLinkRequest, useUser } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { showOutcome } from '../../../components/index.js';

@@ -1,8 +1,9 @@
+import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import {
   ACCOUNT_DELETION_EFFECTS,
   buildAccountDeletionConfirmation,
   reauthenticationSchema,
-} from '@feltnight/domain';
+} from '@feltnight/domain/accounts';
 import { useAccountDeletion, useUser } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Group, Stack, Text } from '@mantine/core';
@@ -49,7 +50,7 @@ function ReauthenticationPanel({ deletion }) {
         <Button type="submit" variant="danger" loading={deletion.isPending}>
           Delete for good
         </Button>
-        <MagicLinkButton purpose="deleteAccount">Send me a link instead</MagicLinkButton>
+        <MagicLinkButton purpose={DELETE_ACCOUNT}>Send me a link instead</MagicLinkButton>
       </Stack>
     </Panel>
   );

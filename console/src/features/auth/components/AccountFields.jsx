@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@feltnight/domain';
+import { MIN_PASSWORD_LENGTH } from '@feltnight/domain/accounts';
 import { PasswordInput } from '@mantine/core';
 import { mdiAccountOutline, mdiEmailOutline, mdiLockOutline } from '@mdi/js';
 import { FormField, Icon } from '../../../components/index.js';

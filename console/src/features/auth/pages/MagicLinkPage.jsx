@@ -1,11 +1,12 @@
+import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import {
   buildMagicLinkUrl,
   describePasswordOffer,
-  isConnectionError,
   MAGIC_LINK_FAILURE_MESSAGE,
   MAGIC_LINK_LIFETIME_MIN,
   parseMagicLinkToken,
-} from '@feltnight/domain';
+} from '@feltnight/domain/accounts';
+import { isConnectionError } from '@feltnight/domain/common';
 import { useApi, useRequest } from '@feltnight/state';
 import { Button, Stack } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
@@ -40,14 +41,14 @@ function LinkExchange({ token }) {
   const hasMouse = useMediaQuery('(pointer: fine)', false, { getInitialValueInEffect: false });
 
   function leavePage({ purpose, returnPath }) {
-    navigate(purpose === 'deleteAccount' ? '/account/delete' : returnPath, { replace: true });
+    navigate(purpose === DELETE_ACCOUNT ? '/account/delete' : returnPath, { replace: true });
   }
 
   async function redeemLink() {
     const { isSuccess, value } = await request.execute(token);
     if (!isSuccess) return;
     if (value.purpose === 'verifyAddress') showSuccess('Your address is confirmed.');
-    if (value.purpose !== 'deleteAccount' && describePasswordOffer(value)) setOutcome(value);
+    if (value.purpose !== DELETE_ACCOUNT && describePasswordOffer(value)) setOutcome(value);
     else leavePage(value);
   }
 

@@ -1,4 +1,4 @@
-import { setPasswordSchema } from '@feltnight/domain';
+import { setPasswordSchema } from '@feltnight/domain/accounts';
 import { useApi, useRequest, useUser } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Stack } from '@mantine/core';

@@ -1,4 +1,4 @@
-import { profileNameSchema } from '@feltnight/domain';
+import { profileNameSchema } from '@feltnight/domain/accounts';
 import { useApi, useProfile, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Stack } from '@mantine/core';

@@ -2,7 +2,7 @@ import {
   describeSentMagicLink,
   MAGIC_LINK_REQUEST_TEXTS,
   sendMagicLinkSchema,
-} from '@feltnight/domain';
+} from '@feltnight/domain/accounts';
 import { useMagicLinkRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Stack } from '@mantine/core';

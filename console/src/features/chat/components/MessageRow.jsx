@@ -1,4 +1,4 @@
-import { formatDate } from '@feltnight/domain';
+import { formatDate } from '@feltnight/domain/common';
 import { useIsOnline, useOutbox } from '@feltnight/state';
 import { ActionIcon, Box, Button, Divider, Group, Text } from '@mantine/core';
 import { mdiDeleteOutline, mdiRefresh } from '@mdi/js';

@@ -1,4 +1,7 @@
-import { formatCount, formatDate, groupReportsByMessage } from '@feltnight/domain';
+import { DISMISS_MESSAGE_REPORTS } from '@feltnight/api/operations';
+import { MESSAGE_QUERY } from '@feltnight/api/queries';
+import { groupReportsByMessage } from '@feltnight/domain/chat';
+import { formatCount, formatDate } from '@feltnight/domain/common';
 import { useQuery } from '@feltnight/state';
 import { Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { mdiShieldCheck } from '@mdi/js';
@@ -16,7 +19,7 @@ import { useMessageRemoval } from '../useMessageRemoval.js';
 
 function ReportCard({ message, reportCount }) {
   const removal = useMessageRemoval(message);
-  const dismissal = useClubOperation('dismissMessageReports');
+  const dismissal = useClubOperation(DISMISS_MESSAGE_REPORTS);
 
   async function dismissReports() {
     const { error } = await dismissal.execute({ messageId: message.id });
@@ -54,7 +57,7 @@ function ReportCard({ message, reportCount }) {
 }
 
 function ReportedMessage({ clubId, messageId, reportCount }) {
-  const query = useQuery('message', { clubId, messageId, isTransient: true });
+  const query = useQuery(MESSAGE_QUERY, { clubId, messageId, isTransient: true });
   return (
     <QueryState query={query} skeletonHeights={[150]}>
       {(message) =>

@@ -1,3 +1,4 @@
+import { MESSAGE_REPORTS_QUERY } from '@feltnight/api/queries';
 import { useQuery } from '@feltnight/state';
 import { Grid } from '@mantine/core';
 import { PageHeader } from '../../../components/index.js';
@@ -7,7 +8,7 @@ import { ReportsPanel } from '../components/ReportsPanel.jsx';
 
 export function MessagesPage() {
   const clubId = useClub().id;
-  const reportsQuery = useQuery('messageReports', { clubId });
+  const reportsQuery = useQuery(MESSAGE_REPORTS_QUERY, { clubId });
   // In one column, open reports go above the chat, which fills the screen.
   const reportsOrder = { base: reportsQuery.data?.length > 0 ? 1 : 3, lg: 3 };
   return (

@@ -1,4 +1,5 @@
-import { createTimeoutError } from '@feltnight/domain';
+import { DISMISS_MESSAGE_REPORTS, REMOVE_MESSAGE } from '@feltnight/api/operations';
+import { createTimeoutError } from '@feltnight/domain/common';
 import { buildMessage, buildMessages } from '@feltnight/domain/testing/messages.js';
 import { act, screen, within } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -18,7 +19,7 @@ async function renderMessages(queries) {
     api: {
       sendMessage: vi.fn(async () => {}),
       markChatRead: async () => {},
-      executeClubOperation: vi.fn(async () => {}),
+      executeOperation: vi.fn(async () => {}),
     },
   });
   await screen.findByLabelText('Message');
@@ -80,7 +81,7 @@ test("an organiser removes a member's message after a confirmation", async () =>
   const { api } = await renderMessages();
   await userEvent.click(screen.getByLabelText('Remove message from Priya'));
   await userEvent.click(within(await screen.findByRole('dialog')).getByText('Remove'));
-  expect(api.executeClubOperation).toHaveBeenCalledWith('removeMessage', MESSAGE_INPUT);
+  expect(api.executeOperation).toHaveBeenCalledWith(REMOVE_MESSAGE, MESSAGE_INPUT);
 });
 
 test('a report shows the reported text', async () => {
@@ -93,5 +94,5 @@ test('a report shows the reported text', async () => {
 test('a report can be dismissed', async () => {
   const { api } = await renderMessages(REPORT_QUERIES);
   await userEvent.click(screen.getByText('Dismiss'));
-  expect(api.executeClubOperation).toHaveBeenCalledWith('dismissMessageReports', MESSAGE_INPUT);
+  expect(api.executeOperation).toHaveBeenCalledWith(DISMISS_MESSAGE_REPORTS, MESSAGE_INPUT);
 });

@@ -1,4 +1,4 @@
-import { clubSchema, NEARBY_RADIUS_KM } from '@feltnight/domain';
+import { clubSchema, NEARBY_RADIUS_KM } from '@feltnight/domain/clubs';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Select, SimpleGrid, Stack, Text } from '@mantine/core';
 import { mdiEarth, mdiLock } from '@mdi/js';

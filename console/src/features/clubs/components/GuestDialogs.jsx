@@ -1,18 +1,14 @@
-import {
-  formatDate,
-  guestLinkFormSchema,
-  renameGuestSchema,
-  sortByDisplayName,
-} from '@feltnight/domain';
+import { LINK_GUEST, RENAME_GUEST } from '@feltnight/api/operations';
+import { ACTIVE_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { renameGuestSchema } from '@feltnight/domain/accounts';
+import { guestLinkFormSchema } from '@feltnight/domain/clubs';
+import { formatDate, sortByDisplayName } from '@feltnight/domain/common';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Select, Stack, Text } from '@mantine/core';
 import { useForm } from 'react-hook-form';
 import { DialogActions, ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
-
-// Both operations rewrite every result that the guest appears in.
-const GUEST_TIMEOUT_MS = 60_000;
 
 /** A form whose values, with the guest's id, are the input of the account `operation`. */
 function GuestDialog({
@@ -28,11 +24,7 @@ function GuestDialog({
   const api = useApi();
   const clubId = useClub().id;
   const request = useRequest((values) =>
-    api.executeAccountOperation(
-      operation,
-      { clubId, guestId: guest.id, ...values },
-      { timeoutMs: GUEST_TIMEOUT_MS },
-    ),
+    api.executeOperation(operation, { clubId, guestId: guest.id, ...values }),
   );
 
   async function submitValues(values) {
@@ -64,7 +56,7 @@ export function RenameGuestDialog({ guest, onClose }) {
   });
   return (
     <GuestDialog
-      operation="renameGuest"
+      operation={RENAME_GUEST}
       guest={guest}
       form={form}
       title={`Rename ${guest.displayName}`}
@@ -88,14 +80,14 @@ export function LinkGuestDialog({ guest, onClose }) {
     defaultValues: { memberId: '' },
     resolver: yupResolver(guestLinkFormSchema),
   });
-  const memberships = useQuery('activeMemberships', { clubId: useClub().id }).data ?? [];
+  const memberships = useQuery(ACTIVE_MEMBERSHIPS_QUERY, { clubId: useClub().id }).data ?? [];
   const options = sortByDisplayName(memberships).map(({ userId, displayName, joinedAt }) => ({
     value: userId,
     label: `${displayName} (joined ${formatDate(joinedAt)})`,
   }));
   return (
     <GuestDialog
-      operation="linkGuest"
+      operation={LINK_GUEST}
       guest={guest}
       form={form}
       title={`Link ${guest.displayName} to a member`}

@@ -1,4 +1,4 @@
-import { formatDate } from '@feltnight/domain';
+import { formatDate } from '@feltnight/domain/common';
 import { ActionIcon, Button } from '@mantine/core';
 import { mdiLinkVariant, mdiPencil } from '@mdi/js';
 import { useState } from 'react';

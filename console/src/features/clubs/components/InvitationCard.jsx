@@ -1,4 +1,4 @@
-import { buildInvitationUrl } from '@feltnight/domain';
+import { buildInvitationUrl } from '@feltnight/domain/clubs';
 import { useServices } from '@feltnight/state';
 import { QRCodeSVG } from 'qrcode.react';
 import classes from './InvitationCard.module.css';

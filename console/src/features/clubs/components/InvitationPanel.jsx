@@ -1,4 +1,5 @@
-import { buildInvitationUrl, describeJoinPolicy } from '@feltnight/domain';
+import { ROTATE_JOIN_CODE } from '@feltnight/api/operations';
+import { buildInvitationUrl, describeJoinPolicy } from '@feltnight/domain/clubs';
 import { useServices } from '@feltnight/state';
 import { Button, Stack, TextInput } from '@mantine/core';
 import { useClipboard } from '@mantine/hooks';
@@ -17,7 +18,7 @@ export function InvitationPanel() {
   const club = useClub();
   const url = buildInvitationUrl(useServices().webUrl, club.joinCode);
   const clipboard = useClipboard();
-  const rotation = useClubOperation('rotateJoinCode');
+  const rotation = useClubOperation(ROTATE_JOIN_CODE);
 
   async function rotateJoinCode() {
     const isConfirmed = await requestConfirmation({

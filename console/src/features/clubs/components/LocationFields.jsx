@@ -1,4 +1,5 @@
-import { RefusalError, roundCoordinate } from '@feltnight/domain';
+import { roundCoordinate } from '@feltnight/domain/clubs';
+import { RefusalError } from '@feltnight/domain/common';
 import { useRequest } from '@feltnight/state';
 import { Button, Group, NumberInput, SimpleGrid, Text } from '@mantine/core';
 import { mdiCrosshairsGps } from '@mdi/js';

@@ -1,4 +1,12 @@
-import { formatDate, isOrganiser } from '@feltnight/domain';
+import {
+  APPROVE_JOIN_REQUEST,
+  DECLINE_JOIN_REQUEST,
+  DEMOTE_MEMBER,
+  PROMOTE_MEMBER,
+  REINSTATE_MEMBER,
+  REMOVE_MEMBER,
+} from '@feltnight/api/operations';
+import { formatDate, isOrganiser } from '@feltnight/domain/common';
 import { useUser } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { mdiAccountArrowDown, mdiAccountOff, mdiShieldAccount } from '@mdi/js';
@@ -24,13 +32,13 @@ export function JoinRequestRow({ person }) {
   return (
     <PersonRow displayName={person.displayName} detail={`Asked ${formatDate(person.joinedAt)}`}>
       <MemberActionButton
-        operation="declineJoinRequest"
+        operation={DECLINE_JOIN_REQUEST}
         membership={person}
         label="Decline"
         variant="default"
       />
       <MemberActionButton
-        operation="approveJoinRequest"
+        operation={APPROVE_JOIN_REQUEST}
         membership={person}
         label="Approve"
         variant="filled"
@@ -43,7 +51,7 @@ export function RemovedMemberRow({ person }) {
   return (
     <PersonRow displayName={person.displayName} detail={`Joined ${formatDate(person.joinedAt)}`}>
       <MemberActionButton
-        operation="reinstateMember"
+        operation={REINSTATE_MEMBER}
         membership={person}
         label="Reinstate"
         variant="default"
@@ -56,8 +64,8 @@ export function ActiveMemberRow({ person }) {
   const { displayName, joinedAt, userId } = person;
   const isOwn = userId === useUser()?.id;
   const hasOrganiserRole = isOrganiser(person);
-  const roleChange = useMemberAction(hasOrganiserRole ? 'demoteMember' : 'promoteMember', person);
-  const removal = useMemberAction('removeMember', person);
+  const roleChange = useMemberAction(hasOrganiserRole ? DEMOTE_MEMBER : PROMOTE_MEMBER, person);
+  const removal = useMemberAction(REMOVE_MEMBER, person);
   return (
     <PersonRow
       displayName={displayName}

@@ -1,4 +1,10 @@
-import { formatNumber, searchMembers, sortMemberships } from '@feltnight/domain';
+import {
+  ACTIVE_MEMBERSHIPS_QUERY,
+  GUESTS_QUERY,
+  REMOVED_MEMBERSHIPS_QUERY,
+} from '@feltnight/api/queries';
+import { searchMembers, sortMemberships } from '@feltnight/domain/clubs';
+import { formatNumber } from '@feltnight/domain/common';
 import { useQuery } from '@feltnight/state';
 import { Button, Group, SegmentedControl } from '@mantine/core';
 import { mdiAccountGroup, mdiAccountOff, mdiAccountQuestion, mdiMagnify } from '@mdi/js';
@@ -69,9 +75,9 @@ export function PeoplePanel() {
   const [groupName, setGroupName] = useState('members');
   const [searchText, setSearchText] = useState('');
   const queries = {
-    members: useQuery('activeMemberships', { clubId }),
-    guests: useQuery('guests', { clubId }),
-    removed: useQuery('removedMemberships', { clubId }),
+    members: useQuery(ACTIVE_MEMBERSHIPS_QUERY, { clubId }),
+    guests: useQuery(GUESTS_QUERY, { clubId }),
+    removed: useQuery(REMOVED_MEMBERSHIPS_QUERY, { clubId }),
   };
   const groupOptions = Object.entries(GROUPS).map(([value, { label }]) => {
     const count = queries[value].data?.length;

@@ -1,4 +1,4 @@
-import { formatOrdinal, LIMITS } from '@feltnight/domain';
+import { formatOrdinal, LIMITS } from '@feltnight/domain/common';
 import { Button, Group, NumberInput, SimpleGrid } from '@mantine/core';
 import { mdiFormatListNumbered, mdiMinus, mdiPlus, mdiSquareRoot } from '@mdi/js';
 import { useWatch } from 'react-hook-form';

@@ -1,10 +1,6 @@
-import {
-  calculatePoints,
-  clubPointsSystemSchema,
-  createRange,
-  formatOrdinal,
-  formatPoints,
-} from '@feltnight/domain';
+import { clubPointsSystemSchema } from '@feltnight/domain/clubs';
+import { createRange, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { calculatePoints } from '@feltnight/domain/points';
 import { Box, Group, NativeSelect, Table, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { getColor } from '../../../theme/theme.js';

@@ -1,4 +1,5 @@
-import { describeError, formatTown, TOWN_DATA_CREDIT } from '@feltnight/domain';
+import { describeError } from '@feltnight/domain/common';
+import { formatTown, TOWN_DATA_CREDIT } from '@feltnight/domain/towns';
 import { useTownSearch } from '@feltnight/state';
 import { Combobox, Text, TextInput, useCombobox } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';

@@ -1,3 +1,4 @@
+import { UPDATE_CLUB } from '@feltnight/api/operations';
 import { PageHeader, showSuccess } from '../../../components/index.js';
 import { useClub, useClubOperation } from '../../../navigation/clubContext.js';
 import { buildClubValues } from '../clubFormValues.js';
@@ -5,7 +6,7 @@ import { ClubForm } from '../components/ClubForm.jsx';
 
 export function ClubSettingsPage() {
   const club = useClub();
-  const request = useClubOperation('updateClub');
+  const request = useClubOperation(UPDATE_CLUB);
   return (
     <>
       <PageHeader title="Club settings" />

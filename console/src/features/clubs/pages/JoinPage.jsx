@@ -1,4 +1,4 @@
-import { joinCodeFormSchema, normalizeJoinCode } from '@feltnight/domain';
+import { joinCodeFormSchema, normalizeJoinCode } from '@feltnight/domain/clubs';
 import { Button, List, Stack, Text, Title } from '@mantine/core';
 import { mdiCellphone, mdiKeyRemove } from '@mdi/js';
 import { useParams } from 'react-router';

@@ -1,4 +1,5 @@
-import { formatCount } from '@feltnight/domain';
+import { PENDING_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { formatCount } from '@feltnight/domain/common';
 import { useQuery } from '@feltnight/state';
 import { Grid, Stack } from '@mantine/core';
 import { Badge, ErrorState, PageHeader, Panel } from '../../../components/index.js';
@@ -9,7 +10,7 @@ import { PeoplePanel } from '../components/PeoplePanel.jsx';
 import { PersonList } from '../components/PersonList.jsx';
 
 function JoinRequestsPanel() {
-  const { data = [], error, retry } = useQuery('pendingMemberships', { clubId: useClub().id });
+  const { data = [], error, retry } = useQuery(PENDING_MEMBERSHIPS_QUERY, { clubId: useClub().id });
   if (data.length === 0 && !error) return null;
   const requests = [...data].sort((first, second) => first.joinedAt - second.joinedAt);
   return (

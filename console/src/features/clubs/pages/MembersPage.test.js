@@ -1,4 +1,12 @@
-import { createRange, RefusalError } from '@feltnight/domain';
+import {
+  APPROVE_JOIN_REQUEST,
+  DECLINE_JOIN_REQUEST,
+  LINK_GUEST,
+  REINSTATE_MEMBER,
+  REMOVE_MEMBER,
+  RENAME_GUEST,
+} from '@feltnight/api/operations';
+import { createRange, RefusalError } from '@feltnight/domain/common';
 import { buildMembership, getPlayerName, START_MS } from '@feltnight/domain/testing/builders.js';
 import { screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -11,8 +19,7 @@ async function renderMembers(queries) {
   const { api } = await renderConsole({
     path: '/clubs/club-1/members',
     api: {
-      executeClubOperation: vi.fn(async () => ({ joinCode: 'NEW234' })),
-      executeAccountOperation: vi.fn(async () => null),
+      executeOperation: vi.fn(async () => ({ joinCode: 'NEW234' })),
     },
     queries: {
       activeMemberships: [
@@ -42,20 +49,20 @@ async function clickLabel(label) {
 }
 
 function expectMemberOperation(api, operation, memberId) {
-  expect(api.executeClubOperation).toHaveBeenCalledExactlyOnceWith(operation, { clubId, memberId });
+  expect(api.executeOperation).toHaveBeenCalledExactlyOnceWith(operation, { clubId, memberId });
 }
 
 test('approves a request with one click', async () => {
   const api = await renderMembers();
   await clickLabel('Approve Yara');
-  expectMemberOperation(api, 'approveJoinRequest', 'yara');
+  expectMemberOperation(api, APPROVE_JOIN_REQUEST, 'yara');
 });
 
 test('declines a request after confirmation', async () => {
   const api = await renderMembers();
   await clickLabel('Decline Yara');
   await clickText('Decline request');
-  expectMemberOperation(api, 'declineJoinRequest', 'yara');
+  expectMemberOperation(api, DECLINE_JOIN_REQUEST, 'yara');
 });
 
 test('removes a member after confirmation', async () => {
@@ -63,7 +70,7 @@ test('removes a member after confirmation', async () => {
   await clickLabel('Manage Priya');
   await clickText('Remove from club');
   await clickText('Remove member');
-  expectMemberOperation(api, 'removeMember', 'priya');
+  expectMemberOperation(api, REMOVE_MEMBER, 'priya');
 });
 
 test('sends nothing when the confirmation is cancelled', async () => {
@@ -71,12 +78,12 @@ test('sends nothing when the confirmation is cancelled', async () => {
   await clickLabel('Manage Priya');
   await clickText('Make organiser');
   await clickText('Cancel');
-  expect(api.executeClubOperation).not.toHaveBeenCalled();
+  expect(api.executeOperation).not.toHaveBeenCalled();
 });
 
 test('shows the reason of a refused demotion', async () => {
   const api = await renderMembers();
-  api.executeClubOperation.mockRejectedValue(new RefusalError('last-organiser', 'Not the last.'));
+  api.executeOperation.mockRejectedValue(new RefusalError('last-organiser', 'Not the last.'));
   await clickLabel('Manage Maya');
   await clickText('Make player');
   await userEvent.click(await screen.findByRole('button', { name: 'Make player' }));
@@ -87,7 +94,7 @@ test('reinstates a removed member', async () => {
   const api = await renderMembers();
   await clickText('Removed 1');
   await clickLabel('Reinstate Tom');
-  expectMemberOperation(api, 'reinstateMember', 'tom');
+  expectMemberOperation(api, REINSTATE_MEMBER, 'tom');
 });
 
 test('finds one of 1,000 members while rendering a single page', async () => {
@@ -107,11 +114,11 @@ test('renames a guest', async () => {
   await clickLabel('Rename Rob');
   await userEvent.type(await screen.findByLabelText('Name'), 'ert{Enter}');
   await screen.findByText('Guest renamed.');
-  expect(api.executeAccountOperation).toHaveBeenCalledWith(
-    'renameGuest',
-    { clubId, guestId: 'rob', displayName: 'Robert' },
-    expect.anything(),
-  );
+  expect(api.executeOperation).toHaveBeenCalledWith(RENAME_GUEST, {
+    clubId,
+    guestId: 'rob',
+    displayName: 'Robert',
+  });
 });
 
 test('links a guest to a member', async () => {
@@ -122,11 +129,11 @@ test('links a guest to a member', async () => {
   await clickText(/^Priya \(joined/);
   await clickText('Move results');
   await screen.findByText("Rob's results now belong to the member.");
-  expect(api.executeAccountOperation).toHaveBeenCalledWith(
-    'linkGuest',
-    { clubId, guestId: 'rob', memberId: 'priya' },
-    expect.anything(),
-  );
+  expect(api.executeOperation).toHaveBeenCalledWith(LINK_GUEST, {
+    clubId,
+    guestId: 'rob',
+    memberId: 'priya',
+  });
 });
 
 test('shows the invitation link', async () => {

@@ -1,3 +1,4 @@
+import { CREATE_CLUB } from '@feltnight/api/operations';
 import { useApi, useMemberships, useRequest } from '@feltnight/state';
 import { useState } from 'react';
 import { Navigate } from 'react-router';
@@ -13,7 +14,7 @@ export function NewClubPage() {
   const [values] = useState(buildNewClubValues);
   const [isCreated, setIsCreated] = useState(false);
   const request = useRequest((settings) =>
-    api.executeClubOperation('createClub', { clubId, ...settings }),
+    api.executeOperation(CREATE_CLUB, { clubId, ...settings }),
   );
   // The club's pages refuse the user until the listener delivers the new membership.
   const { activeMemberships, isStale } = useMemberships();

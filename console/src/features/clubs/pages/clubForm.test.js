@@ -1,12 +1,13 @@
-import { RefusalError } from '@feltnight/domain';
+import { CREATE_CLUB } from '@feltnight/api/operations';
+import { RefusalError } from '@feltnight/domain/common';
 import { buildClub } from '@feltnight/domain/testing/builders.js';
 import { act, screen, waitFor, within } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { describe, expect, test, vi } from 'vitest';
 import { renderConsole } from '../../../../testing/renderConsole.jsx';
 
-async function renderForm(path, executeClubOperation = vi.fn(async () => ({}))) {
-  const { api } = await renderConsole({ path, api: { executeClubOperation } });
+async function renderForm(path, executeOperation = vi.fn(async () => ({}))) {
+  const { api } = await renderConsole({ path, api: { executeOperation } });
   await screen.findByLabelText('Club name');
   return api;
 }
@@ -29,8 +30,8 @@ describe('a new club', () => {
     await userEvent.click(await screen.findByLabelText('Zürich, Switzerland'));
     await userEvent.click(screen.getByText('Create club'));
     await waitFor(() =>
-      expect(api.executeClubOperation).toHaveBeenCalledWith(
-        'createClub',
+      expect(api.executeOperation).toHaveBeenCalledWith(
+        CREATE_CLUB,
         expect.objectContaining({ town: 'Zürich', lat: 47.37, lng: 8.55, visibility: 'private' }),
       ),
     );
@@ -75,7 +76,7 @@ describe('club settings', () => {
     await userEvent.click(screen.getByText(buttonLabel));
     await userEvent.click(screen.getByText('Save changes'));
     await screen.findByText('Club settings saved.');
-    expect(api.executeClubOperation.mock.calls[0][1].pointsSystem.table).toEqual(table);
+    expect(api.executeOperation.mock.calls[0][1].pointsSystem.table).toEqual(table);
   });
 
   test('a save leaves nothing unsaved', async () => {

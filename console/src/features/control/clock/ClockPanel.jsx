@@ -1,4 +1,4 @@
-import { formatBlinds, formatCountdown, formatNumber } from '@feltnight/domain';
+import { formatBlinds, formatCountdown, formatNumber } from '@feltnight/domain/common';
 import { useClock, useClockLevel } from '@feltnight/state';
 import { Progress, Text } from '@mantine/core';
 import { Panel } from '../../../components/index.js';

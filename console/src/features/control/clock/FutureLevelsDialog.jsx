@@ -1,4 +1,4 @@
-import { levelsSchema } from '@feltnight/domain';
+import { levelsSchema } from '@feltnight/domain/clock';
 import { useClockLevel } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Text } from '@mantine/core';

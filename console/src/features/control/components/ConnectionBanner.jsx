@@ -1,4 +1,4 @@
-import { formatCount } from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
 import { Text } from '@mantine/core';
 import { mdiCloudSyncOutline } from '@mdi/js';
 import { Banner } from '../../../components/index.js';

@@ -1,9 +1,5 @@
-import {
-  convertToBigBlinds,
-  formatBuyInTotal,
-  formatNumber,
-  summarizeEntrants,
-} from '@feltnight/domain';
+import { formatBuyInTotal, formatNumber } from '@feltnight/domain/common';
+import { convertToBigBlinds, summarizeEntrants } from '@feltnight/domain/tournament';
 import { useClockLevel } from '@feltnight/state';
 import { StatTile } from '../../../components/index.js';
 import { useControl } from '../hooks/controlContext.js';

@@ -1,4 +1,4 @@
-import { formatBuyInTotal, formatPoints, sumBy } from '@feltnight/domain';
+import { formatBuyInTotal, formatPoints, sumBy } from '@feltnight/domain/common';
 import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { mdiCrown } from '@mdi/js';
 import { Link } from 'react-router';

@@ -1,12 +1,12 @@
 import { Button, Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Badge, Panel, QueryState } from '../../../components/index.js';
-import { describeEvent } from '../events/describeEvent.js';
-import { buildUndoCommand } from '../events/listUndoableEvents.js';
+import { describeEvent } from '../../commands/events/describeEvent.js';
+import { buildUndoCommand } from '../../commands/events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
-import { useLatestEvents } from '../hooks/useLatestEvents.js';
-import { EventList } from './EventList.jsx';
-import { EventLog } from './EventLog.jsx';
+import { useLatestEvents } from '../../commands/events/useLatestEvents.js';
+import { EventList } from '../../commands/events/EventList.jsx';
+import { EventLog } from '../../commands/events/EventLog.jsx';
 import { SingleClickButton } from './SingleClickButton.jsx';
 
 const LATEST_EVENT_COUNT = 3;

@@ -1,4 +1,5 @@
-import { filterByStatus, formatDate, LIMITS } from '@feltnight/domain';
+import { formatDate, LIMITS } from '@feltnight/domain/common';
+import { filterByStatus } from '@feltnight/domain/tournament';
 import { Button, Modal, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiPlay } from '@mdi/js';

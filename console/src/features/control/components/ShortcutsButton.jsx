@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiKeyboardOutline } from '@mdi/js';
 import { Icon } from '../../../components/index.js';
 import { SHORTCUTS, useShortcuts, useShortcutSetting } from '../hooks/useShortcuts.js';
-import classes from './Rows.module.css';
+import classes from '../../../components/Rows.module.css';
 
 export function ShortcutsButton() {
   const [isOpen, dialog] = useDisclosure();

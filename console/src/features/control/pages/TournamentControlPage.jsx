@@ -1,3 +1,4 @@
+import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { combineQueries, useApi, useIsOnline, useQuery } from '@feltnight/state';
 import { memo, useEffect } from 'react';
 import { useParams } from 'react-router';
@@ -10,7 +11,7 @@ import { InProgressView } from '../components/InProgressView.jsx';
 import { ScheduledView } from '../components/ScheduledView.jsx';
 import { UnavailableView } from '../components/UnavailableView.jsx';
 import { ControlContext, useControl } from '../hooks/controlContext.js';
-import { useLatestEvents } from '../hooks/useLatestEvents.js';
+import { useLatestEvents } from '../../commands/events/useLatestEvents.js';
 import { useTournamentControl } from '../hooks/useTournamentControl.js';
 
 const VIEWS_BY_STATE = {
@@ -52,7 +53,10 @@ function useCommandWarmUp() {
 export function TournamentControlPage() {
   const { tournamentId } = useParams();
   const params = { clubId: useClub().id, tournamentId };
-  const query = combineQueries(useClubTournament(tournamentId), useQuery('registrations', params));
+  const query = combineQueries(
+    useClubTournament(tournamentId),
+    useQuery(REGISTRATIONS_QUERY, params),
+  );
   const events = useLatestEvents(params.clubId, tournamentId).data;
   useCommandWarmUp();
   return (

@@ -1,4 +1,4 @@
-import { createRange, RefusalError } from '@feltnight/domain';
+import { createRange, RefusalError } from '@feltnight/domain/common';
 import { buildMembership } from '@feltnight/domain/testing/builders.js';
 import {
   applyCommands,
@@ -16,7 +16,7 @@ const buildPausedTournament = (options) =>
 async function renderPage(queries = buildPausedTournament()) {
   const api = {
     executeTournamentCommand: vi.fn(async () => {}),
-    executeClubOperation: vi.fn(async () => {}),
+    executeOperation: vi.fn(async () => {}),
   };
   const services = await renderConsole({
     path: '/clubs/club-1/tournaments/tournament-1/run',

@@ -1,4 +1,4 @@
-import { formatCount, formatDate, LIMITS, sortByDisplayName } from '@feltnight/domain';
+import { formatCount, formatDate, LIMITS, sortByDisplayName } from '@feltnight/domain/common';
 import { useServerTime } from '@feltnight/state';
 import { Anchor, Button, Checkbox, SimpleGrid, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';

@@ -1,8 +1,9 @@
-import { formatOrdinal, listRemainingPlayers } from '@feltnight/domain';
+import { formatOrdinal } from '@feltnight/domain/common';
+import { listRemainingPlayers } from '@feltnight/domain/tournament';
 import { Button, Text, UnstyledButton } from '@mantine/core';
 import { useState } from 'react';
 import { Badge, DialogActions, PlayerLabel } from '../../../components/index.js';
-import classes from '../components/Rows.module.css';
+import classes from '../../../components/Rows.module.css';
 import { useControl } from '../hooks/controlContext.js';
 
 /** Ranks the remaining players in the order in which they are picked, then finishes. */

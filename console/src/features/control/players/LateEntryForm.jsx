@@ -1,11 +1,8 @@
-import {
-  displayNameSchema,
-  formatNumber,
-  formatSeat,
-  listEntrants,
-  searchMembers,
-  validateInput,
-} from '@feltnight/domain';
+import { CREATE_GUEST } from '@feltnight/api/operations';
+import { searchMembers } from '@feltnight/domain/clubs';
+import { displayNameSchema, formatNumber, validateInput } from '@feltnight/domain/common';
+import { formatSeat } from '@feltnight/domain/seating';
+import { listEntrants } from '@feltnight/domain/tournament';
 import { useApi, useRequest } from '@feltnight/state';
 import { Button, Stack, Text, TextInput, UnstyledButton } from '@mantine/core';
 import { mdiAccountPlus, mdiPlus } from '@mdi/js';
@@ -18,7 +15,7 @@ import {
   showSuccess,
 } from '../../../components/index.js';
 import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
-import classes from '../components/Rows.module.css';
+import classes from '../../../components/Rows.module.css';
 import { useControl } from '../hooks/controlContext.js';
 import { findByName } from './findByName.js';
 
@@ -33,7 +30,7 @@ function useCreateGuest(clubId) {
     const displayName = validateInput(displayNameSchema, name);
     const guestId = guestIdsByNameRef.current.get(displayName) ?? api.generateId();
     guestIdsByNameRef.current.set(displayName, guestId);
-    await api.executeClubOperation('createGuest', { clubId, guestId, displayName });
+    await api.executeOperation(CREATE_GUEST, { clubId, guestId, displayName });
     return { playerId: guestId, userId: null, displayName };
   });
 }

@@ -1,10 +1,6 @@
-import {
-  formatCount,
-  formatNumber,
-  formatOrdinal,
-  formatSeat,
-  listRemainingPlayers,
-} from '@feltnight/domain';
+import { formatCount, formatNumber, formatOrdinal } from '@feltnight/domain/common';
+import { formatSeat } from '@feltnight/domain/seating';
+import { listRemainingPlayers } from '@feltnight/domain/tournament';
 import { Stack, Text } from '@mantine/core';
 import { SingleClickButton } from '../components/SingleClickButton.jsx';
 import { useControl } from '../hooks/controlContext.js';

@@ -1,8 +1,9 @@
-import { formatCount, formatOrdinal, formatShortSeat } from '@feltnight/domain';
+import { formatCount, formatOrdinal } from '@feltnight/domain/common';
+import { formatShortSeat } from '@feltnight/domain/seating';
 import { mdiChevronRight, mdiCloudSyncOutline } from '@mdi/js';
 import { memo } from 'react';
 import { Icon, PlayerLabel } from '../../../components/index.js';
-import rowClasses from '../components/Rows.module.css';
+import rowClasses from '../../../components/Rows.module.css';
 import { SingleClickButton } from '../components/SingleClickButton.jsx';
 import classes from './PlayerRow.module.css';
 

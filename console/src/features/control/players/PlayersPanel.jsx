@@ -1,9 +1,9 @@
+import { searchMembers } from '@feltnight/domain/clubs';
 import {
   listEliminatedPlayers,
   listEntrants,
   listRemainingPlayers,
-  searchMembers,
-} from '@feltnight/domain';
+} from '@feltnight/domain/tournament';
 import { Button, Group, Modal, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiAccountPlus } from '@mdi/js';

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@feltnight/domain';
+import { normalizeSearchText } from '@feltnight/domain/common';
 
 export function findByName(players, name) {
   const normalizedName = normalizeSearchText(name);

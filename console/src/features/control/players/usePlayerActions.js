@@ -1,7 +1,7 @@
-import { listRemainingPlayers } from '@feltnight/domain';
+import { listRemainingPlayers } from '@feltnight/domain/tournament';
 import { useCallbackRef } from '@mantine/hooks';
 import { requestConfirmation } from '../../../components/index.js';
-import { buildUndoCommand } from '../events/listUndoableEvents.js';
+import { buildUndoCommand } from '../../commands/events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
 
 /** Returns the commands on one player. `addRebuy` is null when the tournament has no rebuys. */

@@ -1,4 +1,4 @@
-import { formatCount } from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
 import classes from './PokerTable.module.css';
 import { Seat } from './Seat.jsx';
 

@@ -1,5 +1,5 @@
 import { useDraggable, useDroppable } from '@dnd-kit/core';
-import { calculateSeatPosition } from '@feltnight/domain';
+import { calculateSeatPosition } from '@feltnight/domain/seating';
 import { useMergedRef } from '@mantine/hooks';
 import { memo } from 'react';
 import { Avatar } from '../../../components/index.js';

@@ -1,10 +1,5 @@
-import {
-  formatCount,
-  formatSeat,
-  listTables,
-  sortByDisplayName,
-  suggestSeatMoves,
-} from '@feltnight/domain';
+import { formatCount, sortByDisplayName } from '@feltnight/domain/common';
+import { formatSeat, listTables, suggestSeatMoves } from '@feltnight/domain/seating';
 import { Group, NativeSelect, Text, Title } from '@mantine/core';
 import { mdiScaleBalance, mdiTableMergeCells } from '@mdi/js';
 import { useState } from 'react';

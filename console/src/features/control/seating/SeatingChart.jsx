@@ -8,17 +8,16 @@ import {
   useSensor,
   useSensors,
 } from '@dnd-kit/core';
+import { isInProgress } from '@feltnight/domain/clock';
+import { createRange, sortByDisplayName } from '@feltnight/domain/common';
 import {
   buildTable,
-  createRange,
   formatSeat,
   getSeatsPerTable,
-  isInProgress,
   isSeated,
   listSeatablePlayers,
   listTables,
-  sortByDisplayName,
-} from '@feltnight/domain';
+} from '@feltnight/domain/seating';
 import { Center } from '@mantine/core';
 import { useCallbackRef } from '@mantine/hooks';
 import { Avatar } from '../../../components/index.js';

@@ -1,11 +1,11 @@
+import { isInProgress } from '@feltnight/domain/clock';
+import { formatCount } from '@feltnight/domain/common';
 import {
-  formatCount,
   getSeatsPerTable,
-  isInProgress,
   listSeatablePlayers,
   listTables,
   suggestSeatMoves,
-} from '@feltnight/domain';
+} from '@feltnight/domain/seating';
 import { Group, Text } from '@mantine/core';
 import { mdiCheckCircle, mdiShuffleVariant } from '@mdi/js';
 import { useState } from 'react';

@@ -1,4 +1,5 @@
-import { formatBlinds, formatNumber, summarizeEntrants } from '@feltnight/domain';
+import { formatBlinds, formatNumber } from '@feltnight/domain/common';
+import { summarizeEntrants } from '@feltnight/domain/tournament';
 import { formatAnte, formatLevelTitle, useClockLevel } from '@feltnight/state';
 import { mdiPause } from '@mdi/js';
 import { Icon } from '../../../components/index.js';

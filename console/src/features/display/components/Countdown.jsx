@@ -1,4 +1,4 @@
-import { formatCountdown } from '@feltnight/domain';
+import { formatCountdown } from '@feltnight/domain/common';
 import { isFinalMinute, useClock } from '@feltnight/state';
 import classes from './ClockView.module.css';
 import { Tile } from './Tiles.jsx';

@@ -1,4 +1,4 @@
-import { formatCount, formatOrdinal, formatPoints } from '@feltnight/domain';
+import { formatCount, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import { getAvatarColor, getInitial } from '@feltnight/theme';
 import { mdiCrown } from '@mdi/js';
 import { Icon } from '../../../components/index.js';

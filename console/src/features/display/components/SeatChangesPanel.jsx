@@ -1,3 +1,4 @@
+import { TOURNAMENT_EVENTS_QUERY } from '@feltnight/api/queries';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { listSeatChanges } from '../listSeatChanges.js';
 import { usePageRotation } from '../usePageRotation.js';
@@ -11,7 +12,7 @@ const MAX_LARGE_ROW_COUNT = 6;
 
 /** Tells the room who has just been given a new seat. Renders nothing at other times. */
 export function SeatChangesPanel({ tournament, registrations }) {
-  const { data: events = [] } = useQuery('tournamentEvents', {
+  const { data: events = [] } = useQuery(TOURNAMENT_EVENTS_QUERY, {
     clubId: tournament.clubId,
     tournamentId: tournament.id,
     maxCount: EVENT_COUNT,

@@ -1,10 +1,6 @@
-import {
-  filterByStatus,
-  formatBlinds,
-  formatCount,
-  formatDate,
-  listTables,
-} from '@feltnight/domain';
+import { formatBlinds, formatCount, formatDate } from '@feltnight/domain/common';
+import { listTables } from '@feltnight/domain/seating';
+import { filterByStatus } from '@feltnight/domain/tournament';
 import { formatAnte } from '@feltnight/state';
 import { mdiCardsPlaying } from '@mdi/js';
 import { usePageRotation } from '../usePageRotation.js';

@@ -1,4 +1,5 @@
-import { convertToBigBlinds, formatNumber } from '@feltnight/domain';
+import { formatNumber } from '@feltnight/domain/common';
+import { convertToBigBlinds } from '@feltnight/domain/tournament';
 import classes from './Tiles.module.css';
 
 const MIN_LONG_BIG_BLIND = 10_000;

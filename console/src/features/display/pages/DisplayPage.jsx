@@ -1,4 +1,5 @@
-import { describeError } from '@feltnight/domain';
+import { LEAGUES_QUERY, REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { describeError } from '@feltnight/domain/common';
 import { combineQueries, useClockAlerts, useConnectionMonitor, useQuery } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { useIdle } from '@mantine/hooks';
@@ -66,10 +67,10 @@ export function DisplayPage() {
   const { id: clubId, name: clubName } = useClub();
   const query = combineQueries(
     useClubTournament(tournamentId),
-    useQuery('registrations', { clubId, tournamentId }),
+    useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId }),
   );
   const tournament = query.data?.[0];
-  const leagues = useQuery('leagues', tournament?.leagueId ? { clubId } : null);
+  const leagues = useQuery(LEAGUES_QUERY, tournament?.leagueId ? { clubId } : null);
   const league = leagues.data?.find(({ id }) => id === tournament.leagueId);
   const isConnected = useConnectionMonitor(query);
   const isIdle = useIdle(IDLE_TIMEOUT_MS, { initialState: false });

@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { START_MS } from '@feltnight/domain/testing/builders.js';
 import {
   applyCommands,

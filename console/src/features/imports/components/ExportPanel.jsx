@@ -1,9 +1,6 @@
-import {
-  buildFiguresCsv,
-  buildResultsCsv,
-  buildStandingsCsv,
-  RefusalError,
-} from '@feltnight/domain';
+import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { RefusalError } from '@feltnight/domain/common';
+import { buildFiguresCsv, buildResultsCsv, buildStandingsCsv } from '@feltnight/domain/imports';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
 import { Button, NativeSelect, Paper, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { mdiDownload } from '@mdi/js';
@@ -63,18 +60,21 @@ export function ExportPanel() {
   const api = useApi();
   const club = useClub();
   const clubId = club.id;
-  const tableOptions = listLeagueOptions(useQuery('leagues', { clubId }).data ?? [], 'All-time');
+  const tableOptions = listLeagueOptions(
+    useQuery(LEAGUES_QUERY, { clubId }).data ?? [],
+    'All-time',
+  );
 
   async function buildFromTournaments(buildCsv, options) {
     const [tournaments, leagues] = await Promise.all([
       fetchFinishedTournaments(api, clubId),
-      api.fetchQuery('leagues', { clubId }),
+      api.fetchQuery(LEAGUES_QUERY, { clubId }),
     ]);
     return buildCsv(assertHasRows(tournaments), { ...options, leagues });
   }
 
   async function buildStandings(leagueId) {
-    const table = await api.fetchQuery('standings', { clubId, leagueId: leagueId || null });
+    const table = await api.fetchQuery(STANDINGS_QUERY, { clubId, leagueId: leagueId || null });
     return buildStandingsCsv(assertHasRows(table?.rows));
   }
 

@@ -1,4 +1,5 @@
-import { formatCount, formatDate } from '@feltnight/domain';
+import { IMPORTS_QUERY } from '@feltnight/api/queries';
+import { formatCount, formatDate } from '@feltnight/domain/common';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
 import { Box, Button, Group, Stack, Text } from '@mantine/core';
 import {
@@ -72,7 +73,7 @@ function ImportRow({
 }
 
 export function ImportHistory() {
-  const query = useQuery('imports', { clubId: useClub().id });
+  const query = useQuery(IMPORTS_QUERY, { clubId: useClub().id });
   if (query.data?.length === 0) return null;
   return (
     <Panel title="Earlier imports">

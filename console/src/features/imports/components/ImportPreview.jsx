@@ -1,4 +1,4 @@
-import { formatCount, formatNumber, sumBy } from '@feltnight/domain';
+import { formatCount, formatNumber, sumBy } from '@feltnight/domain/common';
 import { Button, Group, Progress, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { mdiCheckAll } from '@mdi/js';
 import {

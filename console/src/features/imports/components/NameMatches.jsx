@@ -1,4 +1,4 @@
-import { formatCount, sortByDisplayName } from '@feltnight/domain';
+import { formatCount, sortByDisplayName } from '@feltnight/domain/common';
 import { Select, SimpleGrid, Stack } from '@mantine/core';
 import { useMemo } from 'react';
 import { PagedItems, PlayerLabel } from '../../../components/index.js';

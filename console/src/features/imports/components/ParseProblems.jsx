@@ -1,4 +1,4 @@
-import { formatCount } from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useEffect, useRef } from 'react';
 import { Badge, Panel } from '../../../components/index.js';

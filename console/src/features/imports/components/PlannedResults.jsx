@@ -1,4 +1,5 @@
-import { calculateStandings, formatBuyIn, formatCount } from '@feltnight/domain';
+import { formatBuyIn, formatCount } from '@feltnight/domain/common';
+import { calculateStandings } from '@feltnight/domain/standings';
 import { NativeSelect, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { listLeagueOptions, PagedItems, Panel } from '../../../components/index.js';

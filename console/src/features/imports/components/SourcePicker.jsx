@@ -1,4 +1,4 @@
-import { buildImportTemplateCsv } from '@feltnight/domain';
+import { buildImportTemplateCsv } from '@feltnight/domain/imports';
 import { Button, FileButton, SimpleGrid, Stack, Text, Textarea } from '@mantine/core';
 import { mdiDownload, mdiFileTableOutline } from '@mdi/js';
 import { useState } from 'react';

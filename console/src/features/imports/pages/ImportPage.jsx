@@ -1,9 +1,6 @@
-import {
-  convertMillisToZonedTime,
-  formatCount,
-  parseResultsCsv,
-  parseResultSheets,
-} from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
+import { parseResultsCsv, parseResultSheets } from '@feltnight/domain/imports';
+import { convertMillisToZonedTime } from '@feltnight/domain/planning';
 import { useApi, useRequest, useServerTime } from '@feltnight/state';
 import { Anchor, Stack } from '@mantine/core';
 import { useMemo, useState } from 'react';

@@ -1,10 +1,12 @@
+import { DELETE_LEAGUE } from '@feltnight/api/operations';
+import { OPEN_TOURNAMENTS_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { formatCount } from '@feltnight/domain/common';
+import { getLeaguePhase } from '@feltnight/domain/planning';
 import {
   describeChampions,
   describeLeagueSeason,
-  formatCount,
-  getLeaguePhase,
   listLeagueChampions,
-} from '@feltnight/domain';
+} from '@feltnight/domain/standings';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { Box, Button, Center, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
 import { mdiDelete, mdiPencil, mdiPodiumGold } from '@mdi/js';
@@ -41,8 +43,8 @@ function describeCountedResults({ countedResultCount }) {
 
 function LeagueLeaders({ league }) {
   const nowMs = useServerTime();
-  const openTournaments = useQuery('openTournaments', { clubId: league.clubId }).data;
-  const query = useQuery('standings', { clubId: league.clubId, leagueId: league.id });
+  const openTournaments = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId: league.clubId }).data;
+  const query = useQuery(STANDINGS_QUERY, { clubId: league.clubId, leagueId: league.id });
   if (query.isLoading) return <Skeleton h={LEADERS_MIN_HEIGHT} flex="1 0 auto" radius="md" />;
 
   const rows = query.data?.rows ?? [];
@@ -76,7 +78,7 @@ function LeagueLeaders({ league }) {
 }
 
 export function LeagueCard({ league, today, onEdit }) {
-  const deleteRequest = useClubOperation('deleteLeague');
+  const deleteRequest = useClubOperation(DELETE_LEAGUE);
   const phase = getLeaguePhase(league, today);
 
   async function deleteLeague() {

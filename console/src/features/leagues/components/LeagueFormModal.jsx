@@ -1,4 +1,5 @@
-import { addCalendarDays, leagueSchema } from '@feltnight/domain';
+import { SAVE_LEAGUE } from '@feltnight/api/operations';
+import { addCalendarDays, leagueSchema } from '@feltnight/domain/planning';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, SimpleGrid, Stack } from '@mantine/core';
 import { useState } from 'react';
@@ -19,7 +20,7 @@ const DEFAULT_LENGTH_DAYS = 90;
 /** Edits `league`, or creates one that starts `today` when it is null. Open while mounted. */
 export function LeagueFormModal({ league, today, onClose }) {
   const leagueId = useDocumentId(league?.id);
-  const saveRequest = useClubOperation('saveLeague');
+  const saveRequest = useClubOperation(SAVE_LEAGUE);
   const [isDiscardRequested, setIsDiscardRequested] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: {

@@ -1,4 +1,5 @@
-import { convertMillisToZonedTime } from '@feltnight/domain';
+import { LEAGUES_QUERY } from '@feltnight/api/queries';
+import { convertMillisToZonedTime } from '@feltnight/domain/planning';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { Button, SimpleGrid } from '@mantine/core';
 import { mdiPlus, mdiTrophy } from '@mdi/js';
@@ -10,7 +11,7 @@ import { LeagueFormModal } from '../components/LeagueFormModal.jsx';
 
 export function LeaguesPage() {
   const club = useClub();
-  const query = useQuery('leagues', { clubId: club.id });
+  const query = useQuery(LEAGUES_QUERY, { clubId: club.id });
   const today = convertMillisToZonedTime(useServerTime(), club.timeZone).date;
   const [openForm, setOpenForm] = useState(null);
   const openNewForm = () => setOpenForm({ league: null });

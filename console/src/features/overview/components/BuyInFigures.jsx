@@ -1,13 +1,13 @@
+import { CLUB_SUMMARY_QUERY } from '@feltnight/api/queries';
+import { formatCount, formatNumber } from '@feltnight/domain/common';
 import {
   calculateBuyInFigures,
   filterOverviewTournaments,
-  formatCount,
-  formatNumber,
   formatRecordedAmount,
-  isValidCalendarDate,
   listRecordedCurrencies,
   readSummaryPages,
-} from '@feltnight/domain';
+} from '@feltnight/domain/overview';
+import { isValidCalendarDate } from '@feltnight/domain/planning';
 import { useQuery } from '@feltnight/state';
 import { Button, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
 import { mdiFilter } from '@mdi/js';
@@ -61,7 +61,7 @@ function FilteredFigures({ tournaments, leagues }) {
 /** The totals, chart and tables of the club's stored summary `pages`. */
 export function BuyInFigures({ pages, leagues }) {
   const { id: clubId, timeZone } = useClub();
-  const omittedCount = useQuery('clubSummary', { clubId }).data?.omittedTournamentCount;
+  const omittedCount = useQuery(CLUB_SUMMARY_QUERY, { clubId }).data?.omittedTournamentCount;
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const allTournaments = useMemo(() => readSummaryPages(pages), [pages]);
   const tournaments = useMemo(

@@ -1,12 +1,11 @@
+import { searchMembers } from '@feltnight/domain/clubs';
+import { formatDate, formatNumber } from '@feltnight/domain/common';
 import {
-  formatDate,
-  formatNumber,
   formatRecordedAmount,
   listLeagueFigures,
   listPlayerFigures,
   listTournamentFigures,
-  searchMembers,
-} from '@feltnight/domain';
+} from '@feltnight/domain/overview';
 import { Anchor, SegmentedControl, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { Link } from 'react-router';

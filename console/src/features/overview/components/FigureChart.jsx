@@ -1,11 +1,6 @@
 import '@mantine/charts/styles.css';
-import {
-  buildBuyInTimeline,
-  formatAmount,
-  formatCount,
-  formatNumber,
-  formatRecordedAmount,
-} from '@feltnight/domain';
+import { formatAmount, formatCount, formatNumber } from '@feltnight/domain/common';
+import { buildBuyInTimeline, formatRecordedAmount } from '@feltnight/domain/overview';
 import { BarChart } from '@mantine/charts';
 import { ColorSwatch, Group, SegmentedControl } from '@mantine/core';
 import { useMemo, useState } from 'react';

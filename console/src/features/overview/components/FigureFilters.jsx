@@ -1,4 +1,4 @@
-import { NO_LEAGUE_FILTER } from '@feltnight/domain';
+import { NO_LEAGUE_FILTER } from '@feltnight/domain/overview';
 import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
 import { listLeagueOptions } from '../../../components/index.js';
 

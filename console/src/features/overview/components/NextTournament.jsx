@@ -1,4 +1,4 @@
-import { isInProgress } from '@feltnight/domain';
+import { isInProgress } from '@feltnight/domain/clock';
 import { SimpleGrid } from '@mantine/core';
 import { QueryState } from '../../../components/index.js';
 import {

@@ -1,4 +1,5 @@
-import { formatCount, sortByDisplayName } from '@feltnight/domain';
+import { PENDING_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { formatCount, sortByDisplayName } from '@feltnight/domain/common';
 import { useQuery } from '@feltnight/state';
 import { Button, Stack, Text } from '@mantine/core';
 import { Link } from 'react-router';
@@ -9,7 +10,7 @@ const SHOWN_REQUEST_COUNT = 2;
 
 export function PendingRequests() {
   const club = useClub();
-  const query = useQuery('pendingMemberships', { clubId: club.id });
+  const query = useQuery(PENDING_MEMBERSHIPS_QUERY, { clubId: club.id });
   const requestCount = query.data?.length ?? 0;
 
   function renderRequests(memberships) {

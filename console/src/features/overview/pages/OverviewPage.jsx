@@ -1,3 +1,8 @@
+import {
+  CLUB_SUMMARY_PAGES_QUERY,
+  LEAGUES_QUERY,
+  OPEN_TOURNAMENTS_QUERY,
+} from '@feltnight/api/queries';
 import { combineQueries, useQuery } from '@feltnight/state';
 import { Button, Stack } from '@mantine/core';
 import { mdiChartBar } from '@mdi/js';
@@ -13,10 +18,10 @@ import classes from './OverviewPage.module.css';
 
 export function OverviewPage() {
   const clubId = useClub().id;
-  const tournamentsQuery = useQuery('openTournaments', { clubId });
+  const tournamentsQuery = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId });
   const figuresQuery = combineQueries(
-    useQuery('clubSummaryPages', { clubId }),
-    useQuery('leagues', { clubId }),
+    useQuery(CLUB_SUMMARY_PAGES_QUERY, { clubId }),
+    useQuery(LEAGUES_QUERY, { clubId }),
   );
 
   function renderFigures([pages, leagues]) {

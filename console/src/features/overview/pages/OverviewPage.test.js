@@ -1,4 +1,5 @@
-import { buildSummaryPages, createRange, createTimeoutError } from '@feltnight/domain';
+import { createRange, createTimeoutError } from '@feltnight/domain/common';
+import { buildSummaryPages } from '@feltnight/domain/overview';
 import {
   buildMembership,
   buildRegistrations,

@@ -1,4 +1,5 @@
-import { calculateBuyInFigures, formatBuyInTotal, formatCount } from '@feltnight/domain';
+import { formatBuyInTotal, formatCount } from '@feltnight/domain/common';
+import { calculateBuyInFigures } from '@feltnight/domain/overview';
 import { SimpleGrid, Stack } from '@mantine/core';
 import { StatTile } from '../../../components/index.js';
 import { TopFinishersPanel } from '../../results/components/TopFinishersPanel.jsx';

@@ -1,4 +1,9 @@
-import { areLevelsEqual, describeStructureLength, STRUCTURE_PRESETS } from '@feltnight/domain';
+import { SAVE_BLIND_STRUCTURE } from '@feltnight/api/operations';
+import {
+  areLevelsEqual,
+  describeStructureLength,
+  STRUCTURE_PRESETS,
+} from '@feltnight/domain/structures';
 import { Button, NativeSelect, Stack, Text } from '@mantine/core';
 import { useController } from 'react-hook-form';
 import { Banner, ErrorBanner } from '../../../components/index.js';
@@ -8,7 +13,7 @@ import { LevelTable } from '../../structures/components/LevelTable.jsx';
 
 function PresetButton({ preset: { name, description, levels }, onAdded }) {
   const structureId = useDocumentId();
-  const saveRequest = useClubOperation('saveBlindStructure');
+  const saveRequest = useClubOperation(SAVE_BLIND_STRUCTURE);
 
   async function addPreset() {
     const { isSuccess } = await saveRequest.execute({ structureId, name, levels });

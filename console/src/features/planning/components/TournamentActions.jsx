@@ -1,4 +1,5 @@
-import { isInProgress, isTournamentEditable } from '@feltnight/domain';
+import { isInProgress } from '@feltnight/domain/clock';
+import { isTournamentEditable } from '@feltnight/domain/planning';
 import { Button } from '@mantine/core';
 import {
   mdiCalendarRemove,

@@ -1,4 +1,6 @@
-import { convertMillisToZonedTime, formatBuyIn, formatDate, formatNumber } from '@feltnight/domain';
+import { LEAGUES_QUERY } from '@feltnight/api/queries';
+import { formatBuyIn, formatDate, formatNumber } from '@feltnight/domain/common';
+import { convertMillisToZonedTime } from '@feltnight/domain/planning';
 import { useQuery } from '@feltnight/state';
 import { Anchor, Center, Group, SimpleGrid, Text } from '@mantine/core';
 import { mdiCalendarClock, mdiMapMarker, mdiTableFurniture, mdiTrophy } from '@mdi/js';
@@ -33,7 +35,7 @@ function describeStart({ startsAt, state }, timeZone) {
 }
 
 function LeagueLink({ clubId, leagueId }) {
-  const league = useQuery('leagues', { clubId }).data?.find(({ id }) => id === leagueId);
+  const league = useQuery(LEAGUES_QUERY, { clubId }).data?.find(({ id }) => id === leagueId);
   return (
     <Anchor component={Link} to={buildStandingsPath(clubId, leagueId)} inherit>
       {league?.name ?? 'League standings'}

@@ -1,4 +1,4 @@
-import { convertMillisToZonedTime, isValidCalendarDate } from '@feltnight/domain';
+import { convertMillisToZonedTime, isValidCalendarDate } from '@feltnight/domain/planning';
 import { useServerTime } from '@feltnight/state';
 import { NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import { useWatch } from 'react-hook-form';

@@ -1,4 +1,6 @@
-import { describeError, tournamentSchema } from '@feltnight/domain';
+import { SAVE_TOURNAMENT } from '@feltnight/api/operations';
+import { describeError } from '@feltnight/domain/common';
+import { tournamentSchema } from '@feltnight/domain/planning';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Grid, Stack } from '@mantine/core';
 import { mdiSend } from '@mdi/js';
@@ -28,7 +30,7 @@ export function TournamentForm({ tournament, initialValues, leagues, structures 
   const backPath = tournament ? detailPath : listPath;
   const isPublished = Boolean(tournament) && tournament.state !== 'draft';
 
-  const saveRequest = useClubOperation('saveTournament');
+  const saveRequest = useClubOperation(SAVE_TOURNAMENT);
   const [isPublishing, setIsPublishing] = useState(false);
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: initialValues,

@@ -1,11 +1,7 @@
-import {
-  filterByStatus,
-  formatBuyIn,
-  formatCount,
-  formatDate,
-  isInProgress,
-  summarizeEntrants,
-} from '@feltnight/domain';
+import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
+import { formatBuyIn, formatCount, formatDate } from '@feltnight/domain/common';
+import { filterByStatus, summarizeEntrants } from '@feltnight/domain/tournament';
 import { useQuery } from '@feltnight/state';
 import { Box, Button, Group, Text } from '@mantine/core';
 import { Link } from 'react-router';
@@ -40,7 +36,7 @@ function describePlayers(tournament, registrations) {
 function TournamentRow({ tournament, leagueName }) {
   const { id: tournamentId, clubId, title, startsAt, state } = tournament;
   const isOpen = state === 'scheduled' || isInProgress(tournament);
-  const registrations = useQuery('registrations', isOpen ? { clubId, tournamentId } : null);
+  const registrations = useQuery(REGISTRATIONS_QUERY, isOpen ? { clubId, tournamentId } : null);
   const path = buildClubPath(clubId, 'tournaments', tournamentId);
   const action = ROW_ACTIONS[state];
   const isPast = state === 'finished' || state === 'cancelled';

@@ -1,13 +1,13 @@
+import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
 import {
-  filterByStatus,
   formatBlinds,
   formatBuyIn,
   formatBuyInTotal,
   formatCountdown,
   formatDate,
-  isInProgress,
-  summarizeEntrants,
-} from '@feltnight/domain';
+} from '@feltnight/domain/common';
+import { filterByStatus, summarizeEntrants } from '@feltnight/domain/tournament';
 import { useClock, useQuery } from '@feltnight/state';
 import { Button, Group, Text, Title } from '@mantine/core';
 import { mdiPlay } from '@mdi/js';
@@ -63,7 +63,7 @@ function ScheduledFigures({ tournament, registrations }) {
 /** The clock and field of a live tournament, for a page that already names it. */
 export function LiveSummary({ tournament }) {
   const { id: tournamentId, clubId } = tournament;
-  const registrations = useQuery('registrations', { clubId, tournamentId }).data;
+  const registrations = useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId }).data;
   return (
     <section className={classes.card} aria-label="Live tournament">
       <Group gap="12px 32px" justify="space-between">
@@ -76,7 +76,7 @@ export function LiveSummary({ tournament }) {
 /** A scheduled or live tournament at a glance, on the table's green. */
 export function TournamentSpotlight({ tournament }) {
   const { id: tournamentId, clubId, title, startsAt, venueNote, state } = tournament;
-  const registrations = useQuery('registrations', { clubId, tournamentId }).data;
+  const registrations = useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId }).data;
   const path = buildClubPath(clubId, 'tournaments', tournamentId);
   const isLive = isInProgress(tournament);
   const Figures = isLive ? LiveFigures : ScheduledFigures;

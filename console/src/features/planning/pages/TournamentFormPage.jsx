@@ -1,9 +1,10 @@
+import { BLIND_STRUCTURES_QUERY, LEAGUES_QUERY } from '@feltnight/api/queries';
 import {
   buildDuplicateTournamentForm,
   buildNewTournamentForm,
   convertTournamentToForm,
   isTournamentEditable,
-} from '@feltnight/domain';
+} from '@feltnight/domain/planning';
 import { combineQueries, useQuery, useServerTime } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { mdiLock } from '@mdi/js';
@@ -58,8 +59,8 @@ export function TournamentFormPage() {
   const query = useConfirmedQuery(
     combineQueries(
       useClubTournament(tournamentId ?? searchParams.get('copy')),
-      useQuery('leagues', { clubId }),
-      useQuery('blindStructures', { clubId }),
+      useQuery(LEAGUES_QUERY, { clubId }),
+      useQuery(BLIND_STRUCTURES_QUERY, { clubId }),
     ),
   );
 

@@ -1,4 +1,5 @@
-import { createTimeoutError, RefusalError } from '@feltnight/domain';
+import { SAVE_TOURNAMENT } from '@feltnight/api/operations';
+import { createTimeoutError, RefusalError } from '@feltnight/domain/common';
 import { buildLevel, buildLevels, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { act, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -8,7 +9,7 @@ import { renderConsole } from '../../../../testing/renderConsole.jsx';
 const STRUCTURE = { id: 'structure-1', clubId: 'club-1', name: 'Regular', levels: buildLevels() };
 
 async function renderForm(path, { queries, error } = {}) {
-  const executeClubOperation = vi.fn(async () => {
+  const executeOperation = vi.fn(async () => {
     if (error) throw error;
   });
   const { api } = await renderConsole({
@@ -19,7 +20,7 @@ async function renderForm(path, { queries, error } = {}) {
       tournament: buildTournament(),
       ...queries,
     },
-    api: { executeClubOperation },
+    api: { executeOperation },
   });
   return api;
 }
@@ -31,8 +32,8 @@ test('publishes a new tournament', async () => {
   const api = await renderForm('new');
   await typeTitle('Cup');
   await clickText('Publish');
-  expect(api.executeClubOperation).toHaveBeenCalledWith(
-    'saveTournament',
+  expect(api.executeOperation).toHaveBeenCalledWith(
+    SAVE_TOURNAMENT,
     expect.objectContaining({ title: 'Cup', structureId: 'structure-1', shouldPublish: true }),
   );
 });
@@ -40,7 +41,7 @@ test('publishes a new tournament', async () => {
 test('saves a draft, and does not publish, on Enter', async () => {
   const api = await renderForm('new');
   await typeTitle('Cup{Enter}');
-  expect(api.executeClubOperation.mock.calls[0][1].shouldPublish).toBe(false);
+  expect(api.executeOperation.mock.calls[0][1].shouldPublish).toBe(false);
 });
 
 test('shows a missing title beside its field', async () => {
@@ -61,7 +62,7 @@ test('retries with the same tournamentId', async () => {
   const api = await renderForm('new', { error: createTimeoutError(10_000) });
   await typeTitle('Cup{Enter}');
   await clickText('Save draft');
-  const ids = api.executeClubOperation.mock.calls.map(([, { tournamentId }]) => tournamentId);
+  const ids = api.executeOperation.mock.calls.map(([, { tournamentId }]) => tournamentId);
   expect(ids).toEqual(['generated-1', 'generated-1']);
 });
 
@@ -82,7 +83,7 @@ test('asks before leaving with unsaved changes', async () => {
 test('lets a club without structures add a preset from the form', async () => {
   const api = await renderForm('new', { queries: { blindStructures: [] } });
   await clickText('Use Club Night');
-  const [, { structureId: id, ...fields }] = api.executeClubOperation.mock.calls[0];
+  const [, { structureId: id, ...fields }] = api.executeOperation.mock.calls[0];
   act(() => api.setQueryData('blindStructures', [{ id, ...fields }]));
   expect(screen.getByLabelText('Blind structure')).toHaveDisplayValue('Club Night');
 });

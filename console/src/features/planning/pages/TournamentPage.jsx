@@ -1,4 +1,6 @@
-import { describeStructureLength, isInProgress } from '@feltnight/domain';
+import { BLIND_STRUCTURES_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
+import { describeStructureLength } from '@feltnight/domain/structures';
 import { useQuery } from '@feltnight/state';
 import { Stack } from '@mantine/core';
 import { useParams } from 'react-router';
@@ -29,7 +31,7 @@ const STATE_NOTICES = {
 };
 
 function LevelsPanel({ tournament: { clubId, structureId, state, levels: copiedLevels } }) {
-  const structures = useQuery('blindStructures', { clubId }).data;
+  const structures = useQuery(BLIND_STRUCTURES_QUERY, { clubId }).data;
   const structure = structures?.find(({ id }) => id === structureId);
   // Publishing copies the structure's current levels, so a draft shows those.
   const levels = state === 'draft' && structure ? structure.levels : copiedLevels;

@@ -1,4 +1,5 @@
-import { RefusalError } from '@feltnight/domain';
+import { PUBLISH_TOURNAMENT } from '@feltnight/api/operations';
+import { RefusalError } from '@feltnight/domain/common';
 import { buildTournament } from '@feltnight/domain/testing/builders.js';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
 import { applyCommands, buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
@@ -13,7 +14,7 @@ function renderTournament(tournament, registrations = []) {
   return renderConsole({
     path: '/clubs/club-1/tournaments/tournament-1',
     queries: { tournament, registrations },
-    api: { executeClubOperation: vi.fn(), executeTournamentCommand: vi.fn() },
+    api: { executeOperation: vi.fn(), executeTournamentCommand: vi.fn() },
   });
 }
 
@@ -30,7 +31,7 @@ test('publishes a draft after confirmation', async () => {
   const { api } = await renderTournament(buildTournament({ state: 'draft' }));
   await userEvent.click(await screen.findByText('Publish'));
   await clickDialogButton('Publish');
-  expect(api.executeClubOperation).toHaveBeenCalledWith('publishTournament', IDS);
+  expect(api.executeOperation).toHaveBeenCalledWith(PUBLISH_TOURNAMENT, IDS);
 });
 
 test('returns to the list after deleting a draft', async () => {

@@ -1,4 +1,11 @@
-import { isInProgress } from '@feltnight/domain';
+import {
+  CANCELLED_TOURNAMENTS_QUERY,
+  DRAFT_TOURNAMENTS_QUERY,
+  FINISHED_TOURNAMENTS_QUERY,
+  LEAGUES_QUERY,
+  OPEN_TOURNAMENTS_QUERY,
+} from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
 import { combineQueries, usePagedQuery, useQuery } from '@feltnight/state';
 import { SegmentedControl, Stack } from '@mantine/core';
 import { mdiCalendarPlus, mdiCalendarRemove, mdiFlagCheckered } from '@mdi/js';
@@ -25,13 +32,13 @@ const VIEW_OPTIONS = [
 
 const PAST_VIEWS = {
   finished: {
-    queryName: 'finishedTournaments',
+    listQuery: FINISHED_TOURNAMENTS_QUERY,
     icon: mdiFlagCheckered,
     title: 'No finished tournaments',
     message: 'A tournament moves here, with its results, as soon as it ends.',
   },
   cancelled: {
-    queryName: 'cancelledTournaments',
+    listQuery: CANCELLED_TOURNAMENTS_QUERY,
     icon: mdiCalendarRemove,
     title: 'No cancelled tournaments',
     message: 'A tournament that you cancel is kept here.',
@@ -40,8 +47,8 @@ const PAST_VIEWS = {
 
 function PlannedTournaments({ clubId, leagues }) {
   const query = combineQueries(
-    useQuery('openTournaments', { clubId }),
-    useQuery('draftTournaments', { clubId }),
+    useQuery(OPEN_TOURNAMENTS_QUERY, { clubId }),
+    useQuery(DRAFT_TOURNAMENTS_QUERY, { clubId }),
   );
 
   function renderSections([open, drafts]) {
@@ -76,9 +83,9 @@ function PlannedTournaments({ clubId, leagues }) {
   );
 }
 
-function PastTournaments({ clubId, leagues, view: { queryName, ...emptyState } }) {
+function PastTournaments({ clubId, leagues, view: { listQuery, ...emptyState } }) {
   const query = usePagedQuery(
-    queryName,
+    listQuery,
     { clubId },
     { orderField: 'startsAt', pageSize: PAGE_SIZE },
   );
@@ -104,7 +111,7 @@ function PastTournaments({ clubId, leagues, view: { queryName, ...emptyState } }
 
 export function TournamentsPage() {
   const clubId = useClub().id;
-  const leagues = useQuery('leagues', { clubId }).data;
+  const leagues = useQuery(LEAGUES_QUERY, { clubId }).data;
   const [searchParams, setSearchParams] = useSearchParams();
   const view = VIEW_OPTIONS.find(({ value }) => value === searchParams.get('view'))?.value;
 

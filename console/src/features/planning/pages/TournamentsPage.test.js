@@ -1,4 +1,4 @@
-import { createRange } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
 import { buildRegistrations, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
 import { createPagedList } from '@feltnight/state/testing/createPagedList.js';

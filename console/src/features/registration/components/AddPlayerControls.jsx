@@ -1,3 +1,4 @@
+import { REGISTER_PLAYER } from '@feltnight/api/operations';
 import { useIsOnline } from '@feltnight/state';
 import { Button, defaultOptionsFilter, Group, Loader, Select, Stack } from '@mantine/core';
 import { mdiAccountPlus, mdiMagnify } from '@mdi/js';
@@ -31,7 +32,7 @@ export function AddPlayerControls({ tournament, registeredPlayers }) {
   const { id: tournamentId, clubId } = tournament;
   const isOnline = useIsOnline();
   const playersQuery = useClubPlayers(clubId);
-  const request = useClubOperation('registerPlayer');
+  const request = useClubOperation(REGISTER_PLAYER);
   const [searchText, setSearchText] = useState('');
   const [isGuestModalOpen, setIsGuestModalOpen] = useState(false);
   const isBusy = request.isPending || playersQuery.isLoading;

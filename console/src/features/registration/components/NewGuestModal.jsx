@@ -1,4 +1,5 @@
-import { displayNameSchema } from '@feltnight/domain';
+import { CREATE_GUEST, REGISTER_PLAYER } from '@feltnight/api/operations';
+import { displayNameSchema } from '@feltnight/domain/common';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Stack } from '@mantine/core';
@@ -18,8 +19,8 @@ export function NewGuestModal({ tournament: { id: tournamentId, clubId }, onClos
     defaultValues: { displayName: '' },
   });
   const request = useRequest(async ({ displayName }) => {
-    await api.executeClubOperation('createGuest', { clubId, guestId, displayName });
-    await api.executeClubOperation('registerPlayer', { clubId, tournamentId, playerId: guestId });
+    await api.executeOperation(CREATE_GUEST, { clubId, guestId, displayName });
+    await api.executeOperation(REGISTER_PLAYER, { clubId, tournamentId, playerId: guestId });
   });
 
   async function submitGuest(values) {

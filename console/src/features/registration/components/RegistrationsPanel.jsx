@@ -1,11 +1,12 @@
+import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
+import { sortByDisplayName } from '@feltnight/domain/common';
 import {
   countFreeSeats,
   describeFreeSeats,
-  filterByStatus,
   formatRegisteredCount,
-  isInProgress,
-  sortByDisplayName,
-} from '@feltnight/domain';
+} from '@feltnight/domain/registration';
+import { filterByStatus } from '@feltnight/domain/tournament';
 import { useQuery } from '@feltnight/state';
 import { Progress, Stack, Text, Title } from '@mantine/core';
 import { Badge, Banner, Panel, QueryState } from '../../../components/index.js';
@@ -53,7 +54,7 @@ function PlayerList({ tournament, players }) {
 
 /** Lists the players of `tournament`. It can change them only while the state is `scheduled`. */
 export function RegistrationsPanel({ tournament }) {
-  const query = useQuery('registrations', {
+  const query = useQuery(REGISTRATIONS_QUERY, {
     clubId: tournament.clubId,
     tournamentId: tournament.id,
   });

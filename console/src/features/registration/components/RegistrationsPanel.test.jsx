@@ -1,4 +1,5 @@
-import { createRange, createTimeoutError } from '@feltnight/domain';
+import { REGISTER_PLAYER, WITHDRAW_PLAYER } from '@feltnight/api/operations';
+import { createRange, createTimeoutError } from '@feltnight/domain/common';
 import {
   buildMembership,
   buildRegistrations,
@@ -11,7 +12,7 @@ import { renderConsole } from '../../../../testing/renderConsole.jsx';
 
 const IDS = { clubId: 'club-1', tournamentId: 'tournament-1' };
 
-async function renderPanel({ executeClubOperation = vi.fn(), queries, ...overrides } = {}) {
+async function renderPanel({ executeOperation = vi.fn(), queries, ...overrides } = {}) {
   await renderConsole({
     path: '/clubs/club-1/tournaments/tournament-1',
     queries: {
@@ -25,9 +26,9 @@ async function renderPanel({ executeClubOperation = vi.fn(), queries, ...overrid
       leagues: [],
       ...queries,
     },
-    api: { executeClubOperation },
+    api: { executeOperation },
   });
-  return executeClubOperation;
+  return executeOperation;
 }
 
 async function clickButton(name) {
@@ -54,19 +55,19 @@ test('offers the guests of a club with many members', async () => {
 });
 
 test('registers the picked member', async () => {
-  const executeClubOperation = await renderPanel();
+  const executeOperation = await renderPanel();
   await userEvent.click((await openPlayerOptions())[0]);
-  expect(executeClubOperation).toHaveBeenCalledWith('registerPlayer', {
+  expect(executeOperation).toHaveBeenCalledWith(REGISTER_PLAYER, {
     ...IDS,
     playerId: 'player-3',
   });
 });
 
 test('withdraws a player after confirmation', async () => {
-  const executeClubOperation = await renderPanel();
+  const executeOperation = await renderPanel();
   await clickButton('Withdraw Priya');
   await clickButton('Withdraw');
-  expect(executeClubOperation).toHaveBeenCalledWith('withdrawPlayer', {
+  expect(executeOperation).toHaveBeenCalledWith(WITHDRAW_PLAYER, {
     ...IDS,
     playerId: 'player-2',
   });
@@ -79,14 +80,14 @@ test('shows the waiting list with positions', async () => {
 });
 
 test("reuses a new guest's id after a timeout", async () => {
-  const executeClubOperation = vi.fn().mockRejectedValueOnce(createTimeoutError(10_000));
-  await renderPanel({ executeClubOperation });
+  const executeOperation = vi.fn().mockRejectedValueOnce(createTimeoutError(10_000));
+  await renderPanel({ executeOperation });
   await clickButton('New guest');
   await userEvent.type(await screen.findByLabelText("Guest's name"), 'Ana');
   await clickButton('Register guest');
   await screen.findByText(/taking too long/);
   await clickButton('Register guest');
   await screen.findByText('Ana is registered.');
-  const [firstCall, secondCall] = executeClubOperation.mock.calls;
+  const [firstCall, secondCall] = executeOperation.mock.calls;
   expect(secondCall).toEqual(firstCall);
 });

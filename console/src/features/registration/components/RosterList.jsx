@@ -1,4 +1,7 @@
-import { formatDate, formatOrdinal, formatShortSeat, isInProgress } from '@feltnight/domain';
+import { WITHDRAW_PLAYER } from '@feltnight/api/operations';
+import { isInProgress } from '@feltnight/domain/clock';
+import { formatDate, formatOrdinal } from '@feltnight/domain/common';
+import { formatShortSeat } from '@feltnight/domain/seating';
 import { useIsOnline } from '@feltnight/state';
 import { Loader } from '@mantine/core';
 import { mdiClose } from '@mdi/js';
@@ -14,7 +17,7 @@ function describeWithdrawal({ title, waitingList }, isWaiting) {
 
 function WithdrawButton({ tournament, player: { playerId, displayName }, isWaiting }) {
   const isOnline = useIsOnline();
-  const request = useClubOperation('withdrawPlayer');
+  const request = useClubOperation(WITHDRAW_PLAYER);
 
   async function withdrawPlayer() {
     const isConfirmed = await requestConfirmation({

@@ -1,4 +1,4 @@
-import { correctionFormSchema } from '@feltnight/domain';
+import { correctionFormSchema } from '@feltnight/domain/standings';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Group, NativeSelect, Stack } from '@mantine/core';
 import { useState } from 'react';

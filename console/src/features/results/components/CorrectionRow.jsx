@@ -1,4 +1,4 @@
-import { formatOrdinal, formatPoints } from '@feltnight/domain';
+import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import { ActionIcon, Group, NumberInput, Text } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
 import { FormField, Icon, PlayerLabel } from '../../../components/index.js';

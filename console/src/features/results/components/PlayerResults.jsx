@@ -1,11 +1,10 @@
+import { FINISHED_TOURNAMENTS_QUERY, LEAGUE_RESULTS_QUERY } from '@feltnight/api/queries';
+import { formatDate, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import {
   describePlayerRecord,
   describeTableScope,
-  formatDate,
-  formatOrdinal,
-  formatPoints,
   listPlayerResults,
-} from '@feltnight/domain';
+} from '@feltnight/domain/standings';
 import { useQuery } from '@feltnight/state';
 import { Anchor, Table, Text } from '@mantine/core';
 import { Link } from 'react-router';
@@ -63,9 +62,9 @@ function PlayerResultsTable({ results, label }) {
 /** The results behind a standings `row`: all of a `league`, or the latest when it is null. */
 export function PlayerResults({ league, row }) {
   const clubId = useClub().id;
-  const leagueResults = useQuery('leagueResults', league && { clubId, leagueId: league.id });
+  const leagueResults = useQuery(LEAGUE_RESULTS_QUERY, league && { clubId, leagueId: league.id });
   const latestResults = useQuery(
-    'finishedTournaments',
+    FINISHED_TOURNAMENTS_QUERY,
     league ? null : { clubId, maxCount: LATEST_TOURNAMENT_COUNT },
   );
   const options = { countedResultCount: league?.countedResultCount };

@@ -1,4 +1,5 @@
-import { formatOrdinal, formatPoints, selectPodiumEntries } from '@feltnight/domain';
+import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { selectPodiumEntries } from '@feltnight/domain/standings';
 import { Text } from '@mantine/core';
 import { mdiCrown } from '@mdi/js';
 import { Avatar, Icon, Panel } from '../../../components/index.js';

@@ -1,4 +1,4 @@
-import { formatPoints } from '@feltnight/domain';
+import { formatPoints } from '@feltnight/domain/common';
 import { Group, Stack, Text } from '@mantine/core';
 import { PlayerLabel } from '../../../components/index.js';
 import { Rank } from './Rank.jsx';

@@ -1,4 +1,4 @@
-import { formatPoints } from '@feltnight/domain';
+import { formatPoints } from '@feltnight/domain/common';
 import { PlayerLabel } from '../../../components/index.js';
 import { Rank } from './Rank.jsx';
 import classes from './RankingTable.module.css';

@@ -1,4 +1,6 @@
-import { calculateResultFigures, formatBuyIn, formatDate, formatNumber } from '@feltnight/domain';
+import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { formatBuyIn, formatDate, formatNumber } from '@feltnight/domain/common';
+import { calculateResultFigures } from '@feltnight/domain/standings';
 import { useIsOnline, useQuery } from '@feltnight/state';
 import { Anchor, Button, Grid, SimpleGrid, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
@@ -16,7 +18,7 @@ import {
   TournamentStateBadge,
 } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
-import { EventLog } from '../../control/components/EventLog.jsx';
+import { EventLog } from '../../commands/events/EventLog.jsx';
 import { buildStandingsPath } from '../buildStandingsPath.js';
 import { useResultCommand } from '../useResultCommand.js';
 import { CorrectionForm } from './CorrectionForm.jsx';
@@ -76,7 +78,7 @@ function ReopenButton({ tournament, disabled }) {
 }
 
 function EventLogPanel({ tournament }) {
-  const query = useQuery('registrations', {
+  const query = useQuery(REGISTRATIONS_QUERY, {
     clubId: tournament.clubId,
     tournamentId: tournament.id,
   });

@@ -1,11 +1,9 @@
+import { formatNumber, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import {
   calculateRankChange,
   describePlayerRecord,
   describeRankChange,
-  formatNumber,
-  formatOrdinal,
-  formatPoints,
-} from '@feltnight/domain';
+} from '@feltnight/domain/standings';
 import { Button } from '@mantine/core';
 import { mdiArrowDownBold, mdiArrowUpBold } from '@mdi/js';
 import { memo, useState } from 'react';

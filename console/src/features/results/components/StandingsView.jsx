@@ -1,9 +1,10 @@
+import { OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
+import { formatNumber } from '@feltnight/domain/common';
 import {
   describeChampions,
   describeStandingsBasis,
-  formatNumber,
   listLeagueChampions,
-} from '@feltnight/domain';
+} from '@feltnight/domain/standings';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { Button, Grid, Modal, SimpleGrid, Stack } from '@mantine/core';
 import { mdiTrophy } from '@mdi/js';
@@ -17,7 +18,7 @@ import { StandingsTable } from './StandingsTable.jsx';
 
 function ChampionBanner({ league, rows }) {
   const nowMs = useServerTime();
-  const openTournaments = useQuery('openTournaments', { clubId: league.clubId }).data;
+  const openTournaments = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId: league.clubId }).data;
   const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
   if (champions.length === 0) return null;
   return (

@@ -1,4 +1,5 @@
-import { isInProgress } from '@feltnight/domain';
+import { LEAGUES_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
 import { combineQueries, useQuery } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { mdiTrophy } from '@mdi/js';
@@ -47,7 +48,10 @@ export function ResultsPage() {
   const clubId = useClub().id;
   const { tournamentId } = useParams();
   const listPath = buildClubPath(clubId, 'tournaments');
-  const query = combineQueries(useClubTournament(tournamentId), useQuery('leagues', { clubId }));
+  const query = combineQueries(
+    useClubTournament(tournamentId),
+    useQuery(LEAGUES_QUERY, { clubId }),
+  );
   return (
     <QueryState query={query} skeletonHeights={[44, [84, 84, 84, 84], [420, 260]]}>
       {([tournament, leagues]) => {

@@ -1,4 +1,4 @@
-import { createTimeoutError } from '@feltnight/domain';
+import { createTimeoutError } from '@feltnight/domain/common';
 import { buildOpenLeague, buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
 import { act, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';

@@ -1,4 +1,5 @@
-import { describeLeagueSeason } from '@feltnight/domain';
+import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { describeLeagueSeason } from '@feltnight/domain/standings';
 import { combineQueries, useQuery } from '@feltnight/state';
 import { Button, NativeSelect } from '@mantine/core';
 import { mdiPodiumGold } from '@mdi/js';
@@ -32,14 +33,14 @@ function EmptyStandings({ clubId, league }) {
 export function StandingsPage() {
   const clubId = useClub().id;
   const [searchParams, setSearchParams] = useSearchParams();
-  const leaguesQuery = useQuery('leagues', { clubId });
+  const leaguesQuery = useQuery(LEAGUES_QUERY, { clubId });
   const leagues = leaguesQuery.data;
   const requestedLeagueId = searchParams.get('league');
   const league = leagues?.find(({ id }) => id === requestedLeagueId) ?? null;
   // The all-time table loads at once. A league's waits until the league is known to exist.
   const isTableKnown = !requestedLeagueId || leagues !== undefined;
   const standingsQuery = useQuery(
-    'standings',
+    STANDINGS_QUERY,
     isTableKnown ? { clubId, leagueId: league?.id ?? null } : null,
   );
 

@@ -1,13 +1,7 @@
 import '@mantine/charts/styles.css';
-import {
-  calculateLevelOffsetsMin,
-  calculateTotalDurationMin,
-  createRange,
-  formatBlinds,
-  formatNumber,
-  formatRunningTime,
-  getLevelNumber,
-} from '@feltnight/domain';
+import { calculateLevelOffsetsMin, getLevelNumber } from '@feltnight/domain/clock';
+import { createRange, formatBlinds, formatNumber } from '@feltnight/domain/common';
+import { calculateTotalDurationMin, formatRunningTime } from '@feltnight/domain/structures';
 import { AreaChart } from '@mantine/charts';
 import { Text } from '@mantine/core';
 import { ReferenceArea } from 'recharts';

@@ -1,12 +1,10 @@
+import { createRange, formatDuration, formatNumber } from '@feltnight/domain/common';
 import {
-  createRange,
   describeStructureLength,
-  formatDuration,
-  formatNumber,
   generateLevels,
   SMALLEST_CHIP_VALUES,
   structureGeneratorSchema,
-} from '@feltnight/domain';
+} from '@feltnight/domain/structures';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Checkbox, Modal, NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import { useForm, useWatch } from 'react-hook-form';

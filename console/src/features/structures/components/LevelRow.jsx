@@ -1,6 +1,6 @@
 import { useSortable } from '@dnd-kit/sortable';
 import { CSS } from '@dnd-kit/utilities';
-import { formatRunningTime } from '@feltnight/domain';
+import { formatRunningTime } from '@feltnight/domain/structures';
 import { mdiClose, mdiCoffeeOutline, mdiDragVertical, mdiPlus } from '@mdi/js';
 import { memo } from 'react';
 import { useController } from 'react-hook-form';

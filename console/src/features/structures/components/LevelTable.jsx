@@ -1,10 +1,6 @@
-import {
-  calculateLevelOffsetsMin,
-  formatBlinds,
-  formatNumber,
-  formatRunningTime,
-  getLevelNumber,
-} from '@feltnight/domain';
+import { calculateLevelOffsetsMin, getLevelNumber } from '@feltnight/domain/clock';
+import { formatBlinds, formatNumber } from '@feltnight/domain/common';
+import { formatRunningTime } from '@feltnight/domain/structures';
 import { Box, Table } from '@mantine/core';
 import { getColor } from '../../../theme/theme.js';
 

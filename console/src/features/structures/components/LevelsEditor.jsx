@@ -1,11 +1,10 @@
+import { calculateLevelOffsetsMin, getLevelNumber } from '@feltnight/domain/clock';
+import { LIMITS } from '@feltnight/domain/common';
 import {
-  calculateLevelOffsetsMin,
   createBreakLevel,
   describeStructureLength,
-  getLevelNumber,
-  LIMITS,
   suggestNextLevel,
-} from '@feltnight/domain';
+} from '@feltnight/domain/structures';
 import { Button, Group, Menu, Text } from '@mantine/core';
 import { mdiChevronDown, mdiCoffeeOutline, mdiPlus } from '@mdi/js';
 import { useCallback, useEffect, useRef } from 'react';

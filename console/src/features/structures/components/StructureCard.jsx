@@ -1,4 +1,5 @@
-import { describeStructureLength, formatBlinds } from '@feltnight/domain';
+import { formatBlinds } from '@feltnight/domain/common';
+import { describeStructureLength } from '@feltnight/domain/structures';
 import { Box, Group, Stack, Text, Title } from '@mantine/core';
 import { Panel } from '../../../components/index.js';
 import { getColor } from '../../../theme/theme.js';

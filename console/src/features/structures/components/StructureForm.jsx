@@ -1,4 +1,6 @@
-import { blindStructureSchema, formatCount, formatDuration } from '@feltnight/domain';
+import { SAVE_BLIND_STRUCTURE } from '@feltnight/api/operations';
+import { formatCount, formatDuration } from '@feltnight/domain/common';
+import { blindStructureSchema } from '@feltnight/domain/structures';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Grid, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
@@ -46,7 +48,7 @@ export function StructureForm({ existingId, initialValues, isGeneratorInitiallyO
   const listPath = buildClubPath(useClub().id, 'structures');
   const navigate = useNavigate();
   const structureId = useDocumentId(existingId);
-  const saveRequest = useClubOperation('saveBlindStructure');
+  const saveRequest = useClubOperation(SAVE_BLIND_STRUCTURE);
   const [isGeneratorOpen, generator] = useDisclosure(isGeneratorInitiallyOpen);
   const { control, formState, getValues, handleSubmit, reset } = useForm({
     defaultValues: initialValues,

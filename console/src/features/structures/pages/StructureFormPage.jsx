@@ -1,4 +1,6 @@
-import { LIMITS, STRUCTURE_PRESETS, suggestNextLevel } from '@feltnight/domain';
+import { BLIND_STRUCTURES_QUERY } from '@feltnight/api/queries';
+import { LIMITS } from '@feltnight/domain/common';
+import { STRUCTURE_PRESETS, suggestNextLevel } from '@feltnight/domain/structures';
 import { useQuery } from '@feltnight/state';
 import { useLocation, useParams, useSearchParams } from 'react-router';
 import { NotFoundState, QueryState } from '../../../components/index.js';
@@ -24,7 +26,7 @@ export function StructureFormPage() {
   const { structureId } = useParams();
   const { pathname } = useLocation();
   const [searchParams] = useSearchParams();
-  const query = useConfirmedQuery(useQuery('blindStructures', { clubId }));
+  const query = useConfirmedQuery(useQuery(BLIND_STRUCTURES_QUERY, { clubId }));
 
   function renderForm(structures) {
     const structure = structures.find(({ id }) => id === structureId);

@@ -1,4 +1,6 @@
-import { STRUCTURE_PRESETS } from '@feltnight/domain';
+import { DELETE_BLIND_STRUCTURE } from '@feltnight/api/operations';
+import { BLIND_STRUCTURES_QUERY } from '@feltnight/api/queries';
+import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { useQuery } from '@feltnight/state';
 import { Button, SimpleGrid, Text, Title } from '@mantine/core';
 import { mdiAutoFix, mdiContentCopy, mdiDelete, mdiPencil, mdiPlus, mdiTimer } from '@mdi/js';
@@ -20,7 +22,7 @@ import { sortStructures } from '../sortStructures.js';
 const GRID_PROPS = { cols: { base: 1, xs: 2, lg: 3 }, spacing: 'sm' };
 
 function SavedStructureCard({ structure }) {
-  const deleteRequest = useClubOperation('deleteBlindStructure');
+  const deleteRequest = useClubOperation(DELETE_BLIND_STRUCTURE);
 
   async function deleteStructure() {
     const isConfirmed = await requestConfirmation({
@@ -92,7 +94,7 @@ function PresetSection({ structures }) {
 export function StructuresPage() {
   const clubId = useClub().id;
   const newPath = buildClubPath(clubId, 'structures', 'new');
-  const query = useQuery('blindStructures', { clubId });
+  const query = useQuery(BLIND_STRUCTURES_QUERY, { clubId });
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@feltnight/domain';
+import { MIN_PASSWORD_LENGTH } from '@feltnight/domain/accounts';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormTextField, Icon, Touchable } from '../../../components/index.js';

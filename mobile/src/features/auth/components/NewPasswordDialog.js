@@ -1,4 +1,4 @@
-import { setPasswordSchema } from '@feltnight/domain';
+import { setPasswordSchema } from '@feltnight/domain/accounts';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';

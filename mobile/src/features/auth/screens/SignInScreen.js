@@ -1,4 +1,4 @@
-import { createAccountSchema, signInSchema } from '@feltnight/domain';
+import { createAccountSchema, signInSchema } from '@feltnight/domain/accounts';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';

@@ -1,4 +1,5 @@
-import { describeError, sortByDisplayName } from '@feltnight/domain';
+import { ACTIVE_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { describeError, sortByDisplayName } from '@feltnight/domain/common';
 import { useApi, useMemberships, useProfile, useQueries, useRequest } from '@feltnight/state';
 import {
   Avatar,
@@ -14,7 +15,7 @@ function useBlockedMembers() {
   const blockedUserIds = useProfile().data?.blockedUserIds ?? [];
   const { activeMemberships } = useMemberships();
   const queries = useQueries(
-    'activeMemberships',
+    ACTIVE_MEMBERSHIPS_QUERY,
     blockedUserIds.length > 0 ? activeMemberships.map(({ clubId }) => ({ clubId })) : [],
   );
   const members = queries.flatMap(({ data }) => data ?? []);

@@ -1,3 +1,4 @@
+import { REPORT_MESSAGE } from '@feltnight/api/operations';
 import { useApi, useUser } from '@feltnight/state';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -33,7 +34,7 @@ function listActions(api, message, userId) {
     explanation: "The club's organisers will review it and can remove it.",
     confirmLabel: 'Report',
     successMessage: 'Reported to the organisers.',
-    sendRequest: () => api.executeClubOperation('reportMessage', { clubId, messageId }),
+    sendRequest: () => api.executeOperation(REPORT_MESSAGE, { clubId, messageId }),
   };
   const blockAction = {
     icon: 'account-cancel',

@@ -1,4 +1,4 @@
-import { formatDate } from '@feltnight/domain';
+import { formatDate } from '@feltnight/domain/common';
 import { View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../../components/index.js';
 import { createStyles, radii, sizes, spacing } from '../../../theme/index.js';

@@ -1,4 +1,5 @@
-import { createTimeoutError, RefusalError } from '@feltnight/domain';
+import { REPORT_MESSAGE } from '@feltnight/api/operations';
+import { createTimeoutError, RefusalError } from '@feltnight/domain/common';
 import { buildMembership, buildProfile, START_MS } from '@feltnight/domain/testing/builders.js';
 import { buildMessage, buildMessages } from '@feltnight/domain/testing/messages.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -15,7 +16,7 @@ async function renderChat({ messages = [buildMessage()], queries, api, ...option
       markChatRead: jest.fn(async () => {}),
       deleteMessage: jest.fn(async () => {}),
       blockUser: jest.fn(async () => {}),
-      executeClubOperation: jest.fn(async () => {}),
+      executeOperation: jest.fn(async () => {}),
       ...api,
     },
     ...options,
@@ -161,7 +162,7 @@ describe('moderation', () => {
     await pressButton(/^Priya, /);
     await pressButton('Report message');
     await pressButton('Report');
-    expect(api.executeClubOperation).toHaveBeenCalledWith('reportMessage', {
+    expect(api.executeOperation).toHaveBeenCalledWith(REPORT_MESSAGE, {
       clubId: 'club-1',
       messageId: 'message-1',
     });

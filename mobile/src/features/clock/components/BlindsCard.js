@@ -1,4 +1,4 @@
-import { formatBlinds } from '@feltnight/domain';
+import { formatBlinds } from '@feltnight/domain/common';
 import { formatAnte } from '@feltnight/state';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Divider, Text } from '../../../components/index.js';

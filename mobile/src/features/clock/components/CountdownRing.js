@@ -1,4 +1,4 @@
-import { formatCountdown, formatDate } from '@feltnight/domain';
+import { formatCountdown, formatDate } from '@feltnight/domain/common';
 import { formatLevelTitle, isFinalMinute, useClock } from '@feltnight/state';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';

@@ -1,4 +1,6 @@
-import { listEliminatedPlayers, listSeatablePlayers, sortByDisplayName } from '@feltnight/domain';
+import { sortByDisplayName } from '@feltnight/domain/common';
+import { listSeatablePlayers } from '@feltnight/domain/seating';
+import { listEliminatedPlayers } from '@feltnight/domain/tournament';
 import { useServerTime } from '@feltnight/state';
 import { useState } from 'react';
 import { LevelTable, SegmentedControl, Text } from '../../../components/index.js';

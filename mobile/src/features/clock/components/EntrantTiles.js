@@ -1,11 +1,10 @@
+import { formatNumber } from '@feltnight/domain/common';
+import { formatShortSeat, isSeated } from '@feltnight/domain/seating';
 import {
   convertToBigBlinds,
   filterByStatus,
-  formatNumber,
-  formatShortSeat,
-  isSeated,
   summarizeEntrants,
-} from '@feltnight/domain';
+} from '@feltnight/domain/tournament';
 import { StatTile, StatTileRow } from '../../../components/index.js';
 
 function StackTile({ label, chipCount, blindLevel }) {

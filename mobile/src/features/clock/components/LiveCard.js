@@ -1,11 +1,7 @@
-import {
-  formatBlinds,
-  formatCountdown,
-  formatOrdinal,
-  formatSeat,
-  isSeated,
-  summarizeEntrants,
-} from '@feltnight/domain';
+import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { formatBlinds, formatCountdown, formatOrdinal } from '@feltnight/domain/common';
+import { formatSeat, isSeated } from '@feltnight/domain/seating';
+import { summarizeEntrants } from '@feltnight/domain/tournament';
 import {
   formatAnte,
   formatLevelTitle,
@@ -67,7 +63,7 @@ export function LiveCard({ tournament }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const params = { clubId: tournament.clubId, tournamentId: tournament.id };
-  const { data: registrations, isStale } = useQuery('registrations', params);
+  const { data: registrations, isStale } = useQuery(REGISTRATIONS_QUERY, params);
   const ownRegistration = useOwnRegistration(registrations);
   const seatMove = useSeatMove(ownRegistration);
   const clockLevel = useClockLevel(tournament);

@@ -1,4 +1,5 @@
-import { formatCount, formatOrdinal, formatShortSeat, isSeated } from '@feltnight/domain';
+import { formatCount, formatOrdinal } from '@feltnight/domain/common';
+import { formatShortSeat, isSeated } from '@feltnight/domain/seating';
 import { memo, useState } from 'react';
 import { Avatar, Badge, Button, Card, ListCard, ListRow, Text } from '../../../components/index.js';
 

@@ -1,4 +1,4 @@
-import { formatSeat } from '@feltnight/domain';
+import { formatSeat } from '@feltnight/domain/seating';
 import { useServices } from '@feltnight/state';
 import { useEffect } from 'react';
 import { AlertText, Button, Dialog } from '../../../components/index.js';

@@ -1,4 +1,4 @@
-import { listTables } from '@feltnight/domain';
+import { listTables } from '@feltnight/domain/seating';
 import { memo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';

@@ -1,4 +1,5 @@
-import { calculateSeatPosition, formatCount } from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
+import { calculateSeatPosition } from '@feltnight/domain/seating';
 import { View } from 'react-native';
 import { Avatar, TableSurface, Text } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';

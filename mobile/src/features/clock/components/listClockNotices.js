@@ -1,4 +1,4 @@
-import { formatOrdinal } from '@feltnight/domain';
+import { formatOrdinal } from '@feltnight/domain/common';
 import { AlertText, Banner, Icon, Row } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 

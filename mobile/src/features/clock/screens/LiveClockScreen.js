@@ -1,4 +1,5 @@
-import { isInProgress } from '@feltnight/domain';
+import { CLUB_QUERY, REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
 import { combineQueries, useConnectionMonitor, useQuery } from '@feltnight/state';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
@@ -12,8 +13,8 @@ import {
   ScreenHeader,
   Skeleton,
 } from '../../../components/index.js';
-import { TournamentQueryState } from '../../tournaments/components/TournamentQueryState.js';
-import { useTournament } from '../../tournaments/useTournament.js';
+import { TournamentQueryState } from '../../../components/TournamentQueryState.js';
+import { useTournament } from '../../../utils/useTournament.js';
 import { ChimeToggle } from '../components/ChimeToggle.js';
 import { ClockContent } from '../components/ClockContent.js';
 import { useClockLayout } from '../useClockLayout.js';
@@ -43,11 +44,11 @@ function ClosedTournament({ tournament, onOpenClub }) {
 export function LiveClockScreen({ navigation, route }) {
   const { clubId, tournamentId } = route.params;
   const { isLandscape } = useClockLayout();
-  const club = useQuery('club', { clubId });
+  const club = useQuery(CLUB_QUERY, { clubId });
   const tournamentQuery = useTournament({ clubId, tournamentId });
   const query = combineQueries(
     tournamentQuery,
-    useQuery('registrations', { clubId, tournamentId }),
+    useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId }),
   );
   const isConnected = useConnectionMonitor(query);
   const tournament = tournamentQuery.data;

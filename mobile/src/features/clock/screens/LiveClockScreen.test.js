@@ -1,4 +1,4 @@
-import { formatDate } from '@feltnight/domain';
+import { formatDate } from '@feltnight/domain/common';
 import { START_MS } from '@feltnight/domain/testing/builders.js';
 import {
   applyCommands,

@@ -1,3 +1,4 @@
+import { CLUB_QUERY } from '@feltnight/api/queries';
 import { useQuery } from '@feltnight/state';
 import { useState } from 'react';
 import { IconButton, Screen, ScreenHeader } from '../../../components/index.js';
@@ -10,7 +11,7 @@ import { MembershipGate } from './MembershipGate.js';
 export function ClubFrame({ clubId, children }) {
   const membership = useOwnMembership(clubId).data;
   const isActive = membership?.status === 'active';
-  const club = useQuery('club', isActive ? { clubId } : null).data;
+  const club = useQuery(CLUB_QUERY, isActive ? { clubId } : null).data;
   // A copy, because on leaving, the membership disappears before the request returns.
   const [menuMembership, setMenuMembership] = useState(null);
 

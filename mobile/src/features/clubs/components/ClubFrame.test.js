@@ -1,4 +1,5 @@
-import { RefusalError } from '@feltnight/domain';
+import { CANCEL_JOIN_REQUEST, LEAVE_CLUB } from '@feltnight/api/operations';
+import { RefusalError } from '@feltnight/domain/common';
 import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal } from 'react-native';
@@ -9,7 +10,7 @@ function renderClub({ ownMemberships = [buildMembership()], ...queries } = {}) {
   return renderApp({
     path: 'clubs/club-1',
     queries: { ownMemberships, ...queries },
-    api: { executeClubOperation: jest.fn(async () => null) },
+    api: { executeOperation: jest.fn(async () => null) },
   });
 }
 
@@ -38,13 +39,13 @@ test('cancels a request after confirmation', async () => {
   const { api } = await renderClub({ ownMemberships: [buildMembership({ status: 'pending' })] });
   await pressButton('Cancel request');
   await pressButton('Yes, cancel it');
-  expect(api.executeClubOperation).toHaveBeenCalledWith('cancelJoinRequest', { clubId: 'club-1' });
+  expect(api.executeOperation).toHaveBeenCalledWith(CANCEL_JOIN_REQUEST, { clubId: 'club-1' });
 });
 
 test('leaves the club after confirmation', async () => {
   const { api } = await renderClub();
   await leaveClub();
-  expect(api.executeClubOperation).toHaveBeenCalledWith('leaveClub', { clubId: 'club-1' });
+  expect(api.executeOperation).toHaveBeenCalledWith(LEAVE_CLUB, { clubId: 'club-1' });
 });
 
 test("confirms leaving in the menu's own modal", async () => {
@@ -57,14 +58,14 @@ test("confirms leaving in the menu's own modal", async () => {
 
 test('announces a refusal to screen readers', async () => {
   const { api } = await renderClub();
-  api.executeClubOperation.mockRejectedValue(new RefusalError('last-organiser', 'Refused.'));
+  api.executeOperation.mockRejectedValue(new RefusalError('last-organiser', 'Refused.'));
   await leaveClub();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Refused.');
 });
 
 test('shows why leaving was refused', async () => {
   const { api } = await renderClub();
-  api.executeClubOperation.mockRejectedValue(new RefusalError('last-organiser', 'Not the last.'));
+  api.executeOperation.mockRejectedValue(new RefusalError('last-organiser', 'Not the last.'));
   await leaveClub();
   expect(await screen.findByText('Not the last.')).toBeOnTheScreen();
 });

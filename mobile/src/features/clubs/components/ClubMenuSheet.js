@@ -1,3 +1,4 @@
+import { LEAVE_CLUB } from '@feltnight/api/operations';
 import { useApi } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -76,7 +77,7 @@ export function ClubMenuSheet({ membership: { clubId, clubName }, onClose }) {
           message="You'll give up your seats in its upcoming tournaments and lose its chat. Your past results stay."
           confirmLabel="Leave"
           cancelLabel="Stay"
-          sendRequest={() => api.executeClubOperation('leaveClub', { clubId })}
+          sendRequest={() => api.executeOperation(LEAVE_CLUB, { clubId })}
           onSuccess={handleLeft}
           onCancel={onClose}
         />

@@ -1,9 +1,6 @@
-import {
-  describeError,
-  describeJoinPolicy,
-  isConnectionError,
-  normalizeJoinCode,
-} from '@feltnight/domain';
+import { LOOK_UP_JOIN_CODE } from '@feltnight/api/operations';
+import { describeJoinPolicy, normalizeJoinCode } from '@feltnight/domain/clubs';
+import { describeError, isConnectionError } from '@feltnight/domain/common';
 import { useApi, useIsOnline, useRequest } from '@feltnight/state';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
@@ -98,7 +95,7 @@ export function InvitationPreview({ code, onJoin, onEnterCode }) {
   const joinCode = normalizeJoinCode(code);
   const [club, setClub] = useState(null);
   const lookup = useRequest(async () =>
-    setClub(await api.executeClubOperation('lookUpJoinCode', { joinCode })),
+    setClub(await api.executeOperation(LOOK_UP_JOIN_CODE, { joinCode })),
   );
   const startLookup = useEffectEvent(lookup.execute);
 

@@ -1,4 +1,5 @@
-import { createRange, JOIN_CODE_LENGTH, normalizeJoinCode } from '@feltnight/domain';
+import { JOIN_CODE_LENGTH, normalizeJoinCode } from '@feltnight/domain/clubs';
+import { createRange } from '@feltnight/domain/common';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';

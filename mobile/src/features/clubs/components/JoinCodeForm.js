@@ -1,4 +1,5 @@
-import { JOIN_CODE_LENGTH, joinCodeFormSchema } from '@feltnight/domain';
+import { LOOK_UP_JOIN_CODE } from '@feltnight/api/operations';
+import { JOIN_CODE_LENGTH, joinCodeFormSchema } from '@feltnight/domain/clubs';
 import { useApi, useIsOnline, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
@@ -21,7 +22,7 @@ export function JoinCodeForm({ onJoin }) {
     resolver: yupResolver(joinCodeFormSchema),
   });
   const request = useRequest(async ({ joinCode }) =>
-    onJoin(await api.executeClubOperation('lookUpJoinCode', { joinCode }), joinCode),
+    onJoin(await api.executeOperation(LOOK_UP_JOIN_CODE, { joinCode }), joinCode),
   );
   const submitForm = handleSubmit((values) => request.execute(values));
 

@@ -1,4 +1,4 @@
-import { formatDistance } from '@feltnight/domain';
+import { formatDistance } from '@feltnight/domain/clubs';
 import { useApi, useIsOnline, useProfile, useRequest } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';

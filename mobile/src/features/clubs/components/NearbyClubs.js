@@ -1,4 +1,5 @@
-import { formatCount, NEARBY_RADIUS_KM } from '@feltnight/domain';
+import { NEARBY_RADIUS_KM } from '@feltnight/domain/clubs';
+import { formatCount } from '@feltnight/domain/common';
 import { useServices } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';

@@ -1,4 +1,4 @@
-import { buildClubMarkers, NEARBY_RADIUS_KM } from '@feltnight/domain';
+import { buildClubMarkers, NEARBY_RADIUS_KM } from '@feltnight/domain/clubs';
 import { useServices } from '@feltnight/state';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { formatTown, TOWN_DATA_CREDIT } from '@feltnight/domain';
+import { formatTown, TOWN_DATA_CREDIT } from '@feltnight/domain/towns';
 import { useTownSearch } from '@feltnight/state';
 import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';

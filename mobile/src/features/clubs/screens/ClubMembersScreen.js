@@ -1,4 +1,6 @@
-import { formatDate, isOrganiser, searchMembers, sortMemberships } from '@feltnight/domain';
+import { ACTIVE_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { searchMembers, sortMemberships } from '@feltnight/domain/clubs';
+import { formatDate, isOrganiser } from '@feltnight/domain/common';
 import { useQuery, useUser } from '@feltnight/state';
 import { useDeferredValue, useMemo, useState } from 'react';
 import {
@@ -68,7 +70,7 @@ function MemberList({ memberships }) {
 
 function ClubMembers({ clubId }) {
   return (
-    <QueryState query={useQuery('activeMemberships', { clubId })} skeletonRows={[50, 400]}>
+    <QueryState query={useQuery(ACTIVE_MEMBERSHIPS_QUERY, { clubId })} skeletonRows={[50, 400]}>
       {(memberships) => <MemberList memberships={memberships} />}
     </QueryState>
   );

@@ -1,4 +1,5 @@
-import { formatTown, NEARBY_RADIUS_KM } from '@feltnight/domain';
+import { NEARBY_RADIUS_KM } from '@feltnight/domain/clubs';
+import { formatTown } from '@feltnight/domain/towns';
 import { useState } from 'react';
 import {
   Button,

@@ -1,4 +1,4 @@
-import { RefusalError } from '@feltnight/domain';
+import { RefusalError } from '@feltnight/domain/common';
 import { buildClub, buildMembership } from '@feltnight/domain/testing/builders.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';

@@ -1,4 +1,9 @@
-import { buildInvitationText, buildInvitationUrl, describeJoinPolicy } from '@feltnight/domain';
+import { CLUB_QUERY } from '@feltnight/api/queries';
+import {
+  buildInvitationText,
+  buildInvitationUrl,
+  describeJoinPolicy,
+} from '@feltnight/domain/clubs';
 import { useQuery, useServices } from '@feltnight/state';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -79,7 +84,7 @@ function InvitationDetails({ club }) {
 
 function ClubInvitation({ clubId }) {
   return (
-    <QueryState query={useQuery('club', { clubId })} skeletonRows={[380, 76, 44]}>
+    <QueryState query={useQuery(CLUB_QUERY, { clubId })} skeletonRows={[380, 76, 44]}>
       {(club) => <InvitationDetails club={club} />}
     </QueryState>
   );

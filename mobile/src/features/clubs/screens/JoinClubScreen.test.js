@@ -1,4 +1,4 @@
-import { createTimeoutError, RefusalError } from '@feltnight/domain';
+import { createTimeoutError, RefusalError } from '@feltnight/domain/common';
 import { buildMembership } from '@feltnight/domain/testing/builders.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../testing/pressButton.js';
@@ -10,7 +10,7 @@ function renderJoin({ path = 'join', ownMemberships = [], lookUpCode = async () 
   return renderApp({
     path,
     queries: { ownMemberships },
-    api: { executeClubOperation: jest.fn(lookUpCode), joinClub: jest.fn(async () => {}) },
+    api: { executeOperation: jest.fn(lookUpCode), joinClub: jest.fn(async () => {}) },
   });
 }
 
@@ -33,7 +33,7 @@ test('spends no look-up on an incomplete code', async () => {
   const { api } = await renderJoin();
   await submitCode('RVR');
   expect(await screen.findByText('A join code has 6 characters.')).toBeOnTheScreen();
-  expect(api.executeClubOperation).not.toHaveBeenCalled();
+  expect(api.executeOperation).not.toHaveBeenCalled();
 });
 
 test('shows why a code was refused', async () => {

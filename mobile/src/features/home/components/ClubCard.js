@@ -1,3 +1,4 @@
+import { CLUB_QUERY } from '@feltnight/api/queries';
 import { useQuery, useUnreadLabel } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,7 @@ import { ClubRankBadge } from '../../results/components/ClubRankBadge.js';
 
 export function ClubCard({ membership: { clubId, clubName } }) {
   const navigation = useNavigation();
-  const club = useQuery('club', { clubId }).data;
+  const club = useQuery(CLUB_QUERY, { clubId }).data;
   const unreadLabel = useUnreadLabel(clubId);
   return (
     <ClubSummaryCard

@@ -1,4 +1,4 @@
-import { formatDate } from '@feltnight/domain';
+import { formatDate } from '@feltnight/domain/common';
 import { useProfile, useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';

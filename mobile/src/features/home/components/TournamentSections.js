@@ -1,4 +1,6 @@
-import { isInProgress, selectUpcomingTournaments } from '@feltnight/domain';
+import { OPEN_TOURNAMENTS_QUERY, OWN_REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
+import { selectUpcomingTournaments } from '@feltnight/domain/registration';
 import { combineQueries, useQueries, useQuery, useUser } from '@feltnight/state';
 import { ErrorBanner, ListCard, SectionTitle, Skeleton } from '../../../components/index.js';
 import { LiveCard } from '../../clock/components/LiveCard.js';
@@ -11,10 +13,10 @@ const MAX_UPCOMING_COUNT = 3;
 export function TournamentSections({ memberships }) {
   const user = useUser();
   const queries = useQueries(
-    'openTournaments',
+    OPEN_TOURNAMENTS_QUERY,
     memberships.map(({ clubId }) => ({ clubId })),
   );
-  const ownRegistrations = useQuery('ownRegistrations', { userId: user.id }).data ?? [];
+  const ownRegistrations = useQuery(OWN_REGISTRATIONS_QUERY, { userId: user.id }).data ?? [];
   const { error, isLoading, retry } = combineQueries(...queries);
   const tournaments = queries.flatMap(({ data }) => data ?? []);
   const upcomingTournaments = selectUpcomingTournaments(tournaments, {

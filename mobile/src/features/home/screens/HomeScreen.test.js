@@ -1,4 +1,4 @@
-import { createTimeoutError } from '@feltnight/domain';
+import { createTimeoutError } from '@feltnight/domain/common';
 import {
   buildMembership,
   buildRegistrations,

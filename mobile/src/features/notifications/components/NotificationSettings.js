@@ -1,4 +1,4 @@
-import { describeError } from '@feltnight/domain';
+import { describeError } from '@feltnight/domain/common';
 import { useApi, useProfile, useRequest } from '@feltnight/state';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, ListCard, Stack, SwitchRow, useToast } from '../../../components/index.js';

@@ -1,4 +1,4 @@
-import { formatCount } from '@feltnight/domain';
+import { formatCount } from '@feltnight/domain/common';
 import { useMemberships, useProfile, useUser } from '@feltnight/state';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { profileNameSchema } from '@feltnight/domain';
+import { profileNameSchema } from '@feltnight/domain/accounts';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';

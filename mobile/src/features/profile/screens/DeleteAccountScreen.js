@@ -1,8 +1,9 @@
+import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import {
   ACCOUNT_DELETION_EFFECTS,
   buildAccountDeletionConfirmation,
   reauthenticationSchema,
-} from '@feltnight/domain';
+} from '@feltnight/domain/accounts';
 import { useAccountDeletion, useUser } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
@@ -79,7 +80,7 @@ function ConfirmationStep({ deletion, email }) {
 }
 
 function ReauthenticationStep({ deletion }) {
-  const link = useOwnMagicLink('deleteAccount');
+  const link = useOwnMagicLink(DELETE_ACCOUNT);
   const { control, handleSubmit } = useForm({
     defaultValues: { password: '' },
     resolver: yupResolver(reauthenticationSchema),

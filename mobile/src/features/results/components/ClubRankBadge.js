@@ -1,4 +1,6 @@
-import { describeTableScope, findFeaturedLeague, formatOrdinal } from '@feltnight/domain';
+import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { formatOrdinal } from '@feltnight/domain/common';
+import { describeTableScope, findFeaturedLeague } from '@feltnight/domain/standings';
 import { useQuery, useServerTime, useUser } from '@feltnight/state';
 import { View } from 'react-native';
 import { Badge } from '../../../components/index.js';
@@ -7,9 +9,12 @@ import { Badge } from '../../../components/index.js';
 export function ClubRankBadge({ clubId }) {
   const userId = useUser()?.id;
   const nowMs = useServerTime();
-  const leagues = useQuery('leagues', { clubId }).data;
+  const leagues = useQuery(LEAGUES_QUERY, { clubId }).data;
   const league = leagues && findFeaturedLeague(leagues, nowMs);
-  const standings = useQuery('standings', leagues && { clubId, leagueId: league?.id ?? null }).data;
+  const standings = useQuery(
+    STANDINGS_QUERY,
+    leagues && { clubId, leagueId: league?.id ?? null },
+  ).data;
   const row = standings?.rows.find(({ playerId }) => playerId === userId);
   if (!row) return null;
   const rank = formatOrdinal(row.rank);

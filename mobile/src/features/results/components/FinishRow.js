@@ -1,4 +1,4 @@
-import { formatOrdinal, formatPoints } from '@feltnight/domain';
+import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import { View } from 'react-native';
 import { ListRow, Text } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';

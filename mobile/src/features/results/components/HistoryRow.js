@@ -1,4 +1,4 @@
-import { formatCount, formatDate, formatOrdinal } from '@feltnight/domain';
+import { formatCount, formatDate, formatOrdinal } from '@feltnight/domain/common';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, DateTile, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';

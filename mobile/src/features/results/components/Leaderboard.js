@@ -1,4 +1,4 @@
-import { selectPodiumEntries } from '@feltnight/domain';
+import { selectPodiumEntries } from '@feltnight/domain/standings';
 import { useUser } from '@feltnight/state';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { formatPoints } from '@feltnight/domain';
+import { formatPoints } from '@feltnight/domain/common';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, ListRow, Row, Text } from '../../../components/index.js';

@@ -1,11 +1,10 @@
+import { LEAGUE_RESULTS_QUERY } from '@feltnight/api/queries';
+import { formatDate, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import {
   describePlayerRecord,
   describeTableScope,
-  formatDate,
-  formatOrdinal,
-  formatPoints,
   listPlayerResults,
-} from '@feltnight/domain';
+} from '@feltnight/domain/standings';
 import { useQuery } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -39,7 +38,7 @@ function ResultList({ results, onSelect }) {
 /** The results behind a standings `row`: all of a `league`, or the latest when it is null. */
 export function PlayerResultsSheet({ clubId, league, row, onClose }) {
   const navigation = useNavigation();
-  const leagueResults = useQuery('leagueResults', league && { clubId, leagueId: league.id });
+  const leagueResults = useQuery(LEAGUE_RESULTS_QUERY, league && { clubId, leagueId: league.id });
   const history = useHistory(league ? null : clubId);
   const options = { countedResultCount: league?.countedResultCount };
 

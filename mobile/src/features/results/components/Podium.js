@@ -1,4 +1,4 @@
-import { formatOrdinal, formatPoints } from '@feltnight/domain';
+import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';

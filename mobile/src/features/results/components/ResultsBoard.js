@@ -1,9 +1,6 @@
-import {
-  calculateResultFigures,
-  describeStandingChange,
-  formatCount,
-  formatNumber,
-} from '@feltnight/domain';
+import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { formatCount, formatNumber } from '@feltnight/domain/common';
+import { calculateResultFigures, describeStandingChange } from '@feltnight/domain/standings';
 import { useQuery, useUser } from '@feltnight/state';
 import { useMemo } from 'react';
 import { StatTile, StatTileRow } from '../../../components/index.js';
@@ -19,11 +16,11 @@ function buildEntry(result) {
  * tournament of its table, which also covers the moment before the server has rebuilt the table.
  */
 function useStandingChange({ id, clubId, leagueId }, playerId) {
-  const leagues = useQuery('leagues', playerId && leagueId && { clubId }).data;
+  const leagues = useQuery(LEAGUES_QUERY, playerId && leagueId && { clubId }).data;
   const league = leagues?.find((candidate) => candidate.id === leagueId) ?? null;
   const isLeagueKnown = !leagueId || leagues !== undefined;
   const params = playerId && isLeagueKnown && { clubId, leagueId: league?.id ?? null };
-  const standings = useQuery('standings', params).data;
+  const standings = useQuery(STANDINGS_QUERY, params).data;
   if (standings?.lastTournamentId !== id) return null;
   const row = standings.rows.find((candidate) => candidate.playerId === playerId);
   return row ? describeStandingChange(row, league) : null;

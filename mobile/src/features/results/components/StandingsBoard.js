@@ -1,3 +1,4 @@
+import { OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import {
   calculateRankChange,
   describeBestResult,
@@ -6,7 +7,7 @@ import {
   describePlayerRecord,
   describeStandingsBasis,
   listLeagueChampions,
-} from '@feltnight/domain';
+} from '@feltnight/domain/standings';
 import { useQuery, useServerTime, useUser } from '@feltnight/state';
 import { useMemo, useState } from 'react';
 import { Banner, Text } from '../../../components/index.js';
@@ -24,7 +25,7 @@ function buildEntry(row) {
 
 function ChampionBanner({ league, rows }) {
   const nowMs = useServerTime();
-  const openTournaments = useQuery('openTournaments', { clubId: league.clubId }).data;
+  const openTournaments = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId: league.clubId }).data;
   const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
   if (champions.length === 0) return null;
   return <Banner tone="accent" icon="trophy" message={describeChampions(champions, league)} />;

@@ -1,4 +1,5 @@
-import { describeRankChange, formatOrdinal, formatPoints } from '@feltnight/domain';
+import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { describeRankChange } from '@feltnight/domain/standings';
 
 /** Returns a leaderboard entry as one phrase for screen readers. */
 export function describeEntry({ rank, displayName, points, detail, rankChange }) {

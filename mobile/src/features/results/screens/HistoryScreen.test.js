@@ -1,4 +1,4 @@
-import { createRange } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
 import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
 import { createPagedList } from '@feltnight/state/testing/createPagedList.js';
 import { fireEvent, screen } from '@testing-library/react-native';

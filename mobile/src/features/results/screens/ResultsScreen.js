@@ -1,4 +1,7 @@
-import { buildResultsShareText, formatDate, isInProgress } from '@feltnight/domain';
+import { CLUB_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
+import { formatDate } from '@feltnight/domain/common';
+import { buildResultsShareText } from '@feltnight/domain/standings';
 import { useQuery } from '@feltnight/state';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
@@ -12,7 +15,7 @@ import {
   Skeleton,
 } from '../../../components/index.js';
 import { useShareText } from '../../../utils/useShareText.js';
-import { TournamentQueryState } from '../../tournaments/components/TournamentQueryState.js';
+import { TournamentQueryState } from '../../../components/TournamentQueryState.js';
 import { ResultsBoard } from '../components/ResultsBoard.js';
 import { useTournamentResults } from '../useTournamentResults.js';
 
@@ -20,7 +23,7 @@ const SKELETON_ROWS = [{ height: 220, columnCount: 3 }, { height: 66, columnCoun
 
 function ShareButton({ tournament }) {
   const shareText = useShareText();
-  const club = useQuery('club', { clubId: tournament.clubId }).data;
+  const club = useQuery(CLUB_QUERY, { clubId: tournament.clubId }).data;
   const shareResults = () => shareText(buildResultsShareText(tournament, club?.name));
   return <IconButton icon="share-variant" label="Share results" onPress={shareResults} />;
 }

@@ -1,4 +1,4 @@
-import { createRange } from '@feltnight/domain';
+import { createRange } from '@feltnight/domain/common';
 import {
   buildOpenLeague,
   buildScoredTournament,

@@ -1,4 +1,5 @@
-import { describeLeagueSeason, findFeaturedLeague } from '@feltnight/domain';
+import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { describeLeagueSeason, findFeaturedLeague } from '@feltnight/domain/standings';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -42,7 +43,7 @@ function LeagueStandings({ clubId, leagues }) {
       ? featuredLeague
       : (leagues.find(({ id }) => id === selectedLeagueId) ?? null);
   const leagueId = league?.id ?? null;
-  const query = useQuery('standings', { clubId, leagueId });
+  const query = useQuery(STANDINGS_QUERY, { clubId, leagueId });
   return (
     <>
       {leagues.length > 0 && (
@@ -71,7 +72,7 @@ function LeagueStandings({ clubId, leagues }) {
 }
 
 export function StandingsScreen({ clubId }) {
-  const query = useQuery('leagues', { clubId });
+  const query = useQuery(LEAGUES_QUERY, { clubId });
   return (
     <QueryState query={query} skeletonRows={[46, ...TABLE_SKELETON_ROWS]}>
       {(leagues) => <LeagueStandings clubId={clubId} leagues={leagues} />}

@@ -1,4 +1,4 @@
-import { formatCount, formatDate } from '@feltnight/domain';
+import { formatCount, formatDate } from '@feltnight/domain/common';
 import { ScopePicker } from '../../../components/index.js';
 
 function describeClubRecord({ clubId, isActive }, finishes) {

@@ -1,4 +1,4 @@
-import { formatDate, formatOrdinal } from '@feltnight/domain';
+import { formatDate, formatOrdinal } from '@feltnight/domain/common';
 import { fontFamilies } from '@feltnight/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,5 @@
-import { calculatePlayerStats, formatNumber, formatOrdinal } from '@feltnight/domain';
+import { formatNumber, formatOrdinal } from '@feltnight/domain/common';
+import { calculatePlayerStats } from '@feltnight/domain/standings';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Text } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';

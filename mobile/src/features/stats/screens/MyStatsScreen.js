@@ -1,4 +1,6 @@
-import { formatCount, formatDate, sortChronologically } from '@feltnight/domain';
+import { OWN_FINISHES_QUERY } from '@feltnight/api/queries';
+import { formatCount, formatDate } from '@feltnight/domain/common';
+import { sortChronologically } from '@feltnight/domain/standings';
 import { useMemberships, useQuery, useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -101,7 +103,7 @@ function PlayerStats({ registrations }) {
 
 export function MyStatsScreen() {
   const user = useUser();
-  const query = useQuery('ownFinishes', user && { userId: user.id });
+  const query = useQuery(OWN_FINISHES_QUERY, user && { userId: user.id });
   return (
     <Screen>
       <ScreenHeader title="My stats" isTopLevel />

@@ -1,4 +1,4 @@
-import { formatOrdinal } from '@feltnight/domain';
+import { formatOrdinal } from '@feltnight/domain/common';
 import { useUser } from '@feltnight/state';
 import { SectionList, StyleSheet } from 'react-native';
 import { Avatar, Badge, BottomSheet, ListRow, Row, Text } from '../../../components/index.js';

@@ -1,11 +1,11 @@
+import { sortByDisplayName } from '@feltnight/domain/common';
 import {
   countFreeSeats,
   describeFreeSeats,
   formatRegisteredCount,
-  listEntrants,
   listRegisteredPlayers,
-  sortByDisplayName,
-} from '@feltnight/domain';
+} from '@feltnight/domain/registration';
+import { listEntrants } from '@feltnight/domain/tournament';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, Fill, Icon, Row, Text } from '../../../components/index.js';

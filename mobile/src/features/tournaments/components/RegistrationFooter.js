@@ -1,4 +1,5 @@
-import { formatOrdinal, formatSeat, isSeated } from '@feltnight/domain';
+import { formatOrdinal } from '@feltnight/domain/common';
+import { formatSeat, isSeated } from '@feltnight/domain/seating';
 import { useUser } from '@feltnight/state';
 import {
   Button,

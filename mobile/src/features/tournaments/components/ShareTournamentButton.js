@@ -1,4 +1,4 @@
-import { formatBuyIn, formatDate } from '@feltnight/domain';
+import { formatBuyIn, formatDate } from '@feltnight/domain/common';
 import { useServices } from '@feltnight/state';
 import { IconButton } from '../../../components/index.js';
 import { useShareText } from '../../../utils/useShareText.js';

@@ -1,10 +1,5 @@
-import {
-  describeLevelDurations,
-  formatBuyIn,
-  formatNumber,
-  formatOrdinal,
-  formatPoints,
-} from '@feltnight/domain';
+import { formatBuyIn, formatNumber, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { describeLevelDurations } from '@feltnight/domain/registration';
 import { useUser } from '@feltnight/state';
 import {
   Badge,

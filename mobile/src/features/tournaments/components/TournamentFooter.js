@@ -1,4 +1,4 @@
-import { isInProgress } from '@feltnight/domain';
+import { isInProgress } from '@feltnight/domain/clock';
 import { useNavigation } from '@react-navigation/native';
 import { Button, ScreenFooter } from '../../../components/index.js';
 import { RegistrationFooter } from './RegistrationFooter.js';

@@ -1,4 +1,7 @@
-import { describeTimeUntilStart, formatDate, isInProgress } from '@feltnight/domain';
+import { LEAGUES_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
+import { formatDate } from '@feltnight/domain/common';
+import { describeTimeUntilStart } from '@feltnight/domain/registration';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { StyleSheet } from 'react-native';
 import {
@@ -37,7 +40,7 @@ function DetailLine({ icon, text }) {
 
 export function TournamentHero({ tournament }) {
   const { clubId, leagueId, title, startsAt, venueNote, state } = tournament;
-  const leagues = useQuery('leagues', leagueId ? { clubId } : null).data;
+  const leagues = useQuery(LEAGUES_QUERY, leagueId ? { clubId } : null).data;
   return (
     <HeroCard isMuted={state === 'cancelled'}>
       <Row>

@@ -1,4 +1,6 @@
-import { formatDate, formatOrdinal, formatRegisteredCount } from '@feltnight/domain';
+import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
+import { formatDate, formatOrdinal } from '@feltnight/domain/common';
+import { formatRegisteredCount } from '@feltnight/domain/registration';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -68,7 +70,10 @@ export function TournamentRow({ tournament, clubName }) {
   const nowMs = useServerTime();
   const { fontScale } = useWindowDimensions();
   const { id: tournamentId, clubId, title, startsAt } = tournament;
-  const { data: registrations, isLoading } = useQuery('registrations', { clubId, tournamentId });
+  const { data: registrations, isLoading } = useQuery(REGISTRATIONS_QUERY, {
+    clubId,
+    tournamentId,
+  });
   const registration = useRegistration(tournament, registrations);
 
   const timeText = nowMs >= startsAt ? 'Starting soon' : formatDate(startsAt, 'weekdayTime');

@@ -1,4 +1,6 @@
-import { createTimeoutError, createTournamentFullError, RefusalError } from '@feltnight/domain';
+import { LEAVE_WAITING_LIST } from '@feltnight/api/operations';
+import { createTimeoutError, RefusalError } from '@feltnight/domain/common';
+import { createTournamentFullError } from '@feltnight/domain/registration';
 import { buildRegistrations, buildTournament } from '@feltnight/domain/testing/builders.js';
 import {
   buildFinishedTournament,
@@ -138,7 +140,7 @@ describe('registering', () => {
       capacity: 7,
       api: {
         registerForTournament: () => Promise.reject(createTournamentFullError(buildTournament())),
-        executeClubOperation: async () => ({ waitingPosition: 2 }),
+        executeOperation: async () => ({ waitingPosition: 2 }),
       },
     });
     await pressButton('Register');
@@ -167,12 +169,12 @@ describe('withdrawing', () => {
   });
 
   test('leaves the waiting list', async () => {
-    const executeClubOperation = jest.fn();
+    const executeOperation = jest.fn();
     const waitingList = [{ playerId: 'player-1', displayName: 'Maya' }];
-    await renderTournament({ capacity: 7, waitingList, api: { executeClubOperation } });
+    await renderTournament({ capacity: 7, waitingList, api: { executeOperation } });
     await pressButton('Leave waiting list');
     await pressButton('Give up my place');
-    expect(executeClubOperation).toHaveBeenCalledWith('leaveWaitingList', {
+    expect(executeOperation).toHaveBeenCalledWith(LEAVE_WAITING_LIST, {
       clubId: 'club-1',
       tournamentId: 'tournament-1',
     });

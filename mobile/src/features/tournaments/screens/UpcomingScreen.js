@@ -1,4 +1,6 @@
-import { isInProgress, isOrganiser } from '@feltnight/domain';
+import { OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
+import { isInProgress } from '@feltnight/domain/clock';
+import { isOrganiser } from '@feltnight/domain/common';
 import { useMemberships, useQuery } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -69,7 +71,7 @@ function TournamentList({ tournaments }) {
 }
 
 export function UpcomingScreen({ clubId }) {
-  const query = useQuery('openTournaments', { clubId });
+  const query = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId });
   return (
     <QueryState query={query} skeletonRows={SKELETON_ROWS}>
       {(tournaments) =>

@@ -1,0 +1,6 @@
+import { defineClubOperation } from './defineOperation.js';
+
+export const CREATE_CLUB = defineClubOperation('createClub');
+export const UPDATE_CLUB = defineClubOperation('updateClub');
+export const ROTATE_JOIN_CODE = defineClubOperation('rotateJoinCode');
+export const LOOK_UP_JOIN_CODE = defineClubOperation('lookUpJoinCode');

@@ -1,0 +1,6 @@
+import { defineClubOperation } from './defineOperation.js';
+
+export const JOIN_WAITING_LIST = defineClubOperation('joinWaitingList');
+export const LEAVE_WAITING_LIST = defineClubOperation('leaveWaitingList');
+export const REGISTER_PLAYER = defineClubOperation('registerPlayer');
+export const WITHDRAW_PLAYER = defineClubOperation('withdrawPlayer');

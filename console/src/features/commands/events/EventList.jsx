@@ -1,0 +1,46 @@
+import { formatDate } from '@feltnight/domain/common';
+import { Text } from '@mantine/core';
+import { Badge } from '../../../components/index.js';
+import { describeEvent } from './describeEvent.js';
+import classes from '../../../components/Rows.module.css';
+
+function formatEventTime(createdAt, tournament) {
+  const time = formatDate(createdAt, 'time');
+  const isOnStartDate = formatDate(createdAt) === formatDate(tournament.startsAt);
+  return isOnStartDate ? time : `${formatDate(createdAt, 'dayMonth')}, ${time}`;
+}
+
+/** Lists `events`. `renderAction(event)` may return a control for the end of a row. */
+export function EventList({ tournament, registrations, events, renderAction }) {
+  if (events.length === 0) {
+    return (
+      <Text size="sm" c="dimmed" py="xs">
+        Nothing yet. Knockouts, rebuys and seat moves are listed here.
+      </Text>
+    );
+  }
+  return (
+    <ol className="plain-list" aria-label="Event log">
+      {events.map((event) => (
+        <li key={event.id} className={classes.row}>
+          <Text size="sm" c="dimmed" flex="none" className="tabular">
+            {formatEventTime(event.createdAt, tournament)}
+          </Text>
+          <Text size="sm" flex={1} miw={0} py={4} style={{ overflowWrap: 'anywhere' }}>
+            <Text span inherit fw={500} td={event.isUndone ? 'line-through' : undefined}>
+              {describeEvent(event, registrations)}
+            </Text>
+            {event.actorName && (
+              <Text span inherit c="dimmed">
+                {' '}
+                · by {event.actorName}
+              </Text>
+            )}
+          </Text>
+          {event.isUndone && <Badge tone="neutral">Undone</Badge>}
+          {renderAction?.(event)}
+        </li>
+      ))}
+    </ol>
+  );
+}
