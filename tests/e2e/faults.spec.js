@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import { indexLevels } from '@feltnight/domain/clock';
 import { buildLevel } from '@feltnight/domain/testing/builders.js';
 import { buildClockPath, getVisibleText, readRemainingSec } from '../support/clock.js';
@@ -60,7 +59,7 @@ test('a player who deletes their account stays in the tournament as Former playe
   const [controlPage, phone] = await openScreens(apps, scenario);
 
   const api = await createClient(scenario.members[2]);
-  await api.executeOperation(DELETE_ACCOUNT);
+  await api.executeOperation('deleteAccount');
 
   await expect(getVisibleText(phone, 'Former player')).toBeVisible();
   await getButton(controlPage, 'Knock out Former player').click();

@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import { RefusalError } from '@feltnight/domain/common';
 import { screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -66,6 +65,6 @@ test('offers a link to confirm a deletion after an old sign-in', async () => {
   }
   await screen.findByText(/We sent a link/);
   expect(api.sendMagicLink).toHaveBeenCalledWith(
-    expect.objectContaining({ purpose: DELETE_ACCOUNT }),
+    expect.objectContaining({ purpose: 'deleteAccount' }),
   );
 });

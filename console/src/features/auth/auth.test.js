@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import { createOfflineError, RefusalError } from '@feltnight/domain/common';
 import { screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -50,7 +49,7 @@ test('refuses a link without a token', async () => {
 });
 
 test('continues to the deletion that a link confirms', async () => {
-  const redeemMagicLink = vi.fn().mockResolvedValue({ purpose: DELETE_ACCOUNT, returnPath: '/' });
+  const redeemMagicLink = vi.fn().mockResolvedValue({ purpose: 'deleteAccount', returnPath: '/' });
   await renderConsole({ path: '/link#token=abc', api: { redeemMagicLink } });
   await clickButton('Continue in the console');
   expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeInTheDocument();

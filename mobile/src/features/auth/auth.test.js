@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import { createOfflineError, RefusalError } from '@feltnight/domain/common';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../testing/pressButton.js';
@@ -95,7 +94,7 @@ describe('magic link', () => {
   });
 
   test('continues to the deletion that the link confirms', async () => {
-    const redeemMagicLink = jest.fn().mockResolvedValue({ purpose: DELETE_ACCOUNT });
+    const redeemMagicLink = jest.fn().mockResolvedValue({ purpose: 'deleteAccount' });
     await renderApp({ path: 'link#token=abc', api: { redeemMagicLink } });
     await pressButton('Continue');
     expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import {
   ACCOUNT_DELETION_EFFECTS,
   buildAccountDeletionConfirmation,
@@ -50,7 +49,7 @@ function ReauthenticationPanel({ deletion }) {
         <Button type="submit" variant="danger" loading={deletion.isPending}>
           Delete for good
         </Button>
-        <MagicLinkButton purpose={DELETE_ACCOUNT}>Send me a link instead</MagicLinkButton>
+        <MagicLinkButton purpose="deleteAccount">Send me a link instead</MagicLinkButton>
       </Stack>
     </Panel>
   );

@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import {
   buildMagicLinkUrl,
   describePasswordOffer,
@@ -41,14 +40,14 @@ function LinkExchange({ token }) {
   const hasMouse = useMediaQuery('(pointer: fine)', false, { getInitialValueInEffect: false });
 
   function leavePage({ purpose, returnPath }) {
-    navigate(purpose === DELETE_ACCOUNT ? '/account/delete' : returnPath, { replace: true });
+    navigate(purpose === 'deleteAccount' ? '/account/delete' : returnPath, { replace: true });
   }
 
   async function redeemLink() {
     const { isSuccess, value } = await request.execute(token);
     if (!isSuccess) return;
     if (value.purpose === 'verifyAddress') showSuccess('Your address is confirmed.');
-    if (value.purpose !== DELETE_ACCOUNT && describePasswordOffer(value)) setOutcome(value);
+    if (value.purpose !== 'deleteAccount' && describePasswordOffer(value)) setOutcome(value);
     else leavePage(value);
   }
 

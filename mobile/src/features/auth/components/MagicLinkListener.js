@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import {
   describePasswordOffer,
   MAGIC_LINK_LIFETIME_MIN,
@@ -81,7 +80,7 @@ function ExchangeDialog({ token, onClose }) {
     const { isSuccess, value } = await request.execute(token);
     if (!isSuccess) return;
     if (value.purpose === 'verifyAddress') showToast('Your address is confirmed.');
-    if (value.purpose === DELETE_ACCOUNT || describePasswordOffer(value)) setOutcome(value);
+    if (value.purpose === 'deleteAccount' || describePasswordOffer(value)) setOutcome(value);
     else onClose();
   }
   const handleMount = useEffectEvent(redeemLink);
@@ -91,7 +90,7 @@ function ExchangeDialog({ token, onClose }) {
 
   if (request.error)
     return <FailureDialog error={request.error} onRetry={redeemLink} onClose={onClose} />;
-  if (outcome?.purpose === DELETE_ACCOUNT) return <DeletionDialog onClose={onClose} />;
+  if (outcome?.purpose === 'deleteAccount') return <DeletionDialog onClose={onClose} />;
   if (outcome)
     return <NewPasswordDialog message={describePasswordOffer(outcome)} onClose={onClose} />;
   return <ProgressLayer />;

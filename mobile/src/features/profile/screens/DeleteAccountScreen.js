@@ -1,4 +1,3 @@
-import { DELETE_ACCOUNT } from '@feltnight/api/operations';
 import {
   ACCOUNT_DELETION_EFFECTS,
   buildAccountDeletionConfirmation,
@@ -80,7 +79,7 @@ function ConfirmationStep({ deletion, email }) {
 }
 
 function ReauthenticationStep({ deletion }) {
-  const link = useOwnMagicLink(DELETE_ACCOUNT);
+  const link = useOwnMagicLink('deleteAccount');
   const { control, handleSubmit } = useForm({
     defaultValues: { password: '' },
     resolver: yupResolver(reauthenticationSchema),
