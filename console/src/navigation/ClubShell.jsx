@@ -15,7 +15,7 @@ import {
   mdiTrophy,
   mdiViewDashboard,
 } from '@mdi/js';
-import { Link, NavLink, Outlet } from 'react-router';
+import { Link, NavLink, Outlet, useMatches } from 'react-router';
 import { Badge, Icon, LegalLinks, OfflineBar, PlayerLabel, Wordmark } from '../components/index.js';
 import { CommandQueueProvider } from '../features/commands/queue/CommandQueueProvider.jsx';
 import { buildClubPath, useClub } from './clubContext.js';
@@ -95,8 +95,10 @@ function AccountLinks() {
 export function ClubShell() {
   const [isMenuOpen, menu] = useDisclosure();
   const isNarrow = useMediaQuery('(max-width: 61.99em)', false, { getInitialValueInEffect: false });
+  const hasOfflineNotice = useMatches().some(({ handle }) => handle?.hasOfflineNotice);
   return (
     <AppShell
+      className={classes.shell}
       header={{ height: isNarrow ? 56 : 0 }}
       navbar={{ width: 228, breakpoint: 'md', collapsed: { mobile: !isMenuOpen } }}
       padding={{ base: 'sm', md: 24 }}
@@ -131,7 +133,7 @@ export function ClubShell() {
       </AppShell.Navbar>
       <AppShell.Main id="content" tabIndex={-1} className={classes.main}>
         <Box maw={1400} mx="auto">
-          <OfflineBar mb="sm" />
+          {!hasOfflineNotice && <OfflineBar mb="sm" />}
           <CommandQueueProvider>
             <Outlet />
           </CommandQueueProvider>

@@ -30,6 +30,11 @@
   outline: none;
 }
 
+/* A view that covers the viewport takes the header out of the tab order too. */
+.shell:has([data-covers-viewport]) > header {
+  display: none;
+}
+
 .skipLink {
   position: fixed;
   z-index: 300;

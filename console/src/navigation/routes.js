@@ -20,7 +20,8 @@ import { StartPage } from './StartPage.jsx';
 /**
  * A feature route is `{ area, path, loadPage }`, and `loadPage` resolves with the page component.
  * `area` is `public`, `user` (signed in), `club` (under /clubs/:clubId, in the shell) or
- * `fullScreen` (the same, without the shell).
+ * `fullScreen` (the same, without the shell). An optional `handle.hasOfflineNotice` replaces the
+ * shell's offline bar with the page's own.
  */
 const featureRoutes = [
   ...accountRoutes,
@@ -40,8 +41,9 @@ const featureRoutes = [
 function listRoutes(area) {
   return featureRoutes
     .filter((route) => route.area === area)
-    .map(({ path, loadPage }) => ({
+    .map(({ path, handle, loadPage }) => ({
       ...(path ? { path } : { index: true }),
+      handle,
       lazy: async () => ({ Component: await loadPage() }),
     }));
 }

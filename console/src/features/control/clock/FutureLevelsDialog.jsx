@@ -70,6 +70,9 @@ export function FutureLevelsDialog({ onClose }) {
           control={control}
           name="levels"
           firstLevelNumber={expectedClock.levelNumber + 1}
+          precedingLevel={tournament.levels.findLast(
+            ({ isBreak }, index) => !isBreak && index <= expectedClock.levelIndex,
+          )}
         />
         {hasLevelChanged && (
           <Banner

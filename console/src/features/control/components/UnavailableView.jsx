@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { mdiCalendarRemove } from '@mdi/js';
 import { Link } from 'react-router';
-import { EmptyState, PageHeader } from '../../../components/index.js';
+import { EmptyState, OfflineBar, PageHeader } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 
 const MESSAGES = {
@@ -14,6 +14,7 @@ export function UnavailableView({ tournament: { id, clubId, title, state } }) {
   const path = buildClubPath(clubId, 'tournaments', id);
   return (
     <>
+      <OfflineBar mb="sm" />
       <PageHeader title={title} backPath={path} />
       <EmptyState icon={mdiCalendarRemove} {...MESSAGES[state]}>
         <Button component={Link} to={path}>

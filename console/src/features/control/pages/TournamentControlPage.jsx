@@ -4,6 +4,7 @@ import { memo, useEffect } from 'react';
 import { useParams } from 'react-router';
 import { NotFoundState, QueryState } from '../../../components/index.js';
 import { useClubTournament } from '../../../hooks/useClubTournament.js';
+import { useWakeLock } from '../../../hooks/useWakeLock.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import classes from '../components/ControlLayout.module.css';
 import { FinishedView } from '../components/FinishedView.jsx';
@@ -59,6 +60,7 @@ export function TournamentControlPage() {
   );
   const events = useLatestEvents(params.clubId, tournamentId).data;
   useCommandWarmUp();
+  useWakeLock();
   return (
     <QueryState query={query} skeletonHeights={[44, 150, [84, 84, 84, 84], [420, 420]]}>
       {([tournament]) =>

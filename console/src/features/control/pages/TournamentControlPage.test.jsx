@@ -104,6 +104,13 @@ describe('the clock', () => {
   });
 });
 
+test('continues the blinds when a level is added after the last one', async () => {
+  await renderPage(buildPausedTournament({ currentLevel: 4 }));
+  await clickButton('Edit later levels');
+  await clickButton('Add level');
+  expect(screen.getByLabelText(/Level 5.*small blind/i)).toHaveValue('300');
+});
+
 describe('players', () => {
   test('undoes a knockout by its name', async () => {
     await renderPage();
@@ -224,6 +231,12 @@ describe('offline', () => {
   test('disables the clock controls', async () => {
     await renderOfflinePage();
     expect(await findButton('Resume')).toBeDisabled();
+  });
+
+  test("replaces the shell's offline bar with its own notice", async () => {
+    await renderOfflinePage();
+    expect(screen.getByText('Reconnecting…')).toBeInTheDocument();
+    expect(screen.queryByText('Offline')).not.toBeInTheDocument();
   });
 
   test('lists a queued knockout', async () => {

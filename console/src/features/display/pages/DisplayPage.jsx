@@ -6,6 +6,7 @@ import { useIdle } from '@mantine/hooks';
 import { mdiAlertCircle, mdiCalendarRemove, mdiPencil } from '@mdi/js';
 import { useParams } from 'react-router';
 import { useClubTournament } from '../../../hooks/useClubTournament.js';
+import { useWakeLock } from '../../../hooks/useWakeLock.js';
 import { usePageTitle } from '../../../hooks/usePageTitle.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { ClockView } from '../components/ClockView.jsx';
@@ -14,7 +15,6 @@ import { DisplayFrame, DisplayMessage, DisplaySkeleton } from '../components/Dis
 import { ResultsView } from '../components/ResultsView.jsx';
 import { SeatDrawView } from '../components/SeatDrawView.jsx';
 import { useSound } from '../useSound.js';
-import { useWakeLock } from '../useWakeLock.js';
 
 const IDLE_TIMEOUT_MS = 4000;
 

@@ -51,9 +51,10 @@ function DurationMenu({ onSelect }) {
 
 /**
  * Edits the field array `name` of a react-hook-form `control`. Numbers are held as typed, so the
- * form's schema must cast them. `firstLevelNumber` is shown on the first row that is not a break.
+ * form's schema must cast them. `firstLevelNumber` is shown on the first row that is not a break,
+ * and `precedingLevel` is the blind level before the first row, from which a new level continues.
  */
-export function LevelsEditor({ control, name, firstLevelNumber = 1 }) {
+export function LevelsEditor({ control, name, firstLevelNumber = 1, precedingLevel }) {
   const { fields, insert, move, remove, replace } = useFieldArray({ control, name });
   const values = useWatch({ control, name }) ?? [];
   const errors = get(useFormState({ control, name }).errors, name);
@@ -66,11 +67,11 @@ export function LevelsEditor({ control, name, firstLevelNumber = 1 }) {
   });
   const insertRow = useCallback(
     (index, isBreak) => {
-      const earlierLevels = valuesRef.current.slice(0, index);
+      const earlierLevels = [precedingLevel, ...valuesRef.current.slice(0, index)].filter(Boolean);
       const level = isBreak ? createBreakLevel() : suggestNextLevel(earlierLevels);
       insert(index, level, { focusName: `${name}.${index}.${isBreak ? 'note' : 'smallBlind'}` });
     },
-    [insert, name],
+    [insert, name, precedingLevel],
   );
 
   function setLevelDurations(durationMin) {
