@@ -1,4 +1,3 @@
-import { CREATE_GUEST, SAVE_BLIND_STRUCTURE, SAVE_TOURNAMENT } from '@feltnight/api/operations';
 import { convertTournamentToForm } from '@feltnight/domain/planning';
 import { buildLevel, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { beforeAll, expect, test } from 'vitest';
@@ -36,7 +35,7 @@ test.each([
   ['a break first', [buildLevel({ isBreak: true }), buildLevel()], "can't be breaks"],
 ])('a structure with %s is refused with the limit', async (_, levels, limitText) => {
   const input = { structureId: generateId(), name: 'Turbo', levels };
-  await expectRefusal(executeOperation(SAVE_BLIND_STRUCTURE, input), limitText);
+  await expectRefusal(executeOperation('saveBlindStructure', input), limitText);
 });
 
 test.each(INVALID_LEVELS)(
@@ -59,7 +58,7 @@ test('extending a level past 240 minutes is refused with the limit', async () =>
 test.each([1, 201])('a capacity of %i is refused with the limit', async (capacity) => {
   const form = convertTournamentToForm(buildTournament(), club.timeZone);
   const input = { ...form, tournamentId: generateId(), structureId: generateId(), capacity };
-  await expectRefusal(executeOperation(SAVE_TOURNAMENT, input), 'from 2 to 200');
+  await expectRefusal(executeOperation('saveTournament', input), 'from 2 to 200');
 });
 
 test('a start with one player is refused with the limit', async () => {
@@ -72,6 +71,6 @@ test.each([' G ', 'G'.repeat(31)])(
   'the guest name "%s" is refused with the limit',
   async (displayName) => {
     const input = { guestId: generateId(), displayName };
-    await expectRefusal(executeOperation(CREATE_GUEST, input), '2 to 30 characters');
+    await expectRefusal(executeOperation('createGuest', input), '2 to 30 characters');
   },
 );
