@@ -3,10 +3,10 @@ import { ErrorBanner } from './Banner.jsx';
 import classes from './FormActions.module.css';
 
 /** The buttons of a long form, kept in view together with the `error` of a refused save. */
-export function FormActions({ error, children }) {
+export function FormActions({ error, errorAction, children }) {
   return (
     <div className={classes.bar}>
-      <ErrorBanner error={error} mb="sm" />
+      <ErrorBanner error={error} action={errorAction} mb="sm" />
       <Group justify="flex-end" gap="xs">
         {children}
       </Group>

@@ -92,7 +92,7 @@ export const theme = createTheme({
     Skeleton: { defaultProps: { radius: 'lg' } },
     Table: { defaultProps: { verticalSpacing: 'sm', tabularNums: true } },
     ...Object.fromEntries(
-      ['NativeSelect', 'NumberInput', 'PasswordInput', 'Textarea', 'TextInput'].map((name) => [
+      ['NativeSelect', 'PasswordInput', 'Textarea', 'TextInput'].map((name) => [
         name,
         { defaultProps: { size: 'md' } },
       ]),

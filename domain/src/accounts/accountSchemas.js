@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
 import {
   createTextSchema,
+  createTextTransform,
   DISPLAY_NAME_LENGTHS,
   displayNameSchema,
   idSchema,
@@ -12,8 +13,7 @@ const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter a valid e-mail address.';
 
 export const emailSchema = string()
-  .trim()
-  .lowercase()
+  .transform(createTextTransform((text) => text.trim().toLowerCase()))
   .required('Enter your e-mail address.')
   .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
   .email(INVALID_EMAIL_MESSAGE)

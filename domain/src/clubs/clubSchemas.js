@@ -1,24 +1,25 @@
-import { array, number, object, string } from 'yup';
+import { array, object, string } from 'yup';
 import {
   createIntegerSchema,
+  createNumberSchema,
   createTextSchema,
   CURRENCIES,
-  formatNumber,
   LIMITS,
 } from '../common/index.js';
-import { convertToHundredths } from '../points/index.js';
 
+// Accepts a pasted position in full. It is rounded before it is stored.
+export const MAX_COORDINATE_DECIMAL_COUNT = 20;
 const MAX_POINTS = 10_000;
-const POINTS_RANGE_MESSAGE = `Points must be from 0 to ${formatNumber(MAX_POINTS)}.`;
 
 function createCoordinateSchema(label, maxDegrees) {
-  const rangeMessage = `${label} must be from -${maxDegrees} to ${maxDegrees}.`;
   const requiredMessage = `Choose a town from the list, or enter the ${label.toLowerCase()}.`;
-  return number()
+  return createNumberSchema(label, {
+    min: -maxDegrees,
+    max: maxDegrees,
+    maxDecimalCount: MAX_COORDINATE_DECIMAL_COUNT,
+  })
     .typeError(requiredMessage)
-    .required(requiredMessage)
-    .min(-maxDegrees, rangeMessage)
-    .max(maxDegrees, rangeMessage);
+    .required(requiredMessage);
 }
 
 function createChoiceSchema(values, message) {
@@ -34,16 +35,13 @@ function isTimeZone(timeZone) {
   }
 }
 
-const positionPointsSchema = number()
+const positionPointsSchema = createNumberSchema('Points', {
+  min: 0,
+  max: MAX_POINTS,
+  maxDecimalCount: 2,
+})
   .typeError('Enter the points.')
-  .required('Enter the points.')
-  .min(0, POINTS_RANGE_MESSAGE)
-  .max(MAX_POINTS, POINTS_RANGE_MESSAGE)
-  .test(
-    'decimals',
-    'Points can have at most two decimals.',
-    (points) => convertToHundredths(points) / 100 === points,
-  );
+  .required('Enter the points.');
 
 export const clubPointsSystemSchema = object({
   type: createChoiceSchema(['table', 'formula'], 'Choose a points table or the formula.'),

@@ -1,6 +1,7 @@
 import currencies from 'currency-codes/data.js';
 import { formatNumber } from './formatNumbers.js';
 import { LIMITS } from './limits.js';
+import { hasAtMostDecimals, parseNumber } from './parseNumber.js';
 
 export const BUY_IN_LIMIT_MESSAGE = `Buy-in can be at most ${formatNumber(LIMITS.maxBuyInAmount)}.`;
 
@@ -62,12 +63,14 @@ export function formatBuyInTotal({ buyInAmount, currency }, buyInCount) {
   return `${count} · ${formatAmount(buyInAmount * buyInCount, currency)}`;
 }
 
-/** Converts "19.99" or "19,99" to minor units. Returns null when `text` is not such an amount. */
+/**
+ * Converts "19.99", "19,99" or "£1,000" to minor units. Returns null when `text` is not an amount
+ * in `currency`.
+ */
 export function parseAmount(text, currency) {
   const digits = getMinorUnitDigits(currency);
-  const match = /^(\d+)(?:[.,](\d+))?$/.exec(text.trim());
-  if (!match) return null;
-  const [, whole, fraction = ''] = match;
-  if (fraction.length > digits) return null;
-  return Number(whole + fraction.padEnd(digits, '0'));
+  const symbol = formatAmount(0, currency).replace(/[\d\s]/g, '');
+  const amount = parseNumber(text.replace(symbol, ''), { maxDecimalCount: digits });
+  if (!hasAtMostDecimals(amount, digits) || amount < 0) return null;
+  return Math.round(amount * 10 ** digits);
 }

@@ -1,13 +1,19 @@
 import { ValidationError } from 'yup';
 import { createInvalidRequestError, RefusalError } from './errors.js';
 
+// yup calls `toString` on a mistyped value and looks keys up in plain objects, so a key such as
+// `toString` or `constructor` would make it throw a TypeError.
+function hasPrototypeKey(value) {
+  if (value === null || typeof value !== 'object') return false;
+  return Object.keys(value).some((key) => key in Object.prototype || hasPrototypeKey(value[key]));
+}
+
 /** Returns `input` cast by `schema` without unknown keys, or refuses with the first fault. */
 export function validateInput(schema, input) {
+  if (hasPrototypeKey(input)) throw createInvalidRequestError();
   try {
     return schema.required('The request is empty.').validateSync(input, { stripUnknown: true });
   } catch (error) {
-    // yup runs transforms such as `trim` before its type check, so a mistyped value throws there.
-    if (error instanceof TypeError) throw createInvalidRequestError();
     if (!ValidationError.isError(error)) throw error;
     const context = { path: error.path, type: error.type };
     // yup's default type message quotes the whole value, which may be large or private.

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { object, string } from 'yup';
 import {
   BUY_IN_LIMIT_MESSAGE,
+  convertBlankToNull,
   createIntegerSchema,
   createTextSchema,
   exceedsBuyInLimit,
@@ -10,11 +11,10 @@ import {
   idSchema,
   LIMITS,
   parseAmount,
+  trimText,
 } from '../common/index.js';
 
 const MAX_BUY_IN_LENGTH = 20;
-
-const convertBlankToNull = (value, originalValue) => (originalValue === '' ? null : value);
 
 /** Returns true when `text` is an existing YYYY-MM-DD date from 1900 to 2099. */
 export function isValidCalendarDate(text) {
@@ -80,7 +80,7 @@ export const tournamentSchema = object({
     max: LIMITS.maxSeatsPerTable,
   }),
   buyIn: string()
-    .trim()
+    .transform(trimText)
     .required('Buy-in is required. Enter 0 to play for points only.')
     .max(MAX_BUY_IN_LENGTH, BUY_IN_LIMIT_MESSAGE)
     .test('amount', validateBuyIn),

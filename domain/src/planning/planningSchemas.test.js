@@ -16,7 +16,7 @@ describe('tournamentSchema', () => {
     [{ time: '24:00' }, 'Start time must be like 19:30.'],
     [{ capacity: '201' }, 'Capacity must be from 2 to 200.'],
     [{ seatsPerTable: 11 }, 'Seats per table must be from 3 to 10.'],
-    [{ buyIn: '1,000' }, 'Buy-in must be an amount such as 20 or 19.99.'],
+    [{ buyIn: '1,00,0' }, 'Buy-in must be an amount such as 20 or 19.99.'],
     [{ buyIn: '20.5', currency: 'JPY' }, 'Buy-in must be a whole amount, such as 2000.'],
     [{ buyIn: '100000001' }, 'Buy-in can be at most 100,000,000.'],
     [{ currency: 'ABC' }, 'Choose a currency.'],

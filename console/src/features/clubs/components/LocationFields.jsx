@@ -1,12 +1,12 @@
-import { roundCoordinate } from '@feltnight/domain/clubs';
+import { MAX_COORDINATE_DECIMAL_COUNT, roundCoordinate } from '@feltnight/domain/clubs';
 import { RefusalError } from '@feltnight/domain/common';
 import { useRequest } from '@feltnight/state';
-import { Button, Group, NumberInput, SimpleGrid, Text } from '@mantine/core';
+import { Button, Group, SimpleGrid, Text } from '@mantine/core';
 import { mdiCrosshairsGps } from '@mdi/js';
-import { ErrorBanner, FormField, Icon } from '../../../components/index.js';
+import { ErrorBanner, Icon, NumberField } from '../../../components/index.js';
 import { TownField } from './TownField.jsx';
 
-const COORDINATE_PROPS = { component: NumberInput, decimalScale: 2, hideControls: true };
+const COORDINATE_PROPS = { maxDecimalCount: MAX_COORDINATE_DECIMAL_COUNT, isSigned: true };
 
 function requestBrowserPosition() {
   const userMessage = "The browser didn't share your location. Choose a town from the list.";
@@ -37,8 +37,8 @@ export function LocationFields({ form: { control, setValue } }) {
     <>
       <TownField control={control} onSelect={setPosition} onEdit={clearPosition} />
       <SimpleGrid cols={2} spacing="xs">
-        <FormField control={control} name="lat" label="Latitude" {...COORDINATE_PROPS} />
-        <FormField control={control} name="lng" label="Longitude" {...COORDINATE_PROPS} />
+        <NumberField control={control} name="lat" label="Latitude" {...COORDINATE_PROPS} />
+        <NumberField control={control} name="lng" label="Longitude" {...COORDINATE_PROPS} />
       </SimpleGrid>
       <Group gap="xs">
         <Text size="sm" c="dimmed" flex="1 1 220px">

@@ -1,8 +1,8 @@
 import { formatOrdinal, LIMITS } from '@feltnight/domain/common';
-import { Button, Group, NumberInput, SimpleGrid } from '@mantine/core';
+import { Button, Group, SimpleGrid } from '@mantine/core';
 import { mdiFormatListNumbered, mdiMinus, mdiPlus, mdiSquareRoot } from '@mdi/js';
 import { useWatch } from 'react-hook-form';
-import { FormField, Icon } from '../../../components/index.js';
+import { Icon, NumberField } from '../../../components/index.js';
 import { ChoiceCards } from './ChoiceCards.jsx';
 import { PointsPreview } from './PointsPreview.jsx';
 
@@ -20,7 +20,6 @@ const TYPE_OPTIONS = [
     description: '10 × √entrants ÷ √position. Bigger fields earn more.',
   },
 ];
-const POINTS_PROPS = { component: NumberInput, allowNegative: false, hideControls: true };
 
 function PointsTableFields({ form: { control, setValue }, table }) {
   const setTable = (nextTable) => setValue('pointsSystem.table', nextTable, { shouldDirty: true });
@@ -28,12 +27,12 @@ function PointsTableFields({ form: { control, setValue }, table }) {
     <>
       <SimpleGrid cols={{ base: 3, xs: 5 }} spacing="xs" verticalSpacing="xs">
         {table.map((_, index) => (
-          <FormField
+          <NumberField
             key={index}
             control={control}
             name={`pointsSystem.table.${index}`}
             label={formatOrdinal(index + 1)}
-            {...POINTS_PROPS}
+            maxDecimalCount={2}
           />
         ))}
       </SimpleGrid>
@@ -73,12 +72,11 @@ export function PointsFields({ form }) {
       {pointsSystem.type === 'table' && (
         <PointsTableFields form={form} table={pointsSystem.table} />
       )}
-      <FormField
+      <NumberField
         control={control}
         name="pointsSystem.participationPoints"
         label="Points for playing"
         description="Added for every entrant, wherever they finish."
-        {...POINTS_PROPS}
       />
       <PointsPreview pointsSystem={pointsSystem} />
     </>

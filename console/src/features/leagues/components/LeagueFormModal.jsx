@@ -9,6 +9,7 @@ import {
   DialogActions,
   ErrorBanner,
   FormField,
+  NumberField,
   showSuccess,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
@@ -27,7 +28,7 @@ export function LeagueFormModal({ league, today, onClose }) {
       name: league?.name ?? '',
       startDate: league?.startDate ?? today,
       endDate: league?.endDate ?? addCalendarDays(today, DEFAULT_LENGTH_DAYS),
-      countedResultCount: String(league?.countedResultCount ?? ''),
+      countedResultCount: league?.countedResultCount ?? '',
     },
     resolver: yupResolver(leagueSchema),
   });
@@ -59,12 +60,11 @@ export function LeagueFormModal({ league, today, onClose }) {
           <FormField control={control} name="startDate" label="Start date" type="date" />
           <FormField control={control} name="endDate" label="End date" type="date" />
         </SimpleGrid>
-        <FormField
+        <NumberField
           control={control}
           name="countedResultCount"
           label="Results counted"
           placeholder="All"
-          inputMode="numeric"
           description="Enter 8 to count only each player's best 8 results, so that a missed night costs less. Leave it empty to count them all."
         />
         <ErrorBanner error={saveRequest.error} />

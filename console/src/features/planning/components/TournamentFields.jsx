@@ -3,10 +3,12 @@ import { useServerTime } from '@feltnight/state';
 import { NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import { useWatch } from 'react-hook-form';
 import {
+  AmountField,
   Banner,
   CURRENCY_OPTIONS,
   FormField,
   listLeagueOptions,
+  NumberField,
   Panel,
 } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
@@ -67,24 +69,24 @@ export function ScheduleFields({ control, leagues }) {
 }
 
 export function PlayFields({ control }) {
-  const numberProps = { control, inputMode: 'numeric' };
+  const currency = useWatch({ control, name: 'currency' });
   return (
     <Panel title="Players, chips and buy-in">
       <SimpleGrid cols={2} spacing="sm">
-        <FormField {...numberProps} name="capacity" label="Capacity" />
-        <FormField {...numberProps} name="seatsPerTable" label="Seats per table" />
-        <FormField {...numberProps} name="startingStack" label="Starting stack" />
-        <FormField
-          {...numberProps}
+        <NumberField control={control} name="capacity" label="Capacity" />
+        <NumberField control={control} name="seatsPerTable" label="Seats per table" />
+        <NumberField control={control} name="startingStack" label="Starting stack" />
+        <NumberField
+          control={control}
           name="rebuyStack"
           label="Rebuy stack"
           description="0 means no rebuys."
         />
-        <FormField
+        <AmountField
           control={control}
           name="buyIn"
           label="Buy-in"
-          inputMode="decimal"
+          currency={currency}
           description="A label for your records. 0 means points only."
         />
         <FormField

@@ -1,7 +1,7 @@
 import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
-import { ActionIcon, Group, NumberInput, Text } from '@mantine/core';
+import { ActionIcon, Group, Text } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
-import { FormField, Icon, PlayerLabel } from '../../../components/index.js';
+import { Icon, NumberField, PlayerLabel } from '../../../components/index.js';
 import classes from './Correction.module.css';
 import { Rank } from './Rank.jsx';
 
@@ -36,14 +36,11 @@ export function CorrectionRow({ control, player, index, results, onMove }) {
         <Text aria-hidden size="sm" c="dimmed" flex="none">
           Buy-ins
         </Text>
-        <FormField
+        <NumberField
           control={control}
           name={`players.${index}.buyIns`}
-          component={NumberInput}
           aria-label={`Buy-ins of ${displayName}`}
           w={104}
-          inputMode="numeric"
-          hideControls
         />
         <MoveButton
           label={`Move ${displayName} up`}

@@ -8,7 +8,7 @@ import {
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Checkbox, Modal, NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import { useForm, useWatch } from 'react-hook-form';
-import { DialogActions, FormField } from '../../../components/index.js';
+import { DialogActions, FormField, NumberField } from '../../../components/index.js';
 import { BlindsChart } from './BlindsChart.jsx';
 import { LevelTable } from './LevelTable.jsx';
 
@@ -72,19 +72,8 @@ export function GeneratorModal({ isOpen, onClose, onAccept }) {
       {/* The stack's rule depends on the smallest chip, so any change validates it again. */}
       <form noValidate onSubmit={submitForm} onChange={() => trigger('startingStack')}>
         <SimpleGrid cols={{ base: 2, sm: 4 }} spacing="sm">
-          <FormField
-            control={control}
-            name="playerCount"
-            label="Players"
-            inputMode="numeric"
-            data-autofocus
-          />
-          <FormField
-            control={control}
-            name="startingStack"
-            label="Starting stack"
-            inputMode="numeric"
-          />
+          <NumberField control={control} name="playerCount" label="Players" data-autofocus />
+          <NumberField control={control} name="startingStack" label="Starting stack" />
           <FormField
             control={control}
             name="smallestChip"

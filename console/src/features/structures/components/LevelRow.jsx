@@ -4,12 +4,23 @@ import { formatRunningTime } from '@feltnight/domain/structures';
 import { mdiClose, mdiCoffeeOutline, mdiDragVertical, mdiPlus } from '@mdi/js';
 import { memo } from 'react';
 import { useController } from 'react-hook-form';
-import { Icon } from '../../../components/index.js';
+import { Icon, useNumberInput } from '../../../components/index.js';
 import classes from './LevelsEditor.module.css';
 
 // Native inputs and buttons keep 100 rows responsive; Mantine's take seconds to mount.
-function LevelInput({ control, name, rules, label, rowLabel, errorId, className, ...props }) {
+function LevelInput({
+  control,
+  name,
+  rules,
+  label,
+  rowLabel,
+  errorId,
+  className,
+  isText,
+  ...props
+}) {
   const { field, fieldState } = useController({ control, name, rules });
+  const numberProps = useNumberInput(field);
   return (
     <div className={className}>
       <span aria-hidden className={classes.fieldLabel}>
@@ -18,8 +29,8 @@ function LevelInput({ control, name, rules, label, rowLabel, errorId, className,
       <input
         {...field}
         value={field.value ?? ''}
+        {...(!isText && numberProps)}
         className={classes.input}
-        inputMode="numeric"
         autoComplete="off"
         aria-label={`${rowLabel} ${label.toLowerCase()}`}
         aria-invalid={fieldState.invalid}
@@ -90,7 +101,7 @@ export const LevelRow = memo(function LevelRow({
           {...getInputProps('note')}
           label="Note"
           className={classes.note}
-          inputMode="text"
+          isText
           placeholder="Add a note for the players"
         />
       ) : (
