@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { getWorkerCount } from './tests/support/workers.js';
 
 const emulatorSettings = {
   globalSetup: 'tests/support/startBackend.js',
@@ -36,6 +37,8 @@ export default defineConfig({
           include: ['tests/integration/**/*.test.js'],
           setupFiles: 'tests/support/cleanUpAfterEach.js',
           ...emulatorSettings,
+          fileParallelism: true,
+          maxWorkers: getWorkerCount(),
         },
       },
     ],

@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './support/browser.js';
+import { getWorkerCount } from './support/workers.js';
 import { getTestPortOffset } from '../dev/stack/environment.js';
 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `dist/results-${getTestPortOffset()}`,
   globalSetup: './support/startStack.js',
-  workers: 1,
+  workers: getWorkerCount(),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
