@@ -14,7 +14,16 @@ const NO_DEV_CODE = {
 
 // A feature may import only the features listed before it, so that no two import each other.
 const FEATURES_BY_APP = {
-  console: ['commands', 'structures', 'registration', 'results', 'control', 'planning', 'auth'],
+  console: [
+    'commands',
+    'structures',
+    'registration',
+    'results',
+    'display',
+    'control',
+    'planning',
+    'auth',
+  ],
   mobile: ['notifications', 'auth', 'chat', 'clubs', 'results', 'clock', 'tournaments'],
 };
 

@@ -12,10 +12,34 @@ service cloud.firestore {
       return get(buildPath(collectionName, documentId)).data;
     }
 
+    // A TV signs in under the id of its `displays` document. It is not a user.
+    function isDisplay() {
+      return request.auth != null && request.auth.uid.matches('display-.*');
+    }
+
+    function getOwnDisplay() {
+      return getData('displays', request.auth.uid);
+    }
+
+    function isActiveDisplay() {
+      return isDisplay() && request.time < getOwnDisplay().expiresAt;
+    }
+
+    function isDisplayOfTournament(tournamentId) {
+      return isActiveDisplay() && getOwnDisplay().tournamentId == tournamentId;
+    }
+
+    function isDisplayOfLeague(clubId, leagueId) {
+      return isActiveDisplay()
+        && getOwnDisplay().clubId == clubId
+        && getData('tournaments', getOwnDisplay().tournamentId).leagueId == leagueId;
+    }
+
     // When a magic link verifies an address and revokes its password, the earlier ID tokens are
     // those that still say unverified. A verified address costs no look-up.
     function isSignedIn() {
       return request.auth != null
+        && !isDisplay()
         && (request.auth.token.get('email_verified', false)
           || !exists(buildPath('tokenRevocations', request.auth.uid)));
     }
@@ -118,6 +142,7 @@ service cloud.firestore {
       allow get: if resource.data.state != 'draft'
         && !resource.data.get('wasDraft', false)
         && isActiveMember(resource.data.clubId);
+      allow get: if isDisplayOfTournament(tournamentId);
       // A list of cancelled tournaments could include a cancelled draft.
       allow list: if resource.data.state != 'draft'
         && resource.data.state != 'cancelled'
@@ -177,6 +202,7 @@ service cloud.firestore {
 
       allow get: if isUser(registrationId.split('_')[1]);
       allow read: if isUser(resource.data.userId) || isActiveMember(resource.data.clubId);
+      allow read: if isDisplayOfTournament(resource.data.tournamentId);
       allow create: if isUser(request.resource.data.userId)
         && isUser(request.resource.data.playerId)
         && registrationId == request.resource.data.tournamentId + '_' + request.auth.uid
@@ -212,11 +238,20 @@ service cloud.firestore {
     }
 
     match /clockProbes/{userId} {
-      allow get: if isUser(userId);
-      allow create, update: if isUser(userId)
+      function isOwnProbe() {
+        return isUser(userId) || (isActiveDisplay() && request.auth.uid == userId);
+      }
+
+      allow get: if isOwnProbe();
+      allow create, update: if isOwnProbe()
         && hasExactKeys(['probeId', 'writtenAt'])
         && isText(request.resource.data.probeId, 1, 40)
         && request.resource.data.writtenAt == request.time;
+    }
+
+    match /displays/{displayId} {
+      allow get: if isDisplay() && request.auth.uid == displayId;
+      allow read: if isOrganiser(resource.data.clubId);
     }
 
     match /pushMessages/{pushMessageId} {
@@ -225,6 +260,7 @@ service cloud.firestore {
 
     match /leagues/{leagueId} {
       allow read: if isActiveMember(resource.data.clubId);
+      allow get: if isDisplayOfLeague(resource.data.clubId, leagueId);
     }
 
     match /blindStructures/{structureId} {
@@ -237,11 +273,13 @@ service cloud.firestore {
 
     match /tournamentEvents/{commandId} {
       allow read: if isActiveMember(resource.data.clubId);
+      allow read: if isDisplayOfTournament(resource.data.tournamentId);
     }
 
     // The club comes from the id, so that a table that does not exist yet reads as missing.
     match /standings/{standingsId} {
       allow get: if isActiveMember(standingsId.split('_')[0]);
+      allow get: if isDisplayOfLeague(standingsId.split('_')[0], standingsId.split('_')[1]);
     }
 
     match /clubSummaries/{clubId} {

@@ -7,6 +7,7 @@ import { createCallableApi } from './callables.js';
 import { createChatApi } from './chat.js';
 import { createClubApi } from './clubs.js';
 import { createConnectionApi } from './connection.js';
+import { createDisplayApi } from './displays.js';
 import { createNotificationApi } from './notifications.js';
 import { createQueryApi } from './queries/createQueryApi.js';
 import { createRegistrationApi } from './registration.js';
@@ -47,6 +48,7 @@ export function createApi({
     ...createAccountApi(context),
     ...createClubApi(context),
     ...createRegistrationApi(context),
+    ...createDisplayApi(context),
     ...createChatApi(context),
     ...createNotificationApi(context),
     /** Returns a random document id. A retry that reuses it cannot create a duplicate. */

@@ -1,6 +1,7 @@
 import { createAccountTriggers } from './accounts/index.js';
 import { createClubTriggers } from './clubs/index.js';
 import { createCallable, executeOperation } from './common/index.js';
+import { createDisplayTriggers } from './displays/index.js';
 import { createNotificationTriggers } from './notifications/index.js';
 import { ACCOUNT_OPERATIONS, CLUB_OPERATIONS } from './operations.js';
 import { createRegistrationTriggers } from './registration/index.js';
@@ -20,6 +21,7 @@ export function createFunctions(services, { mailSecrets, taskRetryConfig }) {
     ...createTournamentFunctions(services, { taskRetryConfig }),
     ...createAccountTriggers(services),
     ...createClubTriggers(services),
+    ...createDisplayTriggers(services),
     ...createRegistrationTriggers(services),
     ...createStandingsTriggers(services),
     ...createNotificationTriggers(services),

@@ -1,5 +1,6 @@
 import { chatOperations } from './chat/index.js';
 import { clubOperations } from './clubs/index.js';
+import { displayOperations } from './displays/index.js';
 import { importOperations } from './imports/index.js';
 import { planningOperations } from './planning/index.js';
 import { registrationOperations } from './registration/index.js';
@@ -13,6 +14,7 @@ export const CLUB_OPERATIONS = {
   ...planningOperations,
   ...registrationOperations,
   ...tournamentOperations,
+  ...displayOperations,
   ...chatOperations,
   ...importOperations,
 };

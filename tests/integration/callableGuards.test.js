@@ -21,6 +21,7 @@ const OPERATIONS = { ...CLUB_OPERATIONS, ...ACCOUNT_OPERATIONS };
 const ACCESS_EXCEPTIONS = {
   sendMagicLink: 'anyone',
   exchangeMagicLink: 'anyone',
+  requestPairingCode: 'anyone',
   deleteAccount: 'user',
   createClub: 'user',
   lookUpJoinCode: 'user',
@@ -48,6 +49,7 @@ beforeAll(async () => {
   club = fixture.club;
   users = {
     signedOut: { id: null },
+    display: { id: 'display-1' },
     organiser: fixture.organiser,
     member: fixture.members[1],
     stranger: await createUser(),
@@ -90,6 +92,14 @@ describe('access', () => {
       expect(await callOperation('signedOut', name)).toBe('unauthenticated');
     },
   );
+
+  test.each(listOperationNames('user', 'member', 'organiser'))('%s refuses a TV', async (name) => {
+    expect(await callOperation('display', name)).toBe('unauthenticated');
+  });
+
+  test('a tournament command refuses a TV', async () => {
+    expect(await callCommand('display')).toBe('unauthenticated');
+  });
 
   describe.each(OUTSIDERS)('%s', (actor) => {
     test.each(listOperationNames('member'))('is refused %s', async (name) => {

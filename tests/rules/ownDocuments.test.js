@@ -177,6 +177,15 @@ describe('clockProbes', () => {
     ).toBe(actor === 'owner');
   });
 
+  test.each([
+    ['display-paired', true],
+    ['display-waiting', true],
+    ['display-expired', false],
+  ])('the own probe of %s is allowed: %s', async (actor, isExpected) => {
+    const probe = { probeId: '2', writtenAt: serverTimestamp() };
+    expect(await canSet(actor, `clockProbes/${actor}`, probe)).toBe(isExpected);
+  });
+
   test("a probe cannot hold the device's time", async () => {
     expect(
       await canSet('owner', 'clockProbes/owner', { probeId: '2', writtenAt: new Date(0) }),

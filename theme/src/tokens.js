@@ -58,6 +58,22 @@ export const lightColors = {
   dangerTint: '#FDE9E7',
 };
 
+/** The colours of a poker chip by its stored `color`: its body, its value and its edge spots. */
+export const chipColors = {
+  white: { fill: '#F2F2EE', text: '#000000', spot: '#2456C4' },
+  red: { fill: '#C62828', text: '#FFFFFF', spot: '#FFFFFF' },
+  blue: { fill: '#2456C4', text: '#FFFFFF', spot: '#FFFFFF' },
+  green: { fill: '#1B7F45', text: '#FFFFFF', spot: '#FFFFFF' },
+  black: { fill: '#1E1E1E', text: '#FFFFFF', spot: '#FFFFFF' },
+  purple: { fill: '#6B3FA0', text: '#FFFFFF', spot: '#FFFFFF' },
+  yellow: { fill: '#E8B900', text: '#000000', spot: '#FFFFFF' },
+  orange: { fill: '#F07F1A', text: '#000000', spot: '#FFFFFF' },
+  pink: { fill: '#F08CB4', text: '#000000', spot: '#FFFFFF' },
+  lightBlue: { fill: '#6EC1EA', text: '#000000', spot: '#FFFFFF' },
+  brown: { fill: '#7A4B2A', text: '#FFFFFF', spot: '#FFFFFF' },
+  gray: { fill: '#6B7179', text: '#FFFFFF', spot: '#FFFFFF' },
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 export const radii = { sm: 10, md: 14, lg: 20, pill: 999 };
 export const sizes = { gutter: 16, control: 50, touchTarget: 44 };

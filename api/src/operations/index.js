@@ -1,6 +1,7 @@
 export * from './accountOperations.js';
 export * from './chatOperations.js';
 export * from './clubOperations.js';
+export * from './displayOperations.js';
 export * from './guestOperations.js';
 export * from './importOperations.js';
 export * from './memberOperations.js';

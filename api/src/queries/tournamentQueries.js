@@ -41,7 +41,7 @@ export const OWN_REGISTRATIONS_QUERY = defineQuery('ownRegistrations', (database
   query(
     collection(database, 'registrations'),
     where('userId', '==', userId),
-    where('status', '==', 'registered'),
+    where('status', 'in', ['registered', 'playing']),
   ),
 );
 

@@ -5,7 +5,6 @@ export const JOIN_CODE_LENGTH = 6;
 
 // Excludes 0, O, 1, I and L, which are easily confused.
 const JOIN_CODE_CHARACTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const LENGTH_MESSAGE = `A join code has ${JOIN_CODE_LENGTH} characters.`;
 
 export function generateJoinCode(generateRandomNumber) {
   return createRange(JOIN_CODE_LENGTH)
@@ -19,13 +18,21 @@ export function normalizeJoinCode(text) {
   return (linkedCode ?? text).toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 
-const joinCodeSchema = string()
-  .transform((value) => (typeof value === 'string' ? normalizeJoinCode(value) : value))
-  .required(LENGTH_MESSAGE)
-  .length(JOIN_CODE_LENGTH, LENGTH_MESSAGE)
-  .matches(new RegExp(`^[${JOIN_CODE_CHARACTERS}]*$`), 'Join codes never contain 0, O, 1, I or L.');
+/** Returns the schema of a code from `generateJoinCode`. Its messages call the code `label`. */
+export function createCodeSchema(label) {
+  const lengthMessage = `A ${label} has ${JOIN_CODE_LENGTH} characters.`;
+  const pluralLabel = `${label[0].toUpperCase()}${label.slice(1)}s`;
+  return string()
+    .transform((value) => (typeof value === 'string' ? normalizeJoinCode(value) : value))
+    .required(lengthMessage)
+    .length(JOIN_CODE_LENGTH, lengthMessage)
+    .matches(
+      new RegExp(`^[${JOIN_CODE_CHARACTERS}]*$`),
+      `${pluralLabel} never contain 0, O, 1, I or L.`,
+    );
+}
 
-export const joinCodeFormSchema = object({ joinCode: joinCodeSchema });
+export const joinCodeFormSchema = object({ joinCode: createCodeSchema('join code') });
 
 export function buildInvitationUrl(webUrl, joinCode) {
   return `${webUrl}/join/${joinCode}`;

@@ -6,6 +6,7 @@ export const LIMITS = {
   maxLevelCount: 100,
   maxLevelDurationMin: 240,
   maxChipCount: 1_000_000_000,
+  maxChipSetSize: 8,
   maxBuyInCount: 99,
   // In major units, whatever the currency.
   maxBuyInAmount: 100_000_000,
@@ -21,6 +22,9 @@ export const LIMITS = {
   // Allows 3 links for each of 30 users behind one IP address, plus a margin.
   maxMagicLinksPerNetworkPerHour: 100,
   maxJoinCodeLookupsPerHour: 20,
+  maxPairingCodesPerNetworkPerHour: 60,
+  maxPairingAttemptsPerHour: 20,
+  maxDisplayCount: 10,
 };
 
 export const REQUEST_TIMEOUT_MS = 10_000;

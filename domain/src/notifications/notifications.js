@@ -73,3 +73,16 @@ export function buildCancellationNotification(club, tournament, senderId) {
 export function buildSeatNotification(club, tournament) {
   return buildTournamentNotification(club, tournament, { headline: 'You have a seat' });
 }
+
+export function buildSeatMoveNotification({ id, clubId, title }, { tableNo, seatNo }) {
+  return {
+    title: `You've been moved to table ${tableNo}, seat ${seatNo}`,
+    body: title,
+    data: {
+      path: `clubs/${clubId}/tournaments/${id}/clock`,
+      clubId,
+      channelId: 'tournaments',
+      senderId: null,
+    },
+  };
+}

@@ -1,5 +1,6 @@
+import { formatColorUpNote, listChipValues, listLeavingValues } from '../chips/index.js';
 import { indexLevels } from '../clock/index.js';
-import { formatNumber, LIMITS } from '../common/index.js';
+import { LIMITS } from '../common/index.js';
 import {
   BREAK_DURATION_MIN,
   createBlindLevel,
@@ -15,6 +16,8 @@ const MIN_LEVEL_COUNT = 3;
 const OVERTIME_LEVEL_COUNT = 2;
 const SESSION_DURATION_MIN = 80;
 const FIRST_ANTE_LEVEL_INDEX = 2;
+// A chip becomes the smallest once the small blind takes this many of it.
+const MIN_BLIND_CHIP_COUNT = 2;
 const COMMON_CHIP_VALUES = [5, 25, 100, 500, 1000, 5000, 25_000, 100_000];
 
 function findNearestIndex(values, target) {
@@ -43,49 +46,56 @@ function planBreaks(targetDurationMin, durationMin) {
   return breakFlags;
 }
 
-/** Follows a geometric curve from `firstIndex` to `finalIndex`, and continues it in overtime. */
-function selectSmallBlinds(candidates, { firstIndex, finalIndex, levelCount }) {
+/**
+ * Follows a geometric curve from `firstIndex` to `finalIndex`, and continues it in overtime. From
+ * each break on, it keeps to multiples of the largest chip that the blinds have outgrown.
+ */
+function selectSmallBlinds(candidates, { firstIndex, finalIndex, breakFlags, chipValues }) {
+  const levelCount = breakFlags.length;
   const growthRate =
     (candidates[finalIndex] / candidates[firstIndex]) ** (1 / Math.max(1, levelCount - 1));
   const smallBlinds = [];
-  let candidateIndex = -1;
+  let laterCandidates = candidates;
   for (let levelIndex = 0; levelIndex < levelCount + OVERTIME_LEVEL_COUNT; levelIndex += 1) {
     const target = candidates[firstIndex] * growthRate ** levelIndex;
-    candidateIndex = Math.max(candidateIndex + 1, findNearestIndex(candidates, target));
-    smallBlinds.push(candidates[candidateIndex]);
+    if (breakFlags[levelIndex]) {
+      const outgrownValues = chipValues.filter((value) => value * MIN_BLIND_CHIP_COUNT <= target);
+      const chipValue = Math.max(chipValues[0], ...outgrownValues);
+      laterCandidates = laterCandidates.filter((candidate) => candidate % chipValue === 0);
+    }
+    const candidateIndex = findNearestIndex(laterCandidates, target);
+    smallBlinds.push(laterCandidates[candidateIndex]);
+    laterCandidates = laterCandidates.slice(candidateIndex + 1);
   }
   return smallBlinds;
 }
 
-function listChipValues(smallestChip) {
-  const isLargerMultiple = (value) => value > smallestChip && value % smallestChip === 0;
-  return [smallestChip, ...COMMON_CHIP_VALUES.filter(isLargerMultiple)];
+function listUsedChipValues(smallestChip, chipSet) {
+  const chipValues =
+    chipSet.length > 0
+      ? listChipValues(chipSet)
+      : COMMON_CHIP_VALUES.filter((value) => value % smallestChip === 0);
+  return [smallestChip, ...chipValues.filter((value) => value > smallestChip)];
 }
 
-/** Returns the chips of `chipValues` (ascending) that none of `smallBlinds` needs. */
-function listUnneededChips(chipValues, smallBlinds) {
-  const isPayable = (chipValue) => smallBlinds.every((smallBlind) => smallBlind % chipValue === 0);
-  return chipValues.filter((_, index) => isPayable(chipValues[index + 1]));
-}
-
-function formatColourUpNote(chipValues) {
-  if (chipValues.length === 0) return '';
-  const label = `${formatNumber(chipValues[chipValues.length - 1])}s`;
-  return chipValues.length === 1 ? `Colour up the ${label}` : `Colour up the ${label} and below`;
+function addColorUpNotes(levels, chipValues) {
+  return levels.map((level, levelIndex) => ({
+    ...level,
+    note: formatColorUpNote(listLeavingValues(chipValues, levels, levelIndex)),
+  }));
 }
 
 /**
  * Proposes levels for the fields of `structureGeneratorSchema`. Blinds rise at every level, are
  * multiples of `smallestChip`, and reach the usual finishing size at `targetDurationMin`. Two
- * more levels cover a late finish.
+ * more levels cover a late finish. The breaks colour up the club's `chipSet`, or else the common
+ * chip values.
  */
-export function generateLevels({
-  playerCount,
-  startingStack,
-  smallestChip,
-  targetDurationMin,
-  hasAntes,
-}) {
+export function generateLevels(
+  { playerCount, startingStack, smallestChip, targetDurationMin, hasAntes },
+  chipSet = [],
+) {
+  const chipValues = listUsedChipValues(smallestChip, chipSet);
   const candidates = listPayableSmallBlinds(smallestChip);
   const totalChips = playerCount * startingStack;
   const firstIndex = findNearestIndex(candidates, startingStack / STARTING_BIG_BLIND_COUNT / 2);
@@ -95,19 +105,11 @@ export function generateLevels({
     Math.min(PREFERRED_LEVEL_COUNT, Math.max(MIN_LEVEL_COUNT, finalIndex - firstIndex + 1)),
   );
   const breakFlags = planBreaks(targetDurationMin, durationMin);
-  const levelCount = breakFlags.length;
-  const smallBlinds = selectSmallBlinds(candidates, { firstIndex, finalIndex, levelCount });
-
-  const levels = [];
-  let chipValues = listChipValues(smallestChip);
-  smallBlinds.forEach((smallBlind, levelIndex) => {
-    if (breakFlags[levelIndex]) {
-      const unneededChips = listUnneededChips(chipValues, smallBlinds.slice(levelIndex));
-      chipValues = chipValues.slice(unneededChips.length);
-      levels.push(createBreakLevel(formatColourUpNote(unneededChips)));
-    }
+  const curve = { firstIndex, finalIndex, breakFlags, chipValues };
+  const levels = selectSmallBlinds(candidates, curve).flatMap((smallBlind, levelIndex) => {
     const hasAnte = hasAntes && levelIndex >= FIRST_ANTE_LEVEL_INDEX;
-    levels.push(createBlindLevel({ durationMin, smallBlind, hasAnte }));
+    const level = createBlindLevel({ durationMin, smallBlind, hasAnte });
+    return breakFlags[levelIndex] ? [createBreakLevel(), level] : [level];
   });
-  return indexLevels(levels);
+  return indexLevels(addColorUpNotes(levels, chipValues));
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { CHIP_SET_PRESETS, CHIP_VALUES, resolveChips } from '../chips/index.js';
 import { levelsSchema } from '../clock/index.js';
 import { generateLevels } from './generateLevels.js';
 import { calculateTotalDurationMin } from './levels.js';
@@ -94,4 +95,32 @@ test('refuses a stack of fewer than 50 smallest chips', () => {
   expect(() => structureGeneratorSchema.validateSync({ ...SETTINGS, startingStack: 1000 })).toThrow(
     'at least 50 times the smallest chip',
   );
+});
+
+test('generates blinds that the chips in play can pay, for any chip set', () => {
+  const valuesArbitrary = fc.subarray(CHIP_VALUES, { maxLength: 7 });
+  const property = fc.property(settingsArbitrary, valuesArbitrary, (settings, values) => {
+    const { smallestChip } = settings;
+    const chipValues = [smallestChip, ...values.filter((value) => value > smallestChip)];
+    const chipSet = chipValues.map((value) => ({ value }));
+    const levels = generateLevels(settings, chipSet);
+    const unpayableLevels = levels.filter(({ smallBlind }, levelIndex) => {
+      const [smallestInPlay] = resolveChips(chipSet, levels, levelIndex).chipsInPlay;
+      return smallBlind % smallestInPlay.value !== 0;
+    });
+    expect(unpayableLevels).toEqual([]);
+  });
+  fc.assert(property, { seed: 2027, numRuns: 300 });
+});
+
+test("colours up only the club's own chips", () => {
+  const chipSet = [10, 50, 250, 1000].map((value) => ({ value }));
+  const settings = { ...SETTINGS, startingStack: 2000, smallestChip: 10, targetDurationMin: 300 };
+  const breaks = generateLevels(settings, chipSet).filter(({ isBreak }) => isBreak);
+  expect(breaks.map(({ note }) => note).filter(Boolean)).toEqual(['Colour up the 10s']);
+});
+
+test('colours up at the first break of a usual night', () => {
+  const levels = generateLevels(SETTINGS, CHIP_SET_PRESETS[0].chipSet);
+  expect(levels.find(({ isBreak }) => isBreak).note).toBe('Colour up the 25s');
 });

@@ -1,8 +1,9 @@
 import { boolean, number, object } from 'yup';
+import { CHIP_VALUES } from '../chips/index.js';
 import { levelsSchema } from '../clock/index.js';
 import { createIntegerSchema, createTextSchema, LIMITS } from '../common/index.js';
 
-export const SMALLEST_CHIP_VALUES = [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000];
+export const SMALLEST_CHIP_VALUES = CHIP_VALUES.filter((value) => value <= 1000);
 
 const MIN_STACK_CHIP_COUNT = 50;
 
@@ -24,7 +25,7 @@ export const structureGeneratorSchema = object({
     `The stack must be at least ${MIN_STACK_CHIP_COUNT} times the smallest chip.`,
     (startingStack, { parent }) => !(startingStack < parent.smallestChip * MIN_STACK_CHIP_COUNT),
   ),
-  smallestChip: number().required().oneOf(SMALLEST_CHIP_VALUES, 'Choose a chip value.'),
+  smallestChip: number().required().oneOf(CHIP_VALUES, 'Choose a chip value.'),
   targetDurationMin: createIntegerSchema('Target length', { min: 60, max: 720 }),
   hasAntes: boolean().default(false),
 });

@@ -7,6 +7,7 @@ import {
   sendMagicLinkSchema,
 } from '@feltnight/domain/accounts';
 import { LIMITS, MINUTE_MS, RefusalError } from '@feltnight/domain/common';
+import { isDisplayId } from '@feltnight/domain/displays';
 import { error as logError } from 'firebase-functions/logger';
 import {
   consumeRateLimit,
@@ -91,11 +92,14 @@ function consumeToken(database, token, callerEmail) {
 
 async function getOrCreateUser(auth, email) {
   try {
-    return await auth.getUserByEmail(email);
+    const user = await auth.getUserByEmail(email);
+    if (!isDisplayId(user.uid)) return user;
+    // Firebase lets a TV add any address to its sign-in, which can never act as a user.
+    await auth.deleteUser(user.uid);
   } catch (error) {
     if (error.code !== 'auth/user-not-found') throw error;
-    return auth.createUser({ email, emailVerified: true });
   }
+  return auth.createUser({ email, emailVerified: true });
 }
 
 // Anyone can create an account for an address that is not theirs, so its owner starts afresh.

@@ -1,3 +1,4 @@
+import { saveChipSet } from './chipSet.js';
 import { createClub, updateClub } from './clubSettings.js';
 import { lookUpJoinCode, rotateJoinCode } from './joinCodes.js';
 import { membershipOperations } from './memberships.js';
@@ -7,6 +8,7 @@ export { createClubTriggers } from './triggers.js';
 export const clubOperations = {
   createClub,
   updateClub,
+  saveChipSet,
   rotateJoinCode,
   lookUpJoinCode,
   ...membershipOperations,

@@ -1,25 +1,11 @@
-import { randomInt } from 'node:crypto';
-import { generateJoinCode, joinCodeFormSchema } from '@feltnight/domain/clubs';
+import { joinCodeFormSchema } from '@feltnight/domain/clubs';
 import { clubIdSchema, LIMITS, RefusalError } from '@feltnight/domain/common';
-import { consumeRateLimit, getDocument } from '../common/index.js';
-
-const RANDOM_RANGE = 2 ** 32;
-
-function generateSecureRandomNumber() {
-  return randomInt(RANDOM_RANGE) / RANDOM_RANGE;
-}
+import { consumeRateLimit, findUnusedCode, getDocument } from '../common/index.js';
 
 /** Returns a code that no club has. `transaction` locks it until it is stored. */
-export async function findUnusedJoinCode(
-  database,
-  transaction,
-  generateRandomNumber = generateSecureRandomNumber,
-) {
-  let joinCode;
-  do {
-    joinCode = generateJoinCode(generateRandomNumber);
-  } while (await getDocument(database.doc(`joinCodes/${joinCode}`), transaction));
-  return joinCode;
+export function findUnusedJoinCode(database, transaction, generateRandomNumber) {
+  const findEntry = (joinCode) => getDocument(database.doc(`joinCodes/${joinCode}`), transaction);
+  return findUnusedCode(findEntry, generateRandomNumber);
 }
 
 /** Gives `club` a new code and returns it. It writes, so no read may follow in `transaction`. */

@@ -1,11 +1,13 @@
 import { createNotMemberError, isOrganiser, RefusalError } from '@feltnight/domain/common';
+import { isDisplayId } from '@feltnight/domain/displays';
 
 export function createSignInError() {
   return new RefusalError('unauthenticated', 'Sign in to continue.');
 }
 
+/** A paired TV has a token too, but is not a user. */
 export function assertSignedIn(userId) {
-  if (!userId) throw createSignInError();
+  if (!userId || isDisplayId(userId)) throw createSignInError();
 }
 
 export function assertActiveMember(membership) {

@@ -1,6 +1,7 @@
 export * from './access.js';
 export * from './batches.js';
 export * from './callables.js';
+export * from './codes.js';
 export * from './deleteIfUnreferenced.js';
 export * from './documents.js';
 export * from './players.js';

@@ -1,10 +1,20 @@
-import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import { readSnapshot } from '../common/index.js';
 import { notifyOfMembershipChange } from './membershipNotifications.js';
 import { handleMessageChange } from './messageNotifications.js';
+import { notifyOfSeatMoves } from './seatMoveNotifications.js';
 import { notifyOfTournamentChange } from './tournamentNotifications.js';
 
-export { handleMessageChange, notifyOfMembershipChange, notifyOfTournamentChange };
+export {
+  handleMessageChange,
+  notifyOfMembershipChange,
+  notifyOfSeatMoves,
+  notifyOfTournamentChange,
+};
 
 export function createNotificationTriggers(services) {
   function createTrigger(onEvent, document, handleChange) {
@@ -23,6 +33,10 @@ export function createNotificationTriggers(services) {
       onDocumentWritten,
       'tournaments/{id}',
       notifyOfTournamentChange,
+    ),
+    notifyOfSeatMoves: onDocumentCreated(
+      { document: 'tournamentEvents/{id}', retry: true },
+      ({ data }) => notifyOfSeatMoves(services, readSnapshot(data)),
     ),
     notifyOfMembershipChange: createTrigger(
       onDocumentUpdated,

@@ -1,0 +1,2 @@
+export * from './chipSets.js';
+export * from './colorUps.js';

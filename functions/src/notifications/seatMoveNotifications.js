@@ -1,0 +1,36 @@
+import { isInProgress } from '@feltnight/domain/clock';
+import { buildSeatMoveNotification } from '@feltnight/domain/notifications';
+import { listRemainingPlayers } from '@feltnight/domain/tournament';
+import { getDocument, listDocuments, queryRegistrations } from '../common/index.js';
+import { notifyMembers } from './notifyMembers.js';
+
+function isMovedBy({ type, details }, { playerId }) {
+  return type === 'drawSeats' || details.moves.some((move) => move.playerId === playerId);
+}
+
+/**
+ * Tells each player whom the tournament `event` moved during play. It names the stored seat,
+ * so a delayed trigger sends nobody to an outdated one.
+ */
+export async function notifyOfSeatMoves(services, event) {
+  if (!['movePlayers', 'drawSeats'].includes(event.type)) return;
+  const { database } = services;
+  const tournament = await getDocument(database.doc(`tournaments/${event.tournamentId}`));
+  const isDuringPlay =
+    tournament && isInProgress(tournament) && event.createdAt >= tournament.startedAt;
+  if (!isDuringPlay) return;
+  const registrations = await listDocuments(queryRegistrations(database, tournament.id));
+  const movedMembers = listRemainingPlayers(registrations).filter(
+    (registration) => registration.userId && isMovedBy(event, registration),
+  );
+  await Promise.all(
+    movedMembers.map((registration) =>
+      notifyMembers(services, {
+        notificationId: `move-${event.id}-${registration.userId}`,
+        clubId: tournament.clubId,
+        userIds: [registration.userId],
+        buildNotification: () => buildSeatMoveNotification(tournament, registration),
+      }),
+    ),
+  );
+}
