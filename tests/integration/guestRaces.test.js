@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { linkGuest } from '../../functions/src/accounts/guests.js';
-import { rewriteIdentity } from '../../functions/src/identity/rewriteIdentity.js';
+import { rewriteClubHistory } from '../../functions/src/identity/rewriteIdentity.js';
 import { executeOperationAs } from '../support/clubs.js';
 import {
   createClub,
@@ -73,7 +73,7 @@ const ENTRY_METHODS = [
 test.each(ENTRY_METHODS)('%s during a link moves to the member', async (_, enterGuest) => {
   const fixture = await createClubWithGuest();
   // The first pass finds no tournament, and the entry commits before the guest is deleted.
-  vi.mocked(rewriteIdentity).mockImplementationOnce(() => enterGuest(fixture));
+  vi.mocked(rewriteClubHistory).mockImplementationOnce(() => enterGuest(fixture));
 
   await linkToMember(fixture);
 

@@ -1,4 +1,4 @@
-import { LINK_GUEST, RENAME_GUEST } from '@feltnight/api/operations';
+import { LINK_GUEST, REINSTATE_MEMBER, RENAME_GUEST } from '@feltnight/api/operations';
 import { buildStandingsId } from '@feltnight/domain/common';
 import { describe, expect, test } from 'vitest';
 import { propagateDisplayName } from '../../functions/src/accounts/propagateDisplayName.js';
@@ -58,6 +58,42 @@ describe('a new display name', () => {
     expect(await findDocuments('registrations', { userId })).toMatchObject([
       { displayName: 'Renamed', finishPosition: 1 },
     ]);
+  });
+
+  test.each([
+    ['removed them', (reference) => reference.update({ status: 'removed' })],
+    ['they left', (reference) => reference.delete()],
+  ])('does not reach a club that %s', async (_, endMembership) => {
+    const { club, organiser, members } = await createClub();
+    const user = members[1];
+    const tournament = await createFinishedTournament(club, { organiser, players: members });
+    await endMembership(services.database.doc(`memberships/${club.id}_${user.id}`));
+    await services.database.doc(`users/${user.id}`).update({ displayName: 'Renamed' });
+
+    await propagateDisplayName(services, user.id);
+
+    expect((await readTournament(tournament)).results).toEqual(tournament.results);
+  });
+
+  test('reaches the club when a removed member is reinstated', async () => {
+    const { club, organiser, members } = await createClub();
+    const user = members[1];
+    const tournament = await createFinishedTournament(club, { organiser, players: members });
+    await addMember(club, user, { status: 'removed' });
+    await services.database.doc(`users/${user.id}`).update({ displayName: 'Renamed' });
+
+    const api = await createClient(organiser);
+    await api.executeOperation(REINSTATE_MEMBER, { clubId: club.id, memberId: user.id });
+
+    await expect
+      .poll(async () => (await readTournament(tournament)).results[1].displayName)
+      .toBe('Renamed');
+  });
+
+  test('requests no rebuild of the totals for a member without results', async () => {
+    const { club, members } = await createClub();
+    await propagateDisplayName(services, members[1].id);
+    expect((await readDocument(`clubs/${club.id}`)).resultsRevision).toBe(club.resultsRevision);
   });
 
   test('changes no result when the event repeats', async () => {

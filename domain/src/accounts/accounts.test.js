@@ -44,6 +44,20 @@ describe('replaceIdentity', () => {
     );
   });
 
+  test('replaces a player among those who knocked another out', () => {
+    const tournament = { results: [{ playerId: 'other', eliminatorIds: ['third', 'old'] }] };
+    expect(replaceIdentity(tournament, 'old', FORMER_PLAYER).results[0].eliminatorIds).toEqual([
+      'third',
+      'new',
+    ]);
+  });
+
+  test("replaces a command's confirmed winner", () => {
+    expect(replaceIdentity({ confirmedWinnerId: 'old' }, 'old', FORMER_PLAYER)).toEqual({
+      confirmedWinnerId: 'new',
+    });
+  });
+
   test('keeps a field that equals the id but is no reference', () => {
     const tournament = { clubId: 'old', title: 'old', createdAt: new Date(0) };
     expect(replaceIdentity(tournament, 'old', FORMER_PLAYER)).toEqual(tournament);

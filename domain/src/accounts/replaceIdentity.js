@@ -1,16 +1,10 @@
 import { isPlainObject } from '../common/index.js';
+import { NAME_FIELDS_BY_ID_FIELD, PERSON_ID_SUFFIXES } from './storedData.js';
 
 export const FORMER_PLAYER_NAME = 'Former player';
 
-const ID_FIELD_PATTERN = /(player|user|actor|reporter)Ids?$|^publishedBy$/i;
+const ID_FIELD_PATTERN = new RegExp(`(${PERSON_ID_SUFFIXES.join('|')})s?$`, 'i');
 const ID_MAP_FIELD_PATTERN = /ByPlayerId$/;
-
-// Pairs of an id field and the field that holds a copy of that person's name.
-const NAME_FIELDS = [
-  ['playerId', 'displayName'],
-  ['userId', 'displayName'],
-  ['actorId', 'actorName'],
-];
 
 /**
  * Returns a copy of `document` in which every reference to `fromId`, at any depth, holds the id
@@ -29,7 +23,7 @@ export function replaceIdentity(document, fromId, identity) {
   const copy = Object.fromEntries(
     Object.entries(document).map(([field, value]) => [field, replaceValue(field, value)]),
   );
-  for (const [idField, nameField] of NAME_FIELDS) {
+  for (const [idField, nameField] of Object.entries(NAME_FIELDS_BY_ID_FIELD)) {
     if (document[idField] === fromId && nameField in document) {
       copy[nameField] = identity.displayName;
     }

@@ -5,11 +5,11 @@ import {
   getClubDocument,
   getMembershipReference,
 } from '../common/index.js';
-import { assertNoSharedTournament, rewriteIdentity } from '../identity/index.js';
+import { assertNoSharedTournament, rewriteClubHistory } from '../identity/index.js';
 import { repeatAnonymization } from './deleteAccount.js';
 
 function rewriteGuest(services, { clubId, guestId }, identity) {
-  return rewriteIdentity(services, { clubIds: [clubId], fromId: guestId, identity, isGuest: true });
+  return rewriteClubHistory(services.database, clubId, { fromId: guestId, identity });
 }
 
 export const linkGuest = {
@@ -35,7 +35,7 @@ export const linkGuest = {
       await rewriteGuest(services, { clubId, guestId }, identity);
     } while (!(await deleteUnregisteredGuest(database, { clubId, guestId })));
     // A deletion of the member's account may have finished its rewrite before this one.
-    await repeatAnonymization(services, { clubId, userId: memberId });
+    await repeatAnonymization(services, { clubId, userId: memberId, displayName });
   },
 };
 

@@ -6,7 +6,7 @@ import {
   getDocument,
   getMembershipReference,
   listDocuments,
-  queryActiveMemberships,
+  queryOrganisers,
 } from '../common/index.js';
 
 const memberInputSchema = clubIdSchema.shape({ memberId: idSchema });
@@ -26,8 +26,8 @@ function assertStatus({ id, status }, expectedStatus) {
 async function assertNotLastOrganiser(database, membership, transaction) {
   if (!isOrganiser(membership)) return;
   const { clubId } = membership;
-  const organiserQuery = queryActiveMemberships(database, clubId).where('role', '==', 'organiser');
-  if ((await listDocuments(organiserQuery, transaction)).length > 1) return;
+  const organisers = await listDocuments(queryOrganisers(database, clubId).limit(2), transaction);
+  if (organisers.length > 1) return;
   throw new RefusalError(
     'last-organiser',
     'A club needs an organiser. Make another member an organiser in the web console first.',
@@ -35,31 +35,21 @@ async function assertNotLastOrganiser(database, membership, transaction) {
   );
 }
 
-/**
- * Returns an `execute` that runs `changeMembership` on the membership of `memberId`. The caller's
- * role is read again in the transaction, so two organisers cannot demote or remove each other.
- */
-function createMemberExecutor(changeMembership) {
-  return ({ database }, { clubId, memberId }, { userId }) =>
-    database.runTransaction(async (transaction) => {
-      const callerReference = getMembershipReference(database, clubId, userId);
-      assertOrganiser(await getDocument(callerReference, transaction));
-      const reference = getMembershipReference(database, clubId, memberId);
-      const membership = await getClubDocument(reference, clubId, transaction);
-      await changeMembership({ database, transaction, reference, membership });
-    });
+/** Reads the caller's role again, so that two organisers cannot demote or remove each other. */
+async function readMember(database, { clubId, memberId }, caller, transaction) {
+  const callerReference = getMembershipReference(database, clubId, caller.userId);
+  assertOrganiser(await getDocument(callerReference, transaction));
+  const reference = getMembershipReference(database, clubId, memberId);
+  return { reference, membership: await getClubDocument(reference, clubId, transaction) };
 }
 
-function createOrganiserOperation(execute) {
-  return { access: 'organiser', schema: memberInputSchema, execute };
-}
-
-function createActivationExecutor(expectedStatus) {
-  return createMemberExecutor(async ({ database, transaction, reference, membership }) => {
+function activateMember(database, input, caller, expectedStatus) {
+  return database.runTransaction(async (transaction) => {
+    const { reference, membership } = await readMember(database, input, caller, transaction);
     if (membership.status === 'active') return;
     assertStatus(membership, expectedStatus);
     // A rename of the club skips removed members.
-    const club = await getDocument(database.doc(`clubs/${membership.clubId}`), transaction);
+    const club = await getDocument(database.doc(`clubs/${input.clubId}`), transaction);
     transaction.update(reference, {
       clubName: club.name,
       status: 'active',
@@ -70,32 +60,48 @@ function createActivationExecutor(expectedStatus) {
   });
 }
 
-const deleteJoinRequest = createMemberExecutor(({ transaction, reference, membership }) => {
-  assertStatus(membership, 'pending');
-  transaction.delete(reference);
-});
+function approveJoinRequest({ database }, input, caller) {
+  return activateMember(database, input, caller, 'pending');
+}
 
-const grantOrganiserRole = createMemberExecutor(({ transaction, reference, membership }) => {
-  assertStatus(membership, 'active');
-  transaction.update(reference, { role: 'organiser' });
-});
+function reinstateMember({ database }, input, caller) {
+  return activateMember(database, input, caller, 'removed');
+}
 
-const revokeOrganiserRole = createMemberExecutor(
-  async ({ database, transaction, reference, membership }) => {
+function declineJoinRequest({ database }, input, caller) {
+  return database.runTransaction(async (transaction) => {
+    const { reference, membership } = await readMember(database, input, caller, transaction);
+    assertStatus(membership, 'pending');
+    transaction.delete(reference);
+  });
+}
+
+function promoteMember({ database }, input, caller) {
+  return database.runTransaction(async (transaction) => {
+    const { reference, membership } = await readMember(database, input, caller, transaction);
+    assertStatus(membership, 'active');
+    transaction.update(reference, { role: 'organiser' });
+  });
+}
+
+function demoteMember({ database }, input, caller) {
+  return database.runTransaction(async (transaction) => {
+    const { reference, membership } = await readMember(database, input, caller, transaction);
     assertStatus(membership, 'active');
     await assertNotLastOrganiser(database, membership, transaction);
     transaction.update(reference, { role: 'player' });
-  },
-);
+  });
+}
 
-const markRemoved = createMemberExecutor(
-  async ({ database, transaction, reference, membership }) => {
+function removeMember({ database }, input, caller) {
+  return database.runTransaction(async (transaction) => {
+    const { reference, membership } = await readMember(database, input, caller, transaction);
     if (membership.status === 'removed') return;
     assertStatus(membership, 'active');
     await assertNotLastOrganiser(database, membership, transaction);
     transaction.update(reference, { status: 'removed', role: 'player' });
-  },
-);
+  });
+}
 
 /** Deletes the caller's membership only in `expectedStatus`, so a removal cannot be erased. */
 function deleteOwnMembership(database, { clubId, userId, expectedStatus }) {
@@ -126,10 +132,18 @@ function cancelJoinRequest({ database }, { clubId }, { userId }) {
 export const membershipOperations = {
   leaveClub: { access: 'member', schema: clubIdSchema, execute: leaveClub },
   cancelJoinRequest: { access: 'user', schema: clubIdSchema, execute: cancelJoinRequest },
-  approveJoinRequest: createOrganiserOperation(createActivationExecutor('pending')),
-  declineJoinRequest: createOrganiserOperation(deleteJoinRequest),
-  removeMember: createOrganiserOperation(markRemoved),
-  reinstateMember: createOrganiserOperation(createActivationExecutor('removed')),
-  promoteMember: createOrganiserOperation(grantOrganiserRole),
-  demoteMember: createOrganiserOperation(revokeOrganiserRole),
+  approveJoinRequest: {
+    access: 'organiser',
+    schema: memberInputSchema,
+    execute: approveJoinRequest,
+  },
+  declineJoinRequest: {
+    access: 'organiser',
+    schema: memberInputSchema,
+    execute: declineJoinRequest,
+  },
+  removeMember: { access: 'organiser', schema: memberInputSchema, execute: removeMember },
+  reinstateMember: { access: 'organiser', schema: memberInputSchema, execute: reinstateMember },
+  promoteMember: { access: 'organiser', schema: memberInputSchema, execute: promoteMember },
+  demoteMember: { access: 'organiser', schema: memberInputSchema, execute: demoteMember },
 };

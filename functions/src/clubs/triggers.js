@@ -1,5 +1,6 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { getDocument, queryActiveMemberships, readSnapshot } from '../common/index.js';
+import { copyDisplayName } from '../identity/index.js';
 import { withdrawFormerMember } from '../registration/index.js';
 
 function assignDefaultRole(database, membershipId) {
@@ -26,11 +27,16 @@ function updateMemberCount(database, clubId) {
 /** `before` and `after` are the membership around the write, or null where it did not exist. */
 export async function handleMembershipWrite(services, { before, after }) {
   const { database } = services;
-  if (after && !after.role) await assignDefaultRole(database, after.id);
+  const isNewJoin = Boolean(after) && !after.role;
+  if (isNewJoin) await assignDefaultRole(database, after.id);
   const wasActive = before?.status === 'active';
   const isActive = after?.status === 'active';
   if (wasActive && !isActive) await withdrawFormerMember(services, before);
   if (wasActive !== isActive) await updateMemberCount(database, (after ?? before).clubId);
+  // A club gets no rename while the user is outside it, so it catches up when they return.
+  if (isNewJoin || (isActive && before?.status === 'removed')) {
+    await copyDisplayName(database, { userId: after.userId, clubIds: [after.clubId] });
+  }
 }
 
 export function createClubTriggers(services) {

@@ -75,6 +75,10 @@ export function queryActiveMemberships(database, clubId) {
   return queryClub(database, 'memberships', clubId).where('status', '==', 'active');
 }
 
+export function queryOrganisers(database, clubId) {
+  return queryActiveMemberships(database, clubId).where('role', '==', 'organiser');
+}
+
 export function queryScheduledTournaments(database, clubId) {
   return queryClub(database, 'tournaments', clubId).where('state', '==', 'scheduled');
 }

@@ -1,6 +1,6 @@
 import { RefusalError } from '@feltnight/domain/common';
 import { deleteIfUnreferenced } from './deleteIfUnreferenced.js';
-import { getDocument, getMembershipReference } from './documents.js';
+import { getDocument, getMembershipReference, listDocuments, queryClub } from './documents.js';
 
 /**
  * Returns `{ playerId, userId, displayName }` when `membership` is active or `guest` belongs to
@@ -26,6 +26,12 @@ export async function getClubPlayer(database, { clubId, playerId }, transaction)
     clubId,
     playerId,
   });
+}
+
+export function listPlayerRegistrations(database, { clubId, playerId }) {
+  return listDocuments(
+    queryClub(database, 'registrations', clubId).where('playerId', '==', playerId),
+  );
 }
 
 /** Deletes the guest unless it has a registration. Returns true when it is deleted. */

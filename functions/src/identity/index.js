@@ -1,2 +1,7 @@
-export { listUserClubIds, rewriteIdentity } from './rewriteIdentity.js';
+export {
+  anonymizeUser,
+  copyDisplayName,
+  listUserClubIds,
+  rewriteClubHistory,
+} from './rewriteIdentity.js';
 export { assertNoSharedTournament } from './tournamentRewrites.js';

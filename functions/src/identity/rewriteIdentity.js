@@ -1,9 +1,21 @@
+// A `change` is `{ fromId, identity: { playerId, userId, displayName } }`. Each function here is
+// idempotent, and reads only documents that refer to the person.
+import { FORMER_PLAYER_NAME, listStoredFields } from '@feltnight/domain/accounts';
 import { splitIntoChunks } from '@feltnight/domain/common';
-import { deleteMatches, incrementResultsRevision, listDocuments } from '../common/index.js';
-import { isRename, rewriteMatches } from './documentRewrites.js';
+import {
+  deleteMatches,
+  getDocument,
+  getMembershipReference,
+  incrementResultsRevision,
+  listDocuments,
+  listPlayerRegistrations,
+  queryClub,
+} from '../common/index.js';
+import { rewriteDocument, rewriteMatches } from './documentRewrites.js';
 import { listTournamentIds, rewriteTournament } from './tournamentRewrites.js';
 
 const CONCURRENT_TOURNAMENT_COUNT = 8;
+const RENAMED_STATUSES = ['active', 'pending'];
 
 /** Returns the clubs that hold a membership or a registration of `userId`, former clubs included. */
 export async function listUserClubIds(database, userId) {
@@ -15,43 +27,92 @@ export async function listUserClubIds(database, userId) {
   return [...new Set(documentLists.flat().map(({ clubId }) => clubId))];
 }
 
-async function rewriteClubHistory(database, clubId, change) {
-  const tournamentIds = await listTournamentIds(database, clubId, change.fromId);
-  for (const chunk of splitIntoChunks(tournamentIds, CONCURRENT_TOURNAMENT_COUNT)) {
-    await Promise.all(chunk.map((id) => rewriteTournament(database, id, change)));
-  }
-  // Unconditional, because an interrupted call may already have rewritten every tournament.
+// Reads the new id's registrations, because an interrupted call may have moved all of the old ones.
+async function requestTotalsRebuild(database, clubId, playerId) {
+  const registrations = await listPlayerRegistrations(database, { clubId, playerId });
+  if (!registrations.some(({ finishedAt }) => finishedAt)) return;
   const batch = database.batch();
   incrementResultsRevision(database, clubId, batch);
   await batch.commit();
 }
 
-async function rewriteAccountReferences(database, change) {
-  const queryByField = (name, field, operator = '==') =>
-    database.collection(name).where(field, operator, change.fromId);
+/** Applies `change` to the club's tournaments that the player entered, and then to its totals. */
+export async function rewriteClubHistory(database, clubId, change) {
+  const tournamentIds = await listTournamentIds(database, clubId, change.fromId);
+  for (const chunk of splitIntoChunks(tournamentIds, CONCURRENT_TOURNAMENT_COUNT)) {
+    await Promise.all(chunk.map((id) => rewriteTournament(database, id, change)));
+  }
+  await requestTotalsRebuild(database, clubId, change.identity.playerId);
+}
 
-  await rewriteMatches(queryByField('messages', 'userId'), change);
-  await rewriteMatches(queryByField('tournamentEvents', 'actorId'), change);
-  if (isRename(change)) return;
-  await rewriteMatches(queryByField('tournaments', 'publishedBy'), change);
-  await rewriteMatches(queryByField('messageReports', 'reporterId'), change);
-  await rewriteMatches(queryByField('users', 'blockedUserIds', 'array-contains'), change);
-  await deleteMatches(queryByField('pushMessages', 'userId'));
-  await deleteMatches(queryByField('pushMessages', 'data.senderId'));
+function filterByWaitingPlayer(tournamentQuery, { userId, displayName }) {
+  return tournamentQuery.where('waitingList', 'array-contains', { playerId: userId, displayName });
 }
 
 /**
- * Replaces every copy of the id `fromId` and of that player's name with `identity`
- * (`{ playerId, userId, displayName }`), and has the standings of `clubIds` rebuilt. A guest
- * exists only in the tournaments of one club. Idempotent: repeat the call after a failure.
+ * Returns false when the club gets no rename. A waiting list entry is found by the name in the
+ * membership, so one transaction renames both.
  */
-export async function rewriteIdentity({ database }, { clubIds, fromId, identity, isGuest }) {
-  const change = { fromId, identity };
+function renameMembership(database, clubId, change) {
+  return database.runTransaction(async (transaction) => {
+    const reference = getMembershipReference(database, clubId, change.fromId);
+    const membership = await transaction.get(reference);
+    if (!RENAMED_STATUSES.includes(membership.get('status'))) return false;
+    const tournaments = await transaction.get(
+      filterByWaitingPlayer(queryClub(database, 'tournaments', clubId), membership.data()),
+    );
+    [membership, ...tournaments.docs].forEach((snapshot) =>
+      rewriteDocument(snapshot, change, transaction),
+    );
+    return true;
+  });
+}
+
+async function renameMember(database, { clubId, userId, displayName }) {
+  const change = { fromId: userId, identity: { playerId: userId, userId, displayName } };
   // First, because the server copies the name of a new registration from the membership.
-  if (!isGuest && isRename(change)) {
-    await rewriteMatches(database.collection('memberships').where('userId', '==', fromId), change);
+  if (!(await renameMembership(database, clubId, change))) return;
+  await rewriteClubHistory(database, clubId, change);
+  for (const { collectionName, field } of listStoredFields('nameCopyFields')) {
+    const query = queryClub(database, collectionName, clubId).where(field, '==', userId);
+    await rewriteMatches(query, change);
   }
+}
+
+/**
+ * Copies the profile's name to those of `clubIds` where the user is active or pending. It repeats
+ * until the name is the same after a pass as before it, so overlapping renames end on the latest.
+ */
+export async function copyDisplayName(database, { userId, clubIds }) {
+  const profileReference = database.doc(`users/${userId}`);
+  let copiedName = null;
+  let profile = await getDocument(profileReference);
+  while (profile && profile.displayName !== copiedName) {
+    copiedName = profile.displayName;
+    for (const clubId of clubIds) {
+      await renameMember(database, { clubId, userId, displayName: copiedName });
+    }
+    profile = await getDocument(profileReference);
+  }
+}
+
+/** Replaces the user with the former player `formerPlayerId`, or deletes what was theirs alone. */
+export async function anonymizeUser(database, { userId, displayName, formerPlayerId, clubIds }) {
+  const identity = { playerId: formerPlayerId, userId: null, displayName: FORMER_PLAYER_NAME };
+  const change = { fromId: userId, identity };
+  const listQueries = (key, operator) =>
+    listStoredFields(key).map(({ collectionName, field }) =>
+      database.collection(collectionName).where(field, operator, userId),
+    );
+
   for (const clubId of clubIds) await rewriteClubHistory(database, clubId, change);
-  // Last, because it would change the id in results and events apart from their registration.
-  if (!isGuest) await rewriteAccountReferences(database, change);
+  // After the history, because they would change the id in a result apart from its registration.
+  const referenceQueries = [
+    filterByWaitingPlayer(database.collection('tournaments'), { userId, displayName }),
+    ...listQueries('nameCopyFields', '=='),
+    ...listQueries('userIdFields', '=='),
+    ...listQueries('userIdListFields', 'array-contains'),
+  ];
+  for (const query of referenceQueries) await rewriteMatches(query, change);
+  for (const query of listQueries('ownerFields', '==')) await deleteMatches(query);
 }

@@ -1,32 +1,12 @@
 import { buildRegistrationId, RefusalError } from '@feltnight/domain/common';
-import { getWaitingPosition, isActiveRegistration } from '@feltnight/domain/registration';
-import {
-  listDocuments,
-  queryClub,
-  queryScheduledTournaments,
-  readSnapshot,
-} from '../common/index.js';
+import { isActiveRegistration } from '@feltnight/domain/registration';
+import { listPlayerRegistrations, readSnapshot } from '../common/index.js';
 import { isRename, rewriteDocument } from './documentRewrites.js';
 
-/** Returns the ids of the club's tournaments in which `playerId` has a registration or waits. */
+/** Returns the ids of the club's tournaments in which `playerId` has a registration. */
 export async function listTournamentIds(database, clubId, playerId) {
-  // The waiting lists are read first, so that a promotion between the two reads is not missed.
-  const scheduledTournaments = await listDocuments(
-    queryScheduledTournaments(database, clubId).select('waitingList'),
-  );
-  const registrations = await listDocuments(
-    queryClub(database, 'registrations', clubId)
-      .where('playerId', '==', playerId)
-      .select('tournamentId'),
-  );
-  return [
-    ...new Set([
-      ...registrations.map(({ tournamentId }) => tournamentId),
-      ...scheduledTournaments
-        .filter((tournament) => getWaitingPosition(tournament, playerId))
-        .map(({ id }) => id),
-    ]),
-  ];
+  const registrations = await listPlayerRegistrations(database, { clubId, playerId });
+  return registrations.map(({ tournamentId }) => tournamentId);
 }
 
 function readParticipation(database, tournamentId, playerIds, transaction) {
@@ -65,7 +45,7 @@ async function renamePlayer(database, tournamentId, change, transaction) {
   snapshots.forEach((snapshot) => rewriteDocument(snapshot, change, transaction));
 }
 
-async function movePlayer(database, tournamentId, change, transaction) {
+async function replacePlayerId(database, tournamentId, change, transaction) {
   const { fromId, identity } = change;
   const playerIds = [fromId, identity.playerId];
   const [snapshots, slots, events] = await Promise.all([
@@ -103,7 +83,7 @@ async function movePlayer(database, tournamentId, change, transaction) {
  * covers them, so a tournament in progress stays consistent and its events can still be undone.
  */
 export function rewriteTournament(database, tournamentId, change) {
-  const rewritePlayer = isRename(change) ? renamePlayer : movePlayer;
+  const rewritePlayer = isRename(change) ? renamePlayer : replacePlayerId;
   return database.runTransaction((transaction) =>
     rewritePlayer(database, tournamentId, change, transaction),
   );

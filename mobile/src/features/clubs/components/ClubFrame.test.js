@@ -28,7 +28,7 @@ test('shows the town and member count to a member', async () => {
 test.each([
   ['an applicant', [buildMembership({ status: 'pending' })], 'Request pending'],
   ['a removed member', [buildMembership({ status: 'removed' })], "You're no longer a member"],
-  ['a stranger', [], 'Members only'],
+  ['a non-member', [], 'Members only'],
 ])('shows %s the reason instead of the tabs', async (_, ownMemberships, expectedTitle) => {
   await renderClub({ ownMemberships });
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
