@@ -32,7 +32,7 @@ const ACCESS_EXCEPTIONS = {
   reportMessage: 'member',
 };
 
-const OUTSIDERS = ['stranger', 'pending', 'removed', 'otherOrganiser'];
+const ACTORS_WITHOUT_ACCESS = ['nonMember', 'pending', 'removed', 'otherOrganiser'];
 
 function listOperationNames(...accessLevels) {
   return Object.keys(OPERATIONS).filter((name) =>
@@ -52,7 +52,7 @@ beforeAll(async () => {
     display: { id: 'display-1' },
     organiser: fixture.organiser,
     member: fixture.members[1],
-    stranger: await createUser(),
+    nonMember: await createUser(),
     pending: await createUser(),
     removed: await createUser(),
     otherOrganiser: (await createClub({ memberCount: 1 })).organiser,
@@ -101,13 +101,13 @@ describe('access', () => {
     expect(await callCommand('display')).toBe('unauthenticated');
   });
 
-  describe.each(OUTSIDERS)('%s', (actor) => {
+  describe.each(ACTORS_WITHOUT_ACCESS)('%s', (actor) => {
     test.each(listOperationNames('member'))('is refused %s', async (name) => {
       expect(await callOperation(actor, name)).toBe('not-a-member');
     });
   });
 
-  describe.each([...OUTSIDERS, 'member'])('%s', (actor) => {
+  describe.each([...ACTORS_WITHOUT_ACCESS, 'member'])('%s', (actor) => {
     test.each(listOperationNames('organiser'))('is refused %s', async (name) => {
       expect(await callOperation(actor, name)).toBe('not-an-organiser');
     });

@@ -73,12 +73,12 @@ describe('memberships', () => {
     return canSet(actor, `memberships/${fields.clubId}_${userId}`, membership);
   }
 
-  test('a stranger joins a public club at once', async () => {
-    expect(await canJoin('stranger', PUBLIC_JOIN)).toBe(true);
+  test('a non-member joins a public club at once', async () => {
+    expect(await canJoin('nonMember', PUBLIC_JOIN)).toBe(true);
   });
 
-  test("a stranger asks to join a private club with the club's code", async () => {
-    expect(await canJoin('stranger', PRIVATE_JOIN)).toBe(true);
+  test("a non-member asks to join a private club with the club's code", async () => {
+    expect(await canJoin('nonMember', PRIVATE_JOIN)).toBe(true);
   });
 
   test.each([
@@ -92,19 +92,19 @@ describe('memberships', () => {
       { clubId: 'club', clubName: 'Private club', status: 'pending' },
     ],
     ["a private club with another club's code", { ...PRIVATE_JOIN, joinCode: 'XYZ789' }],
-  ])('a stranger cannot join %s', async (_, fields) => {
-    expect(await canJoin('stranger', fields)).toBe(false);
+  ])('a non-member cannot join %s', async (_, fields) => {
+    expect(await canJoin('nonMember', fields)).toBe(false);
   });
 
   test('nobody joins an archived club', async () => {
     await seedDocuments({ 'clubs/public': { isArchived: true } });
-    expect(await canJoin('stranger', PUBLIC_JOIN)).toBe(false);
+    expect(await canJoin('nonMember', PUBLIC_JOIN)).toBe(false);
   });
 
-  test.each(ACTORS.filter((actor) => actor !== 'stranger'))(
+  test.each(ACTORS.filter((actor) => actor !== 'nonMember'))(
     '%s cannot join for another user',
     async (actor) => {
-      expect(await canJoin(actor, PUBLIC_JOIN, 'stranger')).toBe(false);
+      expect(await canJoin(actor, PUBLIC_JOIN, 'nonMember')).toBe(false);
     },
   );
 

@@ -4,7 +4,7 @@
  */
 export const ACTORS = [
   'signedOut',
-  'stranger',
+  'nonMember',
   'pending',
   'removed',
   'member',
