@@ -2,24 +2,28 @@ import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
 import './theme/global.css';
 import { createApi } from '@feltnight/api';
+import { PAIRED_DISPLAY_PATH } from '@feltnight/domain/displays';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
-import { createBrowserRouter } from 'react-router';
+import { createBrowserRouter, matchPath } from 'react-router';
 import { App } from './App.jsx';
 import { routes } from './navigation/routes.js';
 import { appLifecycle } from './services/appLifecycle.js';
 import { networkStatus } from './services/networkStatus.js';
-import { storage } from './services/storage.js';
+import { createStorage } from './services/storage.js';
 
 export function startConsole({ operator, ...apiOptions }) {
+  // A TV has its own sign-in and cache, so opening one leaves an organiser's untouched.
+  const isDisplay = Boolean(matchPath(PAIRED_DISPLAY_PATH, window.location.pathname));
+  const appName = isDisplay ? 'display' : undefined;
   const services = {
-    api: createApi({ ...apiOptions, authPersistence: browserLocalPersistence }),
+    api: createApi({ ...apiOptions, appName, authPersistence: browserLocalPersistence }),
     webUrl: window.location.origin,
     crashReporter: { reportError: (error) => window.reportError(error) },
     operator,
     appLifecycle,
     networkStatus,
-    storage,
+    storage: createStorage(isDisplay ? 'display:' : ''),
   };
   createRoot(document.getElementById('root')).render(
     <App services={services} router={createBrowserRouter(routes)} />,

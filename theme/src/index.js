@@ -1,3 +1,4 @@
+export * from './chips.js';
 export * from './identity.js';
 export * from './logo.js';
 export * from './tokens.js';

@@ -26,6 +26,7 @@ export { OfflineBar } from './OfflineBar.jsx';
 export { PagedItems } from './PagedItems.jsx';
 export { PageHeader } from './PageHeader.jsx';
 export { Panel } from './Panel.jsx';
+export { PokerChip } from './PokerChip.jsx';
 export { QueryState, SkeletonRows } from './QueryState.jsx';
 export { SearchInput } from './SearchInput.jsx';
 export { CURRENCY_OPTIONS, listLeagueOptions } from './selectOptions.js';

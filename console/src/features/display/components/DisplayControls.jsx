@@ -28,7 +28,7 @@ function ToggleButton({ label, isPressed, icon, pressedIcon, onClick }) {
   );
 }
 
-/** `sound` is the result of `useSound`. */
+/** `sound` is the result of `useSound`. Without `exitPath` there is no way out. */
 export function DisplayControls({ sound, exitPath }) {
   const { fullscreen: isFullScreen, toggle: toggleFullScreen } = useFullscreenDocument();
   return (
@@ -58,14 +58,16 @@ export function DisplayControls({ sound, exitPath }) {
           onClick={toggleFullScreen}
         />
       )}
-      <Link
-        to={exitPath}
-        aria-label="Back to Run night"
-        title="Back to Run night"
-        onClick={isFullScreen ? toggleFullScreen : undefined}
-      >
-        <Icon path={mdiClose} size="55%" />
-      </Link>
+      {exitPath && (
+        <Link
+          to={exitPath}
+          aria-label="Back to Run night"
+          title="Back to Run night"
+          onClick={isFullScreen ? toggleFullScreen : undefined}
+        >
+          <Icon path={mdiClose} size="55%" />
+        </Link>
+      )}
     </div>
   );
 }

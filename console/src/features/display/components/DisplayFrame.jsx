@@ -1,12 +1,19 @@
+import { useIdle } from '@mantine/hooks';
 import { mdiSync } from '@mdi/js';
 import { Icon, Wordmark } from '../../../components/index.js';
+import { usePageTitle } from '../../../hooks/usePageTitle.js';
+import { useWakeLock } from '../../../hooks/useWakeLock.js';
 import { resolveCssVariables } from '../../../theme/theme.js';
 import classes from './DisplayFrame.module.css';
 
 const DARK_VARIABLES = resolveCssVariables().dark;
+const IDLE_TIMEOUT_MS = 4000;
 
-/** The TV's always dark backdrop and header. `isIdle` hides the pointer. */
-export function DisplayFrame({ title, subtitle, isConnected, isIdle, controls, children }) {
+/** The TV's always dark backdrop and header. The pointer and `controls` hide while idle. */
+export function DisplayFrame({ title, subtitle, isStale, controls, children }) {
+  const isIdle = useIdle(IDLE_TIMEOUT_MS, { initialState: false });
+  useWakeLock();
+  usePageTitle(title);
   return (
     <main className={classes.frame} style={DARK_VARIABLES} data-idle={isIdle || undefined}>
       <header className={classes.header}>
@@ -21,7 +28,7 @@ export function DisplayFrame({ title, subtitle, isConnected, isIdle, controls, c
           {controls}
         </div>
       </header>
-      {!isConnected && (
+      {isStale && (
         <p role="status" className={classes.connection}>
           <Icon path={mdiSync} size="1.2em" />
           Reconnecting… The clock may be out of date.

@@ -71,8 +71,11 @@
 
 .wordmark {
   font-size: 3.2em;
-  opacity: 0;
   pointer-events: none;
+}
+
+.wordmark:not(:only-child) {
+  opacity: 0;
 }
 
 .frame[data-idle] .corner:not(:has(:focus-visible)) > * {

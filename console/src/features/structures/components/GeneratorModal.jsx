@@ -1,3 +1,4 @@
+import { listChipValues } from '@feltnight/domain/chips';
 import { createRange, formatDuration, formatNumber } from '@feltnight/domain/common';
 import {
   describeStructureLength,
@@ -9,6 +10,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Checkbox, Modal, NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { DialogActions, FormField, NumberField } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
 import { BlindsChart } from './BlindsChart.jsx';
 import { LevelTable } from './LevelTable.jsx';
 
@@ -26,13 +28,12 @@ function createOptions(values, formatValue) {
   return values.map((value) => ({ value: String(value), label: formatValue(value) }));
 }
 
-const CHIP_OPTIONS = createOptions(SMALLEST_CHIP_VALUES, formatNumber);
 const DURATION_OPTIONS = createOptions(
   createRange(23, 2).map((halfHourCount) => halfHourCount * 30),
   formatDuration,
 );
 
-function Proposal({ control }) {
+function Proposal({ control, chipSet }) {
   const settings = useWatch({ control });
   if (!structureGeneratorSchema.isValidSync(settings)) {
     return (
@@ -41,7 +42,7 @@ function Proposal({ control }) {
       </Text>
     );
   }
-  const levels = generateLevels(structureGeneratorSchema.cast(settings));
+  const levels = generateLevels(structureGeneratorSchema.cast(settings), chipSet);
   return (
     <>
       <Text role="status" mt="md" mb="xs">
@@ -60,12 +61,20 @@ function Proposal({ control }) {
 
 /** Proposes levels as the settings change. Calls `onAccept(levels, settings)`. */
 export function GeneratorModal({ isOpen, onClose, onAccept }) {
+  const { chipSet = [] } = useClub();
+  const clubChipValues = listChipValues(chipSet);
+  const chipValues = chipSet.length > 0 ? clubChipValues : SMALLEST_CHIP_VALUES;
   const { control, register, handleSubmit, trigger } = useForm({
-    defaultValues: DEFAULT_SETTINGS,
+    defaultValues: {
+      ...DEFAULT_SETTINGS,
+      smallestChip: clubChipValues[0] ?? DEFAULT_SETTINGS.smallestChip,
+    },
     resolver: yupResolver(structureGeneratorSchema),
     mode: 'onChange',
   });
-  const submitForm = handleSubmit((settings) => onAccept(generateLevels(settings), settings));
+  const submitForm = handleSubmit((settings) =>
+    onAccept(generateLevels(settings, chipSet), settings),
+  );
 
   return (
     <Modal opened={isOpen} onClose={onClose} title="Generate levels" size={920}>
@@ -79,7 +88,7 @@ export function GeneratorModal({ isOpen, onClose, onAccept }) {
             name="smallestChip"
             label="Smallest chip"
             component={NativeSelect}
-            data={CHIP_OPTIONS}
+            data={createOptions(chipValues, formatNumber)}
           />
           <FormField
             control={control}
@@ -90,7 +99,7 @@ export function GeneratorModal({ isOpen, onClose, onAccept }) {
           />
         </SimpleGrid>
         <Checkbox {...register('hasAntes')} label="Big blind ante from level 3" mt="sm" />
-        <Proposal control={control} />
+        <Proposal control={control} chipSet={chipSet} />
         <DialogActions onCancel={onClose}>
           <Button type="submit">Use these levels</Button>
         </DialogActions>

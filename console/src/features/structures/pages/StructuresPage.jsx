@@ -16,6 +16,7 @@ import {
   showOutcome,
 } from '../../../components/index.js';
 import { buildClubPath, useClub, useClubOperation } from '../../../navigation/clubContext.js';
+import { ChipSetPanel } from '../components/ChipSetPanel.jsx';
 import { StructureCard } from '../components/StructureCard.jsx';
 import { sortStructures } from '../sortStructures.js';
 
@@ -126,6 +127,7 @@ export function StructuresPage() {
                 <SavedStructureCard key={structure.id} structure={structure} />
               ))}
             </SimpleGrid>
+            <ChipSetPanel />
             <PresetSection structures={structures} />
           </>
         )}
