@@ -11,3 +11,4 @@ export * from './alerts/index.js';
 export * from './accounts/index.js';
 export * from './chat/index.js';
 export * from './clubs/index.js';
+export * from './leagues/useLeagueCalendar.js';

@@ -1,15 +1,9 @@
-import { array, object, string } from 'yup';
-import {
-  createIntegerSchema,
-  createNumberSchema,
-  createTextSchema,
-  CURRENCIES,
-  LIMITS,
-} from '../common/index.js';
+import { object, string } from 'yup';
+import { createNumberSchema, createTextSchema, CURRENCIES, LIMITS } from '../common/index.js';
+import { pointsSystemSchema } from '../points/index.js';
 
 // Accepts a pasted position in full. It is rounded before it is stored.
 export const MAX_COORDINATE_DECIMAL_COUNT = 20;
-const MAX_POINTS = 10_000;
 
 function createCoordinateSchema(label, maxDegrees) {
   const requiredMessage = `Choose a town from the list, or enter the ${label.toLowerCase()}.`;
@@ -35,27 +29,6 @@ function isTimeZone(timeZone) {
   }
 }
 
-const positionPointsSchema = createNumberSchema('Points', {
-  min: 0,
-  max: MAX_POINTS,
-  maxDecimalCount: 2,
-})
-  .typeError('Enter the points.')
-  .required('Enter the points.');
-
-export const clubPointsSystemSchema = object({
-  type: createChoiceSchema(['table', 'formula'], 'Choose a points table or the formula.'),
-  table: array(positionPointsSchema)
-    .default([])
-    .max(LIMITS.maxPlayerCount, `A points table has at most ${LIMITS.maxPlayerCount} positions.`)
-    .when('type', {
-      is: 'table',
-      then: (schema) => schema.min(1, 'Give points to at least one position.'),
-      otherwise: (schema) => schema.transform(() => []),
-    }),
-  participationPoints: createIntegerSchema('Points for playing', { min: 0, max: MAX_POINTS }),
-});
-
 export const clubSchema = object({
   name: createTextSchema('Club name', { minLength: 2, maxLength: LIMITS.maxTitleLength }),
   town: createTextSchema('Town', { maxLength: LIMITS.maxTitleLength }),
@@ -69,5 +42,5 @@ export const clubSchema = object({
   timeZone: string()
     .required('Choose a time zone.')
     .test('time-zone', 'Choose a time zone.', isTimeZone),
-  pointsSystem: clubPointsSystemSchema,
+  pointsSystem: pointsSystemSchema,
 });

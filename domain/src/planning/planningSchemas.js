@@ -21,7 +21,7 @@ export function isValidCalendarDate(text) {
   return /^(19|20)\d\d-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 }
 
-function createDateSchema(label) {
+export function createDateSchema(label) {
   return string()
     .required(`${label} is required.`)
     .test('calendar-date', `${label} is not a valid date.`, (text) =>
@@ -41,23 +41,6 @@ function validateBuyIn(text, { parent: { currency }, createError }) {
     return createError({ message: BUY_IN_LIMIT_MESSAGE });
   return true;
 }
-
-export const leagueSchema = object({
-  name: createTextSchema('Name', { maxLength: LIMITS.maxTitleLength }),
-  startDate: createDateSchema('Start date'),
-  endDate: createDateSchema('End date').test(
-    'not-before-start',
-    "The end date can't be before the start date.",
-    (endDate, { parent }) => !endDate || !(endDate < parent.startDate),
-  ),
-  countedResultCount: createIntegerSchema('Results counted', {
-    min: 1,
-    max: LIMITS.maxCountedResultCount,
-  })
-    .nullable()
-    .default(null)
-    .transform(convertBlankToNull),
-});
 
 /** `date` and `time` are in the club's time zone, and `buyIn` is the amount as typed. */
 export const tournamentSchema = object({

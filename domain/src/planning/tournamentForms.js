@@ -1,16 +1,11 @@
 import { formatAmountInput, parseAmount } from '../common/index.js';
+import { getLeaguePhase } from '../leagues/index.js';
 import { DEFAULT_SEATS_PER_TABLE } from '../seating/index.js';
 import { addCalendarDays, convertMillisToZonedTime, convertZonedTimeToMillis } from './clubTime.js';
 
 export const DEFAULT_START_TIME = '19:30';
 
 const DAYS_PER_WEEK = 7;
-
-/** Returns `upcoming`, `current` or `ended` for the YYYY-MM-DD `date`. */
-export function getLeaguePhase({ startDate, endDate }, date) {
-  if (date < startDate) return 'upcoming';
-  return date > endDate ? 'ended' : 'current';
-}
 
 export function isTournamentEditable({ state }) {
   return state === 'draft' || state === 'scheduled';

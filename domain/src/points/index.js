@@ -4,3 +4,4 @@ export { FORMULA_FUNCTIONS, FORMULA_VARIABLES } from './formula/language.js';
 export * from './points.js';
 export * from './presets.js';
 export * from './rounding.js';
+export * from './pointsSystemSchema.js';

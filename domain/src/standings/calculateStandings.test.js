@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { buildScoredTournament } from '../../testing/buildResults.js';
 import { calculatePoints } from '../points/index.js';
-import { buildStandingsTable, calculateStandings, listPlayerResults } from './index.js';
+import {
+  buildStandingsTable,
+  calculateStandings,
+  listPlayerResults,
+  listPlayerRounds,
+} from './index.js';
 
 const TABLE = { type: 'table', table: [10, 7, 5], participationPoints: 1 };
 const FORMULA = { type: 'formula', participationPoints: 0 };
@@ -106,6 +111,22 @@ describe('buildStandingsTable', () => {
     expect(buildStandingsTable([simultaneous, first])).toEqual(
       buildStandingsTable([first, simultaneous]),
     );
+  });
+
+  it("lists a player's finish and rank for each round of a league", () => {
+    const table = buildStandingsTable([second, first], {});
+    expect(listPlayerRounds(table, 3)).toMatchObject([
+      { tournamentId: first.id, roundNumber: 1, rank: null, finishPosition: null, points: null },
+      { tournamentId: second.id, roundNumber: 2, rank: 4, finishPosition: 2, points: 8 },
+    ]);
+  });
+
+  it('keeps the latest 52 rounds of a longer league', () => {
+    const tournaments = Array.from({ length: 60 }, (_, weekIndex) =>
+      buildScoredTournament([1, 2], { weekIndex }),
+    );
+    const rounds = listPlayerRounds(buildStandingsTable(tournaments, {}), 0);
+    expect([rounds[0].roundNumber, rounds.length]).toEqual([9, 52]);
   });
 
   it('returns an empty table without tournaments', () => {

@@ -1,5 +1,6 @@
 import { formatCount, formatNumber, formatOrdinal, formatPoints } from '../common/index.js';
 import { convertToHundredths } from '../points/index.js';
+import { describeCountedResults } from './leagueSeasons.js';
 
 /** Returns the number of ranks gained in the last tournament: negative when lost, 0 when new. */
 export function calculateRankChange({ rank, previousRank }) {
@@ -16,9 +17,18 @@ export function describeBestResult({ winCount, bestFinish }) {
   return winCount > 0 ? formatCount(winCount, 'win') : `best ${formatOrdinal(bestFinish)}`;
 }
 
-/** Returns "6 played · 1 win · 2 dropped". */
+/** Returns "needs 2 more nights" for a player below the league's minimum, otherwise null. */
+export function describeMissingTournaments({ missingTournamentCount }) {
+  if (!missingTournamentCount) return null;
+  return `needs ${formatCount(missingTournamentCount, 'more night')}`;
+}
+
+/** Returns "6 played · 1 win · 2 dropped", or "3 played · needs 1 more night". */
 export function describePlayerRecord(row) {
-  const parts = [`${formatNumber(row.tournamentCount)} played`, describeBestResult(row)];
+  const parts = [
+    `${formatNumber(row.tournamentCount)} played`,
+    describeMissingTournaments(row) ?? describeBestResult(row),
+  ];
   if (row.droppedCount > 0) parts.push(`${formatNumber(row.droppedCount)} dropped`);
   return parts.join(' · ');
 }
@@ -42,6 +52,8 @@ export function describeGapToLead(row, rows) {
   if (!bestOtherRow) return 'top of the table';
   if (bestOtherRow.rank === row.rank) return 'sharing the lead';
   const gap = (convertToHundredths(row.points) - convertToHundredths(bestOtherRow.points)) / 100;
+  if (row.rank > 1 && gap > 0) return describeMissingTournaments(row);
+  if (row.rank === 1 && gap < 0) return 'top of the table';
   if (gap === 0) return row.rank === 1 ? 'ahead on the tie-break' : 'behind on the tie-break';
   return gap > 0 ? `${formatPoints(gap)} ahead` : `${formatPoints(-gap)} behind the lead`;
 }
@@ -49,9 +61,6 @@ export function describeGapToLead(row, rows) {
 /** Returns "6 tournaments · best 4 count". `league` is null for the all-time table. */
 export function describeStandingsBasis({ tournamentCount }, league) {
   const tournaments = formatCount(tournamentCount, 'tournament');
-  const countedResultCount = league?.countedResultCount;
-  if (!countedResultCount) return tournaments;
-  const rule =
-    countedResultCount === 1 ? 'best result counts' : `best ${countedResultCount} results count`;
-  return `${tournaments} · ${rule}`;
+  if (!league?.countedResultCount && league?.rankingMethod !== 'average') return tournaments;
+  return `${tournaments} · ${describeCountedResults(league).toLowerCase()}`;
 }

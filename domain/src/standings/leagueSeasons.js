@@ -1,37 +1,41 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { isInProgress } from '../clock/index.js';
-import { formatDate } from '../common/index.js';
+import { formatCount, formatDate } from '../common/index.js';
+import { selectBestEligibleRows } from './standingRows.js';
 
-const FEATURED_DAYS_AFTER_END = 30;
-
-function countDaysSince(isoDate, nowMs) {
-  return differenceInCalendarDays(nowMs, parseISO(isoDate));
+/** Returns the players who hold the title when the league ends with the ranked `rows`. */
+export function listChampions(rows) {
+  return selectBestEligibleRows(rows, 1);
 }
 
-/**
- * Returns the league whose table opens first: one in season, or else one that ended within
- * FEATURED_DAYS_AFTER_END days, or else null. `leagues` are sorted by `startDate`, newest first.
- */
-export function findFeaturedLeague(leagues, nowMs) {
-  const findLeague = (maxDaysAfterEnd) =>
-    leagues.find(
-      ({ startDate, endDate }) =>
-        countDaysSince(startDate, nowMs) >= 0 && countDaysSince(endDate, nowMs) <= maxDaysAfterEnd,
-    );
-  return findLeague(0) ?? findLeague(FEATURED_DAYS_AFTER_END) ?? null;
+/** Returns the index of the row under which the line for the final is drawn, or -1. */
+export function findLastQualifiedIndex(rows) {
+  return rows.map(({ isQualified }) => isQualified).lastIndexOf(true);
 }
 
-/**
- * Returns the rows ranked 1st once `league` has ended, otherwise none. A league has not ended
- * while one of its `openTournaments` is in progress, since a final can run past midnight.
- */
-export function listLeagueChampions(league, rows, { openTournaments = [], nowMs }) {
-  if (!league || countDaysSince(league.endDate, nowMs) <= 0) return [];
-  const hasTournamentInProgress = openTournaments.some(
-    (tournament) => tournament.leagueId === league.id && isInProgress(tournament),
-  );
-  return hasTournamentInProgress ? [] : rows.filter(({ rank }) => rank === 1);
+/** Returns "Top 6 reach the final". */
+export function describeQualifiers({ qualifierCount }) {
+  return qualifierCount === 1
+    ? 'The leader reaches the final'
+    : `Top ${qualifierCount} reach the final`;
+}
+
+/** Returns "Best 8 results count" or "Average of every result". */
+export function describeCountedResults({ rankingMethod, countedResultCount }) {
+  if (countedResultCount === 1) return 'Best result counts';
+  if (rankingMethod === 'average') {
+    return `Average of ${countedResultCount ? `the best ${countedResultCount} results` : 'every result'}`;
+  }
+  return countedResultCount ? `Best ${countedResultCount} results count` : 'Every result counts';
+}
+
+/** Returns one short phrase for each season rule of `league`. */
+export function describeSeasonRules(league) {
+  const { minTournamentCount, qualifierCount } = league;
+  return [
+    describeCountedResults(league),
+    minTournamentCount && `At least ${formatCount(minTournamentCount, 'night')} to play`,
+    qualifierCount && describeQualifiers(league),
+  ].filter(Boolean);
 }
 
 /** Returns "Priya is the Winter League champion" for one or more `champions`. */

@@ -1,55 +1,92 @@
 import { describe, expect, it } from 'vitest';
-import { buildOpenLeague } from '../../testing/buildResults.js';
-import { describeChampions, findFeaturedLeague, listLeagueChampions } from './index.js';
+import { buildOpenLeague, buildScoredTournament } from '../../testing/buildResults.js';
+import {
+  calculateStandings,
+  describeChampions,
+  describeSeasonRules,
+  listChampions,
+} from './index.js';
 
-const WINTER = buildOpenLeague({ startDate: '2026-11-01', endDate: '2027-02-28' });
-const SPRING = buildOpenLeague({ id: 'spring', startDate: '2027-03-10', endDate: '2027-05-31' });
-const ROWS = [
-  { displayName: 'Maya', rank: 1 },
-  { displayName: 'Priya', rank: 1 },
-  { displayName: 'Tom', rank: 3 },
-];
+// Maya 11; Priya 8 + 8 + 6; Tom 6 + 11 + 11; Ines 1 + 6 + 8.
+const TOURNAMENTS = [
+  [1, 2, 3, 4],
+  [3, 2, 4],
+  [3, 4, 2],
+].map((order, weekIndex) => buildScoredTournament(order, { weekIndex }));
 
-const parseLocalTime = (text) => new Date(text).getTime();
+const listScores = (rules) =>
+  calculateStandings(TOURNAMENTS, rules).map((row) => `${row.displayName} ${row.points}`);
+const listNames = (rows) => rows.map(({ displayName }) => displayName);
 
-describe('findFeaturedLeague', () => {
-  it.each([
-    ['the league in season', '2027-03-10T00:00', SPRING],
-    ['a league that has just ended', '2027-03-05T12:00', WINTER],
-    ['null before any league starts', '2026-10-31T23:59', null],
-    ['null long after the last league', '2027-07-15T12:00', null],
-  ])('returns %s', (_, time, expected) => {
-    expect(findFeaturedLeague([SPRING, WINTER], parseLocalTime(time))).toBe(expected);
+describe('season rules', () => {
+  it('ranks by the average', () => {
+    expect(listScores({ rankingMethod: 'average' })).toEqual([
+      'Maya 11',
+      'Tom 9.33',
+      'Priya 7.33',
+      'Ines 5',
+    ]);
+  });
+
+  it('averages only the best results', () => {
+    expect(listScores({ rankingMethod: 'average', countedResultCount: 2 })).toEqual([
+      'Tom 11',
+      'Maya 11',
+      'Priya 8',
+      'Ines 7',
+    ]);
+  });
+
+  it('ranks a player below the minimum last under the average', () => {
+    expect(listScores({ rankingMethod: 'average', minTournamentCount: 2 }).at(-1)).toBe('Maya 11');
+  });
+
+  it('keeps the rank of a player below the minimum under the sum', () => {
+    const rows = calculateStandings(TOURNAMENTS, { countedResultCount: 1, minTournamentCount: 3 });
+    expect(rows[1]).toMatchObject({ displayName: 'Maya', rank: 2, missingTournamentCount: 2 });
+  });
+
+  it('passes the qualification of a player below the minimum to the next', () => {
+    const rules = { countedResultCount: 1, minTournamentCount: 2, qualifierCount: 3 };
+    const rows = calculateStandings(TOURNAMENTS, rules).filter(({ isQualified }) => isQualified);
+    expect(listNames(rows)).toEqual(['Tom', 'Ines', 'Priya']);
+  });
+
+  it('qualifies everyone who shares the last qualifying rank', () => {
+    const rules = { countedResultCount: 1, qualifierCount: 3 };
+    const rows = calculateStandings(TOURNAMENTS, rules).filter(({ isQualified }) => isQualified);
+    expect(rows).toHaveLength(4);
   });
 });
 
-describe('listLeagueChampions', () => {
-  const nowMs = parseLocalTime('2027-03-01T00:30');
+describe('champions', () => {
+  const ROWS = [
+    { displayName: 'Maya', rank: 1, missingTournamentCount: 1 },
+    { displayName: 'Priya', rank: 2 },
+    { displayName: 'Tom', rank: 2 },
+    { displayName: 'Ines', rank: 4 },
+  ];
 
-  it('returns every player ranked 1st after the end date', () => {
-    expect(listLeagueChampions(WINTER, ROWS, { nowMs })).toEqual(ROWS.slice(0, 2));
+  it('are the best players who played the minimum', () => {
+    expect(listNames(listChampions(ROWS))).toEqual(['Priya', 'Tom']);
   });
 
-  it('returns none on the end date', () => {
-    const endDateMs = parseLocalTime('2027-02-28T23:59');
-    expect(listLeagueChampions(WINTER, ROWS, { nowMs: endDateMs })).toEqual([]);
-  });
-
-  it('returns none while a tournament of the league is in progress', () => {
-    const openTournaments = [{ leagueId: WINTER.id, state: 'running' }];
-    expect(listLeagueChampions(WINTER, ROWS, { nowMs, openTournaments })).toEqual([]);
-  });
-
-  it('returns none for the all-time table', () => {
-    expect(listLeagueChampions(null, ROWS, { nowMs })).toEqual([]);
-  });
-});
-
-describe('describeChampions', () => {
   it.each([
     [1, 'Maya is the Winter League champion'],
     [3, 'Maya, Priya and Tom share the Winter League title'],
-  ])('names %i', (championCount, expected) => {
-    expect(describeChampions(ROWS.slice(0, championCount), WINTER)).toBe(expected);
+  ])('are named when there are %i', (championCount, expected) => {
+    expect(describeChampions(ROWS.slice(0, championCount), buildOpenLeague())).toBe(expected);
   });
+});
+
+it.each([
+  [{}, ['Every result counts']],
+  [{ countedResultCount: 1 }, ['Best result counts']],
+  [{ rankingMethod: 'average' }, ['Average of every result']],
+  [
+    { rankingMethod: 'average', countedResultCount: 8, minTournamentCount: 5, qualifierCount: 6 },
+    ['Average of the best 8 results', 'At least 5 nights to play', 'Top 6 reach the final'],
+  ],
+])('describes the season rules %o', (league, expected) => {
+  expect(describeSeasonRules(league)).toEqual(expected);
 });

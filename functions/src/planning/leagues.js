@@ -1,4 +1,10 @@
-import { buildStandingsId, formatCount, RefusalError } from '@feltnight/domain/common';
+import {
+  buildStandingsId,
+  formatCount,
+  mergeFormValues,
+  RefusalError,
+} from '@feltnight/domain/common';
+import { leagueSchema } from '@feltnight/domain/planning';
 import {
   findClubDocument,
   incrementResultsRevision,
@@ -6,12 +12,13 @@ import {
   queryClub,
 } from '../common/index.js';
 
-export async function saveLeague({ database }, { leagueId, ...league }) {
+export async function saveLeague({ database }, { leagueId, clubId, ...input }) {
   const reference = database.doc(`leagues/${leagueId}`);
   await database.runTransaction(async (transaction) => {
-    await findClubDocument(reference, league.clubId, transaction);
-    transaction.set(reference, league);
-    incrementResultsRevision(database, league.clubId, transaction);
+    const storedValues = await findClubDocument(reference, clubId, transaction);
+    const values = mergeFormValues(leagueSchema, { input, storedValues, subject: 'league' });
+    transaction.set(reference, { clubId, ...values });
+    incrementResultsRevision(database, clubId, transaction);
   });
 }
 

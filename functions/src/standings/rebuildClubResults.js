@@ -18,10 +18,10 @@ function buildTables(clubId, tournaments, leagues) {
   const tournamentsByLeagueId = groupBy(tournaments, ({ leagueId }) => leagueId);
   const tables = [
     { clubId, leagueId: null, ...buildStandingsTable(tournaments) },
-    ...leagues.map(({ id, countedResultCount }) => ({
+    ...leagues.map((league) => ({
       clubId,
-      leagueId: id,
-      ...buildStandingsTable(tournamentsByLeagueId.get(id) ?? [], { countedResultCount }),
+      leagueId: league.id,
+      ...buildStandingsTable(tournamentsByLeagueId.get(league.id) ?? [], league),
     })),
   ];
   return new Map(tables.map((table) => [buildStandingsId(clubId, table.leagueId), table]));
@@ -43,7 +43,7 @@ export async function rebuildClubResults({ database }, clubId) {
         .where('state', '==', 'finished')
         .select(...TOURNAMENT_FIELDS),
     ),
-    listDocuments(queryClub(database, 'leagues', clubId).select('countedResultCount')),
+    listDocuments(queryClub(database, 'leagues', clubId)),
   ]);
   const tablesById = buildTables(clubId, tournaments, leagues);
 

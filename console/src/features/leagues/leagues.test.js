@@ -53,11 +53,14 @@ test('saves how many results count', async () => {
   await selectAction('Edit');
   await userEvent.type(screen.getByLabelText('Results counted'), '8{Enter}');
   const { id: leagueId, ...fields } = LEAGUE;
-  expect(executeOperation).toHaveBeenCalledWith(SAVE_LEAGUE, {
-    ...fields,
-    leagueId,
-    countedResultCount: 8,
-  });
+  expect(executeOperation).toHaveBeenCalledWith(
+    SAVE_LEAGUE,
+    expect.objectContaining({
+      ...fields,
+      leagueId,
+      countedResultCount: 8,
+    }),
+  );
 });
 
 test('keeps a changed form open on Escape', async () => {

@@ -1,6 +1,5 @@
-import { clubPointsSystemSchema } from '@feltnight/domain/clubs';
 import { createRange, formatOrdinal, formatPoints } from '@feltnight/domain/common';
-import { calculatePoints } from '@feltnight/domain/points';
+import { calculatePoints, pointsSystemSchema } from '@feltnight/domain/points';
 import { Box, Group, NativeSelect, Table, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { getColor } from '../../../theme/theme.js';
@@ -63,10 +62,8 @@ export function PointsPreview({ pointsSystem }) {
           onChange={(event) => setEntrantCount(Number(event.currentTarget.value))}
         />
       </Group>
-      {clubPointsSystemSchema.isValidSync(pointsSystem) ? (
-        <PointsChart
-          rows={listPreviewRows(clubPointsSystemSchema.cast(pointsSystem), entrantCount)}
-        />
+      {pointsSystemSchema.isValidSync(pointsSystem) ? (
+        <PointsChart rows={listPreviewRows(pointsSystemSchema.cast(pointsSystem), entrantCount)} />
       ) : (
         <Text size="sm" c="dimmed" py="xl" ta="center">
           Complete the points above to see what each position earns.

@@ -1,13 +1,13 @@
 import { DELETE_LEAGUE } from '@feltnight/api/operations';
-import { OPEN_TOURNAMENTS_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { STANDINGS_QUERY } from '@feltnight/api/queries';
 import { formatCount } from '@feltnight/domain/common';
-import { getLeaguePhase } from '@feltnight/domain/planning';
 import {
   describeChampions,
   describeLeagueSeason,
-  listLeagueChampions,
+  describeSeasonRules,
+  listChampions,
 } from '@feltnight/domain/standings';
-import { useQuery, useServerTime } from '@feltnight/state';
+import { useLeaguePhase, useQuery } from '@feltnight/state';
 import { Box, Button, Center, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
 import { mdiDelete, mdiPencil, mdiPodiumGold } from '@mdi/js';
 import { Link } from 'react-router';
@@ -34,16 +34,7 @@ const PHASE_BADGES = {
   ended: { tone: 'neutral', children: 'Ended' },
 };
 
-function describeCountedResults({ countedResultCount }) {
-  if (!countedResultCount) return 'Every result counts';
-  return countedResultCount === 1
-    ? 'Best result counts'
-    : `Best ${countedResultCount} results count`;
-}
-
-function LeagueLeaders({ league }) {
-  const nowMs = useServerTime();
-  const openTournaments = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId: league.clubId }).data;
+function LeagueLeaders({ league, phase }) {
   const query = useQuery(STANDINGS_QUERY, { clubId: league.clubId, leagueId: league.id });
   if (query.isLoading) return <Skeleton h={LEADERS_MIN_HEIGHT} flex="1 0 auto" radius="md" />;
 
@@ -59,7 +50,7 @@ function LeagueLeaders({ league }) {
       </Center>
     );
   }
-  const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
+  const champions = phase === 'ended' ? listChampions(rows) : [];
   return (
     <Box flex={1} p="sm" bdrs="md" bg={getColor('raised')}>
       <Text
@@ -77,9 +68,9 @@ function LeagueLeaders({ league }) {
   );
 }
 
-export function LeagueCard({ league, today, onEdit }) {
+export function LeagueCard({ league, onEdit }) {
   const deleteRequest = useClubOperation(DELETE_LEAGUE);
-  const phase = getLeaguePhase(league, today);
+  const phase = useLeaguePhase(league);
 
   async function deleteLeague() {
     const isConfirmed = await requestConfirmation({
@@ -107,10 +98,10 @@ export function LeagueCard({ league, today, onEdit }) {
             {describeLeagueSeason(league)}
           </Text>
           <Text size="sm" c="dimmed">
-            {describeCountedResults(league)}
+            {describeSeasonRules(league).join(' · ')}
           </Text>
         </div>
-        <LeagueLeaders league={league} />
+        <LeagueLeaders league={league} phase={phase} />
         <Group gap="xs">
           <Button
             component={Link}

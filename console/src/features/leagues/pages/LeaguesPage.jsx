@@ -33,12 +33,7 @@ export function LeaguesPage() {
     return (
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
         {leagues.map((league) => (
-          <LeagueCard
-            key={league.id}
-            league={league}
-            today={today}
-            onEdit={() => setOpenForm({ league })}
-          />
+          <LeagueCard key={league.id} league={league} onEdit={() => setOpenForm({ league })} />
         ))}
       </SimpleGrid>
     );

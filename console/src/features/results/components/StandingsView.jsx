@@ -1,11 +1,10 @@
-import { OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import { formatNumber } from '@feltnight/domain/common';
 import {
   describeChampions,
   describeStandingsBasis,
-  listLeagueChampions,
+  listChampions,
 } from '@feltnight/domain/standings';
-import { useQuery, useServerTime } from '@feltnight/state';
+import { useLeaguePhase } from '@feltnight/state';
 import { Button, Grid, Modal, SimpleGrid, Stack } from '@mantine/core';
 import { mdiTrophy } from '@mdi/js';
 import { useState } from 'react';
@@ -17,9 +16,7 @@ import { PodiumPanel } from './PodiumPanel.jsx';
 import { StandingsTable } from './StandingsTable.jsx';
 
 function ChampionBanner({ league, rows }) {
-  const nowMs = useServerTime();
-  const openTournaments = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId: league.clubId }).data;
-  const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
+  const champions = useLeaguePhase(league) === 'ended' ? listChampions(rows) : [];
   if (champions.length === 0) return null;
   return (
     <Banner icon={mdiTrophy} mb="md">

@@ -1,16 +1,15 @@
 import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
 import { formatOrdinal } from '@feltnight/domain/common';
-import { describeTableScope, findFeaturedLeague } from '@feltnight/domain/standings';
-import { useQuery, useServerTime, useUser } from '@feltnight/state';
+import { describeTableScope } from '@feltnight/domain/standings';
+import { useFeaturedLeague, useQuery, useUser } from '@feltnight/state';
 import { View } from 'react-native';
 import { Badge } from '../../../components/index.js';
 
 /** The user's rank in the table that Standings opens on. Renders nothing without one. */
 export function ClubRankBadge({ clubId }) {
   const userId = useUser()?.id;
-  const nowMs = useServerTime();
   const leagues = useQuery(LEAGUES_QUERY, { clubId }).data;
-  const league = leagues && findFeaturedLeague(leagues, nowMs);
+  const league = useFeaturedLeague(clubId, leagues);
   const standings = useQuery(
     STANDINGS_QUERY,
     leagues && { clubId, leagueId: league?.id ?? null },

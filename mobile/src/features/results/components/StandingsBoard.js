@@ -1,4 +1,3 @@
-import { OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import {
   calculateRankChange,
   describeBestResult,
@@ -6,9 +5,9 @@ import {
   describeGapToLead,
   describePlayerRecord,
   describeStandingsBasis,
-  listLeagueChampions,
+  listChampions,
 } from '@feltnight/domain/standings';
-import { useQuery, useServerTime, useUser } from '@feltnight/state';
+import { useLeaguePhase, useUser } from '@feltnight/state';
 import { useMemo, useState } from 'react';
 import { Banner, Text } from '../../../components/index.js';
 import { Leaderboard } from './Leaderboard.js';
@@ -24,9 +23,7 @@ function buildEntry(row) {
 }
 
 function ChampionBanner({ league, rows }) {
-  const nowMs = useServerTime();
-  const openTournaments = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId: league.clubId }).data;
-  const champions = listLeagueChampions(league, rows, { openTournaments, nowMs });
+  const champions = useLeaguePhase(league) === 'ended' ? listChampions(rows) : [];
   if (champions.length === 0) return null;
   return <Banner tone="accent" icon="trophy" message={describeChampions(champions, league)} />;
 }

@@ -1,6 +1,6 @@
 import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
-import { describeLeagueSeason, findFeaturedLeague } from '@feltnight/domain/standings';
-import { useQuery, useServerTime } from '@feltnight/state';
+import { describeLeagueSeason } from '@feltnight/domain/standings';
+import { useFeaturedLeague, useQuery } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
@@ -35,7 +35,7 @@ function EmptyStandings({ league }) {
 }
 
 function LeagueStandings({ clubId, leagues }) {
-  const featuredLeague = findFeaturedLeague(leagues, useServerTime());
+  const featuredLeague = useFeaturedLeague(clubId, leagues);
   // Undefined until the user chooses; null is the all-time table.
   const [selectedLeagueId, setSelectedLeagueId] = useState(undefined);
   const league =

@@ -1,0 +1,40 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+
+const FEATURED_DAYS_AFTER_END = 30;
+
+/** Returns the YYYY-MM-DD date in the club's time zone, in which a league's dates are meant. */
+export function getClubDate({ timeZone }, epochMs) {
+  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(epochMs).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function countDaysBetween(firstDate, secondDate) {
+  return differenceInCalendarDays(parseISO(secondDate), parseISO(firstDate));
+}
+
+/**
+ * Returns `upcoming`, `current` or `ended` on the club's `date`. A league ends when it is closed,
+ * or after its end date once none of `openTournaments` (scheduled or in progress) belongs to it.
+ */
+export function getLeaguePhase({ id, startDate, endDate, closedAt }, date, openTournaments = []) {
+  if (closedAt) return 'ended';
+  if (date < startDate) return 'upcoming';
+  const hasOpenTournament = openTournaments.some(({ leagueId }) => leagueId === id);
+  return date <= endDate || hasOpenTournament ? 'current' : 'ended';
+}
+
+/**
+ * Returns the league whose table opens first: one in season, or else one that ended within
+ * FEATURED_DAYS_AFTER_END days, or else null. `leagues` are sorted by `startDate`, newest first.
+ */
+export function findFeaturedLeague(leagues, date) {
+  const isInPhase = (league, phase) => getLeaguePhase(league, date) === phase;
+  const isRecent = ({ endDate }) => countDaysBetween(endDate, date) <= FEATURED_DAYS_AFTER_END;
+  return (
+    leagues.find((league) => isInPhase(league, 'current')) ??
+    leagues.find((league) => isInPhase(league, 'ended') && isRecent(league)) ??
+    null
+  );
+}
