@@ -8,6 +8,7 @@ import {
   ProfileLoadingScreen,
 } from '../features/auth/screens/ProfileSetupScreens.js';
 import { useDeferredLink } from '../features/auth/useDeferredLink.js';
+import { SeatMoveListener } from '../features/clock/SeatMoveListener.js';
 import { PushListener } from '../features/notifications/PushListener.js';
 import { useTheme } from '../theme/index.js';
 import { navigationRef } from './navigationRef.js';
@@ -53,6 +54,7 @@ function SignedInNavigator({ initialLink }) {
   return (
     <StackContainer ref={navigationRef} routes={signedInRoutes} linking={linking}>
       <PushListener />
+      <SeatMoveListener />
     </StackContainer>
   );
 }

@@ -6,7 +6,6 @@ import { useClockLayout } from '../useClockLayout.js';
 import { useKeepAwake } from '../useKeepAwake.js';
 import { useLevelAlerts } from '../useLevelAlerts.js';
 import { useOwnRegistration } from '../useOwnRegistration.js';
-import { useSeatMove } from '../useSeatMove.js';
 import { BlindsCard } from './BlindsCard.js';
 import { ChimeToggle } from './ChimeToggle.js';
 import { CountdownRing } from './CountdownRing.js';
@@ -14,13 +13,11 @@ import { DetailTabs } from './DetailTabs.js';
 import { EntrantTiles } from './EntrantTiles.js';
 import { listClockNotices } from './listClockNotices.js';
 import { SeatingChart } from './SeatingChart.js';
-import { SeatMoveDialog } from './SeatMoveDialog.js';
 
 /** The body of the live clock, for a scheduled, running or paused `tournament`. */
 export function ClockContent({ tournament, registrations, isConnected }) {
   const clockLevel = useClockLevel(tournament);
   const ownRegistration = useOwnRegistration(registrations);
-  const seatMove = useSeatMove(ownRegistration);
   const notices = listClockNotices({ tournament, clockLevel, ownRegistration, isConnected });
   const { isLandscape, columnWidth, ringDiameter, blindsWidth } = useClockLayout(notices.length);
   useKeepAwake();
@@ -74,7 +71,6 @@ export function ClockContent({ tournament, registrations, isConnected }) {
           levelIndex={clockLevel.levelIndex}
         />
       </Stack>
-      {seatMove && <SeatMoveDialog registration={ownRegistration} {...seatMove} />}
     </ScreenContent>
   );
 }

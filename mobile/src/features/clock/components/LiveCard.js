@@ -1,6 +1,6 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { formatBlinds, formatCountdown, formatOrdinal } from '@feltnight/domain/common';
-import { formatSeat, isSeated } from '@feltnight/domain/seating';
+import { isSeated } from '@feltnight/domain/seating';
 import { summarizeEntrants } from '@feltnight/domain/tournament';
 import {
   formatAnte,
@@ -12,20 +12,10 @@ import {
 } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import {
-  Banner,
-  Card,
-  Divider,
-  Fill,
-  Icon,
-  LiveBadge,
-  Row,
-  Text,
-} from '../../../components/index.js';
+import { Card, Divider, Fill, Icon, LiveBadge, Row, Text } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { useOwnRegistration } from '../useOwnRegistration.js';
-import { useSeatMove } from '../useSeatMove.js';
 
 function CardCountdown({ tournament }) {
   const styles = useStyles();
@@ -65,7 +55,6 @@ export function LiveCard({ tournament }) {
   const params = { clubId: tournament.clubId, tournamentId: tournament.id };
   const { data: registrations, isStale } = useQuery(REGISTRATIONS_QUERY, params);
   const ownRegistration = useOwnRegistration(registrations);
-  const seatMove = useSeatMove(ownRegistration);
   const clockLevel = useClockLevel(tournament);
   const { blindLevel } = clockLevel;
   const isNarrow = useIsNarrow();
@@ -94,14 +83,6 @@ export function LiveCard({ tournament }) {
           )}
         </View>
       </View>
-      {seatMove && (
-        <Banner
-          tone="warning"
-          icon="swap-horizontal-bold"
-          message={`You've been moved to ${formatSeat(ownRegistration)}`}
-          style={styles.notice}
-        />
-      )}
       <Divider />
       <Row gap="sm" style={styles.footer}>
         <Fill>
@@ -148,7 +129,6 @@ const useStyles = createStyles((colors) => ({
   digits: { letterSpacing: 1 },
   level: { flexShrink: 1, alignItems: 'flex-end' },
   narrowLevel: { alignItems: 'flex-start' },
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   action: {
     paddingHorizontal: 10,

@@ -4,11 +4,10 @@ import { useEffect } from 'react';
 import { AlertText, Button, Dialog } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 
-/** Vibrates and covers the clock until the user confirms the new seat of `registration`. */
-export function SeatMoveDialog({ registration, previousSeat, acknowledgeMove }) {
+/** Vibrates and covers the screen until the user confirms the move. */
+export function SeatMoveDialog({ fromSeat, toSeat: { tableNo, seatNo }, onClose }) {
   const styles = useStyles();
   const { alerts } = useServices();
-  const { tableNo, seatNo } = registration;
 
   useEffect(() => {
     alerts.vibrateDevice();
@@ -18,8 +17,8 @@ export function SeatMoveDialog({ registration, previousSeat, acknowledgeMove }) 
     <Dialog
       icon="swap-horizontal-bold"
       title="You've been moved"
-      message={`Take your chips from ${formatSeat(previousSeat)} to`}
-      onClose={acknowledgeMove}
+      message={`Take your chips from ${formatSeat(fromSeat)} to`}
+      onClose={onClose}
     >
       <AlertText
         message={`Table ${tableNo}, seat ${seatNo}`}
@@ -28,7 +27,7 @@ export function SeatMoveDialog({ registration, previousSeat, acknowledgeMove }) 
         align="center"
         style={styles.seat}
       />
-      <Button label="Got it" onPress={acknowledgeMove} />
+      <Button label="Got it" onPress={onClose} />
     </Dialog>
   );
 }

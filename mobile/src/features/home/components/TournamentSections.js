@@ -6,10 +6,11 @@ import { ErrorBanner, ListCard, SectionTitle, Skeleton } from '../../../componen
 import { LiveCard } from '../../clock/components/LiveCard.js';
 import { NothingScheduledCard } from '../../tournaments/components/NothingScheduledCard.js';
 import { TournamentRow } from '../../tournaments/components/TournamentRow.js';
+import { LastResult } from './LastResult.js';
 
 const MAX_UPCOMING_COUNT = 3;
 
-/** The running and the next tournaments of all `memberships`. A failing club hides no other. */
+/** The running, the last and the next tournaments of all `memberships`. A failing club hides no other. */
 export function TournamentSections({ memberships }) {
   const user = useUser();
   const queries = useQueries(
@@ -23,15 +24,17 @@ export function TournamentSections({ memberships }) {
     registeredTournamentIds: ownRegistrations.map(({ tournamentId }) => tournamentId),
     maxCount: MAX_UPCOMING_COUNT,
   });
+  const liveTournaments = tournaments.filter(isInProgress);
   const isEmpty = upcomingTournaments.length === 0;
   const findClubName = ({ clubId }) =>
     memberships.find((membership) => membership.clubId === clubId)?.clubName;
 
   return (
     <>
-      {tournaments.filter(isInProgress).map((tournament) => (
+      {liveTournaments.map((tournament) => (
         <LiveCard key={tournament.id} tournament={tournament} />
       ))}
+      <LastResult memberships={memberships} liveTournaments={liveTournaments} />
       <SectionTitle icon="calendar-check" title="Coming up" />
       {!isEmpty && (
         <ListCard>

@@ -1,0 +1,84 @@
+import { formatCount, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { formatNight } from '@feltnight/domain/recap';
+import { useUser } from '@feltnight/state';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import {
+  Badge,
+  Divider,
+  Fill,
+  HeroCard,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
+import { spacing, useTheme } from '../../../theme/index.js';
+import { formatWinnerNames } from '../../results/formatWinnerNames.js';
+
+function OwnResult({ result: { finishPosition, points, knockoutCount }, entrantCount }) {
+  const knockouts = knockoutCount > 0 ? ` · ${formatCount(knockoutCount, 'knockout')}` : '';
+  return (
+    <Row gap="sm" style={styles.figures}>
+      <Text variant="display" size={40} color="onDark">
+        {formatOrdinal(finishPosition)}
+      </Text>
+      <Fill>
+        <Text color="onDark">{`of ${entrantCount}${knockouts}`}</Text>
+      </Fill>
+      <Text variant="title" color="gold" aria-label={`${formatPoints(points)} points`}>
+        {`${points < 0 ? '' : '+'}${formatPoints(points)}`}
+      </Text>
+    </Row>
+  );
+}
+
+/** The user's finish in a finished `tournament`, or its winners when they did not play. */
+export function LastResultCard({ tournament, nowMs }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const user = useUser();
+  const { id: tournamentId, clubId, title, startsAt, results } = tournament;
+  const ownResult = results.find(({ playerId }) => playerId === user?.id);
+  const winnerNames = formatWinnerNames(results);
+  const headline = winnerNames ? `${winnerNames} won` : 'Results are in';
+  return (
+    <Touchable onPress={() => navigation.navigate('Results', { clubId, tournamentId })}>
+      <HeroCard style={styles.card}>
+        <Row>
+          <Badge
+            tone="overlay"
+            label={`${formatNight(startsAt, nowMs)} · ${title}`}
+            style={styles.badge}
+          />
+        </Row>
+        {ownResult ? (
+          <OwnResult result={ownResult} entrantCount={results.length} />
+        ) : (
+          <Text variant="title" color="onDark" numberOfLines={2}>
+            {headline}
+          </Text>
+        )}
+        <Divider style={[styles.divider, { backgroundColor: colors.onDark }]} />
+        <Row gap="xs">
+          <Fill>
+            <Text variant="small" color="onDark" numberOfLines={2}>
+              {ownResult ? headline : formatCount(results.length, 'player')}
+            </Text>
+          </Fill>
+          <Text variant="small" weight={700} color="onDark">
+            Results
+          </Text>
+          <Icon name="chevron-right" size={18} color="onDark" />
+        </Row>
+      </HeroCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg },
+  badge: { flexShrink: 1 },
+  figures: { alignItems: 'baseline' },
+  divider: { opacity: 0.2 },
+});
