@@ -22,7 +22,7 @@ function playToWinner(scheduled, pointsSystem, context) {
     context,
   );
   const endContext = { ...context, nowMs: context.nowMs + TOURNAMENT_DURATION_MS };
-  while (state.tournament.state !== 'finished') {
+  while (filterByStatus(state.registrations, 'playing').length > 1) {
     const { playerId, buyIns } = pickRandomItem(
       filterByStatus(state.registrations, 'playing'),
       context.generateRandomNumber,
@@ -33,7 +33,10 @@ function playToWinner(scheduled, pointsSystem, context) {
       : { type: 'recordKnockout', playerId };
     state = applyCommand(state, command, endContext);
   }
-  return state;
+  const rankedPlayerIds = filterByStatus(state.registrations, 'playing').map(
+    ({ playerId }) => playerId,
+  );
+  return applyCommand(state, { type: 'finishTournament', rankedPlayerIds }, endContext);
 }
 
 /**

@@ -11,6 +11,15 @@ export function applyCommands(state, commands, nowMs = START_MS) {
   );
 }
 
+/** Returns the knockouts of `playerIds` in order. The last one names `confirmedWinnerId`. */
+export function buildKnockouts(playerIds, confirmedWinnerId = null) {
+  return playerIds.map((playerId, index) => ({
+    type: 'recordKnockout',
+    playerId,
+    confirmedWinnerId: index === playerIds.length - 1 ? confirmedWinnerId : null,
+  }));
+}
+
 export function buildScheduledTournament({ playerCount = 9, ...overrides } = {}) {
   const tournament = buildTournament(overrides);
   return { tournament, registrations: buildRegistrations(playerCount, tournament) };

@@ -1,3 +1,3 @@
-export * from './anchorClock.js';
+export * from './clockPosition.js';
 export * from './levelSchemas.js';
 export * from './resolveClock.js';

@@ -9,16 +9,18 @@ export function getLevelNumber(levels, levelIndex) {
   return levels.slice(0, levelIndex + 1).filter((level) => !level.isBreak).length;
 }
 
-function locateRunningLevel({ levels, currentLevel, levelStartedAt }, nowMs) {
+// `levelExtraMs` is the time by which added minutes exceed the level's duration.
+function locateRunningLevel({ levels, currentLevel, levelStartedAt, levelExtraMs = 0 }, nowMs) {
   let levelIndex = currentLevel;
-  let elapsedMs = Math.max(0, nowMs - levelStartedAt);
+  let elapsedMs = Math.max(-levelExtraMs, nowMs - levelStartedAt);
   while (levelIndex < levels.length - 1 && elapsedMs >= getLevelDurationMs(levels[levelIndex])) {
     elapsedMs -= getLevelDurationMs(levels[levelIndex]);
     levelIndex += 1;
   }
   // The remainder makes the last level repeat.
   const durationMs = getLevelDurationMs(levels[levelIndex]);
-  return { levelIndex, remainingMs: durationMs - (elapsedMs % durationMs) };
+  const repeatElapsedMs = elapsedMs > 0 ? elapsedMs % durationMs : elapsedMs;
+  return { levelIndex, remainingMs: durationMs - repeatElapsedMs };
 }
 
 function locateStoppedLevel({ levels, currentLevel, pausedRemainingSec }) {
@@ -58,7 +60,7 @@ export function resolveClock(tournament, nowMs) {
     isLastLevel: levelIndex === levels.length - 1,
     remainingMs,
     remainingSec,
-    remainingFraction: remainingMs / getLevelDurationMs(level),
+    remainingFraction: Math.min(1, remainingMs / getLevelDurationMs(level)),
     breakInSec: calculateBreakInSec(levels, levelIndex, remainingSec),
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { buildTournament, START_MS } from '../../testing/builders.js';
 import { formatCountdown } from '../common/index.js';
-import { anchorClock, getLevelEndTime } from './anchorClock.js';
+import { getLevelEndTime, storeResolvedClock } from './clockPosition.js';
 import { calculateLevelOffsetsMin, resolveClock } from './resolveClock.js';
 
 const tournament = buildTournament({ state: 'running', levelStartedAt: START_MS });
@@ -58,8 +58,8 @@ describe('resolveClock', () => {
   });
 });
 
-test('anchorClock stores the end of the previous level, not the current time', () => {
-  expect(anchorClock(tournament, START_MS + 2_500_000)).toMatchObject({
+test('storeResolvedClock stores the end of the previous level, not the current time', () => {
+  expect(storeResolvedClock(tournament, START_MS + 2_500_000)).toMatchObject({
     currentLevel: 2,
     levelStartedAt: START_MS + 2_400_000,
   });

@@ -1,9 +1,11 @@
 import { createRange, pickRandomItem, shuffleItems } from '../common/index.js';
-import { buildTable, getSeatsPerTable, listTables } from './tables.js';
+import { buildTable, getFinalTableSeatCount, getSeatsPerTable, listTables } from './tables.js';
 
 /** Returns a random `{ playerId, tableNo, seatNo }` for each player, on the fewest even tables. */
 export function drawRandomSeats(tournament, players, generateRandomNumber) {
-  const seatsPerTable = getSeatsPerTable(tournament);
+  const finalSeatCount = getFinalTableSeatCount(tournament);
+  const seatsPerTable =
+    players.length <= finalSeatCount ? finalSeatCount : getSeatsPerTable(tournament);
   const tableCount = Math.ceil(players.length / seatsPerTable);
   const seatOrders = createRange(tableCount).map(() =>
     shuffleItems(createRange(seatsPerTable, 1), generateRandomNumber),
@@ -25,8 +27,10 @@ export function sortTablesBySize(tables) {
   );
 }
 
+/** Returns a random free `{ tableNo, seatNo }` of the table, or null when it is full. */
 export function pickFreeSeat({ tableNo, seats }, generateRandomNumber) {
   const freeSeats = seats.filter(({ player }) => !player);
+  if (freeSeats.length === 0) return null;
   return { tableNo, seatNo: pickRandomItem(freeSeats, generateRandomNumber).seatNo };
 }
 
@@ -34,9 +38,8 @@ export function pickFreeSeat({ tableNo, seats }, generateRandomNumber) {
 export function findFreeSeat(tournament, registrations, generateRandomNumber) {
   const tables = listTables(tournament, registrations);
   const [shortestTable] = sortTablesBySize(tables);
-  if (shortestTable?.players.length < getSeatsPerTable(tournament)) {
-    return pickFreeSeat(shortestTable, generateRandomNumber);
-  }
+  const freeSeat = shortestTable && pickFreeSeat(shortestTable, generateRandomNumber);
+  if (freeSeat) return freeSeat;
   const unusedTableNo = createRange(tables.length + 1, 1).find((tableNo) =>
     tables.every((table) => table.tableNo !== tableNo),
   );

@@ -1,3 +1,3 @@
-export { drawRandomSeats, findFreeSeat } from './assignSeats.js';
+export { drawRandomSeats, findFreeSeat, pickFreeSeat } from './assignSeats.js';
 export * from './suggestSeatMoves.js';
 export * from './tables.js';

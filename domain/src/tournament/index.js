@@ -1,2 +1,6 @@
 export * from './commands/index.js';
 export * from './entries.js';
+export * from './entryWindows.js';
+export * from './knockouts.js';
+export * from './ranking.js';
+export * from './results.js';

@@ -15,7 +15,7 @@ export const createGuest = {
 };
 
 // Guests and users share one id space, and a registration is readable by the user of its id.
-async function assertUnusedByUsers(database, guestId, transaction) {
+export async function assertUnusedByUsers(database, guestId, transaction) {
   if (await getDocument(database.doc(`users/${guestId}`), transaction)) {
     throw createInvalidRequestError({ path: 'guestId' });
   }

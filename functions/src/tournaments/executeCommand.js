@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
   createInvalidRequestError,
   createRandomGenerator,
@@ -6,85 +5,69 @@ import {
   RefusalError,
   validateInput,
 } from '@feltnight/domain/common';
-import { applyCommand, commandSchema, isClockCommand } from '@feltnight/domain/tournament';
+import {
+  applyCommand,
+  commandSchema,
+  getExpiryRefusal,
+  isClockCommand,
+} from '@feltnight/domain/tournament';
 import { object } from 'yup';
 import {
   assertOrganiser,
   assertSignedIn,
   assertTokenNotRevoked,
   convertToStoredFields,
-  getClubDocument,
-  getClubPlayer,
   getDocument,
   getMembershipReference,
-  incrementResultsRevision,
   listDocuments,
   queryRegistrations,
   readSnapshot,
 } from '../common/index.js';
+import { completeCommand, writeNewGuests } from './completeCommand.js';
+import { writeChanges } from './writeChanges.js';
 
-// The console stops applying a pending command once a snapshot lists its id.
+// The console counts a command as confirmed once a snapshot lists its id.
 const RECENT_COMMAND_COUNT = 20;
 
 const requestSchema = object({
+  clubId: idSchema.notRequired(),
   tournamentId: idSchema,
   commandId: idSchema,
   command: commandSchema,
 });
 
-// Adds the fields that must come from the database, and checks the ids that the command names.
-async function completeCommand(database, { clubId }, command, transaction) {
-  if (command.type === 'startTournament') {
-    const { pointsSystem } = await getDocument(database.doc(`clubs/${clubId}`), transaction);
-    return { ...command, pointsSystem };
-  }
-  if (command.type === 'addEntrant') {
-    const player = await getClubPlayer(
-      database,
-      { clubId, playerId: command.playerId },
-      transaction,
-    );
-    return { ...command, ...player };
-  }
-  if (command.leagueId) {
-    await getClubDocument(database.doc(`leagues/${command.leagueId}`), clubId, transaction);
-  }
-  return command;
+// `request.clubId` only saves a round trip: the membership that counts is of the tournament's club.
+async function readAuthorizedTournament(database, request, transaction) {
+  const { userId, clubId, tournamentId, commandId } = request;
+  const references = [
+    database.doc(`tournaments/${tournamentId}`),
+    database.doc(`tournamentEvents/${commandId}`),
+    ...(clubId ? [getMembershipReference(database, clubId, userId)] : []),
+  ];
+  const [snapshots] = await Promise.all([
+    transaction.getAll(...references),
+    assertTokenNotRevoked(database, request),
+  ]);
+  const [tournament, storedEvent, namedMembership] = snapshots.map(readSnapshot);
+  // A missing tournament gets a non-member's refusal, which hides whether the id exists.
+  if (!tournament) assertOrganiser(null);
+  const membership =
+    clubId === tournament.clubId
+      ? namedMembership
+      : await getDocument(getMembershipReference(database, tournament.clubId, userId), transaction);
+  assertOrganiser(membership);
+  return { tournament, storedEvent, membership };
 }
 
-async function assertUndoable(database, tournament, eventId, transaction) {
+// The stored `undoCommand` is used, because the console may have predicted another outcome.
+async function readUndoCommand(database, { tournamentId, command }, transaction) {
+  const { undoneEventId: eventId, occurredAt } = command;
   const event = await getDocument(database.doc(`tournamentEvents/${eventId}`), transaction);
-  if (event?.tournamentId !== tournament.id || event.isUndone) {
-    throw new RefusalError('already-undone', 'That has already been undone.', { eventId });
+  if (event?.tournamentId !== tournamentId || event.isUndone || !event.undoCommand) {
+    const context = { eventId, isDuplicate: true };
+    throw new RefusalError('already-undone', 'That has already been undone.', context);
   }
-}
-
-function pickChangedFields(previous, next) {
-  return Object.fromEntries(
-    Object.entries(next).filter(([key, value]) => !isDeepStrictEqual(previous[key], value)),
-  );
-}
-
-function writeChanges(database, previous, next, transaction) {
-  const { tournament } = next;
-  transaction.update(
-    database.doc(`tournaments/${tournament.id}`),
-    convertToStoredFields(pickChangedFields(previous.tournament, tournament)),
-  );
-  const previousById = new Map(
-    previous.registrations.map((registration) => [registration.id, registration]),
-  );
-  next.registrations
-    .filter((registration) => !isDeepStrictEqual(registration, previousById.get(registration.id)))
-    .forEach((registration) =>
-      transaction.set(
-        database.doc(`registrations/${registration.id}`),
-        convertToStoredFields(registration),
-      ),
-    );
-  if (previous.tournament.state === 'finished' || tournament.state === 'finished') {
-    incrementResultsRevision(database, tournament.clubId, transaction);
-  }
+  return { ...event.undoCommand, occurredAt };
 }
 
 function writeEvent(database, { commandId, undoneEventId = null, ...event }, transaction) {
@@ -97,43 +80,47 @@ function writeEvent(database, { commandId, undoneEventId = null, ...event }, tra
   }
 }
 
-async function runCommand(
-  database,
-  { userId, authToken, tournamentId, commandId, command, nowMs },
-  transaction,
-) {
-  const snapshots = await transaction.getAll(
-    database.doc(`tournaments/${tournamentId}`),
-    database.doc(`tournamentEvents/${commandId}`),
-  );
-  const [tournament, storedEvent] = snapshots.map(readSnapshot);
-  // A missing tournament gets a non-member's refusal, which hides whether the id exists.
-  if (!tournament) assertOrganiser(null);
-  const { clubId } = tournament;
-  const [membership, registrations] = await Promise.all([
-    getDocument(getMembershipReference(database, clubId, userId), transaction),
+async function readCommandInputs(database, tournament, request, transaction) {
+  const command = request.command.undoneEventId
+    ? await readUndoCommand(database, request, transaction)
+    : request.command;
+  return Promise.all([
+    completeCommand(database, tournament, command, transaction),
     isClockCommand(command)
       ? []
-      : listDocuments(queryRegistrations(database, tournamentId), transaction),
-    assertTokenNotRevoked(database, { userId, authToken }),
+      : listDocuments(queryRegistrations(database, tournament.id), transaction),
   ]);
-  assertOrganiser(membership);
-  if (storedEvent?.tournamentId === tournamentId) return;
-  if (storedEvent) throw createInvalidRequestError({ path: 'commandId' });
+}
 
-  const { undoneEventId } = command;
-  if (undoneEventId) await assertUndoable(database, tournament, undoneEventId, transaction);
-  const previous = { tournament, registrations };
-  const { event, ...next } = applyCommand(
-    previous,
-    await completeCommand(database, tournament, command, transaction),
-    {
-      nowMs,
-      clubName: membership.clubName,
-      generateRandomNumber: createRandomGenerator(commandId),
-    },
+// Returns the event of the command.
+async function runCommand(database, request, transaction) {
+  const { userId, tournamentId, commandId } = request;
+  const { tournament, storedEvent, membership } = await readAuthorizedTournament(
+    database,
+    request,
+    transaction,
+  );
+  if (storedEvent?.tournamentId === tournamentId) return storedEvent;
+  if (storedEvent) throw createInvalidRequestError({ path: 'commandId' });
+  const [command, registrations] = await readCommandInputs(
+    database,
+    tournament,
+    request,
+    transaction,
   );
 
+  // The time is read with the tournament locked, so commands are timed in the order they commit.
+  const nowMs = Date.now();
+  const expiryRefusal = getExpiryRefusal(command, nowMs);
+  if (expiryRefusal) throw expiryRefusal;
+  const previous = { tournament, registrations };
+  const { event, ...next } = applyCommand(previous, command, {
+    nowMs,
+    clubName: membership.clubName,
+    generateRandomNumber: createRandomGenerator(commandId),
+  });
+
+  const { clubId } = tournament;
   const recentCommandIds = [...(tournament.recentCommandIds ?? []), commandId].slice(
     -RECENT_COMMAND_COUNT,
   );
@@ -143,23 +130,30 @@ async function runCommand(
     { ...next, tournament: { ...next.tournament, recentCommandIds } },
     transaction,
   );
+  writeNewGuests(database, clubId, command, transaction);
   const actor = { actorId: userId, actorName: membership.displayName };
+  const { undoneEventId } = request.command;
   writeEvent(
     database,
     { ...event, ...actor, commandId, undoneEventId, clubId, tournamentId, createdAt: nowMs },
     transaction,
   );
+  return event;
 }
 
-/** Applies `data.command` in one transaction. A repeated `data.commandId` changes nothing. */
+/**
+ * Applies `data.command` in one transaction, and returns its event's `{ warning }`. A repeated
+ * `data.commandId` changes nothing.
+ */
 export async function executeCommand({ database }, { userId, authToken, data }) {
   assertSignedIn(userId);
   if (data?.isWarmUp === true) {
     await database.doc(`users/${userId}`).get();
-    return;
+    return null;
   }
   const request = validateInput(requestSchema, data ?? null);
-  await database.runTransaction((transaction) =>
-    runCommand(database, { ...request, userId, authToken, nowMs: Date.now() }, transaction),
+  const { warning = null } = await database.runTransaction((transaction) =>
+    runCommand(database, { ...request, userId, authToken }, transaction),
   );
+  return { warning };
 }

@@ -1,5 +1,6 @@
-import { anchorClock, getLevelEndTime } from '@feltnight/domain/clock';
-import { convertToStoredFields, getDocument } from '../common/index.js';
+import { getLevelEndTime, storeResolvedClock } from '@feltnight/domain/clock';
+import { getDocument } from '../common/index.js';
+import { updateTournament } from './writeChanges.js';
 
 /** Enqueues `advanceLevel` for the end of the stored level whenever a write changes that time. */
 export async function scheduleLevelTask({ getTaskQueue }, previousTournament, tournament) {
@@ -24,8 +25,7 @@ export async function advanceLevel({ database }, { tournamentId, levelEndsAt }) 
   await database.runTransaction(async (transaction) => {
     const tournament = await getDocument(reference, transaction);
     if (!isCurrent(tournament)) return;
-    const { currentLevel, levelStartedAt } = anchorClock(tournament, Date.now());
-    transaction.update(reference, convertToStoredFields({ currentLevel, levelStartedAt }));
+    updateTournament(database, tournament, storeResolvedClock(tournament, Date.now()), transaction);
   });
   return true;
 }

@@ -6,7 +6,7 @@ import {
   filterByStatus,
   listEliminatedPlayers,
   listEntrants,
-  summarizeEntrants,
+  summarizeEntries,
 } from '../entries.js';
 import { suggestSeatMoves } from '../../seating/index.js';
 
@@ -115,7 +115,7 @@ test('every playing entrant has a seat that exists', () => {
 
 test('total chips change only by the buy-ins that a command adds or removes', () => {
   const countChips = ({ tournament, registrations }) =>
-    summarizeEntrants(tournament, registrations).totalChips;
+    summarizeEntries(tournament, registrations).totalChips;
   checkEveryStep(({ previous, command, next }) => {
     const buyIns = previous.registrations.find(
       ({ playerId }) => playerId === command.playerId,

@@ -5,7 +5,7 @@ import {
   buildRunningTournament,
   buildScheduledTournament,
 } from '../../../testing/playTournament.js';
-import { calculateAverageStack, summarizeEntrants } from '../entries.js';
+import { calculateAverageStack, summarizeEntries } from '../entries.js';
 
 const { pointsSystem } = buildClub();
 const buildKnockout = (number) => ({ type: 'recordKnockout', playerId: `player-${number}` });
@@ -36,7 +36,7 @@ describe('24 registered, 2 absent, and three out', () => {
   const lateEntry = { type: 'addEntrant', playerId: 'guest-1', displayName: 'Gus' };
 
   function summarizeState(state) {
-    const { remainingCount, entrantCount, averageStack } = summarizeEntrants(
+    const { remainingCount, entrantCount, averageStack } = summarizeEntries(
       state.tournament,
       state.registrations,
     );

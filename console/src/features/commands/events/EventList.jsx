@@ -1,7 +1,7 @@
 import { formatDate } from '@feltnight/domain/common';
+import { describeEvent } from '@feltnight/domain/tournament';
 import { Text } from '@mantine/core';
 import { Badge } from '../../../components/index.js';
-import { describeEvent } from './describeEvent.js';
 import classes from '../../../components/Rows.module.css';
 
 function formatEventTime(createdAt, tournament) {

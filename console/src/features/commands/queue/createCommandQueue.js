@@ -1,17 +1,10 @@
 import { createOfflineError, describeError, isConnectionError } from '@feltnight/domain/common';
+import { isDeferrable } from '@feltnight/domain/tournament';
 
 export const RETRY_DELAY_MS = 2000;
 const MAX_ATTEMPT_COUNT = 3;
 // A confirmed entry stays applied on screen until the listeners have had time to deliver it.
 const CONFIRMED_RETENTION_MS = 30_000;
-
-// These mean the same whenever they arrive. A late pause or skip would disturb the clock.
-const DEFERRABLE_TYPES = ['recordKnockout', 'undoKnockout', 'addRebuy', 'undoRebuy', 'movePlayers'];
-
-/** Returns true when `command` may wait for the connection to return. */
-export function isDeferrable(command) {
-  return DEFERRABLE_TYPES.includes(command.type);
-}
 
 function isServerRefusal(error) {
   // The SDK omits the token when it could not refresh it, as happens right after an outage.

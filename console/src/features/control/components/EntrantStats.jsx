@@ -1,5 +1,5 @@
 import { formatBuyInTotal, formatNumber } from '@feltnight/domain/common';
-import { convertToBigBlinds, summarizeEntrants } from '@feltnight/domain/tournament';
+import { convertToBigBlinds, summarizeEntries } from '@feltnight/domain/tournament';
 import { useClockLevel } from '@feltnight/state';
 import { StatTile } from '../../../components/index.js';
 import { useControl } from '../hooks/controlContext.js';
@@ -10,7 +10,7 @@ const MIN_DENSE_CHIP_COUNT = 10_000_000;
 export function EntrantStats() {
   const { tournament, registrations } = useControl();
   const { blindLevel } = useClockLevel(tournament);
-  const summary = summarizeEntrants(tournament, registrations);
+  const summary = summarizeEntries(tournament, registrations);
   const isDense = summary.totalChips >= MIN_DENSE_CHIP_COUNT;
   return (
     <div className={classes.stats}>

@@ -1,7 +1,7 @@
+import { describeEvent } from '@feltnight/domain/tournament';
 import { Button, Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Badge, Panel, QueryState } from '../../../components/index.js';
-import { describeEvent } from '../../commands/events/describeEvent.js';
 import { buildUndoCommand } from '../../commands/events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
 import { useLatestEvents } from '../../commands/events/useLatestEvents.js';

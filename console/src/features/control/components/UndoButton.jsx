@@ -1,10 +1,9 @@
+import { describeUndo, isDeferrable } from '@feltnight/domain/tournament';
 import { mdiUndo } from '@mdi/js';
 import { Icon } from '../../../components/index.js';
-import { describeUndo } from '../../commands/events/describeEvent.js';
 import { buildUndoCommand } from '../../commands/events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
 import { useShortcuts } from '../hooks/useShortcuts.js';
-import { isDeferrable } from '../../commands/queue/createCommandQueue.js';
 import classes from './ControlLayout.module.css';
 import { SingleClickButton } from './SingleClickButton.jsx';
 

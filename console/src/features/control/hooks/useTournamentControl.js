@@ -1,10 +1,10 @@
 import { createOfflineError, RefusalError } from '@feltnight/domain/common';
+import { describeEvent, isDeferrable } from '@feltnight/domain/tournament';
 import { selectClockOffsetMs, useApi, useConnectionMonitor } from '@feltnight/state';
 import { useCallbackRef, useDebouncedValue } from '@mantine/hooks';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { showError } from '../../../components/index.js';
-import { describeEvent } from '../../commands/events/describeEvent.js';
 import { listUndoableEvents } from '../../commands/events/listUndoableEvents.js';
 import {
   applyEntries,
@@ -12,7 +12,6 @@ import {
   listUnappliedEntries,
 } from '../../commands/queue/applyEntries.js';
 import { useCommandQueue } from '../../commands/queue/commandQueueContext.js';
-import { isDeferrable } from '../../commands/queue/createCommandQueue.js';
 
 // Firestore reports one transaction to each listener in a separate task. Waiting a frame keeps
 // `recentCommandIds` consistent with the registrations and events beside it.

@@ -17,7 +17,7 @@ export function usePlayerActions() {
   }
 
   // The two actions of a row keep their identity, so that an unchanged row does not render.
-  const recordKnockout = useCallbackRef(async ({ playerId, displayName }) => {
+  const recordKnockout = useCallbackRef(async ({ playerId, displayName, buyIns }) => {
     const winner = findWinnerWithout(playerId);
     if (winner) {
       const isConfirmed = await requestConfirmation({
@@ -27,7 +27,12 @@ export function usePlayerActions() {
       });
       if (!isConfirmed) return;
     }
-    sendCommand({ type: 'recordKnockout', playerId });
+    sendCommand({
+      type: 'recordKnockout',
+      playerId,
+      expectedBuyInCount: buyIns,
+      confirmedWinnerId: winner?.playerId ?? null,
+    });
   });
 
   const addRebuy = useCallbackRef(({ playerId, buyIns }) => {
@@ -52,11 +57,9 @@ export function usePlayerActions() {
   }
 
   async function removeEntrant({ playerId, displayName }) {
-    const winner = findWinnerWithout(playerId);
-    const finishNotice = winner ? ` That finishes the tournament: ${winner.displayName} wins.` : '';
     const isConfirmed = await requestConfirmation({
       title: `${displayName} didn't play?`,
-      message: `${displayName} gets no position or points, and their chips and buy-ins leave the totals.${finishNotice}`,
+      message: `${displayName} gets no position or points, and their chips and buy-ins leave the totals.`,
       confirmLabel: `Remove ${displayName}`,
       isDestructive: true,
     });

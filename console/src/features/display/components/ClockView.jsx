@@ -1,5 +1,5 @@
 import { formatBlinds, formatNumber } from '@feltnight/domain/common';
-import { summarizeEntrants } from '@feltnight/domain/tournament';
+import { summarizeEntries } from '@feltnight/domain/tournament';
 import { formatAnte, formatLevelTitle, useClockLevel } from '@feltnight/state';
 import { mdiPause } from '@mdi/js';
 import { Icon } from '../../../components/index.js';
@@ -34,7 +34,7 @@ export function ClockView({ tournament, registrations }) {
   const clockLevel = useClockLevel(tournament);
   const { isBreak, level, blindLevel, nextBlindLevel } = clockLevel;
   const isPaused = tournament.state === 'paused';
-  const summary = summarizeEntrants(tournament, registrations);
+  const summary = summarizeEntries(tournament, registrations);
   return (
     <>
       <div className={classes.stage}>

@@ -1,7 +1,7 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
 import { formatBuyIn, formatCount, formatDate } from '@feltnight/domain/common';
-import { filterByStatus, summarizeEntrants } from '@feltnight/domain/tournament';
+import { filterByStatus, summarizeEntries } from '@feltnight/domain/tournament';
 import { useQuery } from '@feltnight/state';
 import { Box, Button, Group, Text } from '@mantine/core';
 import { Link } from 'react-router';
@@ -24,7 +24,7 @@ function describePlayers(tournament, registrations) {
   }
   if (!registrations) return null;
   if (isInProgress(tournament)) {
-    const { remainingCount, entrantCount } = summarizeEntrants(tournament, registrations);
+    const { remainingCount, entrantCount } = summarizeEntries(tournament, registrations);
     return `${remainingCount}/${entrantCount} players left`;
   }
   const registeredText = `${filterByStatus(registrations, 'registered').length}/${capacity} registered`;

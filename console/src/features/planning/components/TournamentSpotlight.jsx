@@ -7,7 +7,7 @@ import {
   formatCountdown,
   formatDate,
 } from '@feltnight/domain/common';
-import { filterByStatus, summarizeEntrants } from '@feltnight/domain/tournament';
+import { filterByStatus, summarizeEntries } from '@feltnight/domain/tournament';
 import { useClock, useQuery } from '@feltnight/state';
 import { Button, Group, Text, Title } from '@mantine/core';
 import { mdiPlay } from '@mdi/js';
@@ -29,7 +29,7 @@ function Figure({ label, className = '', children }) {
 
 function LiveFigures({ tournament, registrations }) {
   const clock = useClock(tournament);
-  const summary = registrations && summarizeEntrants(tournament, registrations);
+  const summary = registrations && summarizeEntries(tournament, registrations);
   return (
     <>
       <Figure label={clock.isBreak ? 'Break' : `Level ${clock.levelNumber}`} className="tabular">

@@ -1,10 +1,6 @@
 import { formatNumber } from '@feltnight/domain/common';
 import { formatShortSeat, isSeated } from '@feltnight/domain/seating';
-import {
-  convertToBigBlinds,
-  filterByStatus,
-  summarizeEntrants,
-} from '@feltnight/domain/tournament';
+import { convertToBigBlinds, filterByStatus, summarizeEntries } from '@feltnight/domain/tournament';
 import { StatTile, StatTileRow } from '../../../components/index.js';
 
 function StackTile({ label, chipCount, blindLevel }) {
@@ -13,7 +9,7 @@ function StackTile({ label, chipCount, blindLevel }) {
 }
 
 export function EntrantTiles({ tournament, registrations, ownRegistration, blindLevel }) {
-  const { remainingCount, entrantCount, averageStack } = summarizeEntrants(
+  const { remainingCount, entrantCount, averageStack } = summarizeEntries(
     tournament,
     registrations,
   );

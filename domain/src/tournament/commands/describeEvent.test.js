@@ -1,7 +1,6 @@
-import { COMMAND_TYPES } from '@feltnight/domain/tournament';
-import { buildRegistrations } from '@feltnight/domain/testing/builders.js';
 import { expect, test } from 'vitest';
-import { describeEvent } from './describeEvent.js';
+import { buildRegistrations } from '../../../testing/builders.js';
+import { COMMAND_TYPES, describeEvent } from './index.js';
 
 const registrations = buildRegistrations(2);
 const playerId = 'player-1';
@@ -34,6 +33,23 @@ const EXAMPLES = [
     { changes: [change], fromLeagueId: null, toLeagueId: 'league-1' },
     'Results corrected: Maya from 2nd to 1st; Maya from 1 to 2 buy-ins; league changed',
   ],
+  [
+    'enterResults',
+    { winnerPlayerIds: [playerId, 'player-2'] },
+    'Result entered by hand: Maya and Priya shared the win',
+  ],
+  [
+    'recordKnockoutAndRebuy',
+    { playerId, eliminatorIds: ['player-2'], isOverride: true },
+    'Maya was out and took a rebuy, knocked out by Priya (allowed past the limit)',
+  ],
+  [
+    'correctKnockout',
+    { playerId, finishPosition: 4, isTied: true },
+    'Corrected: Maya out in joint 4th',
+  ],
+  ['recordAddOns', { playerIds: [playerId, 'player-2'] }, 'Maya and Priya took the add-on'],
+  ['undoAddOns', { playerIds: [playerId] }, 'Add-on taken back for Maya'],
   ['cancelTournament', {}, 'Tournament cancelled'],
 ];
 

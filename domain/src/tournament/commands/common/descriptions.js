@@ -1,0 +1,23 @@
+const MAX_NAMED_PLAYER_COUNT = 4;
+
+/** Returns "Maya, Tom and Dev", or "12 players" when they are too many to name. */
+export function describePlayers(playerIds, getName) {
+  if (playerIds.length > MAX_NAMED_PLAYER_COUNT) return `${playerIds.length} players`;
+  const names = playerIds.map(getName);
+  return [names.slice(0, -1).join(', '), names[names.length - 1]].filter(Boolean).join(' and ');
+}
+
+export function describeCredit({ eliminatorIds = [] }, getName) {
+  if (eliminatorIds.length === 0) return '';
+  return `, knocked out by ${describePlayers(eliminatorIds, getName)}`;
+}
+
+export function describeOverride({ isOverride }) {
+  return isOverride ? ' (allowed past the limit)' : '';
+}
+
+/** An event without `winnerPlayerIds` has one winner, `playerId`. */
+export function describeWin({ playerId, winnerPlayerIds = [playerId] }, getName) {
+  const names = describePlayers(winnerPlayerIds, getName);
+  return winnerPlayerIds.length > 1 ? `${names} shared the win` : `${names} won`;
+}

@@ -1,0 +1,1 @@
+export const IN_PROGRESS_STATES = ['running', 'paused'];

@@ -1,0 +1,109 @@
+import { object } from 'yup';
+import { idSchema } from '../../common/index.js';
+import { findEntrant } from '../entries.js';
+import { buildNextOrder, findKnockout, setKnockout } from '../knockouts.js';
+import { describeCredit } from './common/descriptions.js';
+import { buyInCountSchema, eliminatorIdsSchema, optionalIdSchema } from './common/fieldSchemas.js';
+import { awardResults, isConfirmedWin } from './common/finishing.js';
+import {
+  buildKnockoutDetails,
+  buildRestoreCommand,
+  describeOutcome,
+  findTiedOrder,
+} from './common/knockoutUpdates.js';
+import { recalculateEntrants, selectEliminatorIds, unseatPlayer } from './common/playerUpdates.js';
+import {
+  createDuplicateError,
+  createStaleBuyInsError,
+  getEliminatorsRefusal,
+  getEntrantRefusal,
+  getLastPlayerRefusal,
+} from './common/refusals.js';
+import { IN_PROGRESS_STATES } from './common/states.js';
+
+// Two recordings of one knockout give it the earlier time, and the credit that was stored first.
+// A tie with a player who has since returned to play is dropped, so the knockout is not lost.
+function mergeKnockout(registrations, command) {
+  const player = findEntrant(registrations, command.playerId);
+  const buyInNumber = command.expectedBuyInCount ?? player.buyIns;
+  const stored = findKnockout(player, buyInNumber);
+  const order =
+    findTiedOrder(registrations, command) ?? buildNextOrder(registrations, command.occurredAt);
+  const eliminatorIds = selectEliminatorIds(registrations, command.eliminatorIds);
+  const isEarlier = !stored || order.timeMs < stored.order.timeMs;
+  const addsCredit = !stored || (stored.eliminatorIds.length === 0 && eliminatorIds.length > 0);
+  return {
+    player,
+    buyInNumber,
+    stored,
+    isChanged: isEarlier || addsCredit,
+    knockout: {
+      order: isEarlier ? order : stored.order,
+      eliminatorIds: addsCredit ? eliminatorIds : stored.eliminatorIds,
+    },
+  };
+}
+
+function getBuyInRefusal(registrations, command) {
+  const { player, buyInNumber, isChanged } = mergeKnockout(registrations, command);
+  const { playerId, displayName, buyIns } = player;
+  if (buyInNumber > buyIns) return createStaleBuyInsError(player, buyInNumber);
+  if (!isChanged && !isConfirmedWin(registrations, command)) {
+    const outcome = buyInNumber < buyIns ? 'was out and has rebought' : 'is already out';
+    return createDuplicateError('already-out', `${displayName} ${outcome}.`, { playerId });
+  }
+  return buyInNumber === buyIns ? getLastPlayerRefusal(registrations, playerId) : null;
+}
+
+function apply({ tournament, registrations: previous }, command, context) {
+  const { playerId, confirmedWinnerId } = command;
+  const { player, buyInNumber, stored, knockout } = mergeKnockout(previous, command);
+  const recorded = setKnockout(previous, { playerId, buyInNumber }, knockout);
+  const isEliminated = !stored && buyInNumber === player.buyIns;
+  const registrations = recalculateEntrants(
+    isEliminated ? unseatPlayer(recorded, playerId) : recorded,
+  );
+  const state = { tournament, registrations };
+  return {
+    ...(isConfirmedWin(registrations, command)
+      ? awardResults(state, { rankedPlayerIds: [confirmedWinnerId] }, context)
+      : state),
+    details: {
+      ...buildKnockoutDetails(registrations, { playerId, buyInNumber }),
+      isDuplicate: Boolean(stored),
+    },
+    undoCommand: stored
+      ? buildRestoreCommand(playerId, stored)
+      : { type: 'undoKnockout', playerId, expectedBuyInCount: buyInNumber },
+  };
+}
+
+/**
+ * Ends the buy-in `expectedBuyInCount`, by default the current one. The player stays in play when
+ * a rebuy has followed it. The tournament finishes only when `confirmedWinnerId` alone is left.
+ */
+export const recordKnockout = {
+  schema: object({
+    playerId: idSchema,
+    expectedBuyInCount: buyInCountSchema.notRequired(),
+    eliminatorIds: eliminatorIdsSchema,
+    tiedWithPlayerId: optionalIdSchema,
+    confirmedWinnerId: optionalIdSchema,
+  }),
+  states: IN_PROGRESS_STATES,
+  isDeferrable: true,
+  getRefusal: ({ registrations }, command) =>
+    getEntrantRefusal(registrations, command.playerId) ??
+    getEliminatorsRefusal(registrations, command) ??
+    getBuyInRefusal(registrations, command),
+  apply,
+  describeEvent(details, getName) {
+    const outcome = `${details.finishPosition ? 'is' : 'was'} ${describeOutcome(details)}`;
+    const note = details.isDuplicate ? ' (recorded twice, counted once)' : '';
+    return `${getName(details.playerId)} ${outcome}${describeCredit(details, getName)}${note}`;
+  },
+  describeUndo: (details, getName) =>
+    details.isDuplicate
+      ? `second record of ${getName(details.playerId)}'s knockout`
+      : `${getName(details.playerId)} ${describeOutcome(details)}`,
+};
