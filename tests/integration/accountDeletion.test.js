@@ -1,5 +1,6 @@
 import { buildStandingsId } from '@feltnight/domain/common';
 import { expect, test, vi } from 'vitest';
+import { listDocuments, queryRegistrations } from '../../functions/src/common/index.js';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount.js';
 import { incrementResultsRevision } from '../../functions/src/common/index.js';
 import { rewriteTournament } from '../../functions/src/identity/tournamentRewrites.js';
@@ -121,7 +122,11 @@ test('lets a tournament in progress finish', async () => {
   const { undoCommand } = await readDocument(`tournamentEvents/${eventId}`);
   await sendCommand(tournament, organiser, { ...undoCommand, undoneEventId: eventId });
   await sendCommand(tournament, organiser, { type: 'recordKnockout', playerId: tom.id });
-  await sendCommand(tournament, organiser, { type: 'recordKnockout', playerId: organiser.id });
+  await sendCommand(tournament, organiser, {
+    type: 'recordKnockout',
+    playerId: organiser.id,
+    confirmedWinnerId: undoCommand.playerId,
+  });
 
   const { results } = await readTournament(tournament);
   expect(results.map(({ displayName }) => displayName)).toEqual(['Former player', 'Maya', 'Tom']);
@@ -203,7 +208,13 @@ test("the only organiser's successor finishes the tournament in progress", async
 
   await executeDeletion(organiser);
   await sendCommand(tournament, priya, { type: 'recordKnockout', playerId: tom.id });
-  await sendCommand(tournament, priya, { type: 'recordKnockout', playerId: priya.id });
+  const registrations = await listDocuments(queryRegistrations(database, tournament.id));
+  const confirmedWinnerId = registrations.find(({ userId }) => userId === null).playerId;
+  await sendCommand(tournament, priya, {
+    type: 'recordKnockout',
+    playerId: priya.id,
+    confirmedWinnerId,
+  });
 
   const { results } = await readTournament(tournament);
   expect(results.map(({ displayName }) => displayName)).toEqual(['Former player', 'Priya', 'Tom']);

@@ -59,7 +59,9 @@ describe('repeated and concurrent delivery', () => {
     const commandId = generateId();
     const command = { type: 'adjustLevelTime', expectedLevelIndex: 0, deltaMin: 1 };
     await Promise.all([executeCommand(command, commandId), executeCommand(command, commandId)]);
-    expect((await readTournament(tournament)).levels[0].durationMin).toBe(21);
+    expect((await readTournament(tournament)).levelStartedAt).toBe(
+      tournament.levelStartedAt + 60_000,
+    );
   });
 
   test('a knockout delivered again after its undo changes nothing', async () => {

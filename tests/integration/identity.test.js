@@ -179,7 +179,11 @@ describe('linkGuest', () => {
     const players = [organiser, guest];
     const tournament = await createRunningTournament(club, { organiser, players });
     await executeOperation(LINK_GUEST, { memberId: member.id });
-    await sendCommand(tournament, organiser, { type: 'recordKnockout', playerId: member.id });
+    await sendCommand(tournament, organiser, {
+      type: 'recordKnockout',
+      playerId: member.id,
+      confirmedWinnerId: organiser.id,
+    });
     expect((await readTournament(tournament)).results).toMatchObject([
       { displayName: 'Maya' },
       { playerId: member.id, displayName: 'Priya' },

@@ -1,7 +1,7 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { formatBlinds, formatCountdown, formatOrdinal } from '@feltnight/domain/common';
 import { isSeated } from '@feltnight/domain/seating';
-import { summarizeEntrants } from '@feltnight/domain/tournament';
+import { summarizeEntries } from '@feltnight/domain/tournament';
 import {
   formatAnte,
   formatLevelTitle,
@@ -37,7 +37,7 @@ function CardCountdown({ tournament }) {
 }
 
 function describeEntrants(tournament, registrations, ownRegistration) {
-  const { remainingCount, entrantCount } = summarizeEntrants(tournament, registrations);
+  const { remainingCount, entrantCount } = summarizeEntries(tournament, registrations);
   const counts = `${remainingCount}/${entrantCount} left`;
   if (ownRegistration?.status === 'eliminated') {
     return `${counts} · You finished ${formatOrdinal(ownRegistration.finishPosition)}`;
