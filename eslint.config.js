@@ -122,6 +122,18 @@ export default [
   },
   restrictImports(['domain/src/**/*.js'], '^(firebase|react|node:|@feltnight/)'),
   restrictImports(['api/src/**/*.js'], '^react', '^@feltnight/(?!domain)'),
+  {
+    files: ['api/src/**/*.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name=/^((add|set|update|delete)Doc|writeBatch)$/]',
+          message: 'This write shows as done before it is stored. Use api/src/transactions.js.',
+        },
+      ],
+    },
+  },
   restrictImports(['state/src/**/*.js'], '^firebase', '^@feltnight/(?!domain|api/)'),
   restrictImports(['functions/src/**/*.js'], '^react', '^@feltnight/(?!domain|theme)'),
   restrictImports(

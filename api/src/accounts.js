@@ -4,9 +4,10 @@ import {
   signInWithCustomToken,
   updatePassword,
 } from 'firebase/auth';
-import { doc, updateDoc } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 import { DELETE_ACCOUNT, EXCHANGE_MAGIC_LINK, SEND_MAGIC_LINK } from './operations/index.js';
-import { awaitRequest } from './requests.js';
+import { awaitRequest, awaitWrite } from './requests.js';
+import { updateDocument } from './transactions.js';
 
 export function createAccountApi({ auth, database, executeOperation }) {
   return {
@@ -22,10 +23,10 @@ export function createAccountApi({ auth, database, executeOperation }) {
       return outcome;
     },
 
-    setPassword: ({ password }) => awaitRequest(updatePassword(auth.currentUser, password)),
+    setPassword: ({ password }) => awaitWrite(updatePassword(auth.currentUser, password)),
 
     updateDisplayName: ({ displayName }) =>
-      awaitRequest(updateDoc(doc(database, 'users', auth.currentUser.uid), { displayName })),
+      updateDocument(doc(database, 'users', auth.currentUser.uid), { displayName }),
 
     /** Without `password`, it is refused with `reauthentication-required` after an old sign-in. */
     async deleteAccount({ password } = {}) {

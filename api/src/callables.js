@@ -1,9 +1,9 @@
 import { httpsCallable } from 'firebase/functions';
-import { awaitRequest } from './requests.js';
+import { awaitWrite } from './requests.js';
 
 export function createCallableApi({ functions }) {
   async function callFunction(functionName, payload, timeoutMs) {
-    const response = await awaitRequest(httpsCallable(functions, functionName)(payload), timeoutMs);
+    const response = await awaitWrite(httpsCallable(functions, functionName)(payload), timeoutMs);
     return response.data;
   }
 

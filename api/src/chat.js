@@ -1,50 +1,28 @@
-import {
-  arrayRemove,
-  arrayUnion,
-  doc,
-  getDocFromServer,
-  runTransaction,
-  serverTimestamp,
-  updateDoc,
-} from 'firebase/firestore';
-import { awaitRequest } from './requests.js';
+import { arrayRemove, arrayUnion, doc, serverTimestamp } from 'firebase/firestore';
+import { fetchCurrentDocument, setDocument, updateDocument } from './transactions.js';
 
 export function createChatApi({ auth, database }) {
-  let previousSend = Promise.resolve();
-
   function updateProfile(fields) {
-    return awaitRequest(updateDoc(doc(database, 'users', auth.currentUser.uid), fields));
-  }
-
-  // Unlike setDoc, a failed transaction is not queued, so a discarded message is not sent later.
-  async function commitMessage({ id, clubId, userId, displayName, body }) {
-    const reference = doc(database, 'messages', id);
-    const fields = { clubId, userId, displayName, body, deleted: false };
-    try {
-      await runTransaction(
-        database,
-        async (transaction) =>
-          transaction.set(reference, { ...fields, createdAt: serverTimestamp() }),
-        { maxAttempts: 1 },
-      );
-    } catch (error) {
-      if (error.code !== 'permission-denied') throw error;
-      // The rules refuse to overwrite a message that an earlier attempt stored. They also refuse
-      // to read a missing one, so this read succeeds only in the first case.
-      await getDocFromServer(reference);
-    }
+    return updateDocument(doc(database, 'users', auth.currentUser.uid), fields);
   }
 
   return {
-    /** Stores messages in call order. Repeating a `message.id` stores nothing more. */
-    sendMessage(message) {
-      const send = awaitRequest(previousSend.then(() => commitMessage(message)));
-      previousSend = send.catch(() => {});
-      return send;
+    /** Repeating an `id` stores nothing more. */
+    async sendMessage({ id, clubId, userId, displayName, body }) {
+      const reference = doc(database, 'messages', id);
+      const fields = { clubId, userId, displayName, body, deleted: false };
+      try {
+        await setDocument(reference, { ...fields, createdAt: serverTimestamp() });
+      } catch (error) {
+        if (error.code !== 'permission-denied') throw error;
+        // The rules refuse to overwrite a message that an earlier attempt stored. They also refuse
+        // to read a missing one, so this read succeeds only in the first case.
+        await fetchCurrentDocument(reference);
+      }
     },
 
     deleteMessage: (messageId) =>
-      awaitRequest(updateDoc(doc(database, 'messages', messageId), { deleted: true, body: '' })),
+      updateDocument(doc(database, 'messages', messageId), { deleted: true, body: '' }),
 
     markChatRead: (clubId, readAt) => updateProfile({ [`chatReadAt.${clubId}`]: new Date(readAt) }),
 

@@ -1,10 +1,12 @@
 import { buildMembershipId, RefusalError } from '@feltnight/domain/common';
-import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 import { awaitRequest } from './requests.js';
 import { readSnapshot } from './snapshots.js';
+import { setDocument } from './transactions.js';
 
 export function createClubApi({ auth, database }) {
-  // The rules refuse a second write too, so a repeated join arrives here and counts as a success.
+  // The rules refuse a repeated join too, so only the stored membership tells the outcome. This
+  // read also brings the listeners up to date, so the next screen knows of the membership.
   async function assertJoined(reference, club) {
     const membership = readSnapshot(await awaitRequest(getDocFromServer(reference)));
     const context = { clubId: club.id };
@@ -34,11 +36,11 @@ export function createClubApi({ auth, database }) {
         ...(club.visibility === 'public' ? { status: 'active' } : { status: 'pending', joinCode }),
       };
       try {
-        await awaitRequest(setDoc(reference, membership));
+        await setDocument(reference, membership);
       } catch (error) {
         if (error.code !== 'permission-denied') throw error;
-        await assertJoined(reference, club);
       }
+      await assertJoined(reference, club);
     },
   };
 }

@@ -43,7 +43,7 @@ export function createApi({
   return {
     ...callables,
     ...createQueryApi(context),
-    ...createConnectionApi(context),
+    ...createConnectionApi(context, emulators),
     ...createSessionApi(context),
     ...createAccountApi(context),
     ...createClubApi(context),

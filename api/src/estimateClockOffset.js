@@ -12,12 +12,15 @@ function isConsistent(sortedSamples) {
 /**
  * Calls `takeSample` until the two fastest samples agree, and returns the offset of the fastest.
  * `takeSample` resolves with `{ roundTripMs, offsetMs }`, or null for an invalid probe.
+ * `onFirstSample` receives the offset of the first valid one.
  */
-export async function estimateClockOffset(takeSample) {
+export async function estimateClockOffset(takeSample, onFirstSample) {
   const samples = [];
   for (let count = 0; count < MAX_PROBE_COUNT && !isConsistent(samples); count += 1) {
     const sample = await takeSample();
-    if (sample) samples.push(sample);
+    if (!sample) continue;
+    if (samples.length === 0) onFirstSample?.(sample.offsetMs);
+    samples.push(sample);
     samples.sort((first, second) => first.roundTripMs - second.roundTripMs);
   }
   if (samples.length === 0) throw new Error(`No valid clock sample in ${MAX_PROBE_COUNT} probes`);

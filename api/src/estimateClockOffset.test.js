@@ -31,3 +31,9 @@ test('uses the fastest sample when none agree within the probe limit', async () 
 test('rejects when every probe is invalid', async () => {
   await expect(estimateClockOffset(createSampler())).rejects.toThrow('No valid clock sample');
 });
+
+test('reports the first sample on its own', async () => {
+  const onFirstSample = vi.fn();
+  await estimateClockOffset(createSampler([90, 530], [40, 500], [44, 502]), onFirstSample);
+  expect(onFirstSample.mock.calls).toEqual([[530]]);
+});

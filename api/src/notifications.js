@@ -2,16 +2,15 @@ import { appendPushToken } from '@feltnight/domain/notifications';
 import {
   arrayRemove,
   collection,
-  deleteDoc,
   doc,
   onSnapshot,
   query,
   runTransaction,
-  updateDoc,
   where,
 } from 'firebase/firestore';
-import { awaitRequest } from './requests.js';
+import { awaitWrite } from './requests.js';
 import { readSnapshot } from './snapshots.js';
+import { commitWrites, updateDocument } from './transactions.js';
 
 function readAddedDocuments(snapshot) {
   return snapshot
@@ -26,7 +25,7 @@ export function createNotificationApi({ auth, database }) {
 
   return {
     savePushToken: (token) =>
-      awaitRequest(
+      awaitWrite(
         runTransaction(database, async (transaction) => {
           const profile = await transaction.get(getProfileReference());
           const pushTokens = appendPushToken(profile.get('pushTokens'), token);
@@ -35,11 +34,11 @@ export function createNotificationApi({ auth, database }) {
       ),
 
     removePushToken: (token, { timeoutMs } = {}) =>
-      awaitRequest(updateDoc(getProfileReference(), { pushTokens: arrayRemove(token) }), timeoutMs),
+      updateDocument(getProfileReference(), { pushTokens: arrayRemove(token) }, timeoutMs),
 
     /** `toggleName` is `notifyTournaments` or `notifyMessages`. */
     setNotificationToggle: (toggleName, isEnabled) =>
-      awaitRequest(updateDoc(getProfileReference(), { [toggleName]: isEnabled })),
+      updateDocument(getProfileReference(), { [toggleName]: isEnabled }),
 
     /**
      * Calls `onBatch` with each batch of newly arrived push messages for `token`, oldest first.
@@ -63,6 +62,8 @@ export function createNotificationApi({ auth, database }) {
     },
 
     deletePushMessage: (pushMessageId) =>
-      awaitRequest(deleteDoc(doc(database, 'pushMessages', pushMessageId))),
+      commitWrites(database, (transaction) =>
+        transaction.delete(doc(database, 'pushMessages', pushMessageId)),
+      ),
   };
 }

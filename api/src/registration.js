@@ -25,7 +25,7 @@ import {
   runTransaction,
   serverTimestamp,
 } from 'firebase/firestore';
-import { awaitRequest } from './requests.js';
+import { awaitWrite } from './requests.js';
 import { readSnapshot } from './snapshots.js';
 
 function createReferences(database, { id, clubId }, userId) {
@@ -143,7 +143,7 @@ export function createRegistrationApi({ auth, database }) {
      */
     registerForTournament({ tournament, displayName, registrations = [], clockOffsetMs = 0 }) {
       const cachedInputs = { displayName, takenSlotIndexes: listTakenSlotIndexes(registrations) };
-      return awaitRequest(
+      return awaitWrite(
         sendRequest(tournament, (context) =>
           claimSlotWithRetries({ ...context, clockOffsetMs }, tournament, cachedInputs),
         ),
@@ -152,6 +152,6 @@ export function createRegistrationApi({ auth, database }) {
 
     /** Withdraws the signed-in user, and is safe to repeat. */
     withdrawFromTournament: ({ tournament }) =>
-      awaitRequest(sendRequest(tournament, releaseSlotWithRetry)),
+      awaitWrite(sendRequest(tournament, releaseSlotWithRetry)),
   };
 }

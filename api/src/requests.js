@@ -1,9 +1,12 @@
 import {
   createOfflineError,
   createTimeoutError,
+  createUnconfirmedError,
+  isConnectionError,
   RefusalError,
   REQUEST_TIMEOUT_MS,
 } from '@feltnight/domain/common';
+import { startTimeout } from './timers.js';
 
 const WRONG_CREDENTIALS_MESSAGE = "That e-mail address and password don't match.";
 
@@ -24,6 +27,7 @@ const USER_MESSAGES = {
 // failures as `functions/unknown`, so the two stay distinct.
 const OFFLINE_CODES = [
   'unavailable',
+  'deadline-exceeded',
   'auth/network-request-failed',
   'functions/internal',
   'functions/unavailable',
@@ -41,20 +45,27 @@ export function normalizeError(error) {
   return userMessage ? new RefusalError(error.code, userMessage) : error;
 }
 
-/**
- * Resolves with `request`, or rejects with a normalized error or after `timeoutMs`. A timeout
- * does not cancel a write, so every write must be safe to repeat.
- */
+/** Resolves with `request`, or rejects with a normalized error or after `timeoutMs`. */
 export async function awaitRequest(request, timeoutMs = REQUEST_TIMEOUT_MS) {
-  let timer;
+  let cancelTimeout;
   const timeout = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(createTimeoutError(timeoutMs)), timeoutMs);
+    cancelTimeout = startTimeout(() => reject(createTimeoutError(timeoutMs)), timeoutMs);
   });
   try {
     return await Promise.race([request, timeout]);
   } catch (error) {
     throw normalizeError(error);
   } finally {
-    clearTimeout(timer);
+    cancelTimeout();
   }
+}
+
+/**
+ * `awaitRequest` for a request that changes data. Neither a timeout nor a broken connection
+ * cancels it, so both reject as unconfirmed, and every write must be safe to repeat.
+ */
+export function awaitWrite(request, timeoutMs) {
+  return awaitRequest(request, timeoutMs).catch((error) => {
+    throw isConnectionError(error) ? createUnconfirmedError(error) : error;
+  });
 }

@@ -4,8 +4,9 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, serverTimestamp } from 'firebase/firestore';
 import { awaitRequest } from './requests.js';
+import { setDocument } from './transactions.js';
 
 function readUser(user) {
   return user && { id: user.uid, email: user.email, isEmailVerified: user.emailVerified };
@@ -16,18 +17,16 @@ export function createSessionApi({ auth, database }) {
 
   function createProfile({ displayName }) {
     const { uid, email } = auth.currentUser;
-    return awaitRequest(
-      setDoc(doc(database, 'users', uid), {
-        displayName,
-        email,
-        createdAt: serverTimestamp(),
-        pushTokens: [],
-        notifyTournaments: true,
-        notifyMessages: true,
-        blockedUserIds: [],
-        chatReadAt: {},
-      }),
-    );
+    return setDocument(doc(database, 'users', uid), {
+      displayName,
+      email,
+      createdAt: serverTimestamp(),
+      pushTokens: [],
+      notifyTournaments: true,
+      notifyMessages: true,
+      blockedUserIds: [],
+      chatReadAt: {},
+    });
   }
 
   async function createUserWithProfile({ email, password, displayName }) {

@@ -16,7 +16,7 @@ export function StoreProvider({ services, persistedReducers, children }) {
     });
     const subscriptions = createSubscriptionRegistry(services.api, store);
     const startup = rehydration.then(() => {
-      const stopSession = startSession(services, store);
+      const stopSession = startSession({ ...services, subscriptions }, store);
       setApp({ store, services: { ...services, subscriptions, persistor } });
       return stopSession;
     });

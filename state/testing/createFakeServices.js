@@ -9,7 +9,7 @@ function createEmitter() {
   };
 }
 
-function createFakeApi({ user, queries, apiOverrides }) {
+function createFakeApi({ user, queries, apiOverrides, link }) {
   const dataByQueryName = { ...queries };
   const listeners = new Set();
   let idCount = 0;
@@ -41,7 +41,10 @@ function createFakeApi({ user, queries, apiOverrides }) {
     },
     fetchQuery: async (query, params) => readData(query.name, params),
     measureClockOffset: async () => 0,
-    pingServer: async () => {},
+    fetchCurrentDocument: async (query, params) => readData(query.name, params),
+    async pingServer() {
+      if (!link.isOnline) throw new TypeError('Network request failed');
+    },
     restartConnection: async () => {},
     warmTournamentCommands: async () => {},
     markChatRead: async () => {},
@@ -78,19 +81,24 @@ export function createMemoryStorage(values = {}) {
  * data of that query name, an Error, or a function of the params. A missing name stays loading.
  */
 export function createFakeServices({ user, queries = {}, api = {}, isOnline = true, storage }) {
+  const link = { isOnline };
   const network = createEmitter();
   const foreground = createEmitter();
   return {
-    api: createFakeApi({ user, queries, apiOverrides: api }),
+    api: createFakeApi({ user, queries, apiOverrides: api, link }),
     storage: storage ?? createMemoryStorage(),
     networkStatus: {
       subscribe(handler) {
         handler(isOnline);
         return network.subscribe(handler);
       },
-      setIsOnline: network.emitValue,
+      setIsOnline(value) {
+        link.isOnline = value;
+        network.emitValue(value);
+      },
     },
     appLifecycle: {
+      isInForeground: () => true,
       subscribeToForeground: foreground.subscribe,
       enterForeground: foreground.emitValue,
     },

@@ -11,6 +11,8 @@ import {
 import { services } from '../support/stack.js';
 import { sendCommand } from '../support/tournaments.js';
 
+const MAX_ATTEMPT_COUNT = 4;
+
 /** Resolves with `accepted`, or with the refusal's user message. */
 function getOutcome(request) {
   return request.then(
@@ -24,21 +26,25 @@ async function signInPlayer(user) {
 }
 
 // A request times out on a busy machine, or when the emulator sends a corrupt gRPC frame under
-// concurrent writes. The apps then restart the connection, and the user taps Retry.
-function registerWithRetries({ api, displayName }, tournament) {
-  return api.registerForTournament({ tournament, displayName }).catch(async (error) => {
-    if (error.code !== 'timeout') throw error;
-    await api.restartConnection();
-    return registerWithRetries({ api, displayName }, tournament);
-  });
+// concurrent writes. The connection is then restarted, and the user taps Retry.
+async function registerWithRetries({ api, displayName }, tournament) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await api.registerForTournament({ tournament, displayName });
+    } catch (error) {
+      if (error.code !== 'timeout' || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      await api.restartConnection();
+    }
+  }
 }
 
 // The server SDK retries a transaction that lost a lock when the error says "transaction has
 // expired". The emulator words that error differently. Remove this once the two agree.
-function retryClosedTransaction(runTransaction) {
+function retryClosedTransaction(runTransaction, attemptCount = 1) {
   return runTransaction().catch((error) => {
-    if (!error.message.includes('Transaction is invalid or closed')) throw error;
-    return retryClosedTransaction(runTransaction);
+    const isClosed = error.message.includes('Transaction is invalid or closed');
+    if (!isClosed || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    return retryClosedTransaction(runTransaction, attemptCount + 1);
   });
 }
 

@@ -1,4 +1,5 @@
 import { connect, createServer } from 'node:net';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { HOST } from '../../dev/settings.js';
 import { deferCleanUp } from './cleanUp.js';
 import { ports } from './stack.js';
@@ -10,10 +11,20 @@ async function startTcpProxy(targetPort, link) {
     const connection = { isDropped: link.mode === 'dropped', sockets: [client, target] };
     link.connections.add(connection);
     for (const [source, destination] of [connection.sockets, [target, client]]) {
+      // One chain for each direction keeps the order of its chunks.
+      let transit = Promise.resolve();
+      function forward(deliver) {
+        if (connection.isDropped) return;
+        const delay = link.roundTripMs > 0 && waitForTimeout(link.roundTripMs / 2);
+        transit = Promise.all([transit, delay, link.stall?.promise]).then(deliver);
+      }
       source.setNoDelay(true);
-      source.on('data', (chunk) => connection.isDropped || destination.write(chunk));
+      source.on('data', (chunk) => {
+        if (source === target && link.filter?.pattern.test(chunk)) link.filter.chunks.push(chunk);
+        else forward(() => destination.write(chunk));
+      });
       source.on('error', () => destination.destroy());
-      source.on('close', () => connection.isDropped || destination.end());
+      source.on('close', () => forward(() => destination.end()));
     }
   });
   await new Promise((resolve) => server.listen(0, HOST, resolve));
@@ -23,10 +34,10 @@ async function startTcpProxy(targetPort, link) {
 
 /**
  * Puts proxies in front of the named emulators. Pass `portOverrides` to `openPhone` or
- * `openConsole`, then close or silently drop that client's connections.
+ * `openConsole`, then close, drop, stall or delay that client's connections.
  */
 export async function createNetworkLink(emulatorNames = ['auth', 'firestore', 'functions']) {
-  const link = { mode: 'open', connections: new Set() };
+  const link = { mode: 'open', connections: new Set(), roundTripMs: 0, stall: null, filter: null };
   const portOverrides = {};
   for (const name of emulatorNames) portOverrides[name] = await startTcpProxy(ports[name], link);
 
@@ -49,9 +60,25 @@ export async function createNetworkLink(emulatorNames = ['auth', 'firestore', 'f
         connection.isDropped = true;
       });
     },
-    /** Forwards new connections again, and resets the dropped ones as a router would. */
+    /** Holds all bytes until `restoreConnections`, so that a request arrives after its timeout. */
+    stallConnections() {
+      link.stall = {};
+      link.stall.promise = new Promise((resolve) => {
+        link.stall.release = resolve;
+      });
+    },
+    /** Discards each chunk from the server that matches `pattern`. Returns the list of them. */
+    discardResponses(pattern) {
+      link.filter = { pattern, chunks: [] };
+      return link.filter.chunks;
+    },
+    setRoundTripMs(roundTripMs) {
+      link.roundTripMs = roundTripMs;
+    },
+    /** Forwards everything again, and resets the dropped connections as a router would. */
     restoreConnections() {
-      link.mode = 'open';
+      link.stall?.release();
+      Object.assign(link, { mode: 'open', stall: null, filter: null });
       destroyConnections([...link.connections].filter(({ isDropped }) => isDropped));
     },
   };

@@ -6,12 +6,15 @@ import {
 } from 'firebase/firestore';
 import { awaitRequest, normalizeError } from '../requests.js';
 import { readSnapshot } from '../snapshots.js';
+import { fetchCurrentDocument } from '../transactions.js';
+
+const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,256}$/;
 
 // Unchanged documents keep their object identity, so memoized rows do not re-render.
 function createListReader() {
   const documentsById = new Map();
   return (snapshot) => {
-    snapshot.docChanges({ includeMetadataChanges: true }).forEach(({ type, doc }) => {
+    snapshot.docChanges().forEach(({ type, doc }) => {
       if (type === 'removed') documentsById.delete(doc.id);
       else documentsById.set(doc.id, readSnapshot(doc));
     });
@@ -19,10 +22,22 @@ function createListReader() {
   };
 }
 
+// An id can come from a link. Firestore throws on a malformed one, while the rules deny an unknown
+// one, which every screen already explains.
+function hasMalformedId(params) {
+  return Object.entries(params).some(
+    ([name, value]) => name.endsWith('Id') && typeof value === 'string' && !ID_PATTERN.test(value),
+  );
+}
+
 export function createQueryApi({ database }) {
   return {
     /** Calls `onData(data, { isFromCache })` with a document, null or a list. */
     subscribeToQuery(query, params, { onData, onError }) {
+      if (hasMalformedId(params)) {
+        onError(normalizeError({ code: 'permission-denied' }));
+        return () => {};
+      }
       const target = query.buildTarget(database, params);
       const readData = target instanceof DocumentReference ? readSnapshot : createListReader();
       return onSnapshot(
@@ -32,6 +47,10 @@ export function createQueryApi({ database }) {
         (error) => onError(normalizeError(error)),
       );
     },
+
+    /** Reads a document query from the server, even while a listener holds a copy of it. */
+    fetchCurrentDocument: (query, params) =>
+      fetchCurrentDocument(query.buildTarget(database, params)),
 
     /** Reads the query once from the server. */
     async fetchQuery(query, params, { timeoutMs } = {}) {

@@ -1,4 +1,6 @@
 export const appLifecycle = {
+  isInForeground: () => document.visibilityState === 'visible',
+
   subscribeToForeground(onForeground) {
     function handleVisibilityChange() {
       if (document.visibilityState === 'visible') onForeground();

@@ -37,6 +37,12 @@ export function isConnectionError(error) {
   return error?.code === 'offline' || error?.code === 'timeout';
 }
 
+/** Converts the connection error of a write that was sent, whose outcome is therefore unknown. */
+export function createUnconfirmedError({ code, context }) {
+  const userMessage = "Not confirmed yet. It may still go through, and it's safe to try again.";
+  return Object.assign(new RefusalError(code, userMessage, context), { isUnconfirmed: true });
+}
+
 export function describeError(error) {
   return error?.userMessage ?? 'Something went wrong. Try again.';
 }

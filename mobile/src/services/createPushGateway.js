@@ -40,7 +40,7 @@ export function createPushGateway({ api, notifications, storage }) {
     onMessage(handleMessage) {
       function handleBatch(pushMessages) {
         selectNewestPerPath(pushMessages).forEach((pushMessage) => handleMessage(pushMessage));
-        // Firestore queues a delete that times out, and an undeleted document expires.
+        // A document whose deletion fails arrives again at the next launch, until it expires.
         pushMessages.forEach(({ id }) => api.deletePushMessage(id).catch(() => {}));
       }
 

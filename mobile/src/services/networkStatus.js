@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-// NetInfo's reachability test polls a third party's server. The clock's heartbeat does that job.
+// NetInfo's reachability test polls a third party's server. The connection monitor does that job.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const networkStatus = {

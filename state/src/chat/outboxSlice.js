@@ -4,15 +4,14 @@ import { REHYDRATE } from 'redux-persist';
 import { receiveData } from '../queries/queriesSlice.js';
 import { clearSession } from '../session/sessionSlice.js';
 
-// An outgoing message has the fields of a stored one, a `status` of `sending`, `failed` or
-// `sent`, and a `failureReason`. It stays here until the chat's listener delivers the stored one.
+// An outgoing message has the fields of a stored one, a `status` and a `failureReason`. It is
+// `sending` until the server answers, then `failed`, or `sent` until the listener delivers it.
 const initialState = { draftsByClubId: {}, outgoingMessages: [] };
 
-// A send cannot outlast the process, so one that was in progress has failed.
 function restoreOutgoingMessages(storedMessages) {
-  return storedMessages
-    .filter((message) => typeof message?.body === 'string' && message.status !== 'sent')
-    .map((message) => ({ ...message, status: 'failed', failureReason: null }));
+  return storedMessages.filter(
+    (message) => typeof message?.body === 'string' && message.status !== 'sent',
+  );
 }
 
 function restoreDrafts(storedDrafts) {
@@ -55,6 +54,10 @@ const outboxSlice = createSlice({
       const message = state.outgoingMessages.find(({ id }) => id === messageId);
       if (message) Object.assign(message, { status, failureReason });
     },
+    retryOutgoingMessage(state, { payload: { messageId, displayName } }) {
+      const message = state.outgoingMessages.find(({ id }) => id === messageId);
+      if (message) Object.assign(message, { displayName, status: 'sending', failureReason: null });
+    },
     removeOutgoingMessage(state, { payload: messageId }) {
       state.outgoingMessages = state.outgoingMessages.filter(({ id }) => id !== messageId);
     },
@@ -74,6 +77,7 @@ export const {
   addOutgoingMessage,
   removeOutgoingMessage,
   removeSentMessages,
+  retryOutgoingMessage,
   setDraft,
   setOutgoingStatus,
 } = outboxSlice.actions;

@@ -50,9 +50,9 @@ describe('after a restart', () => {
     expect((await restoreOutbox(FILLED_OUTBOX)).draftsByClubId).toEqual({ 'club-1': 'Hello' });
   });
 
-  test('a message that was being sent has failed', async () => {
+  test('a message that was being sent is still pending', async () => {
     expect((await restoreOutbox(FILLED_OUTBOX)).outgoingMessages).toMatchObject([
-      { status: 'failed' },
+      { status: 'sending' },
     ]);
   });
 

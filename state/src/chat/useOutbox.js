@@ -1,6 +1,4 @@
 import { inspectDraft } from '@feltnight/domain/chat';
-import { describeError, isConnectionError, RefusalError } from '@feltnight/domain/common';
-import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectClockOffsetMs, useIsOnline } from '../connection/index.js';
 import { useServices } from '../services.js';
@@ -8,35 +6,20 @@ import { useProfile } from '../session/index.js';
 import {
   addOutgoingMessage,
   removeOutgoingMessage,
+  retryOutgoingMessage,
   selectDraft,
   setDraft,
-  setOutgoingStatus,
 } from './outboxSlice.js';
 
-/** Returns the actions on an outgoing message. Neither rejects. */
+/** Returns the actions on a message that the server refused. */
 export function useOutbox() {
-  const { api, crashReporter } = useServices();
   const dispatch = useDispatch();
+  // The rules require the current name, which may have changed since the first attempt.
   const displayName = useProfile().data?.displayName;
-
-  const deliverMessage = useCallback(
-    async ({ id, clubId, userId, body }) => {
-      dispatch(setOutgoingStatus({ messageId: id, status: 'sending' }));
-      try {
-        // The rules require the current name, which may have changed since the first attempt.
-        await api.sendMessage({ id, clubId, userId, displayName, body });
-        dispatch(setOutgoingStatus({ messageId: id, status: 'sent' }));
-      } catch (error) {
-        if (!(error instanceof RefusalError)) crashReporter?.reportError(error);
-        if (error.code === 'timeout') api.restartConnection();
-        const failureReason = isConnectionError(error) ? null : describeError(error);
-        dispatch(setOutgoingStatus({ messageId: id, status: 'failed', failureReason }));
-      }
-    },
-    [api, crashReporter, dispatch, displayName],
-  );
-
-  return { deliverMessage, discardMessage: ({ id }) => dispatch(removeOutgoingMessage(id)) };
+  return {
+    retryMessage: ({ id }) => dispatch(retryOutgoingMessage({ messageId: id, displayName })),
+    discardMessage: ({ id }) => dispatch(removeOutgoingMessage(id)),
+  };
 }
 
 /** Returns the club's stored draft, the fields of `inspectDraft`, and the actions on it. */
@@ -46,7 +29,6 @@ export function useComposer(clubId) {
   const profile = useProfile().data;
   const isOnline = useIsOnline();
   const clockOffsetMs = useSelector(selectClockOffsetMs);
-  const { deliverMessage } = useOutbox();
   const draft = useSelector((state) => selectDraft(state, clubId));
   const { body, isValid, isTooLong, counterLabel } = inspectDraft(draft);
   const canSend = isValid && isOnline && Boolean(profile);
@@ -63,7 +45,6 @@ export function useComposer(clubId) {
       deleted: false,
     };
     dispatch(addOutgoingMessage(message));
-    deliverMessage(message);
   }
 
   const changeDraft = (text) => dispatch(setDraft({ clubId, draft: text }));

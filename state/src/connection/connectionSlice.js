@@ -2,18 +2,23 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isNetworkAvailable: true, clockOffsetMs: 0 },
+  initialState: { isOnline: true, clockOffsetMs: 0, isAwaitingClockOffset: false },
   reducers: {
-    setNetworkAvailability(state, { payload }) {
-      state.isNetworkAvailable = payload;
+    setIsOnline(state, { payload }) {
+      state.isOnline = payload;
+    },
+    awaitClockOffset(state) {
+      state.isAwaitingClockOffset = true;
     },
     setClockOffset(state, { payload }) {
       state.clockOffsetMs = payload;
+      state.isAwaitingClockOffset = false;
     },
   },
 });
 
 export const connectionReducer = connectionSlice.reducer;
-export const { setClockOffset, setNetworkAvailability } = connectionSlice.actions;
+export const { awaitClockOffset, setClockOffset, setIsOnline } = connectionSlice.actions;
 export const selectClockOffsetMs = (state) => state.connection.clockOffsetMs;
-export const selectIsNetworkAvailable = (state) => state.connection.isNetworkAvailable;
+export const selectIsAwaitingClockOffset = (state) => state.connection.isAwaitingClockOffset;
+export const selectIsOnline = (state) => state.connection.isOnline;

@@ -1,12 +1,13 @@
 import { resolveClock } from '@feltnight/domain/clock';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { useSelector } from 'react-redux';
+import { useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectClockOffsetMs } from '../connection/index.js';
 import { useServices } from '../services.js';
 
 /**
- * Returns `readValue(serverTimeMs)`, a primitive, and re-renders only when it changes. It is read
- * again after `calculateDelayMs(serverTimeMs)` (never, when null) and on return to the foreground.
+ * Returns `readValue(serverTimeMs)`, and re-renders only when it is no longer shallowly equal. It
+ * is read again after `calculateDelayMs(serverTimeMs)` (never, when null) and on return to the
+ * foreground.
  */
 function useTimedValue(readValue, calculateDelayMs) {
   const { appLifecycle } = useServices();
@@ -33,7 +34,14 @@ function useTimedValue(readValue, calculateDelayMs) {
     },
     [appLifecycle, calculateDelayMs, offsetMs],
   );
-  return useSyncExternalStore(subscribe, () => readValue(Date.now() + offsetMs));
+
+  const valueRef = useRef(undefined);
+  function getSnapshot() {
+    const value = readValue(Date.now() + offsetMs);
+    if (!shallowEqual(value, valueRef.current)) valueRef.current = value;
+    return valueRef.current;
+  }
+  return useSyncExternalStore(subscribe, getSnapshot);
 }
 
 // Each tick is due when the displayed second changes, so all screens change together.
@@ -55,10 +63,10 @@ function resolveStoppedClock(tournament, currentLevel, pausedRemainingSec) {
 export function useClock(tournament) {
   const position = useTimedValue((nowMs) => {
     const { levelIndex, remainingSec } = resolveClock(tournament, nowMs);
-    return `${levelIndex}:${remainingSec}`;
+    return { levelIndex, remainingSec };
   }, useTickDelay(tournament));
   return useMemo(
-    () => resolveStoppedClock(tournament, ...position.split(':').map(Number)),
+    () => resolveStoppedClock(tournament, position.levelIndex, position.remainingSec),
     [tournament, position],
   );
 }

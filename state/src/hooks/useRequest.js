@@ -6,10 +6,11 @@ import { useServices } from '../services.js';
 /**
  * Tracks one server request. `execute(...args)` never rejects: it resolves with
  * `{ isSuccess, value, error }`. A call made while another is pending is ignored, so a double tap
- * counts once. Errors other than refusals go to the crash reporter, if the app has one.
+ * counts once. `error.isUnconfirmed` means that a write was sent and not answered.
+ * Errors other than refusals go to the crash reporter, if the app has one.
  */
 export function useRequest(sendRequest) {
-  const { api, crashReporter } = useServices();
+  const { crashReporter } = useServices();
   const isOnline = useIsOnline();
   const [status, setStatus] = useState({ isPending: false, error: null });
   const isPendingRef = useRef(false);
@@ -25,7 +26,6 @@ export function useRequest(sendRequest) {
       return { isSuccess: true, value, error: null };
     } catch (error) {
       if (!(error instanceof RefusalError)) crashReporter?.reportError(error);
-      if (error.code === 'timeout') api.restartConnection();
       setStatus({ isPending: false, error });
       return { isSuccess: false, error };
     } finally {

@@ -1,14 +1,8 @@
+import { OWN_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { startTimeout } from '@feltnight/api/timers';
 import { createTimeoutError, describeError, REQUEST_TIMEOUT_MS } from '@feltnight/domain/common';
 import { closeListener, markStale, openListener, receiveData } from './queriesSlice.js';
 import { shareUnchangedData } from './shareUnchangedData.js';
-
-/** The key is also the serialized request, with `params` in a fixed order. */
-export function buildQueryKey(query, params) {
-  const sortedParams = Object.keys(params)
-    .sort()
-    .map((name) => [name, params[name]]);
-  return JSON.stringify([query.name, Object.fromEntries(sortedParams)]);
-}
 
 function serializeError(error) {
   return { code: error.code, userMessage: describeError(error) };
@@ -21,7 +15,7 @@ export function createSubscriptionRegistry(api, store) {
   function startListener(query, key) {
     const [queryName, { isTransient = false, ...params }] = JSON.parse(key);
     const reportError = (error) => store.dispatch(markStale({ key, error: serializeError(error) }));
-    const timer = setTimeout(
+    const cancelTimeout = startTimeout(
       () => reportError(createTimeoutError(REQUEST_TIMEOUT_MS)),
       REQUEST_TIMEOUT_MS,
     );
@@ -33,7 +27,7 @@ export function createSubscriptionRegistry(api, store) {
         if (wasLive) store.dispatch(markStale({ key, error: null }));
         return;
       }
-      clearTimeout(timer);
+      cancelTimeout();
       const data = shareUnchangedData(store.getState().queries.entries[key]?.data, snapshotData);
       const clubId = params.clubId ?? data?.clubId ?? null;
       const entry = { data, clubId, receivedAt: Date.now(), isTransient };
@@ -41,8 +35,11 @@ export function createSubscriptionRegistry(api, store) {
     }
 
     function handleError(error) {
-      clearTimeout(timer);
+      cancelTimeout();
       reportError(error);
+      if (error.code === 'permission-denied' && query !== OWN_MEMBERSHIPS_QUERY) {
+        queueMicrotask(refreshMemberships);
+      }
     }
 
     store.dispatch(openListener({ key }));
@@ -51,9 +48,27 @@ export function createSubscriptionRegistry(api, store) {
       onError: handleError,
     });
     return () => {
-      clearTimeout(timer);
+      cancelTimeout();
       unsubscribe();
     };
+  }
+
+  /** Closes every listener of `keys` before it opens any, so that none reuses another's copy. */
+  function reopenListeners(keys, { restartsConnection }) {
+    keys.forEach((key) => subscriptions.get(key).stopListener());
+    if (restartsConnection) api.restartConnection();
+    keys.forEach((key) => {
+      const subscription = subscriptions.get(key);
+      subscription.stopListener = startListener(subscription.query, key);
+    });
+  }
+
+  // A denial usually means that a membership has ended, and that listener may have missed it.
+  function refreshMemberships() {
+    const keys = [...subscriptions.keys()].filter(
+      (key) => subscriptions.get(key).query === OWN_MEMBERSHIPS_QUERY,
+    );
+    reopenListeners(keys, { restartsConnection: false });
   }
 
   return {
@@ -76,12 +91,13 @@ export function createSubscriptionRegistry(api, store) {
     },
 
     restartSubscription(key) {
-      const subscription = subscriptions.get(key);
-      if (!subscription) return;
+      if (!subscriptions.has(key)) return;
       const hasTimedOut = store.getState().queries.listeners[key]?.error?.code === 'timeout';
-      subscription.stopListener();
-      subscription.stopListener = startListener(subscription.query, key);
-      if (hasTimedOut) api.restartConnection();
+      reopenListeners([key], { restartsConnection: hasTimedOut });
     },
+
+    /** Reads every open query again in full, on a new stream. */
+    reopenAllListeners: () =>
+      reopenListeners([...subscriptions.keys()], { restartsConnection: true }),
   };
 }

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { buildQueryKey } from './createSubscriptionRegistry.js';
+import { buildQueryKey } from './queryKeys.js';
 import { combineQueries, DISABLED_QUERY, useQueries } from './useQuery.js';
 
 const NO_CURSORS = [];

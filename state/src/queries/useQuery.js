@@ -1,10 +1,10 @@
 import { createOfflineError } from '@feltnight/domain/common';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectIsNetworkAvailable } from '../connection/connectionSlice.js';
+import { selectIsAwaitingClockOffset, selectIsOnline } from '../connection/connectionSlice.js';
 import { useServices } from '../services.js';
-import { buildQueryKey } from './createSubscriptionRegistry.js';
 import { CONNECTING_LISTENER } from './queriesSlice.js';
+import { buildQueryKey } from './queryKeys.js';
 
 const OFFLINE_ERROR = createOfflineError();
 
@@ -23,12 +23,15 @@ export function useQueries(query, paramsList) {
   const joinedKeys = paramsList.map((params) => buildQueryKey(query, params)).join('\n');
   const keys = useMemo(() => joinedKeys.split('\n').filter(Boolean), [joinedKeys]);
 
+  // After a sign-in, data waits for the clock offset, so that no screen shows the device's time.
+  const isDeferred = useSelector(selectIsAwaitingClockOffset);
   useEffect(() => {
+    if (isDeferred) return undefined;
     const releaseFunctions = keys.map((key) => subscriptions.acquireSubscription(query, key));
     return () => releaseFunctions.forEach((releaseSubscription) => releaseSubscription());
-  }, [subscriptions, query, keys]);
+  }, [subscriptions, query, keys, isDeferred]);
 
-  const isOnline = useSelector(selectIsNetworkAvailable);
+  const isOnline = useSelector(selectIsOnline);
   const dataList = useSelector(
     ({ queries }) => keys.map((key) => queries.entries[key]?.data),
     shallowEqual,

@@ -61,6 +61,19 @@ test('drops its data when access is denied', async () => {
   expect(result.current.data).toBeUndefined();
 });
 
+test('a denial reads the memberships again', async () => {
+  let status = 'active';
+  const queries = { leagues: LEAGUES, ownMemberships: () => [buildMembership({ status })] };
+  const { result, services } = await renderStateHook(() => [useMemberships(), useLeagues()], {
+    queries,
+  });
+  status = 'removed';
+  await act(async () =>
+    services.api.setQueryData('leagues', new RefusalError('permission-denied', 'No access')),
+  );
+  expect(result.current[0].activeMemberships).toEqual([]);
+});
+
 test("an empty snapshot from Firestore's cache keeps the data and marks it stale", async () => {
   const { result, services } = await renderStateHook(useLeagues, { queries: { leagues: LEAGUES } });
   act(() => services.api.emitCachedData('leagues', []));

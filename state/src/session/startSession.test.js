@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { renderStateHook } from '../../testing/renderStateHook.js';
 import { selectClockOffsetMs } from '../connection/connectionSlice.js';
+import { useProfile } from './useSession.js';
 
 function renderClockOffset(measureClockOffset) {
   return renderStateHook(() => useSelector(selectClockOffsetMs), { api: { measureClockOffset } });
@@ -41,4 +42,22 @@ test('the offset is measured again on return to the foreground', async () => {
   measureClockOffset.mockResolvedValue(-600_000);
   await act(async () => services.appLifecycle.enterForeground());
   expect(result.current).toBe(-600_000);
+});
+
+test('after a sign-in, data waits for the first sample of the offset', async () => {
+  const measureClockOffset = vi.fn(() => new Promise(() => {}));
+  const options = { api: { measureClockOffset }, queries: { profile: { id: 'player-1' } } };
+  const { result } = await renderStateHook(useProfile, options);
+  expect(result.current.isLoading).toBe(true);
+
+  const [onFirstSample] = measureClockOffset.mock.calls[0];
+  act(() => onFirstSample(-420_000));
+  expect(result.current.data).toEqual({ id: 'player-1' });
+});
+
+test('after a sign-in, a failed measurement does not hold back data', async () => {
+  const measureClockOffset = vi.fn().mockRejectedValue(new Error('Test failure'));
+  const options = { api: { measureClockOffset }, queries: { profile: { id: 'player-1' } } };
+  const { result } = await renderStateHook(useProfile, options);
+  expect(result.current.data).toEqual({ id: 'player-1' });
 });

@@ -15,17 +15,15 @@ export function useProfile() {
   return useQuery(PROFILE_QUERY, user && { userId: user.id });
 }
 
-/** Returns the query of the user's memberships, plus the confirmed ones by status and name. */
+/** Returns the query of the user's memberships, plus the active and pending ones by name. */
 export function useMemberships() {
   const user = useUser();
   const query = useQuery(OWN_MEMBERSHIPS_QUERY, user && { userId: user.id });
   return useMemo(() => {
-    // The rules refuse a club's documents until the server has stored the membership.
-    const confirmedMemberships = (query.data ?? [])
-      .filter(({ isPending }) => !isPending)
-      .sort((first, second) => first.clubName.localeCompare(second.clubName));
     const filterByStatus = (status) =>
-      confirmedMemberships.filter((membership) => membership.status === status);
+      (query.data ?? [])
+        .filter((membership) => membership.status === status)
+        .sort((first, second) => first.clubName.localeCompare(second.clubName));
     return {
       ...query,
       activeMemberships: filterByStatus('active'),

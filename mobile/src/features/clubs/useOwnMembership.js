@@ -5,8 +5,8 @@ export function useOwnMembership(clubId) {
   const query = useMemberships();
   if (query.data === undefined) return query;
   const membership = query.data.find((candidate) => candidate.clubId === clubId) ?? null;
-  // Stored data may predate a join, and the rules refuse reads until the server has stored one.
-  const isUnconfirmed = membership ? membership.isPending : !query.isLive;
-  if (isUnconfirmed && !query.isStale) return { ...query, data: undefined, isLoading: true };
-  return { ...query, data: membership?.isPending ? null : membership };
+  // Stored data may predate a join.
+  const isUnconfirmed = !membership && !query.isLive && !query.isStale;
+  if (isUnconfirmed) return { ...query, data: undefined, isLoading: true };
+  return { ...query, data: membership };
 }

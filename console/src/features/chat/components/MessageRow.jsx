@@ -50,7 +50,7 @@ function RemoveButton({ message, isOwn }) {
 
 function FailureActions({ message }) {
   const isOnline = useIsOnline();
-  const { deliverMessage, discardMessage } = useOutbox();
+  const { retryMessage, discardMessage } = useOutbox();
   return (
     <Group justify="flex-end" gap="xs" mt={6}>
       <Text role="alert" size="sm" c={getColor('danger')}>
@@ -63,7 +63,7 @@ function FailureActions({ message }) {
         variant="light"
         leftSection={<Icon path={mdiRefresh} />}
         disabled={!isOnline}
-        onClick={() => deliverMessage(message)}
+        onClick={() => retryMessage(message)}
       >
         Retry
       </Button>

@@ -21,7 +21,7 @@ function AuthorLine({ displayName, isFromOrganiser }) {
 
 function FailureActions({ message }) {
   const isOnline = useIsOnline();
-  const { deliverMessage, discardMessage } = useOutbox();
+  const { retryMessage, discardMessage } = useOutbox();
   return (
     <>
       <AlertText
@@ -41,7 +41,7 @@ function FailureActions({ message }) {
           icon="refresh"
           label="Retry"
           disabled={!isOnline}
-          onPress={() => deliverMessage(message)}
+          onPress={() => retryMessage(message)}
         />
       </Row>
     </>

@@ -1,5 +1,5 @@
 import { useChat } from '@feltnight/state';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { EmptyState, QueryState, ScreenContent } from '../../../components/index.js';
 import { Composer } from '../components/Composer.js';
 import { MessageActionsSheet } from '../components/MessageActionsSheet.js';
@@ -22,7 +22,11 @@ function EmptyChat() {
 
 export function ChatScreen({ clubId }) {
   const { query, rows, paging } = useChat(clubId, { isVisible: useIsScreenVisible() });
-  const [selectedMessage, setSelectedMessage] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
+  const selectMessage = useCallback(({ id }) => setSelectedId(id), []);
+  // The sheet closes when the data shows that its message is deleted or its author blocked.
+  const selectedMessage = rows.find(({ message }) => message.id === selectedId)?.message;
+  if (selectedId && (!selectedMessage || selectedMessage.deleted)) setSelectedId(null);
   const listRef = useRef(null);
   const isEmpty = rows.length === 0 && !paging.hasOlderMessages;
 
@@ -34,12 +38,7 @@ export function ChatScreen({ clubId }) {
             {isEmpty ? (
               <EmptyChat />
             ) : (
-              <MessageList
-                listRef={listRef}
-                rows={rows}
-                paging={paging}
-                onSelect={setSelectedMessage}
-              />
+              <MessageList listRef={listRef} rows={rows} paging={paging} onSelect={selectMessage} />
             )}
             <Composer
               clubId={clubId}
@@ -49,7 +48,7 @@ export function ChatScreen({ clubId }) {
         )}
       </QueryState>
       {selectedMessage && (
-        <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+        <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedId(null)} />
       )}
     </>
   );

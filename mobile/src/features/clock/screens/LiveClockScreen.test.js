@@ -126,7 +126,10 @@ describe('the clock', () => {
     const { api } = await renderClock(buildRunningTournament());
     // Lets the start-up measurements of server time finish.
     await advanceTime(5);
-    const spies = Object.keys(api).map((name) => jest.spyOn(api, name));
+    // Pings have their own timer.
+    const spies = Object.keys(api)
+      .filter((name) => name !== 'pingServer')
+      .map((name) => jest.spyOn(api, name));
 
     await advanceTime(5);
 

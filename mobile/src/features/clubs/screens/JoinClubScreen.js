@@ -11,9 +11,7 @@ export function JoinClubScreen({ navigation, route }) {
   // The Club screen explains a pending or removed membership.
   async function joinClub(club, joinCode) {
     const [{ displayName }, memberships] = query.data;
-    const hasMembership = memberships.some(
-      ({ clubId, isPending }) => clubId === club.id && !isPending,
-    );
+    const hasMembership = memberships.some(({ clubId }) => clubId === club.id);
     if (!hasMembership) await api.joinClub({ club, joinCode, displayName });
     if (navigation.isFocused()) navigation.replace('Club', { clubId: club.id });
   }

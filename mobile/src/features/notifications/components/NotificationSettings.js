@@ -1,5 +1,6 @@
 import { describeError } from '@feltnight/domain/common';
 import { useApi, useProfile, useRequest } from '@feltnight/state';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, ListCard, Stack, SwitchRow, useToast } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
@@ -20,22 +21,31 @@ const TOGGLES = [
   },
 ];
 
-function ToggleRow({ toggle: { name, ...rowProps } }) {
+function ToggleRow({ toggle: { name, subtitle, ...rowProps } }) {
   const api = useApi();
   const showToast = useToast();
   const profile = useProfile().data;
   const request = useRequest((isEnabled) => api.setNotificationToggle(name, isEnabled));
+  const storedValue = Boolean(profile?.[name]);
+  // Shown as pending until the profile holds it.
+  const [requestedValue, setRequestedValue] = useState(null);
+  if (requestedValue === storedValue) setRequestedValue(null);
+  const isSaving = requestedValue !== null;
 
   async function saveToggle(isEnabled) {
+    setRequestedValue(isEnabled);
     const { error } = await request.execute(isEnabled);
-    if (error) showToast(describeError(error), 'danger');
+    if (!error) return;
+    setRequestedValue(null);
+    showToast(describeError(error), 'danger');
   }
 
   return (
     <SwitchRow
       {...rowProps}
-      value={Boolean(profile?.[name])}
-      disabled={!profile}
+      subtitle={isSaving ? 'Saving…' : subtitle}
+      value={requestedValue ?? storedValue}
+      disabled={!profile || isSaving || request.isPending}
       onValueChange={saveToggle}
     />
   );

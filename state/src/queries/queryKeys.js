@@ -1,0 +1,11 @@
+/** The key is also the serialized request, with `params` in a fixed order. */
+export function buildQueryKey(query, params) {
+  const sortedParams = Object.keys(params)
+    .sort()
+    .map((name) => [name, params[name]]);
+  return JSON.stringify([query.name, Object.fromEntries(sortedParams)]);
+}
+
+export function getQueryName(key) {
+  return JSON.parse(key)[0];
+}
