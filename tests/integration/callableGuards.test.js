@@ -29,6 +29,7 @@ const ACCESS_EXCEPTIONS = {
   leaveClub: 'member',
   joinWaitingList: 'member',
   leaveWaitingList: 'member',
+  declineTournament: 'member',
   reportMessage: 'member',
 };
 

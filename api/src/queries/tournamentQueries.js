@@ -19,6 +19,12 @@ export const DRAFT_TOURNAMENTS_QUERY = defineQuery('draftTournaments', (database
   queryTournaments(database, clubId, ['draft'], orderBy('startsAt')),
 );
 
+export const SERIES_TOURNAMENTS_QUERY = defineQuery(
+  'seriesTournaments',
+  (database, { clubId, seriesId }) =>
+    queryClub(database, 'tournaments', clubId, where('seriesId', '==', seriesId)),
+);
+
 export const FINISHED_TOURNAMENTS_QUERY = defineQuery(
   'finishedTournaments',
   (database, { clubId, ...page }) =>

@@ -10,6 +10,7 @@ export const LIMITS = {
   maxBuyInCount: 99,
   // In major units, whatever the currency.
   maxBuyInAmount: 100_000_000,
+  maxSeriesTournamentCount: 52,
   maxCountedResultCount: 500,
   minDisplayNameLength: 2,
   maxDisplayNameLength: 30,

@@ -1,5 +1,4 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { formatZonedDateTime } from '../planning/index.js';
 
 // A notification is `{ title, body, data: { path, clubId, channelId, senderId } }`. `path` is the
 // deep link that a tap opens, and `channelId` a key of NOTIFICATION_CHANNELS.
@@ -44,9 +43,9 @@ export function buildApprovalNotification(club) {
   };
 }
 
-// The server does not know the device's time zone, so the start is given in the club's.
-function buildTournamentNotification(club, tournament, { headline, senderId = null }) {
-  const startLabel = format(tournament.startsAt, 'EEE d MMMM, HH:mm', { in: tz(club.timeZone) });
+// The server does not know the device's time zone, so the start is given in the club's, by name.
+function buildTournamentNotification(club, tournament, { headline, senderId = null, nowMs }) {
+  const startLabel = formatZonedDateTime(tournament.startsAt, club.timeZone, nowMs);
   return {
     title: `${headline}: ${tournament.title}`,
     body: `${startLabel} · ${club.name}`,
@@ -59,19 +58,33 @@ function buildTournamentNotification(club, tournament, { headline, senderId = nu
   };
 }
 
-export function buildPublicationNotification(club, tournament) {
+export function buildPublicationNotification(club, tournament, nowMs) {
+  const { announcedTournamentCount = 1, publishedBy: senderId } = tournament;
+  if (announcedTournamentCount === 1) {
+    return buildTournamentNotification(club, tournament, {
+      headline: 'New tournament',
+      senderId,
+      nowMs,
+    });
+  }
+  const headline = `${announcedTournamentCount} new tournaments, starting with`;
+  const notification = buildTournamentNotification(club, tournament, { headline, senderId, nowMs });
+  return { ...notification, data: { ...notification.data, path: `clubs/${club.id}` } };
+}
+
+export function buildCancellationNotification(club, tournament, senderId, nowMs) {
+  return buildTournamentNotification(club, tournament, { headline: 'Cancelled', senderId, nowMs });
+}
+
+export function buildSeatNotification(club, tournament, nowMs) {
+  return buildTournamentNotification(club, tournament, { headline: 'You have a seat', nowMs });
+}
+
+export function buildAnswerReminderNotification(club, tournament, nowMs) {
   return buildTournamentNotification(club, tournament, {
-    headline: 'New tournament',
-    senderId: tournament.publishedBy,
+    headline: 'Let us know if you are coming',
+    nowMs,
   });
-}
-
-export function buildCancellationNotification(club, tournament, senderId) {
-  return buildTournamentNotification(club, tournament, { headline: 'Cancelled', senderId });
-}
-
-export function buildSeatNotification(club, tournament) {
-  return buildTournamentNotification(club, tournament, { headline: 'You have a seat' });
 }
 
 export function buildSeatMoveNotification({ id, clubId, title }, { tableNo, seatNo }) {

@@ -59,6 +59,6 @@ test('a long message is truncated between code points', () => {
 test("a tournament's start is given in the club's time zone", () => {
   const club = buildClub({ timeZone: 'Asia/Tokyo' });
   expect(buildPublicationNotification(club, buildTournament()).body).toBe(
-    'Sat 16 January, 04:30 · Riverside Poker Club',
+    'Sat 16 January, 04:30 Tokyo time · Riverside Poker Club',
   );
 });

@@ -6,6 +6,7 @@ import {
   convertFormToTournament,
   convertTournamentToForm,
 } from './tournamentForms.js';
+import { tournamentSchema } from './tournamentSchemas.js';
 
 const club = buildClub();
 const league = { id: 'winter', startDate: '2027-01-01', endDate: '2027-03-31' };
@@ -52,4 +53,32 @@ test('clears the deleted structure of a duplicate', () => {
 
 test('proposes the league that is in season for a new tournament', () => {
   expect(buildNewTournamentForm(context).leagueId).toBe('winter');
+});
+
+test('carries the rules over to a duplicate', () => {
+  const rules = {
+    rebuyUntilLevel: 4,
+    maxRebuyCount: 2,
+    rebuyAmount: 0,
+    lateEntryUntilLevel: 3,
+    addOnStack: 5000,
+    addOnAmount: 750,
+    addOnLevel: 4,
+    finalTableSeatCount: 10,
+    isKnockoutCreditEnabled: true,
+    pointsMultiplier: 1.5,
+  };
+  const duplicate = buildDuplicateTournamentForm(buildTournament(rules), context);
+  expect(convertFormToTournament(tournamentSchema.validateSync(duplicate), 'UTC')).toMatchObject(
+    rules,
+  );
+});
+
+test('stores the defaults for rules left blank', () => {
+  expect(convertFormToTournament(tournamentSchema.validateSync(values), 'UTC')).toMatchObject({
+    rebuyUntilLevel: null,
+    rebuyAmount: null,
+    addOnStack: 0,
+    pointsMultiplier: 1,
+  });
 });

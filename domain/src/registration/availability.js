@@ -1,5 +1,12 @@
-import { createRange, RefusalError } from '../common/index.js';
+import { createRange, HOUR_MS, RefusalError } from '../common/index.js';
 import { filterByStatus } from '../tournament/entries.js';
+
+export const OVERDUE_AFTER_MS = 12 * HOUR_MS;
+
+/** Returns true for a tournament that is still scheduled long after its start time. */
+export function isOverdue({ state, startsAt }, nowMs) {
+  return state === 'scheduled' && nowMs >= startsAt + OVERDUE_AFTER_MS;
+}
 
 export function createTournamentFullError({ id, capacity }) {
   return new RefusalError('tournament-full', 'Tournament full', { tournamentId: id, capacity });

@@ -1,3 +1,4 @@
+export * from './answers.js';
 export * from './availability.js';
 export * from './describeTournament.js';
 export * from './registrationSchemas.js';

@@ -3,6 +3,7 @@
 import { formatCount, LIMITS, RefusalError } from '../common/index.js';
 import { buildRegistration } from '../tournament/entries.js';
 import {
+  countFreeSeats,
   createTournamentFullError,
   getWaitingPosition,
   listFreeSlotIndexes,
@@ -10,7 +11,7 @@ import {
   listTakenSlotIndexes,
 } from './availability.js';
 
-function isRegistered({ registrations }, playerId) {
+export function isRegistered({ registrations }, playerId) {
   return listRegisteredPlayers(registrations).some((player) => player.playerId === playerId);
 }
 
@@ -55,6 +56,21 @@ export function addToRoster(roster, player, nowMs) {
   };
 }
 
+/** Adds all of `players`, or refuses when the free seats cannot hold them. */
+export function addAllToRoster(roster, players, nowMs) {
+  const { tournament, registrations } = roster;
+  const newPlayerCount = players.filter(({ playerId }) => !isRegistered(roster, playerId)).length;
+  const freeSeatCount = countFreeSeats(tournament, registrations);
+  if (freeSeatCount > 0 && newPlayerCount > freeSeatCount) {
+    throw new RefusalError(
+      'too-few-seats',
+      `Only ${formatCount(freeSeatCount, 'seat')} left, so nobody was registered.`,
+      { tournamentId: tournament.id, newPlayerCount, freeSeatCount },
+    );
+  }
+  return players.reduce((nextRoster, player) => addToRoster(nextRoster, player, nowMs), roster);
+}
+
 export const WITHDRAWN_REGISTRATION_FIELDS = {
   status: 'withdrawn',
   slotIndex: null,
@@ -72,6 +88,19 @@ export function removeFromRoster(roster, playerId) {
         ? { ...registration, ...WITHDRAWN_REGISTRATION_FIELDS }
         : registration,
     ),
+  };
+}
+
+/** Withdraws `player`, and leaves a withdrawn registration as the record that they answered. */
+export function declineInRoster(roster, player, nowMs) {
+  const { tournament, registrations } = removeFromRoster(roster, player.playerId);
+  if (registrations.some(({ playerId }) => playerId === player.playerId)) {
+    return { tournament, registrations };
+  }
+  const registration = buildRegistration(tournament, player, nowMs);
+  return {
+    tournament,
+    registrations: [...registrations, { ...registration, ...WITHDRAWN_REGISTRATION_FIELDS }],
   };
 }
 

@@ -1,10 +1,16 @@
 import {
+  buildAnswerReminderNotification,
   buildCancellationNotification,
   buildPublicationNotification,
   buildSeatNotification,
 } from '@feltnight/domain/notifications';
-import { isActiveRegistration } from '@feltnight/domain/registration';
-import { getDocument, listDocuments, queryRegistrations } from '../common/index.js';
+import { isActiveRegistration, listSilentMembers } from '@feltnight/domain/registration';
+import {
+  getDocument,
+  listDocuments,
+  queryActiveMemberships,
+  queryRegistrations,
+} from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';
 
 async function listRegisteredUserIds(database, tournamentId) {
@@ -22,12 +28,13 @@ async function getScheduledTournament(database, tournamentId) {
 
 async function notifyOfPublication(services, tournamentId) {
   const tournament = await getScheduledTournament(services.database, tournamentId);
-  if (!tournament) return;
+  // Of several tournaments published together, only the first is announced.
+  if (!tournament || tournament.announcedTournamentCount === 0) return;
   await notifyMembers(services, {
     notificationId: `publication-${tournamentId}`,
     clubId: tournament.clubId,
     toggleName: 'notifyTournaments',
-    buildNotification: (club) => buildPublicationNotification(club, tournament),
+    buildNotification: (club) => buildPublicationNotification(club, tournament, Date.now()),
   });
 }
 
@@ -45,7 +52,7 @@ async function notifyOfCancellation(services, tournament) {
     clubId: tournament.clubId,
     userIds: await listRegisteredUserIds(database, tournament.id),
     buildNotification: (club) =>
-      buildCancellationNotification(club, tournament, cancellation?.actorId),
+      buildCancellationNotification(club, tournament, cancellation?.actorId, Date.now()),
   });
 }
 
@@ -64,17 +71,36 @@ async function notifyOfSeats(services, { eventId, before, after }) {
     notificationId: `seat-${eventId}`,
     clubId: tournament.clubId,
     userIds: departedIds.filter((playerId) => registeredIds.includes(playerId)),
-    buildNotification: (club) => buildSeatNotification(club, tournament),
+    buildNotification: (club) => buildSeatNotification(club, tournament, Date.now()),
   });
 }
 
-/** Announces a publication, a cancellation, or seats given to players on the waiting list. */
+async function notifySilentMembers(services, tournamentId) {
+  const { database } = services;
+  const tournament = await getScheduledTournament(database, tournamentId);
+  if (!tournament) return;
+  const [memberships, registrations] = await Promise.all([
+    listDocuments(queryActiveMemberships(database, tournament.clubId).select('userId')),
+    listDocuments(queryRegistrations(database, tournamentId).select('playerId')),
+  ]);
+  const silentMembers = listSilentMembers({ tournament, registrations }, memberships);
+  await notifyMembers(services, {
+    notificationId: `answer-reminder-${tournamentId}`,
+    clubId: tournament.clubId,
+    userIds: silentMembers.map(({ userId }) => userId),
+    toggleName: 'notifyTournaments',
+    buildNotification: (club) => buildAnswerReminderNotification(club, tournament, Date.now()),
+  });
+}
+
+/** Announces a publication, a cancellation, seats for the waiting list, or a reminder to answer. */
 export async function notifyOfTournamentChange(services, { eventId, before, after }) {
   const previousState = before?.state ?? 'draft';
   if (after?.state === 'scheduled' && previousState === 'draft') {
     await notifyOfPublication(services, after.id);
   } else if (after?.state === 'scheduled' && previousState === 'scheduled') {
     await notifyOfSeats(services, { eventId, before, after });
+    if (after.remindedAt && !before.remindedAt) await notifySilentMembers(services, after.id);
   } else if (after?.state === 'cancelled' && !['draft', 'cancelled'].includes(previousState)) {
     await notifyOfCancellation(services, after);
   }

@@ -1,12 +1,14 @@
 import {
+  cancelSeriesRequestSchema,
   leagueIdsSchema,
   saveLeagueRequestSchema,
   saveStructureRequestSchema,
   saveTournamentRequestSchema,
+  seriesRequestSchema,
   structureIdsSchema,
-  tournamentIdsSchema,
 } from '@feltnight/domain/planning';
 import { deleteLeague, saveLeague } from './leagues.js';
+import { cancelTournamentSeries } from './series.js';
 import { deleteBlindStructure, saveBlindStructure } from './structures.js';
 import { deleteDraftTournament, publishTournament, saveTournament } from './tournaments.js';
 
@@ -20,6 +22,7 @@ export const planningOperations = {
   saveLeague: createOperation(saveLeagueRequestSchema, saveLeague),
   deleteLeague: createOperation(leagueIdsSchema, deleteLeague),
   saveTournament: createOperation(saveTournamentRequestSchema, saveTournament),
-  publishTournament: createOperation(tournamentIdsSchema, publishTournament),
-  deleteDraftTournament: createOperation(tournamentIdsSchema, deleteDraftTournament),
+  publishTournament: createOperation(seriesRequestSchema, publishTournament),
+  deleteDraftTournament: createOperation(seriesRequestSchema, deleteDraftTournament),
+  cancelTournamentSeries: createOperation(cancelSeriesRequestSchema, cancelTournamentSeries),
 };

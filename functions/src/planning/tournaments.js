@@ -1,26 +1,18 @@
-import { RefusalError } from '@feltnight/domain/common';
-import { convertFormToTournament, isTournamentEditable } from '@feltnight/domain/planning';
-import { isSeated } from '@feltnight/domain/seating';
 import {
-  convertToStoredFields,
-  findClubDocument,
-  getClubDocument,
-  getDocument,
-} from '../common/index.js';
-import { readRoster, writeRoster } from '../registration/index.js';
-
-const INITIAL_FIELDS = {
-  state: 'draft',
-  currentLevel: 0,
-  levelStartedAt: null,
-  pausedRemainingSec: null,
-  waitingList: [],
-};
-
-// The notification of a new tournament skips `publishedBy`.
-function buildPublishedFields(userId) {
-  return { state: 'scheduled', publishedBy: userId };
-}
+  compareFormValues,
+  mergeFormValues,
+  RefusalError,
+  validateInput,
+} from '@feltnight/domain/common';
+import {
+  applyEditToLaterTournament,
+  convertTournamentToForm,
+  isTournamentEditable,
+  tournamentSchema,
+} from '@feltnight/domain/planning';
+import { findClubDocument, getClubDocument, getDocument } from '../common/index.js';
+import { readLaterTournaments, writeSeries } from './series.js';
+import { writeTournaments } from './writeTournaments.js';
 
 function assertEditable(tournament) {
   if (isTournamentEditable(tournament)) return;
@@ -32,82 +24,106 @@ function assertEditable(tournament) {
   });
 }
 
-/** Returns the structure's levels, or the copy in `storedTournament` if it has been deleted. */
-async function readLevels(database, { clubId, structureId }, storedTournament, transaction) {
-  const reference = database.doc(`blindStructures/${structureId}`);
-  const structure = await findClubDocument(reference, clubId, transaction);
-  if (structure) return structure.levels;
-  if (storedTournament?.structureId === structureId) return storedTournament.levels;
-  throw new RefusalError('not-found', 'That blind structure was deleted. Choose another.', {
-    structureId,
+/** Calls `executeChange(context, reference)` in a transaction. See `writeTournaments`. */
+async function runPlanningTransaction(database, input, { userId }, executeChange) {
+  const club = await getDocument(database.doc(`clubs/${input.clubId}`));
+  const reference = database.doc(`tournaments/${input.tournamentId}`);
+  return database.runTransaction((transaction) =>
+    executeChange({ database, transaction, club, userId }, reference),
+  );
+}
+
+function readFormValues(tournament, { timeZone }) {
+  return validateInput(tournamentSchema, convertTournamentToForm(tournament, timeZone));
+}
+
+async function listLaterChanges(context, { input, values, stored }) {
+  const storedValues = readFormValues(stored, context.club);
+  const formHistory = input.formHistory ?? { openedValues: storedValues, submittedValues: [] };
+  const edit = {
+    edited: { values, seriesNumber: stored.seriesNumber },
+    editedNames: compareFormValues(tournamentSchema, { values: input, storedValues, formHistory })
+      .editedNames,
+    previousDate: storedValues.date,
+  };
+  return (await readLaterTournaments(context, stored)).map((later) => {
+    const laterValues = applyEditToLaterTournament(
+      { values: readFormValues(later, context.club), seriesNumber: later.seriesNumber },
+      edit,
+    );
+    return {
+      id: later.id,
+      stored: later,
+      values: validateInput(tournamentSchema, laterValues),
+      shouldUpdateLevels: input.shouldUpdateLevels,
+    };
   });
 }
 
-async function assertLeagueExists(database, { clubId, leagueId }, transaction) {
-  if (await findClubDocument(database.doc(`leagues/${leagueId}`), clubId, transaction)) return;
-  throw new RefusalError('not-found', 'That league was deleted. Choose another.', { leagueId });
+async function writeEdit(context, submission) {
+  const { input, values, stored } = submission;
+  const { tournamentId: id, shouldUpdateLevels, includesLater } = input;
+  const laterChanges = stored && includesLater ? await listLaterChanges(context, submission) : [];
+  const changes = [{ id, stored, values, shouldUpdateLevels }, ...laterChanges];
+  await writeTournaments(context, changes, input);
 }
 
-function clearSeats(database, registrations, transaction) {
-  for (const { id } of registrations.filter(isSeated)) {
-    transaction.update(database.doc(`registrations/${id}`), { tableNo: null, seatNo: null });
-  }
+function isFirstSubmit({ formHistory }) {
+  return formHistory?.openedValues === null && formHistory.submittedValues.length === 0;
 }
 
-/** A new `seatsPerTable` invalidates seats that were drawn before the start. */
-async function updateRoster(database, storedTournament, { capacity, seatsPerTable }, transaction) {
-  const roster = await readRoster(database, storedTournament, transaction);
-  const { registrations } = writeRoster(database, roster, { capacity }, transaction);
-  if (seatsPerTable !== storedTournament.seatsPerTable) {
-    clearSeats(database, registrations, transaction);
-  }
-}
-
-/** Creates or updates a tournament. A scheduled one stays scheduled, whatever `shouldPublish`. */
-export async function saveTournament({ database }, input, { userId }) {
-  const { tournamentId, shouldPublish, ...values } = input;
-  const reference = database.doc(`tournaments/${tournamentId}`);
-  const club = await getDocument(database.doc(`clubs/${values.clubId}`));
-
-  await database.runTransaction(async (transaction) => {
+/**
+ * Creates or updates a tournament, and returns its `{ state }`. A scheduled one stays scheduled,
+ * whatever `shouldPublish`. Only the form of a new tournament sends a `recurrence`.
+ */
+export function saveTournament({ database }, input, caller) {
+  return runPlanningTransaction(database, input, caller, async (context, reference) => {
+    const { club, transaction } = context;
     const stored = await findClubDocument(reference, club.id, transaction);
+    // A first submit that arrives after a later one must not replace it.
+    if (stored && isFirstSubmit(input)) return { state: stored.state };
     if (stored) assertEditable(stored);
-    if (values.leagueId) await assertLeagueExists(database, values, transaction);
-    const isScheduled = stored?.state === 'scheduled';
-    const fields = convertToStoredFields({
-      ...convertFormToTournament(values, club.timeZone),
-      levels: await readLevels(database, values, stored, transaction),
-      ...(shouldPublish && !isScheduled && buildPublishedFields(userId)),
+    const values = mergeFormValues(tournamentSchema, {
+      input,
+      storedValues: stored && convertTournamentToForm(stored, club.timeZone),
+      subject: 'tournament',
     });
-
-    if (isScheduled) await updateRoster(database, stored, values, transaction);
-    if (stored) transaction.update(reference, fields);
-    else transaction.create(reference, { ...INITIAL_FIELDS, ...fields, createdAt: new Date() });
+    const writeSubmission = input.recurrence ? writeSeries : writeEdit;
+    await writeSubmission(context, { input, values, stored });
+    return { state: input.shouldPublish ? 'scheduled' : (stored?.state ?? 'draft') };
   });
 }
 
-export async function publishTournament({ database }, { clubId, tournamentId }, { userId }) {
-  const reference = database.doc(`tournaments/${tournamentId}`);
-  await database.runTransaction(async (transaction) => {
-    const tournament = await getClubDocument(reference, clubId, transaction);
+async function listAffectedDrafts(context, tournament, { includesLater }) {
+  const laterTournaments = includesLater ? await readLaterTournaments(context, tournament) : [];
+  return [tournament, ...laterTournaments].filter(({ state }) => state === 'draft');
+}
+
+export function publishTournament({ database }, input, caller) {
+  return runPlanningTransaction(database, input, caller, async (context, reference) => {
+    const tournament = await getClubDocument(reference, input.clubId, context.transaction);
     assertEditable(tournament);
-    if (tournament.state === 'scheduled') return;
-    const levels = await readLevels(database, tournament, tournament, transaction);
-    transaction.update(reference, { ...buildPublishedFields(userId), levels });
+    const changes = (await listAffectedDrafts(context, tournament, input)).map((draft) => ({
+      id: draft.id,
+      stored: draft,
+      values: readFormValues(draft, context.club),
+    }));
+    await writeTournaments(context, changes, { shouldPublish: true });
   });
 }
 
-export async function deleteDraftTournament({ database }, { clubId, tournamentId }) {
-  const reference = database.doc(`tournaments/${tournamentId}`);
-  await database.runTransaction(async (transaction) => {
-    const tournament = await findClubDocument(reference, clubId, transaction);
+export function deleteDraftTournament({ database }, input, caller) {
+  return runPlanningTransaction(database, input, caller, async (context, reference) => {
+    const tournament = await findClubDocument(reference, input.clubId, context.transaction);
     if (!tournament) return;
     if (tournament.state !== 'draft') {
       throw new RefusalError('not-a-draft', 'Only a draft can be deleted.', {
-        tournamentId,
+        tournamentId: tournament.id,
         state: tournament.state,
       });
     }
-    transaction.delete(reference);
+    for (const { id } of await listAffectedDrafts(context, tournament, input)) {
+      context.transaction.delete(database.doc(`tournaments/${id}`));
+    }
   });
 }

@@ -1,14 +1,18 @@
+import { RefusalError } from '@feltnight/domain/common';
 import { tournamentIdsSchema } from '@feltnight/domain/planning';
 import {
-  addToRoster,
+  addAllToRoster,
   addToWaitingList,
   assertRegistrationOpen,
   assertTournamentScheduled,
+  declineInRoster,
   getWaitingPosition,
+  isRegistered,
   promoteWaitingPlayers,
   removeFromRoster,
-  removeFromWaitingList,
   rosterPlayerRequestSchema,
+  rosterPlayersRequestSchema,
+  withdrawPlayerRequestSchema,
 } from '@feltnight/domain/registration';
 import { getClubDocument, getClubPlayer } from '../common/index.js';
 import { readRoster, writeRosterChanges } from './rosters.js';
@@ -35,34 +39,88 @@ async function joinWaitingList({ database }, input, { userId }) {
   return { waitingPosition: getWaitingPosition(tournament, userId) };
 }
 
-async function leaveWaitingList({ database }, input, { userId }) {
-  await updateClubRoster(database, input, (roster) => removeFromWaitingList(roster, userId));
-}
-
-/** An organiser can register a player after `startsAt`, but not ahead of the waiting list. */
-async function registerPlayer({ database }, input) {
-  await updateClubRoster(database, input, async (roster, transaction) => {
-    const player = await getClubPlayer(database, input, transaction);
-    const nowMs = Date.now();
-    return addToRoster(promoteWaitingPlayers(roster, nowMs), player, nowMs);
+async function declineForCaller(database, input, userId, shouldDecline = () => true) {
+  return updateClubRoster(database, input, async (roster, transaction) => {
+    const player = await getClubPlayer(database, { ...input, playerId: userId }, transaction);
+    return shouldDecline(roster) ? declineInRoster(roster, player, Date.now()) : roster;
   });
 }
 
+/** A caller who was given a seat meanwhile keeps it, and `isRegistered` says so. */
+async function leaveWaitingList({ database }, input, { userId }) {
+  const isUnseated = (roster) => !isRegistered(roster, userId);
+  const roster = await declineForCaller(database, input, userId, isUnseated);
+  return { isRegistered: isRegistered(roster, userId) };
+}
+
+async function declineTournament({ database }, input, { userId }) {
+  await declineForCaller(database, input, userId);
+}
+
+/** An organiser can register players after `startsAt`, but not ahead of the waiting list. */
+async function registerPlayers({ database }, input) {
+  await updateClubRoster(database, input, async (roster, transaction) => {
+    const players = await Promise.all(
+      [...new Set(input.playerIds)].map((playerId) =>
+        getClubPlayer(database, { ...input, playerId }, transaction),
+      ),
+    );
+    const nowMs = Date.now();
+    return addAllToRoster(promoteWaitingPlayers(roster, nowMs), players, nowMs);
+  });
+}
+
+function registerPlayer(services, { playerId, ...input }) {
+  return registerPlayers(services, { ...input, playerIds: [playerId] });
+}
+
 async function withdrawPlayer({ database }, input) {
-  await updateClubRoster(database, input, (roster) => removeFromRoster(roster, input.playerId));
+  const { playerId, isWaiting } = input;
+  await updateClubRoster(database, input, (roster) => {
+    if (isWaiting && isRegistered(roster, playerId)) {
+      throw new RefusalError(
+        'already-promoted',
+        'They have just been given a seat, so they were not withdrawn.',
+        { playerId },
+      );
+    }
+    return removeFromRoster(roster, playerId);
+  });
+}
+
+/** Sets `remindedAt` once. A trigger then notifies the members who have not answered. */
+async function remindSilentMembers({ database }, { clubId, tournamentId }) {
+  const reference = database.doc(`tournaments/${tournamentId}`);
+  await database.runTransaction(async (transaction) => {
+    const tournament = await getClubDocument(reference, clubId, transaction);
+    if (tournament.remindedAt) return;
+    assertRegistrationOpen(tournament, Date.now());
+    transaction.update(reference, { remindedAt: new Date() });
+  });
 }
 
 export const registrationOperations = {
   joinWaitingList: { access: 'member', schema: tournamentIdsSchema, execute: joinWaitingList },
   leaveWaitingList: { access: 'member', schema: tournamentIdsSchema, execute: leaveWaitingList },
+  declineTournament: { access: 'member', schema: tournamentIdsSchema, execute: declineTournament },
   registerPlayer: {
     access: 'organiser',
     schema: rosterPlayerRequestSchema,
     execute: registerPlayer,
   },
+  registerPlayers: {
+    access: 'organiser',
+    schema: rosterPlayersRequestSchema,
+    execute: registerPlayers,
+  },
   withdrawPlayer: {
     access: 'organiser',
-    schema: rosterPlayerRequestSchema,
+    schema: withdrawPlayerRequestSchema,
     execute: withdrawPlayer,
+  },
+  remindSilentMembers: {
+    access: 'organiser',
+    schema: tournamentIdsSchema,
+    execute: remindSilentMembers,
   },
 };

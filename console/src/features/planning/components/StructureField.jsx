@@ -1,11 +1,12 @@
 import { SAVE_BLIND_STRUCTURE } from '@feltnight/api/operations';
+import { keepsOwnLevels } from '@feltnight/domain/planning';
 import {
   areLevelsEqual,
   describeStructureLength,
   STRUCTURE_PRESETS,
 } from '@feltnight/domain/structures';
-import { Button, NativeSelect, Stack, Text } from '@mantine/core';
-import { useController } from 'react-hook-form';
+import { Button, Checkbox, NativeSelect, Stack, Text } from '@mantine/core';
+import { useController, useWatch } from 'react-hook-form';
 import { Banner, ErrorBanner } from '../../../components/index.js';
 import { useDocumentId } from '../../../hooks/useDocumentId.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
@@ -40,14 +41,24 @@ function listChoices(structures, tournament) {
   return [{ id, name: "This tournament's own levels", levels }, ...structures];
 }
 
+/** Returns the levels that saving the form would store, or undefined while none are chosen. */
+export function useSelectedLevels({ control, structures, tournament }) {
+  const [structureId, shouldUpdateLevels] = useWatch({
+    control,
+    name: ['structureId', 'shouldUpdateLevels'],
+  });
+  if (keepsOwnLevels(tournament, { structureId, shouldUpdateLevels })) return tournament.levels;
+  return listChoices(structures, tournament).find(({ id }) => id === structureId)?.levels;
+}
+
 /** Chooses and previews a structure. A club without any can add a preset here. */
-export function StructureField({ control, structures, tournament }) {
+export function StructureField({ form: { control, register }, structures, tournament }) {
   const { field, fieldState } = useController({ control, name: 'structureId' });
+  const levels = useSelectedLevels({ control, structures, tournament });
   const choices = listChoices(structures, tournament);
   const selected = choices.find(({ id }) => id === field.value);
   const hasChangedSincePublishing =
-    tournament?.state === 'scheduled' &&
-    selected?.id === tournament.structureId &&
+    keepsOwnLevels(tournament, { structureId: field.value }) &&
     !areLevelsEqual(selected.levels, tournament.levels);
 
   return (
@@ -56,16 +67,19 @@ export function StructureField({ control, structures, tournament }) {
         {...field}
         label="Blind structure"
         error={fieldState.error?.message}
-        description={selected && describeStructureLength(selected.levels)}
+        description={levels && describeStructureLength(levels)}
         data={[
           ...(selected ? [] : [{ value: field.value, label: 'Choose a structure' }]),
           ...choices.map(({ id, name }) => ({ value: id, label: name })),
         ]}
       />
       {hasChangedSincePublishing && (
-        <Banner>This structure has changed. Saving gives the tournament the levels below.</Banner>
+        <Banner>
+          This structure has changed since the tournament was published.
+          <Checkbox {...register('shouldUpdateLevels')} label="Use its newer levels" mt="xs" />
+        </Banner>
       )}
-      {selected && <LevelTable levels={selected.levels} maxHeight={520} />}
+      {levels && <LevelTable levels={levels} maxHeight={520} />}
       {choices.length === 0 && (
         <>
           <Text size="sm">Your club has no blind structure yet. Add one of our presets:</Text>

@@ -1,14 +1,19 @@
 import { SAVE_TOURNAMENT } from '@feltnight/api/operations';
-import { describeError } from '@feltnight/domain/common';
-import { tournamentSchema } from '@feltnight/domain/planning';
+import { describeError, formatCount } from '@feltnight/domain/common';
+import {
+  DEFAULT_RECURRENCE,
+  tournamentFormSchema,
+  tournamentSchema,
+} from '@feltnight/domain/planning';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Grid, Stack } from '@mantine/core';
 import { mdiSend } from '@mdi/js';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Link, useNavigate } from 'react-router';
 import {
   FormActions,
+  FormField,
   Icon,
   PageHeader,
   Panel,
@@ -17,12 +22,55 @@ import {
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
 import { useDocumentId } from '../../../hooks/useDocumentId.js';
+import { useFormRequest } from '../../../hooks/useFormRequest.jsx';
 import { buildClubPath, useClub, useClubOperation } from '../../../navigation/clubContext.js';
-import { StructureField } from './StructureField.jsx';
-import { PlayFields, ScheduleFields } from './TournamentFields.jsx';
+import { useLaterTournaments } from '../useLaterTournaments.js';
+import { PlayFields } from './PlayFields.jsx';
+import { RecurrenceFields } from './RecurrenceFields.jsx';
+import { RuleFields } from './RuleFields.jsx';
+import { ScheduleFields } from './ScheduleFields.jsx';
+import { SeriesScopeField } from './SeriesScopeField.jsx';
+import { StructureField, useSelectedLevels } from './StructureField.jsx';
 
-/** Edits `tournament`, or creates one when it is null. */
-export function TournamentForm({ tournament, initialValues, leagues, structures }) {
+function describeSave({ title, recurrence, includesLater }, { shouldPublish, isAlreadyPublished }) {
+  const nightCount = recurrence?.tournamentCount ?? 1;
+  const subject = nightCount > 1 ? `${formatCount(nightCount, 'night')} of ${title}` : title;
+  if (isAlreadyPublished) return `${subject} had already been published. Your changes are saved.`;
+  return `${subject}${includesLater ? ' and the later nights' : ''} ${shouldPublish ? 'published' : 'saved'}.`;
+}
+
+function PublishButton({ control, ...props }) {
+  const { frequency, tournamentCount } = useWatch({ control, name: 'recurrence' }) ?? {};
+  const isSeries = frequency !== 'none' && Number.isInteger(tournamentCount);
+  return (
+    <Button leftSection={<Icon path={mdiSend} />} {...props}>
+      {isSeries ? `Publish ${formatCount(tournamentCount, 'night')}` : 'Publish'}
+    </Button>
+  );
+}
+
+function SeriesPanel({ control, tournament }) {
+  const laterCount = useLaterTournaments(tournament).length;
+  if (laterCount === 0) return null;
+  return (
+    <Panel
+      title={`Night ${tournament.seriesNumber} of a series`}
+      description="Later nights take only the fields that you change. A new date moves them by as many days."
+      pb="xs"
+    >
+      <FormField
+        control={control}
+        name="includesLater"
+        aria-label="Apply changes to"
+        component={SeriesScopeField}
+        laterCount={laterCount}
+      />
+    </Panel>
+  );
+}
+
+/** Edits `tournament`, whose live form values are `values`, or creates one when it is null. */
+export function TournamentForm({ tournament, values, leagues, structures }) {
   const navigate = useNavigate();
   const tournamentId = useDocumentId(tournament?.id);
   const listPath = buildClubPath(useClub().id, 'tournaments');
@@ -30,30 +78,42 @@ export function TournamentForm({ tournament, initialValues, leagues, structures 
   const backPath = tournament ? detailPath : listPath;
   const isPublished = Boolean(tournament) && tournament.state !== 'draft';
 
-  const saveRequest = useClubOperation(SAVE_TOURNAMENT);
-  const [isPublishing, setIsPublishing] = useState(false);
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: initialValues,
-    resolver: yupResolver(tournamentSchema),
+  const form = useForm({
+    defaultValues: {
+      ...values,
+      recurrence: tournament ? null : DEFAULT_RECURRENCE,
+      includesLater: false,
+      shouldUpdateLevels: false,
+    },
+    resolver: yupResolver(tournamentFormSchema),
   });
+  const { control, formState, handleSubmit, setError } = form;
+  const saveRequest = useFormRequest(useClubOperation(SAVE_TOURNAMENT), {
+    form,
+    schema: tournamentSchema,
+    storedValues: tournament && values,
+  });
+  const [isPublishing, setIsPublishing] = useState(false);
+  const levels = useSelectedLevels({ control, structures, tournament });
   const allowNavigation = useUnsavedChangesGuard(formState.isDirty);
 
-  async function saveTournament(values, shouldPublish) {
+  async function saveTournament(formValues, shouldPublish) {
     setIsPublishing(shouldPublish);
-    const input = { ...values, tournamentId, shouldPublish };
-    const { isSuccess, error } = await saveRequest.execute(input);
-    if (error?.code === 'capacity-below-registered') {
-      setError('capacity', { message: describeError(error) }, { shouldFocus: true });
+    const result = await saveRequest.execute(formValues, { tournamentId, shouldPublish });
+    if (result.error?.code === 'capacity-below-registered') {
+      setError('capacity', { message: describeError(result.error) }, { shouldFocus: true });
     }
-    if (!isSuccess) return;
-    showSuccess(`${values.title} ${shouldPublish ? 'published' : 'saved'}.`);
+    if (!result.isSuccess) return;
+    const isAlreadyPublished = !shouldPublish && !isPublished && result.value.state === 'scheduled';
+    showSuccess(describeSave(formValues, { shouldPublish, isAlreadyPublished }));
     allowNavigation();
-    navigate(detailPath, { replace: true });
+    const isSeries = formValues.recurrence?.tournamentCount > 1;
+    navigate(isSeries ? listPath : detailPath, { replace: true });
   }
 
   // Enter in a field saves. Publishing notifies the whole club, so it takes its own button.
   return (
-    <form noValidate onSubmit={handleSubmit((values) => saveTournament(values, false))}>
+    <form noValidate onSubmit={handleSubmit((formValues) => saveTournament(formValues, false))}>
       <PageHeader
         title={tournament ? 'Edit tournament' : 'New tournament'}
         badge={tournament && <TournamentStateBadge state={tournament.state} />}
@@ -62,17 +122,21 @@ export function TournamentForm({ tournament, initialValues, leagues, structures 
       <Grid gap="sm">
         <Grid.Col span={{ base: 12, lg: 7 }}>
           <Stack gap="sm">
-            <ScheduleFields control={control} leagues={leagues} />
+            <SeriesPanel control={control} tournament={tournament} />
+            <ScheduleFields form={form} leagues={leagues} isNew={!tournament}>
+              {!tournament && <RecurrenceFields form={form} leagues={leagues} />}
+            </ScheduleFields>
             <PlayFields control={control} />
+            <RuleFields form={form} levels={levels} />
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 5 }}>
-          <Panel title="Blinds" h="100%">
-            <StructureField control={control} structures={structures} tournament={tournament} />
+          <Panel title="Blinds" pos="sticky" top={24}>
+            <StructureField form={form} structures={structures} tournament={tournament} />
           </Panel>
         </Grid.Col>
       </Grid>
-      <FormActions error={saveRequest.error}>
+      <FormActions error={saveRequest.error} errorAction={saveRequest.errorAction}>
         <Button variant="default" visibleFrom="xs" component={Link} to={backPath}>
           Cancel
         </Button>
@@ -85,14 +149,12 @@ export function TournamentForm({ tournament, initialValues, leagues, structures 
           {isPublished ? 'Save changes' : 'Save draft'}
         </Button>
         {!isPublished && (
-          <Button
-            leftSection={<Icon path={mdiSend} />}
+          <PublishButton
+            control={control}
             loading={saveRequest.isPending && isPublishing}
             disabled={saveRequest.isPending && !isPublishing}
-            onClick={handleSubmit((values) => saveTournament(values, true))}
-          >
-            Publish
-          </Button>
+            onClick={handleSubmit((formValues) => saveTournament(formValues, true))}
+          />
         )}
       </FormActions>
     </form>

@@ -19,10 +19,10 @@ import { TournamentForm } from '../components/TournamentForm.jsx';
 
 function NewTournament({ original, ...choices }) {
   const context = { ...choices, club: useClub(), nowMs: useServerTime() };
-  const initialValues = original
+  const values = original
     ? buildDuplicateTournamentForm(original, context)
     : buildNewTournamentForm(context);
-  return <TournamentForm tournament={null} initialValues={initialValues} {...choices} />;
+  return <TournamentForm tournament={null} values={values} {...choices} />;
 }
 
 function ExistingTournament({ tournament, ...choices }) {
@@ -30,8 +30,8 @@ function ExistingTournament({ tournament, ...choices }) {
   // If the tournament starts meanwhile, the form keeps what was typed and the server refuses it.
   const [wasEditable] = useState(isTournamentEditable(tournament));
   if (wasEditable) {
-    const initialValues = convertTournamentToForm(tournament, club.timeZone);
-    return <TournamentForm tournament={tournament} initialValues={initialValues} {...choices} />;
+    const values = convertTournamentToForm(tournament, club.timeZone);
+    return <TournamentForm tournament={tournament} values={values} {...choices} />;
   }
   const detailPath = buildClubPath(club.id, 'tournaments', tournament.id);
   return (

@@ -18,6 +18,7 @@ import {
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
 import { useDocumentId } from '../../../hooks/useDocumentId.js';
+import { useFormRequest } from '../../../hooks/useFormRequest.jsx';
 import { buildClubPath, useClub, useClubOperation } from '../../../navigation/clubContext.js';
 import { BlindsChart } from './BlindsChart.jsx';
 import { GeneratorModal } from './GeneratorModal.jsx';
@@ -43,24 +44,29 @@ function ChartPanel({ control }) {
   );
 }
 
-/** Edits the structure `existingId`, or creates one when that is undefined. */
-export function StructureForm({ existingId, initialValues, isGeneratorInitiallyOpen }) {
+/** Edits the structure `existingId`, whose live `values` are given, or creates one when that is undefined. */
+export function StructureForm({ existingId, values, isGeneratorInitiallyOpen }) {
   const listPath = buildClubPath(useClub().id, 'structures');
   const navigate = useNavigate();
   const structureId = useDocumentId(existingId);
-  const saveRequest = useClubOperation(SAVE_BLIND_STRUCTURE);
   const [isGeneratorOpen, generator] = useDisclosure(isGeneratorInitiallyOpen);
-  const { control, formState, getValues, handleSubmit, reset } = useForm({
-    defaultValues: initialValues,
+  const form = useForm({
+    defaultValues: values,
     resolver: yupResolver(blindStructureSchema),
     mode: 'onTouched',
   });
+  const { control, formState, getValues, handleSubmit, reset } = form;
+  const saveRequest = useFormRequest(useClubOperation(SAVE_BLIND_STRUCTURE), {
+    form,
+    schema: blindStructureSchema,
+    storedValues: existingId ? values : null,
+  });
   const allowNavigation = useUnsavedChangesGuard(formState.isDirty);
 
-  async function saveStructure(values) {
-    const { isSuccess } = await saveRequest.execute({ structureId, ...values });
+  async function saveStructure(formValues) {
+    const { isSuccess } = await saveRequest.execute(formValues, { structureId });
     if (!isSuccess) return;
-    showSuccess(`${values.name} saved.`);
+    showSuccess(`${formValues.name} saved.`);
     allowNavigation();
     navigate(listPath);
   }
@@ -105,7 +111,7 @@ export function StructureForm({ existingId, initialValues, isGeneratorInitiallyO
             <ChartPanel control={control} />
           </Grid.Col>
         </Grid>
-        <FormActions error={saveRequest.error}>
+        <FormActions error={saveRequest.error} errorAction={saveRequest.errorAction}>
           <Button variant="default" component={Link} to={listPath}>
             Cancel
           </Button>

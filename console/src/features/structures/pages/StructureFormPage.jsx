@@ -39,7 +39,7 @@ export function StructureFormPage() {
       <StructureForm
         key={pathname}
         existingId={structureId}
-        initialValues={{ name, levels }}
+        values={{ name, levels }}
         isGeneratorInitiallyOpen={searchParams.has('generate')}
       />
     );

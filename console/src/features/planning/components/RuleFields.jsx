@@ -1,0 +1,147 @@
+import { getLevelNumber } from '@feltnight/domain/clock';
+import { formatCount } from '@feltnight/domain/common';
+import { RULE_FIELD_NAMES } from '@feltnight/domain/planning';
+import { Button, Checkbox, SimpleGrid, Stack, Text } from '@mantine/core';
+import { mdiPlus } from '@mdi/js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { AmountField, Banner, Icon, NumberField, Panel } from '../../../components/index.js';
+
+const LEVEL_FIELD_NAMES = ['rebuyUntilLevel', 'addOnLevel', 'lateEntryUntilLevel'];
+
+function RuleGroup({ title, hint, children }) {
+  return (
+    <div role="group" aria-label={title}>
+      <div className="label">{title}</div>
+      {hint && (
+        <Text size="sm" c="dimmed">
+          {hint}
+        </Text>
+      )}
+      <SimpleGrid cols={{ base: 2, xs: 3 }} spacing="sm" mt={4}>
+        {children}
+      </SimpleGrid>
+    </div>
+  );
+}
+
+function LevelCountWarning({ control, levels }) {
+  const levelNumbers = useWatch({ control, name: LEVEL_FIELD_NAMES });
+  const levelCount = levels ? getLevelNumber(levels, levels.length - 1) : Infinity;
+  const missingLevelNumber = levelNumbers.find((levelNumber) => levelNumber > levelCount);
+  if (!missingLevelNumber) return null;
+  return (
+    <Banner tone="warning">
+      The structure has {formatCount(levelCount, 'level')}, so level {missingLevelNumber} never
+      comes.
+    </Banner>
+  );
+}
+
+function RuleInputs({ form: { control, register }, levels }) {
+  const [currency, rebuyStack] = useWatch({ control, name: ['currency', 'rebuyStack'] });
+  const props = { control };
+  return (
+    <Stack gap="md">
+      <RuleGroup
+        title="Rebuys"
+        hint={!rebuyStack && 'Rebuys are off until you set a rebuy stack above.'}
+      >
+        <NumberField
+          {...props}
+          name="rebuyUntilLevel"
+          label="Rebuys until level"
+          placeholder="No limit"
+        />
+        <NumberField
+          {...props}
+          name="maxRebuyCount"
+          label="Most per player"
+          placeholder="No limit"
+        />
+        <AmountField
+          {...props}
+          currency={currency}
+          name="rebuy"
+          label="Rebuy amount"
+          placeholder="As the buy-in"
+        />
+      </RuleGroup>
+      <RuleGroup title="Add-on">
+        <NumberField {...props} name="addOnStack" label="Add-on stack" placeholder="No add-on" />
+        <NumberField
+          {...props}
+          name="addOnLevel"
+          label="Add-on after level"
+          placeholder="Any time"
+        />
+        <AmountField
+          {...props}
+          currency={currency}
+          name="addOn"
+          label="Add-on amount"
+          placeholder="0"
+        />
+      </RuleGroup>
+      <RuleGroup title="Entry, tables and points">
+        <NumberField
+          {...props}
+          name="lateEntryUntilLevel"
+          label="Late entry until level"
+          placeholder="No limit"
+        />
+        <NumberField
+          {...props}
+          name="finalTableSeatCount"
+          label="Final table seats"
+          placeholder="As the others"
+        />
+        <NumberField
+          {...props}
+          name="pointsMultiplier"
+          label="Points multiplier"
+          placeholder="1"
+          maxDecimalCount={2}
+        />
+      </RuleGroup>
+      <LevelCountWarning control={control} levels={levels} />
+      <Checkbox
+        {...register('isKnockoutCreditEnabled')}
+        label="Track who knocks out whom"
+        description="Each knockout then asks who made it. Needed for knockout points."
+      />
+    </Stack>
+  );
+}
+
+/** The optional rules, folded away until one of them has a value. `levels` may be undefined. */
+export function RuleFields({ form, levels }) {
+  const ruleValues = useWatch({ control: form.control, name: RULE_FIELD_NAMES });
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen && ruleValues.some((value) => value || value === 0)) setIsOpen(true);
+
+  return (
+    <Panel
+      title="Rules"
+      description={
+        isOpen
+          ? 'All optional. A break straight after a level counts as part of it.'
+          : 'Cut-offs, an add-on, knockouts, double points.'
+      }
+      pb={isOpen ? 'md' : 4}
+      actions={
+        !isOpen && (
+          <Button
+            variant="default"
+            leftSection={<Icon path={mdiPlus} />}
+            onClick={() => setIsOpen(true)}
+          >
+            Add rules
+          </Button>
+        )
+      }
+    >
+      {isOpen && <RuleInputs form={form} levels={levels} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,107 @@
+import { describeTimeZone } from '@feltnight/domain/common';
+import { describeLeagueSeason, getLeaguePhase } from '@feltnight/domain/leagues';
+import {
+  convertMillisToZonedTime,
+  findLeagueIdForDate,
+  findShiftedTime,
+  isValidCalendarDate,
+} from '@feltnight/domain/planning';
+import { useServerTime } from '@feltnight/state';
+import { NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Banner, FormField, listLeagueOptions, Panel } from '../../../components/index.js';
+import { useClub } from '../../../navigation/clubContext.js';
+
+export const PAST_START_WARNING =
+  "This time has passed, so players can't register themselves. You can still add them.";
+
+function listWarnings({ date, time, league }, { timeZone, nowMs }) {
+  const now = convertMillisToZonedTime(nowMs, timeZone);
+  const shiftedTime = findShiftedTime({ date, time }, timeZone);
+  return [
+    (date < now.date || (date === now.date && time <= now.time)) && PAST_START_WARNING,
+    shiftedTime &&
+      `The clocks go forward that night, so there is no ${time}. It will start at ${shiftedTime}.`,
+    league &&
+      getLeaguePhase(league, date) !== 'current' &&
+      `This date is outside ${league.name} (${describeLeagueSeason(league)}). Its points will still count there.`,
+  ].filter(Boolean);
+}
+
+function ScheduleWarnings({ control, leagues }) {
+  const context = { timeZone: useClub().timeZone, nowMs: useServerTime() };
+  const [date, time, leagueId] = useWatch({ control, name: ['date', 'time', 'leagueId'] });
+  if (!isValidCalendarDate(date) || !time) return null;
+  const league = leagues.find(({ id }) => id === leagueId);
+  return listWarnings({ date, time, league }, context).map((warning) => (
+    <Banner key={warning} tone="warning">
+      {warning}
+    </Banner>
+  ));
+}
+
+/** Keeps the proposed league of a new tournament in step with its date, until the user picks one. */
+function useProposedLeague({ getValues, setValue, subscribe }, { leagues, isNew }) {
+  useEffect(() => {
+    const findProposedId = () =>
+      findLeagueIdForDate(leagues, getValues('date'), getValues('leagueId')) ?? '';
+    let isProposed = isNew && getValues('leagueId') === findProposedId();
+    return subscribe({
+      name: ['date', 'leagueId'],
+      formState: { values: true },
+      callback({ name, type, values }) {
+        if (type !== 'change') return;
+        if (name === 'leagueId') isProposed = false;
+        if (isProposed && isValidCalendarDate(values.date)) setValue('leagueId', findProposedId());
+      },
+    });
+  }, [getValues, setValue, subscribe, leagues, isNew]);
+}
+
+/** `children` follow the date and time. */
+export function ScheduleFields({ form, leagues, isNew, children }) {
+  const { control } = form;
+  const { timeZone } = useClub();
+  useProposedLeague(form, { leagues, isNew });
+
+  return (
+    <Panel title="When and where">
+      <Stack gap="sm">
+        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+          <FormField
+            control={control}
+            name="title"
+            label="Title"
+            placeholder="e.g. Friday Deepstack"
+          />
+          <FormField
+            control={control}
+            name="leagueId"
+            label="League"
+            component={NativeSelect}
+            data={listLeagueOptions(leagues, 'No league')}
+          />
+          <FormField control={control} name="date" label="Date" type="date" />
+          <FormField
+            control={control}
+            name="time"
+            label="Start time"
+            type="time"
+            description={`In the club's time zone, ${describeTimeZone(timeZone)}.`}
+          />
+        </SimpleGrid>
+        <ScheduleWarnings control={control} leagues={leagues} />
+        {children}
+        <FormField
+          control={control}
+          name="venueNote"
+          label="Venue note"
+          component={Textarea}
+          rows={2}
+          placeholder="e.g. Tom's place, ring the top bell"
+        />
+      </Stack>
+    </Panel>
+  );
+}
