@@ -1,5 +1,9 @@
+import { convertTournamentToForm, tournamentSchema } from '@feltnight/domain/planning';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
-import { generateId, storeDocument } from './fixtures.js';
+import { executeOperation } from '../../functions/src/common/index.js';
+import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
+import { createClub, generateId, storeDocument } from './fixtures.js';
+import { services } from './stack.js';
 
 export function createStructure(club, overrides) {
   const { name, levels } = STRUCTURE_PRESETS[1];
@@ -18,4 +22,26 @@ export function createSeasonLeague(club, overrides) {
     countedResultCount: null,
     ...overrides,
   });
+}
+
+/**
+ * Creates a club with a `structure`. `runOperation(name, input, user)` defaults to the organiser,
+ * and `openForm(tournament).submit(changes)` sends what the console's form sends.
+ */
+export async function createPlanningClub(options) {
+  const fixture = await createClub(options);
+  const { club, organiser } = fixture;
+
+  function runOperation(operation, input, user = organiser) {
+    const data = { operation, input: { clubId: club.id, ...input } };
+    return executeOperation(services, CLUB_OPERATIONS, { userId: user.id, data });
+  }
+
+  function openForm(tournament) {
+    const openedValues = tournamentSchema.cast(convertTournamentToForm(tournament, club.timeZone));
+    const input = { ...openedValues, tournamentId: tournament.id, formHistory: { openedValues } };
+    return { submit: (changes) => runOperation('saveTournament', { ...input, ...changes }) };
+  }
+
+  return { ...fixture, structure: await createStructure(club), runOperation, openForm };
 }

@@ -1,12 +1,6 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { string } from 'yup';
-import {
-  convertBlankToNull,
-  createIntegerSchema,
-  createTextSchema,
-  LIMITS,
-} from '../common/index.js';
 
 /** Returns true when `text` is an existing YYYY-MM-DD date from 1900 to 2099. */
 export function isValidCalendarDate(text) {

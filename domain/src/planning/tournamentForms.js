@@ -26,7 +26,7 @@ export function keepsOwnLevels(tournament, { structureId, shouldUpdateLevels }) 
 /** Returns the id of the league in season on `date`, or null. `preferredId` wins among several. */
 export function findLeagueIdForDate(leagues, date, preferredId) {
   const leagueIds = leagues
-    .filter((league) => !league.closedAt && getLeaguePhase(league, date) === 'current')
+    .filter((league) => getLeaguePhase(league, date) === 'current')
     .map(({ id }) => id);
   return leagueIds.includes(preferredId) ? preferredId : (leagueIds[0] ?? null);
 }

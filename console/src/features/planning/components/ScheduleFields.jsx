@@ -1,11 +1,12 @@
 import { describeTimeZone } from '@feltnight/domain/common';
-import { describeLeagueSeason, getLeaguePhase } from '@feltnight/domain/leagues';
+import { getLeaguePhase } from '@feltnight/domain/leagues';
 import {
   convertMillisToZonedTime,
   findLeagueIdForDate,
   findShiftedTime,
   isValidCalendarDate,
 } from '@feltnight/domain/planning';
+import { describeLeagueSeason } from '@feltnight/domain/standings';
 import { useServerTime } from '@feltnight/state';
 import { NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import { useEffect } from 'react';
