@@ -2,6 +2,7 @@ import { createAccountTriggers } from './accounts/index.js';
 import { createClubTriggers } from './clubs/index.js';
 import { createCallable, executeOperation } from './common/index.js';
 import { createDisplayTriggers } from './displays/index.js';
+import { createLeagueTriggers } from './leagues/index.js';
 import { createNotificationTriggers } from './notifications/index.js';
 import { ACCOUNT_OPERATIONS, CLUB_OPERATIONS } from './operations.js';
 import { createRegistrationTriggers } from './registration/index.js';
@@ -24,6 +25,7 @@ export function createFunctions(services, { mailSecrets, taskRetryConfig }) {
     ...createDisplayTriggers(services),
     ...createRegistrationTriggers(services),
     ...createStandingsTriggers(services),
+    ...createLeagueTriggers(services),
     ...createNotificationTriggers(services),
   };
 }

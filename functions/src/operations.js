@@ -2,6 +2,7 @@ import { chatOperations } from './chat/index.js';
 import { clubOperations } from './clubs/index.js';
 import { displayOperations } from './displays/index.js';
 import { importOperations } from './imports/index.js';
+import { leagueOperations } from './leagues/index.js';
 import { planningOperations } from './planning/index.js';
 import { registrationOperations } from './registration/index.js';
 import { tournamentOperations } from './tournaments/index.js';
@@ -12,6 +13,7 @@ export { accountOperations as ACCOUNT_OPERATIONS } from './accounts/index.js';
 export const CLUB_OPERATIONS = {
   ...clubOperations,
   ...planningOperations,
+  ...leagueOperations,
   ...registrationOperations,
   ...tournamentOperations,
   ...displayOperations,

@@ -1,6 +1,7 @@
 import { LEAGUE_RESULTS_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
 import { buildScoredTournament } from '@feltnight/domain/testing/buildResults.js';
 import { describe, expect, test, vi } from 'vitest';
+import { incrementResultsRevision } from '../../functions/src/common/index.js';
 import { rebuildClubResults } from '../../functions/src/standings/index.js';
 import { createClient } from '../support/clients.js';
 import { createClub, generateId, readDocument, storeDocument } from '../support/fixtures.js';
@@ -126,6 +127,58 @@ describe('rebuildClubResults', () => {
     await storeResults(club, [1, 2]);
     await rebuildClubResults(services, club.id);
     expect(await readDocument(`clubSummaries/${club.id}`)).toMatchObject({ tournamentCount: 1 });
+  });
+
+  describe('after a change that names its tournament', () => {
+    async function changeOneOfTwoLeagues() {
+      const club = await createEmptyClub();
+      const leagues = [await storeLeague(club), await storeLeague(club)];
+      const changed = await storeResults(club, [1, 2], { leagueId: leagues[0].id });
+      const unchanged = await storeResults(club, [3, 4], { leagueId: leagues[1].id });
+      await rebuildClubResults(services, club.id);
+
+      async function commitChange(tournamentIds) {
+        const batch = database.batch();
+        const { results } = buildScoredTournament([2, 1]);
+        batch.update(database.doc(`tournaments/${changed.id}`), { results });
+        incrementResultsRevision(database, club.id, batch, tournamentIds);
+        await batch.commit();
+        await expect.poll(() => listScores(club, leagues[0])).toEqual(['Priya 11', 'Maya 8']);
+      }
+      return { club, leagues, changed, unchanged, commitChange };
+    }
+
+    test("leaves another league's table unwritten", async () => {
+      const { club, leagues, changed, commitChange } = await changeOneOfTwoLeagues();
+      const reference = database.doc(`standings/${club.id}_${leagues[1].id}`);
+      await reference.update({ isUntouched: true });
+      await commitChange([changed.id]);
+      expect(await readStandings(club, leagues[1])).toMatchObject({ isUntouched: true });
+    });
+
+    test('does not read the other tournaments', async () => {
+      const { club, leagues, changed, unchanged, commitChange } = await changeOneOfTwoLeagues();
+      await database.doc(`tournaments/${unchanged.id}`).update({ results: [] });
+      await commitChange([changed.id]);
+      expect(await listScores(club, leagues[1])).toEqual(['Tom 11', 'Ines 8']);
+    });
+
+    test('reads every tournament when another change named none', async () => {
+      const { club, leagues, changed, unchanged, commitChange } = await changeOneOfTwoLeagues();
+      const batch = database.batch();
+      batch.update(database.doc(`tournaments/${unchanged.id}`), { results: [] });
+      incrementResultsRevision(database, club.id, batch);
+      await batch.commit();
+      await commitChange([changed.id]);
+      await expect.poll(() => listScores(club, leagues[1])).toEqual([]);
+    });
+
+    test('finds a tournament that no change named', async () => {
+      const { club, changed, commitChange } = await changeOneOfTwoLeagues();
+      await storeResults(club, [5, 1]);
+      await commitChange([changed.id]);
+      expect(await readStandings(club)).toMatchObject({ tournamentCount: 3 });
+    });
   });
 
   test('writes nothing for a club that does not exist', async () => {

@@ -68,6 +68,8 @@ const READERS_BY_PATH = {
   'joinCodes/ABC234': [],
   'magicLinkTokens/hash': [],
   'rateLimits/hash': [],
+  'resultsCaches/club': [],
+  'resultsCaches/club/resultPages/0': [],
   'tokenRevocations/user': [],
   'unlisted/document': [],
 };

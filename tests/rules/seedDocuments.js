@@ -132,6 +132,8 @@ export function buildSeedDocuments() {
     'pushReceipts/receipt': { isClosed: true },
     'magicLinkTokens/hash': { userId: 'owner' },
     'rateLimits/hash': { attemptTimes: [] },
+    'resultsCaches/club': inClub,
+    'resultsCaches/club/resultPages/0': inClub,
     'tokenRevocations/user': { expiresAt: new Date(0) },
     'unlisted/document': { ...inClub, userId: 'owner' },
   };

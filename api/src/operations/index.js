@@ -4,6 +4,7 @@ export * from './clubOperations.js';
 export * from './displayOperations.js';
 export * from './guestOperations.js';
 export * from './importOperations.js';
+export * from './leagueOperations.js';
 export * from './memberOperations.js';
 export * from './planningOperations.js';
 export * from './registrationOperations.js';

@@ -2,8 +2,6 @@ import { BULK_REQUEST, defineClubOperation } from './defineOperation.js';
 
 export const SAVE_BLIND_STRUCTURE = defineClubOperation('saveBlindStructure');
 export const DELETE_BLIND_STRUCTURE = defineClubOperation('deleteBlindStructure');
-export const SAVE_LEAGUE = defineClubOperation('saveLeague');
-export const DELETE_LEAGUE = defineClubOperation('deleteLeague');
 export const SAVE_TOURNAMENT = defineClubOperation('saveTournament');
 export const PUBLISH_TOURNAMENT = defineClubOperation('publishTournament');
 export const DELETE_DRAFT_TOURNAMENT = defineClubOperation('deleteDraftTournament');

@@ -29,6 +29,7 @@ export const STORED_COLLECTIONS = [
   { name: 'guests', clubField: 'clubId' },
   { name: 'imports', clubField: 'clubId' },
   { name: 'standings', clubField: 'clubId' },
+  { name: 'resultsCaches', clubField: 'clubId', subcollections: ['resultPages'] },
   { name: 'clubSummaries', clubField: 'clubId', subcollections: ['pages'] },
   { name: 'messages', clubField: 'clubId', nameCopyFields: ['userId'] },
   { name: 'messageReports', clubField: 'clubId', userIdFields: ['reporterId'] },

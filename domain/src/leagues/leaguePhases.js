@@ -15,14 +15,13 @@ export function countDaysBetween(firstDate, secondDate) {
 }
 
 /**
- * Returns `upcoming`, `current` or `ended` on the club's `date`. A league ends when it is closed,
- * or after its end date once none of `openTournaments` (scheduled or in progress) belongs to it.
+ * Returns `upcoming`, `current` or `ended` on the club's `date`. A league ends when it is closed or
+ * past its end date, and none of `openTournaments` (scheduled or in progress) belongs to it.
  */
 export function getLeaguePhase({ id, startDate, endDate, closedAt }, date, openTournaments = []) {
-  if (closedAt) return 'ended';
-  if (date < startDate) return 'upcoming';
   const hasOpenTournament = openTournaments.some(({ leagueId }) => leagueId === id);
-  return date <= endDate || hasOpenTournament ? 'current' : 'ended';
+  if ((closedAt || date > endDate) && !hasOpenTournament) return 'ended';
+  return date < startDate ? 'upcoming' : 'current';
 }
 
 /**

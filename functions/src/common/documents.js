@@ -82,3 +82,11 @@ export function queryOrganisers(database, clubId) {
 export function queryScheduledTournaments(database, clubId) {
   return queryClub(database, 'tournaments', clubId).where('state', '==', 'scheduled');
 }
+
+/** Selects the league's tournaments that are scheduled or in progress. */
+export function queryOpenTournaments(database, { id, clubId }) {
+  return queryClub(database, 'tournaments', clubId)
+    .where('leagueId', '==', id)
+    .where('state', 'in', ['scheduled', 'running', 'paused'])
+    .select('leagueId', 'state', 'title');
+}

@@ -30,9 +30,12 @@ export async function listUserClubIds(database, userId) {
 // Reads the new id's registrations, because an interrupted call may have moved all of the old ones.
 async function requestTotalsRebuild(database, clubId, playerId) {
   const registrations = await listPlayerRegistrations(database, { clubId, playerId });
-  if (!registrations.some(({ finishedAt }) => finishedAt)) return;
+  const tournamentIds = registrations
+    .filter(({ finishedAt }) => finishedAt)
+    .map(({ tournamentId }) => tournamentId);
+  if (tournamentIds.length === 0) return;
   const batch = database.batch();
-  incrementResultsRevision(database, clubId, batch);
+  incrementResultsRevision(database, clubId, batch, tournamentIds);
   await batch.commit();
 }
 

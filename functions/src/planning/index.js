@@ -1,13 +1,10 @@
 import {
   cancelSeriesRequestSchema,
-  leagueIdsSchema,
-  saveLeagueRequestSchema,
   saveStructureRequestSchema,
   saveTournamentRequestSchema,
   seriesRequestSchema,
   structureIdsSchema,
 } from '@feltnight/domain/planning';
-import { deleteLeague, saveLeague } from './leagues.js';
 import { cancelTournamentSeries } from './series.js';
 import { deleteBlindStructure, saveBlindStructure } from './structures.js';
 import { deleteDraftTournament, publishTournament, saveTournament } from './tournaments.js';
@@ -19,8 +16,6 @@ function createOperation(schema, execute) {
 export const planningOperations = {
   saveBlindStructure: createOperation(saveStructureRequestSchema, saveBlindStructure),
   deleteBlindStructure: createOperation(structureIdsSchema, deleteBlindStructure),
-  saveLeague: createOperation(saveLeagueRequestSchema, saveLeague),
-  deleteLeague: createOperation(leagueIdsSchema, deleteLeague),
   saveTournament: createOperation(saveTournamentRequestSchema, saveTournament),
   publishTournament: createOperation(seriesRequestSchema, publishTournament),
   deleteDraftTournament: createOperation(seriesRequestSchema, deleteDraftTournament),

@@ -4,21 +4,33 @@ import {
   mergeFormValues,
   RefusalError,
 } from '@feltnight/domain/common';
+import { getClubDate } from '@feltnight/domain/leagues';
 import { leagueSchema } from '@feltnight/domain/planning';
 import {
+  convertToStoredFields,
   findClubDocument,
+  getDocument,
   incrementResultsRevision,
   listDocuments,
   queryClub,
 } from '../common/index.js';
 
+/** Moving the end date to today or later reopens a closed league. An edit drops `importId`. */
 export async function saveLeague({ database }, { leagueId, clubId, ...input }) {
   const reference = database.doc(`leagues/${leagueId}`);
   await database.runTransaction(async (transaction) => {
-    const storedValues = await findClubDocument(reference, clubId, transaction);
+    const [storedValues, club] = await Promise.all([
+      findClubDocument(reference, clubId, transaction),
+      getDocument(database.doc(`clubs/${clubId}`), transaction),
+    ]);
     const values = mergeFormValues(leagueSchema, { input, storedValues, subject: 'league' });
-    transaction.set(reference, { clubId, ...values });
-    incrementResultsRevision(database, clubId, transaction);
+    const league = { ...storedValues, ...values, clubId };
+    const isExtended =
+      values.endDate !== storedValues?.endDate && values.endDate >= getClubDate(club, Date.now());
+    if (isExtended) delete league.closedAt;
+    delete league.importId;
+    transaction.set(reference, convertToStoredFields(league));
+    incrementResultsRevision(database, clubId, transaction, []);
   });
 }
 
@@ -45,6 +57,6 @@ export async function deleteLeague({ database }, { clubId, leagueId }) {
     );
     transaction.delete(reference);
     transaction.delete(database.doc(`standings/${buildStandingsId(clubId, leagueId)}`));
-    incrementResultsRevision(database, clubId, transaction);
+    incrementResultsRevision(database, clubId, transaction, []);
   });
 }

@@ -1,0 +1,41 @@
+import {
+  closeLeagueRequestSchema,
+  leagueIdsSchema,
+  saveLeagueRequestSchema,
+} from '@feltnight/domain/planning';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { readSnapshot } from '../common/index.js';
+import { deleteLeague, saveLeague } from './leagueSettings.js';
+import { closeEndedLeagues, closeLeague, notifyOfSeasonEnd, reopenLeague } from './seasons.js';
+
+export { closeEndedLeagues, notifyOfSeasonEnd };
+
+const access = 'organiser';
+
+export const leagueOperations = {
+  saveLeague: { access, schema: saveLeagueRequestSchema, execute: saveLeague },
+  deleteLeague: { access, schema: leagueIdsSchema, execute: deleteLeague },
+  closeLeague: { access, schema: closeLeagueRequestSchema, execute: closeLeague },
+  reopenLeague: { access, schema: leagueIdsSchema, execute: reopenLeague },
+};
+
+export function createLeagueTriggers(services) {
+  return {
+    // Devices derive a league's end themselves, so only the notification waits for this.
+    closeEndedLeagues: onSchedule(
+      { schedule: 'every 60 minutes', memory: '512MiB', timeoutSeconds: 540 },
+      () => closeEndedLeagues(services, Date.now()),
+    ),
+
+    notifyOfSeasonEnd: onDocumentUpdated(
+      { document: 'leagues/{id}', retry: true },
+      ({ id, data }) =>
+        notifyOfSeasonEnd(services, {
+          eventId: id,
+          before: readSnapshot(data.before),
+          after: readSnapshot(data.after),
+        }),
+    ),
+  };
+}

@@ -1,0 +1,153 @@
+import { getClubDate } from '@feltnight/domain/leagues';
+import { addCalendarDays, leagueSchema } from '@feltnight/domain/planning';
+import { describe, expect, test } from 'vitest';
+import { executeOperation } from '../../functions/src/common/index.js';
+import { closeEndedLeagues } from '../../functions/src/leagues/index.js';
+import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
+import { updateProfile } from '../support/chat.js';
+import { createClub, createTournament, findDocuments, readDocument } from '../support/fixtures.js';
+import { readStandings, storeLeague } from '../support/results.js';
+import { database, services } from '../support/stack.js';
+import {
+  createFinishedTournament,
+  createRunningTournament,
+  readTournament,
+  sendCommand,
+} from '../support/tournaments.js';
+
+/** Creates a league in which Maya has beaten Priya once. */
+async function createPlayedLeague(overrides) {
+  const { club, members, organiser } = await createClub();
+  const league = await storeLeague(club, overrides);
+  const options = { organiser, players: members, leagueId: league.id };
+  const tournament = await createFinishedTournament(club, options);
+  await expect.poll(async () => (await readStandings(club, league))?.tournamentCount).toBe(1);
+  return {
+    club,
+    members,
+    organiser,
+    league,
+    options,
+    tournament,
+    yesterday: addCalendarDays(getClubDate(club, Date.now()), -1),
+    readLeague: () => readDocument(`leagues/${league.id}`),
+    execute: (operation, input) =>
+      executeOperation(services, CLUB_OPERATIONS, {
+        userId: organiser.id,
+        data: { operation, input: { clubId: club.id, leagueId: league.id, ...input } },
+      }),
+  };
+}
+
+describe('an open Edit league form', () => {
+  function buildEdit(league, changes) {
+    const openedValues = leagueSchema.cast(league, { stripUnknown: true });
+    return { ...openedValues, ...changes, formHistory: { openedValues } };
+  }
+
+  test('does not recreate a deleted league', async () => {
+    const { club, execute } = await createPlayedLeague();
+    const league = await storeLeague(club);
+    await execute('deleteLeague', { leagueId: league.id });
+    const input = { ...buildEdit(league, { name: 'Cup' }), leagueId: league.id };
+    await expect(execute('saveLeague', input)).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  test("keeps another organiser's change to another field", async () => {
+    const { league, execute, readLeague } = await createPlayedLeague();
+    await execute('saveLeague', buildEdit(league, { qualifierCount: 6 }));
+    await execute('saveLeague', buildEdit(league, { name: 'Cup' }));
+    expect(await readLeague()).toMatchObject({ name: 'Cup', qualifierCount: 6 });
+  });
+});
+
+describe('closing a season', () => {
+  const SEEN = { expectedFinishedCount: 1, expectedScheduledCount: 0 };
+
+  test('tells the members who the champion is', async () => {
+    const { club, members, execute } = await createPlayedLeague();
+    await updateProfile(members[1], { pushTokens: ['priya'] });
+    await execute('closeLeague', SEEN);
+    await expect
+      .poll(() => findDocuments('pushMessages', { 'data.clubId': club.id }))
+      .toMatchObject([{ token: 'priya', title: 'Maya is the Winter League champion' }]);
+  });
+
+  test('adds the title to the all-time table', async () => {
+    const { club, organiser, execute } = await createPlayedLeague();
+    await execute('closeLeague', SEEN);
+    await expect
+      .poll(async () => (await readStandings(club)).titles)
+      .toMatchObject([{ playerId: organiser.id, leagueName: 'Winter League' }]);
+  });
+
+  test('takes its scheduled tournaments out of the league, also when it is repeated', async () => {
+    const { club, league, execute } = await createPlayedLeague();
+    const tournament = await createTournament(club, { leagueId: league.id });
+    await execute('closeLeague', { ...SEEN, expectedScheduledCount: 1 });
+    await execute('closeLeague', { ...SEEN, expectedScheduledCount: 1 });
+    expect(await readTournament(tournament)).toMatchObject({ state: 'scheduled', leagueId: null });
+  });
+
+  test('is refused when a tournament was scheduled after the dialog showed none', async () => {
+    const { club, league, execute } = await createPlayedLeague();
+    await createTournament(club, { leagueId: league.id });
+    await expect(execute('closeLeague', SEEN)).rejects.toMatchObject({ code: 'stale-league' });
+  });
+
+  test('is refused while a tournament is being played', async () => {
+    const { club, options, execute } = await createPlayedLeague();
+    await createRunningTournament(club, options);
+    await expect(execute('closeLeague', SEEN)).rejects.toMatchObject({
+      code: 'league-in-progress',
+    });
+  });
+
+  test('is undone by reopening', async () => {
+    const { execute, readLeague } = await createPlayedLeague();
+    await execute('closeLeague', SEEN);
+    await execute('reopenLeague');
+    expect((await readLeague()).closedAt).toBeNull();
+  });
+
+  test('survives a rename of the league', async () => {
+    const { league, execute, readLeague } = await createPlayedLeague();
+    await execute('closeLeague', SEEN);
+    await execute('saveLeague', { ...league, name: 'Cup' });
+    expect((await readLeague()).closedAt).toEqual(expect.any(Number));
+  });
+});
+
+describe('a league whose end date has passed', () => {
+  async function createEndedLeague() {
+    const fixture = await createPlayedLeague();
+    await database.doc(`leagues/${fixture.league.id}`).update({ endDate: fixture.yesterday });
+    return fixture;
+  }
+
+  test('is closed by the hourly run', async () => {
+    const { readLeague } = await createEndedLeague();
+    await closeEndedLeagues(services, Date.now());
+    expect((await readLeague()).closedAt).toEqual(expect.any(Number));
+  });
+
+  test('stays open until its last tournament has finished', async () => {
+    const { club, members, organiser, league, options, yesterday, readLeague } =
+      await createPlayedLeague();
+    const final = await createRunningTournament(club, options);
+    await database.doc(`leagues/${league.id}`).update({ endDate: yesterday });
+    await closeEndedLeagues(services, Date.now());
+    expect((await readLeague()).closedAt).toBeUndefined();
+
+    const rankedPlayerIds = members.map(({ id }) => id);
+    await sendCommand(final, organiser, { type: 'finishTournament', rankedPlayerIds });
+    await expect.poll(async () => (await readLeague()).closedAt).toEqual(expect.any(Number));
+  });
+
+  test('reopens when it gets a later end date', async () => {
+    const { league, execute, readLeague } = await createEndedLeague();
+    await closeEndedLeagues(services, Date.now());
+    await execute('saveLeague', { ...league, endDate: '2099-01-01' });
+    expect((await readLeague()).closedAt).toBeUndefined();
+  });
+});
