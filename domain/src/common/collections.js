@@ -40,3 +40,12 @@ export function normalizeSearchText(text) {
     .trim()
     .toLowerCase();
 }
+
+/** Returns "Maya", "Maya and Tom" or "Maya, Tom and Priya". */
+export function joinNames(names) {
+  return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' and ');
+}
+
+export function joinDisplayNames(players) {
+  return joinNames(players.map(({ displayName }) => displayName));
+}

@@ -1,10 +1,11 @@
+import { joinNames } from '../../../common/index.js';
+
 const MAX_NAMED_PLAYER_COUNT = 4;
 
 /** Returns "Maya, Tom and Dev", or "12 players" when they are too many to name. */
 export function describePlayers(playerIds, getName) {
   if (playerIds.length > MAX_NAMED_PLAYER_COUNT) return `${playerIds.length} players`;
-  const names = playerIds.map(getName);
-  return [names.slice(0, -1).join(', '), names[names.length - 1]].filter(Boolean).join(' and ');
+  return joinNames(playerIds.map(getName));
 }
 
 export function describeCredit({ eliminatorIds = [] }, getName) {
