@@ -12,9 +12,9 @@ export function createCallableApi({ functions }) {
     executeOperation: ({ functionName, name, timeoutMs }, input = {}) =>
       callFunction(functionName, { operation: name, input }, timeoutMs),
 
-    /** The server applies each `commandId` at most once. */
-    executeTournamentCommand: ({ tournamentId, commandId, command }) =>
-      callFunction('executeTournamentCommand', { tournamentId, commandId, command }),
+    /** The server applies each `commandId` at most once. `clubId` saves it a round trip. */
+    executeTournamentCommand: ({ clubId, tournamentId, commandId, command }) =>
+      callFunction('executeTournamentCommand', { clubId, tournamentId, commandId, command }),
 
     /** Starts a function instance and its database connection before the first command. */
     warmTournamentCommands: () => callFunction('executeTournamentCommand', { isWarmUp: true }),

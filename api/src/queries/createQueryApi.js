@@ -7,6 +7,7 @@ import {
 import { awaitRequest, normalizeError } from '../requests.js';
 import { readSnapshot } from '../snapshots.js';
 import { fetchCurrentDocument } from '../transactions.js';
+import { createSnapshotBatcher } from './createSnapshotBatcher.js';
 
 const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,256}$/;
 
@@ -31,6 +32,7 @@ function hasMalformedId(params) {
 }
 
 export function createQueryApi({ database }) {
+  const batchCallback = createSnapshotBatcher(database);
   return {
     /** Calls `onData(data, { isFromCache })` with a document, null or a list. */
     subscribeToQuery(query, params, { onData, onError }) {
@@ -40,12 +42,19 @@ export function createQueryApi({ database }) {
       }
       const target = query.buildTarget(database, params);
       const readData = target instanceof DocumentReference ? readSnapshot : createListReader();
-      return onSnapshot(
+      let isSubscribed = true;
+      const deliverSnapshot = (snapshot) =>
+        isSubscribed && onData(readData(snapshot), { isFromCache: snapshot.metadata.fromCache });
+      const unsubscribe = onSnapshot(
         target,
         { includeMetadataChanges: true },
-        (snapshot) => onData(readData(snapshot), { isFromCache: snapshot.metadata.fromCache }),
+        (snapshot) => batchCallback(() => deliverSnapshot(snapshot)),
         (error) => onError(normalizeError(error)),
       );
+      return () => {
+        isSubscribed = false;
+        unsubscribe();
+      };
     },
 
     /** Reads a document query from the server, even while a listener holds a copy of it. */

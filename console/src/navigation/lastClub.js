@@ -5,5 +5,9 @@ export function getLastClubId() {
 }
 
 export function storeLastClubId(clubId) {
-  localStorage.setItem(STORAGE_KEY, clubId);
+  try {
+    localStorage.setItem(STORAGE_KEY, clubId);
+  } catch {
+    // The storage is full. The console then opens on the user's first club.
+  }
 }

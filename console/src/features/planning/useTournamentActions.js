@@ -1,11 +1,11 @@
 import { DELETE_DRAFT_TOURNAMENT, PUBLISH_TOURNAMENT } from '@feltnight/api/operations';
 import { isInProgress } from '@feltnight/domain/clock';
 import { formatDate } from '@feltnight/domain/common';
-import { useApi, useRequest } from '@feltnight/state';
+import { useRequest } from '@feltnight/state';
 import { useNavigate } from 'react-router';
 import { requestConfirmation, showOutcome } from '../../components/index.js';
-import { useDocumentId } from '../../hooks/useDocumentId.js';
 import { buildClubPath, useClubOperation } from '../../navigation/clubContext.js';
+import { useSubmitCommand } from '../commands/queue/useSubmitCommand.js';
 
 function describeCancellation(tournament) {
   if (tournament.state === 'draft') return 'It moves to the cancelled list.';
@@ -16,17 +16,12 @@ function describeCancellation(tournament) {
 /** Returns the actions on a tournament's page. Each asks first and reports its outcome. */
 export function useTournamentActions(tournament) {
   const { id: tournamentId, clubId, title, startsAt } = tournament;
-  const api = useApi();
   const navigate = useNavigate();
-  const commandId = useDocumentId();
   const publishRequest = useClubOperation(PUBLISH_TOURNAMENT);
   const deleteRequest = useClubOperation(DELETE_DRAFT_TOURNAMENT);
+  const submitCommand = useSubmitCommand();
   const cancelRequest = useRequest(() =>
-    api.executeTournamentCommand({
-      tournamentId,
-      commandId,
-      command: { type: 'cancelTournament' },
-    }),
+    submitCommand(tournament, { type: 'cancelTournament' }, `${title} cancelled`),
   );
 
   async function confirmAndExecute(request, successMessage, confirmation) {

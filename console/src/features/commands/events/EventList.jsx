@@ -4,10 +4,10 @@ import { Text } from '@mantine/core';
 import { Badge } from '../../../components/index.js';
 import classes from '../../../components/Rows.module.css';
 
-function formatEventTime(createdAt, tournament) {
-  const time = formatDate(createdAt, 'time');
-  const isOnStartDate = formatDate(createdAt) === formatDate(tournament.startsAt);
-  return isOnStartDate ? time : `${formatDate(createdAt, 'dayMonth')}, ${time}`;
+function formatEventTime(timeMs, tournament) {
+  const time = formatDate(timeMs, 'time');
+  const isOnStartDate = formatDate(timeMs) === formatDate(tournament.startsAt);
+  return isOnStartDate ? time : `${formatDate(timeMs, 'dayMonth')}, ${time}`;
 }
 
 /** Lists `events`. `renderAction(event)` may return a control for the end of a row. */
@@ -24,7 +24,7 @@ export function EventList({ tournament, registrations, events, renderAction }) {
       {events.map((event) => (
         <li key={event.id} className={classes.row}>
           <Text size="sm" c="dimmed" flex="none" className="tabular">
-            {formatEventTime(event.createdAt, tournament)}
+            {formatEventTime(event.occurredAt ?? event.createdAt, tournament)}
           </Text>
           <Text size="sm" flex={1} miw={0} py={4} style={{ overflowWrap: 'anywhere' }}>
             <Text span inherit fw={500} td={event.isUndone ? 'line-through' : undefined}>
@@ -37,6 +37,7 @@ export function EventList({ tournament, registrations, events, renderAction }) {
               </Text>
             )}
           </Text>
+          {event.isPending && <Badge tone="warning">Waiting</Badge>}
           {event.isUndone && <Badge tone="neutral">Undone</Badge>}
           {renderAction?.(event)}
         </li>

@@ -4,21 +4,27 @@ import { LoadMoreButton, QueryState } from '../../../components/index.js';
 import { EVENT_PAGE_SIZE } from './useLatestEvents.js';
 import { EventList } from './EventList.jsx';
 
-/** The tournament's stored events, newest first, a page at a time. It has no heading or frame. */
-export function EventLog({ tournament, registrations, renderAction }) {
+/**
+ * The tournament's events, newest first, a page at a time. It has no heading or frame.
+ * `latestEvents` replace the newest stored ones, so that waiting actions are listed too.
+ */
+export function EventLog({ tournament, registrations, latestEvents = [], renderAction }) {
   const events = usePagedQuery(
     TOURNAMENT_EVENTS_QUERY,
     { clubId: tournament.clubId, tournamentId: tournament.id },
     { orderField: 'createdAt', pageSize: EVENT_PAGE_SIZE },
   );
+  const latestIds = latestEvents.map(({ id }) => id);
+  // Offline, the stored pages may be missing while the latest events are not.
+  const query = !events.data && latestEvents.length > 0 ? { data: [] } : events;
   return (
-    <QueryState query={events} skeletonHeights={[36, 36, 36]}>
+    <QueryState query={query} skeletonHeights={[36, 36, 36]}>
       {(data) => (
         <>
           <EventList
             tournament={tournament}
             registrations={registrations}
-            events={data}
+            events={[...latestEvents, ...data.filter(({ id }) => !latestIds.includes(id))]}
             renderAction={renderAction}
           />
           <LoadMoreButton query={events} mt="xs">

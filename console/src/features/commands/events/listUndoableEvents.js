@@ -1,4 +1,4 @@
-import { tryApplyEntry } from '../queue/applyEntries.js';
+import { getCommandRefusal } from '@feltnight/domain/tournament';
 
 export function buildUndoCommand(event) {
   return { ...event.undoCommand, undoneEventId: event.id };
@@ -18,12 +18,6 @@ function isSupersededBy(event, laterEvent) {
   return listMovedPlayerIds(event).some((movedId) => laterPlayerIds.includes(movedId));
 }
 
-function canApplyUndo(state, { id, undoCommand, createdAt }) {
-  return Boolean(
-    tryApplyEntry(state, { commandId: id, command: undoCommand, issuedAt: createdAt }),
-  );
-}
-
 /** Returns the events since the start that can still be undone. `events` is newest first. */
 export function listUndoableEvents({ tournament, registrations, events }) {
   const startIndex = events.findIndex(({ type }) => type === 'startTournament');
@@ -34,6 +28,8 @@ export function listUndoableEvents({ tournament, registrations, events }) {
     (event, index) =>
       event.undoCommand &&
       !effectiveEvents.slice(0, index).some((laterEvent) => isSupersededBy(event, laterEvent)) &&
-      canApplyUndo({ tournament, registrations }, event),
+      !getCommandRefusal({ tournament, registrations }, event.undoCommand, {
+        nowMs: event.createdAt,
+      }),
   );
 }

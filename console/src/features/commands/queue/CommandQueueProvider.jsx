@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { CommandQueueContext } from './commandQueueContext.js';
 import { createCommandQueue } from './createCommandQueue.js';
 import { createEntryStore } from './createEntryStore.js';
-import { RefusalNotices } from './RefusalNotices.jsx';
+import { QueueNotices } from './QueueNotices.jsx';
 
 /** Sends the user's queued tournament commands, whichever page is open. */
 export function CommandQueueProvider({ children }) {
@@ -25,7 +25,7 @@ export function CommandQueueProvider({ children }) {
   return (
     <CommandQueueContext.Provider value={queue}>
       {children}
-      <RefusalNotices />
+      <QueueNotices />
     </CommandQueueContext.Provider>
   );
 }

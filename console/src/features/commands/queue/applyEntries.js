@@ -1,16 +1,15 @@
 import { createRandomGenerator, RefusalError } from '@feltnight/domain/common';
-import { applyCommand } from '@feltnight/domain/tournament';
+import { applyCommand, isDeferrable } from '@feltnight/domain/tournament';
 
 /** Applies one queue entry as the server will, with the same random numbers. */
-export function applyEntry({ tournament, registrations }, { commandId, command, issuedAt }) {
-  return applyCommand({ tournament, registrations }, command, {
+export function applyEntry(state, { commandId, command, issuedAt }) {
+  return applyCommand(state, command, {
     nowMs: issuedAt,
     generateRandomNumber: createRandomGenerator(commandId),
   });
 }
 
-/** Returns the result of `applyEntry`, or null when the command is refused. */
-export function tryApplyEntry(state, entry) {
+function tryApplyEntry(state, entry) {
   try {
     return applyEntry(state, entry);
   } catch (error) {
@@ -29,26 +28,38 @@ export function listUnappliedEntries(tournament, entries) {
   const lastAppliedIndex = ownEntries.findLastIndex(({ commandId }) =>
     appliedIds.includes(commandId),
   );
-  return ownEntries.slice(lastAppliedIndex + 1);
+  // An entry with a `warning` was applied differently from how this console would apply it.
+  return ownEntries.slice(lastAppliedIndex + 1).filter(({ warning }) => !warning);
 }
 
-function prependEvent(events, event, { commandId, command, issuedAt }) {
+/** A command that is not deferrable may expire, so it shows as done only once it is confirmed. */
+export function isAwaitingConfirmation({ status, command }) {
+  return status === 'pending' && !isDeferrable(command);
+}
+
+function prependEvent(events, event, { commandId, command, issuedAt, status }) {
   const undoneEventId = command.undoneEventId ?? null;
   const earlierEvents = events
     .filter(({ id }) => id !== commandId)
     .map((earlier) => (earlier.id === undoneEventId ? { ...earlier, isUndone: true } : earlier));
-  return [{ ...event, id: commandId, undoneEventId, createdAt: issuedAt }, ...earlierEvents];
+  const isPending = status === 'pending';
+  return [
+    { ...event, id: commandId, undoneEventId, createdAt: issuedAt, isPending },
+    ...earlierEvents,
+  ];
 }
 
 /**
- * Returns `snapshot`, which is `{ tournament, registrations, events }`, as it will be once the
- * server has applied `entries`. An entry that no longer applies is left for the server to refuse.
+ * Returns `snapshot`, which is `{ tournament, registrations, events }`, with the confirmed and the
+ * deferrable `entries` applied. An entry that no longer applies is left for the server to refuse.
  */
 export function applyEntries(snapshot, entries) {
-  return listUnappliedEntries(snapshot.tournament, entries).reduce((state, entry) => {
-    const result = tryApplyEntry(state, entry);
-    if (!result) return state;
-    const { tournament, registrations, event } = result;
-    return { tournament, registrations, events: prependEvent(state.events, event, entry) };
-  }, snapshot);
+  return listUnappliedEntries(snapshot.tournament, entries)
+    .filter((entry) => !isAwaitingConfirmation(entry))
+    .reduce((state, entry) => {
+      const result = tryApplyEntry(state, entry);
+      if (!result) return state;
+      const { tournament, registrations, event } = result;
+      return { tournament, registrations, events: prependEvent(state.events, event, entry) };
+    }, snapshot);
 }

@@ -1,5 +1,4 @@
-import { createOfflineError, describeError, isConnectionError } from '@feltnight/domain/common';
-import { isDeferrable } from '@feltnight/domain/tournament';
+import { describeError, isConnectionError } from '@feltnight/domain/common';
 
 export const RETRY_DELAY_MS = 2000;
 const MAX_ATTEMPT_COUNT = 3;
@@ -8,34 +7,35 @@ const CONFIRMED_RETENTION_MS = 30_000;
 
 function isServerRefusal(error) {
   // The SDK omits the token when it could not refresh it, as happens right after an outage.
-  return (
-    Boolean(error.userMessage) && !isConnectionError(error) && error.code !== 'unauthenticated'
-  );
+  return Boolean(error.userMessage) && error.code !== 'unauthenticated';
 }
 
 /**
- * Sends the entries of `store` one at a time, in order. An entry is `{ commandId, tournamentId,
- * command, description, issuedAt, sequence, status, isDelayed, refusalMessage }`, and its `status`
- * is `pending`, `confirmed` or `refused`. The server ignores a repeated `commandId`, so a retry or
- * a second tab cannot double a command.
+ * Sends the entries of `store` one at a time, in order, until the server answers. An entry is
+ * `{ commandId, clubId, tournamentId, command, description, issuedAt, sequence, status }`, where
+ * `status` is one of:
+ * - `pending`: not answered yet. `isDelayed` is set once the connection has failed.
+ * - `confirmed`: applied. A `warning` says what did not go as asked.
+ * - `refused`: not applied, with `refusalCode`, `refusalMessage` and `isDuplicate`.
+ *
+ * The server ignores a repeated `commandId`, so a retry or a second tab cannot double a command.
  */
 export function createCommandQueue(api, store) {
   const failureCounts = new Map();
   let isActive = false;
   let isOnline = true;
-  let isSending = false;
+  let sendingId = null;
   let retryTimer;
 
+  const findEntry = (id) => store.getEntries().find(({ commandId }) => commandId === id);
   const listPendingEntries = () => store.getEntries().filter(({ status }) => status === 'pending');
 
-  function saveEntry(entry) {
-    const isPersistent = isDeferrable(entry.command) && entry.status !== 'confirmed';
-    store.saveEntry(entry, { isPersistent });
-  }
-
-  function confirmEntry(entry) {
-    saveEntry({ ...entry, status: 'confirmed' });
-    setTimeout(() => store.deleteEntry(entry.commandId), CONFIRMED_RETENTION_MS);
+  function confirmEntry(entry, warning = null) {
+    const { commandId } = entry;
+    store.saveEntry({ ...entry, status: 'confirmed', warning }, { isPersistent: false });
+    setTimeout(() => {
+      if (!findEntry(commandId)?.warning) store.deleteEntry(commandId);
+    }, CONFIRMED_RETENTION_MS);
   }
 
   function refuseEntry(entry, error) {
@@ -43,20 +43,26 @@ export function createCommandQueue(api, store) {
     listPendingEntries()
       .filter(({ command }) => command.undoneEventId === entry.commandId)
       .forEach(({ commandId }) => store.deleteEntry(commandId));
-    saveEntry({ ...entry, status: 'refused', refusalMessage: describeError(error) });
+    store.saveEntry({
+      ...entry,
+      status: 'refused',
+      refusalCode: error.code,
+      refusalMessage: describeError(error),
+      isDuplicate: Boolean(error.context?.isDuplicate),
+    });
   }
 
   function delayPendingEntries() {
     store.reloadEntries();
-    for (const entry of listPendingEntries()) {
-      if (!isDeferrable(entry.command)) refuseEntry(entry, createOfflineError());
-      else if (!entry.isDelayed) saveEntry({ ...entry, isDelayed: true });
-    }
+    listPendingEntries()
+      .filter(({ isDelayed }) => !isDelayed)
+      .forEach((entry) => store.saveEntry({ ...entry, isDelayed: true }));
   }
 
   /** Returns true when `entry` is settled and the next one can be sent at once. */
   function handleFailure(entry, error) {
-    if (error.code === 'offline' || (error.code === 'timeout' && isDeferrable(entry.command))) {
+    if (findEntry(entry.commandId)?.status !== 'pending') return true;
+    if (isConnectionError(error)) {
       delayPendingEntries();
       return false;
     }
@@ -68,47 +74,93 @@ export function createCommandQueue(api, store) {
   }
 
   async function sendEntry(entry) {
-    const { tournamentId, commandId, command } = entry;
+    const { clubId, tournamentId, commandId, issuedAt } = entry;
+    // The callable protocol would send an undefined field as null, which has its own meaning.
+    const command = JSON.parse(JSON.stringify({ ...entry.command, occurredAt: issuedAt }));
     try {
-      await api.executeTournamentCommand({ tournamentId, commandId, command });
+      const answer = await api.executeTournamentCommand({
+        clubId,
+        tournamentId,
+        commandId,
+        command,
+      });
+      confirmEntry(entry, answer?.warning);
+      return true;
     } catch (error) {
       return isActive && handleFailure(entry, error);
     }
-    confirmEntry(entry);
-    return true;
   }
 
   async function sendNextEntry() {
-    if (!isActive || isSending) return;
-    clearTimeout(retryTimer);
+    if (!isActive) return;
     if (!isOnline) return delayPendingEntries();
     const [entry] = listPendingEntries();
-    if (!entry) return;
-    isSending = true;
+    if (!entry || entry.commandId === sendingId) return;
+    clearTimeout(retryTimer);
+    sendingId = entry.commandId;
     const isSettled = await sendEntry(entry);
-    isSending = false;
+    if (sendingId !== entry.commandId) return;
+    sendingId = null;
     if (isSettled) sendNextEntry();
     else retryTimer = setTimeout(sendNextEntry, RETRY_DELAY_MS);
+  }
+
+  function enqueueCommand(fields) {
+    store.reloadEntries();
+    const lastEntry = store.getEntries().at(-1);
+    const pendingEntries = listPendingEntries();
+    store.saveEntry({
+      ...fields,
+      // A new estimate of the server's time must not reorder this console's actions.
+      issuedAt: Math.max(fields.issuedAt, pendingEntries.at(-1)?.issuedAt ?? 0),
+      sequence: Math.max(Date.now(), (lastEntry?.sequence ?? 0) + 1),
+      status: 'pending',
+      isDelayed: pendingEntries.some(({ isDelayed }) => isDelayed),
+    });
+    sendNextEntry();
   }
 
   return {
     subscribe: store.subscribe,
     getEntries: store.getEntries,
     dismissEntry: store.deleteEntry,
+    enqueueCommand,
 
-    enqueueCommand(fields) {
-      store.reloadEntries();
-      const lastSequence = store.getEntries().at(-1)?.sequence ?? 0;
-      const sequence = Math.max(Date.now(), lastSequence + 1);
-      const isDelayed = listPendingEntries().some((entry) => entry.isDelayed);
-      saveEntry({ ...fields, sequence, status: 'pending', isDelayed });
-      sendNextEntry();
+    /** Resolves with the entry once it is not pending, or with nothing if another tab sent it. */
+    waitForAnswer(commandId) {
+      return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(() => {
+          const entry = findEntry(commandId);
+          if (entry?.status === 'pending') return;
+          unsubscribe();
+          resolve(entry);
+        });
+      });
+    },
+
+    /** Settles the entries that the server's data lists, whatever became of their responses. */
+    confirmCommands(commandIds) {
+      const appliedEntries = store
+        .getEntries()
+        .filter(
+          ({ commandId, status }) => status !== 'confirmed' && commandIds.includes(commandId),
+        );
+      appliedEntries.forEach((entry) => confirmEntry(entry));
+      if (appliedEntries.length > 0) sendNextEntry();
+    },
+
+    /** Sends a command that was refused as `past-limit` again, with the organiser's override. */
+    overrideEntry({ clubId, tournamentId, commandId, command, description, issuedAt }) {
+      const fields = { clubId, tournamentId, commandId, description, issuedAt };
+      enqueueCommand({ ...fields, command: { ...command, isOverride: true } });
     },
 
     /** Starts sending, or marks entries as delayed while offline. Returns a stop function. */
     startSending(connection) {
       isActive = true;
       isOnline = connection.isOnline;
+      // A request that was sent before the connection changed may never be answered.
+      sendingId = null;
       sendNextEntry();
       return () => {
         isActive = false;

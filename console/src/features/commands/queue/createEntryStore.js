@@ -11,7 +11,8 @@ function parseEntry(json) {
 
 /**
  * Holds one user's queue entries in `sequence` order. A persistent entry has its own key in
- * `webStorage`, so no tab ever rewrites the entries of another. The rest stay in memory.
+ * `webStorage`, so no tab ever rewrites the entries of another. The rest stay in memory,
+ * with `isUnsaved` set on one that did not fit.
  */
 export function createEntryStore(webStorage, userId) {
   const userPrefix = `${KEY_PREFIX}:${userId}:`;
@@ -37,11 +38,14 @@ export function createEntryStore(webStorage, userId) {
 
   function writeToStorage(entry) {
     try {
-      webStorage.setItem(userPrefix + entry.commandId, JSON.stringify(entry));
+      webStorage.setItem(
+        userPrefix + entry.commandId,
+        JSON.stringify({ ...entry, isUnsaved: false }),
+      );
       memoryEntries.delete(entry.commandId);
     } catch {
       // The storage is full. The entry is still sent unless the page closes first.
-      memoryEntries.set(entry.commandId, entry);
+      memoryEntries.set(entry.commandId, { ...entry, isUnsaved: true });
     }
   }
 
@@ -54,7 +58,7 @@ export function createEntryStore(webStorage, userId) {
       return () => listeners.delete(notifyChange);
     },
 
-    saveEntry(entry, { isPersistent }) {
+    saveEntry(entry, { isPersistent = true } = {}) {
       if (isPersistent) {
         writeToStorage(entry);
       } else {

@@ -1,7 +1,7 @@
 import { describeEvent } from '@feltnight/domain/tournament';
 import { Button, Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { Badge, Panel, QueryState } from '../../../components/index.js';
+import { Panel, QueryState } from '../../../components/index.js';
 import { buildUndoCommand } from '../../commands/events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
 import { useLatestEvents } from '../../commands/events/useLatestEvents.js';
@@ -12,25 +12,19 @@ import { SingleClickButton } from './SingleClickButton.jsx';
 const LATEST_EVENT_COUNT = 3;
 
 function EventAction({ event }) {
-  const { registrations, undoableEvents, delayedEntries, sendCommand } = useControl();
-  const isDelayed = delayedEntries.some(({ commandId }) => commandId === event.id);
-  const isUndoable = undoableEvents.some(({ id }) => id === event.id);
+  const { registrations, undoableEvents, sendCommand } = useControl();
+  if (!undoableEvents.some(({ id }) => id === event.id)) return null;
   return (
-    <>
-      {isDelayed && <Badge tone="warning">Waiting</Badge>}
-      {isUndoable && (
-        <SingleClickButton
-          variant="subtle"
-          px="sm"
-          mr={-8}
-          flex="none"
-          aria-label={`Undo “${describeEvent(event, registrations)}”`}
-          onClick={() => sendCommand(buildUndoCommand(event))}
-        >
-          Undo
-        </SingleClickButton>
-      )}
-    </>
+    <SingleClickButton
+      variant="subtle"
+      px="sm"
+      mr={-8}
+      flex="none"
+      aria-label={`Undo “${describeEvent(event, registrations)}”`}
+      onClick={() => sendCommand(buildUndoCommand(event))}
+    >
+      Undo
+    </SingleClickButton>
   );
 }
 
@@ -63,7 +57,7 @@ export function LatestEventsPanel(props) {
         {() => <EventList {...listProps} events={events.slice(0, LATEST_EVENT_COUNT)} />}
       </QueryState>
       <Modal opened={isLogOpen} onClose={logDialog.close} title="Full log" size="lg">
-        <EventLog {...listProps} />
+        <EventLog {...listProps} latestEvents={events} />
       </Modal>
     </Panel>
   );

@@ -13,7 +13,7 @@ import {
   showSuccess,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
-import { useResultCommand } from '../useResultCommand.js';
+import { useCommandRequest } from '../../commands/queue/useSubmitCommand.js';
 import classes from './Correction.module.css';
 import { CorrectionRow } from './CorrectionRow.jsx';
 
@@ -39,7 +39,7 @@ function buildCommand({ leagueId, players }) {
 }
 
 export function CorrectionForm({ tournament, leagues, onClose }) {
-  const request = useResultCommand(tournament.id);
+  const request = useCommandRequest(tournament, 'Results corrected');
   const [initialTournament] = useState(tournament);
   const initialValues = buildFormValues(initialTournament, leagues);
   const { control, handleSubmit, formState } = useForm({

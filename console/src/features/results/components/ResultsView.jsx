@@ -20,7 +20,7 @@ import {
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { EventLog } from '../../commands/events/EventLog.jsx';
 import { buildStandingsPath } from '../buildStandingsPath.js';
-import { useResultCommand } from '../useResultCommand.js';
+import { useCommandRequest } from '../../commands/queue/useSubmitCommand.js';
 import { CorrectionForm } from './CorrectionForm.jsx';
 import { PodiumPanel } from './PodiumPanel.jsx';
 import { ResultsTable } from './ResultsTable.jsx';
@@ -48,7 +48,7 @@ function ResultFigures({ tournament }) {
 
 function ReopenButton({ tournament, disabled }) {
   const navigate = useNavigate();
-  const request = useResultCommand(tournament.id);
+  const request = useCommandRequest(tournament, 'Tournament reopened');
 
   async function reopenTournament() {
     const isConfirmed = await requestConfirmation({
