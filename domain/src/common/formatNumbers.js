@@ -13,6 +13,11 @@ export function formatPoints(points) {
   return pointsFormat.format(points);
 }
 
+/** Returns "+18.0" or "-2.5". */
+export function formatSignedPoints(points) {
+  return `${points < 0 ? '' : '+'}${formatPoints(points)}`;
+}
+
 export function formatOrdinal(position) {
   const isTeen = position % 100 >= 11 && position % 100 <= 13;
   const suffix = isTeen ? 'th' : (ORDINAL_SUFFIXES[position % 10] ?? 'th');

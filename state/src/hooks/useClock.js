@@ -55,16 +55,21 @@ function useTickDelay(tournament) {
   );
 }
 
+/** Returns `readValue(serverTimeMs)`, read again at each tick of the clock of `tournament`. */
+export function useClockValue(tournament, readValue) {
+  return useTimedValue(readValue, useTickDelay(tournament));
+}
+
 function resolveStoppedClock(tournament, currentLevel, pausedRemainingSec) {
   return resolveClock({ ...tournament, state: 'paused', currentLevel, pausedRemainingSec }, 0);
 }
 
 /** Returns `resolveClock` at server time. Re-renders every second: use it in leaf components. */
 export function useClock(tournament) {
-  const position = useTimedValue((nowMs) => {
+  const position = useClockValue(tournament, (nowMs) => {
     const { levelIndex, remainingSec } = resolveClock(tournament, nowMs);
     return { levelIndex, remainingSec };
-  }, useTickDelay(tournament));
+  });
   return useMemo(
     () => resolveStoppedClock(tournament, position.levelIndex, position.remainingSec),
     [tournament, position],
@@ -73,9 +78,9 @@ export function useClock(tournament) {
 
 /** Returns the fields of `resolveClock` that change only with the level. Re-renders only then. */
 export function useClockLevel(tournament) {
-  const levelIndex = useTimedValue(
+  const levelIndex = useClockValue(
+    tournament,
     (nowMs) => resolveClock(tournament, nowMs).levelIndex,
-    useTickDelay(tournament),
   );
   return useMemo(() => {
     const { levelNumber, level, blindLevel, nextBlindLevel, isBreak, isLastLevel } =
