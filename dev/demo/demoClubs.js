@@ -1,3 +1,4 @@
+import { CHIP_SET_PRESETS } from '@feltnight/domain/chips';
 import { normalizeSearchText } from '@feltnight/domain/common';
 import { PLAYER_NAMES } from '@feltnight/domain/testing/builders.js';
 
@@ -24,6 +25,7 @@ export const DEMO_CLUBS = [
       lng: -2.6,
       visibility: 'private',
       joinCode: 'RVR234',
+      chipSet: CHIP_SET_PRESETS[0].chipSet,
       pointsSystem: FORMULA_POINTS,
     },
     members: listUsers(PLAYER_NAMES),
@@ -78,6 +80,11 @@ export const DEMO_CLUBS = [
         leagueId: 'riverside-premier',
         state: 'running',
         dayOffset: 0,
+        rebuyUntilLevel: 6,
+        addOnLevel: 6,
+        addOnStack: 5000,
+        addOnAmount: 1000,
+        isKnockoutCreditEnabled: true,
         playerCount: 18,
       },
       {

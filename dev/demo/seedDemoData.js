@@ -108,7 +108,12 @@ async function playFirstLevels(services, organiserId, { tournament, registration
     ...playerIds
       .slice(4, 8)
       .map((playerId) => ({ type: 'addRebuy', playerId, expectedBuyInCount: 1 })),
-    ...playerIds.slice(-4).map((playerId) => ({ type: 'recordKnockout', playerId })),
+    { type: 'recordAddOns', playerIds: playerIds.slice(1, 7) },
+    ...playerIds.slice(-4).map((playerId, index) => ({
+      type: 'recordKnockout',
+      playerId,
+      eliminatorIds: [playerIds[index % 2]],
+    })),
   ];
   for (const command of commands) {
     const data = { tournamentId: tournament.id, commandId: randomUUID(), command };
