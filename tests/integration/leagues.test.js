@@ -118,6 +118,67 @@ describe('closing a season', () => {
   });
 });
 
+describe("a league's own points system", () => {
+  const pointsSystem = { type: 'custom', expression: '100 / position', participationPoints: 0 };
+  const listPoints = async (...scope) =>
+    (await readStandings(...scope)).rows.map((row) => row.points);
+
+  async function recalculatePlayedLeague() {
+    const fixture = await createPlayedLeague();
+    await fixture.execute('saveLeague', { ...fixture.league, pointsSystem });
+    await fixture.execute('recalculateLeague', { recalculationId: 'first', pointsSystem });
+    await expect.poll(() => listPoints(fixture.club, fixture.league)).toEqual([100, 50]);
+    return fixture;
+  }
+
+  test("scores its tournaments instead of the club's", async () => {
+    const { club, league } = await createPlayedLeague({ pointsSystem });
+    expect(await listPoints(club, league)).toEqual([100, 50]);
+  });
+
+  test('refuses the start of a tournament for which it fails', async () => {
+    const { club, options } = await createPlayedLeague({
+      pointsSystem: { ...pointsSystem, expression: '100 / buyIn' },
+    });
+    await expect(
+      createRunningTournament(club, { ...options, buyInAmount: 0 }),
+    ).rejects.toMatchObject({
+      code: 'formula-failed',
+    });
+  });
+
+  test("reaches each player's own results when the league is recalculated", async () => {
+    const { tournament, organiser } = await recalculatePlayedLeague();
+    expect(await readDocument(`registrations/${tournament.id}_${organiser.id}`)).toMatchObject({
+      points: 100,
+    });
+  });
+
+  test('leaves imported points as given', async () => {
+    const { league, tournament, execute } = await createPlayedLeague();
+    await database.doc(`tournaments/${tournament.id}`).update({ pointsSystem: null });
+    await execute('saveLeague', { ...league, pointsSystem });
+    await execute('recalculateLeague', { recalculationId: 'first', pointsSystem });
+    expect((await readTournament(tournament)).results).toEqual(tournament.results);
+  });
+
+  test('is not applied when the preview used another system', async () => {
+    const { execute } = await createPlayedLeague();
+    await expect(
+      execute('recalculateLeague', { recalculationId: 'first', pointsSystem }),
+    ).rejects.toMatchObject({ code: 'stale-points-system' });
+  });
+
+  test('is undone after a repeated request, and keeps a later adjustment', async () => {
+    const { club, league, tournament, organiser, execute } = await recalculatePlayedLeague();
+    await execute('recalculateLeague', { recalculationId: 'first', pointsSystem });
+    const adjustment = { playerId: organiser.id, points: 25, reason: 'High hand' };
+    await sendCommand(tournament, organiser, { type: 'adjustPoints', ...adjustment });
+    await execute('undoRecalculation', { recalculationId: 'first' });
+    await expect.poll(() => listPoints(club, league)).toEqual([36, 8]);
+  });
+});
+
 describe('a league whose end date has passed', () => {
   async function createEndedLeague() {
     const fixture = await createPlayedLeague();

@@ -5,3 +5,4 @@ export * from './points.js';
 export * from './presets.js';
 export * from './rounding.js';
 export * from './pointsSystemSchema.js';
+export * from './describePoints.js';

@@ -5,3 +5,7 @@ export * from './playerStats.js';
 export * from './tournamentResults.js';
 export { isEligible } from './standingRows.js';
 export * from './standingsTable.js';
+export { calculateLiveStandings, listLiveResults } from './liveStandings.js';
+export * from './playerOutlook.js';
+export * from './pointsBreakdown.js';
+export * from './recalculation.js';

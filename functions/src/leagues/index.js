@@ -1,12 +1,15 @@
 import {
   closeLeagueRequestSchema,
   leagueIdsSchema,
+  recalculateLeagueRequestSchema,
   saveLeagueRequestSchema,
+  undoRecalculationRequestSchema,
 } from '@feltnight/domain/planning';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { readSnapshot } from '../common/index.js';
 import { deleteLeague, saveLeague } from './leagueSettings.js';
+import { recalculateLeague, undoRecalculation } from './recalculation.js';
 import { closeEndedLeagues, closeLeague, notifyOfSeasonEnd, reopenLeague } from './seasons.js';
 
 export { closeEndedLeagues, notifyOfSeasonEnd };
@@ -18,6 +21,8 @@ export const leagueOperations = {
   deleteLeague: { access, schema: leagueIdsSchema, execute: deleteLeague },
   closeLeague: { access, schema: closeLeagueRequestSchema, execute: closeLeague },
   reopenLeague: { access, schema: leagueIdsSchema, execute: reopenLeague },
+  recalculateLeague: { access, schema: recalculateLeagueRequestSchema, execute: recalculateLeague },
+  undoRecalculation: { access, schema: undoRecalculationRequestSchema, execute: undoRecalculation },
 };
 
 export function createLeagueTriggers(services) {

@@ -28,6 +28,9 @@ export function writeChanges(database, previous, next, transaction) {
       ),
     );
   if (previous.tournament.state === 'finished' || tournament.state === 'finished') {
-    incrementResultsRevision(database, tournament.clubId, transaction);
+    incrementResultsRevision(database, tournament.clubId, transaction, [tournament.id]);
+  } else if (tournament.leagueId && tournament.startedAt && !previous.tournament.startedAt) {
+    // The live table needs fields that a table stored by release 1.0.0 lacks.
+    incrementResultsRevision(database, tournament.clubId, transaction, []);
   }
 }

@@ -9,6 +9,7 @@ import { optionalIdSchema, timeSchema } from './common/fieldSchemas.js';
 import { addEntrant } from './addEntrant.js';
 import { addRebuy } from './addRebuy.js';
 import { adjustLevelTime } from './adjustLevelTime.js';
+import { adjustPoints } from './adjustPoints.js';
 import { cancelTournament } from './cancelTournament.js';
 import { correctKnockout } from './correctKnockout.js';
 import { correctResults } from './correctResults.js';
@@ -20,6 +21,7 @@ import { pauseClock } from './pauseClock.js';
 import { recordAddOns } from './recordAddOns.js';
 import { recordKnockout } from './recordKnockout.js';
 import { recordKnockoutAndRebuy } from './recordKnockoutAndRebuy.js';
+import { removeAdjustment } from './removeAdjustment.js';
 import { removeEntrant } from './removeEntrant.js';
 import { reopenTournament } from './reopenTournament.js';
 import { resumeClock } from './resumeClock.js';
@@ -45,6 +47,7 @@ const COMMANDS = {
   addEntrant,
   addRebuy,
   adjustLevelTime,
+  adjustPoints,
   cancelTournament,
   correctKnockout,
   correctResults,
@@ -56,6 +59,7 @@ const COMMANDS = {
   recordAddOns,
   recordKnockout,
   recordKnockoutAndRebuy,
+  removeAdjustment,
   removeEntrant,
   reopenTournament,
   resumeClock,

@@ -3,12 +3,13 @@ import { formatCount, RefusalError } from '../../common/index.js';
 import { WITHDRAWN_REGISTRATION_FIELDS } from '../../registration/roster.js';
 import { drawRandomSeats, isSeated, isValidSeat } from '../../seating/index.js';
 import { filterByStatus, findRegistration } from '../entries.js';
+import { getFormulaRefusal } from '../formulaRefusal.js';
 import { playerIdsSchema } from './common/fieldSchemas.js';
 import { NO_SEAT, seatPlayer } from './common/playerUpdates.js';
 import { getPlayerCountRefusal } from './common/refusals.js';
 import { applyMoves } from './common/seatMoves.js';
 
-function getRefusal({ registrations }, { checkedInPlayerIds }) {
+function getRefusal({ tournament, registrations }, { checkedInPlayerIds, pointsSystem }) {
   const playerId = checkedInPlayerIds.find(
     (id) => findRegistration(registrations, id)?.status !== 'registered',
   );
@@ -16,7 +17,11 @@ function getRefusal({ registrations }, { checkedInPlayerIds }) {
     const userMessage = 'A ticked player has just unregistered. Check the list and start again.';
     return new RefusalError('not-registered', userMessage, { playerId });
   }
-  return getPlayerCountRefusal(new Set(checkedInPlayerIds).size);
+  const entrantCount = new Set(checkedInPlayerIds).size;
+  return (
+    getPlayerCountRefusal(entrantCount) ??
+    getFormulaRefusal(tournament, pointsSystem, entrantCount, tournament.capacity)
+  );
 }
 
 function checkInPlayers({ tournament, registrations }, checkedInPlayerIds) {

@@ -1,0 +1,74 @@
+import { formatCount, formatNumber, formatOrdinal, formatPoints } from '../common/index.js';
+import { calculatePointsParts, roundPoints, sumAdjustments } from '../points/index.js';
+import { listPointsInputs } from '../tournament/results.js';
+
+function formatSummand(points) {
+  return `${points < 0 ? '−' : '+'}${formatPoints(Math.abs(roundPoints(points)))}`;
+}
+
+/** Returns "3 knockouts" or "1.5 knockouts". */
+export function formatKnockoutCount(knockoutCount) {
+  return formatCount(roundPoints(knockoutCount), 'knockout');
+}
+
+function listScoredParts({ pointsSystem }, inputs) {
+  const { finishPosition, entrantCount, tiedCount, knockoutCount } = inputs;
+  const parts = calculatePointsParts(pointsSystem, inputs);
+  const tieNote = pointsSystem.tieRule === 'split' ? `, split ${tiedCount} ways` : ', tied';
+  return [
+    {
+      label: `${formatOrdinal(finishPosition)} of ${entrantCount}${tiedCount > 1 ? tieNote : ''}`,
+      value: formatPoints(roundPoints(parts.positionPoints)),
+    },
+    parts.participationPoints > 0 && {
+      label: 'For playing',
+      value: formatSummand(parts.participationPoints),
+    },
+    parts.knockoutPoints > 0 && {
+      label: `${formatKnockoutCount(knockoutCount)} × ${formatNumber(pointsSystem.knockoutPoints)}`,
+      value: formatSummand(parts.knockoutPoints),
+    },
+    parts.pointsMultiplier !== 1 && {
+      label: "This night's multiplier",
+      value: `× ${formatNumber(parts.pointsMultiplier)}`,
+    },
+  ].filter(Boolean);
+}
+
+/**
+ * Returns the parts of a player's points as `{ label, value }` texts, in the order they apply.
+ * `inputs` are that player's inputs of `calculatePoints`, and `points` their stored total.
+ */
+export function listPointsParts(tournament, { inputs, points }) {
+  const givenPart = {
+    label: 'As imported',
+    value: formatPoints(roundPoints(points - sumAdjustments(inputs.adjustments))),
+  };
+  return [
+    ...(tournament.pointsSystem ? listScoredParts(tournament, inputs) : [givenPart]),
+    ...inputs.adjustments.map((adjustment) => ({
+      label: adjustment.reason,
+      value: formatSummand(adjustment.points),
+    })),
+  ];
+}
+
+/** Like `listPointsParts`, for the result of `playerId` in a finished `tournament`. */
+export function listResultPointsParts(tournament, playerId) {
+  const { results } = tournament;
+  const index = results.findIndex((result) => result.playerId === playerId);
+  const inputs = listPointsInputs(tournament, results)[index];
+  return listPointsParts(tournament, { inputs, points: results[index].points });
+}
+
+/** Returns phrases such as "2 knockouts", "out to Tom & Ines", "1 rebuy" and "add-on". */
+export function listResultDetails(result, namesByPlayerId) {
+  const { knockoutCount, eliminatorIds = [], buyIns, addOnCount } = result;
+  const eliminatorNames = eliminatorIds.map((id) => namesByPlayerId.get(id)).filter(Boolean);
+  return [
+    knockoutCount > 0 && formatKnockoutCount(knockoutCount),
+    eliminatorNames.length > 0 && `out to ${eliminatorNames.join(' & ')}`,
+    buyIns > 1 && formatCount(buyIns - 1, 'rebuy'),
+    addOnCount > 0 && (addOnCount === 1 ? 'add-on' : formatCount(addOnCount, 'add-on')),
+  ].filter(Boolean);
+}
