@@ -148,7 +148,7 @@ describe.each(Object.keys(registrationOperations))('%s', (operation) => {
   test("refuses another club's tournament", async () => {
     const { maya, runOperation } = await createFullTournament();
     const { id: tournamentId } = await createTournament({ id: generateId() });
-    const input = { tournamentId, playerId: maya.id };
+    const input = { tournamentId, playerId: maya.id, playerIds: [maya.id] };
     await expect(runOperation(maya, operation, input)).rejects.toThrow('not-found');
   });
 

@@ -56,11 +56,10 @@ export function formatBuyIn({ buyInAmount, currency }) {
   return buyInAmount === 0 ? 'Points only' : formatAmount(buyInAmount, currency);
 }
 
-/** Returns "22 · £440", or the count alone when `buyInAmount` is 0. */
-export function formatBuyInTotal({ buyInAmount, currency }, buyInCount) {
+/** Returns "22 · £440" for a `summarizeEntries` result, or the count alone without an amount. */
+export function formatBuyInTotal({ currency }, { buyInCount, totalAmount }) {
   const count = formatNumber(buyInCount);
-  if (buyInAmount === 0) return count;
-  return `${count} · ${formatAmount(buyInAmount * buyInCount, currency)}`;
+  return totalAmount === 0 ? count : `${count} · ${formatAmount(totalAmount, currency)}`;
 }
 
 /**

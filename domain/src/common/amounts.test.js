@@ -32,5 +32,5 @@ test('a buy-in of 0 reads "Points only"', () => {
 });
 
 test('a points-only total has a count and no amount', () => {
-  expect(formatBuyInTotal({ buyInAmount: 0, currency: 'GBP' }, 22)).toBe('22');
+  expect(formatBuyInTotal({ currency: 'GBP' }, { buyInCount: 22, totalAmount: 0 })).toBe('22');
 });

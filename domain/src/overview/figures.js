@@ -1,5 +1,6 @@
-import { formatAmount, sortByDisplayName, sumBy } from '../common/index.js';
+import { formatAmount, sortByDisplayName } from '../common/index.js';
 import { addCalendarDays, convertZonedTimeToMillis } from '../planning/index.js';
+import { summarizeEntries } from '../tournament/entries.js';
 
 /** The `leagueId` filter that selects tournaments outside any league. */
 export const NO_LEAGUE_FILTER = 'none';
@@ -10,26 +11,29 @@ function createFigures() {
     entrantCount: 0,
     buyInCount: 0,
     rebuyCount: 0,
+    addOnCount: 0,
     amountsByCurrency: {},
   };
 }
 
-function addResults(figures, { buyInAmount, currency }, results) {
-  const buyInCount = sumBy(results, ({ buyIns }) => buyIns);
+function addResults(figures, tournament, results) {
+  const { currency } = tournament;
+  const summary = summarizeEntries(tournament, results);
   figures.tournamentCount += 1;
-  figures.entrantCount += results.length;
-  figures.buyInCount += buyInCount;
-  figures.rebuyCount += buyInCount - results.length;
-  if (buyInAmount > 0) {
+  figures.entrantCount += summary.entrantCount;
+  figures.buyInCount += summary.buyInCount;
+  figures.rebuyCount += summary.rebuyCount;
+  figures.addOnCount += summary.addOnCount;
+  if (summary.totalAmount > 0) {
     const earlierAmount = figures.amountsByCurrency[currency] ?? 0;
-    figures.amountsByCurrency[currency] = earlierAmount + buyInAmount * buyInCount;
+    figures.amountsByCurrency[currency] = earlierAmount + summary.totalAmount;
   }
 }
 
 /**
  * Returns the figures of finished `tournaments`: `{ tournamentCount, entrantCount, buyInCount,
- * rebuyCount, amountsByCurrency }`. Buy-ins include rebuys. Amounts are minor units, and a
- * points-only tournament adds none.
+ * rebuyCount, addOnCount, amountsByCurrency }`. Buy-ins include rebuys. Amounts are minor units,
+ * include add-ons, and a points-only tournament adds none.
  */
 export function calculateBuyInFigures(tournaments) {
   const figures = createFigures();

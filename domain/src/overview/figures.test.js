@@ -26,6 +26,15 @@ describe('calculateBuyInFigures', () => {
     expect(formatRecordedAmount(calculateBuyInFigures([tournament]), currency)).toBe(expected);
   });
 
+  test('counts rebuys and add-ons at their own amounts', () => {
+    const results = [{ buyIns: 3, addOnCount: 1 }, { buyIns: 1 }];
+    const tournament = buildPlayedTournament({ rebuyAmount: 1000, addOnAmount: 500, results });
+    expect(calculateBuyInFigures([tournament])).toMatchObject({
+      addOnCount: 1,
+      amountsByCurrency: { GBP: 6500 },
+    });
+  });
+
   test('keeps currencies apart', () => {
     const tournaments = [buildPlayedTournament(), buildPlayedTournament({ currency: 'EUR' })];
     expect(calculateBuyInFigures(tournaments).amountsByCurrency).toEqual({ GBP: 4000, EUR: 4000 });

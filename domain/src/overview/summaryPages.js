@@ -5,9 +5,9 @@ const MAX_PAGE_BYTE_COUNT = 800_000;
 export const MAX_SUMMARY_PAGE_COUNT = 10;
 
 // Upper bounds of Firestore's storage sizes, including field names.
-const TOURNAMENT_BYTE_COUNT = 160;
+const TOURNAMENT_BYTE_COUNT = 220;
 const PLAYER_BYTE_COUNT = 60;
-const RESULT_BYTE_COUNT = 16;
+const RESULT_BYTE_COUNT = 24;
 const MAX_BYTES_PER_CHARACTER = 3;
 
 function createPage() {
@@ -42,9 +42,12 @@ function addTournament(page, tournament) {
     startsAt,
     leagueId: leagueId ?? null,
     buyInAmount,
+    rebuyAmount: tournament.rebuyAmount ?? null,
+    addOnAmount: tournament.addOnAmount ?? 0,
     currency,
     playerIndexes: results.map(({ playerId }) => page.playerIndexesById.get(playerId)),
     buyInCounts: results.map(({ buyIns }) => buyIns),
+    addOnCounts: results.map(({ addOnCount }) => addOnCount ?? 0),
   });
 }
 
@@ -70,14 +73,18 @@ export function buildSummaryPages(tournaments) {
   return pages.map((page) => ({ players: page.players, tournaments: page.tournaments }));
 }
 
-/** The inverse of `buildSummaryPages`. Each result is `{ playerId, displayName, buyIns }`. */
+/**
+ * The inverse of `buildSummaryPages`. Each result is `{ playerId, displayName, buyIns, addOnCount }`.
+ * A page stored by version 1.0.0 has no add-ons and no rebuy amount.
+ */
 export function readSummaryPages(pages) {
   const tournaments = pages.flatMap((page) =>
-    page.tournaments.map(({ playerIndexes, buyInCounts, ...fields }) => ({
+    page.tournaments.map(({ playerIndexes, buyInCounts, addOnCounts, ...fields }) => ({
       ...fields,
       results: playerIndexes.map((playerIndex, resultIndex) => ({
         ...page.players[playerIndex],
         buyIns: buyInCounts[resultIndex],
+        addOnCount: addOnCounts?.[resultIndex] ?? 0,
       })),
     })),
   );

@@ -40,6 +40,23 @@ test("keeps every player's figures through pages and back", () => {
   expect(listPlayerFigures(storedTournaments)).toEqual(listPlayerFigures(tournaments));
 });
 
+test('keeps the amounts of rebuys and add-ons through pages and back', () => {
+  const results = [{ playerId: 'maya', displayName: 'Maya', buyIns: 2, addOnCount: 1 }];
+  const tournament = buildPlayedTournament({ rebuyAmount: 1000, addOnAmount: 500, results });
+  const [figures] = listPlayerFigures(readSummaryPages(buildSummaryPages([tournament])));
+  expect(figures.amountsByCurrency).toEqual({ GBP: 3500 });
+});
+
+test('opens a page stored by version 1.0.0', () => {
+  const page = {
+    players: [{ playerId: 'maya', displayName: 'Maya' }],
+    tournaments: [{ buyInAmount: 2000, currency: 'GBP', playerIndexes: [0], buyInCounts: [2] }],
+  };
+  expect(listPlayerFigures(readSummaryPages([page]))).toMatchObject([
+    { addOnCount: 0, amountsByCurrency: { GBP: 4000 } },
+  ]);
+});
+
 describe.each([
   { tournamentCount: 500, entrantCount: 200, playerCount: 2000 },
   { tournamentCount: 10_000, entrantCount: 2, playerCount: 2000 },

@@ -15,9 +15,9 @@ const INTERVALS = {
   year: { getStart: startOfYear, addIntervals: addYears, pattern: 'yyyy' },
 };
 
-function listTournamentPoints(tournaments) {
+function listTournamentPoints(tournaments, nowMs) {
   return tournaments.map((tournament) => ({
-    label: formatDate(tournament.startsAt, 'dayMonth'),
+    label: formatDate(tournament.startsAt, 'dayMonth', nowMs),
     title: `${tournament.title}, ${formatDate(tournament.startsAt)}`,
     ...calculateBuyInFigures([tournament]),
   }));
@@ -38,10 +38,10 @@ function listIntervalPoints(tournaments, { getStart, addIntervals, pattern }, fi
  * Returns `{ interval, points }`, oldest first. `interval` is the finest of `tournament`, `month`
  * and `year` that gives a readable chart. A point is `{ label, title }` and its figures.
  */
-export function buildBuyInTimeline(tournaments, timeZone) {
+export function buildBuyInTimeline(tournaments, timeZone, nowMs) {
   const sorted = [...tournaments].sort((first, second) => first.startsAt - second.startsAt);
   if (sorted.length <= MAX_POINT_COUNT) {
-    return { interval: 'tournament', points: listTournamentPoints(sorted) };
+    return { interval: 'tournament', points: listTournamentPoints(sorted, nowMs) };
   }
   const firstDate = new TZDate(sorted[0].startsAt, timeZone);
   const lastDate = new TZDate(sorted[sorted.length - 1].startsAt, timeZone);

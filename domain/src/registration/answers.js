@@ -1,10 +1,13 @@
 import { filterByStatus } from '../tournament/entries.js';
 import { getWaitingPosition } from './availability.js';
 
-/** Returns the withdrawn registrations of members who are not waiting for a seat. */
-export function listDeclinedMembers({ tournament, registrations }) {
-  return filterByStatus(registrations, 'withdrawn').filter(
-    ({ userId, playerId }) => userId && !getWaitingPosition(tournament, playerId),
+/** Returns those of `members` who declined or were withdrawn, and are not waiting for a seat. */
+export function listDeclinedMembers({ tournament, registrations }, members) {
+  const withdrawnIds = new Set(
+    filterByStatus(registrations, 'withdrawn').map(({ playerId }) => playerId),
+  );
+  return members.filter(
+    ({ userId }) => withdrawnIds.has(userId) && !getWaitingPosition(tournament, userId),
   );
 }
 
@@ -13,5 +16,5 @@ export function listSilentMembers({ tournament, registrations }, members) {
   const answeredIds = new Set(
     [...registrations, ...tournament.waitingList].map(({ playerId }) => playerId),
   );
-  return members.filter(({ userId }) => userId && !answeredIds.has(userId));
+  return members.filter(({ userId }) => !answeredIds.has(userId));
 }

@@ -1,9 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatCount, formatDuration, MINUTE_MS } from '../common/index.js';
-import { countFreeSeats, listRegisteredPlayers } from './availability.js';
+import { countFreeSeats, isOverdue, listRegisteredPlayers } from './availability.js';
 
-/** Returns "Starting soon", "Starts in 2 h 15 min", "Starts tomorrow" or "Starts in 9 days". */
-export function describeTimeUntilStart({ startsAt }, nowMs) {
+/** Returns "Overdue", "Starting soon", "Starts in 2 h 15 min", "Starts tomorrow" or "Starts in 9 days". */
+export function describeTimeUntilStart(tournament, nowMs) {
+  const { startsAt } = tournament;
+  if (isOverdue(tournament, nowMs)) return 'Overdue';
   if (nowMs >= startsAt) return 'Starting soon';
   const dayCount = differenceInCalendarDays(startsAt, nowMs);
   if (dayCount > 1) return `Starts in ${dayCount} days`;

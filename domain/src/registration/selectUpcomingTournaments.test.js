@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildTournament } from '../../testing/builders.js';
+import { OVERDUE_AFTER_MS } from './availability.js';
 import { selectUpcomingTournaments } from './selectUpcomingTournaments.js';
 
 const TOURNAMENTS = [
@@ -10,8 +11,8 @@ const TOURNAMENTS = [
   buildTournament({ id: 'first', startsAt: 1 }),
 ];
 
-function selectIds(registeredTournamentIds) {
-  const options = { registeredTournamentIds, maxCount: 2 };
+function selectIds(registeredTournamentIds, overrides) {
+  const options = { registeredTournamentIds, maxCount: 2, nowMs: 0, ...overrides };
   return selectUpcomingTournaments(TOURNAMENTS, options).map(({ id }) => id);
 }
 
@@ -21,4 +22,9 @@ test('selects the earliest scheduled tournaments', () => {
 
 test('includes the next registered tournament when it is later than the others', () => {
   expect(selectIds(['fourth', 'third'])).toEqual(['first', 'third']);
+});
+
+test('puts overdue tournaments below the upcoming ones, even a registered one', () => {
+  const options = { maxCount: 3, nowMs: OVERDUE_AFTER_MS + 2 };
+  expect(selectIds(['second'], options)).toEqual(['third', 'fourth', 'first']);
 });

@@ -83,11 +83,12 @@ export function saveTournament({ database }, input, caller) {
     // A first submit that arrives after a later one must not replace it.
     if (stored && isFirstSubmit(input)) return { state: stored.state };
     if (stored) assertEditable(stored);
-    const values = mergeFormValues(tournamentSchema, {
-      input,
-      storedValues: stored && convertTournamentToForm(stored, club.timeZone),
-      subject: 'tournament',
-    });
+    const storedValues = stored && {
+      ...convertTournamentToForm(stored, club.timeZone),
+      // A series stores its titles with numbers, which the form's own title does not have.
+      ...(input.recurrence && { title: input.title }),
+    };
+    const values = mergeFormValues(tournamentSchema, { input, storedValues, subject: 'tournament' });
     const writeSubmission = input.recurrence ? writeSeries : writeEdit;
     await writeSubmission(context, { input, values, stored });
     return { state: input.shouldPublish ? 'scheduled' : (stored?.state ?? 'draft') };

@@ -1,5 +1,5 @@
 import { CLUB_SUMMARY_QUERY } from '@feltnight/api/queries';
-import { formatCount, formatNumber } from '@feltnight/domain/common';
+import { formatCount, formatNumber, getDeviceTimeZone } from '@feltnight/domain/common';
 import {
   calculateBuyInFigures,
   filterOverviewTournaments,
@@ -41,6 +41,9 @@ function FilteredFigures({ tournaments, leagues }) {
           suffix={`about ${averageEntrantCount} a night`}
         />
         <StatTile label="Rebuys" value={formatNumber(totals.rebuyCount)} />
+        {totals.addOnCount > 0 && (
+          <StatTile label="Add-ons" value={formatNumber(totals.addOnCount)} />
+        )}
         <StatTile label="Buy-ins" value={formatNumber(totals.buyInCount)} suffix="with rebuys" />
         {currencies.map((currency) => (
           <StatTile
@@ -53,14 +56,19 @@ function FilteredFigures({ tournaments, leagues }) {
       <Suspense fallback={<Skeleton height={CHART_PANEL_HEIGHT} />}>
         <FigureChart tournaments={tournaments} currencies={currencies} />
       </Suspense>
-      <FigureBreakdown tournaments={tournaments} leagues={leagues} currencies={currencies} />
+      <FigureBreakdown
+        tournaments={tournaments}
+        leagues={leagues}
+        currencies={currencies}
+        hasAddOns={totals.addOnCount > 0}
+      />
     </>
   );
 }
 
 /** The totals, chart and tables of the club's stored summary `pages`. */
 export function BuyInFigures({ pages, leagues }) {
-  const { id: clubId, timeZone } = useClub();
+  const clubId = useClub().id;
   const omittedCount = useQuery(CLUB_SUMMARY_QUERY, { clubId }).data?.omittedTournamentCount;
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const allTournaments = useMemo(() => readSummaryPages(pages), [pages]);
@@ -70,9 +78,9 @@ export function BuyInFigures({ pages, leagues }) {
         leagueId: filters.leagueId,
         fromDate: readDate(filters.fromDate),
         toDate: readDate(filters.toDate),
-        timeZone,
+        timeZone: getDeviceTimeZone(),
       }),
-    [allTournaments, filters, timeZone],
+    [allTournaments, filters],
   );
 
   return (

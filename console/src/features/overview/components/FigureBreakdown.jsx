@@ -27,9 +27,10 @@ function createCountColumn(label, fieldName, visibleFrom) {
 const TOURNAMENTS_COLUMN = createCountColumn('Tournaments', 'tournamentCount', 'sm');
 const ENTRANTS_COLUMN = createCountColumn('Entrants', 'entrantCount', 'sm');
 
-function listBuyInColumns(currencies) {
+function listBuyInColumns(currencies, hasAddOns) {
   return [
     createCountColumn('Rebuys', 'rebuyCount', 'sm'),
+    ...(hasAddOns ? [createCountColumn('Add-ons', 'addOnCount', 'sm')] : []),
     createCountColumn('Buy-ins', 'buyInCount'),
     ...currencies.map((currency) => ({
       label: formatAmountLabel(currency, currencies),
@@ -112,7 +113,7 @@ function PlayerFigures({ tournaments, buyInColumns }) {
 
 const TABLES = { Tournaments: TournamentFigures, Leagues: LeagueFigures, Players: PlayerFigures };
 
-export function FigureBreakdown({ tournaments, leagues, currencies }) {
+export function FigureBreakdown({ tournaments, leagues, currencies, hasAddOns }) {
   const [tableName, setTableName] = useState('Tournaments');
   const Figures = TABLES[tableName];
   return (
@@ -130,7 +131,7 @@ export function FigureBreakdown({ tournaments, leagues, currencies }) {
       <Figures
         tournaments={tournaments}
         leagues={leagues}
-        buyInColumns={listBuyInColumns(currencies)}
+        buyInColumns={listBuyInColumns(currencies, hasAddOns)}
       />
     </Panel>
   );

@@ -1,11 +1,11 @@
 import '@mantine/charts/styles.css';
-import { formatAmount, formatCount, formatNumber } from '@feltnight/domain/common';
+import { formatAmount, formatCount, formatNumber, getDeviceTimeZone, HOUR_MS } from '@feltnight/domain/common';
 import { buildBuyInTimeline, formatRecordedAmount } from '@feltnight/domain/overview';
+import { useServerTime } from '@feltnight/state';
 import { BarChart } from '@mantine/charts';
 import { ColorSwatch, Group, SegmentedControl } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { ChartTooltip, Panel } from '../../../components/index.js';
-import { useClub } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
 
 const COUNT_SERIES = [
@@ -30,12 +30,12 @@ function PointTooltip({ point, currencies }) {
 
 /** Plots counts, or the amounts of one of `currencies`, over time. */
 export function FigureChart({ tournaments, currencies }) {
-  const { timeZone } = useClub();
+  const nowMs = useServerTime(HOUR_MS);
   const [selectedMetric, setSelectedMetric] = useState('count');
   const currency = currencies.includes(selectedMetric) ? selectedMetric : null;
   const { interval, points } = useMemo(
-    () => buildBuyInTimeline(tournaments, timeZone),
-    [tournaments, timeZone],
+    () => buildBuyInTimeline(tournaments, getDeviceTimeZone(), nowMs),
+    [tournaments, nowMs],
   );
   const series = currency ? AMOUNT_SERIES : COUNT_SERIES;
   const title = `${currency ? 'Recorded amounts' : 'Buy-ins'} by ${interval}`;

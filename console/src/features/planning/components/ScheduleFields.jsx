@@ -14,7 +14,7 @@ import { useWatch } from 'react-hook-form';
 import { Banner, FormField, listLeagueOptions, Panel } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 
-export const PAST_START_WARNING =
+const PAST_START_WARNING =
   "This time has passed, so players can't register themselves. You can still add them.";
 
 function listWarnings({ date, time, league }, { timeZone, nowMs }) {

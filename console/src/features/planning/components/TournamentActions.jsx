@@ -10,10 +10,13 @@ import {
   mdiPodiumGold,
   mdiSend,
 } from '@mdi/js';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { ActionMenu, ActionMenuItem, Icon } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
-import { useTournamentActions } from '../useTournamentActions.js';
+import { CancelDialog, DeleteDraftDialog, PublishDialog } from './TournamentActionDialog.jsx';
+
+const DIALOGS = { publish: PublishDialog, cancel: CancelDialog, delete: DeleteDraftDialog };
 
 function LinkButton({ icon, ...props }) {
   return <Button component={Link} leftSection={<Icon path={icon} />} {...props} />;
@@ -21,7 +24,8 @@ function LinkButton({ icon, ...props }) {
 
 export function TournamentActions({ tournament }) {
   const { id, clubId, state, importId } = tournament;
-  const actions = useTournamentActions(tournament);
+  const [dialogName, setDialogName] = useState(null);
+  const Dialog = DIALOGS[dialogName];
   const listPath = buildClubPath(clubId, 'tournaments');
   const isOpen = state === 'scheduled' || isInProgress(tournament);
 
@@ -33,11 +37,7 @@ export function TournamentActions({ tournament }) {
         </LinkButton>
       )}
       {state === 'draft' && (
-        <Button
-          leftSection={<Icon path={mdiSend} />}
-          loading={actions.isPublishing}
-          onClick={actions.publishDraft}
-        >
+        <Button leftSection={<Icon path={mdiSend} />} onClick={() => setDialogName('publish')}>
           Publish
         </Button>
       )}
@@ -52,7 +52,7 @@ export function TournamentActions({ tournament }) {
         </LinkButton>
       )}
       {!importId && (
-        <ActionMenu label="More actions" isLoading={actions.isRemoving}>
+        <ActionMenu label="More actions">
           <ActionMenuItem component={Link} to={`${listPath}/new?copy=${id}`} icon={mdiContentCopy}>
             Duplicate a week later
           </ActionMenuItem>
@@ -60,18 +60,19 @@ export function TournamentActions({ tournament }) {
             <ActionMenuItem
               icon={mdiCalendarRemove}
               isDestructive
-              onClick={actions.cancelTournament}
+              onClick={() => setDialogName('cancel')}
             >
               Cancel tournament
             </ActionMenuItem>
           )}
           {state === 'draft' && (
-            <ActionMenuItem icon={mdiDelete} isDestructive onClick={actions.deleteDraft}>
+            <ActionMenuItem icon={mdiDelete} isDestructive onClick={() => setDialogName('delete')}>
               Delete draft
             </ActionMenuItem>
           )}
         </ActionMenu>
       )}
+      {Dialog && <Dialog tournament={tournament} onClose={() => setDialogName(null)} />}
     </>
   );
 }

@@ -1,14 +1,34 @@
 import { LEAGUES_QUERY } from '@feltnight/api/queries';
 import { formatBuyIn, formatDate, formatNumber } from '@feltnight/domain/common';
-import { convertMillisToZonedTime } from '@feltnight/domain/planning';
-import { useQuery } from '@feltnight/state';
+import { convertMillisToZonedTime, listTournamentRules } from '@feltnight/domain/planning';
+import { useQuery, useServerTime } from '@feltnight/state';
 import { Anchor, Center, Group, SimpleGrid, Text } from '@mantine/core';
-import { mdiCalendarClock, mdiMapMarker, mdiTableFurniture, mdiTrophy } from '@mdi/js';
+import {
+  mdiAccountClock,
+  mdiBoxingGlove,
+  mdiCalendarClock,
+  mdiMapMarker,
+  mdiPokerChip,
+  mdiRefresh,
+  mdiStar,
+  mdiTableChair,
+  mdiTableFurniture,
+  mdiTrophy,
+} from '@mdi/js';
 import { Link } from 'react-router';
 import { Icon, Panel, StatTile, StatTileRow } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
 import { buildStandingsPath } from '../../results/buildStandingsPath.js';
+
+const RULE_ICONS = {
+  points: mdiStar,
+  rebuy: mdiRefresh,
+  addOn: mdiPokerChip,
+  lateEntry: mdiAccountClock,
+  finalTable: mdiTableChair,
+  knockouts: mdiBoxingGlove,
+};
 
 function Detail({ icon, label, children }) {
   return (
@@ -27,10 +47,10 @@ function Detail({ icon, label, children }) {
 }
 
 /** Dates show in the device's zone; the club's time is added where that differs. */
-function describeStart({ startsAt, state }, timeZone) {
+function describeStart({ startsAt, state }, timeZone, nowMs) {
   const deviceTime = formatDate(startsAt, 'time');
   const clubTime = convertMillisToZonedTime(startsAt, timeZone).time;
-  const text = `${formatDate(startsAt, state === 'finished' ? 'date' : 'weekdayDate')}, ${deviceTime}`;
+  const text = `${formatDate(startsAt, state === 'finished' ? 'date' : 'weekdayDate', nowMs)}, ${deviceTime}`;
   return clubTime === deviceTime ? text : `${text} (${clubTime} club time)`;
 }
 
@@ -46,11 +66,12 @@ function LeagueLink({ clubId, leagueId }) {
 export function TournamentDetails({ tournament }) {
   const { clubId, leagueId, startsAt, venueNote, capacity, seatsPerTable, importId } = tournament;
   const { timeZone } = useClub();
+  const nowMs = useServerTime();
   return (
     <Panel title="Details">
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <Detail icon={mdiCalendarClock} label="Start">
-          {importId ? formatDate(startsAt) : describeStart(tournament, timeZone)}
+          {importId ? formatDate(startsAt) : describeStart(tournament, timeZone, nowMs)}
         </Detail>
         <Detail icon={mdiTrophy} label="League">
           {leagueId ? <LeagueLink clubId={clubId} leagueId={leagueId} /> : 'No league'}
@@ -65,6 +86,22 @@ export function TournamentDetails({ tournament }) {
             </Detail>
           </>
         )}
+      </SimpleGrid>
+    </Panel>
+  );
+}
+
+export function RulesPanel({ tournament }) {
+  const rules = listTournamentRules(tournament);
+  if (rules.length === 0) return null;
+  return (
+    <Panel title="Rules">
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        {rules.map(({ kind, label, text }) => (
+          <Detail key={kind} icon={RULE_ICONS[kind]} label={label}>
+            {text}
+          </Detail>
+        ))}
       </SimpleGrid>
     </Panel>
   );

@@ -1,17 +1,20 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
 import { formatBuyIn, formatCount, formatDate } from '@feltnight/domain/common';
-import { filterByStatus, summarizeEntries } from '@feltnight/domain/tournament';
-import { useQuery } from '@feltnight/state';
+import { describePointsMultiplier } from '@feltnight/domain/planning';
+import { isOverdue } from '@feltnight/domain/registration';
+import { filterByStatus, listWinners, summarizeEntries } from '@feltnight/domain/tournament';
+import { useQuery, useServerTime } from '@feltnight/state';
 import { Box, Button, Group, Text } from '@mantine/core';
 import { Link } from 'react-router';
-import { TournamentStateBadge } from '../../../components/index.js';
+import { Badge, TournamentStateBadge } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import classes from './TournamentList.module.css';
 
 const ROW_ACTIONS = {
   draft: { segment: 'edit', label: 'Edit', variant: 'default' },
   scheduled: { segment: 'run', label: 'Run night', variant: 'default' },
+  overdue: { segment: 'enter-result', label: 'Enter result', variant: 'default' },
   running: { segment: 'run', label: 'Run night', variant: 'light' },
   paused: { segment: 'run', label: 'Run night', variant: 'light' },
   finished: { segment: 'results', label: 'Results', variant: 'default' },
@@ -20,7 +23,8 @@ const ROW_ACTIONS = {
 function describePlayers(tournament, registrations) {
   const { state, capacity, waitingList, results } = tournament;
   if (state === 'finished') {
-    return `${formatCount(results.length, 'entrant')} · Won by ${results[0].displayName}`;
+    const winnerNames = listWinners(results).map(({ displayName }) => displayName);
+    return `${formatCount(results.length, 'entrant')} · Won by ${winnerNames.join(' and ')}`;
   }
   if (!registrations) return null;
   if (isInProgress(tournament)) {
@@ -38,10 +42,12 @@ function TournamentRow({ tournament, leagueName }) {
   const isOpen = state === 'scheduled' || isInProgress(tournament);
   const registrations = useQuery(REGISTRATIONS_QUERY, isOpen ? { clubId, tournamentId } : null);
   const path = buildClubPath(clubId, 'tournaments', tournamentId);
-  const action = ROW_ACTIONS[state];
+  const nowMs = useServerTime();
+  const action = ROW_ACTIONS[isOverdue(tournament, nowMs) ? 'overdue' : state];
+  const multiplierText = describePointsMultiplier(tournament);
   const isPast = state === 'finished' || state === 'cancelled';
   const details = [
-    formatDate(startsAt, isPast ? 'date' : 'weekdayTime'),
+    formatDate(startsAt, isPast ? 'date' : 'weekdayTime', nowMs),
     leagueName,
     formatBuyIn(tournament),
     describePlayers(tournament, registrations.data),
@@ -59,6 +65,7 @@ function TournamentRow({ tournament, leagueName }) {
             {title}
           </Link>
           {isInProgress(tournament) && <TournamentStateBadge state={state} />}
+          {multiplierText && <Badge>{multiplierText}</Badge>}
         </Group>
         <Text size="sm" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
           {details.filter(Boolean).join(' · ')}

@@ -16,10 +16,11 @@ import { useClubTournament } from '../../../hooks/useClubTournament.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { RegistrationsPanel } from '../../registration/components/RegistrationsPanel.jsx';
 import { LevelTable } from '../../structures/components/LevelTable.jsx';
+import { OverdueNotice } from '../components/OverdueNotice.jsx';
 import { ResultSummary } from '../components/ResultSummary.jsx';
 import { TournamentActions } from '../components/TournamentActions.jsx';
-import { StackTiles, TournamentDetails } from '../components/TournamentDetails.jsx';
-import { LiveSummary } from '../components/TournamentSpotlight.jsx';
+import { RulesPanel, StackTiles, TournamentDetails } from '../components/TournamentDetails.jsx';
+import { LiveSummary } from '../components/TournamentSummaryCard.jsx';
 import classes from './TournamentPage.module.css';
 
 const STATE_NOTICES = {
@@ -52,6 +53,7 @@ function TournamentBody({ tournament }) {
         {isInProgress(tournament) && <LiveSummary tournament={tournament} />}
         {!importId && <StackTiles tournament={tournament} />}
         <TournamentDetails tournament={tournament} />
+        <RulesPanel tournament={tournament} />
       </Stack>
       {hasRoster && <RegistrationsPanel tournament={tournament} />}
       {state === 'finished' && <ResultSummary tournament={tournament} />}
@@ -78,6 +80,7 @@ export function TournamentPage() {
           <TournamentActions key={id} tournament={tournament} />
         </PageHeader>
         {STATE_NOTICES[state] && <Banner mb="sm" {...STATE_NOTICES[state]} />}
+        <OverdueNotice tournament={tournament} />
         <TournamentBody tournament={tournament} />
       </>
     );

@@ -1,5 +1,5 @@
-import { PUBLISH_TOURNAMENT } from '@feltnight/api/operations';
-import { RefusalError } from '@feltnight/domain/common';
+import { CANCEL_TOURNAMENT_SERIES, PUBLISH_TOURNAMENT } from '@feltnight/api/operations';
+import { HOUR_MS, RefusalError } from '@feltnight/domain/common';
 import { buildTournament } from '@feltnight/domain/testing/builders.js';
 import { buildPlayedTournament } from '@feltnight/domain/testing/buildPlayedTournament.js';
 import { applyCommands, buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
@@ -10,10 +10,10 @@ import { renderConsole } from '../../../../testing/renderConsole.jsx';
 
 const IDS = { clubId: 'club-1', tournamentId: 'tournament-1' };
 
-function renderTournament(tournament, registrations = []) {
+function renderTournament(tournament, registrations = [], queries) {
   return renderConsole({
     path: '/clubs/club-1/tournaments/tournament-1',
-    queries: { tournament, registrations },
+    queries: { tournament, registrations, ...queries },
     api: { executeOperation: vi.fn(), executeTournamentCommand: vi.fn() },
   });
 }
@@ -31,7 +31,7 @@ test('publishes a draft after confirmation', async () => {
   const { api } = await renderTournament(buildTournament({ state: 'draft' }));
   await userEvent.click(await screen.findByText('Publish'));
   await clickDialogButton('Publish');
-  expect(api.executeOperation).toHaveBeenCalledWith(PUBLISH_TOURNAMENT, IDS);
+  expect(api.executeOperation).toHaveBeenCalledWith(PUBLISH_TOURNAMENT, { ...IDS, includesLater: false });
 });
 
 test('returns to the list after deleting a draft', async () => {
@@ -76,4 +76,38 @@ test.each([
 ])('does not find a tournament that is %s', async (_, tournament) => {
   await renderTournament(tournament);
   expect(await screen.findByText('Tournament not found')).toBeVisible();
+});
+
+test('warns before publishing a draft whose start has passed', async () => {
+  await renderTournament(buildTournament({ state: 'draft', startsAt: Date.UTC(2020, 0, 15, 12) }));
+  await userEvent.click(await screen.findByText('Publish'));
+  expect(await screen.findByRole('dialog')).toHaveTextContent(/January 2020.*has passed/);
+});
+
+test.each([
+  [11, 0],
+  [13, 3],
+])('%d hours after an unused start, offers %d ways to settle it', async (hourCount, expected) => {
+  await renderTournament(buildTournament({ startsAt: Date.now() - hourCount * HOUR_MS }));
+  await screen.findByText('Details');
+  expect(screen.queryAllByText(/^(Enter its result|Move it|Cancel it)$/)).toHaveLength(expected);
+});
+
+test('lists the rules', async () => {
+  await renderTournament(buildTournament({ pointsMultiplier: 2, rebuyUntilLevel: 2 }));
+  expect(await screen.findByLabelText('Rules')).toHaveTextContent(/2× points.*end of level 2/);
+});
+
+test('cancels the later nights of a series on request', async () => {
+  const seriesTournaments = [1, 2].map((seriesNumber) =>
+    buildTournament({ id: `tournament-${seriesNumber}`, seriesId: 'tournament-1', seriesNumber }),
+  );
+  const { api } = await renderTournament(seriesTournaments[0], [], { seriesTournaments });
+  await selectAction('Cancel tournament');
+  await clickDialogButton('This and 1 later night');
+  await clickDialogButton('Cancel tournament');
+  expect(api.executeOperation).toHaveBeenCalledWith(
+    CANCEL_TOURNAMENT_SERIES,
+    expect.objectContaining(IDS),
+  );
 });

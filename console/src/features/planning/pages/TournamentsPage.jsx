@@ -6,7 +6,8 @@ import {
   OPEN_TOURNAMENTS_QUERY,
 } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
-import { combineQueries, usePagedQuery, useQuery } from '@feltnight/state';
+import { splitScheduledTournaments } from '@feltnight/domain/registration';
+import { combineQueries, usePagedQuery, useQuery, useServerTime } from '@feltnight/state';
 import { SegmentedControl, Stack } from '@mantine/core';
 import { mdiCalendarPlus, mdiCalendarRemove, mdiFlagCheckered } from '@mdi/js';
 import { useSearchParams } from 'react-router';
@@ -50,11 +51,19 @@ function PlannedTournaments({ clubId, leagues }) {
     useQuery(OPEN_TOURNAMENTS_QUERY, { clubId }),
     useQuery(DRAFT_TOURNAMENTS_QUERY, { clubId }),
   );
+  const nowMs = useServerTime();
 
   function renderSections([open, drafts]) {
+    const { upcoming, overdue } = splitScheduledTournaments(open, nowMs);
     const sections = [
       { title: 'Live now', tournaments: open.filter(isInProgress) },
-      { title: 'Upcoming', tournaments: open.filter(({ state }) => state === 'scheduled') },
+      {
+        title: 'Overdue',
+        description:
+          'These were never started. Open one to enter its result, move it or cancel it.',
+        tournaments: overdue,
+      },
+      { title: 'Upcoming', tournaments: upcoming },
       { title: 'Drafts', description: 'Only organisers see these.', tournaments: drafts },
     ].filter(({ tournaments }) => tournaments.length > 0);
 

@@ -1,12 +1,14 @@
 import { REGISTER_PLAYER } from '@feltnight/api/operations';
+import { listRegisteredPlayers } from '@feltnight/domain/registration';
 import { useIsOnline } from '@feltnight/state';
 import { Button, defaultOptionsFilter, Group, Loader, Select, Stack } from '@mantine/core';
-import { mdiAccountPlus, mdiMagnify } from '@mdi/js';
+import { mdiAccountPlus, mdiFormatListChecks, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { ErrorBanner, Icon, showSuccess } from '../../../components/index.js';
 import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
 import { NewGuestModal } from './NewGuestModal.jsx';
+import { RegisterSeveralModal } from './RegisterSeveralModal.jsx';
 
 const MAX_GROUP_OPTION_COUNT = 50;
 
@@ -28,13 +30,14 @@ function filterOptionGroups({ options, search }) {
 }
 
 /** Registers a member or guest as soon as one is picked. */
-export function AddPlayerControls({ tournament, registeredPlayers }) {
+export function AddPlayerControls({ tournament, registrations }) {
   const { id: tournamentId, clubId } = tournament;
   const isOnline = useIsOnline();
   const playersQuery = useClubPlayers(clubId);
   const request = useClubOperation(REGISTER_PLAYER);
   const [searchText, setSearchText] = useState('');
   const [isGuestModalOpen, setIsGuestModalOpen] = useState(false);
+  const [isTickListOpen, setIsTickListOpen] = useState(false);
   const isBusy = request.isPending || playersQuery.isLoading;
 
   async function registerPlayer(playerId, { label }) {
@@ -57,12 +60,21 @@ export function AddPlayerControls({ tournament, registeredPlayers }) {
           disabled={!isOnline}
           readOnly={request.isPending}
           leftSection={isBusy ? <Loader size="xs" color="gray" /> : <Icon path={mdiMagnify} />}
-          data={buildOptionGroups(playersQuery.data ?? [], registeredPlayers)}
+          data={buildOptionGroups(playersQuery.data ?? [], listRegisteredPlayers(registrations))}
           value={null}
           searchValue={searchText}
           onSearchChange={setSearchText}
           onChange={registerPlayer}
         />
+        <Button
+          variant="default"
+          flex="1 0 auto"
+          leftSection={<Icon path={mdiFormatListChecks} />}
+          disabled={!isOnline || !playersQuery.data}
+          onClick={() => setIsTickListOpen(true)}
+        >
+          Tick list
+        </Button>
         <Button
           variant="default"
           flex="1 0 auto"
@@ -82,6 +94,14 @@ export function AddPlayerControls({ tournament, registeredPlayers }) {
           </Button>
         }
       />
+      {isTickListOpen && (
+        <RegisterSeveralModal
+          tournament={tournament}
+          registrations={registrations}
+          clubPlayers={playersQuery.data}
+          onClose={() => setIsTickListOpen(false)}
+        />
+      )}
       {isGuestModalOpen && (
         <NewGuestModal tournament={tournament} onClose={() => setIsGuestModalOpen(false)} />
       )}

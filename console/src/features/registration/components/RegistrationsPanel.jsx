@@ -1,25 +1,35 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
-import { sortByDisplayName } from '@feltnight/domain/common';
+import { formatNumber, sortByDisplayName } from '@feltnight/domain/common';
 import {
   countFreeSeats,
   describeFreeSeats,
   formatRegisteredCount,
+  listDeclinedMembers,
+  listSilentMembers,
 } from '@feltnight/domain/registration';
 import { filterByStatus } from '@feltnight/domain/tournament';
 import { useQuery } from '@feltnight/state';
-import { Progress, Stack, Text, Title } from '@mantine/core';
+import { Progress, SegmentedControl, Stack, Text, Title } from '@mantine/core';
+import { useState } from 'react';
 import { Badge, Banner, Panel, QueryState } from '../../../components/index.js';
+import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import { AddPlayerControls } from './AddPlayerControls.jsx';
+import { MemberList, ReminderControls } from './MemberAnswers.jsx';
 import { RosterList } from './RosterList.jsx';
 
-function ScheduledRoster({ tournament, players }) {
+const MEMBER_LISTS = {
+  out: { label: 'Members who are out', emptyMessage: "Nobody has said that they can't make it." },
+  silent: { label: 'Silent members', emptyMessage: 'Every member has answered.' },
+};
+
+function SeatedPlayers({ tournament, registrations, players }) {
   const { capacity, waitingList } = tournament;
   return (
     <>
       <Progress aria-label="Seats taken" value={(players.length / capacity) * 100} size={6} />
       {countFreeSeats(tournament, players) > 0 ? (
-        <AddPlayerControls tournament={tournament} registeredPlayers={players} />
+        <AddPlayerControls tournament={tournament} registrations={registrations} />
       ) : (
         <Banner tone="warning">
           Tournament full. To add a player, raise the capacity or withdraw someone.
@@ -36,6 +46,45 @@ function ScheduledRoster({ tournament, players }) {
           </div>
           <RosterList tournament={tournament} players={waitingList} isWaiting />
         </>
+      )}
+    </>
+  );
+}
+
+function ScheduledRoster(props) {
+  const { tournament, registrations, players } = props;
+  const [answer, setAnswer] = useState('in');
+  const playersQuery = useClubPlayers(tournament.clubId);
+  const members = (playersQuery.data ?? []).filter(({ userId }) => userId);
+  const declinedMembers = listDeclinedMembers({ tournament, registrations }, members);
+  const silentMembers = listSilentMembers({ tournament, registrations }, members);
+  const formatLabel = (label, { length }) =>
+    playersQuery.data ? `${label} (${formatNumber(length)})` : label;
+  return (
+    <>
+      <SegmentedControl
+        aria-label="Who is coming"
+        value={answer}
+        onChange={setAnswer}
+        data={[
+          { value: 'in', label: formatLabel('In', players) },
+          { value: 'out', label: formatLabel('Out', declinedMembers) },
+          { value: 'silent', label: formatLabel('Silent', silentMembers) },
+        ]}
+      />
+      {answer === 'in' && <SeatedPlayers {...props} />}
+      {answer === 'silent' && (
+        <ReminderControls tournament={tournament} silentCount={silentMembers.length} />
+      )}
+      {answer !== 'in' && (
+        <QueryState key={answer} query={playersQuery} skeletonHeights={[54, 54]}>
+          {() => (
+            <MemberList
+              {...MEMBER_LISTS[answer]}
+              members={answer === 'out' ? declinedMembers : silentMembers}
+            />
+          )}
+        </QueryState>
       )}
     </>
   );
@@ -79,7 +128,7 @@ export function RegistrationsPanel({ tournament }) {
       <QueryState query={query} skeletonHeights={[42, 54, 54]}>
         {() => (
           <Stack gap="sm">
-            <Roster tournament={tournament} players={players} />
+            <Roster tournament={tournament} registrations={query.data} players={players} />
           </Stack>
         )}
       </QueryState>

@@ -1,4 +1,9 @@
-import { REGISTER_PLAYER, WITHDRAW_PLAYER } from '@feltnight/api/operations';
+import {
+  REGISTER_PLAYER,
+  REGISTER_PLAYERS,
+  REMIND_SILENT_MEMBERS,
+  WITHDRAW_PLAYER,
+} from '@feltnight/api/operations';
 import { createRange, createTimeoutError } from '@feltnight/domain/common';
 import {
   buildMembership,
@@ -7,7 +12,7 @@ import {
 } from '@feltnight/domain/testing/builders.js';
 import { screen, within } from '@testing-library/react';
 import { userEvent } from '@testing-library/user-event';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { renderConsole } from '../../../../testing/renderConsole.jsx';
 
 const IDS = { clubId: 'club-1', tournamentId: 'tournament-1' };
@@ -70,6 +75,7 @@ test('withdraws a player after confirmation', async () => {
   expect(executeOperation).toHaveBeenCalledWith(WITHDRAW_PLAYER, {
     ...IDS,
     playerId: 'player-2',
+    isWaiting: false,
   });
 });
 
@@ -90,4 +96,73 @@ test("reuses a new guest's id after a timeout", async () => {
   await screen.findByText('Ana is registered.');
   const [firstCall, secondCall] = executeOperation.mock.calls;
   expect(secondCall).toEqual(firstCall);
+});
+
+test('says that the withdrawn player was seen on the waiting list', async () => {
+  const waitingList = [{ playerId: 'player-3', displayName: 'Tom' }];
+  const executeOperation = await renderPanel({ capacity: 2, waitingList });
+  await clickButton('Withdraw Tom');
+  await clickButton('Withdraw');
+  expect(executeOperation.mock.lastCall[1].isWaiting).toBe(true);
+});
+
+const DECLINED_BY_TOM = buildRegistrations(3).map((registration, index) =>
+  index === 2 ? { ...registration, status: 'withdrawn' } : registration,
+);
+
+describe('the tick list', () => {
+  const results = ['player-1', 'player-3', 'guest-1', 'former-1'].map((playerId) => ({ playerId }));
+  const finishedTournaments = [buildTournament({ id: 'last', state: 'finished', results })];
+
+  test('registers the ticked players at once', async () => {
+    const executeOperation = await renderPanel();
+    await clickButton('Tick list');
+    await userEvent.click(await screen.findByLabelText('Tom'));
+    await userEvent.click(screen.getByLabelText('Gus'));
+    await clickButton('Register 2 players');
+    expect(executeOperation).toHaveBeenCalledWith(REGISTER_PLAYERS, {
+      ...IDS,
+      playerIds: ['guest-1', 'player-3'],
+    });
+  });
+
+  test("ticks last time's players, but not one who can't make it", async () => {
+    await renderPanel({ queries: { finishedTournaments, registrations: DECLINED_BY_TOM } });
+    await clickButton('Tick list');
+    await clickButton('Same as last time (1)');
+    expect(screen.getByLabelText('Gus')).toBeChecked();
+    expect(screen.getByLabelText('Tom')).not.toBeChecked();
+  });
+
+  test('does not send more players than there are seats', async () => {
+    await renderPanel({ capacity: 3, queries: { finishedTournaments } });
+    await clickButton('Tick list');
+    await clickButton('Same as last time (2)');
+    expect(screen.getByRole('button', { name: 'Register 2 players' })).toBeDisabled();
+  });
+});
+
+describe('who is coming', () => {
+  const startsAt = Date.now() + 86_400_000;
+
+  test('lists the members who are out', async () => {
+    await renderPanel({ queries: { registrations: DECLINED_BY_TOM } });
+    await userEvent.click(await screen.findByText('Out (1)'));
+    expect(screen.getByRole('list', { name: 'Members who are out' })).toHaveTextContent('Tom');
+  });
+
+  test('reminds the silent members after confirmation', async () => {
+    const executeOperation = await renderPanel({ startsAt });
+    await userEvent.click(await screen.findByText('Silent (1)'));
+    await clickButton('Remind them');
+    await clickButton('Send reminder');
+    expect(executeOperation).toHaveBeenCalledWith(REMIND_SILENT_MEMBERS, IDS);
+  });
+
+  test('offers no second reminder', async () => {
+    await renderPanel({ startsAt, remindedAt: Date.now() });
+    await userEvent.click(await screen.findByText('Silent (1)'));
+    expect(screen.getByText(/^Reminded on/)).toBeVisible();
+    expect(screen.queryByText('Remind them')).toBeNull();
+  });
 });

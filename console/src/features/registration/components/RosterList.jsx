@@ -2,7 +2,7 @@ import { WITHDRAW_PLAYER } from '@feltnight/api/operations';
 import { isInProgress } from '@feltnight/domain/clock';
 import { formatDate, formatOrdinal } from '@feltnight/domain/common';
 import { formatShortSeat } from '@feltnight/domain/seating';
-import { useIsOnline } from '@feltnight/state';
+import { useIsOnline, useServerTime } from '@feltnight/state';
 import { Loader } from '@mantine/core';
 import { mdiClose } from '@mdi/js';
 import { Icon, PlayerLabel, requestConfirmation, showOutcome } from '../../../components/index.js';
@@ -27,7 +27,7 @@ function WithdrawButton({ tournament, player: { playerId, displayName }, isWaiti
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const outcome = await request.execute({ tournamentId: tournament.id, playerId });
+    const outcome = await request.execute({ tournamentId: tournament.id, playerId, isWaiting });
     showOutcome(outcome, `${displayName} is withdrawn.`);
   }
 
@@ -45,19 +45,20 @@ function WithdrawButton({ tournament, player: { playerId, displayName }, isWaiti
   );
 }
 
-function describeRegistration(tournament, registration) {
+function describeRegistration(tournament, registration, nowMs) {
   const { status, finishPosition, userId, createdAt } = registration;
   if (isInProgress(tournament) && status !== 'registered') {
     return status === 'playing'
       ? formatShortSeat(registration)
       : `Out in ${formatOrdinal(finishPosition)}`;
   }
-  const date = formatDate(createdAt, 'dayMonth');
+  const date = formatDate(createdAt, 'dayMonth', nowMs);
   return userId ? `Registered ${date}` : `Guest · ${date}`;
 }
 
 /** `players` are registrations, or the entries of the waiting list when `isWaiting` is set. */
-export function RosterList({ tournament, players, isWaiting }) {
+export function RosterList({ tournament, players, isWaiting = false }) {
+  const nowMs = useServerTime();
   return (
     <ul
       aria-label={isWaiting ? 'Waiting list' : 'Registered players'}
@@ -71,7 +72,7 @@ export function RosterList({ tournament, players, isWaiting }) {
             detail={
               isWaiting
                 ? `${formatOrdinal(index + 1)} in line`
-                : describeRegistration(tournament, player)
+                : describeRegistration(tournament, player, nowMs)
             }
           />
           {tournament.state === 'scheduled' && (

@@ -31,3 +31,14 @@
   cursor: not-allowed;
   opacity: 0.4;
 }
+
+.tickItem {
+  gap: var(--mantine-spacing-xs);
+  padding-right: var(--mantine-spacing-sm);
+  cursor: pointer;
+}
+
+.tickItem:has(:checked) {
+  border-color: var(--color-accent);
+  background: var(--color-accent-tint);
+}

@@ -1,8 +1,9 @@
 import { calculateLevelOffsetsMin, getLevelNumber } from '@feltnight/domain/clock';
-import { LIMITS } from '@feltnight/domain/common';
+import { formatBlinds, LIMITS } from '@feltnight/domain/common';
 import {
   createBreakLevel,
   describeStructureLength,
+  findFallingLevelIndex,
   suggestNextLevel,
 } from '@feltnight/domain/structures';
 import { Button, Group, Menu, Text } from '@mantine/core';
@@ -50,8 +51,8 @@ function DurationMenu({ onSelect }) {
 }
 
 /**
- * Edits the field array `name` of a react-hook-form `control`. Numbers are held as typed, so the
- * form's schema must cast them. `firstLevelNumber` is shown on the first row that is not a break,
+ * Edits the field array `name` of a react-hook-form `control`. A field that is not a number is held as
+ * text. `firstLevelNumber` is shown on the first row that is not a break,
  * and `precedingLevel` is the blind level before the first row, from which a new level continues.
  */
 export function LevelsEditor({ control, name, firstLevelNumber = 1, precedingLevel }) {
@@ -80,6 +81,7 @@ export function LevelsEditor({ control, name, firstLevelNumber = 1, precedingLev
 
   const levels = readDraftLevels(values);
   const offsetsMin = calculateLevelOffsetsMin(levels);
+  const fallingIndex = findFallingLevelIndex(levels);
   const canInsert = fields.length < LIMITS.maxLevelCount;
 
   return (
@@ -110,6 +112,13 @@ export function LevelsEditor({ control, name, firstLevelNumber = 1, precedingLev
       {listErrorMessage && (
         <Banner tone="danger" mt="xs">
           {listErrorMessage}
+        </Banner>
+      )}
+      {fallingIndex !== null && (
+        <Banner tone="warning" mt="xs">
+          The blinds fall to {formatBlinds(levels[fallingIndex])} at{' '}
+          {formatRowLabel(levels, fallingIndex, firstLevelNumber).toLowerCase()}. Check that you
+          meant this.
         </Banner>
       )}
       <Group gap="xs" mt="sm">

@@ -7,8 +7,9 @@ import {
   formatCountdown,
   formatDate,
 } from '@feltnight/domain/common';
+import { isOverdue } from '@feltnight/domain/registration';
 import { filterByStatus, summarizeEntries } from '@feltnight/domain/tournament';
-import { useClock, useQuery } from '@feltnight/state';
+import { useClock, useQuery, useServerTime } from '@feltnight/state';
 import { Button, Group, Text, Title } from '@mantine/core';
 import { mdiPlay } from '@mdi/js';
 import { Link } from 'react-router';
@@ -16,7 +17,7 @@ import { Icon, TournamentStateBadge } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
 import { NewTournamentButton } from './NewTournamentButton.jsx';
-import classes from './TournamentSpotlight.module.css';
+import classes from './TournamentSummaryCard.module.css';
 
 function Figure({ label, className = '', children }) {
   return (
@@ -40,7 +41,7 @@ function LiveFigures({ tournament, registrations }) {
         {summary ? `${summary.remainingCount}/${summary.entrantCount}` : '–'}
       </Figure>
       <Figure label="Buy-ins">
-        {summary ? formatBuyInTotal(tournament, summary.buyInCount) : '–'}
+        {summary ? formatBuyInTotal(tournament, summary) : '–'}
       </Figure>
     </>
   );
@@ -73,21 +74,23 @@ export function LiveSummary({ tournament }) {
   );
 }
 
-/** A scheduled or live tournament at a glance, on the table's green. */
-export function TournamentSpotlight({ tournament }) {
+/** The title, start and figures of a scheduled or live tournament. */
+export function TournamentSummaryCard({ tournament }) {
   const { id: tournamentId, clubId, title, startsAt, venueNote, state } = tournament;
   const registrations = useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId }).data;
   const path = buildClubPath(clubId, 'tournaments', tournamentId);
+  const nowMs = useServerTime();
   const isLive = isInProgress(tournament);
+  const label = isOverdue(tournament, nowMs) ? 'Overdue tournament' : 'Next tournament';
   const Figures = isLive ? LiveFigures : ScheduledFigures;
 
   return (
-    <section className={classes.card} aria-label={isLive ? 'Live tournament' : 'Next tournament'}>
+    <section className={classes.card} aria-label={isLive ? 'Live tournament' : label}>
       <div>
         {isLive ? (
           <TournamentStateBadge state={state} />
         ) : (
-          <div className={classes.label}>Next tournament</div>
+          <div className={classes.label}>{label}</div>
         )}
         <Title order={2} fz={28} fw={800} mt={4}>
           <Link to={path} className={classes.title}>
@@ -95,7 +98,7 @@ export function TournamentSpotlight({ tournament }) {
           </Link>
         </Title>
         <Text c={getColor('onDarkSecondary')} lineClamp={2}>
-          {[formatDate(startsAt, 'dateTime'), venueNote].filter(Boolean).join(' · ')}
+          {[formatDate(startsAt, 'dateTime', nowMs), venueNote].filter(Boolean).join(' · ')}
         </Text>
       </div>
       <Group justify="space-between" align="flex-end">
@@ -115,7 +118,7 @@ export function TournamentSpotlight({ tournament }) {
 }
 
 /** The same card for a club in which no tournament is open. */
-export function EmptySpotlight() {
+export function EmptySummaryCard() {
   return (
     <section className={classes.card} aria-label="Next tournament">
       <div>
