@@ -5,16 +5,26 @@ const MAX_PAGE_BYTE_COUNT = 800_000;
 export const MAX_SUMMARY_PAGE_COUNT = 10;
 
 // Upper bounds of Firestore's storage sizes, including field names.
-const TOURNAMENT_BYTE_COUNT = 220;
+const TOURNAMENT_BYTE_COUNT = 160;
 const PLAYER_BYTE_COUNT = 60;
-const RESULT_BYTE_COUNT = 24;
+const RESULT_BYTE_COUNT = 16;
+const RULE_BYTE_COUNT = 60;
+const ADD_ON_BYTE_COUNT = 8;
 const MAX_BYTES_PER_CHARACTER = 3;
 
 function createPage() {
   return { tournaments: [], players: [], playerIndexesById: new Map(), byteCount: 0 };
 }
 
-function estimateAddedByteCount(page, { id, title, leagueId, results }) {
+/** Returns the fields that only a tournament with its own rebuy amount or with add-ons needs. */
+function buildRuleFields({ rebuyAmount = null, addOnAmount = 0, results }) {
+  const addOnCounts = results.map(({ addOnCount }) => addOnCount ?? 0);
+  if (rebuyAmount === null && !addOnCounts.some(Boolean)) return null;
+  return { rebuyAmount, addOnAmount, addOnCounts };
+}
+
+function estimateAddedByteCount(page, tournament) {
+  const { id, title, leagueId, results } = tournament;
   const newPlayers = results.filter(({ playerId }) => !page.playerIndexesById.has(playerId));
   const playerByteCount = sumBy(
     newPlayers,
@@ -23,8 +33,15 @@ function estimateAddedByteCount(page, { id, title, leagueId, results }) {
   );
   const textByteCount =
     id.length + (leagueId?.length ?? 0) + title.length * MAX_BYTES_PER_CHARACTER;
+  const ruleByteCount = buildRuleFields(tournament)
+    ? RULE_BYTE_COUNT + results.length * ADD_ON_BYTE_COUNT
+    : 0;
   return (
-    TOURNAMENT_BYTE_COUNT + textByteCount + results.length * RESULT_BYTE_COUNT + playerByteCount
+    TOURNAMENT_BYTE_COUNT +
+    textByteCount +
+    results.length * RESULT_BYTE_COUNT +
+    playerByteCount +
+    ruleByteCount
   );
 }
 
@@ -42,12 +59,10 @@ function addTournament(page, tournament) {
     startsAt,
     leagueId: leagueId ?? null,
     buyInAmount,
-    rebuyAmount: tournament.rebuyAmount ?? null,
-    addOnAmount: tournament.addOnAmount ?? 0,
     currency,
     playerIndexes: results.map(({ playerId }) => page.playerIndexesById.get(playerId)),
     buyInCounts: results.map(({ buyIns }) => buyIns),
-    addOnCounts: results.map(({ addOnCount }) => addOnCount ?? 0),
+    ...buildRuleFields(tournament),
   });
 }
 
@@ -75,7 +90,6 @@ export function buildSummaryPages(tournaments) {
 
 /**
  * The inverse of `buildSummaryPages`. Each result is `{ playerId, displayName, buyIns, addOnCount }`.
- * A page stored by version 1.0.0 has no add-ons and no rebuy amount.
  */
 export function readSummaryPages(pages) {
   const tournaments = pages.flatMap((page) =>

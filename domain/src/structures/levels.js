@@ -46,7 +46,9 @@ export function suggestNextLevel(earlierLevels) {
 
 /** Returns the index of the first level whose blinds are below the previous level's, or null. */
 export function findFallingLevelIndex(levels) {
-  const blindLevels = levels.filter(({ isBreak, smallBlind, bigBlind }) => !isBreak && smallBlind > 0 && bigBlind > 0);
+  const blindLevels = levels.filter(
+    ({ isBreak, smallBlind, bigBlind }) => !isBreak && smallBlind > 0 && bigBlind > 0,
+  );
   const fallingLevel = blindLevels.slice(1).find((level, index) => {
     const previous = blindLevels[index];
     return level.smallBlind < previous.smallBlind || level.bigBlind < previous.bigBlind;

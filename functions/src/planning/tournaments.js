@@ -88,7 +88,11 @@ export function saveTournament({ database }, input, caller) {
       // A series stores its titles with numbers, which the form's own title does not have.
       ...(input.recurrence && { title: input.title }),
     };
-    const values = mergeFormValues(tournamentSchema, { input, storedValues, subject: 'tournament' });
+    const values = mergeFormValues(tournamentSchema, {
+      input,
+      storedValues,
+      subject: 'tournament',
+    });
     const writeSubmission = input.recurrence ? writeSeries : writeEdit;
     await writeSubmission(context, { input, values, stored });
     return { state: input.shouldPublish ? 'scheduled' : (stored?.state ?? 'draft') };

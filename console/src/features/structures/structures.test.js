@@ -106,3 +106,20 @@ test('says so when the structure does not exist', async () => {
   await renderStructures('/deleted');
   expect(await screen.findByText('Blind structure not found')).toBeVisible();
 });
+
+test('saves blinds typed as 2.000 / 4.000 as thousands', async () => {
+  const executeOperation = await renderStructures('/structure-1');
+  await replaceText('Level 4 small blind', '2.000');
+  await replaceText('Level 4 big blind', '4.000');
+  await clickText('Save structure');
+  expect(executeOperation.mock.calls[0][1].levels[4]).toMatchObject({
+    smallBlind: 2000,
+    bigBlind: 4000,
+  });
+});
+
+test('warns when the blinds fall across a break', async () => {
+  await renderStructures('/structure-1');
+  await replaceText('Level 3 small blind', '10');
+  expect(screen.getByText(/The blinds fall to 10 \/ 200 at level 3/)).toBeVisible();
+});

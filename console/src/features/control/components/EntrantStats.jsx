@@ -26,11 +26,7 @@ export function EntrantStats() {
         suffix={`${formatNumber(convertToBigBlinds(summary.averageStack, blindLevel))}\u00a0BB`}
       />
       <StatTile isDense={isDense} label="Total chips" value={formatNumber(summary.totalChips)} />
-      <StatTile
-        isDense={isDense}
-        label="Buy-ins"
-        value={formatBuyInTotal(tournament, summary.buyInCount)}
-      />
+      <StatTile isDense={isDense} label="Buy-ins" value={formatBuyInTotal(tournament, summary)} />
     </div>
   );
 }

@@ -1,4 +1,5 @@
-import { formatBuyInTotal, formatPoints, sumBy } from '@feltnight/domain/common';
+import { formatBuyInTotal, formatPoints } from '@feltnight/domain/common';
+import { summarizeEntries } from '@feltnight/domain/tournament';
 import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { mdiCrown } from '@mdi/js';
 import { Link } from 'react-router';
@@ -57,7 +58,7 @@ function WinnerPanel() {
 
 export function FinishedView() {
   const { tournament } = useControl();
-  const buyInCount = sumBy(tournament.results, ({ buyIns }) => buyIns);
+  const summary = summarizeEntries(tournament, tournament.results);
   return (
     <>
       <ControlHeader />
@@ -65,7 +66,7 @@ export function FinishedView() {
         <WinnerPanel />
         <SimpleGrid cols={2}>
           <StatTile label="Entrants" value={tournament.results.length} />
-          <StatTile label="Buy-ins" value={formatBuyInTotal(tournament, buyInCount)} />
+          <StatTile label="Buy-ins" value={formatBuyInTotal(tournament, summary)} />
         </SimpleGrid>
         <SimpleGrid cols={{ base: 1, sm: 2 }}>
           <TopFinishersPanel results={tournament.results} />

@@ -1,5 +1,11 @@
 import '@mantine/charts/styles.css';
-import { formatAmount, formatCount, formatNumber, getDeviceTimeZone, HOUR_MS } from '@feltnight/domain/common';
+import {
+  formatAmount,
+  formatCount,
+  formatNumber,
+  getDeviceTimeZone,
+  HOUR_MS,
+} from '@feltnight/domain/common';
 import { buildBuyInTimeline, formatRecordedAmount } from '@feltnight/domain/overview';
 import { useServerTime } from '@feltnight/state';
 import { BarChart } from '@mantine/charts';

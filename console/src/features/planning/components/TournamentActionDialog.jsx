@@ -12,6 +12,7 @@ import { useNavigate } from 'react-router';
 import { Banner, DialogActions, ErrorBanner, showSuccess } from '../../../components/index.js';
 import { useDocumentId } from '../../../hooks/useDocumentId.js';
 import { buildClubPath, useClubOperation } from '../../../navigation/clubContext.js';
+import { useSubmitCommand } from '../../commands/queue/useSubmitCommand.js';
 import { useLaterTournaments } from '../useLaterTournaments.js';
 import { SeriesScopeField } from './SeriesScopeField.jsx';
 
@@ -106,17 +107,18 @@ export function CancelDialog(props) {
   const { tournament } = props;
   const api = useApi();
   const commandId = useDocumentId();
-  const request = useRequest(({ tournamentId, includesLater }) => {
-    const input = { tournamentId, commandId };
-    return includesLater
-      ? api.executeOperation(CANCEL_TOURNAMENT_SERIES, { ...input, clubId: tournament.clubId })
-      : api.executeTournamentCommand({ ...input, command: { type: 'cancelTournament' } });
-  });
+  const submitCommand = useSubmitCommand();
+  const { clubId, title } = tournament;
+  const request = useRequest(({ tournamentId, includesLater }) =>
+    includesLater
+      ? api.executeOperation(CANCEL_TOURNAMENT_SERIES, { clubId, tournamentId, commandId })
+      : submitCommand(tournament, { type: 'cancelTournament' }, `${title} cancelled`),
+  );
   return (
     <ActionDialog
       {...props}
       request={request}
-      title={`Cancel ${tournament.title}?`}
+      title={`Cancel ${title}?`}
       confirmLabel="Cancel tournament"
       cancelLabel="Keep it"
       outcome="cancelled"

@@ -1,6 +1,6 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
-import { formatBuyIn, formatCount, formatDate } from '@feltnight/domain/common';
+import { formatBuyIn, formatCount, formatDate, joinDisplayNames } from '@feltnight/domain/common';
 import { describePointsMultiplier } from '@feltnight/domain/planning';
 import { isOverdue } from '@feltnight/domain/registration';
 import { filterByStatus, listWinners, summarizeEntries } from '@feltnight/domain/tournament';
@@ -23,8 +23,7 @@ const ROW_ACTIONS = {
 function describePlayers(tournament, registrations) {
   const { state, capacity, waitingList, results } = tournament;
   if (state === 'finished') {
-    const winnerNames = listWinners(results).map(({ displayName }) => displayName);
-    return `${formatCount(results.length, 'entrant')} · Won by ${winnerNames.join(' and ')}`;
+    return `${formatCount(results.length, 'entrant')} · Won by ${joinDisplayNames(listWinners(results))}`;
   }
   if (!registrations) return null;
   if (isInProgress(tournament)) {

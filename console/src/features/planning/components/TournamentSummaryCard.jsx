@@ -40,9 +40,7 @@ function LiveFigures({ tournament, registrations }) {
       <Figure label="Players">
         {summary ? `${summary.remainingCount}/${summary.entrantCount}` : '–'}
       </Figure>
-      <Figure label="Buy-ins">
-        {summary ? formatBuyInTotal(tournament, summary) : '–'}
-      </Figure>
+      <Figure label="Buy-ins">{summary ? formatBuyInTotal(tournament, summary) : '–'}</Figure>
     </>
   );
 }

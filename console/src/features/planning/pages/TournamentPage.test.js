@@ -31,7 +31,10 @@ test('publishes a draft after confirmation', async () => {
   const { api } = await renderTournament(buildTournament({ state: 'draft' }));
   await userEvent.click(await screen.findByText('Publish'));
   await clickDialogButton('Publish');
-  expect(api.executeOperation).toHaveBeenCalledWith(PUBLISH_TOURNAMENT, { ...IDS, includesLater: false });
+  expect(api.executeOperation).toHaveBeenCalledWith(PUBLISH_TOURNAMENT, {
+    ...IDS,
+    includesLater: false,
+  });
 });
 
 test('returns to the list after deleting a draft', async () => {
