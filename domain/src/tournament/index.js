@@ -5,3 +5,4 @@ export * from './formulaRefusal.js';
 export * from './knockouts.js';
 export * from './ranking.js';
 export * from './results.js';
+export * from './unplannedTournament.js';

@@ -27,9 +27,10 @@ async function resolvePlayer(database, clubId, { playerId, displayName, isNewGue
 /** Adds the fields that must come from the database, and checks the ids that `command` names. */
 export async function completeCommand(database, tournament, command, transaction) {
   const { clubId } = tournament;
+  const { leagueId = tournament.leagueId } = command;
   const readPlayer = (player) => resolvePlayer(database, clubId, player, transaction);
   const [pointsSystem, entrant, addedPlayers] = await Promise.all([
-    needsPointsSystem(command) && readPointsSystem(database, tournament, transaction),
+    needsPointsSystem(command) && readPointsSystem(database, { clubId, leagueId }, transaction),
     command.type === 'addEntrant' && readPlayer(command),
     Promise.all((command.addedPlayers ?? []).map(readPlayer)),
     command.leagueId &&

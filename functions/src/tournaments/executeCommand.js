@@ -7,6 +7,7 @@ import {
 } from '@feltnight/domain/common';
 import {
   applyCommand,
+  buildUnplannedTournament,
   commandSchema,
   getExpiryRefusal,
   isClockCommand,
@@ -36,6 +37,12 @@ const requestSchema = object({
   command: commandSchema,
 });
 
+async function buildNewTournament(database, { clubId, tournamentId, command }, transaction) {
+  const club = await getDocument(database.doc(`clubs/${clubId}`), transaction);
+  const capacity = command.rankedPlayerIds.length;
+  return buildUnplannedTournament(club, { id: tournamentId, capacity, nowMs: Date.now() });
+}
+
 // `request.clubId` only saves a round trip: the membership that counts is of the tournament's club.
 async function readAuthorizedTournament(database, request, transaction) {
   const { userId, clubId, tournamentId, commandId } = request;
@@ -49,6 +56,11 @@ async function readAuthorizedTournament(database, request, transaction) {
     assertTokenNotRevoked(database, request),
   ]);
   const [tournament, storedEvent, namedMembership] = snapshots.map(readSnapshot);
+  if (!tournament && request.command.isNewTournament) {
+    assertOrganiser(namedMembership);
+    const newTournament = await buildNewTournament(database, request, transaction);
+    return { tournament: newTournament, storedEvent, membership: namedMembership, isNew: true };
+  }
   // A missing tournament gets a non-member's refusal, which hides whether the id exists.
   if (!tournament) assertOrganiser(null);
   const membership =
@@ -95,7 +107,7 @@ async function readCommandInputs(database, tournament, request, transaction) {
 // Returns the event of the command.
 async function runCommand(database, request, transaction) {
   const { userId, tournamentId, commandId } = request;
-  const { tournament, storedEvent, membership } = await readAuthorizedTournament(
+  const { tournament, storedEvent, membership, isNew } = await readAuthorizedTournament(
     database,
     request,
     transaction,
@@ -124,6 +136,12 @@ async function runCommand(database, request, transaction) {
   const recentCommandIds = [...(tournament.recentCommandIds ?? []), commandId].slice(
     -RECENT_COMMAND_COUNT,
   );
+  if (isNew) {
+    transaction.create(
+      database.doc(`tournaments/${tournamentId}`),
+      convertToStoredFields(tournament),
+    );
+  }
   writeChanges(
     database,
     previous,

@@ -1,13 +1,27 @@
 // The parts that `correctResults` and `enterResults` share: a whole ranking, typed by hand.
 import { object } from 'yup';
+import {
+  BUY_IN_LIMIT_MESSAGE,
+  createIntegerSchema,
+  createTextSchema,
+  DAY_MS,
+  exceedsBuyInLimit,
+  LIMITS,
+  RefusalError,
+} from '../../../common/index.js';
 import { buildRegistration, findRegistration } from '../../entries.js';
-import { resultSchema } from '../../results.js';
+import { CORRECTABLE_FIELDS, resultSchema } from '../../results.js';
 import {
   createPlayerListSchema,
   createPlayerMapSchema,
   NEW_PLAYER_FIELDS,
+  optionalIdSchema,
   RANKING_FIELDS,
+  timeSchema,
 } from './fieldSchemas.js';
+
+const createAmountSchema = (label) =>
+  createIntegerSchema(label, { min: 0, max: Number.MAX_SAFE_INTEGER });
 
 export const RESULT_INPUT_FIELDS = {
   ...RANKING_FIELDS,
@@ -15,7 +29,31 @@ export const RESULT_INPUT_FIELDS = {
   buyInsByPlayerId: createPlayerMapSchema(resultSchema.fields.buyIns),
   addOnCountByPlayerId: createPlayerMapSchema(resultSchema.fields.addOnCount),
   knockoutCountByPlayerId: createPlayerMapSchema(resultSchema.fields.knockoutCount),
+  leagueId: optionalIdSchema,
+  title: createTextSchema('Title', { maxLength: LIMITS.maxTitleLength }).optional(),
+  startsAt: timeSchema,
+  buyInAmount: createAmountSchema('Buy-in').optional(),
+  rebuyAmount: createAmountSchema('Rebuy').notRequired(),
+  addOnAmount: createAmountSchema('Add-on').notRequired(),
 };
+
+/** Returns `tournament` with those of CORRECTABLE_FIELDS that `command` gives. */
+export function mergeDetails(tournament, command) {
+  const givenFields = CORRECTABLE_FIELDS.filter((name) => command[name] !== undefined);
+  return { ...tournament, ...Object.fromEntries(givenFields.map((name) => [name, command[name]])) };
+}
+
+export function getDetailsRefusal(tournament, command, nowMs) {
+  const { startsAt, buyInAmount, rebuyAmount, addOnAmount } = command;
+  // A day's margin allows today's date with a start time that is still to come.
+  if (startsAt !== tournament.startsAt && startsAt > nowMs + DAY_MS) {
+    return new RefusalError('future-date', "A result's date can't be in the future.", { startsAt });
+  }
+  const amounts = [buyInAmount, rebuyAmount, addOnAmount];
+  return amounts.some((amount) => exceedsBuyInLimit(amount ?? 0, tournament.currency))
+    ? new RefusalError('invalid-input', BUY_IN_LIMIT_MESSAGE)
+    : null;
+}
 
 /** Returns `valuesByPlayerId[playerId]`, or undefined when either is absent. */
 export function getPlayerValue(valuesByPlayerId, playerId) {
