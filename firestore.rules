@@ -81,26 +81,45 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      function isValidProfile() {
-        let profile = request.resource.data;
-        return isText(profile.displayName, 2, 30)
-          && profile.notifyTournaments is bool
-          && profile.notifyMessages is bool
-          && profile.pushTokens is list && profile.pushTokens.size() <= 20
-          && profile.blockedUserIds is list && profile.blockedUserIds.size() <= 500
-          && profile.chatReadAt is map && profile.chatReadAt.size() <= 500;
+      // The checks of displayNameSchema. A later rename goes through a function.
+      function isDisplayName(name) {
+        return isText(name, 2, 30)
+          && name.matches('.*[\\p{L}\\p{N}\\p{P}\\p{S}].*')
+          && !name.matches('(?s).*[\\p{Cc}\\x{ad}\\x{61c}\\x{115f}\\x{1160}\\x{180e}\\x{200b}\\x{200e}\\x{200f}\\x{2028}-\\x{202e}\\x{2060}-\\x{206f}\\x{2800}\\x{3164}\\x{feff}\\x{ffa0}].*')
+          && name.lower().replace('[^a-z]', '') != 'formerplayer';
       }
 
-      allow get: if isUser(userId);
+      function isTextList(value, maxCount, maxTotalLength) {
+        return value is list && value.size() <= maxCount && value.join('').size() <= maxTotalLength;
+      }
+
+      function isValidProfile() {
+        let profile = request.resource.data;
+        return profile.notifyTournaments is bool
+          && profile.notifyMessages is bool
+          && isTextList(profile.pushTokens, 20, 20 * 256)
+          && isTextList(profile.blockedUserIds, 500, 500 * 128)
+          && profile.chatReadAt is map && isTextList(profile.chatReadAt.keys(), 500, 500 * 128);
+      }
+
+      // A password change ends the sessions that began before it.
+      function isCurrentSession() {
+        return resource == null
+          || request.auth.token.get('auth_time', 0) >= resource.data.get('minSignInTimeSec', 0);
+      }
+
+      allow get: if isUser(userId) && isCurrentSession();
       allow create: if isUser(userId)
         && hasExactKeys(['displayName', 'email', 'createdAt', 'pushTokens', 'notifyTournaments',
           'notifyMessages', 'blockedUserIds', 'chatReadAt'])
         && request.resource.data.email == request.auth.token.email
         && request.resource.data.createdAt == request.time
+        && isDisplayName(request.resource.data.displayName)
         && isValidProfile();
       allow update: if isUser(userId)
-        && changesOnly(['displayName', 'pushTokens', 'notifyTournaments', 'notifyMessages',
-          'blockedUserIds', 'chatReadAt'])
+        && isCurrentSession()
+        && changesOnly(['pushTokens', 'notifyTournaments', 'notifyMessages', 'blockedUserIds',
+          'chatReadAt'])
         && isValidProfile();
     }
 

@@ -2,39 +2,66 @@ import {
   EmailAuthProvider,
   reauthenticateWithCredential,
   signInWithCustomToken,
+  signInWithEmailAndPassword,
   updatePassword,
 } from 'firebase/auth';
-import { doc } from 'firebase/firestore';
-import { DELETE_ACCOUNT, EXCHANGE_MAGIC_LINK, SEND_MAGIC_LINK } from './operations/index.js';
-import { awaitRequest, awaitWrite } from './requests.js';
-import { updateDocument } from './transactions.js';
+import { collection, doc } from 'firebase/firestore';
+import {
+  DELETE_ACCOUNT,
+  END_OTHER_SESSIONS,
+  EXCHANGE_MAGIC_LINK,
+  SEND_MAGIC_LINK,
+  UPDATE_DISPLAY_NAME,
+} from './operations/index.js';
+import { awaitRequest } from './requests.js';
 
 export function createAccountApi({ auth, database, executeOperation }) {
+  // The server lets only the same `exchangeId` repeat an exchange.
+  const exchangeIdsByToken = new Map();
+
+  function getExchangeId(token) {
+    if (!exchangeIdsByToken.has(token)) {
+      exchangeIdsByToken.set(token, doc(collection(database, 'ids')).id);
+    }
+    return exchangeIdsByToken.get(token);
+  }
+
+  async function reauthenticate({ password }) {
+    const credential = EmailAuthProvider.credential(auth.currentUser.email, password);
+    await awaitRequest(reauthenticateWithCredential(auth.currentUser, credential));
+  }
+
   return {
+    reauthenticate,
+
     /** `request` is `{ email, purpose?, returnPath? }`. */
     sendMagicLink: (request) => executeOperation(SEND_MAGIC_LINK, request),
 
-    /** Consumes `token` and signs in. Returns `{ purpose, returnPath, isPasswordRevoked }`. */
-    async redeemMagicLink(token) {
-      const { customToken, ...outcome } = await executeOperation(EXCHANGE_MAGIC_LINK, {
-        token,
-      });
+    /**
+     * Consumes `token`, signs in and returns `{ purpose, returnPath, isPasswordChanged }`. After
+     * `{ isPasswordRequired, email, purpose }`, repeat it with `{ email, password }` or
+     * `{ newPassword }`.
+     */
+    async redeemMagicLink(token, { email, password, newPassword } = {}) {
+      if (password) await awaitRequest(signInWithEmailAndPassword(auth, email, password));
+      const input = { token, exchangeId: getExchangeId(token), newPassword };
+      const { customToken, ...outcome } = await executeOperation(EXCHANGE_MAGIC_LINK, input);
+      if (outcome.isPasswordRequired) return outcome;
       await awaitRequest(signInWithCustomToken(auth, customToken));
+      exchangeIdsByToken.delete(token);
       return outcome;
     },
 
-    setPassword: ({ password }) => awaitWrite(updatePassword(auth.currentUser, password)),
-
-    updateDisplayName: ({ displayName }) =>
-      updateDocument(doc(database, 'users', auth.currentUser.uid), { displayName }),
-
-    /** Without `password`, it is refused with `reauthentication-required` after an old sign-in. */
-    async deleteAccount({ password } = {}) {
-      if (password) {
-        const credential = EmailAuthProvider.credential(auth.currentUser.email, password);
-        await awaitRequest(reauthenticateWithCredential(auth.currentUser, credential));
-      }
-      await executeOperation(DELETE_ACCOUNT);
+    /** Also ends the account's magic links, and every session that began before the change. */
+    async setPassword({ password }) {
+      await awaitRequest(updatePassword(auth.currentUser, password));
+      await reauthenticate({ password });
+      await executeOperation(END_OTHER_SESSIONS);
     },
+
+    updateDisplayName: ({ displayName }) => executeOperation(UPDATE_DISPLAY_NAME, { displayName }),
+
+    /** It is refused with `reauthentication-required` after an old sign-in. */
+    deleteAccount: () => executeOperation(DELETE_ACCOUNT),
   };
 }

@@ -1,6 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getFunctions } from 'firebase-admin/functions';
+import { createMailSender } from './createMailSender.js';
 
 /**
  * Creates what every handler receives as its first argument. `getMailSettings` returns
@@ -15,11 +16,6 @@ export function createServices({ app, createPushGateway, getMailSettings, getWeb
     pushGateway: createPushGateway(database),
     getWebUrl,
     getTaskQueue: (functionName) => getFunctions(app).taskQueue(functionName),
-    async sendMail(message) {
-      // Loaded on first use, to keep it out of every other function's cold start.
-      const { createTransport } = await import('nodemailer');
-      const { smtpUrl, from } = getMailSettings();
-      await createTransport(smtpUrl).sendMail({ from, ...message });
-    },
+    sendMail: createMailSender(getMailSettings),
   };
 }

@@ -1,7 +1,6 @@
 import { generateEmail, markUnverified, readMagicLinkPath } from '../support/accounts.js';
 import { createClient } from '../support/clients.js';
 import { createClub, createUser, readDocument } from '../support/fixtures.js';
-import { submitSignIn } from '../support/pages.js';
 import { expect, test } from '../support/test.js';
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
@@ -74,16 +73,32 @@ test('the console creates an account', async ({ apps }) => {
   await expect(page.getByText('Start your club')).toBeVisible();
 });
 
-test('a password reset in the console returns to the requested page', async ({ apps }) => {
+test('a password reset in the console survives a reload and returns to the requested page', async ({
+  apps,
+}) => {
   const user = await createUser();
   const page = await apps.openConsole(null, { path: '/account' });
   await page.goto(await requestLink(page, user.email, 'Forgot your password?'));
   await clickButton(page, 'Continue in the console');
+  await expect(page.getByLabel('New password', { exact: true })).toBeVisible();
+  await page.reload();
   await fillField(page, 'New password', 'another-password');
   await clickButton(page, 'Save password');
-  await clickButton(page, 'Sign out');
-  await submitSignIn(page, { ...user, password: 'another-password' });
   await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+});
+
+test('a password change in the console signs the phone out', async ({ apps }) => {
+  const user = await createUser();
+  const phone = await apps.openPhone(user);
+  await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible();
+  // A token's sign-in time has a resolution of one second.
+  const signInTimeSec = Math.floor(Date.now() / 1000);
+  await expect.poll(() => Math.floor(Date.now() / 1000)).toBeGreaterThan(signInTimeSec);
+  const page = await apps.openConsole(user, { path: '/account/password' });
+  await fillField(page, 'New password', 'another-password');
+  await clickButton(page, 'Save password');
+  await expect(phone.getByLabel('Password', { exact: true })).toBeVisible();
+  await expect(page.getByText('Start your club')).toBeVisible();
 });
 
 test('a deletion in the console signs the phone out too', async ({ apps }) => {

@@ -79,7 +79,7 @@ test("leaves no document with the user's id, name or address", async () => {
   await api.measureClockOffset();
   await api.sendMagicLink({ email: user.email });
 
-  await api.deleteAccount({ password: user.password });
+  await api.deleteAccount();
 
   await expect.poll(() => findPathsContaining([user.id, user.displayName, user.email])).toEqual([]);
   await expect(api.signIn(user)).rejects.toThrow();
@@ -164,7 +164,7 @@ test('refuses a sign-in that is older than 5 minutes', async () => {
 
 test('refuses a wrong password', async () => {
   const api = await createClient(await createUser());
-  await expect(api.deleteAccount({ password: 'wrong-password' })).rejects.toMatchObject({
+  await expect(api.reauthenticate({ password: 'wrong-password' })).rejects.toMatchObject({
     userMessage: "That e-mail address and password don't match.",
   });
 });

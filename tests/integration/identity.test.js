@@ -90,6 +90,16 @@ describe('a new display name', () => {
       .toBe('Renamed');
   });
 
+  test('is refused for the sixth time in a day', async () => {
+    const api = await createClient(await createUser());
+    for (const displayName of ['One', 'Two', 'Three', 'Four', 'Five', 'Five']) {
+      await api.updateDisplayName({ displayName });
+    }
+    await expect(api.updateDisplayName({ displayName: 'Six' })).rejects.toMatchObject({
+      userMessage: 'You can change your name 5 times a day. Try again tomorrow.',
+    });
+  });
+
   test('requests no rebuild of the totals for a member without results', async () => {
     const { club, members } = await createClub();
     await propagateDisplayName(services, members[1].id);

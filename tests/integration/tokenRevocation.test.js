@@ -5,14 +5,16 @@ import { findPathsContaining, markUnverified, readMagicLinkToken } from '../supp
 import { createClient } from '../support/clients.js';
 import { createClub, createTournament, generateId } from '../support/fixtures.js';
 
-/** An unverified organiser is signed in on `previousApi`. `linkApi` then redeems a magic link. */
+/** An unverified organiser is signed in on `previousApi`. `linkApi` then sets a new password by link. */
 async function revokePassword() {
   const { club, organiser } = await createClub({ memberCount: 1 });
   const tournament = await createTournament(club);
   await markUnverified(organiser);
   const [previousApi, linkApi] = await Promise.all([createClient(organiser), createClient()]);
   await linkApi.sendMagicLink({ email: organiser.email });
-  await linkApi.redeemMagicLink(await readMagicLinkToken(organiser.email));
+  await linkApi.redeemMagicLink(await readMagicLinkToken(organiser.email), {
+    newPassword: 'another-password',
+  });
   return { club, organiser, tournament, previousApi, linkApi };
 }
 

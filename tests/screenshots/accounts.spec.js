@@ -64,8 +64,11 @@ test('phone profile', async ({ apps }) => {
   const organiser = await assignReadableEmail(members[0]);
   await markUnverified(organiser);
   const page = await apps.openPhone(null, { path: await sendLink(organiser.email) });
-  await captureWithText(page, 'Choose a new password', 'phone/new-password');
-  await clickButton(page, 'Not now');
+  await captureWithText(page, 'Enter your password', 'phone/link-password');
+  await clickButton(page, 'Choose a new password instead');
+  await captureWithText(page, 'It replaces the password', 'phone/new-password');
+  await page.getByLabel('New password', { exact: true }).fill('another-password');
+  await clickButton(page, 'Save password');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await captureWithText(page, 'Level chime', 'phone/profile');
   await page.getByText('Terms of use').scrollIntoViewIfNeeded();
@@ -113,4 +116,12 @@ test('console', async ({ apps }) => {
 
   await page.setContent((await listMails(user.email))[0].html);
   await captureScreenshots(page, 'mail/magic-link');
+});
+
+test('console link of an unconfirmed account', async ({ apps }) => {
+  const user = await assignReadableEmail(await createUser());
+  await markUnverified(user);
+  const page = await apps.openConsole(null, { path: await sendLink(user.email) });
+  await clickButton(page, 'Continue in the console');
+  await captureWithText(page, 'Enter your password', 'console/link-password');
 });

@@ -1,8 +1,7 @@
 import { object, string } from 'yup';
 import {
-  createTextSchema,
+  createDisplayNameSchema,
   createTextTransform,
-  DISPLAY_NAME_LENGTHS,
   displayNameSchema,
   idSchema,
 } from '../common/index.js';
@@ -19,15 +18,12 @@ export const emailSchema = string()
   .email(INVALID_EMAIL_MESSAGE)
   .matches(/@.+\./, { message: INVALID_EMAIL_MESSAGE, excludeEmptyString: true });
 
-const ownNameSchema = createTextSchema('Name', {
-  ...DISPLAY_NAME_LENGTHS,
-  requiredMessage: 'Enter your name.',
-});
+const ownNameSchema = createDisplayNameSchema({ requiredMessage: 'Enter your name.' });
 
 const currentPasswordSchema = string().required('Enter your password.');
 
 const SHORT_PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
-const newPasswordSchema = string()
+export const newPasswordSchema = string()
   .required(SHORT_PASSWORD_MESSAGE)
   .min(MIN_PASSWORD_LENGTH, SHORT_PASSWORD_MESSAGE)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);

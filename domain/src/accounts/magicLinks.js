@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
-import { INVALID_REQUEST_MESSAGE } from '../common/index.js';
-import { emailSchema } from './accountSchemas.js';
+import { idSchema, INVALID_REQUEST_MESSAGE } from '../common/index.js';
+import { emailSchema, newPasswordSchema } from './accountSchemas.js';
 
 export const MAGIC_LINK_LIFETIME_MIN = 15;
 export const MAGIC_LINK_FAILURE_MESSAGE = 'Could not send link, try again';
@@ -17,22 +17,27 @@ export const MAGIC_LINK_REQUEST_TEXTS = {
 };
 
 // Every link signs its holder in. The purpose selects the mail's wording and the next screen.
-const PURPOSES = ['signIn', 'resetPassword', 'verifyAddress', 'deleteAccount'];
+const PURPOSES = ['signIn', 'resetPassword', 'verifyAddress', 'deleteAccount', 'deleteClub'];
 
 // A callable request carries an undefined field as null.
 const optionalTextSchema = string().transform((value) => value ?? undefined);
 
+// A console path. A second slash or a backslash would let it name another host.
+export const returnPathSchema = optionalTextSchema
+  .matches(/^\/(?!\/)[^\s\\]{0,500}$/, INVALID_REQUEST_MESSAGE)
+  .default('/');
+
 export const sendMagicLinkSchema = object({
   email: emailSchema,
   purpose: optionalTextSchema.oneOf(PURPOSES, INVALID_REQUEST_MESSAGE).default('signIn'),
-  // A console path. A second slash or a backslash would let it name another host.
-  returnPath: optionalTextSchema
-    .matches(/^\/(?!\/)[^\s\\]{0,500}$/, INVALID_REQUEST_MESSAGE)
-    .default('/'),
+  returnPath: returnPathSchema,
 });
 
 export const exchangeMagicLinkSchema = object({
   token: string().required(MAGIC_LINK_FAILURE_MESSAGE).max(200, MAGIC_LINK_FAILURE_MESSAGE),
+  // Chosen by the device, so that only it can repeat an exchange whose response was lost.
+  exchangeId: idSchema,
+  newPassword: newPasswordSchema.notRequired(),
 });
 
 /** `prefix` ends in a slash. The token is in the fragment, which browsers send to no server. */
@@ -40,19 +45,46 @@ export function buildMagicLinkUrl(prefix, token) {
   return `${prefix}link#token=${token}`;
 }
 
-/** Returns the token of a `buildMagicLinkUrl` URL, or null for any other `url`. */
+/** Returns the token of a `buildMagicLinkUrl` URL, or null. A mail app may have added a query. */
 export function parseMagicLinkToken(url) {
-  return url?.match(/\/link\/?#token=([\w-]+)/)?.[1] ?? null;
+  return url?.match(/\/link\/?(?:\?[^#]*)?#token=([\w-]+)/)?.[1] ?? null;
 }
 
 export function describeSentMagicLink(email) {
   return `We sent a link to ${email}. It works once, for ${MAGIC_LINK_LIFETIME_MIN} minutes.`;
 }
 
-/** Returns why a new password is offered after the exchange of a link, or null when none is. */
-export function describePasswordOffer({ purpose, isPasswordRevoked }) {
-  if (purpose === 'resetPassword') return "You're signed in. Pick a password for next time.";
-  return isPasswordRevoked
-    ? 'Your address is now confirmed. To keep the account yours, we removed its old password and signed out other devices.'
-    : null;
+export const NEW_PASSWORD_TEXTS = {
+  title: 'Choose a new password',
+  message: 'Saving it signs your other devices out and ends any earlier links.',
+  confirmation: 'Password saved.',
+};
+
+/** Returns true when a password is still to be chosen after the exchange of a link. */
+export function needsNewPassword({ purpose, isPasswordChanged }) {
+  return purpose === 'resetPassword' && !isPasswordChanged;
+}
+
+/** Returns what the exchange of a link changed, or null when it only signed in. */
+export function describeLinkOutcome({ purpose, isPasswordChanged }) {
+  if (isPasswordChanged) return NEW_PASSWORD_TEXTS.confirmation;
+  return purpose === 'verifyAddress' ? 'Your address is confirmed.' : null;
+}
+
+/** Returns the texts of the step in which an unconfirmed account's first link asks for a password. */
+export function describeLinkPasswordStep({ email, isNew }) {
+  if (isNew) {
+    return {
+      title: NEW_PASSWORD_TEXTS.title,
+      message: `It replaces the password of ${email} and signs its other devices out.`,
+      submitLabel: 'Save password',
+      switchLabel: 'Keep my current password',
+    };
+  }
+  return {
+    title: 'Enter your password',
+    message: `This is the first link for ${email}. Your password shows that the account is yours, and nothing else changes.`,
+    submitLabel: 'Continue',
+    switchLabel: 'Choose a new password instead',
+  };
 }

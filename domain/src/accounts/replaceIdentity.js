@@ -1,8 +1,6 @@
 import { isPlainObject } from '../common/index.js';
 import { NAME_FIELDS_BY_ID_FIELD, PERSON_ID_SUFFIXES } from './storedData.js';
 
-export const FORMER_PLAYER_NAME = 'Former player';
-
 const ID_FIELD_PATTERN = new RegExp(`(${PERSON_ID_SUFFIXES.join('|')})s?$`, 'i');
 const ID_MAP_FIELD_PATTERN = /ByPlayerId$/;
 

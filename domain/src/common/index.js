@@ -1,6 +1,7 @@
 export * from './amounts.js';
 export * from './assertSettings.js';
 export * from './collections.js';
+export * from './displayNames.js';
 export * from './documents.js';
 export * from './durations.js';
 export * from './errors.js';

@@ -74,5 +74,3 @@ export const DISPLAY_NAME_LENGTHS = {
   minLength: LIMITS.minDisplayNameLength,
   maxLength: LIMITS.maxDisplayNameLength,
 };
-
-export const displayNameSchema = createTextSchema('Name', DISPLAY_NAME_LENGTHS);

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAccountSchema, STORED_COLLECTIONS } from '@feltnight/domain/accounts';
-import { assertRecentSignIn, deleteMatches, getDocument } from '../common/index.js';
+import { assertRecentSignIn, getDocument } from '../common/index.js';
 import { anonymizeUser, listUserClubIds } from '../identity/index.js';
 import { withdrawFormerMember } from '../registration/index.js';
 import { endMembership } from './endMembership.js';
+import { deleteMagicLinks } from './sessions.js';
 
 /**
  * Stores `deletion { formerPlayerId, clubIds }` on the profile and returns the profile, or null
@@ -61,9 +62,7 @@ export const deleteAccount = {
       const { displayName, deletion } = profile;
       await anonymizeClubData(services, { userId, displayName }, deletion);
     }
-    await deleteMatches(
-      database.collection('magicLinkTokens').where('email', '==', authToken.email),
-    );
+    await deleteMagicLinks(database, authToken.email);
     for (const { name } of STORED_COLLECTIONS.filter(({ isKeyedByUser }) => isKeyedByUser)) {
       await database.doc(`${name}/${userId}`).delete();
     }

@@ -3,10 +3,14 @@ import { deleteAccount } from './deleteAccount.js';
 import { linkGuest, renameGuest } from './guests.js';
 import { exchangeMagicLink, sendMagicLink } from './magicLinks.js';
 import { propagateDisplayName } from './propagateDisplayName.js';
+import { endOtherSessions } from './sessions.js';
+import { updateDisplayName } from './updateDisplayName.js';
 
 export const accountOperations = {
   sendMagicLink,
   exchangeMagicLink,
+  endOtherSessions,
+  updateDisplayName,
   deleteAccount,
   linkGuest,
   renameGuest,

@@ -27,6 +27,13 @@ const TEXTS = {
       "You asked to delete your account. This link signs you in, and we'll ask once more before anything is deleted.",
     action: 'Continue',
   },
+  deleteClub: {
+    subject: "Confirm it's you to delete your club on Feltnight",
+    heading: "Confirm it's you",
+    message:
+      "You asked to delete a club. This link signs you in to the console, and we'll ask once more before anything is deleted.",
+    action: 'Continue',
+  },
 };
 
 const FONT_FAMILY = "Outfit, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";

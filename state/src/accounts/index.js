@@ -1,4 +1,5 @@
-export { useAccountDeletion } from './useAccountDeletion.js';
 export { useAccountStage } from './useAccountStage.js';
+export { useMagicLinkExchange } from './useMagicLinkExchange.js';
 export { useMagicLinkRequest } from './useMagicLinkRequest.js';
+export { useReauthenticatedRequest } from './useReauthenticatedRequest.js';
 export { useSignOut } from './useSignOut.js';

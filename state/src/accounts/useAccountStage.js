@@ -5,7 +5,7 @@ import { useSignOut } from './useSignOut.js';
 /**
  * Returns `signedOut`, `loadingProfile`, `missingProfile` or `ready`. It signs the user out when
  * another device has ended the session: the profile disappears when its account is deleted, and is
- * denied when a magic link has revoked the password.
+ * denied after a password change.
  */
 export function useAccountStage() {
   const userId = useUser()?.id ?? null;

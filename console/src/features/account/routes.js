@@ -11,6 +11,11 @@ export const accountRoutes = [
   },
   {
     area: 'user',
+    path: 'account/password',
+    loadPage: async () => (await import('../auth/pages/NewPasswordPage.jsx')).NewPasswordPage,
+  },
+  {
+    area: 'user',
     path: 'account/delete',
     loadPage: async () => (await import('./pages/DeleteAccountPage.jsx')).DeleteAccountPage,
   },

@@ -1,5 +1,5 @@
 import { createOfflineError, RefusalError } from '@feltnight/domain/common';
-import { screen } from '@testing-library/react';
+import { act, screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { expect, test, vi } from 'vitest';
 import { renderConsole } from '../../../testing/renderConsole.jsx';
@@ -53,4 +53,37 @@ test('continues to the deletion that a link confirms', async () => {
   await renderConsole({ path: '/link#token=abc', api: { redeemMagicLink } });
   await clickButton('Continue in the console');
   expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeInTheDocument();
+});
+
+test("the first link of an unconfirmed account continues with the account's password", async () => {
+  const email = 'maya@example.com';
+  const redeemMagicLink = vi.fn().mockResolvedValue({ isPasswordRequired: true, email });
+  await renderConsole({ path: '/link#token=abc', user: null, api: { redeemMagicLink } });
+  await clickButton('Continue in the console');
+  await userEvent.type(await screen.findByLabelText('Password'), 'a-password{Enter}');
+  await waitFor(() =>
+    expect(redeemMagicLink).toHaveBeenLastCalledWith('abc', { email, password: 'a-password' }),
+  );
+});
+
+test('a reset link leads to an address that a reload keeps', async () => {
+  const outcome = { purpose: 'resetPassword', returnPath: '/account' };
+  const redeemMagicLink = vi.fn().mockResolvedValue(outcome);
+  const { router } = await renderConsole({ path: '/link#token=abc', api: { redeemMagicLink } });
+  await clickButton('Continue in the console');
+  await screen.findByLabelText('New password');
+  expect(router.state.location).toMatchObject({
+    pathname: '/account/password',
+    search: '?next=%2Faccount',
+  });
+});
+
+test('a session that ends on the deletion page leaves that page', async () => {
+  const { api, router } = await renderConsole({
+    path: '/account/delete',
+    api: { signOut: async () => {} },
+  });
+  await screen.findByRole('button', { name: 'Delete my account' });
+  await act(async () => api.setQueryData('profile', new RefusalError('permission-denied', '')));
+  await waitFor(() => expect(router.state.location.pathname).toBe('/'));
 });

@@ -74,13 +74,24 @@ describe('magic link', () => {
     expect(await screen.findByText('Could not send link, try again')).toBeOnTheScreen();
   });
 
-  test('offers a new password after a revocation', async () => {
-    const redeemMagicLink = jest
-      .fn()
-      .mockResolvedValue({ purpose: 'signIn', isPasswordRevoked: true });
+  test('offers a new password after a reset link', async () => {
+    const redeemMagicLink = jest.fn().mockResolvedValue({ purpose: 'resetPassword' });
     await renderApp({ path: 'link#token=abc', user: null, api: { redeemMagicLink } });
     expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
-    expect(redeemMagicLink.mock.calls).toEqual([['abc']]);
+    expect(redeemMagicLink).toHaveBeenCalledTimes(1);
+  });
+
+  test("replaces an unconfirmed account's password only when the user chooses to", async () => {
+    const redeemMagicLink = jest
+      .fn()
+      .mockResolvedValueOnce({ isPasswordRequired: true, email: 'maya@example.com' })
+      .mockResolvedValue({ purpose: 'signIn', isPasswordChanged: true });
+    await renderApp({ path: 'link#token=abc', user: null, api: { redeemMagicLink } });
+    await pressButton('Choose a new password instead');
+    await fillField('New password', 'another-password');
+    await pressButton('Save password');
+    expect(await screen.findByText('Password saved.')).toBeOnTheScreen();
+    expect(redeemMagicLink).toHaveBeenLastCalledWith('abc', { newPassword: 'another-password' });
   });
 
   test('retries the exchange after a network error', async () => {

@@ -8,6 +8,8 @@ export function usePushToken() {
   const { api, pushGateway } = useServices();
   const profile = useProfile();
   const isProfileLive = profile.isLive && Boolean(profile.data);
+  // A password change clears the tokens of every phone, this one included.
+  const minSignInTimeSec = profile.data?.minSignInTimeSec;
 
   // Not a dependency of the effect, which would otherwise restore the token that sign-out removes.
   const isTokenStored = useEffectEvent((token) => profile.data?.pushTokens.includes(token));
@@ -19,7 +21,7 @@ export function usePushToken() {
       .then((token) => isTokenStored(token) || api.savePushToken(token))
       // The next connection or launch tries again.
       .catch(() => {});
-  }, [api, pushGateway, isProfileLive]);
+  }, [api, pushGateway, isProfileLive, minSignInTimeSec]);
 }
 
 /** Asks for permission once per installation, when the user first has a club to hear from. */

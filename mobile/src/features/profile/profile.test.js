@@ -67,11 +67,15 @@ test('deletion asks for the password after an old sign-in', async () => {
   const deleteAccount = jest
     .fn()
     .mockRejectedValueOnce(new RefusalError('reauthentication-required', ''));
-  await renderApp({ path: 'profile/delete', api: { ...createSessionApi(), deleteAccount } });
+  const reauthenticate = jest.fn();
+  await renderApp({
+    path: 'profile/delete',
+    api: { ...createSessionApi(), deleteAccount, reauthenticate },
+  });
   await pressButton('Delete my account');
   await pressButton('Delete for good');
   fireEvent.changeText(await screen.findByLabelText('Password'), 'a-password');
   await pressButton('Delete for good');
   await screen.findByText('Your account has been deleted.');
-  expect(deleteAccount).toHaveBeenLastCalledWith({ password: 'a-password' });
+  expect(reauthenticate).toHaveBeenCalledWith({ password: 'a-password' });
 });

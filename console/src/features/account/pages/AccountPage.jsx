@@ -3,8 +3,8 @@ import { Button, Group, SegmentedControl, Stack, Text, useMantineColorScheme } f
 import { mdiCheckDecagram, mdiLogout } from '@mdi/js';
 import { Link } from 'react-router';
 import { Avatar, Badge, CenteredPage, Icon, PageHeader, Panel } from '../../../components/index.js';
+import { MagicLinkButton } from '../../auth/components/MagicLinkButton.jsx';
 import { useConfirmedSignOut } from '../../auth/signOutHooks.js';
-import { MagicLinkButton } from '../components/MagicLinkButton.jsx';
 import { NamePanel } from '../components/NamePanel.jsx';
 
 const THEME_OPTIONS = [

@@ -1,14 +1,10 @@
 import {
   ACCOUNT_DELETION_EFFECTS,
   buildAccountDeletionConfirmation,
-  reauthenticationSchema,
 } from '@feltnight/domain/accounts';
-import { useAccountDeletion, useUser } from '@feltnight/state';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { useApi, useReauthenticatedRequest, useUser } from '@feltnight/state';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { mdiAccountOff, mdiCrown, mdiExitRun, mdiHistory } from '@mdi/js';
-import { useForm } from 'react-hook-form';
-import { useNavigate } from 'react-router';
 import {
   CenteredPage,
   ErrorBanner,
@@ -18,9 +14,8 @@ import {
   requestConfirmation,
   showSuccess,
 } from '../../../components/index.js';
-import { PasswordField } from '../../auth/components/AccountFields.jsx';
+import { ReauthenticationPanel } from '../../auth/components/ReauthenticationPanel.jsx';
 import { useSignOutAndClearQueue } from '../../auth/signOutHooks.js';
-import { MagicLinkButton } from '../components/MagicLinkButton.jsx';
 
 const EFFECT_ICONS = {
   account: mdiAccountOff,
@@ -29,39 +24,13 @@ const EFFECT_ICONS = {
   organiser: mdiCrown,
 };
 
-function ReauthenticationPanel({ deletion }) {
-  const { control, handleSubmit } = useForm({
-    defaultValues: { password: '' },
-    resolver: yupResolver(reauthenticationSchema),
-  });
-  return (
-    <Panel
-      title="Confirm it's you"
-      description="You signed in a while ago. Enter your password, or use a link."
-    >
-      <Stack
-        component="form"
-        gap="sm"
-        onSubmit={handleSubmit((fields) => deletion.execute(fields))}
-      >
-        <PasswordField control={control} autoFocus />
-        <ErrorBanner error={deletion.error} />
-        <Button type="submit" variant="danger" loading={deletion.isPending}>
-          Delete for good
-        </Button>
-        <MagicLinkButton purpose="deleteAccount">Send me a link instead</MagicLinkButton>
-      </Stack>
-    </Panel>
-  );
-}
-
 export function DeleteAccountPage() {
   const { email } = useUser();
-  const navigate = useNavigate();
   const signOut = useSignOutAndClearQueue();
-  const deletion = useAccountDeletion(async () => {
+  const api = useApi();
+  const deletion = useReauthenticatedRequest(async () => {
+    await api.deleteAccount();
     await signOut();
-    navigate('/', { replace: true });
     showSuccess('Your account has been deleted.');
   });
 
@@ -86,7 +55,7 @@ export function DeleteAccountPage() {
             </Stack>
           </Panel>
           {deletion.needsReauthentication ? (
-            <ReauthenticationPanel deletion={deletion} />
+            <ReauthenticationPanel request={deletion} linkPurpose="deleteAccount" />
           ) : (
             <>
               <ErrorBanner error={deletion.error} />

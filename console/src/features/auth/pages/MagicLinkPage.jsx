@@ -1,21 +1,22 @@
 import {
   buildMagicLinkUrl,
-  describePasswordOffer,
+  describeLinkOutcome,
+  describeLinkPasswordStep,
   MAGIC_LINK_FAILURE_MESSAGE,
   MAGIC_LINK_LIFETIME_MIN,
+  needsNewPassword,
   parseMagicLinkToken,
 } from '@feltnight/domain/accounts';
 import { isConnectionError } from '@feltnight/domain/common';
-import { useApi, useRequest } from '@feltnight/state';
+import { useMagicLinkExchange } from '@feltnight/state';
 import { Button, Stack } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import { mdiCellphone, mdiMonitor } from '@mdi/js';
-import { useState } from 'react';
 import { Link, useLocation, useNavigate } from 'react-router';
 import { Banner, ErrorBanner, Icon, showSuccess } from '../../../components/index.js';
 import { APP_SCHEME } from '../../../navigation/appLinks.js';
 import { AuthFrame } from '../components/AuthFrame.jsx';
-import { NewPasswordPage } from './NewPasswordPage.jsx';
+import { PasswordForm } from '../components/PasswordForm.jsx';
 
 function RefusedLink({ message }) {
   return (
@@ -31,31 +32,45 @@ function RefusedLink({ message }) {
   );
 }
 
+function PasswordStep({ exchange }) {
+  const { passwordStep } = exchange;
+  const { title, message, submitLabel, switchLabel } = describeLinkPasswordStep(passwordStep);
+  return (
+    <AuthFrame title={title} message={message} error={exchange.error}>
+      <PasswordForm
+        key={title}
+        email={passwordStep.email}
+        isNew={passwordStep.isNew}
+        request={exchange}
+        submitLabel={submitLabel}
+        onSubmit={passwordStep.submitPassword}
+      >
+        <Button variant="subtle" onClick={passwordStep.switchChoice}>
+          {switchLabel}
+        </Button>
+      </PasswordForm>
+    </AuthFrame>
+  );
+}
+
+function selectNextPath(outcome) {
+  if (outcome.purpose === 'deleteAccount') return '/account/delete';
+  if (!needsNewPassword(outcome)) return outcome.returnPath;
+  return `/account/password?${new URLSearchParams({ next: outcome.returnPath })}`;
+}
+
 // Only a click consumes the token, so a mail scanner that opens the page leaves the link valid.
 function LinkExchange({ token }) {
   const navigate = useNavigate();
-  const request = useRequest(useApi().redeemMagicLink);
-  const [outcome, setOutcome] = useState(null);
+  const request = useMagicLinkExchange(token, (outcome) => {
+    const confirmation = describeLinkOutcome(outcome);
+    if (confirmation) showSuccess(confirmation);
+    navigate(selectNextPath(outcome), { replace: true });
+  });
   // A device with a mouse is unlikely to have the phone app, so the console is its main action.
   const hasMouse = useMediaQuery('(pointer: fine)', false, { getInitialValueInEffect: false });
 
-  function leavePage({ purpose, returnPath }) {
-    navigate(purpose === 'deleteAccount' ? '/account/delete' : returnPath, { replace: true });
-  }
-
-  async function redeemLink() {
-    const { isSuccess, value } = await request.execute(token);
-    if (!isSuccess) return;
-    if (value.purpose === 'verifyAddress') showSuccess('Your address is confirmed.');
-    if (value.purpose !== 'deleteAccount' && describePasswordOffer(value)) setOutcome(value);
-    else leavePage(value);
-  }
-
-  if (outcome) {
-    return (
-      <NewPasswordPage message={describePasswordOffer(outcome)} onDone={() => leavePage(outcome)} />
-    );
-  }
+  if (request.passwordStep) return <PasswordStep exchange={request} />;
   if (request.error?.userMessage && !isConnectionError(request.error)) {
     return <RefusedLink message={request.error.userMessage} />;
   }
@@ -78,7 +93,7 @@ function LinkExchange({ token }) {
           variant={hasMouse ? 'filled' : 'default'}
           leftSection={<Icon path={mdiMonitor} />}
           loading={request.isPending}
-          onClick={redeemLink}
+          onClick={request.execute}
         >
           Continue in the console
         </Button>

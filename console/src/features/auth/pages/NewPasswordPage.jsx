@@ -1,40 +1,45 @@
-import { setPasswordSchema } from '@feltnight/domain/accounts';
+import { NEW_PASSWORD_TEXTS, returnPathSchema } from '@feltnight/domain/accounts';
 import { useApi, useRequest, useUser } from '@feltnight/state';
-import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Stack } from '@mantine/core';
-import { useForm } from 'react-hook-form';
-import { ErrorBanner, showSuccess } from '../../../components/index.js';
-import { PasswordField } from '../components/AccountFields.jsx';
+import { Button } from '@mantine/core';
+import { useNavigate, useSearchParams } from 'react-router';
+import { showSuccess } from '../../../components/index.js';
 import { AuthFrame } from '../components/AuthFrame.jsx';
+import { PasswordForm } from '../components/PasswordForm.jsx';
 
-export function NewPasswordPage({ message, onDone }) {
-  const email = useUser()?.email ?? '';
+/** The step after a reset link. It has an address of its own, so that a reload keeps it. */
+export function NewPasswordPage() {
+  const navigate = useNavigate();
+  const returnPath = useSearchParams()[0].get('next');
   const request = useRequest(useApi().setPassword);
-  const { control, handleSubmit } = useForm({
-    defaultValues: { password: '' },
-    resolver: yupResolver(setPasswordSchema),
-  });
+
+  function leavePage() {
+    const isUsable = returnPath && returnPathSchema.isValidSync(returnPath);
+    navigate(isUsable ? returnPath : '/', { replace: true });
+  }
 
   async function savePassword(fields) {
     if (!(await request.execute(fields)).isSuccess) return;
-    showSuccess('Password saved.');
-    onDone();
+    showSuccess(NEW_PASSWORD_TEXTS.confirmation);
+    leavePage();
   }
 
   return (
-    <AuthFrame title="Choose a new password" message={message} error={request.error}>
-      <Stack component="form" gap="sm" onSubmit={handleSubmit(savePassword)}>
-        {/* Tells a password manager which account the password belongs to. */}
-        <input hidden readOnly autoComplete="username" value={email} />
-        <PasswordField control={control} label="New password" isNew autoFocus />
-        <ErrorBanner error={request.error} />
-        <Button type="submit" mt={4} loading={request.isPending}>
-          Save password
-        </Button>
-        <Button variant="subtle" onClick={onDone}>
+    <AuthFrame
+      title={NEW_PASSWORD_TEXTS.title}
+      message={NEW_PASSWORD_TEXTS.message}
+      error={request.error}
+    >
+      <PasswordForm
+        isNew
+        email={useUser().email}
+        request={request}
+        submitLabel="Save password"
+        onSubmit={savePassword}
+      >
+        <Button variant="subtle" onClick={leavePage}>
           Not now
         </Button>
-      </Stack>
+      </PasswordForm>
     </AuthFrame>
   );
 }

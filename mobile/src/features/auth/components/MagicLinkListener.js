@@ -1,10 +1,11 @@
 import {
-  describePasswordOffer,
+  describeLinkOutcome,
   MAGIC_LINK_LIFETIME_MIN,
+  needsNewPassword,
   parseMagicLinkToken,
 } from '@feltnight/domain/accounts';
 import { isConnectionError } from '@feltnight/domain/common';
-import { useApi, useRequest } from '@feltnight/state';
+import { useMagicLinkExchange } from '@feltnight/state';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import {
@@ -18,7 +19,7 @@ import {
 } from '../../../components/index.js';
 import { navigationRef } from '../../../navigation/navigationRef.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
-import { NewPasswordDialog } from './NewPasswordDialog.js';
+import { LinkPasswordDialog, NewPasswordDialog } from './PasswordDialogs.js';
 
 function FailureDialog({ error, onRetry, onClose }) {
   return (
@@ -73,26 +74,24 @@ function ProgressLayer() {
 
 function ExchangeDialog({ token, onClose }) {
   const showToast = useToast();
-  const request = useRequest(useApi().redeemMagicLink);
   const [outcome, setOutcome] = useState(null);
-
-  async function redeemLink() {
-    const { isSuccess, value } = await request.execute(token);
-    if (!isSuccess) return;
-    if (value.purpose === 'verifyAddress') showToast('Your address is confirmed.');
-    if (value.purpose === 'deleteAccount' || describePasswordOffer(value)) setOutcome(value);
+  const exchange = useMagicLinkExchange(token, (result) => {
+    const confirmation = describeLinkOutcome(result);
+    if (confirmation) showToast(confirmation);
+    if (result.purpose === 'deleteAccount' || needsNewPassword(result)) setOutcome(result);
     else onClose();
-  }
-  const handleMount = useEffectEvent(redeemLink);
+  });
+  const handleMount = useEffectEvent(exchange.execute);
   useEffect(() => {
     handleMount();
   }, []);
 
-  if (request.error)
-    return <FailureDialog error={request.error} onRetry={redeemLink} onClose={onClose} />;
   if (outcome?.purpose === 'deleteAccount') return <DeletionDialog onClose={onClose} />;
-  if (outcome)
-    return <NewPasswordDialog message={describePasswordOffer(outcome)} onClose={onClose} />;
+  if (outcome) return <NewPasswordDialog onClose={onClose} />;
+  if (exchange.passwordStep) return <LinkPasswordDialog exchange={exchange} onClose={onClose} />;
+  if (exchange.error) {
+    return <FailureDialog error={exchange.error} onRetry={exchange.execute} onClose={onClose} />;
+  }
   return <ProgressLayer />;
 }
 

@@ -3,7 +3,7 @@ import {
   buildAccountDeletionConfirmation,
   reauthenticationSchema,
 } from '@feltnight/domain/accounts';
-import { useAccountDeletion, useUser } from '@feltnight/state';
+import { useApi, useReauthenticatedRequest, useUser } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import {
@@ -121,7 +121,9 @@ function DeletionSteps() {
   const email = useUser()?.email;
   const showToast = useToast();
   const signOutDevice = useDeviceSignOut();
-  const deletion = useAccountDeletion(async () => {
+  const api = useApi();
+  const deletion = useReauthenticatedRequest(async () => {
+    await api.deleteAccount();
     await signOutDevice();
     showToast('Your account has been deleted.');
   });

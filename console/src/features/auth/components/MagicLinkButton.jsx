@@ -4,12 +4,12 @@ import { Button } from '@mantine/core';
 import { showOutcome } from '../../../components/index.js';
 
 /** Mails a link for `purpose` to the user's own address. */
-export function MagicLinkButton({ purpose, ...props }) {
+export function MagicLinkButton({ purpose, returnPath = '/account', ...props }) {
   const { email } = useUser();
   const request = useMagicLinkRequest();
 
   async function sendLink() {
-    const outcome = await request.execute({ email, purpose, returnPath: '/account' });
+    const outcome = await request.execute({ email, purpose, returnPath });
     showOutcome(outcome, describeSentMagicLink(email));
   }
 

@@ -3,16 +3,16 @@ import { useRequest } from '../hooks/useRequest.js';
 import { useApi } from '../services.js';
 
 /**
- * `useRequest` for `api.deleteAccount`, which awaits `onDeleted` after it. `needsReauthentication`
- * replaces the error when the server finds the sign-in too old.
+ * `useRequest` for a `sendRequest` that needs a recent sign-in. `needsReauthentication` replaces
+ * the error when the server finds the sign-in too old, and `execute({ password })` then renews it.
  */
-export function useAccountDeletion(onDeleted) {
+export function useReauthenticatedRequest(sendRequest) {
   const api = useApi();
   const [needsReauthentication, setNeedsReauthentication] = useState(false);
   const request = useRequest(async (credentials) => {
+    if (credentials) await api.reauthenticate(credentials);
     try {
-      await api.deleteAccount(credentials);
-      await onDeleted();
+      await sendRequest();
     } catch (error) {
       if (error.code !== 'reauthentication-required') throw error;
       setNeedsReauthentication(true);
