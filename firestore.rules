@@ -149,7 +149,9 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId)
         || (resource.data.status == 'active' && isActiveMember(resource.data.clubId))
         || isOrganiser(resource.data.clubId);
-      allow create: if isUser(request.resource.data.userId)
+      // A declined request can be made again.
+      allow create, update: if isUser(request.resource.data.userId)
+        && (resource == null || resource.data.status == 'declined')
         && membershipId == request.resource.data.clubId + '_' + request.auth.uid
         && request.resource.data.joinedAt == request.time
         && hasOwnDisplayName()
@@ -249,11 +251,38 @@ service cloud.firestore {
         && request.resource.data.createdAt == request.time
         && request.resource.data.deleted == false
         && hasOwnDisplayName()
-        && isActiveMember(request.resource.data.clubId);
+        && isActiveMember(request.resource.data.clubId)
+        && getAfter(buildPath('messageQuotas', request.auth.uid)).data.messageId == messageId;
       allow update: if isUser(resource.data.userId)
         && changesOnly(['deleted', 'body'])
         && request.resource.data.deleted == true
         && request.resource.data.body == '';
+    }
+
+    // Each message takes one of its sender's 30 slots, and a slot can be taken once a minute.
+    match /messageQuotas/{userId} {
+      function takesFreeSlot() {
+        let quota = request.resource.data;
+        let earlierTimes = resource == null ? {} : resource.data.sentTimes;
+        return quota.slotId.matches('^[12]?[0-9]$')
+          && quota.sentTimes.diff(earlierTimes).affectedKeys().hasOnly([quota.slotId])
+          && quota.sentTimes[quota.slotId] == request.time
+          && earlierTimes.get(quota.slotId, timestamp.value(0)) + duration.value(1, 'm') <= request.time;
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && hasExactKeys(['messageId', 'slotId', 'sentTimes'])
+        && isText(request.resource.data.messageId, 1, 128)
+        && takesFreeSlot();
+    }
+
+    match /invitations/{invitationId} {
+      allow read: if isOrganiser(resource.data.clubId);
+    }
+
+    match /houseRules/{clubId} {
+      allow get: if isActiveMember(clubId);
     }
 
     match /clockProbes/{userId} {

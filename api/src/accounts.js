@@ -13,7 +13,7 @@ import {
   SEND_MAGIC_LINK,
   UPDATE_DISPLAY_NAME,
 } from './operations/index.js';
-import { awaitRequest } from './requests.js';
+import { awaitRequest, awaitWrite } from './requests.js';
 
 export function createAccountApi({ auth, database, executeOperation }) {
   // The server lets only the same `exchangeId` repeat an exchange.
@@ -54,7 +54,7 @@ export function createAccountApi({ auth, database, executeOperation }) {
 
     /** Also ends the account's magic links, and every session that began before the change. */
     async setPassword({ password }) {
-      await awaitRequest(updatePassword(auth.currentUser, password));
+      await awaitWrite(updatePassword(auth.currentUser, password));
       await reauthenticate({ password });
       await executeOperation(END_OTHER_SESSIONS);
     },

@@ -1,5 +1,20 @@
+import {
+  createMessageLimitError,
+  isMessageQuotaExhausted,
+  selectMessageSlot,
+} from '@feltnight/domain/chat';
 import { arrayRemove, arrayUnion, doc, serverTimestamp } from 'firebase/firestore';
-import { fetchCurrentDocument, setDocument, updateDocument } from './transactions.js';
+import { commitWrites, fetchCurrentDocument, updateDocument } from './transactions.js';
+
+// The rules refuse to overwrite a message that an earlier attempt stored, and to read a missing one.
+async function isMessageStored(reference) {
+  try {
+    return Boolean(await fetchCurrentDocument(reference));
+  } catch (error) {
+    if (error.code === 'permission-denied') return false;
+    throw error;
+  }
+}
 
 export function createChatApi({ auth, database }) {
   function updateProfile(fields) {
@@ -11,13 +26,19 @@ export function createChatApi({ auth, database }) {
     async sendMessage({ id, clubId, userId, displayName, body }) {
       const reference = doc(database, 'messages', id);
       const fields = { clubId, userId, displayName, body, deleted: false };
+      const quotaReference = doc(database, 'messageQuotas', userId);
+      const sentTimes = (await fetchCurrentDocument(quotaReference))?.sentTimes ?? {};
+      const slotId = selectMessageSlot(sentTimes);
+      const quota = { messageId: id, slotId, sentTimes: { [slotId]: serverTimestamp() } };
       try {
-        await setDocument(reference, { ...fields, createdAt: serverTimestamp() });
+        await commitWrites(database, (transaction) => {
+          transaction.set(reference, { ...fields, createdAt: serverTimestamp() });
+          transaction.set(quotaReference, quota, { merge: true });
+        });
       } catch (error) {
         if (error.code !== 'permission-denied') throw error;
-        // The rules refuse to overwrite a message that an earlier attempt stored. They also refuse
-        // to read a missing one, so this read succeeds only in the first case.
-        await fetchCurrentDocument(reference);
+        if (await isMessageStored(reference)) return;
+        throw isMessageQuotaExhausted(sentTimes) ? createMessageLimitError() : error;
       }
     },
 

@@ -1,3 +1,4 @@
+import { describeRemoval } from '@feltnight/domain/clubs';
 import { buildMembershipId, RefusalError } from '@feltnight/domain/common';
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 import { awaitRequest } from './requests.js';
@@ -10,12 +11,11 @@ export function createClubApi({ auth, database }) {
   async function assertJoined(reference, club) {
     const membership = readSnapshot(await awaitRequest(getDocFromServer(reference)));
     const context = { clubId: club.id };
-    if (!membership) {
+    if (!membership || membership.status === 'declined') {
       throw new RefusalError('club-changed', 'This club has just changed. Try again.', context);
     }
     if (membership.status === 'removed') {
-      const userMessage = `An organiser removed you from ${club.name}. Only an organiser can let you back in.`;
-      throw new RefusalError('membership-removed', userMessage, context);
+      throw new RefusalError('membership-removed', describeRemoval(club.name), context);
     }
   }
 

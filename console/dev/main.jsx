@@ -5,4 +5,5 @@ startConsole({
   firebaseOptions: FIREBASE_OPTIONS,
   emulators: { host: HOST, ports: getClientPorts() },
   operator: { name: 'Feltnight Development', email: 'hello@feltnight.test' },
+  storeUrls: { ios: 'https://app-store.feltnight.test', android: 'https://play.feltnight.test' },
 });

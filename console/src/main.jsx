@@ -13,4 +13,8 @@ startConsole({
     name: import.meta.env.FELTNIGHT_OPERATOR_NAME,
     email: import.meta.env.FELTNIGHT_OPERATOR_EMAIL,
   },
+  storeUrls: {
+    ios: import.meta.env.FELTNIGHT_APP_STORE_URL,
+    android: import.meta.env.FELTNIGHT_PLAY_STORE_URL,
+  },
 });

@@ -12,7 +12,7 @@ import { appLifecycle } from './services/appLifecycle.js';
 import { networkStatus } from './services/networkStatus.js';
 import { createStorage } from './services/storage.js';
 
-export function startConsole({ operator, ...apiOptions }) {
+export function startConsole({ operator, storeUrls, ...apiOptions }) {
   // A TV has its own sign-in and cache, so opening one leaves an organiser's untouched.
   const isDisplay = Boolean(matchPath(PAIRED_DISPLAY_PATH, window.location.pathname));
   const appName = isDisplay ? 'display' : undefined;
@@ -21,6 +21,7 @@ export function startConsole({ operator, ...apiOptions }) {
     webUrl: window.location.origin,
     crashReporter: { reportError: (error) => window.reportError(error) },
     operator,
+    storeUrls,
     appLifecycle,
     networkStatus,
     storage: createStorage(isDisplay ? 'display:' : ''),

@@ -21,6 +21,7 @@ export async function renderConsole({ path = '/', user = USER, queries, ...optio
   const services = {
     webUrl: 'https://feltnight.test',
     operator: { name: 'Feltnight Test', email: 'hello@feltnight.test' },
+    storeUrls: { ios: 'https://app-store.feltnight.test', android: '' },
     ...createFakeServices({ user, queries: { ...defaultQueries, ...queries }, ...options }),
   };
   const router = createMemoryRouter(routes, { initialEntries: [path] });

@@ -44,7 +44,25 @@ describe('requests', () => {
     const { club, executeOnMember } = await setUpClub();
     const applicant = await createApplicant(club);
     await executeOnMember('declineJoinRequest', applicant);
+    expect(await readMembership(club, applicant)).toMatchObject({ status: 'declined' });
+  });
+
+  test('a declined request is deleted once its user has read the notice', async () => {
+    const { club, executeOnMember, executeOnSelf } = await setUpClub();
+    const applicant = await createApplicant(club);
+    await executeOnMember('declineJoinRequest', applicant);
+    await executeOnSelf('dismissMembershipNotice', applicant);
     expect(await readMembership(club, applicant)).toBeNull();
+  });
+
+  test('a removal outlasts the dismissal of its notice', async () => {
+    const { club, player, executeOnMember, executeOnSelf } = await setUpClub();
+    await executeOnMember('removeMember', player);
+    await executeOnSelf('dismissMembershipNotice', player);
+    expect(await readMembership(club, player)).toMatchObject({
+      status: 'removed',
+      isNoticeDismissed: true,
+    });
   });
 
   test('an approved request cannot be declined', async () => {

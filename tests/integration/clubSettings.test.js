@@ -1,4 +1,4 @@
-import { generateJoinCode } from '@feltnight/domain/clubs';
+import { buildClubValues, clubSchema, generateJoinCode } from '@feltnight/domain/clubs';
 import { createRandomGenerator } from '@feltnight/domain/common';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { buildClub } from '@feltnight/domain/testing/builders.js';
@@ -172,5 +172,83 @@ describe('join codes', () => {
     await storeDocument('joinCodes', { id: usedCode, clubId: generateId() });
     const joinCode = await findUnusedJoinCode(database, null, createRandomGenerator(seed));
     expect(joinCode).not.toBe(usedCode);
+  });
+});
+
+describe('a repeated or stale form', () => {
+  test('a corrected resubmit after a lost response replaces the first one', async () => {
+    const user = await createUser();
+    const firstValues = {
+      ...buildClubValues(buildClub()),
+      name: 'Frday Club',
+      visibility: 'public',
+    };
+    const { id: clubId } = await createClubAs(user, firstValues);
+    const formHistory = { openedValues: null, submittedValues: [firstValues] };
+    const correction = { name: 'Friday Club', visibility: 'private' };
+    const club = await createClubAs(user, { clubId, ...correction, formHistory });
+    expect(club).toMatchObject(correction);
+    expect(await readMembership(club, user)).toMatchObject({ clubName: 'Friday Club' });
+  });
+
+  async function saveStaleForm(changes) {
+    const { club, organiser } = await createClub({ memberCount: 1, visibility: 'public' });
+    const formHistory = { openedValues: clubSchema.cast(buildClubValues(club)) };
+    await updateClubAs(organiser, club, { name: 'New name', visibility: 'private' });
+    return updateClubAs(organiser, club, { ...changes, formHistory });
+  }
+
+  test("a stale settings form keeps another organiser's changes to other fields", async () => {
+    expect(await saveStaleForm({ currency: 'EUR' })).toMatchObject({
+      name: 'New name',
+      visibility: 'private',
+      currency: 'EUR',
+    });
+  });
+
+  test('a stale settings form is refused when it changes the same field', async () => {
+    await expect(saveStaleForm({ name: 'Third name' })).rejects.toMatchObject({
+      code: 'stale-form',
+    });
+  });
+});
+
+test('making a club public approves its pending requests', async () => {
+  const { club, organiser } = await createClub({ memberCount: 1, visibility: 'private' });
+  const applicant = await createApplicant(club);
+  await updateClubAs(organiser, club, { visibility: 'public' });
+  expect(await readMembership(club, applicant)).toMatchObject({ status: 'active', role: 'player' });
+});
+
+test("refuses a user's eleventh club in a day", async () => {
+  const user = await createUser();
+  for (let clubCount = 0; clubCount < 10; clubCount += 1) await createClubAs(user);
+  await expect(createClubAs(user)).rejects.toMatchObject({
+    userMessage: 'You can create 10 clubs a day. Try again tomorrow.',
+  });
+});
+
+describe('saveHouseRules', () => {
+  const buildRules = (text) => [{ title: 'Phones', text }];
+
+  test('stores the trimmed rules', async () => {
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const input = { clubId: club.id, rules: buildRules(' Not in a hand. ') };
+    await executeOperationAs(organiser, 'saveHouseRules', input);
+    expect((await readDocument(`houseRules/${club.id}`)).rules).toEqual(
+      buildRules('Not in a hand.'),
+    );
+  });
+
+  test('does not overwrite rules that the form has not seen', async () => {
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const saveRules = (text) =>
+      executeOperationAs(organiser, 'saveHouseRules', {
+        clubId: club.id,
+        rules: buildRules(text),
+        formHistory: { openedValues: { rules: [] } },
+      });
+    await saveRules('First');
+    await expect(saveRules('Second')).rejects.toMatchObject({ code: 'stale-form' });
   });
 });

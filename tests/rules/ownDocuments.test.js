@@ -1,5 +1,5 @@
 import { ACCEPTED_NAMES, REFUSED_NAMES } from '@feltnight/domain/testing/displayNames.js';
-import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 import {
   getDatabase,
@@ -123,6 +123,14 @@ describe('memberships', () => {
     },
   );
 
+  test.each([
+    ['ask again', PRIVATE_JOIN, true],
+    ['approve themselves', { ...PRIVATE_JOIN, status: 'active' }, false],
+  ])('a declined applicant who tries to %s', async (_, fields, isExpected) => {
+    await seedDocuments({ 'memberships/club_pending': { status: 'declined' } });
+    expect(await canJoin('pending', fields)).toBe(isExpected);
+  });
+
   test('a removed member cannot ask again', async () => {
     expect(await canJoin('removed', PRIVATE_JOIN)).toBe(false);
   });
@@ -137,13 +145,40 @@ describe('memberships', () => {
 });
 
 describe('messages', () => {
-  function canPost(actor, overrides, messageId = 'new') {
-    return canSet(actor, `messages/${messageId}`, {
-      ...buildMessageFields(actor),
-      createdAt: serverTimestamp(),
-      ...overrides,
-    });
+  const buildFields = (actor) => ({ ...buildMessageFields(actor), createdAt: serverTimestamp() });
+
+  function canPost(actor, overrides, { messageId = 'new', slotId = '0', ...quota } = {}) {
+    const database = getDatabase(actor);
+    const batch = writeBatch(database);
+    batch.set(doc(database, `messages/${messageId}`), { ...buildFields(actor), ...overrides });
+    batch.set(
+      doc(database, `messageQuotas/${actor}`),
+      { messageId, slotId, sentTimes: { [slotId]: serverTimestamp() }, ...quota },
+      { merge: true },
+    );
+    return isAllowed(batch.commit());
   }
+
+  test('a message must take a slot of the quota', async () => {
+    expect(await canSet('owner', 'messages/new', buildFields('owner'))).toBe(false);
+  });
+
+  test.each([
+    [50, false],
+    [70, true],
+  ])('a slot that was taken %i s ago can be taken: %s', async (ageSec, isExpected) => {
+    const sentTimes = { 0: new Date(Date.now() - ageSec * 1000) };
+    await seedDocuments({ 'messageQuotas/owner': { sentTimes } });
+    expect(await canPost('owner')).toBe(isExpected);
+  });
+
+  test.each([
+    ['take a 31st slot', { slotId: '30' }],
+    ['backdate its slot', { sentTimes: { 0: new Date(0) } }],
+    ['free another slot', { slotId: '1', sentTimes: { 0: new Date(1), 1: serverTimestamp() } }],
+  ])('a message cannot %s', async (_, quota) => {
+    expect(await canPost('owner', {}, quota)).toBe(false);
+  });
 
   test.each(ACTORS)('a post by %s is allowed only for an active member', async (actor) => {
     expect(await canPost(actor)).toBe(ACTIVE_ACTORS.includes(actor));
@@ -168,7 +203,7 @@ describe('messages', () => {
     ['an underscore', 'a_b'],
     ['129 characters', 'a'.repeat(129)],
   ])('a message id cannot have %s', async (_, messageId) => {
-    expect(await canPost('member', {}, messageId)).toBe(false);
+    expect(await canPost('member', {}, { messageId })).toBe(false);
   });
 
   test.each(ACTORS)('a deletion by %s is allowed only for the owner', async (actor) => {

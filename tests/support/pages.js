@@ -7,7 +7,12 @@ const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
 const CONSOLE_OPTIONS = { viewport: { width: 1440, height: 900 } };
 
 export async function submitSignIn(page, { email, password }) {
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  // At phone width, a console path that the app can open leads with the app.
+  const organiserButton = page.getByRole('button', { name: 'Sign in to the console' });
+  const emailField = page.getByLabel('E-mail', { exact: true });
+  await emailField.or(organiserButton).waitFor();
+  if (await organiserButton.isVisible()) await organiserButton.click();
+  await emailField.fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(page.getByLabel('Password', { exact: true })).toBeHidden();

@@ -2,6 +2,7 @@ import { defineClubOperation } from './defineOperation.js';
 
 export const LEAVE_CLUB = defineClubOperation('leaveClub');
 export const CANCEL_JOIN_REQUEST = defineClubOperation('cancelJoinRequest');
+export const DISMISS_MEMBERSHIP_NOTICE = defineClubOperation('dismissMembershipNotice');
 export const APPROVE_JOIN_REQUEST = defineClubOperation('approveJoinRequest');
 export const DECLINE_JOIN_REQUEST = defineClubOperation('declineJoinRequest');
 export const REMOVE_MEMBER = defineClubOperation('removeMember');

@@ -39,3 +39,11 @@ export const REMOVED_MEMBERSHIPS_QUERY = defineQuery('removedMemberships', (data
 export const GUESTS_QUERY = defineQuery('guests', (database, { clubId }) =>
   queryClub(database, 'guests', clubId),
 );
+
+export const INVITATIONS_QUERY = defineQuery('invitations', (database, { clubId }) =>
+  queryClub(database, 'invitations', clubId),
+);
+
+export const HOUSE_RULES_QUERY = defineQuery('houseRules', (database, { clubId }) =>
+  doc(database, 'houseRules', clubId),
+);

@@ -9,6 +9,7 @@ import {
   mdiCog,
   mdiFlag,
   mdiForum,
+  mdiGavel,
   mdiPodiumGold,
   mdiSwapVertical,
   mdiTimerOutline,
@@ -30,6 +31,7 @@ const SECTIONS = [
   { segments: ['structures'], label: 'Blind structures', icon: mdiTimerOutline },
   { segments: ['members'], label: 'Members', icon: mdiAccountGroup },
   { segments: ['messages'], label: 'Messages', icon: mdiForum },
+  { segments: ['rules'], label: 'House rules', icon: mdiGavel },
   { segments: ['import'], label: 'Import and export', icon: mdiSwapVertical },
   { segments: ['settings'], label: 'Club settings', icon: mdiCog },
 ];

@@ -5,6 +5,7 @@ export const APP_SCHEME = 'feltnight://';
 // The console's paths that the phone app has a screen for.
 const SHARED_PATH_PATTERNS = [
   '/clubs/:clubId',
+  '/clubs/:clubId/rules',
   '/clubs/:clubId/standings',
   '/clubs/:clubId/tournaments/:tournamentId',
   '/clubs/:clubId/tournaments/:tournamentId/results',

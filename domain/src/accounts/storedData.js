@@ -15,6 +15,8 @@
 export const STORED_COLLECTIONS = [
   { name: 'memberships', clubField: 'clubId' },
   { name: 'joinCodes', clubField: 'clubId' },
+  { name: 'invitations', clubField: 'clubId' },
+  { name: 'houseRules', clubField: 'clubId' },
   { name: 'displays', clubField: 'clubId' },
   {
     name: 'tournaments',
@@ -35,6 +37,7 @@ export const STORED_COLLECTIONS = [
   { name: 'messageReports', clubField: 'clubId', userIdFields: ['reporterId'] },
   { name: 'pushMessages', clubField: 'data.clubId', ownerFields: ['userId', 'data.senderId'] },
   { name: 'clockProbes', isKeyedByUser: true },
+  { name: 'messageQuotas', isKeyedByUser: true },
   { name: 'tokenRevocations', isKeyedByUser: true },
   // Last, because the profile records the progress of an account deletion.
   { name: 'users', isKeyedByUser: true, userIdListFields: ['blockedUserIds'] },

@@ -1,9 +1,18 @@
 import { object, string } from 'yup';
-import { createNumberSchema, createTextSchema, CURRENCIES, LIMITS } from '../common/index.js';
+import {
+  clubIdSchema,
+  createNumberSchema,
+  createTextSchema,
+  CURRENCIES,
+  LIMITS,
+} from '../common/index.js';
 import { pointsSystemSchema } from '../points/index.js';
+import { roundCoordinate } from './locations.js';
 
 // Accepts a pasted position in full. It is rounded before it is stored.
 export const MAX_COORDINATE_DECIMAL_COUNT = 20;
+
+export const DEFAULT_POINTS_TABLE = [10, 7, 5, 3, 2];
 
 function createCoordinateSchema(label, maxDegrees) {
   const requiredMessage = `Choose a town from the list, or enter the ${label.toLowerCase()}.`;
@@ -12,6 +21,7 @@ function createCoordinateSchema(label, maxDegrees) {
     max: maxDegrees,
     maxDecimalCount: MAX_COORDINATE_DECIMAL_COUNT,
   })
+    .transform((degrees) => degrees && roundCoordinate(degrees))
     .typeError(requiredMessage)
     .required(requiredMessage);
 }
@@ -44,3 +54,27 @@ export const clubSchema = object({
     .test('time-zone', 'Choose a time zone.', isTimeZone),
   pointsSystem: pointsSystemSchema,
 });
+
+/** Returns the stored `club` as the values of its form, which always has a table to switch to. */
+export function buildClubValues(club) {
+  const { name, town, lat, lng, visibility, currency, timeZone, pointsSystem } = club;
+  const table = pointsSystem.table?.length ? pointsSystem.table : DEFAULT_POINTS_TABLE;
+  return {
+    name,
+    town,
+    lat,
+    lng,
+    visibility,
+    currency,
+    timeZone,
+    pointsSystem: { ...pointsSystem, table },
+  };
+}
+
+export const deleteClubSchema = clubIdSchema.shape({
+  clubName: createTextSchema('Club name', { maxLength: LIMITS.maxTitleLength }),
+});
+
+export function isSameClubName(typedName, clubName) {
+  return typedName.trim().toLowerCase() === clubName.toLowerCase();
+}

@@ -23,6 +23,13 @@ export const LIMITS = {
   // Allows 3 links for each of 30 users behind one IP address, plus a margin.
   maxMagicLinksPerNetworkPerHour: 100,
   maxJoinCodeLookupsPerHour: 20,
+  maxNewClubsPerDay: 10,
+  maxRenamesPerDay: 5,
+  // firestore.rules holds the same number.
+  maxMessagesPerMinute: 30,
+  maxInvitationCount: 10,
+  maxHouseRuleCount: 30,
+  maxHouseRuleLength: 1000,
   maxPairingCodesPerNetworkPerHour: 60,
   maxPairingAttemptsPerHour: 20,
   maxDisplayCount: 10,

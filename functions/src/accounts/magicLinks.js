@@ -87,18 +87,27 @@ function assertSameAccount(link, callerEmail) {
   throw new RefusalError('other-account', userMessage);
 }
 
-/** Only a sign-in link says that it can create an account, so only that one does. */
-async function getLinkUser(auth, { email, purpose }) {
+async function findUser(auth, email) {
   try {
-    return await auth.getUserByEmail(email);
+    const user = await auth.getUserByEmail(email);
+    if (!isDisplayId(user.uid)) return user;
+    // Firebase lets a TV add any address to its sign-in, which can never act as a user.
+    await auth.deleteUser(user.uid);
   } catch (error) {
     if (error.code !== 'auth/user-not-found') throw error;
-    if (purpose === 'signIn') return auth.createUser({ email, emailVerified: true });
-    throw new RefusalError(
-      'no-account',
-      'No account uses this address. Try the address you signed up with, or create an account.',
-    );
   }
+  return null;
+}
+
+/** Only a sign-in link says that it can create an account, so only that one does. */
+async function getLinkUser(auth, { email, purpose }) {
+  const user = await findUser(auth, email);
+  if (user) return user;
+  if (purpose === 'signIn') return auth.createUser({ email, emailVerified: true });
+  throw new RefusalError(
+    'no-account',
+    'No account uses this address. Try the address you signed up with, or create an account.',
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
 import { profileNameSchema } from '@feltnight/domain/accounts';
-import { DAY_MS, LIMITS, RefusalError } from '@feltnight/domain/common';
-import { getDocument, recordAttempt } from '../common/index.js';
+import { DAY_MS, LIMITS } from '@feltnight/domain/common';
+import { getProfile, recordAttempt } from '../common/index.js';
 
 function buildRenameLimit(userId) {
   const maxCount = LIMITS.maxRenamesPerDay;
@@ -18,11 +18,9 @@ export const updateDisplayName = {
   schema: profileNameSchema,
   execute: ({ database }, { displayName }, { userId }) =>
     database.runTransaction(async (transaction) => {
-      const reference = database.doc(`users/${userId}`);
-      const profile = await getDocument(reference, transaction);
-      if (!profile) throw new RefusalError('profile-missing', 'Choose your display name first.');
+      const profile = await getProfile(database, userId, transaction);
       if (profile.displayName === displayName) return;
       await recordAttempt(database, buildRenameLimit(userId), transaction);
-      transaction.update(reference, { displayName });
+      transaction.update(database.doc(`users/${userId}`), { displayName });
     }),
 };

@@ -1,5 +1,4 @@
 import { clubIdSchema, idSchema, isOrganiser, RefusalError } from '@feltnight/domain/common';
-import { FieldValue } from 'firebase-admin/firestore';
 import {
   assertOrganiser,
   getClubDocument,
@@ -8,12 +7,14 @@ import {
   listDocuments,
   queryOrganisers,
 } from '../common/index.js';
+import { buildActivationUpdate } from './activeMembership.js';
 
 const memberInputSchema = clubIdSchema.shape({ memberId: idSchema });
 
 const STATUS_MESSAGES = {
   pending: 'That player is still waiting for approval.',
   active: 'That player is already a member.',
+  declined: "That player's request has been declined.",
   removed: 'That player has been removed from the club.',
 };
 
@@ -48,15 +49,8 @@ function activateMember(database, input, caller, expectedStatus) {
     const { reference, membership } = await readMember(database, input, caller, transaction);
     if (membership.status === 'active') return;
     assertStatus(membership, expectedStatus);
-    // A rename of the club skips removed members.
     const club = await getDocument(database.doc(`clubs/${input.clubId}`), transaction);
-    transaction.update(reference, {
-      clubName: club.name,
-      status: 'active',
-      role: 'player',
-      joinedAt: FieldValue.serverTimestamp(),
-      joinCode: FieldValue.delete(),
-    });
+    transaction.update(reference, buildActivationUpdate(club));
   });
 }
 
@@ -71,8 +65,9 @@ function reinstateMember({ database }, input, caller) {
 function declineJoinRequest({ database }, input, caller) {
   return database.runTransaction(async (transaction) => {
     const { reference, membership } = await readMember(database, input, caller, transaction);
+    if (membership.status === 'declined') return;
     assertStatus(membership, 'pending');
-    transaction.delete(reference);
+    transaction.update(reference, { status: 'declined' });
   });
 }
 
@@ -129,9 +124,24 @@ function cancelJoinRequest({ database }, { clubId }, { userId }) {
   return deleteOwnMembership(database, { clubId, userId, expectedStatus: 'pending' });
 }
 
+/** Deletes a declined request. A removal is only marked as read, since it bars a new request. */
+function dismissMembershipNotice({ database }, { clubId }, { userId }) {
+  const reference = getMembershipReference(database, clubId, userId);
+  return database.runTransaction(async (transaction) => {
+    const status = (await getDocument(reference, transaction))?.status;
+    if (status === 'declined') transaction.delete(reference);
+    if (status === 'removed') transaction.update(reference, { isNoticeDismissed: true });
+  });
+}
+
 export const membershipOperations = {
   leaveClub: { access: 'member', schema: clubIdSchema, execute: leaveClub },
   cancelJoinRequest: { access: 'user', schema: clubIdSchema, execute: cancelJoinRequest },
+  dismissMembershipNotice: {
+    access: 'user',
+    schema: clubIdSchema,
+    execute: dismissMembershipNotice,
+  },
   approveJoinRequest: {
     access: 'organiser',
     schema: memberInputSchema,

@@ -1,7 +1,8 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { getDocument, queryActiveMemberships, readSnapshot } from '../common/index.js';
 import { copyDisplayName } from '../identity/index.js';
 import { withdrawFormerMember } from '../registration/index.js';
+import { purgeClubData } from './clubDeletion.js';
 
 function assignDefaultRole(database, membershipId) {
   const reference = database.doc(`memberships/${membershipId}`);
@@ -31,7 +32,11 @@ export async function handleMembershipWrite(services, { before, after }) {
   if (isNewJoin) await assignDefaultRole(database, after.id);
   const wasActive = before?.status === 'active';
   const isActive = after?.status === 'active';
-  if (wasActive && !isActive) await withdrawFormerMember(services, before);
+  if (wasActive && !isActive) {
+    // The seats of a deleted club are about to be purged, and must not pass to waiting players.
+    if (!(await getDocument(database.doc(`clubs/${before.clubId}`)))) return;
+    await withdrawFormerMember(services, before);
+  }
   if (wasActive !== isActive) await updateMemberCount(database, (after ?? before).clubId);
   // A club gets no rename while the user is outside it, so it catches up when they return.
   if (isNewJoin || (isActive && before?.status === 'removed')) {
@@ -48,6 +53,10 @@ export function createClubTriggers(services) {
           before: readSnapshot(data.before),
           after: readSnapshot(data.after),
         }),
+    ),
+    purgeClubData: onDocumentCreated(
+      { document: 'clubDeletions/{clubId}', retry: true, timeoutSeconds: 540 },
+      ({ params }) => purgeClubData(services, params.clubId),
     ),
   };
 }

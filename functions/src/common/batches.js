@@ -12,10 +12,17 @@ export async function listReferenceChunks(query) {
   );
 }
 
-export async function deleteMatches(query) {
-  for (const references of await listReferenceChunks(query)) {
+/** Deletes the documents of `query` a chunk at a time, each after those of its `subcollections`. */
+export async function deleteMatches(query, subcollections = []) {
+  let chunk;
+  do {
+    chunk = await query.select().limit(CHUNK_SIZE).get();
+    const children = chunk.docs.flatMap(({ ref }) =>
+      subcollections.map((id) => ref.collection(id)),
+    );
+    await Promise.all(children.map((collection) => deleteMatches(collection)));
     const batch = query.firestore.batch();
-    references.forEach((reference) => batch.delete(reference));
-    await batch.commit();
-  }
+    chunk.forEach(({ ref }) => batch.delete(ref));
+    if (!chunk.empty) await batch.commit();
+  } while (chunk.size === CHUNK_SIZE);
 }

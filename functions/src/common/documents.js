@@ -59,6 +59,13 @@ export async function findClubDocument(reference, clubId, transaction) {
   return document;
 }
 
+/** Reads the profile of `userId`, and refuses when it has none yet. */
+export async function getProfile(database, userId, transaction) {
+  const profile = await getDocument(database.doc(`users/${userId}`), transaction);
+  if (!profile) throw new RefusalError('profile-missing', 'Choose your display name first.');
+  return profile;
+}
+
 export function getMembershipReference(database, clubId, userId) {
   return database.doc(`memberships/${buildMembershipId(clubId, userId)}`);
 }

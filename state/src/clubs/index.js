@@ -1,1 +1,2 @@
+export { useInvitation, useJoinCode } from './useClubLookup.js';
 export { useTownSearch } from './useTownSearch.js';

@@ -1,6 +1,6 @@
+import { DEFAULT_POINTS_TABLE } from '@feltnight/domain/clubs';
 import { CURRENCIES } from '@feltnight/domain/common';
 
-const DEFAULT_POINTS_TABLE = [10, 7, 5, 3, 2];
 // Accounting units whose codes sort before their country's own currency.
 const FUND_CODES = ['CHE', 'CLF'];
 
@@ -21,20 +21,5 @@ export function buildNewClubValues() {
     currency: suggestCurrency(navigator.language),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     pointsSystem: { type: 'table', table: DEFAULT_POINTS_TABLE, participationPoints: 1 },
-  };
-}
-
-export function buildClubValues(club) {
-  const { name, town, lat, lng, visibility, currency, timeZone, pointsSystem } = club;
-  const table = pointsSystem.table?.length ? pointsSystem.table : DEFAULT_POINTS_TABLE;
-  return {
-    name,
-    town,
-    lat,
-    lng,
-    visibility,
-    currency,
-    timeZone,
-    pointsSystem: { ...pointsSystem, table },
   };
 }

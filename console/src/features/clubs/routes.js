@@ -5,6 +5,16 @@ export const clubRoutes = [
     loadPage: async () => (await import('./pages/JoinPage.jsx')).JoinPage,
   },
   {
+    area: 'public',
+    path: 'invite/:invitationId',
+    loadPage: async () => (await import('./pages/InvitePage.jsx')).InvitePage,
+  },
+  {
+    area: 'user',
+    path: 'clubs/:clubId/delete',
+    loadPage: async () => (await import('./pages/DeleteClubPage.jsx')).DeleteClubPage,
+  },
+  {
     area: 'user',
     path: 'clubs/new',
     loadPage: async () => (await import('./pages/NewClubPage.jsx')).NewClubPage,
@@ -13,6 +23,11 @@ export const clubRoutes = [
     area: 'club',
     path: 'members',
     loadPage: async () => (await import('./pages/MembersPage.jsx')).MembersPage,
+  },
+  {
+    area: 'club',
+    path: 'rules',
+    loadPage: async () => (await import('./pages/HouseRulesPage.jsx')).HouseRulesPage,
   },
   {
     area: 'club',

@@ -8,7 +8,7 @@ const ACTIONS = {
     describeSuccess: (name) => `${name}'s request was declined.`,
     describeConfirmation: (name) => ({
       title: `Decline ${name}'s request?`,
-      message: 'They can ask again while they have the current join code.',
+      message: 'They are told, and can ask again while they have the current join code.',
       confirmLabel: 'Decline request',
       isDestructive: true,
     }),
@@ -35,7 +35,7 @@ const ACTIONS = {
     describeConfirmation: (name) => ({
       title: `Remove ${name}?`,
       message:
-        'They lose their seats in upcoming tournaments and can return only if an organiser reinstates them. Their results stay.',
+        'They are told, lose their seats in upcoming tournaments and can return only if an organiser reinstates them. Their results stay.',
       confirmLabel: 'Remove member',
       isDestructive: true,
     }),

@@ -3,17 +3,16 @@ import {
   buildAccountDeletionConfirmation,
 } from '@feltnight/domain/accounts';
 import { useApi, useReauthenticatedRequest, useUser } from '@feltnight/state';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { mdiAccountOff, mdiCrown, mdiExitRun, mdiHistory } from '@mdi/js';
 import {
   CenteredPage,
   ErrorBanner,
-  Icon,
   PageHeader,
-  Panel,
   requestConfirmation,
   showSuccess,
 } from '../../../components/index.js';
+import { EffectsPanel } from '../../auth/components/EffectsPanel.jsx';
 import { ReauthenticationPanel } from '../../auth/components/ReauthenticationPanel.jsx';
 import { useSignOutAndClearQueue } from '../../auth/signOutHooks.js';
 
@@ -23,6 +22,11 @@ const EFFECT_ICONS = {
   history: mdiHistory,
   organiser: mdiCrown,
 };
+
+const EFFECTS = Object.entries(ACCOUNT_DELETION_EFFECTS).map(([name, text]) => ({
+  icon: EFFECT_ICONS[name],
+  text,
+}));
 
 export function DeleteAccountPage() {
   const { email } = useUser();
@@ -44,16 +48,7 @@ export function DeleteAccountPage() {
       <div>
         <PageHeader title="Delete account" backPath="/account" />
         <Stack gap="sm">
-          <Panel title="What happens">
-            <Stack gap="sm">
-              {Object.entries(ACCOUNT_DELETION_EFFECTS).map(([name, text]) => (
-                <Group key={name} gap="sm" wrap="nowrap">
-                  <Icon path={EFFECT_ICONS[name]} size={22} color="accent" />
-                  <Text>{text}</Text>
-                </Group>
-              ))}
-            </Stack>
-          </Panel>
+          <EffectsPanel effects={EFFECTS} />
           {deletion.needsReauthentication ? (
             <ReauthenticationPanel request={deletion} linkPurpose="deleteAccount" />
           ) : (

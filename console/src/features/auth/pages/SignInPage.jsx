@@ -1,29 +1,31 @@
 import { createAccountSchema, signInSchema } from '@feltnight/domain/accounts';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Anchor, Button, Divider, Stack, Tabs, Text } from '@mantine/core';
-import { mdiEmailFastOutline } from '@mdi/js';
-import { useState } from 'react';
+import { Anchor, Button, Stack, Tabs, Text } from '@mantine/core';
+import { mdiCellphone, mdiEmailFastOutline } from '@mdi/js';
+import { lazy, Suspense, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Link, useLocation } from 'react-router';
-import { ErrorBanner, Icon } from '../../../components/index.js';
+import { Banner, ErrorBanner, Icon } from '../../../components/index.js';
 import { isAppPath } from '../../../navigation/appLinks.js';
-import { OpenInAppButton } from '../../../navigation/OpenInAppButton.jsx';
+import { useIsPhone } from '../../../navigation/useIsPhone.js';
 import { EmailField, NameField, PasswordField } from '../components/AccountFields.jsx';
 import { AuthFrame } from '../components/AuthFrame.jsx';
 import classes from '../components/AuthFrame.module.css';
 import { RequestLinkPage } from './RequestLinkPage.jsx';
 
-/** Offers the app to a player who followed a shared link. Renders nothing on other paths. */
+// Loaded on demand, to keep the QR code library out of the console's first download.
+const SharedLinkPage = lazy(async () => ({
+  default: (await import('./SharedLinkPage.jsx')).SharedLinkPage,
+}));
+
+/** Tells a player who followed a shared link on a computer where it leads. */
 function PlayerNotice() {
-  const { pathname } = useLocation();
-  if (!isAppPath(pathname)) return null;
+  if (!isAppPath(useLocation().pathname)) return null;
   return (
-    <Stack gap="xs">
-      <Text ta="center">Here to play? Register and follow the clock in the app.</Text>
-      <OpenInAppButton pathname={pathname} />
-      <Divider mt="xs" label="Organisers sign in here" />
-    </Stack>
+    <Banner icon={mdiCellphone}>
+      Here to play? Open this link on your phone, in the Feltnight app.
+    </Banner>
   );
 }
 
@@ -45,7 +47,7 @@ function ConsentNotice() {
   );
 }
 
-export function SignInPage() {
+function SignInForm() {
   const api = useApi();
   const [mode, setMode] = useState('signIn');
   const [linkPurpose, setLinkPurpose] = useState(null);
@@ -120,5 +122,18 @@ export function SignInPage() {
         </Tabs.Panel>
       </Tabs>
     </AuthFrame>
+  );
+}
+
+/** On a phone, a link that the app can open leads with the app, and offers sign-in second. */
+export function SignInPage() {
+  const { pathname } = useLocation();
+  const isPhone = useIsPhone();
+  const [isOrganiser, setIsOrganiser] = useState(false);
+  if (isOrganiser || !isPhone || !isAppPath(pathname)) return <SignInForm />;
+  return (
+    <Suspense>
+      <SharedLinkPage pathname={pathname} onSignIn={() => setIsOrganiser(true)} />
+    </Suspense>
   );
 }

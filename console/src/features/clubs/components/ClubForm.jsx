@@ -12,6 +12,7 @@ import {
   Panel,
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
+import { useFormRequest } from '../../../hooks/useFormRequest.jsx';
 import { ChoiceCards } from './ChoiceCards.jsx';
 import { LocationFields } from './LocationFields.jsx';
 import { PointsFields } from './PointsFields.jsx';
@@ -57,8 +58,8 @@ function VisibilityFields({ control, storedVisibility }) {
       />
       {visibility === 'public' && (
         <Banner tone="warning">
-          Anyone can join a public club without approval and read its venue notes. Keep home
-          addresses out of them.
+          Anyone can join a public club without approval and read its chat and venue notes. Keep
+          home addresses out of them.
         </Banner>
       )}
       {visibility === 'private' && storedVisibility === 'public' && (
@@ -68,19 +69,33 @@ function VisibilityFields({ control, storedVisibility }) {
   );
 }
 
-/** The form of a new or stored club. `request` is a `useRequest` of the validated values. */
-export function ClubForm({ values, request, submitLabel, pointsDescription, onSaved }) {
+/**
+ * The form of a new or stored club. `request` is a `useRequest` of the validated values, and
+ * `confirmSave(values)` can resolve with false to hold it back.
+ */
+export function ClubForm({
+  values,
+  isStored,
+  request,
+  submitLabel,
+  pointsDescription,
+  confirmSave,
+  onSaved,
+}) {
   const form = useForm({
     values,
     resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(clubSchema),
   });
   const { control, formState } = form;
+  const storedValues = isStored ? values : null;
+  const save = useFormRequest(request, { form, schema: clubSchema, storedValues });
   useUnsavedChangesGuard(formState.isDirty);
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(values.timeZone), [values.timeZone]);
 
   async function saveClub(settings) {
-    const { isSuccess } = await request.execute(settings);
+    if (confirmSave && !(await confirmSave(settings))) return;
+    const { isSuccess } = await save.execute(settings);
     if (!isSuccess) return;
     form.reset(
       { ...form.getValues(), name: settings.name, town: settings.town },
@@ -128,7 +143,7 @@ export function ClubForm({ values, request, submitLabel, pointsDescription, onSa
           </Stack>
         </Panel>
       </SimpleGrid>
-      <FormActions error={request.error}>
+      <FormActions error={save.error} errorAction={save.errorAction}>
         {formState.isDirty && (
           <Text size="sm" c="dimmed">
             Not saved yet

@@ -6,8 +6,15 @@ import { formatDate, sortByDisplayName } from '@feltnight/domain/common';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Select, Stack, Text } from '@mantine/core';
-import { useForm } from 'react-hook-form';
-import { DialogActions, ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  Banner,
+  DialogActions,
+  ErrorBanner,
+  FormField,
+  showSuccess,
+} from '../../../components/index.js';
+import { useNamesakeWarning } from '../../../hooks/useNamesakeWarning.js';
 import { useClub } from '../../../navigation/clubContext.js';
 
 /** A form whose values, with the guest's id, are the input of the account `operation`. */
@@ -54,6 +61,8 @@ export function RenameGuestDialog({ guest, onClose }) {
     defaultValues: { displayName: guest.displayName },
     resolver: yupResolver(renameGuestSchema.pick(['displayName'])),
   });
+  const displayName = useWatch({ control: form.control, name: 'displayName' });
+  const warning = useNamesakeWarning({ clubId: guest.clubId, playerId: guest.id, displayName });
   return (
     <GuestDialog
       operation={RENAME_GUEST}
@@ -71,6 +80,7 @@ export function RenameGuestDialog({ guest, onClose }) {
         label="Name"
         description="Past results and standings show the new name too."
       />
+      {warning && <Banner tone="warning">{warning}</Banner>}
     </GuestDialog>
   );
 }

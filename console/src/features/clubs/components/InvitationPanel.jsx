@@ -1,9 +1,8 @@
 import { ROTATE_JOIN_CODE } from '@feltnight/api/operations';
 import { buildInvitationUrl, describeJoinPolicy } from '@feltnight/domain/clubs';
 import { useServices } from '@feltnight/state';
-import { Button, Stack, TextInput } from '@mantine/core';
-import { useClipboard } from '@mantine/hooks';
-import { mdiAutorenew, mdiCheck, mdiContentCopy } from '@mdi/js';
+import { Button, Stack } from '@mantine/core';
+import { mdiAutorenew } from '@mdi/js';
 import {
   Icon,
   Panel,
@@ -12,12 +11,12 @@ import {
   showSuccess,
 } from '../../../components/index.js';
 import { useClub, useClubOperation } from '../../../navigation/clubContext.js';
+import { CopyableLink } from './CopyableLink.jsx';
 import { InvitationCard } from './InvitationCard.jsx';
 
 export function InvitationPanel() {
   const club = useClub();
   const url = buildInvitationUrl(useServices().webUrl, club.joinCode);
-  const clipboard = useClipboard();
   const rotation = useClubOperation(ROTATE_JOIN_CODE);
 
   async function rotateJoinCode() {
@@ -37,20 +36,7 @@ export function InvitationPanel() {
     <Panel title="Invite players" description={describeJoinPolicy(club)}>
       <Stack gap="xs">
         <InvitationCard joinCode={club.joinCode} />
-        <TextInput
-          readOnly
-          label="Invitation link"
-          value={url}
-          error={clipboard.error && 'Copying is blocked here. Select the link and copy it.'}
-          onFocus={(event) => event.currentTarget.select()}
-        />
-        <Button
-          variant="light"
-          leftSection={<Icon path={clipboard.copied ? mdiCheck : mdiContentCopy} />}
-          onClick={() => clipboard.copy(url)}
-        >
-          {clipboard.copied ? 'Copied' : 'Copy link'}
-        </Button>
+        <CopyableLink label="Invitation link" url={url} />
         <Button
           variant="subtle"
           leftSection={<Icon path={mdiAutorenew} />}

@@ -11,6 +11,7 @@ import { useUser } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { mdiAccountArrowDown, mdiAccountOff, mdiShieldAccount } from '@mdi/js';
 import { ActionMenu, ActionMenuItem, Badge } from '../../../components/index.js';
+import { useNamesakeWarning } from '../../../hooks/useNamesakeWarning.js';
 import { useMemberAction } from '../useMemberAction.js';
 import { PersonRow } from './PersonList.jsx';
 
@@ -29,8 +30,10 @@ function MemberActionButton({ operation, membership, label, variant }) {
 }
 
 export function JoinRequestRow({ person }) {
+  const { clubId, userId, displayName, joinedAt } = person;
+  const warning = useNamesakeWarning({ clubId, playerId: userId, displayName });
   return (
-    <PersonRow displayName={person.displayName} detail={`Asked ${formatDate(person.joinedAt)}`}>
+    <PersonRow displayName={displayName} detail={`Asked ${formatDate(joinedAt)}`} warning={warning}>
       <MemberActionButton
         operation={DECLINE_JOIN_REQUEST}
         membership={person}

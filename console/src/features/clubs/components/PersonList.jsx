@@ -1,17 +1,22 @@
 import { Group } from '@mantine/core';
-import { PagedItems, PlayerLabel } from '../../../components/index.js';
+import { Banner, PagedItems, PlayerLabel } from '../../../components/index.js';
 import classes from './PersonList.module.css';
 
 const PAGE_SIZE = 25;
 
 /** A row of a PersonList. `children` are its actions. */
-export function PersonRow({ displayName, detail, children }) {
+export function PersonRow({ displayName, detail, warning, children }) {
   return (
     <Group component="li" aria-label={displayName} gap="xs" className={classes.row}>
       <PlayerLabel displayName={displayName} detail={detail} flex="1 1 130px" />
       <Group gap="xs" wrap="nowrap" ml="auto">
         {children}
       </Group>
+      {warning && (
+        <Banner tone="warning" w="100%" py="xs">
+          {warning}
+        </Banner>
+      )}
     </Group>
   );
 }

@@ -1,63 +1,34 @@
 import { joinCodeFormSchema, normalizeJoinCode } from '@feltnight/domain/clubs';
-import { Button, List, Stack, Text, Title } from '@mantine/core';
-import { mdiCellphone, mdiKeyRemove } from '@mdi/js';
+import { Text } from '@mantine/core';
+import { mdiKeyRemove } from '@mdi/js';
 import { useParams } from 'react-router';
-import { CenteredPage, EmptyState, Icon, Panel } from '../../../components/index.js';
-import { usePageTitle } from '../../../hooks/usePageTitle.js';
-import { buildAppUrl } from '../../../navigation/appLinks.js';
-import { InvitationCard } from '../components/InvitationCard.jsx';
+import { MessagePage } from '../../../components/index.js';
+import { AppLandingPage } from '../../auth/pages/AppLandingPage.jsx';
 
-function InvitationSteps({ joinCode }) {
-  return (
-    <Panel p="lg">
-      <Stack>
-        <div>
-          <Title order={1} fw={800} ta="center">
-            There&apos;s a seat for you
-          </Title>
-          <Text c="dimmed" ta="center">
-            You&apos;ve been invited to a home poker club.
-          </Text>
-        </div>
-        <InvitationCard joinCode={joinCode} />
-        <Button
-          component="a"
-          href={buildAppUrl(`/join/${joinCode}`)}
-          leftSection={<Icon path={mdiCellphone} />}
-        >
-          Continue in the app
-        </Button>
-        <div>
-          <Title order={2} fz="md" mb={4}>
-            New to Feltnight?
-          </Title>
-          <List type="ordered" size="sm" c="dimmed" spacing={2}>
-            <List.Item>Install the free Feltnight app on your phone.</List.Item>
-            <List.Item>Create your account.</List.Item>
-            <List.Item>Tap Join with code and enter the code above.</List.Item>
-          </List>
-        </div>
-      </Stack>
-    </Panel>
-  );
-}
-
-/** The web page behind an invitation link. It names no club, because the visitor is signed out. */
+/** The web page behind a join code's link. It names no club, because the visitor is signed out. */
 export function JoinPage() {
   const joinCode = normalizeJoinCode(useParams().code);
-  usePageTitle('Invitation');
+  if (!joinCodeFormSchema.isValidSync({ joinCode })) {
+    return (
+      <MessagePage
+        icon={mdiKeyRemove}
+        title="This link is incomplete"
+        message="Ask whoever invited you to send it again, or to tell you the club's code."
+      />
+    );
+  }
   return (
-    <CenteredPage>
-      {joinCodeFormSchema.isValidSync({ joinCode }) ? (
-        <InvitationSteps joinCode={joinCode} />
-      ) : (
-        <EmptyState
-          titleOrder={1}
-          icon={mdiKeyRemove}
-          title="This link is incomplete"
-          message="Ask whoever invited you to send it again, or to tell you the club's code."
-        />
-      )}
-    </CenteredPage>
+    <AppLandingPage
+      title="There's a seat for you"
+      message="You've been invited to a home poker club."
+      pathname={`/join/${joinCode}`}
+    >
+      <Text size="sm" c="dimmed" ta="center">
+        Or tap Join with code in the app and enter{' '}
+        <Text span inherit fw={800} c="var(--color-text)" lts={1} style={{ userSelect: 'all' }}>
+          {joinCode}
+        </Text>
+      </Text>
+    </AppLandingPage>
   );
 }

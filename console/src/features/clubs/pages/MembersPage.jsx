@@ -1,13 +1,18 @@
 import { PENDING_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { listRepeatedNames } from '@feltnight/domain/clubs';
 import { formatCount } from '@feltnight/domain/common';
 import { useQuery } from '@feltnight/state';
 import { Grid, Stack } from '@mantine/core';
-import { Badge, ErrorState, PageHeader, Panel } from '../../../components/index.js';
+import { Badge, Banner, ErrorState, PageHeader, Panel } from '../../../components/index.js';
+import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import { useClub } from '../../../navigation/clubContext.js';
+import { InstantInvitationsPanel } from '../components/InstantInvitationsPanel.jsx';
 import { InvitationPanel } from '../components/InvitationPanel.jsx';
 import { JoinRequestRow } from '../components/MemberRows.jsx';
 import { PeoplePanel } from '../components/PeoplePanel.jsx';
 import { PersonList } from '../components/PersonList.jsx';
+
+const MAX_LISTED_NAME_COUNT = 5;
 
 function JoinRequestsPanel() {
   const { data = [], error, retry } = useQuery(PENDING_MEMBERSHIPS_QUERY, { clubId: useClub().id });
@@ -27,6 +32,20 @@ function JoinRequestsPanel() {
   );
 }
 
+function RepeatedNamesBanner() {
+  const names = listRepeatedNames(useClubPlayers(useClub().id).data ?? []);
+  if (names.length === 0) return null;
+  const nameList = new Intl.ListFormat('en-GB').format(names.slice(0, MAX_LISTED_NAME_COUNT));
+  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+  return (
+    <Banner tone="warning">
+      More than one player is called {nameList}
+      {otherCount > 0 && `, with ${formatCount(otherCount, 'more repeated name')}`}. Link a guest
+      who has joined, rename a guest, or ask a member to change their name.
+    </Banner>
+  );
+}
+
 export function MembersPage() {
   return (
     <>
@@ -34,12 +53,16 @@ export function MembersPage() {
       <Grid>
         <Grid.Col span={{ base: 12, lg: 8 }}>
           <Stack>
+            <RepeatedNamesBanner />
             <JoinRequestsPanel />
             <PeoplePanel />
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 4 }}>
-          <InvitationPanel />
+          <Stack>
+            <InvitationPanel />
+            <InstantInvitationsPanel />
+          </Stack>
         </Grid.Col>
       </Grid>
     </>

@@ -1,12 +1,14 @@
 import {
   APPROVE_JOIN_REQUEST,
+  CREATE_INVITATION,
   DECLINE_JOIN_REQUEST,
   LINK_GUEST,
   REINSTATE_MEMBER,
   REMOVE_MEMBER,
   RENAME_GUEST,
+  REVOKE_INVITATION,
 } from '@feltnight/api/operations';
-import { createRange, RefusalError } from '@feltnight/domain/common';
+import { createRange, DAY_MS, RefusalError } from '@feltnight/domain/common';
 import { buildMembership, getPlayerName, START_MS } from '@feltnight/domain/testing/builders.js';
 import { screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -32,6 +34,7 @@ async function renderMembers(queries) {
       removedMemberships: [
         buildMembership({ userId: 'tom', displayName: 'Tom', status: 'removed' }),
       ],
+      invitations: [],
       guests: [{ id: 'rob', clubId, displayName: 'Rob', createdAt: START_MS }],
       ...queries,
     },
@@ -148,4 +151,42 @@ test('replaces the join code after confirmation', async () => {
   await clickText('New code');
   await clickText('Replace code');
   expect(await screen.findByText('The new code is NEW234.')).toBeInTheDocument();
+});
+
+test("points out a request that repeats a member's name", async () => {
+  const request = buildMembership({ userId: 'other', displayName: 'PRIYA', status: 'pending' });
+  await renderMembers({ pendingMemberships: [request] });
+  expect(await screen.findByText('The club already has a member called Priya.')).toBeVisible();
+});
+
+test('points out a name that two players have', async () => {
+  await renderMembers({
+    guests: [{ id: 'guest', clubId, displayName: 'Priya', createdAt: START_MS }],
+  });
+  expect(await screen.findByText(/More than one player is called Priya/)).toBeVisible();
+});
+
+test('creates a link without approval for the chosen time', async () => {
+  const api = await renderMembers();
+  await userEvent.selectOptions(screen.getByLabelText('Valid for'), '30 days');
+  await clickText('Create link');
+  expect(api.executeOperation).toHaveBeenCalledWith(
+    CREATE_INVITATION,
+    expect.objectContaining({ clubId, dayCount: 30 }),
+  );
+});
+
+test('revokes the only link that has not expired', async () => {
+  const api = await renderMembers({
+    invitations: [
+      { id: 'expired', expiresAt: Date.now() - DAY_MS },
+      { id: 'open', expiresAt: Date.now() + DAY_MS },
+    ],
+  });
+  await clickLabel('Revoke');
+  await clickText('Revoke link');
+  expect(api.executeOperation).toHaveBeenCalledWith(REVOKE_INVITATION, {
+    clubId,
+    invitationId: 'open',
+  });
 });

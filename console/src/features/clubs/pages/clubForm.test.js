@@ -54,6 +54,16 @@ describe('a new club', () => {
 describe('club settings', () => {
   const PATH = '/clubs/club-1/settings';
 
+  test('making the club public asks first, naming the chat and the venue notes', async () => {
+    const api = await renderForm(PATH);
+    await userEvent.click(screen.getByText('Public'));
+    await userEvent.click(screen.getByText('Save changes'));
+    expect(await screen.findByRole('dialog')).toHaveTextContent(/whole chat.*venue notes/);
+    expect(api.executeOperation).not.toHaveBeenCalled();
+    await userEvent.click(screen.getByText('Make public'));
+    expect(await screen.findByText('Club settings saved.')).toBeInTheDocument();
+  });
+
   test('the preview follows the table as it is typed', async () => {
     await renderForm(PATH);
     await replaceText('1st', '25.5');
