@@ -5,6 +5,7 @@ import { AppRegistry, Platform } from 'react-native';
 import { App } from './App.js';
 import { name as appName } from './app.json';
 import { alerts } from './src/services/alerts.js';
+import { appearance } from './src/services/appearance.js';
 import { appLifecycle } from './src/services/appLifecycle.js';
 import { ClubMap } from './src/services/ClubMap.js';
 import { startCrashReporter } from './src/services/crashReporter.js';
@@ -32,6 +33,7 @@ export function registerApp({ firebaseOptions, emulators, webUrl, sentryDsn, cre
     webUrl,
     crashReporter,
     alerts,
+    appearance,
     appLifecycle,
     keepAwake,
     location,

@@ -13,6 +13,7 @@ function createFakeDeviceServices() {
     SkeletonPlaceholder: View,
     ClubMap: null,
     crashReporter: { reportError: jest.fn() },
+    appearance: { setThemeName: jest.fn() },
     keepAwake: { activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn() },
     alerts: { vibrateDevice: jest.fn(), playChime: jest.fn() },
     sharing: { shareText: jest.fn(async () => {}) },
@@ -22,6 +23,8 @@ function createFakeDeviceServices() {
       requestPermission: jest.fn(async () => 'granted'),
       openSettings: jest.fn(),
       displayNotification: jest.fn(async () => {}),
+      listNotifications: async () => [],
+      cancelNotification: async () => {},
     },
     pushGateway: {
       register: async () => 'test-token',

@@ -2,6 +2,7 @@ export { selectClockOffsetMs, useConnectionMonitor, useIsOnline } from './connec
 export { useClock, useClockLevel, useServerTime } from './hooks/useClock.js';
 export { useRequest } from './hooks/useRequest.js';
 export { usePagedQuery } from './queries/usePagedQuery.js';
+export { usePrefetch } from './queries/usePrefetch.js';
 export { combineQueries, useQueries, useQuery } from './queries/useQuery.js';
 export { useApi, useServices } from './services.js';
 export { clearSession, useMemberships, useProfile, useUser } from './session/index.js';

@@ -1,5 +1,5 @@
 import { createRange } from '@feltnight/domain/common';
-import { buildClubMessage, createMessage, storeMessages } from '../support/chat.js';
+import { buildClubMessage, createMessage, storeMessages, updateProfile } from '../support/chat.js';
 import { createClub } from '../support/fixtures.js';
 import { expect, test } from '../support/test.js';
 
@@ -22,19 +22,43 @@ test('a message that is reported on the phone is removed in the console', async 
   await expect(phone.getByText('Message deleted')).toBeVisible();
 });
 
-test('the phone opens on the newest message and keeps its position when an older page loads', async ({
-  apps,
-}) => {
-  const { club, members } = await createClub();
+/** Stores "Message 1" to "Message `messageCount`", of which the reader has read `readCount`. */
+async function createLongChat({ messageCount, readCount }) {
+  const { club, members, organiser } = await createClub();
+  const startMs = Date.now() - DAY_MS;
   await storeMessages(
-    createRange(55, 1).map((number) =>
-      buildClubMessage(club, members[0], {
+    createRange(messageCount, 1).map((number) =>
+      buildClubMessage(club, members[1], {
         body: `Message ${number}`,
-        createdAt: Date.now() - DAY_MS + number * 1000,
+        createdAt: startMs + number * 1000,
       }),
     ),
   );
-  const phone = await apps.openPhone(members[1], { path: `/clubs/${club.id}/chat` });
+  await updateProfile(organiser, {
+    chatReadAt: { [club.id]: new Date(startMs + readCount * 1000) },
+  });
+  return { club, reader: organiser };
+}
+
+for (const [appName, openerName, segment] of [
+  ['phone', 'openPhone', 'chat'],
+  ['console', 'openConsole', 'messages'],
+]) {
+  test(`the ${appName} opens at the first unread message, beyond the first page`, async ({
+    apps,
+  }) => {
+    const { club, reader } = await createLongChat({ messageCount: 100, readCount: 45 });
+    const page = await apps[openerName](reader, { path: `/clubs/${club.id}/${segment}` });
+    await expect(page.getByText('Message 46', { exact: true })).toBeInViewport();
+    await expect(page.getByText('New messages', { exact: true })).toBeInViewport();
+  });
+}
+
+test('the phone opens a read chat on the newest message and keeps its position when an older page loads', async ({
+  apps,
+}) => {
+  const { club, reader } = await createLongChat({ messageCount: 55, readCount: 55 });
+  const phone = await apps.openPhone(reader, { path: `/clubs/${club.id}/chat` });
   await expect(phone.getByText('Message 55', { exact: true })).toBeInViewport();
 
   await phone.mouse.move(200, 400);

@@ -133,3 +133,9 @@ test('the first countdown is right on a phone whose time is 7 minutes fast', asy
   const expectedMinutes = resolveClock(tournament, Date.now()).remainingSec / 60;
   expect(Math.abs(minutes - expectedMinutes)).toBeLessThan(2);
 });
+
+test('a link with a malformed id opens an explanation', async ({ apps }) => {
+  const { club, organiser } = await createClub({ memberCount: 1 });
+  const phone = await apps.openPhone(organiser, { path: `/clubs/${club.id}/tournaments/a%2Fb` });
+  await expect(phone.getByText('Not available')).toBeVisible();
+});

@@ -1,7 +1,8 @@
 import { DISMISS_MESSAGE_REPORTS, REMOVE_MESSAGE, REPORT_MESSAGE } from '@feltnight/api/operations';
 import { UNREAD_MESSAGES_QUERY } from '@feltnight/api/queries';
+import { createRange } from '@feltnight/domain/common';
 import { describe, expect, test } from 'vitest';
-import { buildClubMessage, createMessage } from '../support/chat.js';
+import { buildClubMessage, createMessage, storeMessages } from '../support/chat.js';
 import { createClient } from '../support/clients.js';
 import { createClub, createUser, findDocuments, readDocument } from '../support/fixtures.js';
 
@@ -41,16 +42,27 @@ describe('sendMessage', () => {
   });
 });
 
-test('a read marker excludes the marked message from the unread query', async () => {
-  const { club, organiser } = await createClub({ memberCount: 1 });
-  const api = await createClient(organiser);
-  await api.sendMessage(buildClubMessage(club, organiser));
-  const [message] = await findDocuments('messages', { clubId: club.id });
-  await api.markChatRead(club.id, message.createdAt);
-  const readAt = (await readDocument(`users/${organiser.id}`)).chatReadAt[club.id];
-  expect(
-    await api.fetchQuery(UNREAD_MESSAGES_QUERY, { clubId: club.id, readAt, maxCount: 5 }),
-  ).toEqual([]);
+describe('the unread query', () => {
+  const fetchUnread = (api, club, params) =>
+    api.fetchQuery(UNREAD_MESSAGES_QUERY, { clubId: club.id, readAt: 0, maxCount: 2, ...params });
+
+  test('excludes the marked message', async () => {
+    const { club, organiser } = await createClub({ memberCount: 1 });
+    const api = await createClient(organiser);
+    await api.sendMessage(buildClubMessage(club, organiser));
+    const [message] = await findDocuments('messages', { clubId: club.id });
+    await api.markChatRead(club.id, message.createdAt);
+    const readAt = (await readDocument(`users/${organiser.id}`)).chatReadAt[club.id];
+    expect(await fetchUnread(api, club, { readAt, excludedUserIds: ['other'] })).toEqual([]);
+  });
+
+  test("finds a message behind more of a blocked member's than it reads", async () => {
+    const { club, organiser, player, message } = await createChat();
+    const createdAt = message.createdAt + 1;
+    await storeMessages(createRange(3).map(() => buildClubMessage(club, player, { createdAt })));
+    const api = await createClient(organiser);
+    expect(await fetchUnread(api, club, { excludedUserIds: [player.id] })).toEqual([message]);
+  });
 });
 
 describe('moderation', () => {

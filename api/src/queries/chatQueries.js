@@ -1,14 +1,10 @@
 import { doc, limit, orderBy, where } from 'firebase/firestore';
 import { defineQuery } from './defineQuery.js';
 import { queryClub } from './queryClub.js';
+import { selectPage } from './selectPage.js';
 
-function queryMessages(database, clubId, ...constraints) {
-  return queryClub(database, 'messages', clubId, orderBy('createdAt', 'desc'), ...constraints);
-}
-
-// `fromAt` and `untilAt` are inclusive epoch milliseconds. Stored timestamps have microseconds.
-const whereFrom = (fromAt) => where('createdAt', '>=', new Date(fromAt));
-const whereUntil = (untilAt) => where('createdAt', '<', new Date(untilAt + 1));
+// Firestore's limit for a `not-in` filter.
+const MAX_EXCLUDED_USER_COUNT = 10;
 
 export const MESSAGE_QUERY = defineQuery('message', (database, { messageId }) =>
   doc(database, 'messages', messageId),
@@ -16,23 +12,24 @@ export const MESSAGE_QUERY = defineQuery('message', (database, { messageId }) =>
 
 export const LATEST_MESSAGES_QUERY = defineQuery(
   'latestMessages',
-  (database, { clubId, maxCount }) => queryMessages(database, clubId, limit(maxCount)),
+  (database, { clubId, ...page }) =>
+    queryClub(database, 'messages', clubId, ...selectPage('createdAt', page)),
 );
 
-export const MESSAGES_FROM_QUERY = defineQuery('messagesFrom', (database, { clubId, fromAt }) =>
-  queryMessages(database, clubId, whereFrom(fromAt)),
-);
-
-export const MESSAGES_UNTIL_QUERY = defineQuery(
-  'messagesUntil',
-  (database, { clubId, untilAt, maxCount }) =>
-    queryMessages(database, clubId, whereUntil(untilAt), limit(maxCount)),
-);
-
+/** Only the last 10 of `excludedUserIds`, which must not be empty, are excluded. */
 export const UNREAD_MESSAGES_QUERY = defineQuery(
   'unreadMessages',
-  (database, { clubId, readAt, maxCount }) =>
-    queryMessages(database, clubId, whereFrom(readAt + 1), limit(maxCount)),
+  (database, { clubId, readAt, excludedUserIds, maxCount }) =>
+    queryClub(
+      database,
+      'messages',
+      clubId,
+      // `readAt` is in milliseconds, while stored timestamps have microseconds.
+      where('createdAt', '>=', new Date(readAt + 1)),
+      where('userId', 'not-in', excludedUserIds.slice(-MAX_EXCLUDED_USER_COUNT)),
+      orderBy('createdAt', 'desc'),
+      limit(maxCount),
+    ),
 );
 
 export const MESSAGE_REPORTS_QUERY = defineQuery('messageReports', (database, { clubId }) =>

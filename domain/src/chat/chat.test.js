@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildMembership, buildProfile } from '../../testing/builders.js';
-import { buildMessage, buildMessages } from '../../testing/messages.js';
+import { buildMessage } from '../../testing/messages.js';
 import {
   buildChatRows,
   formatMessageDay,
@@ -8,7 +8,6 @@ import {
   getChatReadAt,
   groupReportsByMessage,
   inspectDraft,
-  mergeMessagePages,
 } from './index.js';
 
 const NOW_MS = new Date(2027, 0, 15, 12).getTime();
@@ -87,16 +86,6 @@ test.each([
   [new Date(2026, 11, 31), '31 Dec 2026'],
 ])('formatMessageDay formats %s as %s', (date, expected) => {
   expect(formatMessageDay(date.getTime(), NOW_MS)).toBe(expected);
-});
-
-test('mergeMessagePages lists each message of overlapping pages once, oldest first', () => {
-  const [third, second, first] = buildMessages(3);
-  expect(
-    mergeMessagePages([
-      [third, second],
-      [second, first],
-    ]),
-  ).toEqual([first, second, third]);
 });
 
 test.each([

@@ -6,14 +6,6 @@ import { isUnreadMessage } from './unread.js';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
-/** Merges pages that may overlap into one list, oldest message first. */
-export function mergeMessagePages(pages) {
-  const messagesById = new Map(pages.flat().map((message) => [message.id, message]));
-  return [...messagesById.values()].sort(
-    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
-  );
-}
-
 export function formatMessageDay(epochMs, nowMs) {
   const dayCount = differenceInCalendarDays(nowMs, epochMs);
   if (dayCount <= 0) return 'Today';

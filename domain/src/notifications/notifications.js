@@ -29,6 +29,7 @@ export function buildMessageNotification(club, message) {
       clubId: club.id,
       channelId: 'messages',
       senderId: message.userId,
+      messageId: message.id,
       // The phone compares it with the read marker, which holds a message's own time.
       messageTimeMs: message.createdAt,
     },

@@ -46,6 +46,7 @@ export function createBrowserNotifications() {
   const pressHandlers = new Set();
   const readPermission = () => globalThis.feltnightNotificationPermission ?? 'granted';
   let banner = null;
+  let bannerData = null;
   let dismissalTimer;
 
   function removeBanner() {
@@ -66,12 +67,15 @@ export function createBrowserNotifications() {
     getPermission: async () => readPermission(),
     requestPermission: async () => readPermission(),
     openSettings: async () => console.info('openSettings'),
+    listNotifications: async () => (banner ? [bannerData] : []),
+    cancelNotification: async (path) => bannerData?.path === path && removeBanner(),
     cancelNotifications: async () => removeBanner(),
 
     async displayNotification(pushMessage) {
       if (readPermission() !== 'granted') return;
       removeBanner();
       banner = createBanner(pushMessage);
+      bannerData = pushMessage.data;
       banner.addEventListener('click', () => {
         removeBanner();
         pressHandlers.forEach((handlePress) => handlePress(pushMessage.data));

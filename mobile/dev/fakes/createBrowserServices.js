@@ -20,6 +20,7 @@ export function createBrowserServices() {
   };
   return {
     networkStatus,
+    appearance: { setThemeName: () => {} },
     location: { requestPosition },
     SkeletonPlaceholder: ({ children }) => children,
     crashReporter: { reportError: console.error },

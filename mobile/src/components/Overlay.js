@@ -1,13 +1,28 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/index.js';
+
+const closeHandlers = new Set();
+
+/** Closes every sheet and dialog. A modal would otherwise cover the screen that opens next. */
+export function closeOverlays() {
+  [...closeHandlers].forEach((handleClose) => handleClose?.());
+}
 
 /** A modal layer over a scrim. A tap on it, Android's Back and VoiceOver's escape close it. */
 export function Overlay({ onClose, style, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    closeHandlers.add(onClose);
+    return () => {
+      closeHandlers.delete(onClose);
+    };
+  }, [onClose]);
+
   return (
     <Modal
       transparent

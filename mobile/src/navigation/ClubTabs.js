@@ -36,7 +36,14 @@ function ClubTabNavigator({ clubId }) {
       <Tabs.Screen name="History" options={{ title: 'History', icon: 'history' }}>
         {() => <HistoryScreen clubId={clubId} />}
       </Tabs.Screen>
-      <Tabs.Screen name="Chat" options={{ title: 'Chat', icon: 'forum', tabBarBadge: unreadLabel }}>
+      <Tabs.Screen
+        name="Chat"
+        options={({ navigation }) => ({
+          title: 'Chat',
+          icon: 'forum',
+          tabBarBadge: navigation.isFocused() ? null : unreadLabel,
+        })}
+      >
         {() => <ChatScreen clubId={clubId} />}
       </Tabs.Screen>
     </Tabs.Navigator>

@@ -10,6 +10,8 @@ import {
 import { useDeferredLink } from '../features/auth/useDeferredLink.js';
 import { SeatMoveListener } from '../features/clock/SeatMoveListener.js';
 import { PushListener } from '../features/notifications/PushListener.js';
+import { usePushCleanUp } from '../features/notifications/usePushRegistration.js';
+import { ResultsPrefetcher } from '../features/results/ResultsPrefetcher.js';
 import { useTheme } from '../theme/index.js';
 import { navigationRef } from './navigationRef.js';
 import { signedInRoutes, signedOutRoutes } from './routes.js';
@@ -54,6 +56,7 @@ function SignedInNavigator({ initialLink }) {
   return (
     <StackContainer ref={navigationRef} routes={signedInRoutes} linking={linking}>
       <PushListener />
+      <ResultsPrefetcher />
       <SeatMoveListener />
     </StackContainer>
   );
@@ -65,6 +68,7 @@ function SignedInNavigator({ initialLink }) {
  */
 export function RootNavigator({ launchLink }) {
   const stage = useAccountStage();
+  usePushCleanUp(stage === 'signedOut');
   const deferredLink = useDeferredLink(launchLink, stage === 'ready');
   return (
     <>

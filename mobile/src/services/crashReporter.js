@@ -25,6 +25,11 @@ export function startCrashReporter(dsn) {
     enableAutoSessionTracking: false,
     // Breadcrumbs record URLs, console output and the labels of what was tapped.
     maxBreadcrumbs: 0,
+    // The native SDKs send these reports themselves, without passing them through `beforeSend`.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
     beforeSend: removeUserData,
   });
   return { reportError: (error) => Sentry.captureException(error) };

@@ -76,6 +76,16 @@ describe('crashReporter', () => {
     expect(Sentry.init.mock.lastCall[0].enableAutoSessionTracking).toBe(false);
   });
 
+  test('sends no report that bypasses the filter', () => {
+    startCrashReporter('https://key@127.0.0.1/1');
+    expect(Sentry.init.mock.lastCall[0]).toMatchObject({
+      enableNativeCrashHandling: false,
+      enableNdk: false,
+      enableAppHangTracking: false,
+      enableWatchdogTerminationTracking: false,
+    });
+  });
+
   test('is disabled without a DSN', () => {
     startCrashReporter(undefined);
     expect(Sentry.init.mock.lastCall[0]).toMatchObject({ enabled: false, enableNative: false });

@@ -59,7 +59,7 @@ export const notifications = {
     Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
 
   /** Replaces any displayed notification that opens the same `data.path`. */
-  async displayNotification({ id, title, body, data: { path, clubId, channelId } }) {
+  async displayNotification({ id, title, body, data: { path, clubId, channelId, messageId } }) {
     await notifee.createChannel({
       id: channelId,
       name: NOTIFICATION_CHANNELS[channelId],
@@ -70,7 +70,7 @@ export const notifications = {
       id: path,
       title: escapeText(title),
       body: escapeText(body),
-      data: { path, pushMessageId: id },
+      data: { path, clubId, channelId, pushMessageId: id, ...(messageId && { messageId }) },
       android: {
         channelId,
         smallIcon: 'ic_notification',
@@ -83,6 +83,15 @@ export const notifications = {
       ios: { sound: 'default', threadId: clubId },
     });
   },
+
+  /** Resolves with the `{ path, clubId, channelId, messageId }` of each displayed notification. */
+  async listNotifications() {
+    const displayed = await notifee.getDisplayedNotifications();
+    // The list includes the system's own group summary, which has no data.
+    return displayed.map(({ notification }) => notification.data).filter((data) => data?.clubId);
+  },
+
+  cancelNotification: (path) => notifee.cancelNotification(path),
 
   cancelNotifications: () => notifee.cancelAllNotifications(),
 

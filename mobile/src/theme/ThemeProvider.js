@@ -1,5 +1,6 @@
+import { useServices } from '@feltnight/state';
 import { darkColors, lightColors } from '@feltnight/theme';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectThemeName } from '../store/preferencesSlice.js';
@@ -13,6 +14,11 @@ const ThemeContext = createContext(THEMES.dark);
 
 export function ThemeProvider({ children }) {
   const themeName = useSelector(selectThemeName);
+  const { appearance } = useServices();
+  useEffect(() => {
+    appearance.setThemeName(themeName);
+  }, [appearance, themeName]);
+
   const systemThemeName = useColorScheme();
   const theme = THEMES[themeName] ?? THEMES[systemThemeName] ?? THEMES.dark;
   return (

@@ -1,9 +1,10 @@
-import { ORGANISER_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { LATEST_MESSAGES_QUERY, ORGANISER_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
 import { buildChatRows, excludeBlockedMessages } from '@feltnight/domain/chat';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectClockOffsetMs } from '../connection/index.js';
 import { useServerTime } from '../hooks/useClock.js';
+import { usePagedQuery } from '../queries/usePagedQuery.js';
 import { useQuery } from '../queries/useQuery.js';
 import { useProfile, useUser } from '../session/index.js';
 import {
@@ -11,11 +12,12 @@ import {
   removeSentMessages,
   selectOutgoingMessages,
 } from './outboxSlice.js';
-import { useMessagePages } from './useMessagePages.js';
+import { useFirstUnreadId } from './useFirstUnreadId.js';
 import { useChatReadAt, useReadMarker } from './useUnread.js';
 
 // Every time zone's midnight falls on a quarter of an hour.
 const DAY_LABEL_INTERVAL_MS = 15 * 60_000;
+const PAGING = { orderField: 'createdAt', pageSize: 40 };
 
 /** Returns the club's outgoing messages that are not among `messages`, and removes the others. */
 function useUndeliveredMessages(clubId, messages) {
@@ -41,36 +43,56 @@ function useUndeliveredMessages(clubId, messages) {
   );
 }
 
-/** Returns the first known read marker, so that the unread separator stays while the user reads. */
-function useInitialReadAt(clubId) {
-  const readAt = useChatReadAt(clubId);
-  const [initialReadAt, setInitialReadAt] = useState(readAt);
-  if (initialReadAt === null && readAt !== null) setInitialReadAt(readAt);
-  return initialReadAt ?? Infinity;
+/**
+ * Returns `{ readAt, openedAt }` as of when the chat last became visible, so that the unread
+ * separator stays while the user reads. `readAt` is Infinity until the read marker is known.
+ */
+function useVisit(clubId, isVisible) {
+  const readAt = useChatReadAt(clubId) ?? Infinity;
+  const clockOffsetMs = useSelector(selectClockOffsetMs);
+  const buildVisit = () => ({ readAt, openedAt: Date.now() + clockOffsetMs });
+  const [visit, setVisit] = useState(buildVisit);
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  if (wasVisible !== isVisible) setWasVisible(isVisible);
+  const isMarkerNew = visit.readAt === Infinity && readAt !== Infinity;
+  if (isMarkerNew || (isVisible && !wasVisible)) setVisit(buildVisit());
+  return visit;
+}
+
+function describePaging({ hasMore, isLive, isLoadingMore, loadMoreError, loadMore, retry }) {
+  // A cursor from a stored page can be weeks old, which would leave the first page unbounded.
+  const canLoadOlder = hasMore && isLive && !isLoadingMore;
+  return {
+    hasOlderMessages: hasMore,
+    canLoadOlder,
+    isLoading: isLoadingMore,
+    error: loadMoreError,
+    loadOlderMessages: () => canLoadOlder && (loadMoreError ? retry() : loadMore()),
+  };
 }
 
 /**
- * Returns the `query` of the latest page, the `rows` of `buildChatRows` with outgoing messages
- * last, and `paging`. Marks the chat read while `isVisible`. Remount it when `clubId` changes.
+ * Returns the messages' `query`, the `rows` of `buildChatRows` with outgoing messages last,
+ * `paging` and `firstUnreadId`. Marks the chat read while `isVisible`. Remount it when `clubId`
+ * changes.
  */
 export function useChat(clubId, { isVisible, includesBlockedMembers = false }) {
   const userId = useUser()?.id;
   const blockedUserIds = useProfile().data?.blockedUserIds;
   const organisers = useQuery(ORGANISER_MEMBERSHIPS_QUERY, { clubId }).data;
-  const { query, messages, paging } = useMessagePages(clubId);
+  const query = usePagedQuery(LATEST_MESSAGES_QUERY, { clubId }, PAGING);
+  const messages = useMemo(() => [...(query.data ?? [])].reverse(), [query.data]);
   const undeliveredMessages = useUndeliveredMessages(clubId, messages);
-  const readAt = useInitialReadAt(clubId);
-  const clockOffsetMs = useSelector(selectClockOffsetMs);
-  const [openedAt] = useState(() => Date.now() + clockOffsetMs);
+  const visit = useVisit(clubId, isVisible);
   const nowMs = useServerTime(DAY_LABEL_INTERVAL_MS);
   useReadMarker(clubId, { messages, userId, isVisible });
 
-  const { hasOlderMessages } = paging;
+  const hasOlderMessages = query.hasMore;
   const hiddenUserIds = includesBlockedMembers ? null : blockedUserIds;
   const rows = useMemo(() => {
     const visibleMessages = excludeBlockedMessages(messages, hiddenUserIds ?? []);
     const organiserIds = (organisers ?? []).map((membership) => membership.userId);
-    const context = { userId, organiserIds, readAt, openedAt, hasOlderMessages, nowMs };
+    const context = { ...visit, userId, organiserIds, hasOlderMessages, nowMs };
     return buildChatRows([...visibleMessages, ...undeliveredMessages], context);
   }, [
     messages,
@@ -78,11 +100,11 @@ export function useChat(clubId, { isVisible, includesBlockedMembers = false }) {
     hiddenUserIds,
     organisers,
     userId,
-    readAt,
-    openedAt,
+    visit,
     hasOlderMessages,
     nowMs,
   ]);
+  const firstUnreadId = useFirstUnreadId(visit, { query, rows });
 
-  return { query, rows, paging };
+  return { query, rows, paging: describePaging(query), firstUnreadId };
 }

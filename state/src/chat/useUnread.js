@@ -11,7 +11,7 @@ import { useQuery } from '../queries/useQuery.js';
 import { useApi } from '../services.js';
 import { useMemberships, useProfile } from '../session/index.js';
 
-// More than the label can show, because own, deleted and blocked messages do not count.
+// More than the label can show, because deleted messages do not count.
 const UNREAD_QUERY_SIZE = 20;
 
 /** Returns the time up to which the user has read the club's chat, or null until it is known. */
@@ -27,7 +27,15 @@ export function useUnreadLabel(clubId) {
   const readAt = useChatReadAt(clubId);
   const { data: messages } = useQuery(
     UNREAD_MESSAGES_QUERY,
-    readAt === null ? null : { clubId, readAt, maxCount: UNREAD_QUERY_SIZE, isTransient: true },
+    readAt === null
+      ? null
+      : {
+          clubId,
+          readAt,
+          excludedUserIds: [...profile.blockedUserIds, profile.id],
+          maxCount: UNREAD_QUERY_SIZE,
+          isTransient: true,
+        },
   );
   if (!messages) return null;
   const unreadMessages = excludeBlockedMessages(messages, profile.blockedUserIds).filter(

@@ -1,8 +1,17 @@
-import { OWN_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
-import { createSlice, freeze } from '@reduxjs/toolkit';
+import {
+  FINISHED_TOURNAMENTS_QUERY,
+  LEAGUE_RESULTS_QUERY,
+  OWN_MEMBERSHIPS_QUERY,
+  TOURNAMENT_QUERY,
+} from '@feltnight/api/queries';
+import { createSlice, freeze, original } from '@reduxjs/toolkit';
 import { clearSession } from '../session/sessionSlice.js';
+import { getQueryName } from './queryKeys.js';
 
 const MAX_ENTRY_COUNT = 200;
+const RESULT_QUERY_NAMES = [TOURNAMENT_QUERY, FINISHED_TOURNAMENTS_QUERY, LEAGUE_RESULTS_QUERY].map(
+  ({ name }) => name,
+);
 
 /**
  * `entries[key]` is `{ data, clubId, receivedAt, isTransient }`: the last data from the server.
@@ -23,6 +32,23 @@ function deleteInactiveClubEntries(state, memberships) {
     .forEach(([key]) => delete state.entries[key]);
 }
 
+// A result is stored by several queries. Those without a listener take its newer copy from `data`.
+function updateStoredResults(state, data) {
+  const tournaments = [data].flat().filter((tournament) => tournament?.state === 'finished');
+  if (tournaments.length === 0) return;
+  const tournamentsById = new Map(tournaments.map((tournament) => [tournament.id, tournament]));
+  const getNewerCopy = (tournament) => tournamentsById.get(tournament?.id) ?? tournament;
+  const { entries, listeners } = original(state);
+  Object.entries(entries)
+    .filter(([key]) => !listeners[key] && RESULT_QUERY_NAMES.includes(getQueryName(key)))
+    .forEach(([key, entry]) => {
+      const newerData = Array.isArray(entry.data)
+        ? entry.data.map(getNewerCopy)
+        : getNewerCopy(entry.data);
+      state.entries[key] = freeze({ ...entry, data: newerData });
+    });
+}
+
 function deleteOldestEntries(state) {
   const keys = Object.keys(state.entries);
   if (keys.length <= MAX_ENTRY_COUNT) return;
@@ -41,6 +67,7 @@ const queriesSlice = createSlice({
       state.listeners[key] = CONNECTING_LISTENER;
     },
     receiveData(state, { payload: { key, queryName, entry } }) {
+      if (RESULT_QUERY_NAMES.includes(queryName)) updateStoredResults(state, entry.data);
       state.entries[key] = freeze(entry);
       if (state.listeners[key]?.status !== 'live') {
         state.listeners[key] = { status: 'live', error: null };

@@ -6,6 +6,7 @@ export function buildQueryKey(query, params) {
   return JSON.stringify([query.name, Object.fromEntries(sortedParams)]);
 }
 
+/** Also accepts a corrupt stored key. */
 export function getQueryName(key) {
-  return JSON.parse(key)[0];
+  return key.split('"', 2)[1];
 }

@@ -3,7 +3,10 @@ import { useProfile, useServices } from '@feltnight/state';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { closeOverlays } from '../../components/Overlay.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
+import { NotificationWatcher } from './NotificationWatcher.js';
+import { useDisplayedNotifications } from './useDisplayedNotifications.js';
 import { usePermissionRequest, usePushToken } from './usePushRegistration.js';
 
 function isChatOnScreen(clubId) {
@@ -18,9 +21,10 @@ function isAlreadySeen({ data: { path, clubId, messageTimeMs } }, profile) {
   return isChatOnScreen(clubId) || messageTimeMs <= profile.chatReadAt[clubId];
 }
 
-/** Registers the device, displays arriving notifications, and opens the screen of a tapped one. */
+/** Registers the device, displays and withdraws notifications, and opens a tapped one's screen. */
 export function PushListener() {
-  const { crashReporter, notifications, pushGateway } = useServices();
+  const { crashReporter, pushGateway } = useServices();
+  const { displayed, displayNotification, withdrawNotification } = useDisplayedNotifications();
   const profile = useProfile().data;
   const hasProfile = Boolean(profile);
   const linkTo = useLinkTo();
@@ -29,9 +33,12 @@ export function PushListener() {
 
   const handleMessage = useEffectEvent((pushMessage) => {
     if (isAlreadySeen(pushMessage, profile)) return;
-    notifications.displayNotification(pushMessage).catch(crashReporter.reportError);
+    displayNotification(pushMessage).catch(crashReporter.reportError);
   });
-  const handleOpen = useEffectEvent(({ path }) => linkTo(`/${path}`));
+  const handleOpen = useEffectEvent(({ path }) => {
+    closeOverlays();
+    linkTo(`/${path}`);
+  });
 
   useEffect(() => {
     if (!hasProfile) return undefined;
@@ -42,5 +49,7 @@ export function PushListener() {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [pushGateway, hasProfile]);
 
-  return null;
+  return displayed.map((data) => (
+    <NotificationWatcher key={data.path} data={data} onObsolete={withdrawNotification} />
+  ));
 }

@@ -70,7 +70,7 @@ describe('registration', () => {
 describe('an arriving message', () => {
   test("is displayed over another club's chat", async () => {
     const { notifications, pushGateway } = await renderWithGateway({ path: 'clubs/club-1/chat' });
-    pushGateway.emitMessage(buildPushMessage('club-2'));
+    await act(async () => pushGateway.emitMessage(buildPushMessage('club-2')));
     expect(notifications.displayNotification).toHaveBeenCalledWith(buildPushMessage('club-2'));
   });
 

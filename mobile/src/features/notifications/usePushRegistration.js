@@ -40,3 +40,11 @@ export function usePermissionRequest() {
     if (hasClub) requestPermissionOnce().catch(crashReporter.reportError);
   }, [crashReporter, notifications, storage, hasClub]);
 }
+
+/** Discards the token and the displayed notifications, also when another device ended the session. */
+export function usePushCleanUp(isSignedOut) {
+  const { crashReporter, pushGateway } = useServices();
+  useEffect(() => {
+    if (isSignedOut) pushGateway.unregister().catch(crashReporter.reportError);
+  }, [crashReporter, pushGateway, isSignedOut]);
+}

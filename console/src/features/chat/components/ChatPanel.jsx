@@ -11,7 +11,10 @@ import { MessageList } from './MessageList.jsx';
 export function ChatPanel({ clubId }) {
   const isVisible = useDocumentVisibility() === 'visible';
   // An organiser moderates here, so their own blocks hide nothing.
-  const { query, rows, paging } = useChat(clubId, { isVisible, includesBlockedMembers: true });
+  const { query, rows, paging, firstUnreadId } = useChat(clubId, {
+    isVisible,
+    includesBlockedMembers: true,
+  });
   const listRef = useRef(null);
 
   function scrollToEnd() {
@@ -31,7 +34,12 @@ export function ChatPanel({ clubId }) {
               />
             </Stack>
           ) : (
-            <MessageList listRef={listRef} rows={rows} paging={paging} />
+            <MessageList
+              listRef={listRef}
+              rows={rows}
+              paging={paging}
+              firstUnreadId={firstUnreadId}
+            />
           )}
           <Composer clubId={clubId} onSend={scrollToEnd} />
         </Panel>

@@ -1,8 +1,10 @@
 import { Button, Center, Text } from '@mantine/core';
+import { useLayoutEffect } from 'react';
 import classes from './Chat.module.css';
 import { MessageRow } from './MessageRow.jsx';
 
 const LOAD_THRESHOLD_PX = 400;
+const SEPARATOR_MARGIN_PX = 16;
 
 function ListHeader({ paging }) {
   return (
@@ -25,7 +27,16 @@ function ListHeader({ paging }) {
   );
 }
 
-export function MessageList({ listRef, rows, paging }) {
+export function MessageList({ listRef, rows, paging, firstUnreadId }) {
+  useLayoutEffect(() => {
+    const list = listRef.current;
+    const separator = firstUnreadId && list.querySelector('[data-unread-separator]');
+    if (!separator) return;
+    // Unlike scrollIntoView, this leaves the page where it is.
+    const distance = separator.getBoundingClientRect().top - list.getBoundingClientRect().top;
+    list.scrollTop += distance - SEPARATOR_MARGIN_PX;
+  }, [listRef, firstUnreadId]);
+
   // In a reversed column, scrollTop is 0 at the bottom and negative above it.
   function handleScroll({ currentTarget: { clientHeight, scrollHeight, scrollTop } }) {
     const distanceToStart = scrollHeight - clientHeight + scrollTop;

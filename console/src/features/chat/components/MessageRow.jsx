@@ -74,6 +74,7 @@ function FailureActions({ message }) {
 function UnreadSeparator() {
   return (
     <Divider
+      data-unread-separator
       mt="md"
       color={getColor('accentBorder')}
       label={

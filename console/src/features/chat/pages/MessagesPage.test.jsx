@@ -1,6 +1,8 @@
 import { DISMISS_MESSAGE_REPORTS, REMOVE_MESSAGE } from '@feltnight/api/operations';
 import { createTimeoutError } from '@feltnight/domain/common';
+import { buildProfile } from '@feltnight/domain/testing/builders.js';
 import { buildMessage, buildMessages } from '@feltnight/domain/testing/messages.js';
+import { createPagedList } from '@feltnight/state/testing/createPagedList.js';
 import { act, screen, within } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { expect, test, vi } from 'vitest';
@@ -26,12 +28,10 @@ async function renderMessages(queries) {
   return services;
 }
 
-function buildPagingQueries(messages) {
+function buildPagingQueries(messages, readAt = messages[0].createdAt) {
   return {
-    latestMessages: ({ maxCount }) => messages.slice(0, maxCount),
-    messagesFrom: ({ fromAt }) => messages.filter(({ createdAt }) => createdAt >= fromAt),
-    messagesUntil: ({ untilAt, maxCount }) =>
-      messages.filter(({ createdAt }) => createdAt <= untilAt).slice(0, maxCount),
+    latestMessages: createPagedList(messages),
+    profile: buildProfile({ chatReadAt: { 'club-1': readAt } }),
   };
 }
 
@@ -63,16 +63,20 @@ test('an older page adds each earlier message once', async () => {
 test('a new message leaves no gap before an older page', async () => {
   const { api } = await renderMessages(buildPagingQueries(buildMessages(45)));
   await loadEarlierMessages();
-  const { latestMessages, messagesFrom } = buildPagingQueries(buildMessages(50));
-  act(() => {
-    api.setQueryData('latestMessages', latestMessages);
-    api.setQueryData('messagesFrom', messagesFrom);
-  });
+  act(() => api.setQueryData('latestMessages', createPagedList(buildMessages(50))));
   expect(countMessages()).toBe(50);
 });
 
+test('pages load back to the first unread message', async () => {
+  const messages = buildMessages(150);
+  await renderMessages(buildPagingQueries(messages, messages[90].createdAt));
+  expect(countMessages()).toBe(120);
+});
+
 test('an older page that fails offers Retry', async () => {
-  await renderMessages({ latestMessages: buildMessages(40), messagesUntil: createTimeoutError(1) });
+  const messages = buildMessages(40);
+  const latestMessages = ({ after }) => (after ? createTimeoutError(1) : messages);
+  await renderMessages({ ...buildPagingQueries(messages), latestMessages });
   await loadEarlierMessages();
   expect(screen.getByText("Earlier messages didn't load. Retry")).toBeInTheDocument();
 });

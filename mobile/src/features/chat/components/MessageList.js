@@ -41,13 +41,15 @@ function ListHeader({ paging }) {
   );
 }
 
-export function MessageList({ listRef, rows, paging, onSelect }) {
+export function MessageList({ listRef, rows, paging, firstUnreadId, onSelect }) {
   const styles = useStyles();
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const renderRow = useCallback(
     ({ item }) => <MessageRow {...item} onSelect={onSelect} />,
     [onSelect],
   );
+
+  const firstUnreadIndex = rows.findIndex(({ message }) => message.id === firstUnreadId);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -57,6 +59,9 @@ export function MessageList({ listRef, rows, paging, onSelect }) {
   return (
     <View style={styles.container}>
       <FlashList
+        // A new list starts at its initial index. `scrollToIndex` loses to the scroll to the end.
+        key={firstUnreadId}
+        initialScrollIndex={firstUnreadIndex === -1 ? undefined : firstUnreadIndex}
         ref={listRef}
         data={rows}
         renderItem={renderRow}

@@ -21,7 +21,9 @@ function EmptyChat() {
 }
 
 export function ChatScreen({ clubId }) {
-  const { query, rows, paging } = useChat(clubId, { isVisible: useIsScreenVisible() });
+  const { query, rows, paging, firstUnreadId } = useChat(clubId, {
+    isVisible: useIsScreenVisible(),
+  });
   const [selectedId, setSelectedId] = useState(null);
   const selectMessage = useCallback(({ id }) => setSelectedId(id), []);
   // The sheet closes when the data shows that its message is deleted or its author blocked.
@@ -38,7 +40,13 @@ export function ChatScreen({ clubId }) {
             {isEmpty ? (
               <EmptyChat />
             ) : (
-              <MessageList listRef={listRef} rows={rows} paging={paging} onSelect={selectMessage} />
+              <MessageList
+                listRef={listRef}
+                rows={rows}
+                paging={paging}
+                firstUnreadId={firstUnreadId}
+                onSelect={selectMessage}
+              />
             )}
             <Composer
               clubId={clubId}
