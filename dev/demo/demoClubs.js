@@ -81,6 +81,7 @@ export const DEMO_CLUBS = [
         state: 'running',
         dayOffset: 0,
         rebuyUntilLevel: 6,
+        lateEntryUntilLevel: 4,
         addOnLevel: 6,
         addOnStack: 5000,
         addOnAmount: 1000,

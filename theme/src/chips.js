@@ -1,12 +1,12 @@
 /** Both apps draw a chip from these circles, in a view box of 100 by 100. */
 export const CHIP_SHAPE = {
   body: { cx: 50, cy: 50, r: 49 },
-  // Six dashes around the circumference of 270.
-  spots: { cx: 50, cy: 50, r: 43, fill: 'none', strokeWidth: 12, strokeDasharray: '14 31.03' },
-  inlay: { cx: 50, cy: 50, r: 33, fill: 'none', strokeWidth: 1.5, strokeDasharray: '4 2.9' },
+  // Six dashes around the circumference of 258.
+  spots: { cx: 50, cy: 50, r: 41, fill: 'none', strokeWidth: 9, strokeDasharray: '15 27.94' },
+  inlay: { cx: 50, cy: 50, r: 32, fill: 'none', strokeWidth: 1.5, strokeDasharray: '4 2.7' },
 };
 
 /** Returns the font size at which `label` fits inside the inlay, in units of the view box. */
 export function getChipFontSize(label) {
-  return Math.min(30, 116 / label.length);
+  return Math.min(30, 112 / label.length);
 }

@@ -13,9 +13,9 @@ export function formatPoints(points) {
   return pointsFormat.format(points);
 }
 
-/** Returns "+18.0" or "-2.5". */
-export function formatSignedPoints(points) {
-  return `${points < 0 ? '' : '+'}${formatPoints(points)}`;
+/** Returns "+18.0" or "−2.5". */
+export function formatPointsGain(points) {
+  return `${points < 0 ? '−' : '+'}${formatPoints(Math.abs(points))}`;
 }
 
 export function formatOrdinal(position) {

@@ -1,9 +1,15 @@
-import { formatCount, formatNumber, formatOrdinal, formatPoints } from '../common/index.js';
+import {
+  formatCount,
+  formatNumber,
+  formatOrdinal,
+  formatPoints,
+  formatPointsGain,
+} from '../common/index.js';
 import { calculatePointsParts, roundPoints, sumAdjustments } from '../points/index.js';
 import { listPointsInputs } from '../tournament/results.js';
 
 function formatSummand(points) {
-  return `${points < 0 ? '−' : '+'}${formatPoints(Math.abs(roundPoints(points)))}`;
+  return formatPointsGain(roundPoints(points));
 }
 
 /** Returns "3 knockouts" or "1.5 knockouts". */

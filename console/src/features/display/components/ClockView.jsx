@@ -1,75 +1,118 @@
-import { formatBlinds, formatNumber } from '@feltnight/domain/common';
+import { describeBreak, resolveChips } from '@feltnight/domain/chips';
+import { formatBlinds, formatPoints } from '@feltnight/domain/common';
 import { summarizeEntries } from '@feltnight/domain/tournament';
-import { formatAnte, formatLevelTitle, useClockLevel } from '@feltnight/state';
+import {
+  describeExtraEntries,
+  formatAnte,
+  formatLevelTitle,
+  useClockLevel,
+  useLiveStandings,
+  useOpenWindows,
+} from '@feltnight/state';
 import { mdiPause } from '@mdi/js';
 import { Icon } from '../../../components/index.js';
+import { Announcement } from './Announcement.jsx';
+import { ChipRow } from './ChipRow.jsx';
+import { ClockTiles } from './ClockTiles.jsx';
 import classes from './ClockView.module.css';
-import { BreakTile, Countdown } from './Countdown.jsx';
+import { Countdown } from './Countdown.jsx';
+import { LeaguePanel } from './LeaguePanel.jsx';
 import { SeatChangesPanel } from './SeatChangesPanel.jsx';
-import { StackTile, Tile, TileRow } from './Tiles.jsx';
 
-function NextLevelTile({ clockLevel: { isBreak, blindLevel, nextBlindLevel } }) {
-  const level = isBreak ? blindLevel : nextBlindLevel;
-  if (!level) return <Tile label="Last level" value="Same blinds" />;
-  return (
-    <Tile
-      label={isBreak ? 'After the break' : 'Next level'}
-      value={formatBlinds(level)}
-      suffix={level.ante > 0 && formatAnte(level)}
-    />
-  );
-}
-
-function Blinds({ level }) {
+function Blinds({ level, isNext }) {
   const text = formatBlinds(level);
   return (
     <p className={classes.blinds} style={{ '--character-count': text.length }}>
+      {isNext && 'Next '}
       <span>{text}</span> {level.ante > 0 && <small>{formatAnte(level)}</small>}
     </p>
   );
 }
 
-/** The display of a running or paused `tournament`. */
-export function ClockView({ tournament, registrations }) {
-  const clockLevel = useClockLevel(tournament);
-  const { isBreak, level, blindLevel, nextBlindLevel } = clockLevel;
+function Notes({ tournament, summary, breakNote }) {
+  const windows = useOpenWindows(tournament);
+  const notes = [breakNote, describeExtraEntries(summary)].filter(Boolean);
+  if (windows.length + notes.length === 0) return null;
+  return (
+    <ul className={classes.notes}>
+      {notes.map((note) => (
+        <li key={note}>{note}</li>
+      ))}
+      {windows.map((text, index) => (
+        <li key={index} className={classes.window}>
+          {text}
+        </li>
+      ))}
+    </ul>
+  );
+}
+
+function Clock({ tournament, clockLevel, chipSet, summary }) {
+  const { isBreak, level, levelIndex, blindLevel } = clockLevel;
   const isPaused = tournament.state === 'paused';
+  const chips = resolveChips(chipSet, tournament.levels, levelIndex);
+  return (
+    <div
+      className={classes.clock}
+      data-paused={isPaused || undefined}
+      data-break={isBreak || undefined}
+    >
+      <div className={classes.status}>
+        <h2>{formatLevelTitle(clockLevel)}</h2>
+        {isPaused && (
+          <p role="status" className={classes.paused}>
+            <Icon path={mdiPause} size="1.1em" />
+            Paused
+          </p>
+        )}
+      </div>
+      <Countdown tournament={tournament} />
+      <Blinds level={blindLevel} isNext={isBreak} />
+      <ChipRow {...chips} />
+      <Notes
+        tournament={tournament}
+        summary={summary}
+        breakNote={isBreak && describeBreak(level, chips.leavingChips)}
+      />
+    </div>
+  );
+}
+
+/** The display of a running or paused `tournament`. */
+export function ClockView({ tournament, registrations, chipSet, isLive }) {
+  const clockLevel = useClockLevel(tournament);
   const summary = summarizeEntries(tournament, registrations);
+  const { rows, inputs, nextOutPoints } = useLiveStandings(tournament, registrations).data ?? {};
+  const hasCaption = !clockLevel.isBreak && Number.isFinite(nextOutPoints);
+  const leaguePanel = inputs?.league && rows.length > 0 && (
+    <LeaguePanel
+      rows={rows}
+      caption={hasCaption && `Next out gets ${formatPoints(nextOutPoints)}`}
+    />
+  );
   return (
     <>
+      <Announcement tournament={tournament} registrations={registrations} isLive={isLive} />
       <div className={classes.stage}>
-        <div
-          className={classes.clock}
-          data-paused={isPaused || undefined}
-          data-break={isBreak || undefined}
-        >
-          <div className={classes.status}>
-            <h2>{formatLevelTitle(clockLevel)}</h2>
-            {isPaused && (
-              <p role="status" className={classes.paused}>
-                <Icon path={mdiPause} size="1.1em" />
-                Paused
-              </p>
-            )}
-          </div>
-          <Countdown tournament={tournament} />
-          {isBreak ? (
-            <p className={classes.note}>{level.note || 'Stretch your legs'}</p>
-          ) : (
-            <Blinds level={level} />
-          )}
-        </div>
-        <SeatChangesPanel tournament={tournament} registrations={registrations} />
-      </div>
-      <TileRow bigBlind={(nextBlindLevel ?? blindLevel).bigBlind} stack={summary.averageStack}>
-        <NextLevelTile clockLevel={clockLevel} />
-        <Tile label="Players" value={`${summary.remainingCount}/${summary.entrantCount}`} />
-        <StackTile label="Average stack" chipCount={summary.averageStack} blindLevel={blindLevel} />
-        <BreakTile
+        <Clock
           tournament={tournament}
-          fallback={<Tile label="Chips in play" value={formatNumber(summary.totalChips)} />}
+          clockLevel={clockLevel}
+          chipSet={chipSet}
+          summary={summary}
         />
-      </TileRow>
+        <SeatChangesPanel
+          tournament={tournament}
+          registrations={registrations}
+          fallback={leaguePanel}
+        />
+      </div>
+      <ClockTiles
+        tournament={tournament}
+        registrations={registrations}
+        clockLevel={clockLevel}
+        summary={summary}
+        nextOutPoints={nextOutPoints}
+      />
     </>
   );
 }

@@ -8,13 +8,26 @@
 
 .clock {
   --phase-color: var(--color-primary);
+  --blinds-size: 11.5em;
+  --chip-size: 6.4em;
   container-type: inline-size;
   display: flex;
   flex: 1;
   flex-direction: column;
   align-items: center;
-  padding-bottom: 1.5em;
+  justify-content: center;
+  max-height: 100%;
+  padding-block: 0.6em 2em;
   text-align: center;
+}
+
+.clock:has(.chips, .notes) {
+  --blinds-size: 9em;
+}
+
+.stage .clock[data-break] {
+  --blinds-size: 4.8em;
+  --chip-size: 10.5em;
 }
 
 .clock[data-break] {
@@ -29,6 +42,7 @@
   display: flex;
   align-items: center;
   gap: 0.7em;
+  flex: none;
   height: 1.5em;
   font-size: 4em;
   font-weight: 700;
@@ -53,21 +67,29 @@
 }
 
 .countdown {
-  width: min(88em, 100%);
+  display: contents;
 }
 
-.countdown p {
-  display: flex;
-  justify-content: center;
-  font-size: min(30em, 32cqw);
+/* The digits give up the height that the chips and the notes need. */
+.digits {
+  container-type: size;
+  display: grid;
+  flex: 0 1 29.4em;
+  place-content: center;
+  width: 100%;
+  min-height: 12em;
+}
+
+.digits p {
+  font-size: min(102cqh, 32cqw);
   font-variant-numeric: tabular-nums;
   font-weight: 700;
   letter-spacing: 0.02em;
   line-height: 0.98;
 }
 
-.countdown p[data-hours] {
-  font-size: min(28em, 23cqw);
+.digits p[data-hours] {
+  font-size: min(95cqh, 23cqw);
 }
 
 .countdown[data-urgent] {
@@ -76,11 +98,17 @@
 }
 
 .track {
+  flex: none;
+  width: min(88em, 100%);
   height: 1.2em;
   margin-bottom: 1.6em;
   overflow: hidden;
   border-radius: 1em;
   background: var(--color-border);
+}
+
+.clock[data-break] .track {
+  display: none;
 }
 
 .track > div {
@@ -91,7 +119,7 @@
 
 /* Long blinds shrink until they fit on one line with their ante. */
 .blinds {
-  font-size: min(11.5em, 120cqw / var(--character-count));
+  font-size: min(var(--blinds-size), 120cqw / var(--character-count));
   font-weight: 700;
 }
 
@@ -104,11 +132,42 @@
   font-size: 0.48em;
 }
 
-.note {
-  font-size: min(7em, 5.4cqw);
-  font-weight: 700;
+.clock[data-break] .blinds small {
+  font-size: inherit;
+}
+
+.chips,
+.chips > div {
+  display: flex;
+  align-items: center;
+  gap: 0.14em;
+}
+
+.chips {
+  margin-top: 0.16em;
+  font-size: min(var(--chip-size), 76cqw / var(--chip-count));
+}
+
+.leaving {
+  opacity: 0.55;
+}
+
+.clock .notes {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 1em;
+  margin-top: 0.55em;
+  color: var(--color-on-dark-secondary);
+  font-size: 2.8em;
+  font-weight: 500;
   overflow-wrap: anywhere;
-  text-wrap: balance;
+}
+
+.window {
+  color: var(--color-accent);
+  font-variant-numeric: tabular-nums;
+  font-weight: 700;
 }
 
 .stage .seatChanges {

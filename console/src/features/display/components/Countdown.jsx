@@ -8,9 +8,11 @@ export function Countdown({ tournament }) {
   const isUrgent = tournament.state === 'running' && isFinalMinute(clock);
   return (
     <div className={classes.countdown} data-urgent={isUrgent || undefined}>
-      <p role="timer" data-hours={clock.remainingSec >= 3600 || undefined}>
-        {formatCountdown(clock.remainingSec)}
-      </p>
+      <div className={classes.digits}>
+        <p role="timer" data-hours={clock.remainingSec >= 3600 || undefined}>
+          {formatCountdown(clock.remainingSec)}
+        </p>
+      </div>
       <div className={classes.track}>
         <div style={{ width: `${Math.min(clock.remainingFraction, 1) * 100}%` }} />
       </div>

@@ -1,44 +1,66 @@
 import { formatCount, formatOrdinal, formatPoints } from '@feltnight/domain/common';
-import { getAvatarColor, getInitial } from '@feltnight/theme';
+import { listWinners } from '@feltnight/domain/tournament';
 import { mdiCrown } from '@mdi/js';
 import { Icon } from '../../../components/index.js';
 import { usePageRotation } from '../usePageRotation.js';
+import { DisplayAvatar } from './DisplayAvatar.jsx';
 import { ListPanel, ListPanelRow } from './ListPanel.jsx';
 import classes from './ResultsView.module.css';
 
 const PODIUM_SIZE = 3;
 const PAGE_SIZE = 12;
+const WINNER_PAGE_SIZE = 10;
 
-function PodiumStep({ displayName, finishPosition, points, index }) {
+function Podium({ results }) {
   return (
-    <li className={classes.step}>
-      {index === 0 && <Icon path={mdiCrown} size="7em" color="gold" />}
-      <span
-        aria-hidden
-        className={classes.avatar}
-        style={{ background: getAvatarColor(displayName) }}
-      >
-        {getInitial(displayName)}
-      </span>
-      <p className={classes.name}>{displayName}</p>
-      <div className={classes.block}>
-        <p>{formatOrdinal(finishPosition)}</p>
-        <p>{formatPoints(points)} pts</p>
-      </div>
-    </li>
+    <ol aria-label="Podium" className={classes.podium}>
+      {results.map(({ playerId, displayName, finishPosition, points }) => (
+        <li key={playerId} className={classes.step} data-position={finishPosition}>
+          {finishPosition === 1 && <Icon path={mdiCrown} size="7em" color="gold" />}
+          <DisplayAvatar displayName={displayName} className={classes.avatar} />
+          <p className={classes.name}>{displayName}</p>
+          <div className={classes.block}>
+            <p>{formatOrdinal(finishPosition)}</p>
+            <p>{formatPoints(points)} pts</p>
+          </div>
+        </li>
+      ))}
+    </ol>
+  );
+}
+
+function JointWinners({ winners }) {
+  const { pageItems } = usePageRotation(winners, WINNER_PAGE_SIZE);
+  return (
+    <section aria-label="Joint winners" className={classes.winners}>
+      <Icon path={mdiCrown} size="9em" color="gold" />
+      <h2>Joint winners</h2>
+      <ul data-dense={winners.length > PODIUM_SIZE || undefined}>
+        {pageItems.map(({ playerId, displayName, points }) => (
+          <li key={playerId} className={classes.step} data-position={1}>
+            <DisplayAvatar displayName={displayName} className={classes.avatar} />
+            <p className={classes.name}>{displayName}</p>
+            <p className={classes.points}>{formatPoints(points)} pts</p>
+          </li>
+        ))}
+      </ul>
+    </section>
   );
 }
 
 /** The display of a finished tournament. `results` are in finishing order. */
 export function ResultsView({ results }) {
-  const { pageItems, pageLabel } = usePageRotation(results.slice(PODIUM_SIZE), PAGE_SIZE);
+  const winners = listWinners(results);
+  const isTie = winners.length > 1;
+  const otherResults = results.slice(isTie ? winners.length : PODIUM_SIZE);
+  const { pageItems, pageLabel } = usePageRotation(otherResults, PAGE_SIZE);
   return (
     <div className={classes.results}>
-      <ol aria-label="Podium" className={classes.podium}>
-        {results.slice(0, PODIUM_SIZE).map((result, index) => (
-          <PodiumStep key={result.playerId} {...result} index={index} />
-        ))}
-      </ol>
+      {isTie ? (
+        <JointWinners winners={winners} />
+      ) : (
+        <Podium results={results.slice(0, PODIUM_SIZE)} />
+      )}
       {pageItems.length > 0 && (
         <ListPanel
           title="Results"

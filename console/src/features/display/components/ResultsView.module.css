@@ -21,34 +21,30 @@
   text-align: center;
 }
 
-.step:nth-child(1) {
+.step[data-position='1'] {
   --medal-color: var(--color-gold);
   --block-height: 28em;
 }
 
-.step:nth-child(2) {
+.step[data-position='2'] {
   --medal-color: var(--color-silver);
   --block-height: 21em;
+}
+
+.podium .step:nth-child(2) {
   order: -1;
 }
 
-.step:nth-child(3) {
+.step[data-position='3'] {
   --medal-color: var(--color-bronze);
   --block-height: 16em;
 }
 
 .avatar {
-  display: grid;
-  place-items: center;
-  width: 2.2em;
-  height: 2.2em;
   margin: 0.15em 0 0.35em;
-  border-radius: 50%;
   outline: 0.07em solid var(--medal-color);
   outline-offset: 0.08em;
-  color: var(--color-on-primary);
   font-size: 6.4em;
-  font-weight: 700;
 }
 
 .name {
@@ -77,7 +73,40 @@
   font-weight: 600;
 }
 
+.winners {
+  display: grid;
+  justify-items: center;
+  max-width: 88em;
+}
+
+.winners h2 {
+  margin-bottom: 0.6em;
+  color: var(--color-gold);
+  font-size: 4.8em;
+  font-weight: 700;
+  letter-spacing: 0.14em;
+  text-transform: uppercase;
+}
+
+.winners ul {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 4em 1em;
+}
+
+.winners ul[data-dense] {
+  font-size: 0.6em;
+}
+
+.points {
+  color: var(--color-accent);
+  font-size: 3.6em;
+  font-weight: 600;
+}
+
 .list {
+  flex: none;
   width: 54em;
 }
 

@@ -10,8 +10,8 @@ const EXPIRY_CHECK_INTERVAL_MS = 5000;
 const PAGE_SIZE = 9;
 const MAX_LARGE_ROW_COUNT = 6;
 
-/** Tells the room who has just been given a new seat. Renders nothing at other times. */
-export function SeatChangesPanel({ tournament, registrations }) {
+/** Tells the room who has just been given a new seat. Renders `fallback` at other times. */
+export function SeatChangesPanel({ tournament, registrations, fallback }) {
   const { data: events = [] } = useQuery(TOURNAMENT_EVENTS_QUERY, {
     clubId: tournament.clubId,
     tournamentId: tournament.id,
@@ -20,7 +20,7 @@ export function SeatChangesPanel({ tournament, registrations }) {
   const nowMs = useServerTime(EXPIRY_CHECK_INTERVAL_MS);
   const { isDraw, players } = listSeatChanges(events, registrations, nowMs);
   const { pageItems, pageLabel } = usePageRotation(players, PAGE_SIZE);
-  if (players.length === 0) return null;
+  if (players.length === 0) return fallback;
   const hasLargeRows = players.length <= MAX_LARGE_ROW_COUNT;
   return (
     <ListPanel

@@ -5,9 +5,9 @@ import classes from './Tiles.module.css';
 const MIN_LONG_BIG_BLIND = 10_000;
 const MIN_LONG_STACK = 1_000_000;
 
-/** `bigBlind` and `stack` are the figures in its tiles. Long ones make the whole row smaller. */
-export function TileRow({ bigBlind, stack, children }) {
-  const isDense = bigBlind >= MIN_LONG_BIG_BLIND || stack >= MIN_LONG_STACK;
+/** `isCrowded` makes the whole row smaller, as does a long `bigBlind` or `stack` in its tiles. */
+export function TileRow({ bigBlind, stack, isCrowded, children }) {
+  const isDense = isCrowded || bigBlind >= MIN_LONG_BIG_BLIND || stack >= MIN_LONG_STACK;
   return (
     <div className={classes.row} data-dense={isDense || undefined}>
       {children}
@@ -15,9 +15,10 @@ export function TileRow({ bigBlind, stack, children }) {
   );
 }
 
-export function Tile({ label, value, suffix }) {
+/** With `isText`, a long `value` is truncated. */
+export function Tile({ label, value, suffix, isText }) {
   return (
-    <div role="group" aria-label={label} className={classes.tile}>
+    <div role="group" aria-label={label} className={classes.tile} data-text={isText || undefined}>
       <p className={classes.label}>{label}</p>
       <p className={classes.value}>
         <span>{value}</span> {suffix && <small>{suffix}</small>}

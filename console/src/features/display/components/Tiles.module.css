@@ -4,7 +4,7 @@
 }
 
 .tile {
-  flex: auto;
+  flex: 1 0 auto;
   padding: 2.1em 2.8em;
   border: max(1px, 0.1em) solid var(--color-border);
   border-radius: 2.4em;
@@ -40,6 +40,24 @@
 .value small {
   color: var(--color-text-secondary);
   font-size: 0.5em;
+}
+
+.tile[data-text] {
+  flex: 1 1 30em;
+  min-width: 16em;
+}
+
+.tile[data-text] .value {
+  flex-wrap: nowrap;
+}
+
+.tile[data-text] .value > * {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.tile[data-text] .value small {
+  flex-shrink: 100;
 }
 
 @media (orientation: portrait) {

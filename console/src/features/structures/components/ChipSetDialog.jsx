@@ -59,7 +59,7 @@ function PresetButtons({ onSelect }) {
   return (
     <Group role="group" aria-label="Presets" gap="xs">
       {CHIP_SET_PRESETS.map(({ name, chipSet }) => (
-        <Button key={name} variant="default" size="compact-sm" onClick={() => onSelect(chipSet)}>
+        <Button key={name} variant="default" px="sm" onClick={() => onSelect(chipSet)}>
           {name}
         </Button>
       ))}

@@ -5,6 +5,7 @@ import { useServerTime } from '@feltnight/state';
 import { useState } from 'react';
 import { LevelTable, SegmentedControl, Text } from '../../../components/index.js';
 import { calculateLevelStartTimes } from '../calculateLevelStartTimes.js';
+import { LeagueTab } from './LeagueTab.js';
 import { PlayerList } from './PlayerList.js';
 
 function Structure({ tournament, levelIndex }) {
@@ -25,15 +26,17 @@ function Structure({ tournament, levelIndex }) {
   );
 }
 
-/** Who is still in, who is out, and the whole blind structure. */
-export function DetailTabs({ tournament, registrations, ownPlayerId, levelIndex }) {
+/** Who is still in, who is out, the whole blind structure and the league as it stands. */
+export function DetailTabs({ tournament, registrations, ownPlayerId, levelIndex, liveStandings }) {
   const [tab, setTab] = useState('remaining');
   const remainingPlayers = sortByDisplayName(listSeatablePlayers(registrations));
   const eliminatedPlayers = listEliminatedPlayers(registrations);
+  const hasLeagueTable = Boolean(tournament.leagueId) && liveStandings.data !== null;
   const options = [
     { value: 'remaining', label: `In (${remainingPlayers.length})` },
     { value: 'eliminated', label: `Out (${eliminatedPlayers.length})` },
     { value: 'structure', label: 'Levels' },
+    ...(hasLeagueTable ? [{ value: 'league', label: 'League' }] : []),
   ];
   return (
     <>
@@ -53,6 +56,7 @@ export function DetailTabs({ tournament, registrations, ownPlayerId, levelIndex 
         />
       )}
       {tab === 'structure' && <Structure tournament={tournament} levelIndex={levelIndex} />}
+      {tab === 'league' && hasLeagueTable && <LeagueTab query={liveStandings} />}
     </>
   );
 }

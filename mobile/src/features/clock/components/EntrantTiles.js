@@ -1,6 +1,6 @@
 import { formatNumber } from '@feltnight/domain/common';
 import { formatShortSeat, isSeated } from '@feltnight/domain/seating';
-import { convertToBigBlinds, filterByStatus, summarizeEntries } from '@feltnight/domain/tournament';
+import { convertToBigBlinds, filterByStatus } from '@feltnight/domain/tournament';
 import { StatTile, StatTileRow } from '../../../components/index.js';
 
 function StackTile({ label, chipCount, blindLevel }) {
@@ -8,11 +8,8 @@ function StackTile({ label, chipCount, blindLevel }) {
   return <StatTile label={label} value={formatNumber(chipCount)} suffix={suffix} />;
 }
 
-export function EntrantTiles({ tournament, registrations, ownRegistration, blindLevel }) {
-  const { remainingCount, entrantCount, averageStack } = summarizeEntries(
-    tournament,
-    registrations,
-  );
+export function EntrantTiles({ tournament, registrations, summary, ownRegistration, blindLevel }) {
+  const { remainingCount, entrantCount, averageStack } = summary;
   const registeredCount = filterByStatus(registrations, 'registered').length;
   // The tournament's snapshot can arrive before that of its registrations.
   const hasStarted = remainingCount > 0;

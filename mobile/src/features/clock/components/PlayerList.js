@@ -1,9 +1,9 @@
-import { formatCount, formatOrdinal } from '@feltnight/domain/common';
+import { formatOrdinal } from '@feltnight/domain/common';
 import { formatShortSeat, isSeated } from '@feltnight/domain/seating';
-import { memo, useState } from 'react';
-import { Avatar, Badge, Button, Card, ListCard, ListRow, Text } from '../../../components/index.js';
-
-const INITIAL_ROW_COUNT = 12;
+import { describeExtraEntries } from '@feltnight/state';
+import { memo } from 'react';
+import { Avatar, Badge, Card, ListRow, Text } from '../../../components/index.js';
+import { ExpandableList } from './ExpandableList.js';
 
 function formatStanding(registration) {
   if (registration.status === 'eliminated') return formatOrdinal(registration.finishPosition);
@@ -11,7 +11,7 @@ function formatStanding(registration) {
 }
 
 const PlayerRow = memo(function PlayerRow({ registration, isOwn }) {
-  const { displayName, buyIns } = registration;
+  const { displayName, buyIns, addOnCount } = registration;
   const standing = formatStanding(registration);
   return (
     <ListRow
@@ -19,7 +19,7 @@ const PlayerRow = memo(function PlayerRow({ registration, isOwn }) {
       leading={<Avatar displayName={displayName} />}
       title={isOwn ? `${displayName} (you)` : displayName}
       titleColor={isOwn ? 'accent' : 'text'}
-      subtitle={buyIns > 1 && formatCount(buyIns - 1, 'rebuy')}
+      subtitle={describeExtraEntries({ rebuyCount: buyIns - 1, addOnCount })}
       trailing={standing && <Badge tone={isOwn ? 'accent' : 'neutral'} label={standing} />}
     />
   );
@@ -27,7 +27,6 @@ const PlayerRow = memo(function PlayerRow({ registration, isOwn }) {
 
 /** Lists `registrations` with each player's seat or finishing position. */
 export function PlayerList({ registrations, ownPlayerId, emptyMessage }) {
-  const [isExpanded, setIsExpanded] = useState(false);
   if (registrations.length === 0) {
     return (
       <Card>
@@ -37,25 +36,14 @@ export function PlayerList({ registrations, ownPlayerId, emptyMessage }) {
       </Card>
     );
   }
-  const visibleRows = isExpanded ? registrations : registrations.slice(0, INITIAL_ROW_COUNT);
+  const isOwn = ({ playerId }) => playerId === ownPlayerId;
   return (
-    <>
-      <ListCard>
-        {visibleRows.map((registration) => (
-          <PlayerRow
-            key={registration.id}
-            registration={registration}
-            isOwn={registration.playerId === ownPlayerId}
-          />
-        ))}
-      </ListCard>
-      {visibleRows.length < registrations.length && (
-        <Button
-          variant="secondary"
-          label={`Show all ${registrations.length}`}
-          onPress={() => setIsExpanded(true)}
-        />
+    <ExpandableList
+      items={registrations}
+      isPinned={isOwn}
+      renderItem={(registration) => (
+        <PlayerRow key={registration.id} registration={registration} isOwn={isOwn(registration)} />
       )}
-    </>
+    />
   );
 }

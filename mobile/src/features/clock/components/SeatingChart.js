@@ -75,11 +75,12 @@ function TablePager({ tables, ownPlayerId, width }) {
 /** One swipeable page per table, the user's own first. It extends into the screen's gutters. */
 export const SeatingChart = memo(function SeatingChart({
   seatsPerTable,
+  finalTableSeatCount,
   registrations,
   ownRegistration,
   columnWidth,
 }) {
-  const tables = listTables({ seatsPerTable }, registrations);
+  const tables = listTables({ seatsPerTable, finalTableSeatCount }, registrations);
   if (tables.length === 0) {
     return <Banner tone="accent" icon="shuffle-variant" message="Seats appear after the draw." />;
   }

@@ -1,5 +1,5 @@
-import { formatOrdinal } from '@feltnight/domain/common';
-import { AlertText, Banner, Icon, Row } from '../../../components/index.js';
+import { formatOrdinal, formatPointsGain } from '@feltnight/domain/common';
+import { AlertText, Banner, Icon, Row, Text } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 
 function PausedBanner() {
@@ -12,9 +12,36 @@ function PausedBanner() {
   );
 }
 
+function FinishBanner({ registration: { playerId, finishPosition }, liveStandings }) {
+  const { finishDetail } = useStyles();
+  const row = liveStandings?.rows.find((candidate) => candidate.playerId === playerId);
+  const rank =
+    row && liveStandings.inputs.league ? ` · ${formatOrdinal(row.rank)} in the league` : '';
+  return (
+    <Banner
+      tone="accent"
+      icon="flag-checkered"
+      isAlert
+      message={`You finished ${formatOrdinal(finishPosition)}`}
+      action={
+        row && (
+          <Text variant="small" weight={700} color="accent" align="right" style={finishDetail}>
+            {`${formatPointsGain(row.tonightPoints)} pts${rank}`}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
 /** Returns the banners that apply now, as elements. */
-export function listClockNotices({ tournament, clockLevel, ownRegistration, isConnected }) {
-  const { isBreak, level } = clockLevel;
+export function listClockNotices({
+  tournament,
+  breakNote,
+  ownRegistration,
+  liveStandings,
+  isConnected,
+}) {
   return [
     !isConnected && (
       <Banner
@@ -25,22 +52,15 @@ export function listClockNotices({ tournament, clockLevel, ownRegistration, isCo
       />
     ),
     tournament.state === 'paused' && <PausedBanner key="paused" />,
-    isBreak && level.note && (
-      <Banner key="break" tone="success" icon="coffee" message={level.note} />
-    ),
+    breakNote && <Banner key="break" tone="success" icon="coffee" message={breakNote} />,
     ownRegistration?.status === 'eliminated' && (
-      <Banner
-        key="finish"
-        tone="accent"
-        icon="flag-checkered"
-        isAlert
-        message={`You finished ${formatOrdinal(ownRegistration.finishPosition)}`}
-      />
+      <FinishBanner key="finish" registration={ownRegistration} liveStandings={liveStandings} />
     ),
   ].filter(Boolean);
 }
 
 const useStyles = createStyles((colors) => ({
+  finishDetail: { maxWidth: '58%' },
   paused: {
     justifyContent: 'center',
     padding: spacing.sm,

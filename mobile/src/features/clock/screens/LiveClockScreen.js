@@ -82,6 +82,7 @@ export function LiveClockScreen({ navigation, route }) {
               key={tournamentId}
               tournament={tournament}
               registrations={registrations}
+              chipSet={club.data?.chipSet}
               isConnected={isConnected}
             />
           ) : (

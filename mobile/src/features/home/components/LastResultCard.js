@@ -1,5 +1,11 @@
-import { formatCount, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import {
+  formatCount,
+  formatOrdinal,
+  formatPoints,
+  formatPointsGain,
+} from '@feltnight/domain/common';
 import { formatNight } from '@feltnight/domain/recap';
+import { formatKnockoutCount } from '@feltnight/domain/standings';
 import { useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -17,7 +23,7 @@ import { spacing, useTheme } from '../../../theme/index.js';
 import { formatWinnerNames } from '../../results/formatWinnerNames.js';
 
 function OwnResult({ result: { finishPosition, points, knockoutCount }, entrantCount }) {
-  const knockouts = knockoutCount > 0 ? ` · ${formatCount(knockoutCount, 'knockout')}` : '';
+  const knockouts = knockoutCount > 0 ? ` · ${formatKnockoutCount(knockoutCount)}` : '';
   return (
     <Row gap="sm" style={styles.figures}>
       <Text variant="display" size={40} color="onDark">
@@ -27,7 +33,7 @@ function OwnResult({ result: { finishPosition, points, knockoutCount }, entrantC
         <Text color="onDark">{`of ${entrantCount}${knockouts}`}</Text>
       </Fill>
       <Text variant="title" color="gold" aria-label={`${formatPoints(points)} points`}>
-        {`${points < 0 ? '' : '+'}${formatPoints(points)}`}
+        {formatPointsGain(points)}
       </Text>
     </Row>
   );

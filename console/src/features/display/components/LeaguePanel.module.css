@@ -1,0 +1,100 @@
+.panel {
+  flex: none;
+  width: 60em;
+  padding: 2.4em 3em 1em;
+  border: max(1px, 0.1em) solid var(--color-border);
+  border-radius: 2.4em;
+  background: var(--surface);
+}
+
+.panel header {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  margin-bottom: 1em;
+  white-space: nowrap;
+}
+
+.panel header h2 {
+  color: var(--color-accent);
+  font-size: 2.1em;
+  font-weight: 700;
+  letter-spacing: 0.05em;
+  text-transform: uppercase;
+}
+
+.panel header p {
+  color: var(--color-text-secondary);
+  font-size: 2em;
+  font-weight: 600;
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: 0.35em;
+  height: 2em;
+  border-bottom: 1px solid var(--color-border);
+  font-size: 3.5em;
+  font-weight: 700;
+  line-height: 1.3;
+  white-space: nowrap;
+}
+
+.row:last-child {
+  border-color: transparent;
+}
+
+.row[data-last-qualifier] {
+  border-bottom: 0.08em dashed var(--color-success);
+}
+
+.rank {
+  min-width: 1.3em;
+  color: var(--color-text-secondary);
+  font-variant-numeric: tabular-nums;
+}
+
+.avatar {
+  margin-right: 0.2em;
+  font-size: 0.66em;
+}
+
+.name {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.stillIn {
+  flex: none;
+  width: 0.3em;
+  height: 0.3em;
+  border-radius: 50%;
+  background: var(--color-success);
+}
+
+.row small {
+  font-size: 0.6em;
+  font-weight: 600;
+}
+
+.gain {
+  color: var(--color-success);
+}
+
+.tonight {
+  margin-left: auto;
+  color: var(--color-text-secondary);
+}
+
+.points {
+  min-width: 2.8em;
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+}
+
+@media (orientation: portrait) {
+  .panel {
+    width: 100%;
+  }
+}

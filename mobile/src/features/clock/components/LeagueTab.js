@@ -1,0 +1,158 @@
+import { formatOrdinal, formatPoints, formatPointsGain } from '@feltnight/domain/common';
+import {
+  calculatePlayerOutlook,
+  calculateRankChange,
+  describeQualifiers,
+  findLastQualifiedIndex,
+} from '@feltnight/domain/standings';
+import { useServerTime, useUser } from '@feltnight/state';
+import { Fragment, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Card, ErrorBanner, Fill, Row, Skeleton, Text } from '../../../components/index.js';
+import { createStyles, radii, spacing } from '../../../theme/index.js';
+import { RankChange } from '../../results/components/RankChange.js';
+import { ExpandableList } from './ExpandableList.js';
+
+const SKELETON_ROWS = [96, 280];
+
+function describeTonight({ isStillIn, tonightPoints, tonightPosition }, isMinimum) {
+  if (tonightPoints === null) return 'Not playing';
+  const points = formatPointsGain(tonightPoints);
+  return isStillIn
+    ? `Still in · ${isMinimum ? `at least ${points}` : `${points} if out next`}`
+    : `Out ${formatOrdinal(tonightPosition)} · ${points}`;
+}
+
+function LeagueRow({ row, isOwn, isMinimum }) {
+  const { dot } = useStyles();
+  const { rank, displayName, points, isStillIn } = row;
+  return (
+    <Row accessible style={styles.row}>
+      <Text variant="strong" color="textSecondary" align="center" isTabular style={styles.rank}>
+        {rank}
+      </Text>
+      <Avatar displayName={displayName} />
+      <Fill>
+        <Text variant="strong" color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
+          {isOwn ? `${displayName} (you)` : displayName}
+        </Text>
+        <Row gap="xs">
+          {isStillIn && <View style={dot} />}
+          <Text variant="caption" style={styles.detail}>
+            {describeTonight(row, isMinimum)}
+          </Text>
+          <RankChange rankChange={calculateRankChange(row)} />
+        </Row>
+      </Fill>
+      <Text variant="heading" isTabular>
+        {formatPoints(points)}
+      </Text>
+    </Row>
+  );
+}
+
+function QualifierLine({ league }) {
+  const { qualifierLine } = useStyles();
+  return (
+    <View style={qualifierLine}>
+      <Text variant="label" size={11} color="success" align="center">
+        {describeQualifiers(league)}
+      </Text>
+    </View>
+  );
+}
+
+function SummaryCard({ label, position, points, children }) {
+  return (
+    <Card accessible isHighlighted style={styles.summary}>
+      <Text variant="label" color="accent">
+        {label}
+      </Text>
+      <Text variant="display" size={28}>
+        {`${formatOrdinal(position)} · ${formatPoints(points)} pts`}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+function OwnOutlook({ inputs, playerId }) {
+  const nowMs = useServerTime();
+  const { outNow, rival } = useMemo(
+    () => calculatePlayerOutlook({ ...inputs, nowMs }, playerId),
+    [inputs, nowMs, playerId],
+  );
+  return (
+    <SummaryCard
+      label="If you went out now"
+      position={outNow.finishPosition}
+      points={outNow.tonightPoints}
+    >
+      {rival && (
+        <Text variant="small">
+          {rival.finishPosition === 1
+            ? `Win to pass ${rival.displayName}.`
+            : `Finish ${formatOrdinal(rival.finishPosition)} or better to pass ${rival.displayName}.`}
+        </Text>
+      )}
+    </SummaryCard>
+  );
+}
+
+function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
+  const userId = useUser()?.id;
+  const isOwn = ({ playerId }) => playerId === userId;
+  const lastQualifier = rows[findLastQualifiedIndex(rows)];
+  return (
+    <>
+      {rows.find(isOwn)?.isStillIn ? (
+        <OwnOutlook inputs={inputs} playerId={userId} />
+      ) : (
+        nextOutPoints !== null && (
+          <SummaryCard label="Next out gets" position={nextPosition} points={nextOutPoints} />
+        )
+      )}
+      <Row style={styles.heading}>
+        <Text role="heading" variant="heading">
+          As it stands
+        </Text>
+        <Text variant="caption">{isMinimum ? 'Points already certain' : 'Points so far'}</Text>
+      </Row>
+      <ExpandableList
+        items={rows}
+        isPinned={isOwn}
+        renderItem={(row) => (
+          <Fragment key={row.playerId}>
+            <LeagueRow row={row} isOwn={isOwn(row)} isMinimum={isMinimum} />
+            {row === lastQualifier && <QualifierLine league={inputs.league} />}
+          </Fragment>
+        )}
+      />
+    </>
+  );
+}
+
+/** `query` is the result of `useLiveStandings`. */
+export function LeagueTab({ query }) {
+  if (query.data) return <LiveTable {...query.data} />;
+  if (query.error) return <ErrorBanner error={query.error} onRetry={query.retry} />;
+  return <Skeleton rows={SKELETON_ROWS} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  qualifierLine: {
+    marginBottom: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.successTint,
+  },
+  dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.success },
+}));
+
+const styles = StyleSheet.create({
+  summary: { gap: 2 },
+  heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: { minHeight: 56, paddingVertical: spacing.sm },
+  rank: { minWidth: 20 },
+  detail: { flexShrink: 1 },
+});
