@@ -1,5 +1,5 @@
 import { createRandomGenerator } from '../src/common/index.js';
-import { applyCommand } from '../src/tournament/index.js';
+import { applyCommand, findRegistration } from '../src/tournament/index.js';
 import { buildClub, buildRegistrations, buildTournament, START_MS } from './builders.js';
 
 /** Applies `commands` in order at `nowMs`. Returns the last result of `applyCommand`. */
@@ -8,6 +8,27 @@ export function applyCommands(state, commands, nowMs = START_MS) {
   return commands.reduce(
     (current, command) => applyCommand(current, command, { nowMs, generateRandomNumber }),
     state,
+  );
+}
+
+/** Returns the registration of `player-<number>`. */
+export function findPlayer({ registrations }, number) {
+  return findRegistration(registrations, `player-${number}`);
+}
+
+/** Returns a command for `player-<number>` on their first buy-in. */
+export function buildPlayerCommand(type, number, fields) {
+  return { type, playerId: `player-${number}`, expectedBuyInCount: 1, ...fields };
+}
+
+export function buildPlayerIds(...numbers) {
+  return numbers.map((number) => `player-${number}`);
+}
+
+/** Returns "1 Maya 11", the position, name and points, for each result. */
+export function listScores({ tournament }) {
+  return tournament.results.map(
+    ({ displayName, finishPosition, points }) => `${finishPosition} ${displayName} ${points}`,
   );
 }
 

@@ -8,12 +8,12 @@ function listTableSizes({ tournament, registrations }) {
   return listTables(tournament, registrations).map(({ players }) => players.length);
 }
 
-function buildSeatedState(tableSizes) {
+function buildSeatedState(tableSizes, overrides) {
   const seats = tableSizes.flatMap((size, index) =>
     createRange(size, 1).map((seatNo) => ({ tableNo: index + 1, seatNo })),
   );
   return {
-    tournament: buildTournament({ state: 'running', seatsPerTable: 8 }),
+    tournament: buildTournament({ state: 'running', seatsPerTable: 8, ...overrides }),
     registrations: buildRegistrations(sumBy(tableSizes, Number)).map((registration, index) => ({
       ...registration,
       ...seats[index],
@@ -67,5 +67,57 @@ describe('suggestSeatMoves', () => {
     const state = buildSeatedState([6, 5, 5]);
     const reversed = { ...state, registrations: [...state.registrations].reverse() };
     expect(suggestMoves(reversed)).toEqual(suggestMoves(state));
+  });
+});
+
+describe('the final table', () => {
+  const rules = { finalTableSeatCount: 10 };
+
+  test('table 1 breaks last, even when it is the shortest', () => {
+    expect(suggestMoves(buildSeatedState([3, 5]))).toMatchObject({
+      type: 'breakTable',
+      tableNo: 2,
+    });
+  });
+
+  test('forms with 10 players although the other tables have 8 seats', () => {
+    const state = buildSeatedState([5, 5], rules);
+    const next = applyCommands(state, [{ type: 'movePlayers', moves: suggestMoves(state).moves }]);
+    expect(listTableSizes(next)).toEqual([10]);
+  });
+
+  test('does not form with 11 players', () => {
+    expect(suggestMoves(buildSeatedState([6, 5], rules))).toBeNull();
+  });
+
+  test('has its extra seats only once everyone fits', () => {
+    const countSeats = ({ tournament, registrations }) =>
+      listTables(tournament, registrations).map(({ seats }) => seats.length);
+    expect(
+      [
+        [6, 5],
+        [5, 5],
+      ].map((sizes) => countSeats(buildSeatedState(sizes, rules))),
+    ).toEqual([
+      [8, 8],
+      [10, 8],
+    ]);
+  });
+
+  test('is redrawn as one table', () => {
+    const next = applyCommands(buildSeatedState([5, 5], rules), [{ type: 'drawSeats' }]);
+    expect(listTableSizes(next)).toEqual([10]);
+  });
+
+  test('seats a late entry in its last seat', () => {
+    const lateEntry = { type: 'addEntrant', playerId: 'guest-1', displayName: 'Gus' };
+    expect(listTableSizes(applyCommands(buildSeatedState([9], rules), [lateEntry]))).toEqual([10]);
+  });
+
+  test('lends no extra seat to another table', () => {
+    const moves = [{ playerId: 'player-1', tableNo: 2, seatNo: 9 }];
+    expect(() =>
+      applyCommands(buildSeatedState([5, 5], rules), [{ type: 'movePlayers', moves }]),
+    ).toThrow('unknown-seat');
   });
 });

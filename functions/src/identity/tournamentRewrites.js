@@ -1,6 +1,6 @@
 import { buildRegistrationId, RefusalError } from '@feltnight/domain/common';
 import { isActiveRegistration } from '@feltnight/domain/registration';
-import { listPlayerRegistrations, readSnapshot } from '../common/index.js';
+import { listPlayerRegistrations, queryRegistrations, readSnapshot } from '../common/index.js';
 import { isRename, rewriteDocument } from './documentRewrites.js';
 
 /** Returns the ids of the club's tournaments in which `playerId` has a registration. */
@@ -48,7 +48,7 @@ async function renamePlayer(database, tournamentId, change, transaction) {
 async function replacePlayerId(database, tournamentId, change, transaction) {
   const { fromId, identity } = change;
   const playerIds = [fromId, identity.playerId];
-  const [snapshots, slots, events] = await Promise.all([
+  const [snapshots, slots, events, registrations] = await Promise.all([
     readParticipation(database, tournamentId, playerIds, transaction),
     transaction.get(
       database.collection(`tournaments/${tournamentId}/slots`).where('playerId', '==', fromId),
@@ -56,11 +56,14 @@ async function replacePlayerId(database, tournamentId, change, transaction) {
     transaction.get(
       database.collection('tournamentEvents').where('tournamentId', '==', tournamentId),
     ),
+    transaction.get(queryRegistrations(database, tournamentId)),
   ]);
   assertSingleParticipant(snapshots);
 
   const [tournament, source, target] = snapshots;
-  [tournament, ...slots.docs, ...events.docs].forEach((snapshot) =>
+  // Another player's registration holds the id as the credit for a knockout.
+  const opponents = registrations.docs.filter(({ id }) => id !== source.id && id !== target.id);
+  [tournament, ...slots.docs, ...events.docs, ...opponents].forEach((snapshot) =>
     rewriteDocument(snapshot, change, transaction),
   );
   // Of two registrations in one tournament, the one that is not withdrawn is kept.
@@ -79,7 +82,7 @@ async function replacePlayerId(database, tournamentId, change, transaction) {
 }
 
 /**
- * Applies `change` to one tournament with its registration, slot and events. One transaction
+ * Applies `change` to one tournament with its registrations, slot and events. One transaction
  * covers them, so a tournament in progress stays consistent and its events can still be undone.
  */
 export function rewriteTournament(database, tournamentId, change) {

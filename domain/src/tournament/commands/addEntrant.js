@@ -3,10 +3,11 @@ import { formatSeat } from '../../seating/index.js';
 import { findEntrant, listEntrants } from '../entries.js';
 import { describeClosedWindow } from '../entryWindows.js';
 import { describeOverride } from './common/descriptions.js';
-import { flagSchema, NEW_PLAYER_FIELDS } from './common/fieldSchemas.js';
+import { flagSchema, NEW_PLAYER_FIELDS, seatSchema } from './common/fieldSchemas.js';
 import { getSeat, recalculateEntrants, seatPlayer } from './common/playerUpdates.js';
 import { createDuplicateError, getLimitRefusal, getPlayerCountRefusal } from './common/refusals.js';
 import { registerPlayers } from './common/resultInputs.js';
+import { isSameSeat } from './common/seatMoves.js';
 import { IN_PROGRESS_STATES } from './common/states.js';
 
 function describeLimit({ tournament }, { occurredAt }) {
@@ -27,26 +28,34 @@ function getRefusal(state, command) {
 }
 
 function apply(state, command, context) {
-  const { playerId } = command;
+  const { playerId, expectedSeat } = command;
   const registered = registerPlayers(state, [command], context.nowMs);
-  const registrations = seatPlayer({ ...state, registrations: registered }, playerId, context);
+  const registrations = seatPlayer({ ...state, registrations: registered }, playerId, {
+    ...context,
+    preferredSeat: expectedSeat,
+  });
+  const seat = getSeat(findEntrant(registrations, playerId));
+  const isReseated = expectedSeat && !isSameSeat(seat, expectedSeat);
   return {
     registrations: recalculateEntrants(registrations),
-    details: {
-      playerId,
-      ...getSeat(findEntrant(registrations, playerId)),
-      isOverride: Boolean(describeLimit(state, command)),
-    },
+    details: { playerId, ...seat, isOverride: Boolean(describeLimit(state, command)) },
     undoCommand: { type: 'removeEntrant', playerId },
+    warning: isReseated ? `The seating had changed, so their seat is ${formatSeat(seat)}.` : null,
   };
 }
 
+/** Enters a late player. `expectedSeat` is the seat that the console announced. */
 export const addEntrant = {
-  schema: object({ ...NEW_PLAYER_FIELDS, isOverride: flagSchema }),
+  schema: object({
+    ...NEW_PLAYER_FIELDS,
+    isOverride: flagSchema,
+    expectedSeat: seatSchema.default(undefined).notRequired(),
+  }),
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
   getRefusal,
   apply,
+  pinFields: (state, command, details) => ({ expectedSeat: getSeat(details) }),
   describeEvent: (details, getName) =>
     `${getName(details.playerId)} joined at ${formatSeat(details)}${describeOverride(details)}`,
   describeUndo: ({ playerId }, getName) => `${getName(playerId)}'s late entry`,

@@ -1,21 +1,66 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { applyCommands, buildRunningTournament } from '../../../testing/playTournament.js';
-import { createRange, RefusalError } from '../../common/index.js';
+import { RefusalError, sumBy } from '../../common/index.js';
 import {
+  buildEntry,
   filterByStatus,
   listEliminatedPlayers,
   listEntrants,
   summarizeEntries,
 } from '../entries.js';
-import { suggestSeatMoves } from '../../seating/index.js';
+import { listAllKnockouts } from '../knockouts.js';
+import { listResults } from '../results.js';
+import { isValidSeat, suggestSeatMoves } from '../../seating/index.js';
 
 const STARTING_STACK = 10_000;
 const REBUY_STACK = 7000;
+const ADD_ON_STACK = 3000;
+
+function pickPlayerIds({ registrations }, status, number) {
+  return filterByStatus(registrations, status)
+    .filter((player, index) => (index + number) % 3 === 0)
+    .slice(0, number % 4)
+    .map(({ playerId }) => playerId);
+}
+
+function buildKnockoutFields(state, { playerId, buyIns }, number) {
+  const playerIds = filterByStatus(state.registrations, 'playing').map((other) => other.playerId);
+  return {
+    playerId,
+    expectedBuyInCount: buyIns,
+    eliminatorIds: pickPlayerIds(state, 'playing', number),
+    tiedWithPlayerId: number % 5 === 0 ? pickPlayerIds(state, 'eliminated', number)[0] : null,
+    confirmedWinnerId: number % 2 === 0 ? playerIds.find((id) => id !== playerId) : null,
+  };
+}
+
+function buildRankingFields(players, number) {
+  const rankedPlayerIds = players.map(({ playerId }) => playerId);
+  const tiedPlayerIds = rankedPlayerIds.filter((playerId, index) => (index + number) % 4 === 0);
+  return { rankedPlayerIds, tiedPlayerIds };
+}
 
 // Each builder takes the state, a random entrant and a random integer.
 const COMMAND_BUILDERS = [
-  ...Array(5).fill((state, { playerId }) => ({ type: 'recordKnockout', playerId })),
+  ...Array(6).fill((...inputs) => ({ type: 'recordKnockout', ...buildKnockoutFields(...inputs) })),
+  (...inputs) => ({ type: 'correctKnockout', ...buildKnockoutFields(...inputs) }),
+  (state, { playerId }) => ({ type: 'correctKnockout', playerId, isUntied: true }),
+  (state, { playerId, buyIns }, number) => ({
+    type: 'recordKnockoutAndRebuy',
+    playerId,
+    expectedBuyInCount: buyIns,
+    eliminatorIds: pickPlayerIds(state, 'playing', number),
+  }),
+  (state, { playerId, buyIns }) => ({ type: 'undoRebuy', playerId, expectedBuyInCount: buyIns }),
+  (state, entrant, number) => ({
+    type: 'recordAddOns',
+    playerIds: pickPlayerIds(state, 'playing', number),
+  }),
+  ({ tournament }, entrant, number) => ({
+    type: 'correctResults',
+    ...buildRankingFields([...(tournament.results ?? [])].reverse(), number),
+  }),
   (state, { playerId }) => ({ type: 'undoKnockout', playerId }),
   (state, { playerId }) => ({ type: 'removeEntrant', playerId }),
   (state, { playerId, buyIns }) => ({ type: 'addRebuy', playerId, expectedBuyInCount: buyIns }),
@@ -32,9 +77,9 @@ const COMMAND_BUILDERS = [
     type: 'movePlayers',
     moves: suggestSeatMoves(tournament, registrations)?.moves ?? [],
   }),
-  ({ registrations }) => ({
+  ({ registrations }, entrant, number) => ({
     type: 'finishTournament',
-    rankedPlayerIds: filterByStatus(registrations, 'playing').map(({ playerId }) => playerId),
+    ...buildRankingFields(filterByStatus(registrations, 'playing'), number),
   }),
   ...['drawSeats', 'pauseClock', 'resumeClock', 'reopenTournament', 'reopenTournament'].map(
     (type) => () => ({ type }),
@@ -44,6 +89,7 @@ const COMMAND_BUILDERS = [
 const scenarioArbitrary = fc.record({
   playerCount: fc.oneof(fc.integer({ min: 2, max: 12 }), fc.integer({ min: 2, max: 200 })),
   seatsPerTable: fc.integer({ min: 3, max: 10 }),
+  finalTableSeatCount: fc.option(fc.integer({ min: 3, max: 10 })),
   choices: fc.array(fc.tuple(fc.constantFrom(...COMMAND_BUILDERS), fc.nat(250)), {
     maxLength: 60,
     size: 'max',
@@ -56,6 +102,7 @@ function playScenario({ choices, ...options }) {
     ...options,
     startingStack: STARTING_STACK,
     rebuyStack: REBUY_STACK,
+    addOnStack: ADD_ON_STACK,
   });
   return choices.flatMap(([buildCommand, number]) => {
     const previous = state;
@@ -79,20 +126,48 @@ function checkEveryStep(checkStep) {
 }
 
 function describeField({ tournament, registrations }) {
-  const entrants = listEntrants(registrations).map(
-    ({ playerId, status, tableNo, seatNo, buyIns, finishPosition, points }) =>
-      [playerId, status, tableNo, seatNo, buyIns, finishPosition, points].join(),
-  );
+  const entrants = listEntrants(registrations).map((entrant) => {
+    const { playerId, status, tableNo, seatNo, finishPosition, points } = entrant;
+    const entry = Object.values(buildEntry(entrant));
+    return [playerId, status, tableNo, seatNo, finishPosition, points, ...entry].join();
+  });
   return [tournament.state, ...entrants.sort()];
 }
 
-test('positions are distinct and contiguous up to the entrant count', () => {
+test('each position is one more than the number of players who did better', () => {
   checkEveryStep(({ next: { registrations } }) => {
     const positions = listEliminatedPlayers(registrations).map(
       ({ finishPosition }) => finishPosition,
     );
     const firstPosition = filterByStatus(registrations, 'playing').length + 1;
-    expect(positions).toEqual(createRange(positions.length, firstPosition));
+    expect(positions).toEqual(
+      positions.map((position) => firstPosition + positions.indexOf(position)),
+    );
+  });
+});
+
+test('credited knockouts add up to the knockouts that name somebody', () => {
+  checkEveryStep(({ next: { registrations } }) => {
+    const creditedKnockouts = listAllKnockouts(registrations).filter(
+      ({ eliminatorIds }) => eliminatorIds.length > 0,
+    );
+    const total = sumBy(listEntrants(registrations), (player) => player.knockoutCount ?? 0);
+    expect(total).toBeCloseTo(creditedKnockouts.length, 9);
+  });
+});
+
+test('the results and the registrations agree', () => {
+  checkEveryStep(({ next: { tournament, registrations } }) => {
+    if (tournament.state !== 'finished') return;
+    expect(tournament.results).toEqual(expect.arrayContaining(listResults(registrations)));
+  });
+});
+
+test('a knockout finishes the tournament only with its confirmed winner', () => {
+  checkEveryStep(({ previous, command, next: { tournament } }) => {
+    const hasFinished = tournament.state === 'finished' && previous.tournament.state !== 'finished';
+    if (!hasFinished || command.type === 'finishTournament') return;
+    expect(tournament.results[0].playerId).toBe(command.confirmedWinnerId);
   });
 });
 
@@ -107,23 +182,25 @@ test('no seat has two players', () => {
 
 test('every playing entrant has a seat that exists', () => {
   checkEveryStep(({ next: { tournament, registrations } }) => {
-    const hasSeat = ({ tableNo, seatNo }) =>
-      tableNo >= 1 && seatNo >= 1 && seatNo <= tournament.seatsPerTable;
+    const hasSeat = (player) => player.tableNo >= 1 && isValidSeat(tournament, player);
     expect(filterByStatus(registrations, 'playing').every(hasSeat)).toBe(true);
   });
 });
 
-test('total chips change only by the buy-ins that a command adds or removes', () => {
+test('total chips change only by the buy-ins and add-ons that a command adds or removes', () => {
   const countChips = ({ tournament, registrations }) =>
     summarizeEntries(tournament, registrations).totalChips;
   checkEveryStep(({ previous, command, next }) => {
-    const buyIns = previous.registrations.find(
-      ({ playerId }) => playerId === command.playerId,
-    )?.buyIns;
+    const { buyIns, addOnCount } = buildEntry(
+      previous.registrations.find(({ playerId }) => playerId === command.playerId),
+    );
     const expectedChanges = {
       addEntrant: STARTING_STACK,
       addRebuy: REBUY_STACK,
-      removeEntrant: -STARTING_STACK - (buyIns - 1) * REBUY_STACK,
+      recordKnockoutAndRebuy: REBUY_STACK,
+      undoRebuy: -REBUY_STACK,
+      recordAddOns: next.event.details.playerIds?.length * ADD_ON_STACK,
+      removeEntrant: -STARTING_STACK - (buyIns - 1) * REBUY_STACK - addOnCount * ADD_ON_STACK,
     };
     expect(countChips(next) - countChips(previous)).toBe(expectedChanges[command.type] ?? 0);
   });
@@ -131,7 +208,8 @@ test('total chips change only by the buy-ins that a command adds or removes', ()
 
 test('undo restores what it undid', () => {
   checkEveryStep(({ previous, next }) => {
-    if (!next.event.undoCommand) return;
+    // Undoing the second record of a knockout keeps the first, and so the finish that it confirmed.
+    if (!next.event.undoCommand || next.event.details.isDuplicate) return;
     expect(describeField(applyCommands(next, [next.event.undoCommand]))).toEqual(
       describeField(previous),
     );

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { buildBreak, buildLevel, START_MS } from '../../../testing/builders.js';
 import { applyCommands, buildRunningTournament } from '../../../testing/playTournament.js';
-import { resolveClock } from '../../clock/index.js';
+import { getLevelsVersion, resolveClock } from '../../clock/index.js';
+import { COMMAND_EXPIRY_MS, getExpiryRefusal } from './index.js';
 
 const running = buildRunningTournament();
 
@@ -87,4 +88,39 @@ test('adding levels after a repeating last level keeps the time that is shown', 
 test('future levels that end with a break are refused', () => {
   const command = { type: 'updateFutureLevels', expectedLevelIndex: 0, levels: [buildBreak()] };
   expect(() => applyAfter(10, [command])).toThrow('invalid-input');
+});
+
+test('Back restarts a level at its full length after a minute was taken off it', () => {
+  const { clock } = applyAfter(60, [
+    { type: 'adjustLevelTime', expectedLevelIndex: 0, deltaMin: -1 },
+    { type: 'skipLevel', expectedLevelIndex: 0 },
+    { type: 'returnToPreviousLevel', expectedLevelIndex: 1 },
+  ]);
+  expect(clock.remainingSec).toBe(1200);
+});
+
+test("minutes beyond a level's length count down, also across a pause", () => {
+  const addition = { type: 'adjustLevelTime', expectedLevelIndex: 0, deltaMin: 2 };
+  const paused = applyAfter(30, [{ type: 'pauseClock' }], applyAfter(0, [addition]));
+  const resumed = applyAfter(500, [{ type: 'resumeClock' }], paused);
+  expect(applyAfter(510, [], resumed).clock.remainingSec).toBe(1280);
+});
+
+test("an edit of the later levels does not overwrite another organiser's", () => {
+  const buildEdit = (bigBlind) => ({
+    type: 'updateFutureLevels',
+    expectedLevelIndex: 0,
+    expectedVersion: getLevelsVersion(running.tournament),
+    levels: [buildLevel({ bigBlind })],
+  });
+  expect(() => applyAfter(10, [buildEdit(300), buildEdit(400)])).toThrow('stale-levels');
+});
+
+test.each([
+  ['pauseClock', COMMAND_EXPIRY_MS, undefined],
+  ['pauseClock', COMMAND_EXPIRY_MS + 1, 'expired'],
+  ['recordKnockout', 3_600_000, undefined],
+])('a %s that arrives after %d ms is refused as %s', (type, ageMs, expectedCode) => {
+  const refusal = getExpiryRefusal({ type, occurredAt: START_MS }, START_MS + ageMs);
+  expect(refusal?.code).toBe(expectedCode);
 });

@@ -42,6 +42,7 @@ import { updateFutureLevels } from './updateFutureLevels.js';
 // - `getRefusal(state, command, context)`: a RefusalError, or nothing.
 // - `apply(state, command, context)`: the changed `tournament` or `registrations`, and the event's
 //   `details`, `undoCommand` and `warning`. A `warning` says what did not go as asked.
+// - `pinFields(state, command, details)`: fields that record what the organiser saw.
 // - `describeEvent(details, getName)`, and `describeUndo` when it has an `undoCommand`.
 const COMMANDS = {
   addEntrant,
@@ -161,6 +162,14 @@ export function applyCommand(previous, command, context) {
     warning = null,
   } = COMMANDS[type].apply(state, timedCommand, context);
   return { tournament, registrations, event: { type, occurredAt, details, undoCommand, warning } };
+}
+
+/**
+ * Returns `command` with what the organiser saw in `state` and in the predicted `event`, so that it
+ * keeps its meaning when it applies to a later state.
+ */
+export function pinCommand(state, command, event) {
+  return { ...command, ...COMMANDS[command.type].pinFields?.(state, command, event.details) };
 }
 
 function createNameLookup(registrations) {

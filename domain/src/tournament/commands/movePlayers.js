@@ -1,20 +1,22 @@
 import { object } from 'yup';
-import { createIntegerSchema, idSchema, LIMITS, RefusalError } from '../../common/index.js';
+import { idSchema, RefusalError } from '../../common/index.js';
 import { formatSeat, isValidSeat, listSeatablePlayers } from '../../seating/index.js';
-import { createPlayerListSchema, optionalIdSchema } from './common/fieldSchemas.js';
-import { applyMoves, buildSeatUndoCommand, listSeatChanges } from './common/seatMoves.js';
+import { createPlayerListSchema, optionalIdSchema, seatSchema } from './common/fieldSchemas.js';
+import {
+  applyMoves,
+  buildSeatUndoCommand,
+  isSameSeat,
+  listSeatChanges,
+} from './common/seatMoves.js';
 import { IN_PROGRESS_STATES } from './common/states.js';
 
 const MAX_NAMED_MOVE_COUNT = 9;
 const ADAPTED_WARNING =
   'The seating had changed, so a player got another seat or stayed. Check the seating chart.';
 
-const moveSchema = object({
-  playerId: idSchema,
-  tableNo: createIntegerSchema('Table', { min: 1, max: LIMITS.maxPlayerCount }).nullable(),
-  seatNo: createIntegerSchema('Seat', { min: 1, max: LIMITS.maxSeatsPerTable }).nullable(),
-  occupantPlayerId: optionalIdSchema,
-}).required();
+const moveSchema = seatSchema
+  .shape({ playerId: idSchema, occupantPlayerId: optionalIdSchema })
+  .required();
 
 // A move without a seat undoes the first draw, so it is possible only before the start.
 function isValidTarget(tournament, move) {
@@ -52,6 +54,13 @@ function apply(state, { moves }, { generateRandomNumber }) {
   };
 }
 
+function pinFields({ registrations }, { moves }) {
+  const players = listSeatablePlayers(registrations);
+  const findOccupantId = (move) =>
+    (move.tableNo && players.find((player) => isSameSeat(player, move))?.playerId) ?? null;
+  return { moves: moves.map((move) => ({ occupantPlayerId: findOccupantId(move), ...move })) };
+}
+
 function describeEvent({ moves }, getName) {
   if (moves.length === 0) return 'Seats unchanged';
   if (moves.length > 1 && moves.every(({ tableNo }) => !tableNo)) return 'Seats cleared';
@@ -71,6 +80,7 @@ export const movePlayers = {
   isDeferrable: true,
   getRefusal,
   apply,
+  pinFields,
   describeEvent,
   describeUndo: ({ moves }, getName) =>
     moves.length === 1 ? `${getName(moves[0].playerId)}'s move` : `${moves.length} seat moves`,

@@ -4,6 +4,7 @@ import {
   applyCommands,
   buildRunningTournament,
   buildScheduledTournament,
+  findPlayer,
 } from '../../../testing/playTournament.js';
 import { calculateAverageStack, summarizeEntries } from '../entries.js';
 
@@ -14,10 +15,6 @@ const buildRebuy = (number) => ({
   playerId: `player-${number}`,
   expectedBuyInCount: 1,
 });
-
-function findPlayer({ registrations }, number) {
-  return registrations.find(({ playerId }) => playerId === `player-${number}`);
-}
 
 function buildStart(numbers) {
   return {
@@ -148,4 +145,18 @@ test.each([
   ['an unknown type', buildRunningTournament(), [{ type: 'toString' }], 'invalid-input'],
 ])('refuses %s', (_, state, commands, expectedCode) => {
   expect(() => applyCommands(state, commands)).toThrow(expectedCode);
+});
+
+test('the first seat draw can be undone', () => {
+  const drawn = applyCommands(buildScheduledTournament(), [{ type: 'drawSeats' }]);
+  const { registrations } = applyCommands(drawn, [drawn.event.undoCommand]);
+  expect(registrations.filter(({ tableNo }) => tableNo)).toEqual([]);
+});
+
+test('"Didn\'t play" that leaves one player does not finish the tournament', () => {
+  const { tournament } = applyCommands(buildRunningTournament({ playerCount: 3 }), [
+    buildKnockout(1),
+    { type: 'removeEntrant', playerId: 'player-2' },
+  ]);
+  expect(tournament.state).toBe('running');
 });

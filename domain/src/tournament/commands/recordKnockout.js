@@ -1,9 +1,14 @@
 import { object } from 'yup';
 import { idSchema } from '../../common/index.js';
-import { findEntrant } from '../entries.js';
+import { filterByStatus, findEntrant } from '../entries.js';
 import { buildNextOrder, findKnockout, setKnockout } from '../knockouts.js';
 import { describeCredit } from './common/descriptions.js';
-import { buyInCountSchema, eliminatorIdsSchema, optionalIdSchema } from './common/fieldSchemas.js';
+import {
+  buyInCountSchema,
+  eliminatorIdsSchema,
+  flagSchema,
+  optionalIdSchema,
+} from './common/fieldSchemas.js';
 import { awardResults, isConfirmedWin } from './common/finishing.js';
 import {
   buildKnockoutDetails,
@@ -52,7 +57,9 @@ function getBuyInRefusal(registrations, command) {
     const outcome = buyInNumber < buyIns ? 'was out and has rebought' : 'is already out';
     return createDuplicateError('already-out', `${displayName} ${outcome}.`, { playerId });
   }
-  return buyInNumber === buyIns ? getLastPlayerRefusal(registrations, playerId) : null;
+  // The opponent's rebuy or late entry may still wait on another console.
+  if (command.hasSeenOpponent || buyInNumber < buyIns) return null;
+  return getLastPlayerRefusal(registrations, playerId);
 }
 
 function apply({ tournament, registrations: previous }, command, context) {
@@ -89,6 +96,7 @@ export const recordKnockout = {
     eliminatorIds: eliminatorIdsSchema,
     tiedWithPlayerId: optionalIdSchema,
     confirmedWinnerId: optionalIdSchema,
+    hasSeenOpponent: flagSchema,
   }),
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
@@ -97,6 +105,9 @@ export const recordKnockout = {
     getEliminatorsRefusal(registrations, command) ??
     getBuyInRefusal(registrations, command),
   apply,
+  pinFields: ({ registrations }) => ({
+    hasSeenOpponent: filterByStatus(registrations, 'playing').length > 1,
+  }),
   describeEvent(details, getName) {
     const outcome = `${details.finishPosition ? 'is' : 'was'} ${describeOutcome(details)}`;
     const note = details.isDuplicate ? ' (recorded twice, counted once)' : '';

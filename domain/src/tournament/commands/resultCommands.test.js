@@ -4,16 +4,13 @@ import {
   applyCommands,
   buildFinishedTournament,
   buildKnockouts,
+  buildPlayerIds,
   buildRunningTournament,
+  listScores,
 } from '../../../testing/playTournament.js';
 
-const buildPlayerIds = (...numbers) => numbers.map((number) => `player-${number}`);
 const FIRST_KNOCKOUT = { type: 'recordKnockout', playerId: 'player-1' };
 const ALL_KNOCKOUTS = buildKnockouts(buildPlayerIds(1, 2, 3), 'player-4');
-const listScores = ({ tournament }) =>
-  tournament.results.map(
-    ({ displayName, finishPosition, points }) => `${finishPosition} ${displayName} ${points}`,
-  );
 
 const running = buildRunningTournament({ playerCount: 4 });
 

@@ -1,5 +1,10 @@
 import { createOfflineError, RefusalError } from '@feltnight/domain/common';
-import { describeEvent, getCommandRefusal, isDeferrable } from '@feltnight/domain/tournament';
+import {
+  describeEvent,
+  getCommandRefusal,
+  isDeferrable,
+  pinCommand,
+} from '@feltnight/domain/tournament';
 import { selectClockOffsetMs } from '@feltnight/state';
 import { useCallbackRef } from '@mantine/hooks';
 import { useEffect, useMemo } from 'react';
@@ -58,7 +63,7 @@ export function useTournamentControl(query, events) {
     const entry = buildEntry(state.tournament, command);
     const { event, registrations } = applyEntry(state, entry);
     const description = describeEvent(event, [...registrations, ...state.registrations]);
-    return { entry: { ...entry, description }, event };
+    return { entry: { ...entry, command: pinCommand(state, command, event), description }, event };
   }
 
   // A second tap on Pause or Skip would only be refused, while each +1 min counts.
@@ -80,7 +85,7 @@ export function useTournamentControl(query, events) {
 
   const submitCommand = useCallbackRef(async (command) => {
     const { entry } = previewCommand(command);
-    await submitQueuedCommand(state.tournament, command, entry.description);
+    await submitQueuedCommand(state.tournament, entry.command, entry.description);
   });
 
   return useMemo(() => {

@@ -25,6 +25,11 @@ export const levelIndexSchema = createIntegerSchema('Level', {
   max: LIMITS.maxLevelCount - 1,
 });
 
+export const seatSchema = object({
+  tableNo: createIntegerSchema('Table', { min: 1, max: LIMITS.maxPlayerCount }).nullable(),
+  seatNo: createIntegerSchema('Seat', { min: 1, max: LIMITS.maxSeatsPerTable }).nullable(),
+});
+
 export function createPlayerListSchema(itemSchema) {
   return array(itemSchema)
     .required('The players are missing.')

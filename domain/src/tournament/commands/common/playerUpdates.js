@@ -32,20 +32,20 @@ export function unseatPlayer(registrations, playerId) {
 }
 
 function isSeatAvailable({ tournament, registrations }, seat, canReopenTable) {
-  if (!seat?.tableNo) return false;
+  if (!seat?.tableNo || !seat.seatNo) return false;
   const { players, seats } = getTable(tournament, registrations, seat.tableNo);
   const isFree = players.every(({ seatNo }) => seatNo !== seat.seatNo);
   return isFree && (canReopenTable || (players.length > 0 && seat.seatNo <= seats.length));
 }
 
 /**
- * Puts the player in play, in their `lastSeat` when it is free. `canReopenTable` allows that seat
- * even when its table is now empty.
+ * Puts the player in play, in `preferredSeat` or their `lastSeat` when it is free. `canReopenTable`
+ * allows that seat even when its table is now empty.
  */
 export function seatPlayer(
   { tournament, registrations },
   playerId,
-  { generateRandomNumber, canReopenTable = false },
+  { generateRandomNumber, preferredSeat, canReopenTable = false },
 ) {
   const player = findRegistration(registrations, playerId);
   const returned = updateRegistration(registrations, playerId, {
@@ -54,12 +54,9 @@ export function seatPlayer(
     lastSeat: null,
     knockouts: listKnockouts(player),
   });
-  const seat = isSeatAvailable(
-    { tournament, registrations: returned },
-    player.lastSeat,
-    canReopenTable,
-  )
-    ? player.lastSeat
+  const candidate = preferredSeat ?? player.lastSeat;
+  const seat = isSeatAvailable({ tournament, registrations: returned }, candidate, canReopenTable)
+    ? getSeat(candidate)
     : findFreeSeat(tournament, returned, generateRandomNumber);
   return updateRegistration(returned, playerId, seat);
 }

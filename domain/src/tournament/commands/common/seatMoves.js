@@ -1,9 +1,12 @@
 import { getTable, listSeatablePlayers, pickFreeSeat } from '../../../seating/index.js';
 import { getSeat } from './playerUpdates.js';
 
-const isSameSeat = (first, second) =>
-  (first.tableNo ?? null) === (second.tableNo ?? null) &&
-  (first.seatNo ?? null) === (second.seatNo ?? null);
+export function isSameSeat(first, second) {
+  return (
+    (first.tableNo ?? null) === (second.tableNo ?? null) &&
+    (first.seatNo ?? null) === (second.seatNo ?? null)
+  );
+}
 
 /**
  * Applies `moves` in order, and returns `{ registrations, isAdapted }`. A move to a taken seat
