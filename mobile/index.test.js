@@ -13,6 +13,11 @@ const SETTINGS = {
   FELTNIGHT_WEB_URL: 'https://feltnight.test',
 };
 
+// The release `api` pings the real Firestore host.
+beforeEach(() => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status: 204 });
+});
+
 test('a missing setting fails at once and is named', () => {
   Object.assign(process.env, SETTINGS, { FELTNIGHT_WEB_URL: '' });
   expect(() => jest.isolateModules(() => require('./index.js'))).toThrow('FELTNIGHT_WEB_URL');

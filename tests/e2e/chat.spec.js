@@ -61,6 +61,8 @@ test('the phone opens a read chat on the newest message and keeps its position w
   const phone = await apps.openPhone(reader, { path: `/clubs/${club.id}/chat` });
   await expect(phone.getByText('Message 55', { exact: true })).toBeInViewport();
 
+  // FlashList restores its initial position until a timer of 100 ms fires. This one fires later.
+  await phone.evaluate(() => new Promise((resolve) => setTimeout(resolve, 100)));
   await phone.mouse.move(200, 400);
   await phone.mouse.wheel(0, -5000);
   await expect(phone.getByText('This is the start of the chat')).toBeAttached();

@@ -59,6 +59,19 @@ test('phone chat', async ({ apps }) => {
   await captureScreenshots(page, 'phone/chat-pending-offline');
 });
 
+test('phone chat with an unconfirmed write', async ({ apps }) => {
+  const { club, priya } = await createConversation();
+  const link = await createNetworkLink(['firestore']);
+  const { portOverrides } = link;
+  const page = await apps.openPhone(priya, { path: `/clubs/${club.id}/chat`, portOverrides });
+  await page.getByText(LAST_MESSAGE).click();
+  await page.getByRole('button', { name: 'Block Ines' }).click();
+  link.closeConnections();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText(/^Not confirmed yet/)).toBeVisible();
+  await captureScreenshots(page, 'phone/chat-unconfirmed');
+});
+
 test('phone chat at 320 px', async ({ apps }) => {
   const { club, members } = await createClub();
   const author = await createUser({ displayName: 'Maximiliana Featherstonehaugh' });

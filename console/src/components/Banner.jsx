@@ -42,7 +42,7 @@ export function Banner({
 export function ErrorBanner({ error, ...props }) {
   if (!error) return null;
   return (
-    <Banner tone="danger" {...props}>
+    <Banner role="alert" tone={error.isUnconfirmed ? 'warning' : 'danger'} {...props}>
       {describeError(error)}
     </Banner>
   );

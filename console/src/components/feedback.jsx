@@ -53,7 +53,7 @@ export function showSuccess(message) {
 }
 
 export function showError(error) {
-  showToast(describeError(error), 'danger', 8000);
+  showToast(describeError(error), error.isUnconfirmed ? 'warning' : 'danger', 8000);
 }
 
 /** Shows `successMessage` or the error of a `useRequest` result. An ignored call shows nothing. */

@@ -7,6 +7,7 @@ export function ErrorBanner({ error, onRetry, style }) {
   if (!error) return null;
   return (
     <Banner
+      tone={error.isUnconfirmed ? 'warning' : 'danger'}
       message={describeError(error)}
       action={onRetry && <Button label="Retry" variant="secondary" isCompact onPress={onRetry} />}
       style={style}

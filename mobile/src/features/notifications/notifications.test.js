@@ -117,6 +117,18 @@ describe('settings', () => {
     expect(setNotificationToggle).toHaveBeenCalledWith('notifyMessages', false);
   });
 
+  test('a toggle is pending until the profile holds it', async () => {
+    const { api } = await renderApp({
+      path: 'profile',
+      api: { setNotificationToggle: async () => {} },
+    });
+    const toggle = await screen.findByRole('switch', { name: 'Messages' });
+    await act(async () => fireEvent(toggle, 'valueChange', false));
+    expect(screen.getByText('Saving…')).toBeOnTheScreen();
+    act(() => api.setQueryData('profile', buildProfile({ notifyMessages: false })));
+    expect(screen.queryByText('Saving…')).toBeNull();
+  });
+
   test('a denied permission shows a hint that opens the system settings', async () => {
     const { appLifecycle, notifications } = await renderApp({ path: 'profile' });
     notifications.getPermission.mockResolvedValue('denied');

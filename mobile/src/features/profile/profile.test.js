@@ -1,5 +1,6 @@
-import { RefusalError } from '@feltnight/domain/common';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTimeoutError, createUnconfirmedError, RefusalError } from '@feltnight/domain/common';
+import { buildProfile } from '@feltnight/domain/testing/builders.js';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../testing/pressButton.js';
 import { renderApp, USER } from '../../../testing/renderApp.js';
 
@@ -20,6 +21,20 @@ test('keeps the typed name when saving it fails', async () => {
   await pressButton('Save');
   await screen.findByText('Not saved.');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya K');
+});
+
+test('an unconfirmed rename is reported as saved once the profile holds it', async () => {
+  const error = createUnconfirmedError(createTimeoutError(10_000));
+  const { api } = await renderApp({
+    path: 'profile',
+    api: { updateDisplayName: () => Promise.reject(error) },
+  });
+  await pressButton('Change name');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Maya K');
+  await pressButton('Save');
+  await screen.findByText(/^Not confirmed yet/);
+  act(() => api.setQueryData('profile', buildProfile({ displayName: 'Maya K' })));
+  expect(screen.getByText('Name saved.')).toBeOnTheScreen();
 });
 
 test('selects a theme', async () => {
