@@ -10,16 +10,7 @@ import {
   readDocument,
   storeDocument,
 } from '../support/fixtures.js';
-import { createRunningTournament, readTournament, sendCommand } from '../support/tournaments.js';
-
-async function createRunningFixture() {
-  const { club, members, organiser } = await createClub({ memberCount: 4 });
-  const tournament = await createRunningTournament(club, { organiser, players: members });
-  const executeCommand = (command, commandId) =>
-    sendCommand(tournament, organiser, command, commandId);
-  const readRegistration = ({ id }) => readDocument(`registrations/${tournament.id}_${id}`);
-  return { club, members, organiser, tournament, executeCommand, readRegistration };
-}
+import { createRunningFixture, readTournament, sendCommand } from '../support/tournaments.js';
 
 const buildKnockout = ({ id }) => ({ type: 'recordKnockout', playerId: id });
 

@@ -1,6 +1,6 @@
 import { convertToStoredFields } from '../../functions/src/common/index.js';
 import { executeCommand } from '../../functions/src/tournaments/executeCommand.js';
-import { createTournament, generateId, readDocument } from './fixtures.js';
+import { createClub, createTournament, generateId, readDocument } from './fixtures.js';
 import { database, services } from './stack.js';
 
 /** Runs `command` through the server's own handler, in this process. Returns the command id. */
@@ -29,6 +29,17 @@ export async function createRunningTournament(
       .update(convertToStoredFields({ levelStartedAt }));
   }
   return readTournament(tournament);
+}
+
+/** Starts a tournament of a new club's 4 members, and returns them with helpers bound to it. */
+export async function createRunningFixture(overrides) {
+  const { club, members, organiser } = await createClub({ memberCount: 4 });
+  const options = { organiser, players: members, ...overrides };
+  const tournament = await createRunningTournament(club, options);
+  const executeCommand = (command, commandId) =>
+    sendCommand(tournament, organiser, command, commandId);
+  const readRegistration = ({ id }) => readDocument(`registrations/${tournament.id}_${id}`);
+  return { club, members, organiser, tournament, executeCommand, readRegistration };
 }
 
 /** Plays a tournament that `players` finish in their given order, winner first. */

@@ -36,6 +36,11 @@ export function EventList({ tournament, registrations, events, renderAction }) {
                 · by {event.actorName}
               </Text>
             )}
+            {event.warning && (
+              <Text span inherit c="dimmed" display="block">
+                {event.warning}
+              </Text>
+            )}
           </Text>
           {event.isPending && <Badge tone="warning">Waiting</Badge>}
           {event.isUndone && <Badge tone="neutral">Undone</Badge>}
