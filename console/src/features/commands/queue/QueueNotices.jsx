@@ -79,7 +79,12 @@ export function QueueNotices() {
   const noticeEntries = entries.filter(hasNotice);
   if (noticeEntries.length === 0 && unsavedEntries.length === 0) return null;
   return (
-    <Affix position={{ bottom: 12, right: 12 }} w={420} maw="calc(100vw - 24px)" zIndex={150}>
+    <Affix
+      position={{ bottom: 'var(--queue-notices-bottom, 12px)', right: 12 }}
+      w={420}
+      maw="calc(100vw - 24px)"
+      zIndex={150}
+    >
       <Stack gap="xs" mah="60dvh" style={{ overflowY: 'auto' }}>
         {unsavedEntries.length > 0 && (
           <Notice tone="warning" title="This browser's storage is full">
