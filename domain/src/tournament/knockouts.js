@@ -35,6 +35,19 @@ export function buildNextOrder(registrations, timeMs) {
   return { timeMs, sequence: Math.floor(Math.max(0, ...sequences)) + 1 };
 }
 
+/** Returns an order directly after `order`, and before every later knockout. */
+export function buildFollowingOrder(registrations, { timeMs, sequence }) {
+  const laterSequences = listAllKnockouts(registrations)
+    .filter(({ order }) => order.timeMs === timeMs && order.sequence > sequence)
+    .map(({ order }) => order.sequence);
+  return { timeMs, sequence: (sequence + Math.min(sequence + 1, ...laterSequences)) / 2 };
+}
+
+export function isTiedOrder(registrations, order) {
+  const isEqual = (knockout) => compareOrders(knockout.order, order) === 0;
+  return listAllKnockouts(registrations).filter(isEqual).length > 1;
+}
+
 /** Stores `fields` as the knockout of the buy-in, or removes that knockout when they are null. */
 export function setKnockout(registrations, { playerId, buyInNumber }, fields) {
   const others = listKnockouts(findEntrant(registrations, playerId)).filter(

@@ -27,7 +27,7 @@ function getRefusal(state, command) {
   );
 }
 
-function apply(state, command, context) {
+function applyLateEntry(state, command, context) {
   const { playerId, expectedSeat } = command;
   const registered = registerPlayers(state, [command], context.nowMs);
   const registrations = seatPlayer({ ...state, registrations: registered }, playerId, {
@@ -54,7 +54,7 @@ export const addEntrant = {
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
   getRefusal,
-  apply,
+  apply: applyLateEntry,
   pinFields: (state, command, details) => ({ expectedSeat: getSeat(details) }),
   describeEvent: (details, getName) =>
     `${getName(details.playerId)} joined at ${formatSeat(details)}${describeOverride(details)}`,

@@ -38,7 +38,7 @@ function getBuyInRefusal({ tournament, registrations }, { playerId, expectedBuyI
   return new RefusalError('buy-in-count', userMessage, { playerId, buyIns });
 }
 
-function apply(state, command, context) {
+function applyRebuy(state, command, context) {
   const { playerId } = command;
   const { status, buyIns } = findEntrant(state.registrations, playerId);
   const seated = status === 'playing' ? state.registrations : seatPlayer(state, playerId, context);
@@ -64,7 +64,7 @@ export const addRebuy = {
     getEntrantRefusal(state.registrations, command.playerId) ??
     getBuyInRefusal(state, command) ??
     getLimitRefusal(describeLimit(state, command), command),
-  apply,
+  apply: applyRebuy,
   describeEvent: (details, getName) =>
     `${getName(details.playerId)} took a rebuy${describeOverride(details)}`,
   describeUndo: ({ playerId }, getName) => `${getName(playerId)}'s rebuy`,

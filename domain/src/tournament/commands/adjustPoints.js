@@ -11,7 +11,7 @@ function getCountRefusal(state, { playerId, points }) {
   return new RefusalError('too-many-adjustments', userMessage, { playerId });
 }
 
-function apply(state, { playerId, points, reason }) {
+function applyAdjustment(state, { playerId, points, reason }) {
   const adjustments = [...listAdjustments(state, playerId), { points, reason }];
   return {
     ...replaceAdjustments(state, playerId, adjustments),
@@ -27,7 +27,7 @@ export const adjustPoints = {
   isDeferrable: true,
   getRefusal: (state, command) =>
     getEntrantRefusal(state.registrations, command.playerId) ?? getCountRefusal(state, command),
-  apply,
+  apply: applyAdjustment,
   describeEvent: ({ playerId, points, reason }, getName) =>
     `${formatSignedPoints(points)} for ${getName(playerId)}: ${reason}`,
   describeUndo: ({ playerId, points }, getName) =>

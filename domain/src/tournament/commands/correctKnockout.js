@@ -1,7 +1,7 @@
 import { number, object } from 'yup';
 import { idSchema, INVALID_REQUEST_MESSAGE, RefusalError } from '../../common/index.js';
 import { findEntrant } from '../entries.js';
-import { buildNextOrder, findKnockout, setKnockout } from '../knockouts.js';
+import { buildFollowingOrder, findKnockout, setKnockout } from '../knockouts.js';
 import { listResults, storeResults } from '../results.js';
 import { describeCredit } from './common/descriptions.js';
 import {
@@ -53,11 +53,11 @@ function getKnockoutRefusal({ tournament, registrations }, command) {
 }
 
 function selectOrder(registrations, command, storedOrder) {
-  if (command.isUntied) return buildNextOrder(registrations, storedOrder.timeMs);
+  if (command.isUntied) return buildFollowingOrder(registrations, storedOrder);
   return findTiedOrder(registrations, command) ?? command.order ?? storedOrder;
 }
 
-function apply({ tournament, registrations: previous }, command, context) {
+function applyKnockoutCorrection({ tournament, registrations: previous }, command, context) {
   const stored = findStoredKnockout(previous, command);
   const target = { playerId: command.playerId, buyInNumber: stored.buyInNumber };
   const registrations = recalculateEntrants(
@@ -95,7 +95,7 @@ export const correctKnockout = {
     getEntrantRefusal(state.registrations, command.playerId) ??
     getEliminatorsRefusal(state.registrations, command) ??
     getKnockoutRefusal(state, command),
-  apply,
+  apply: applyKnockoutCorrection,
   describeEvent: (details, getName) =>
     `Corrected: ${getName(details.playerId)} ${describeOutcome(details)}` +
     describeCredit(details, getName),

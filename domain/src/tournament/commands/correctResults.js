@@ -107,7 +107,7 @@ function correctEntrant(registrations, player, finishPosition, command) {
   return { ...player, ...counts, finishPosition, eliminatorIds, knockouts };
 }
 
-function apply(state, command, context) {
+function applyCorrection(state, command, context) {
   const { rankedPlayerIds } = command;
   const previous = state.tournament;
   const tournament = mergeDetails(previous, command);
@@ -141,6 +141,6 @@ export const correctResults = {
   }),
   states: ['finished'],
   getRefusal,
-  apply,
+  apply: applyCorrection,
   describeEvent: describeCorrection,
 };

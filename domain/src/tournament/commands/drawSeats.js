@@ -3,7 +3,7 @@ import { drawRandomSeats, listSeatablePlayers } from '../../seating/index.js';
 import { applyMoves, buildSeatUndoCommand, listSeatChanges } from './common/seatMoves.js';
 import { IN_PROGRESS_STATES } from './common/states.js';
 
-function apply(state, command, { generateRandomNumber }) {
+function applySeatDraw(state, command, { generateRandomNumber }) {
   const players = listSeatablePlayers(state.registrations);
   const seats = drawRandomSeats(state.tournament, players, generateRandomNumber);
   const { registrations } = applyMoves(state, seats);
@@ -20,7 +20,7 @@ export const drawSeats = {
     listSeatablePlayers(registrations).length === 0
       ? new RefusalError('no-players', 'Nobody has registered yet.')
       : null,
-  apply,
+  apply: applySeatDraw,
   describeEvent: ({ tableCount }) => `Seats drawn on ${formatCount(tableCount, 'table')}`,
   describeUndo: () => 'seat draw',
 };

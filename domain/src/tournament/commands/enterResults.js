@@ -32,7 +32,7 @@ function getRefusal(state, command, { nowMs }) {
   );
 }
 
-function apply(state, command, context) {
+function applyEnteredResults(state, command, context) {
   const { rankedPlayerIds, addedPlayers, pointsSystem } = command;
   const registered = registerPlayers(state, addedPlayers ?? [], context.nowMs);
   const absentIds = filterByStatus(registered, 'registered')
@@ -76,6 +76,6 @@ export const enterResults = {
   states: ['draft', 'scheduled'],
   needsPointsSystem: true,
   getRefusal,
-  apply,
+  apply: applyEnteredResults,
   describeEvent: (details, getName) => `Result entered by hand: ${describeWin(details, getName)}`,
 };

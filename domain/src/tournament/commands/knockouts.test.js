@@ -125,6 +125,14 @@ describe('ties', () => {
     expect(listValues(next, 'finishPosition')).toEqual([0, 0, 0, 5, 4]);
   });
 
+  test('breaking one leaves later knockouts where they are', () => {
+    const next = applyCommands(tied, [
+      buildKnockout(3),
+      buildPlayerCommand('correctKnockout', 5, { isUntied: true }),
+    ]);
+    expect(listValues(next, 'finishPosition')).toEqual([0, 0, 3, 5, 4]);
+  });
+
   test('a chop has several winners', () => {
     const { results } = applyCommands(tied, [buildFinish([1, 2, 3], [2])]).tournament;
     expect(listWinners(results).map(({ displayName }) => displayName)).toEqual(['Maya', 'Priya']);

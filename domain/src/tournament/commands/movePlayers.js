@@ -39,7 +39,7 @@ function getRefusal(state, { moves }) {
     : new RefusalError('not-playing', "That player isn't in play any more.");
 }
 
-function apply(state, { moves }, { generateRandomNumber }) {
+function applyPlayerMoves(state, { moves }, { generateRandomNumber }) {
   const { registrations, isAdapted } = applyMoves(state, moves, generateRandomNumber);
   // The requested players come first, then those who swapped with them.
   const requestedIds = new Set(moves.map(({ playerId }) => playerId));
@@ -79,7 +79,7 @@ export const movePlayers = {
   states: ['scheduled', ...IN_PROGRESS_STATES],
   isDeferrable: true,
   getRefusal,
-  apply,
+  apply: applyPlayerMoves,
   pinFields,
   describeEvent,
   describeUndo: ({ moves }, getName) =>

@@ -43,7 +43,7 @@ function getRefusal(state, command) {
   );
 }
 
-function apply(state, command) {
+function applyAddOns(state, command) {
   const { addedIds: playerIds, skippedIds } = classifyPlayers(state.registrations, command);
   return {
     registrations: state.registrations.map((registration) =>
@@ -65,7 +65,7 @@ export const recordAddOns = {
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
   getRefusal,
-  apply,
+  apply: applyAddOns,
   describeEvent: (details, getName) =>
     `${describePlayers(details.playerIds, getName)} took the add-on${describeOverride(details)}`,
   describeUndo: ({ playerIds }, getName) =>

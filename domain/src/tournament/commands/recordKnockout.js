@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { idSchema } from '../../common/index.js';
 import { filterByStatus, findEntrant } from '../entries.js';
-import { buildNextOrder, findKnockout, setKnockout } from '../knockouts.js';
+import { buildNextOrder, findKnockout, isTiedOrder, setKnockout } from '../knockouts.js';
 import { describeCredit } from './common/descriptions.js';
 import {
   buyInCountSchema,
@@ -26,8 +26,8 @@ import {
 } from './common/refusals.js';
 import { IN_PROGRESS_STATES } from './common/states.js';
 
-// Two recordings of one knockout give it the earlier time, and the credit that was stored first.
-// A tie with a player who has since returned to play is dropped, so the knockout is not lost.
+// Two recordings of one knockout give it the earlier time unless it is tied, and the credit that
+// was stored first. A tie with a player who has since returned to play is dropped.
 function mergeKnockout(registrations, command) {
   const player = findEntrant(registrations, command.playerId);
   const buyInNumber = command.expectedBuyInCount ?? player.buyIns;
@@ -35,7 +35,8 @@ function mergeKnockout(registrations, command) {
   const order =
     findTiedOrder(registrations, command) ?? buildNextOrder(registrations, command.occurredAt);
   const eliminatorIds = selectEliminatorIds(registrations, command.eliminatorIds);
-  const isEarlier = !stored || order.timeMs < stored.order.timeMs;
+  const isEarlier =
+    !stored || (order.timeMs < stored.order.timeMs && !isTiedOrder(registrations, stored.order));
   const addsCredit = !stored || (stored.eliminatorIds.length === 0 && eliminatorIds.length > 0);
   return {
     player,
@@ -62,7 +63,7 @@ function getBuyInRefusal(registrations, command) {
   return getLastPlayerRefusal(registrations, playerId);
 }
 
-function apply({ tournament, registrations: previous }, command, context) {
+function applyKnockout({ tournament, registrations: previous }, command, context) {
   const { playerId, confirmedWinnerId } = command;
   const { player, buyInNumber, stored, knockout } = mergeKnockout(previous, command);
   const recorded = setKnockout(previous, { playerId, buyInNumber }, knockout);
@@ -104,7 +105,7 @@ export const recordKnockout = {
     getEntrantRefusal(registrations, command.playerId) ??
     getEliminatorsRefusal(registrations, command) ??
     getBuyInRefusal(registrations, command),
-  apply,
+  apply: applyKnockout,
   pinFields: ({ registrations }) => ({
     hasSeenOpponent: filterByStatus(registrations, 'playing').length > 1,
   }),

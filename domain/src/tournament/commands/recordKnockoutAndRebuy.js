@@ -17,7 +17,7 @@ function getRefusal(state, command) {
 }
 
 // The rebuy goes first, so that the player never leaves their seat.
-function apply(state, command, context) {
+function applyKnockoutAndRebuy(state, command, context) {
   if (hasRebuy(state, command)) return recordKnockout.apply(state, command, context);
   const isKnockoutUndone = !findKnockout(findEntrant(state.registrations, command.playerId));
   const rebuy = addRebuy.apply(state, command, context);
@@ -39,7 +39,7 @@ export const recordKnockoutAndRebuy = {
   states: addRebuy.states,
   isDeferrable: true,
   getRefusal,
-  apply,
+  apply: applyKnockoutAndRebuy,
   describeEvent: (details, getName) =>
     `${getName(details.playerId)} was out and took a rebuy` +
     describeCredit(details, getName) +

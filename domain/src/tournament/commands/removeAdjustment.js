@@ -16,7 +16,7 @@ function getRefusal(state, command) {
   return createDuplicateError('no-adjustment', 'That adjustment has already been removed.');
 }
 
-function apply(state, command) {
+function applyAdjustmentRemoval(state, command) {
   const { playerId, points, reason } = command;
   const removedIndex = findAdjustmentIndex(state, command);
   const adjustments = listAdjustments(state, playerId).filter((_, index) => index !== removedIndex);
@@ -32,7 +32,7 @@ export const removeAdjustment = {
   states: ADJUSTABLE_STATES,
   isDeferrable: true,
   getRefusal,
-  apply,
+  apply: applyAdjustmentRemoval,
   describeEvent: ({ playerId, points, reason }, getName) =>
     `Removed ${formatSignedPoints(points)} for ${getName(playerId)}: ${reason}`,
 };

@@ -14,7 +14,7 @@ function getRefusal({ tournament }) {
   return null;
 }
 
-function apply(state, command, context) {
+function applyReopening(state, command, context) {
   const { results, survivorCount, finishedAt } = state.tournament;
   const lastPosition = results[Math.min(survivorCount, results.length) - 1].finishPosition;
   const playerIds = results
@@ -28,6 +28,6 @@ function apply(state, command, context) {
 export const reopenTournament = {
   states: ['finished'],
   getRefusal,
-  apply,
+  apply: applyReopening,
   describeEvent: () => 'Tournament reopened',
 };

@@ -86,6 +86,14 @@ describe('knockouts and rebuys', () => {
     expect(listPositions(state, [DEV, ELENA])).toEqual([18, 17]);
   });
 
+  test("a tie that one of them marks survives the other's records", () => {
+    const state = deliverCommands(eighteenLeft, [
+      ...[buildKnockout(DEV, 3), buildKnockout(ELENA, 4, { tiedWithPlayerId: `player-${DEV}` })],
+      ...[buildKnockout(DEV, 1), buildKnockout(ELENA, 2)],
+    ]);
+    expect(listPositions(state, [DEV, ELENA])).toEqual([17, 17]);
+  });
+
   test('undoing the earlier record of a knockout keeps the later one', () => {
     const state = deliverCommands(eighteenLeft, [
       ...[buildKnockout(ELENA, 2), buildKnockout(DEV, 3)],

@@ -9,7 +9,7 @@ function listIdsWithAddOn({ registrations }, { playerIds }) {
   return [...new Set(playerIds)].filter((id) => findEntrant(registrations, id)?.addOnCount);
 }
 
-function apply(state, command) {
+function applyAddOnUndo(state, command) {
   const playerIds = listIdsWithAddOn(state, command);
   return {
     registrations: state.registrations.map((registration) =>
@@ -27,7 +27,7 @@ export const undoAddOns = {
     listIdsWithAddOn(state, command).length === 0
       ? createDuplicateError('no-add-on', 'Those add-ons have already been taken back.')
       : null,
-  apply,
+  apply: applyAddOnUndo,
   describeEvent: ({ playerIds }, getName) =>
     `Add-on taken back for ${describePlayers(playerIds, getName)}`,
 };

@@ -25,7 +25,7 @@ function getKnockoutRefusal({ tournament, registrations }, { playerId, expectedB
   return new RefusalError('not-out', userMessage, { playerId });
 }
 
-function apply(state, { playerId, expectedBuyInCount }, context) {
+function applyKnockoutUndo(state, { playerId, expectedBuyInCount }, context) {
   const { tournament } = state;
   if (tournament.state === 'finished') {
     const playerIds = [tournament.results[0].playerId, playerId];
@@ -49,7 +49,7 @@ export const undoKnockout = {
   isDeferrable: true,
   getRefusal: (state, command) =>
     getEntrantRefusal(state.registrations, command.playerId) ?? getKnockoutRefusal(state, command),
-  apply,
+  apply: applyKnockoutUndo,
   describeEvent: ({ playerId, hasRebought }, getName) =>
     hasRebought
       ? `${getName(playerId)}'s earlier knockout was taken back`

@@ -46,7 +46,7 @@ function getBuyInRefusal(registrations, command) {
   );
 }
 
-function apply({ registrations: previous }, command) {
+function applyRebuyUndo({ registrations: previous }, command) {
   const { playerId } = command;
   const player = findEntrant(previous, playerId);
   const buyInNumber = player.buyIns - 1;
@@ -77,6 +77,6 @@ export const undoRebuy = {
   isDeferrable: true,
   getRefusal: ({ registrations }, command) =>
     getEntrantRefusal(registrations, command.playerId) ?? getBuyInRefusal(registrations, command),
-  apply,
+  apply: applyRebuyUndo,
   describeEvent: ({ playerId }, getName) => `${getName(playerId)}'s rebuy was taken back`,
 };
