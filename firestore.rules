@@ -214,6 +214,18 @@ service cloud.firestore {
           && !existsAfter(buildSlotPath(registration.tournamentId, resource.data.slotIndex));
       }
 
+      // Phones count the registrations again when the latest `answeredAt` changes, so none may
+      // lie in the future. Version 1.0.0 does not write it.
+      function hasValidAnswerTime() {
+        return request.resource.data.get('answeredAt', request.time) <= request.time;
+      }
+
+      function hasRegistrationKeys() {
+        let keys = ['clubId', 'tournamentId', 'playerId', 'userId', 'displayName', 'createdAt',
+          'status', 'slotIndex', 'tableNo', 'seatNo', 'buyIns', 'finishPosition', 'points'];
+        return hasExactKeys(keys) || hasExactKeys(keys.concat(['answeredAt']));
+      }
+
       function hasInitialValues() {
         let registration = request.resource.data;
         return registration.buyIns == 1
@@ -227,17 +239,19 @@ service cloud.firestore {
       allow create: if isUser(request.resource.data.userId)
         && isUser(request.resource.data.playerId)
         && registrationId == request.resource.data.tournamentId + '_' + request.auth.uid
-        && hasExactKeys(['clubId', 'tournamentId', 'playerId', 'userId', 'displayName', 'createdAt',
-          'status', 'slotIndex', 'tableNo', 'seatNo', 'buyIns', 'finishPosition', 'points'])
+        && hasRegistrationKeys()
+        && hasValidAnswerTime()
         && hasInitialValues()
         && claimsFreeSlot();
       allow update: if isUser(resource.data.userId)
         && resource.data.status == 'withdrawn'
-        && changesOnly(['status', 'slotIndex', 'createdAt', 'displayName'])
+        && changesOnly(['status', 'slotIndex', 'createdAt', 'displayName', 'answeredAt'])
+        && hasValidAnswerTime()
         && claimsFreeSlot();
       allow update: if isUser(resource.data.userId)
         && resource.data.status == 'registered'
-        && changesOnly(['status', 'slotIndex', 'tableNo', 'seatNo'])
+        && changesOnly(['status', 'slotIndex', 'tableNo', 'seatNo', 'answeredAt'])
+        && hasValidAnswerTime()
         && releasesSlot();
     }
 

@@ -61,20 +61,24 @@ function runRegistrationTransaction({ database, references, deadlineMs }, writeC
   });
 }
 
-/** Resolves with `registered`, `full` (judging by `takenSlotIndexes`) or `denied`. */
+/** Resolves with `registered`, `full` (judging by `takenSlotIndexes`, which may be a promise) or `denied`. */
 function claimSlot(context, { displayName, takenSlotIndexes }) {
   const { references, userId, clockOffsetMs } = context;
-  const request = runRegistrationTransaction(context, (transaction, stored) => {
+  const request = runRegistrationTransaction(context, async (transaction, stored) => {
     const { tournament, registration } = stored;
     if (isActiveRegistration(registration) && tournament.state !== 'cancelled') return 'registered';
     assertRegistrationOpen(tournament, Date.now() + clockOffsetMs);
-    const freeSlotIndexes = listFreeSlotIndexes(tournament.capacity, takenSlotIndexes);
+    const freeSlotIndexes = listFreeSlotIndexes(tournament.capacity, await takenSlotIndexes);
     if (freeSlotIndexes.length === 0 || tournament.waitingList.length > 0) return 'full';
 
     const slotIndex = pickRandomItem(freeSlotIndexes, Math.random);
     const player = { playerId: userId, userId, displayName };
     const { id, ...fields } = buildRegistration(tournament, player, serverTimestamp());
-    transaction.set(references.registration, { ...fields, slotIndex });
+    transaction.set(references.registration, {
+      ...fields,
+      slotIndex,
+      answeredAt: serverTimestamp(),
+    });
     transaction.set(doc(references.slots, String(slotIndex)), {
       clubId: tournament.clubId,
       playerId: userId,
@@ -84,23 +88,32 @@ function claimSlot(context, { displayName, takenSlotIndexes }) {
   return catchDenial(request, () => 'denied');
 }
 
+async function fetchTakenSlotIndexes({ references }) {
+  return (await getDocsFromServer(references.slots)).docs.map(({ id }) => Number(id));
+}
+
 // The rules deny a lost race, an outdated name and a lapsed membership with the same error.
-async function fetchClaimInputs({ references }) {
-  const [membership, profile, slots] = await Promise.all([
+async function fetchClaimInputs(context) {
+  const { references } = context;
+  const [membership, profile, takenSlotIndexes] = await Promise.all([
     getDocFromServer(references.membership).then(readSnapshot),
     getDocFromServer(references.profile).then(readSnapshot),
-    catchDenial(getDocsFromServer(references.slots), () => null),
+    catchDenial(fetchTakenSlotIndexes(context), () => null),
   ]);
-  if (membership?.status !== 'active' || !slots) throw createNotMemberError();
+  if (membership?.status !== 'active' || !takenSlotIndexes) throw createNotMemberError();
   return {
     displayName: profile.displayName,
-    takenSlotIndexes: slots.docs.map(({ id }) => Number(id)),
+    takenSlotIndexes,
   };
 }
 
-// The first attempt trusts `cachedInputs`, so an uncontested registration takes two round trips.
-async function claimSlotWithRetries(context, tournament, cachedInputs) {
-  if ((await claimSlot(context, cachedInputs)) === 'registered') return;
+// The first attempt trusts the caller's copies, or reads the slots beside the transaction's own
+// reads, so an uncontested registration takes two round trips.
+async function claimSlotWithRetries(context, tournament, { displayName, registrations }) {
+  const takenSlotIndexes = registrations
+    ? listTakenSlotIndexes(registrations)
+    : fetchTakenSlotIndexes(context).catch(() => []);
+  if ((await claimSlot(context, { displayName, takenSlotIndexes })) === 'registered') return;
   for (let retryCount = 0; retryCount < tournament.capacity; retryCount += 1) {
     const outcome = await claimSlot(context, await fetchClaimInputs(context));
     if (outcome === 'registered') return;
@@ -117,7 +130,10 @@ function releaseSlot(context) {
   return runRegistrationTransaction(context, (transaction, { tournament, registration }) => {
     if (!isActiveRegistration(registration)) return;
     assertTournamentScheduled(tournament);
-    transaction.update(references.registration, WITHDRAWN_REGISTRATION_FIELDS);
+    transaction.update(references.registration, {
+      ...WITHDRAWN_REGISTRATION_FIELDS,
+      answeredAt: serverTimestamp(),
+    });
     transaction.delete(doc(references.slots, String(registration.slotIndex)));
   });
 }
@@ -139,10 +155,10 @@ export function createRegistrationApi({ auth, database }) {
   return {
     /**
      * Registers the signed-in user, and is safe to repeat. `tournament`, `registrations` and
-     * `displayName` are the caller's copies and may be outdated.
+     * `displayName` are the caller's copies and may be outdated. `registrations` is optional.
      */
-    registerForTournament({ tournament, displayName, registrations = [], clockOffsetMs = 0 }) {
-      const cachedInputs = { displayName, takenSlotIndexes: listTakenSlotIndexes(registrations) };
+    registerForTournament({ tournament, displayName, registrations, clockOffsetMs = 0 }) {
+      const cachedInputs = { displayName, registrations };
       return awaitWrite(
         sendRequest(tournament, (context) =>
           claimSlotWithRetries({ ...context, clockOffsetMs }, tournament, cachedInputs),

@@ -4,6 +4,7 @@ export { useRequest } from './hooks/useRequest.js';
 export { usePagedQuery } from './queries/usePagedQuery.js';
 export { usePrefetch } from './queries/usePrefetch.js';
 export { combineQueries, useQueries, useQuery } from './queries/useQuery.js';
+export { useStoredDocuments } from './queries/useStoredDocuments.js';
 export { useApi, useServices } from './services.js';
 export { clearSession, useMemberships, useProfile, useUser } from './session/index.js';
 export { StoreProvider } from './StoreProvider.js';

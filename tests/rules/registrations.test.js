@@ -117,6 +117,16 @@ describe('withdrawing', () => {
     expect(await canWrite('owner', { ...WITHDRAW_WRITE, ...RELEASE_WRITE })).toBe(false);
   });
 
+  test.each([
+    ['a past', new Date(0), true],
+    ['a future', new Date('2100-01-01'), false],
+    ['a mistyped', 'now', false],
+  ])('with %s answeredAt', async (_, answeredAt, expected) => {
+    const [[path, fields]] = Object.entries(WITHDRAW_WRITE);
+    const writes = { [path]: { ...fields, answeredAt }, ...RELEASE_WRITE };
+    expect(await canWrite('owner', writes)).toBe(expected);
+  });
+
   test('is denied while the slot is kept', async () => {
     expect(await canWrite('owner', WITHDRAW_WRITE)).toBe(false);
   });

@@ -8,6 +8,7 @@ import { awaitRequest, normalizeError } from '../requests.js';
 import { readSnapshot } from '../snapshots.js';
 import { fetchCurrentDocument } from '../transactions.js';
 import { createSnapshotBatcher } from './createSnapshotBatcher.js';
+import { subscribeToCount } from './subscribeToCount.js';
 
 const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,256}$/;
 
@@ -33,6 +34,24 @@ function hasMalformedId(params) {
 
 export function createQueryApi({ database }) {
   const batchCallback = createSnapshotBatcher(database);
+
+  function subscribeToTarget(target, { onData, onError }) {
+    const readData = target instanceof DocumentReference ? readSnapshot : createListReader();
+    let isSubscribed = true;
+    const deliverSnapshot = (snapshot) =>
+      isSubscribed && onData(readData(snapshot), { isFromCache: snapshot.metadata.fromCache });
+    const unsubscribe = onSnapshot(
+      target,
+      { includeMetadataChanges: true },
+      (snapshot) => batchCallback(() => deliverSnapshot(snapshot)),
+      (error) => onError(normalizeError(error)),
+    );
+    return () => {
+      isSubscribed = false;
+      unsubscribe();
+    };
+  }
+
   return {
     /** Calls `onData(data, { isFromCache })` with a document, null or a list. */
     subscribeToQuery(query, params, { onData, onError }) {
@@ -40,21 +59,13 @@ export function createQueryApi({ database }) {
         onError(normalizeError({ code: 'permission-denied' }));
         return () => {};
       }
-      const target = query.buildTarget(database, params);
-      const readData = target instanceof DocumentReference ? readSnapshot : createListReader();
-      let isSubscribed = true;
-      const deliverSnapshot = (snapshot) =>
-        isSubscribed && onData(readData(snapshot), { isFromCache: snapshot.metadata.fromCache });
-      const unsubscribe = onSnapshot(
-        target,
-        { includeMetadataChanges: true },
-        (snapshot) => batchCallback(() => deliverSnapshot(snapshot)),
-        (error) => onError(normalizeError(error)),
-      );
-      return () => {
-        isSubscribed = false;
-        unsubscribe();
-      };
+      const subscribe = (observer) =>
+        subscribeToTarget(query.buildTarget(database, params), observer);
+      if (!query.buildCountedTarget) return subscribe({ onData, onError });
+      return subscribeToCount(query.buildCountedTarget(database, params), subscribe, {
+        onData,
+        onError,
+      });
     },
 
     /** Reads a document query from the server, even while a listener holds a copy of it. */

@@ -1,5 +1,5 @@
 import { createRange, HOUR_MS, RefusalError } from '../common/index.js';
-import { filterByStatus } from '../tournament/entries.js';
+import { filterByStatus, findRegistration } from '../tournament/entries.js';
 
 export const OVERDUE_AFTER_MS = 12 * HOUR_MS;
 
@@ -64,11 +64,23 @@ export function getWaitingPosition({ waitingList }, playerId) {
   return index === -1 ? null : index + 1;
 }
 
+/** Returns what one player's status depends on: `{ ownRegistration, registeredCount }`. */
+export function summarizeRoster(registrations, playerId) {
+  return {
+    ownRegistration: findRegistration(registrations, playerId),
+    registeredCount: filterByStatus(registrations, 'registered').length,
+  };
+}
+
 /** Returns `registered`, `waiting`, `closed`, `full` or `open` for a scheduled tournament. */
-export function getRegistrationStatus({ tournament, registrations }, playerId, nowMs) {
-  const registration = registrations.find((candidate) => candidate.playerId === playerId);
-  if (isActiveRegistration(registration)) return 'registered';
+export function getRegistrationStatus(
+  { tournament, ownRegistration, registeredCount },
+  playerId,
+  nowMs,
+) {
+  if (isActiveRegistration(ownRegistration)) return 'registered';
   if (getWaitingPosition(tournament, playerId)) return 'waiting';
   if (nowMs >= tournament.startsAt) return 'closed';
-  return countFreeSeats(tournament, registrations) === 0 ? 'full' : 'open';
+  const isFull = tournament.waitingList.length > 0 || registeredCount >= tournament.capacity;
+  return isFull ? 'full' : 'open';
 }

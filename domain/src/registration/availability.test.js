@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildRegistrations, buildTournament, START_MS } from '../../testing/builders.js';
-import { assertRegistrationOpen, getRegistrationStatus } from './availability.js';
+import { assertRegistrationOpen, getRegistrationStatus, summarizeRoster } from './availability.js';
 
 describe('getRegistrationStatus', () => {
   const waitingList = [{ playerId: 'ana', displayName: 'Ana' }];
@@ -17,7 +17,10 @@ describe('getRegistrationStatus', () => {
       { playerId: 'player-1', nowMs: START_MS },
     ],
   ])('is %s %s', (expectedStatus, _, { playerId, nowMs = START_MS - 1, ...overrides }) => {
-    const roster = { tournament: buildTournament(overrides), registrations: buildRegistrations(2) };
+    const roster = {
+      tournament: buildTournament(overrides),
+      ...summarizeRoster(buildRegistrations(2), playerId),
+    };
     expect(getRegistrationStatus(roster, playerId, nowMs)).toBe(expectedStatus);
   });
 });

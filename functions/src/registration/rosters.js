@@ -64,7 +64,7 @@ export function writeRosterChanges(database, roster, changedRoster, transaction)
   for (const registration of nextRoster.registrations) {
     if (roster.registrations.includes(registration)) continue;
     const reference = database.doc(`registrations/${registration.id}`);
-    transaction.set(reference, convertToStoredFields(registration));
+    transaction.set(reference, convertToStoredFields({ ...registration, answeredAt: Date.now() }));
   }
   writeSlots(database, roster, nextRoster, transaction);
 

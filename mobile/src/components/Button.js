@@ -6,12 +6,13 @@ import { Touchable } from './Touchable.js';
 
 const CONTENT_COLORS = {
   primary: 'onPrimary',
+  tinted: 'accent',
   secondary: 'text',
   danger: 'danger',
   plain: 'accent',
 };
 
-/** `variant` is `primary`, `secondary`, `danger` or `plain`. */
+/** `variant` is `primary`, `tinted`, `secondary`, `danger` or `plain`. */
 export function Button({
   label,
   icon,
@@ -85,6 +86,7 @@ const useStyles = createStyles((colors) => ({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
+  tinted: { backgroundColor: colors.accentTint, borderColor: colors.accentBorder },
   secondary: { backgroundColor: colors.card, borderColor: colors.border },
   danger: { backgroundColor: colors.dangerTint, borderColor: 'transparent' },
   plain: { minHeight: sizes.touchTarget, borderColor: 'transparent' },

@@ -4,6 +4,7 @@ import { ChatScreen } from '../features/chat/screens/ChatScreen.js';
 import { ClubFrame } from '../features/clubs/components/ClubFrame.js';
 import { HistoryScreen } from '../features/results/screens/HistoryScreen.js';
 import { StandingsScreen } from '../features/results/screens/StandingsScreen.js';
+import { useHistoryPrefetch } from '../features/results/useHistory.js';
 import { UpcomingScreen } from '../features/tournaments/screens/UpcomingScreen.js';
 import { renderTabBar } from './TabBar.js';
 
@@ -21,6 +22,7 @@ export const clubTabsRoute = {
 
 function ClubTabNavigator({ clubId }) {
   const unreadLabel = useUnreadLabel(clubId);
+  useHistoryPrefetch(clubId);
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

@@ -11,7 +11,6 @@ import { useDeferredLink } from '../features/auth/useDeferredLink.js';
 import { SeatMoveListener } from '../features/clock/SeatMoveListener.js';
 import { PushListener } from '../features/notifications/PushListener.js';
 import { usePushCleanUp } from '../features/notifications/usePushRegistration.js';
-import { ResultsPrefetcher } from '../features/results/ResultsPrefetcher.js';
 import { useTheme } from '../theme/index.js';
 import { navigationRef } from './navigationRef.js';
 import { signedInRoutes, signedOutRoutes } from './routes.js';
@@ -56,7 +55,6 @@ function SignedInNavigator({ initialLink }) {
   return (
     <StackContainer ref={navigationRef} routes={signedInRoutes} linking={linking}>
       <PushListener />
-      <ResultsPrefetcher />
       <SeatMoveListener />
     </StackContainer>
   );

@@ -11,8 +11,8 @@ import { useQuery } from '../queries/useQuery.js';
 import { useApi } from '../services.js';
 import { useMemberships, useProfile } from '../session/index.js';
 
-// More than the label can show, because deleted messages do not count.
-const UNREAD_QUERY_SIZE = 20;
+// One more than the label can show. Home reads this many for each club.
+const UNREAD_QUERY_SIZE = 10;
 
 /** Returns the time up to which the user has read the club's chat, or null until it is known. */
 export function useChatReadAt(clubId) {

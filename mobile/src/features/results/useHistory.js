@@ -1,12 +1,20 @@
 import { FINISHED_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import { DAY_MS } from '@feltnight/domain/common';
-import { usePagedQuery, usePrefetch } from '@feltnight/state';
+import { usePagedQuery, usePrefetch, useStoredDocuments } from '@feltnight/state';
 
 const PAGING = { orderField: 'startsAt', pageSize: 20 };
 
-/** Returns the paged query of the club's finished tournaments. A null `clubId` disables it. */
+/**
+ * Returns the paged query of the club's finished tournaments. A null `clubId` disables it. When the
+ * first page is neither stored nor reachable, `data` is the few that Home has stored.
+ */
 export function useHistory(clubId) {
-  return usePagedQuery(FINISHED_TOURNAMENTS_QUERY, clubId && { clubId }, PAGING);
+  const query = usePagedQuery(FINISHED_TOURNAMENTS_QUERY, clubId && { clubId }, PAGING);
+  const storedTournaments = useStoredDocuments(
+    [FINISHED_TOURNAMENTS_QUERY],
+    query.error ? [clubId] : [],
+  );
+  return storedTournaments.length > 0 ? { ...query, data: storedTournaments, error: null } : query;
 }
 
 /** Keeps the first page of `useHistory` stored, and at most a day old. */

@@ -1,6 +1,5 @@
-import { TOURNAMENT_QUERY } from '@feltnight/api/queries';
-import { useQuery } from '@feltnight/state';
-import { useHistory } from './useHistory.js';
+import { FINISHED_TOURNAMENTS_QUERY, TOURNAMENT_QUERY } from '@feltnight/api/queries';
+import { useQuery, useStoredDocuments } from '@feltnight/state';
 
 /**
  * Returns the query of one tournament. Without a connection it falls back to the stored history,
@@ -9,7 +8,7 @@ import { useHistory } from './useHistory.js';
 export function useTournamentResults({ clubId, tournamentId }) {
   const query = useQuery(TOURNAMENT_QUERY, { tournamentId });
   const needsFallback = query.isStale && query.data?.state !== 'finished';
-  const history = useHistory(needsFallback ? clubId : null);
-  const storedTournament = history.data?.find(({ id }) => id === tournamentId);
+  const history = useStoredDocuments([FINISHED_TOURNAMENTS_QUERY], needsFallback ? [clubId] : []);
+  const storedTournament = history.find(({ id }) => id === tournamentId);
   return storedTournament ? { ...query, data: storedTournament, error: null } : query;
 }

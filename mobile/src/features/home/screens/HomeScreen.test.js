@@ -37,17 +37,53 @@ test('shows a pending request', async () => {
 test('shows the next registered tournament behind several earlier ones', async () => {
   const openTournaments = buildTournaments(6);
   const ownRegistrations = buildRegistrations(1, openTournaments[5]);
-  await renderApp({ queries: { openTournaments, ownRegistrations } });
+  await renderApp({
+    queries: {
+      openTournaments: ({ maxCount }) => openTournaments.slice(0, maxCount ?? 0),
+      ownRegistration: null,
+      ownRegistrations,
+      tournament: openTournaments[5],
+    },
+  });
   expect(await screen.findByText('Night 6')).toBeOnTheScreen();
 });
 
 test('registers with one tap', async () => {
   await renderApp({
-    queries: { openTournaments: buildTournaments(1), registrations: [] },
+    queries: { openTournaments: buildTournaments(1), ownRegistration: null },
     api: { registerForTournament: async () => {} },
   });
   fireEvent.press(await screen.findByRole('button', { name: 'Register for Night 1' }));
   expect(await screen.findByText("You're in")).toBeOnTheScreen();
+});
+
+test("says Can't make it with one tap, and still offers Register", async () => {
+  await renderApp({
+    queries: { openTournaments: buildTournaments(1), ownRegistration: null },
+    api: { executeOperation: async () => null },
+  });
+  await pressButton("Can't make it to Night 1");
+  expect(screen.getByText('Not coming')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Register for Night 1' })).toBeEnabled();
+});
+
+test('lists no registrations to count them', async () => {
+  const { api } = await renderApp({
+    queries: { openTournaments: buildTournaments(1), registeredCount: { count: 7 } },
+  });
+  await screen.findByText(/7\/24\sregistered/);
+  expect(api.countListeners('registrations')).toBe(0);
+});
+
+test('keeps overdue tournaments from hiding a real one', async () => {
+  const overdueTournaments = [1, 2, 3].map((dayCount) =>
+    buildTournament({ id: `overdue-${dayCount}`, startsAt: Date.now() - dayCount * DAY_MS }),
+  );
+  await renderApp({
+    queries: { openTournaments: [...overdueTournaments, ...buildTournaments(1)] },
+  });
+  expect(await screen.findByText('Night 1')).toBeOnTheScreen();
+  expect(screen.getAllByText('Overdue')).toHaveLength(2);
 });
 
 test('says so when nothing is scheduled', async () => {

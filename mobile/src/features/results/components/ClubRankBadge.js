@@ -5,10 +5,13 @@ import { useFeaturedLeague, useQuery, useUser } from '@feltnight/state';
 import { View } from 'react-native';
 import { Badge } from '../../../components/index.js';
 
+// Home does not read a club's whole list of leagues, and the one in season is among the latest.
+const LATEST_LEAGUE_COUNT = 3;
+
 /** The user's rank in the table that Standings opens on. Renders nothing without one. */
 export function ClubRankBadge({ clubId }) {
   const userId = useUser()?.id;
-  const leagues = useQuery(LEAGUES_QUERY, { clubId }).data;
+  const leagues = useQuery(LEAGUES_QUERY, { clubId, maxCount: LATEST_LEAGUE_COUNT }).data;
   const league = useFeaturedLeague(clubId, leagues);
   const standings = useQuery(
     STANDINGS_QUERY,

@@ -1,6 +1,5 @@
 import { formatOrdinal } from '@feltnight/domain/common';
 import { formatSeat, isSeated } from '@feltnight/domain/seating';
-import { useUser } from '@feltnight/state';
 import {
   Button,
   ErrorBanner,
@@ -12,6 +11,7 @@ import {
 } from '../../../components/index.js';
 import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { useRegistration } from '../useRegistration.js';
+import { AnswerButtons } from './AnswerButtons.js';
 
 function StatusRow({ icon, tone, title, detail, children }) {
   const isNarrow = useIsNarrow();
@@ -29,24 +29,33 @@ function StatusRow({ icon, tone, title, detail, children }) {
   );
 }
 
-function describeOwnSeat(registrations, userId) {
-  const ownRegistration = registrations?.find(({ playerId }) => playerId === userId);
+function describeOwnSeat(ownRegistration) {
   if (!ownRegistration || !isSeated(ownRegistration)) return 'Your seat is saved.';
   return `You're at ${formatSeat(ownRegistration)}.`;
 }
 
-function getRegisterHint({ status, isDisabled }) {
+function getRegisterHint({ status, isDisabled, isDeclined }) {
   if (isDisabled) return "You can register when you're back online.";
+  if (isDeclined) return "The organisers see that you're not coming.";
   return status === 'full' ? 'Every seat is taken, but you can wait for one.' : null;
 }
 
-function RegistrationControls({ registration, seatText, isLoading }) {
-  const { status, waitingPosition, isPending, isDisabled } = registration;
-  const buttonState = { isLoading: isPending || isLoading, disabled: isDisabled };
-  const secondaryProps = { variant: 'secondary', isCompact: true, ...buttonState };
+function RegistrationControls({ registration }) {
+  const { status, waitingPosition, pendingRequestName, isLoading, isDisabled } = registration;
+  const secondaryProps = {
+    variant: 'secondary',
+    isCompact: true,
+    isLoading: Boolean(pendingRequestName),
+    disabled: isDisabled,
+  };
   if (status === 'registered') {
     return (
-      <StatusRow icon="check-circle" tone="success" title="You're in" detail={seatText}>
+      <StatusRow
+        icon="check-circle"
+        tone="success"
+        title="You're in"
+        detail={describeOwnSeat(registration.ownRegistration)}
+      >
         <Button label="Unregister" {...secondaryProps} onPress={registration.withdrawUser} />
       </StatusRow>
     );
@@ -81,7 +90,7 @@ function RegistrationControls({ registration, seatText, isLoading }) {
   const hint = getRegisterHint(registration);
   return (
     <>
-      <Button label="Register" {...buttonState} onPress={registration.registerUser} />
+      <AnswerButtons registration={registration} />
       {hint && (
         <Text variant="caption" align="center">
           {hint}
@@ -92,16 +101,11 @@ function RegistrationControls({ registration, seatText, isLoading }) {
 }
 
 export function RegistrationFooter({ tournament, registrationsQuery }) {
-  const user = useUser();
   const registration = useRegistration(tournament, registrationsQuery.data);
   return (
     <ScreenFooter>
       <ErrorBanner error={registration.error} onRetry={registration.retry} />
-      <RegistrationControls
-        registration={registration}
-        seatText={describeOwnSeat(registrationsQuery.data, user.id)}
-        isLoading={registrationsQuery.isLoading}
-      />
+      <RegistrationControls registration={registration} />
     </ScreenFooter>
   );
 }

@@ -1,21 +1,28 @@
-import { formatBuyIn, formatDate } from '@feltnight/domain/common';
-import { useServices } from '@feltnight/state';
+import {
+  describeTimeZone,
+  formatBuyIn,
+  formatDate,
+  getDeviceTimeZone,
+} from '@feltnight/domain/common';
+import { useServerTime, useServices } from '@feltnight/state';
 import { IconButton } from '../../../components/index.js';
 import { useShareText } from '../../../utils/useShareText.js';
 
 // The venue note is left out: it is someone's address, and the text may reach non-members.
-function buildShareText(tournament, { clubName, webUrl }) {
+function buildShareText(tournament, { clubName, webUrl, nowMs }) {
   const { id, clubId, title, startsAt } = tournament;
+  const startText = `${formatDate(startsAt, 'dateTime', nowMs)} ${describeTimeZone(getDeviceTimeZone())}`;
   return [
     `${title} · ${clubName}`,
-    `${formatDate(startsAt, 'dateTime')} · ${formatBuyIn(tournament)}`,
+    `${startText} · ${formatBuyIn(tournament)}`,
     `${webUrl}/clubs/${clubId}/tournaments/${id}`,
   ].join('\n');
 }
 
 export function ShareTournamentButton({ tournament, clubName }) {
   const { webUrl } = useServices();
+  const nowMs = useServerTime();
   const shareText = useShareText();
-  const shareTournament = () => shareText(buildShareText(tournament, { clubName, webUrl }));
+  const shareTournament = () => shareText(buildShareText(tournament, { clubName, webUrl, nowMs }));
   return <IconButton icon="share-variant" label="Share" onPress={shareTournament} />;
 }

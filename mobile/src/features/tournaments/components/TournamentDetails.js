@@ -13,7 +13,9 @@ import {
   StatTileRow,
 } from '../../../components/index.js';
 import { formatWinnerNames } from '../../results/formatWinnerNames.js';
+import { useRosterSummary } from '../useRosterSummary.js';
 import { PlayersCard } from './PlayersCard.js';
+import { RulesCard } from './RulesCard.js';
 import { TournamentHero } from './TournamentHero.js';
 
 const STATE_NOTICES = {
@@ -31,11 +33,28 @@ function describeOutcome(results, userId) {
   return `${winnerText} You finished ${formatOrdinal(ownResult.finishPosition)}, for ${pointsText}.`;
 }
 
+// Offline, the count that a list has stored is all there is to show.
+function StoredCountTile({ tournament }) {
+  const { registeredCount } = useRosterSummary(tournament);
+  if (registeredCount === undefined) return null;
+  return (
+    <StatTileRow>
+      <StatTile label="Registered" value={`${registeredCount}/${tournament.capacity}`} />
+    </StatTileRow>
+  );
+}
+
 function PlayersSection({ tournament, registrationsQuery: { data, error, retry } }) {
   if (data || tournament.results) {
     return <PlayersCard tournament={tournament} registrations={data} />;
   }
-  return error ? <ErrorBanner error={error} onRetry={retry} /> : <Skeleton rows={[120]} />;
+  if (!error) return <Skeleton rows={[120]} />;
+  return (
+    <>
+      {tournament.state === 'scheduled' && <StoredCountTile tournament={tournament} />}
+      <ErrorBanner error={error} onRetry={retry} />
+    </>
+  );
 }
 
 export function TournamentDetails({ tournament, registrationsQuery }) {
@@ -59,17 +78,13 @@ export function TournamentDetails({ tournament, registrationsQuery }) {
       {!notice && (
         <PlayersSection tournament={tournament} registrationsQuery={registrationsQuery} />
       )}
+      <RulesCard tournament={tournament} />
       {hasStructure && (
         <>
           <SectionTitle
             icon="stairs-up"
             title="Structure"
-            trailing={
-              <Badge
-                tone="neutral"
-                label={rebuyStack ? `Rebuy ${formatNumber(rebuyStack)} chips` : 'No rebuys'}
-              />
-            }
+            trailing={!rebuyStack && <Badge tone="neutral" label="No rebuys" />}
           />
           <LevelTable levels={levels} />
         </>

@@ -1,24 +1,37 @@
-import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { formatDate, formatOrdinal } from '@feltnight/domain/common';
-import { formatRegisteredCount } from '@feltnight/domain/registration';
-import { useQuery, useServerTime } from '@feltnight/state';
+import { describePointsMultiplier } from '@feltnight/domain/planning';
+import { describeTimeUntilStart } from '@feltnight/domain/registration';
+import { useServerTime } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
-  Button,
+  Badge,
   DateTile,
   ErrorBanner,
   Fill,
   Icon,
   Row,
+  Stack,
   Text,
   Touchable,
 } from '../../../components/index.js';
-import { spacing, useTheme } from '../../../theme/index.js';
+import { spacing } from '../../../theme/index.js';
 import { useRegistration } from '../useRegistration.js';
+import { AnswerButtons } from './AnswerButtons.js';
 
-// The action wraps onto its own line when less than this is left for the summary.
+// The labels wrap onto their own line when less than this is left for the summary.
 const MIN_SUMMARY_WIDTH = 190;
+
+function getStatusLabel({ status, waitingPosition, isDeclined }) {
+  if (status === 'registered')
+    return { icon: 'check-circle', color: 'success', label: "You're in" };
+  if (status === 'waiting') {
+    const label = `${formatOrdinal(waitingPosition)} in line`;
+    return { icon: 'account-clock', color: 'warning', label };
+  }
+  if (status === 'closed') return { icon: 'lock', color: 'textSecondary', label: 'Closed' };
+  return isDeclined ? { icon: 'close-circle', color: 'textSecondary', label: 'Not coming' } : null;
+}
 
 function StatusLabel({ icon, color, label }) {
   return (
@@ -31,57 +44,32 @@ function StatusLabel({ icon, color, label }) {
   );
 }
 
-// While pending, the spinner replaces the label, so that the row does not reflow.
-function RegisterButton({ title, registration }) {
-  const { status, isPending, isDisabled, registerUser } = registration;
-  return (
-    <Button
-      label={isPending ? '' : 'Register'}
-      aria-label={`Register for ${title}`}
-      variant={status === 'full' ? 'secondary' : 'primary'}
-      isCompact
-      isLoading={isPending}
-      disabled={isDisabled}
-      style={styles.registerButton}
-      onPress={registerUser}
-    />
-  );
+function describeRow(tournament, { status, registeredCount }, nowMs) {
+  const { startsAt, capacity } = tournament;
+  const timeText =
+    nowMs >= startsAt
+      ? describeTimeUntilStart(tournament, nowMs)
+      : formatDate(startsAt, 'weekdayTime', nowMs);
+  if (registeredCount === undefined) return timeText;
+  return `${timeText} · ${registeredCount}/${capacity}\u00a0${status === 'full' ? 'full' : 'registered'}`;
 }
 
-function RowAction({ title, registration, isLoading }) {
-  const { colors } = useTheme();
-  const { status, waitingPosition } = registration;
-  if (isLoading)
-    return <ActivityIndicator accessibilityLabel="Loading" color={colors.textSecondary} />;
-  if (status === 'registered') {
-    return <StatusLabel icon="check-circle" color="success" label="You're in" />;
-  }
-  if (status === 'waiting') {
-    const label = `${formatOrdinal(waitingPosition)} in line`;
-    return <StatusLabel icon="account-clock" color="warning" label={label} />;
-  }
-  if (status === 'closed') return <StatusLabel icon="lock" color="textSecondary" label="Closed" />;
-  return <RegisterButton title={title} registration={registration} />;
-}
-
-/** A scheduled tournament with its live count and one-tap Register. `clubName` is optional. */
-export function TournamentRow({ tournament, clubName }) {
+/**
+ * A scheduled tournament with its live count and one-tap answers. `clubName` is optional, and
+ * `isNext` marks the row that holds the screen's main action.
+ */
+export function TournamentRow({ tournament, clubName, isNext }) {
   const navigation = useNavigation();
   const nowMs = useServerTime();
   const { fontScale } = useWindowDimensions();
   const { id: tournamentId, clubId, title, startsAt } = tournament;
-  const { data: registrations, isLoading } = useQuery(REGISTRATIONS_QUERY, {
-    clubId,
-    tournamentId,
-  });
-  const registration = useRegistration(tournament, registrations);
+  const registration = useRegistration(tournament);
+  const { status } = registration;
+  const statusLabel = getStatusLabel(registration);
+  const multiplierText = describePointsMultiplier(tournament);
 
-  const timeText = nowMs >= startsAt ? 'Starting soon' : formatDate(startsAt, 'weekdayTime');
-  const countLabel = registration.status === 'full' ? 'full' : 'registered';
-  const countText =
-    registrations && `${formatRegisteredCount(tournament, registrations)}\u00a0${countLabel}`;
   return (
-    <View>
+    <Stack gap="md" style={styles.container}>
       <Row gap="sm" style={styles.row}>
         <Touchable
           style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
@@ -92,7 +80,7 @@ export function TournamentRow({ tournament, clubName }) {
             <Text variant="strong" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption">{[timeText, countText].filter(Boolean).join(' · ')}</Text>
+            <Text variant="caption">{describeRow(tournament, registration, nowMs)}</Text>
             {clubName && (
               <Text variant="caption" numberOfLines={1}>
                 {clubName}
@@ -100,15 +88,29 @@ export function TournamentRow({ tournament, clubName }) {
             )}
           </Fill>
         </Touchable>
-        <RowAction title={title} registration={registration} isLoading={isLoading} />
+        {(multiplierText || statusLabel) && (
+          <Stack gap="xs" style={styles.labels}>
+            {multiplierText && <Badge label={multiplierText} />}
+            {statusLabel && <StatusLabel {...statusLabel} />}
+          </Stack>
+        )}
       </Row>
-      <ErrorBanner error={registration.error} onRetry={registration.retry} style={styles.error} />
-    </View>
+      {(status === 'open' || status === 'full') && (
+        <AnswerButtons
+          registration={registration}
+          title={title}
+          isCompact
+          isPrimary={Boolean(isNext) && status === 'open' && !registration.isDeclined}
+        />
+      )}
+      <ErrorBanner error={registration.error} onRetry={registration.retry} />
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: spacing.md },
+  container: { paddingVertical: spacing.md },
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   summary: {
     flexGrow: 1,
     flexShrink: 1,
@@ -116,6 +118,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  registerButton: { minWidth: 82, gap: 0 },
-  error: { marginBottom: spacing.md },
+  labels: { alignItems: 'flex-end' },
 });

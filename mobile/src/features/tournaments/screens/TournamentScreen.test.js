@@ -47,6 +47,17 @@ describe('details', () => {
     expect(text).not.toContain("Tom's place");
   });
 
+  test('names the time zone in the shared text', async () => {
+    const { sharing } = await renderTournament();
+    await pressButton('Share');
+    expect(sharing.shareText.mock.calls[0][0]).toMatch(/\d\d:\d\d (UTC|.+ time) ·/);
+  });
+
+  test('lists the rules', async () => {
+    await renderTournament({ addOnStack: 3000, addOnAmount: 500, addOnLevel: 2 });
+    expect(await screen.findByText('3,000 chips for £5, at the end of level 2')).toBeOnTheScreen();
+  });
+
   test('offers the clock while running', async () => {
     await renderApp({ path: PATH, queries: buildRunningTournament({ playerCount: 3 }) });
     expect(await screen.findByRole('button', { name: 'Open clock' })).toBeOnTheScreen();
@@ -112,6 +123,14 @@ describe('registering', () => {
     expect(screen.getByRole('button', { name: 'Register' })).toBeOnTheScreen();
   });
 
+  test("does not show an unconfirmed Can't make it as done", async () => {
+    const executeOperation = () => Promise.reject(createTimeoutError(10_000));
+    await renderTournament({ api: { executeOperation } });
+    await pressButton("Can't make it");
+    expect(screen.queryByText(/not coming/)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   test('gives the reason of a refusal', async () => {
     const error = new RefusalError('not-a-member', "You're not a member of this club.");
     await renderTournament({ api: { registerForTournament: () => Promise.reject(error) } });
@@ -168,8 +187,17 @@ describe('withdrawing', () => {
     expect(withdrawFromTournament).toHaveBeenCalledTimes(1);
   });
 
+  test('says so when a seat came before the user could leave the waiting list', async () => {
+    const api = { executeOperation: async () => ({ isRegistered: true }) };
+    const waitingList = [{ playerId: 'player-1', displayName: 'Maya' }];
+    await renderTournament({ capacity: 7, waitingList, api });
+    await pressButton('Leave waiting list');
+    await pressButton('Give up my place');
+    expect(screen.getByText("You're in")).toBeOnTheScreen();
+  });
+
   test('leaves the waiting list', async () => {
-    const executeOperation = jest.fn();
+    const executeOperation = jest.fn(async () => ({ isRegistered: false }));
     const waitingList = [{ playerId: 'player-1', displayName: 'Maya' }];
     await renderTournament({ capacity: 7, waitingList, api: { executeOperation } });
     await pressButton('Leave waiting list');

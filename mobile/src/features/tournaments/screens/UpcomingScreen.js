@@ -1,7 +1,8 @@
 import { OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
 import { isOrganiser } from '@feltnight/domain/common';
-import { useMemberships, useQuery } from '@feltnight/state';
+import { splitScheduledTournaments } from '@feltnight/domain/registration';
+import { useMemberships, useQuery, useServerTime, useStoredDocuments } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import {
   Button,
@@ -48,12 +49,12 @@ function NoTournaments({ clubId }) {
   );
 }
 
-// The list is virtualized because each row listens to its tournament's registrations.
+// The list is virtualized because each row has listeners of its own.
 function TournamentList({ tournaments }) {
-  const scheduledTournaments = tournaments.filter(({ state }) => state === 'scheduled');
+  const { upcoming, overdue } = splitScheduledTournaments(tournaments, useServerTime());
   return (
     <CardList
-      items={scheduledTournaments}
+      items={[...upcoming, ...overdue]}
       hasBottomBar
       header={
         <>
@@ -64,7 +65,13 @@ function TournamentList({ tournaments }) {
         </>
       }
       // The key stops a recycled row from keeping another tournament's request state.
-      renderRow={(tournament) => <TournamentRow key={tournament.id} tournament={tournament} />}
+      renderRow={(tournament) => (
+        <TournamentRow
+          key={tournament.id}
+          tournament={tournament}
+          isNext={tournament === upcoming[0]}
+        />
+      )}
       ListEmptyComponent={NothingScheduledCard}
     />
   );
@@ -72,8 +79,17 @@ function TournamentList({ tournaments }) {
 
 export function UpcomingScreen({ clubId }) {
   const query = useQuery(OPEN_TOURNAMENTS_QUERY, { clubId });
+  // Until the whole list has loaded once, the few that Home has stored are shown.
+  const storedTournaments = useStoredDocuments(
+    [OPEN_TOURNAMENTS_QUERY],
+    query.data ? [] : [clubId],
+  );
+  const storedQuery = { ...query, data: storedTournaments, error: null, isLoading: false };
   return (
-    <QueryState query={query} skeletonRows={SKELETON_ROWS}>
+    <QueryState
+      query={storedTournaments.length > 0 ? storedQuery : query}
+      skeletonRows={SKELETON_ROWS}
+    >
       {(tournaments) =>
         tournaments.length === 0 ? (
           <NoTournaments clubId={clubId} />

@@ -1,4 +1,4 @@
-import { buildRegistrations, buildTournament } from '@feltnight/domain/testing/builders.js';
+import { buildTournament } from '@feltnight/domain/testing/builders.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../testing/renderApp.js';
 
@@ -6,7 +6,11 @@ function renderUpcoming(overrides) {
   const tournament = buildTournament({ startsAt: Date.now() + 86_400_000, ...overrides });
   return renderApp({
     path: 'clubs/club-1',
-    queries: { openTournaments: [tournament], registrations: buildRegistrations(3).slice(1) },
+    queries: {
+      openTournaments: [tournament],
+      ownRegistration: null,
+      registeredCount: { count: 2 },
+    },
   });
 }
 
@@ -16,9 +20,19 @@ test('shows the registered count against the capacity', async () => {
 });
 
 test('keeps a tournament listed after its start time, without Register', async () => {
-  await renderUpcoming({ startsAt: 1000 });
+  await renderUpcoming({ startsAt: Date.now() - 3_600_000 });
   expect(await screen.findByText(/Starting soon/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Register for/ })).toBeNull();
+});
+
+test('shows a points multiplier', async () => {
+  await renderUpcoming({ pointsMultiplier: 2 });
+  expect(await screen.findByText('2× points')).toBeOnTheScreen();
+});
+
+test('shows the year of a date outside the current one', async () => {
+  await renderUpcoming({ startsAt: Date.UTC(2098, 5, 15, 12) });
+  expect(await screen.findByText(/Jun 2098/)).toBeOnTheScreen();
 });
 
 test('disables Register while offline', async () => {

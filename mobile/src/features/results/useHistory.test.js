@@ -20,9 +20,16 @@ test('History opens offline although only Home was opened before', async () => {
   expect(await screen.findByRole('button', { name: /won by Priya/ })).toBeOnTheScreen();
 });
 
-test('a launch on the same day does not read History again', async () => {
+test("Home does not read History's first page", async () => {
   const finishedTournaments = jest.fn(() => [TOURNAMENT]);
-  await renderApp({ storage: await storeFromHome(), queries: { finishedTournaments } });
+  await renderApp({ queries: { finishedTournaments } });
   await act(async () => {});
   expect(finishedTournaments).not.toHaveBeenCalledWith({ clubId: 'club-1', maxCount: 20 });
+});
+
+test("opening a club stores History's first page", async () => {
+  const finishedTournaments = jest.fn(() => [TOURNAMENT]);
+  await renderApp({ path: 'clubs/club-1', queries: { finishedTournaments } });
+  await screen.findByRole('tab', { name: 'Upcoming', selected: true });
+  expect(finishedTournaments).toHaveBeenCalledWith({ clubId: 'club-1', maxCount: 20 });
 });
