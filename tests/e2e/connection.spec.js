@@ -1,6 +1,9 @@
+import { PAIR_DISPLAY } from '@feltnight/api/operations';
 import { resolveClock } from '@feltnight/domain/clock';
 import { setPageVisibility } from '../support/chat.js';
+import { createClient } from '../support/clients.js';
 import { buildClockPath, getVisibleText } from '../support/clock.js';
+import { openUnpairedTv } from '../support/displays.js';
 import { createClub, createTournament } from '../support/fixtures.js';
 import { database } from '../support/stack.js';
 import { createNetworkLink } from '../support/tcpProxy.js';
@@ -79,6 +82,22 @@ test('the console disables Send while the server is unreachable', async ({ apps 
 
   link.restoreConnections();
   await expect(sendButton).toBeEnabled(RECOVERY_LIMIT);
+});
+
+test('a paired TV reports an outage and recovers', async ({ apps }) => {
+  const { club, members, organiser } = await createClub();
+  const tournament = await createRunningTournament(club, { organiser, players: members });
+  const link = await createNetworkLink();
+  const { tv, code } = await openUnpairedTv(apps, { portOverrides: link.portOverrides });
+  const api = await createClient(organiser);
+  await api.executeOperation(PAIR_DISPLAY, { clubId: club.id, tournamentId: tournament.id, code });
+  await expect(tv.getByRole('timer')).toBeVisible();
+
+  link.dropConnections();
+  await expect(tv.getByText(/^Reconnecting/)).toBeVisible(DETECTION_LIMIT);
+
+  link.restoreConnections();
+  await expect(tv.getByText(/^Reconnecting/)).toBeHidden(RECOVERY_LIMIT);
 });
 
 test('a pause arrives in about one round trip of 4 s', async ({ apps }) => {

@@ -1,6 +1,6 @@
 import { CLUB_QUERY, REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
-import { combineQueries, useConnectionMonitor, useQuery } from '@feltnight/state';
+import { combineQueries, useQuery } from '@feltnight/state';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import {
@@ -50,7 +50,7 @@ export function LiveClockScreen({ navigation, route }) {
     tournamentQuery,
     useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId }),
   );
-  const isConnected = useConnectionMonitor(query);
+  const isConnected = !query.isStale;
   const tournament = tournamentQuery.data;
 
   // A stored copy may predate a reopening, so it is ignored while the listener connects.
