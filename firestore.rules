@@ -97,6 +97,7 @@ service cloud.firestore {
         let profile = request.resource.data;
         return profile.notifyTournaments is bool
           && profile.notifyMessages is bool
+          && profile.get('notifyByMail', true) is bool
           && isTextList(profile.pushTokens, 20, 20 * 256)
           && isTextList(profile.blockedUserIds, 500, 500 * 128)
           && profile.chatReadAt is map && isTextList(profile.chatReadAt.keys(), 500, 500 * 128);
@@ -118,8 +119,8 @@ service cloud.firestore {
         && isValidProfile();
       allow update: if isUser(userId)
         && isCurrentSession()
-        && changesOnly(['pushTokens', 'notifyTournaments', 'notifyMessages', 'blockedUserIds',
-          'chatReadAt'])
+        && changesOnly(['pushTokens', 'notifyTournaments', 'notifyMessages', 'notifyByMail',
+          'blockedUserIds', 'chatReadAt'])
         && isValidProfile();
     }
 

@@ -36,8 +36,8 @@ test('every built trigger is retried', () => {
   );
 });
 
-test('only the account callable receives the SMTP secret', () => {
+test('only the two functions that send mail receive the SMTP secret', () => {
   expect(listNames(({ secretEnvironmentVariables }) => secretEnvironmentVariables?.length)).toEqual(
-    ['executeAccountOperation'],
+    ['deliverNews', 'executeAccountOperation'],
   );
 });

@@ -41,10 +41,10 @@ async function prepareStackDirectory(directory, ports) {
   await writeJson(path.join(directory, 'config/configstore/firebase-tools.json'), {
     motd: { fetched: Date.now() },
   });
-  const { smtpUrl, webUrl } = getFunctionSettings(ports);
+  const { smtpUrl, webUrl, unsubscribeUrl } = getFunctionSettings(ports);
   await writeFile(
     path.join(directory, 'functions/.env'),
-    `SMTP_URL=${smtpUrl}\nWEB_URL=${webUrl}\n`,
+    `SMTP_URL=${smtpUrl}\nWEB_URL=${webUrl}\nUNSUBSCRIBE_URL=${unsubscribeUrl}\n`,
   );
 
   // The CLI refuses paths outside its project directory.

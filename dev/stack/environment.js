@@ -16,7 +16,11 @@ export function getStackDirectory(ports) {
 }
 
 export function getFunctionSettings(ports) {
-  return { smtpUrl: `smtp://${HOST}:${ports.smtp}`, webUrl: `http://${HOST}:${ports.console}` };
+  return {
+    smtpUrl: `smtp://${HOST}:${ports.smtp}`,
+    webUrl: `http://${HOST}:${ports.console}`,
+    unsubscribeUrl: `http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/unsubscribeFromMail`,
+  };
 }
 
 /** Points this process's Admin SDK at the stack on `ports`, and returns the server's services. */

@@ -19,7 +19,10 @@ function renderInbox(mails) {
     <body style="font-family: sans-serif">${sections.join('') || '<p>No mail yet.</p>'}</body>`;
 }
 
-/** Receives SMTP on `ports.smtp`, and lists it on `ports.inbox` as a page and at `/mails.json`. */
+/**
+ * Receives SMTP on `ports.smtp`, and lists it on `ports.inbox` as a page and at `/mails.json`.
+ * The parameter `to` selects one address.
+ */
 export async function startMailServer(ports) {
   const mails = [];
   const smtpServer = new SMTPServer({
@@ -28,8 +31,10 @@ export async function startMailServer(ports) {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ to, subject, text, html }) => {
-        mails.unshift({ to: to.text, subject, text, html });
+      simpleParser(stream).then(({ to, subject, text, html, attachments, headerLines }) => {
+        const calendar = attachments[0]?.content.toString();
+        const headers = headerLines.map(({ line }) => line);
+        mails.unshift({ to: to.text, subject, text, html, calendar, headers });
         mails.splice(MAX_MAIL_COUNT);
         callback();
       }, callback);
@@ -38,9 +43,11 @@ export async function startMailServer(ports) {
   await new Promise((resolve) => smtpServer.listen(ports.smtp, HOST, resolve));
 
   const inboxServer = createServer((request, response) => {
-    const isJson = request.url === '/mails.json';
+    const { pathname, searchParams } = new URL(request.url, `http://${HOST}`);
+    const isJson = pathname === '/mails.json';
+    const selectedMails = mails.filter(({ to }) => to === (searchParams.get('to') ?? to));
     response.setHeader('Content-Type', isJson ? 'application/json' : 'text/html');
-    response.end(isJson ? JSON.stringify(mails) : renderInbox(mails));
+    response.end(isJson ? JSON.stringify(selectedMails) : renderInbox(selectedMails));
   });
   const stopInbox = await listenOnPort(inboxServer, ports.inbox);
   return () => Promise.all([stopInbox(), new Promise((resolve) => smtpServer.close(resolve))]);

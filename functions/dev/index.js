@@ -5,6 +5,7 @@ const services = createEmulatorServices({
   projectId: process.env.GCLOUD_PROJECT,
   smtpUrl: process.env.SMTP_URL,
   webUrl: process.env.WEB_URL,
+  unsubscribeUrl: process.env.UNSUBSCRIBE_URL,
 });
 
 export default createFunctions(services, {

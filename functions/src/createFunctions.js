@@ -3,6 +3,7 @@ import { createClubTriggers } from './clubs/index.js';
 import { createCallable, executeOperation } from './common/index.js';
 import { createDisplayTriggers } from './displays/index.js';
 import { createLeagueTriggers } from './leagues/index.js';
+import { createNewsFunctions } from './news/index.js';
 import { createNotificationTriggers } from './notifications/index.js';
 import { ACCOUNT_OPERATIONS, CLUB_OPERATIONS } from './operations.js';
 import { createRegistrationTriggers } from './registration/index.js';
@@ -27,5 +28,6 @@ export function createFunctions(services, { mailSecrets, taskRetryConfig }) {
     ...createStandingsTriggers(services),
     ...createLeagueTriggers(services),
     ...createNotificationTriggers(services),
+    ...createNewsFunctions(services, { mailSecrets }),
   };
 }

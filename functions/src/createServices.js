@@ -5,16 +5,23 @@ import { createMailSender } from './createMailSender.js';
 
 /**
  * Creates what every handler receives as its first argument. `getMailSettings` returns
- * `{ smtpUrl, from }`. It and `getWebUrl` are functions because deployed settings are readable
+ * `{ smtpUrl, from }`. It and the URLs are functions because deployed settings are readable
  * only while a request runs.
  */
-export function createServices({ app, createPushGateway, getMailSettings, getWebUrl }) {
+export function createServices({
+  app,
+  createPushGateway,
+  getMailSettings,
+  getWebUrl,
+  getUnsubscribeUrl,
+}) {
   const database = getFirestore(app);
   return {
     database,
     auth: getAuth(app),
     pushGateway: createPushGateway(database),
     getWebUrl,
+    getUnsubscribeUrl,
     getTaskQueue: (functionName) => getFunctions(app).taskQueue(functionName),
     sendMail: createMailSender(getMailSettings),
   };

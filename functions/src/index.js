@@ -13,6 +13,8 @@ const services = createServices({
   createPushGateway: createFirestorePushGateway,
   getMailSettings: () => ({ smtpUrl: smtpUrl.value(), from: mailFrom.value() }),
   getWebUrl: () => webUrl.value(),
+  // firebase.json rewrites this path to `unsubscribeFromMail`.
+  getUnsubscribeUrl: () => `${webUrl.value()}/unsubscribe`,
 });
 
 export default createFunctions(services, {

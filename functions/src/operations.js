@@ -3,6 +3,7 @@ import { clubOperations } from './clubs/index.js';
 import { displayOperations } from './displays/index.js';
 import { importOperations } from './imports/index.js';
 import { leagueOperations } from './leagues/index.js';
+import { newsOperations } from './news/index.js';
 import { planningOperations } from './planning/index.js';
 import { registrationOperations } from './registration/index.js';
 import { tournamentOperations } from './tournaments/index.js';
@@ -18,5 +19,6 @@ export const CLUB_OPERATIONS = {
   ...tournamentOperations,
   ...displayOperations,
   ...chatOperations,
+  ...newsOperations,
   ...importOperations,
 };

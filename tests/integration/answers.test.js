@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { notifyOfTournamentChange } from '../../functions/src/notifications/index.js';
 import { updateProfile } from '../support/chat.js';
 import { createTournament, findDocuments, readDocument } from '../support/fixtures.js';
+import { waitForNews } from '../support/news.js';
 import { createPlanningClub } from '../support/planning.js';
 import {
   buildWaitingList,
@@ -105,6 +106,7 @@ describe('a reminder', () => {
     const change = { before: tournament, after: await readTournament(tournament) };
     await notifyOfTournamentChange(services, change);
     await notifyOfTournamentChange(services, change);
+    await waitForNews(club, 'answerReminder');
     const pushMessages = await findDocuments('pushMessages', {
       'data.clubId': club.id,
       notificationId: `answer-reminder-${tournament.id}`,

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { notifyOfTournamentChange } from '../../functions/src/notifications/index.js';
 import { updateProfile } from '../support/chat.js';
 import { findDocuments, generateId } from '../support/fixtures.js';
+import { waitForNews } from '../support/news.js';
 import { createPlanningClub } from '../support/planning.js';
 import { services } from '../support/stack.js';
 
@@ -64,8 +65,9 @@ describe('a new series', () => {
     await updateProfile(members[1], { pushTokens: ['phone'] });
     await runOperation('publishTournament', { tournamentId: nights[0].id, includesLater: true });
     for (const after of await listNights()) await notifyOfTournamentChange(services, { after });
+    await waitForNews(club, 'publication');
     expect(await findDocuments('pushMessages', { 'data.clubId': club.id })).toMatchObject([
-      { title: '3 new tournaments, starting with: Cup, night 1' },
+      { title: '3 new tournaments, starting with Cup, night 1' },
     ]);
   });
 });

@@ -68,6 +68,8 @@ const READERS_BY_PATH = {
   'messageQuotas/owner': ['owner'],
   'clockProbes/owner': ['owner'],
   'pushMessages/push': ['owner'],
+  'news/news': [],
+  'memberLists/club': [],
   'pushReceipts/receipt': [],
   'joinCodes/ABC234': [],
   'magicLinkTokens/hash': [],

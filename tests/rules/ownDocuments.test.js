@@ -68,6 +68,8 @@ describe('users', () => {
     ['a 900 kB blocked id', { blockedUserIds: ['x'.repeat(900_000)] }],
     ['another address', { email: 'other@feltnight.test' }],
     ['a toggle that is text', { notifyMessages: 'yes' }],
+    ['a mail switch that is text', { notifyByMail: 'no' }],
+    ['an unsubscribe token', { unsubscribeToken: 'chosen' }],
     ['21 push tokens', { pushTokens: Array(21).fill('token') }],
   ])('the owner cannot store %s', async (_, changes) => {
     expect(await canUpdate('owner', 'users/owner', changes)).toBe(false);

@@ -133,6 +133,8 @@ export function buildSeedDocuments() {
     'messageQuotas/owner': { messageId: 'message', slotId: '0', sentTimes: { 0: new Date(0) } },
     'clockProbes/owner': { probeId: '1', writtenAt: new Date(0) },
     'pushMessages/push': { userId: 'owner' },
+    'news/news': { type: 'approval', clubId: 'club', userIds: ['owner'] },
+    'memberLists/club': { clubId: 'club', userIds: ['owner'] },
     'pushReceipts/receipt': { isClosed: true },
     'magicLinkTokens/hash': { userId: 'owner' },
     'rateLimits/hash': { attemptTimes: [] },

@@ -11,10 +11,10 @@ export function markUnverified(user) {
   return services.auth.updateUser(user.id, { emailVerified: false });
 }
 
-/** Returns the token in the newest mail to `email`, or null when there is none. */
+/** Returns the newest token mailed to `email`, or null when there is none. */
 export async function readMagicLinkToken(email) {
-  const [mail] = await listMails(email);
-  return parseMagicLinkToken(mail?.text);
+  const tokens = (await listMails(email)).map(({ text }) => parseMagicLinkToken(text));
+  return tokens.find(Boolean) ?? null;
 }
 
 /** Returns the link in the newest mail to `email` as a path, which either app can open. */

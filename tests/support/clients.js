@@ -18,8 +18,10 @@ export async function createClient(user) {
   return api;
 }
 
-/** Returns the mails to `address`, newest first, as `{ to, subject, text, html }`. */
+/** Returns the mails to `address`, newest first, as `{ to, subject, text, html, calendar, headers }`. */
 export async function listMails(address) {
-  const response = await fetch(`http://${HOST}:${ports.inbox}/mails.json`);
-  return (await response.json()).filter(({ to }) => to === address);
+  const response = await fetch(
+    `http://${HOST}:${ports.inbox}/mails.json?to=${encodeURIComponent(address)}`,
+  );
+  return response.json();
 }

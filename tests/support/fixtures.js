@@ -121,6 +121,8 @@ export async function createTournament(club, { players = [], ...overrides } = {}
     id: generateId(),
     clubId: club.id,
     startsAt: Date.now() + DAY_MS,
+    // Not announced, so that a test sees only the news that it causes.
+    announcedTournamentCount: 0,
     ...overrides,
   });
   const firstRegisteredAt = Date.now() - players.length;

@@ -9,3 +9,4 @@ export const REMOVE_MEMBER = defineClubOperation('removeMember');
 export const REINSTATE_MEMBER = defineClubOperation('reinstateMember');
 export const PROMOTE_MEMBER = defineClubOperation('promoteMember');
 export const DEMOTE_MEMBER = defineClubOperation('demoteMember');
+export const LIST_UNREACHABLE_MEMBERS = defineClubOperation('listUnreachableMembers');

@@ -36,6 +36,13 @@ export const STORED_COLLECTIONS = [
   { name: 'messages', clubField: 'clubId', nameCopyFields: ['userId'] },
   { name: 'messageReports', clubField: 'clubId', userIdFields: ['reporterId'] },
   { name: 'pushMessages', clubField: 'data.clubId', ownerFields: ['userId', 'data.senderId'] },
+  {
+    name: 'news',
+    clubField: 'clubId',
+    userIdFields: ['actorId'],
+    userIdListFields: ['userIds', 'mailedUserIds'],
+  },
+  { name: 'memberLists', clubField: 'clubId', userIdListFields: ['userIds'] },
   { name: 'clockProbes', isKeyedByUser: true },
   { name: 'messageQuotas', isKeyedByUser: true },
   { name: 'tokenRevocations', isKeyedByUser: true },

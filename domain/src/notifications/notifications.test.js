@@ -5,14 +5,15 @@ import { createRange } from '../common/index.js';
 import {
   appendPushToken,
   buildMessageNotification,
-  buildPublicationNotification,
-  selectPushRecipients,
+  buildNewsNotification,
+  listPushRecipients,
+  selectSubscribers,
 } from './index.js';
 
-describe('selectPushRecipients', () => {
+describe('the recipients of a push', () => {
   function selectTokens(profileFields, toggleName) {
     const profile = buildProfile({ pushTokens: ['phone'], ...profileFields });
-    return selectPushRecipients([profile], { senderId: 'sender', toggleName }).map(
+    return listPushRecipients(selectSubscribers([profile], { senderId: 'sender', toggleName })).map(
       ({ token }) => token,
     );
   }
@@ -58,7 +59,8 @@ test('a long message is truncated between code points', () => {
 
 test("a tournament's start is given in the club's time zone", () => {
   const club = buildClub({ timeZone: 'Asia/Tokyo' });
-  expect(buildPublicationNotification(club, buildTournament()).body).toBe(
+  const subject = { club, tournaments: [buildTournament()] };
+  expect(buildNewsNotification({ type: 'publication' }, subject).body).toBe(
     'Sat 16 January, 04:30 Tokyo time · Riverside Poker Club',
   );
 });

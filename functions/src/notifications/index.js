@@ -38,6 +38,15 @@ export function createNotificationTriggers(services) {
       { document: 'tournamentEvents/{id}', retry: true },
       ({ data }) => notifyOfSeatMoves(services, readSnapshot(data)),
     ),
+    notifyOfJoinRequest: onDocumentCreated(
+      { document: 'memberships/{id}', retry: true },
+      ({ id, data }) =>
+        notifyOfMembershipChange(services, {
+          eventId: id,
+          before: null,
+          after: readSnapshot(data),
+        }),
+    ),
     notifyOfMembershipChange: createTrigger(
       onDocumentUpdated,
       'memberships/{id}',

@@ -1,13 +1,20 @@
-import { buildApprovalNotification } from '@feltnight/domain/notifications';
-import { notifyMembers } from './notifyMembers.js';
+import { queueNews } from '../news/queueNews.js';
 
-/** Tells a user that their request to join was approved. */
-export async function notifyOfMembershipChange(services, { eventId, before, after }) {
-  if (before?.status !== 'pending' || after?.status !== 'active') return;
-  await notifyMembers(services, {
-    notificationId: `approval-${eventId}`,
-    clubId: after.clubId,
-    userIds: [after.userId],
-    buildNotification: buildApprovalNotification,
-  });
+/** Tells the organisers of a request to join, and the applicant of its approval. */
+export async function notifyOfMembershipChange({ database }, { eventId, before, after }) {
+  const { clubId, userId, status } = after;
+  const wasPending = before?.status === 'pending';
+  if (status === 'pending' && !wasPending) {
+    await queueNews(database, `request-${eventId}`, {
+      type: 'joinRequest',
+      clubId,
+      actorId: userId,
+    });
+  } else if (status === 'active' && wasPending) {
+    await queueNews(database, `approval-${eventId}`, {
+      type: 'approval',
+      clubId,
+      userIds: [userId],
+    });
+  }
 }

@@ -1,13 +1,16 @@
-import { selectPushRecipients } from '@feltnight/domain/notifications';
-import {
-  getDocument,
-  getMembershipReference,
-  listDocuments,
-  queryActiveMemberships,
-  readSnapshot,
-} from '../common/index.js';
+import { listPushRecipients, selectSubscribers } from '@feltnight/domain/notifications';
+import { getDocument, getMembershipReference, readSnapshot } from '../common/index.js';
+import { listMemberIds } from './memberLists.js';
 
-const PROFILE_FIELDS = ['pushTokens', 'notifyTournaments', 'notifyMessages', 'blockedUserIds'];
+const PROFILE_FIELDS = [
+  'displayName',
+  'pushTokens',
+  'notifyTournaments',
+  'notifyMessages',
+  'notifyByMail',
+  'unsubscribeToken',
+  'blockedUserIds',
+];
 
 async function getDocuments(database, references, fieldMask) {
   if (references.length === 0) return [];
@@ -15,30 +18,45 @@ async function getDocuments(database, references, fieldMask) {
   return snapshots.map(readSnapshot).filter(Boolean);
 }
 
-async function listActiveMemberships(database, clubId, userIds) {
-  if (!userIds) return listDocuments(queryActiveMemberships(database, clubId).select('userId'));
-  const references = userIds.map((userId) => getMembershipReference(database, clubId, userId));
+async function selectMemberIds(database, clubId, userIds) {
+  const references = [...new Set(userIds)].map((userId) =>
+    getMembershipReference(database, clubId, userId),
+  );
   const memberships = await getDocuments(database, references, ['userId', 'status']);
-  return memberships.filter(({ status }) => status === 'active');
+  return memberships.filter(({ status }) => status === 'active').map(({ userId }) => userId);
+}
+
+/** Returns the profiles of the club's active members, or of those of them in `userIds`. */
+export async function listMemberProfiles(database, clubId, userIds) {
+  const memberIds = await (userIds
+    ? selectMemberIds(database, clubId, userIds)
+    : listMemberIds(database, clubId));
+  const references = memberIds.map((userId) => database.doc(`users/${userId}`));
+  return getDocuments(database, references, PROFILE_FIELDS);
+}
+
+export function pushToProfiles({ pushGateway }, { notificationId, profiles, notification }) {
+  const recipients = listPushRecipients(profiles);
+  return pushGateway.sendPushMessages({ notificationId, recipients, notification });
 }
 
 /**
- * Sends `buildNotification(club)` once per `notificationId` to the club's active members, or to
- * those of them in `userIds`. `toggleName` is the profile toggle that applies, if any.
+ * Pushes `buildNotification(club)` once per `notificationId` to the club's active members, or to
+ * those of them in `userIds`. `toggleName` is the profile toggle that applies, if any. To send
+ * e-mail as well, queue news instead.
  */
 export async function notifyMembers(
-  { database, pushGateway },
+  services,
   { notificationId, clubId, userIds, toggleName, buildNotification },
 ) {
-  const [club, memberships] = await Promise.all([
+  const { database } = services;
+  const [club, memberProfiles] = await Promise.all([
     getDocument(database.doc(`clubs/${clubId}`)),
-    listActiveMemberships(database, clubId, userIds),
+    listMemberProfiles(database, clubId, userIds),
   ]);
   if (!club) return;
-  const profileReferences = memberships.map(({ userId }) => database.doc(`users/${userId}`));
-  const profiles = await getDocuments(database, profileReferences, PROFILE_FIELDS);
   const notification = buildNotification(club);
   const { senderId } = notification.data;
-  const recipients = selectPushRecipients(profiles, { senderId, toggleName });
-  await pushGateway.sendPushMessages({ notificationId, recipients, notification });
+  const profiles = selectSubscribers(memberProfiles, { senderId, toggleName });
+  await pushToProfiles(services, { notificationId, profiles, notification });
 }

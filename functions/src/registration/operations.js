@@ -18,29 +18,34 @@ import { getClubDocument, getClubPlayer } from '../common/index.js';
 import { readRoster, writeRosterChanges } from './rosters.js';
 
 /** Writes the result of `changeRoster(roster, transaction)` and returns the written roster. */
-function updateClubRoster(database, { clubId, tournamentId }, changeRoster) {
+function updateClubRoster(database, { clubId, tournamentId }, actorId, changeRoster) {
   return database.runTransaction(async (transaction) => {
     const reference = database.doc(`tournaments/${tournamentId}`);
     const tournament = await getClubDocument(reference, clubId, transaction);
     assertTournamentScheduled(tournament);
     const roster = await readRoster(database, tournament, transaction);
     const changedRoster = await changeRoster(roster, transaction);
-    return writeRosterChanges(database, roster, changedRoster, transaction);
+    return writeRosterChanges(database, roster, changedRoster, transaction, actorId);
   });
 }
 
 /** `waitingPosition` is null when the caller got a seat, because one had become free. */
 async function joinWaitingList({ database }, input, { userId }) {
-  const { tournament } = await updateClubRoster(database, input, async (roster, transaction) => {
-    assertRegistrationOpen(roster.tournament, Date.now());
-    const player = await getClubPlayer(database, { ...input, playerId: userId }, transaction);
-    return addToWaitingList(roster, player);
-  });
+  const { tournament } = await updateClubRoster(
+    database,
+    input,
+    userId,
+    async (roster, transaction) => {
+      assertRegistrationOpen(roster.tournament, Date.now());
+      const player = await getClubPlayer(database, { ...input, playerId: userId }, transaction);
+      return addToWaitingList(roster, player);
+    },
+  );
   return { waitingPosition: getWaitingPosition(tournament, userId) };
 }
 
 async function declineForCaller(database, input, userId, shouldDecline = () => true) {
-  return updateClubRoster(database, input, async (roster, transaction) => {
+  return updateClubRoster(database, input, userId, async (roster, transaction) => {
     const player = await getClubPlayer(database, { ...input, playerId: userId }, transaction);
     return shouldDecline(roster) ? declineInRoster(roster, player, Date.now()) : roster;
   });
@@ -58,8 +63,8 @@ async function declineTournament({ database }, input, { userId }) {
 }
 
 /** An organiser can register players after `startsAt`, but not ahead of the waiting list. */
-async function registerPlayers({ database }, input) {
-  await updateClubRoster(database, input, async (roster, transaction) => {
+async function registerPlayers({ database }, input, { userId }) {
+  await updateClubRoster(database, input, userId, async (roster, transaction) => {
     const players = await Promise.all(
       [...new Set(input.playerIds)].map((playerId) =>
         getClubPlayer(database, { ...input, playerId }, transaction),
@@ -70,13 +75,13 @@ async function registerPlayers({ database }, input) {
   });
 }
 
-function registerPlayer(services, { playerId, ...input }) {
-  return registerPlayers(services, { ...input, playerIds: [playerId] });
+function registerPlayer(services, { playerId, ...input }, caller) {
+  return registerPlayers(services, { ...input, playerIds: [playerId] }, caller);
 }
 
-async function withdrawPlayer({ database }, input) {
+async function withdrawPlayer({ database }, input, { userId }) {
   const { playerId, isWaiting } = input;
-  await updateClubRoster(database, input, (roster) => {
+  await updateClubRoster(database, input, userId, (roster) => {
     if (isWaiting && isRegistered(roster, playerId)) {
       throw new RefusalError(
         'already-promoted',

@@ -11,6 +11,7 @@ import {
   listDocuments,
   queryRegistrations,
 } from '../common/index.js';
+import { writeRosterNews } from './rosterNews.js';
 
 async function listWaitingMembers(database, { clubId, waitingList }, transaction) {
   const memberships = await Promise.all(
@@ -57,9 +58,10 @@ function writeSlots(database, roster, nextRoster, transaction) {
 
 /**
  * Gives the free seats of `changedRoster` to the waiting list, writes whatever then differs from
- * `roster` (the result of `readRoster`), and returns the written roster.
+ * `roster` (the result of `readRoster`), and returns the written roster. Each affected member but
+ * `actorId` is told.
  */
-export function writeRosterChanges(database, roster, changedRoster, transaction) {
+export function writeRosterChanges(database, roster, changedRoster, transaction, actorId) {
   const nextRoster = promoteWaitingPlayers(changedRoster, Date.now());
   for (const registration of nextRoster.registrations) {
     if (roster.registrations.includes(registration)) continue;
@@ -67,6 +69,7 @@ export function writeRosterChanges(database, roster, changedRoster, transaction)
     transaction.set(reference, convertToStoredFields({ ...registration, answeredAt: Date.now() }));
   }
   writeSlots(database, roster, nextRoster, transaction);
+  writeRosterNews(database, { roster, nextRoster, actorId }, transaction);
 
   const { id, capacity, waitingList } = nextRoster.tournament;
   const { storedTournament } = roster;

@@ -1,9 +1,6 @@
 // The whole app with its real push gateway and notification service, between a fake `api` and
 // a notifee that keeps a list of what it displays.
-import {
-  buildApprovalNotification,
-  buildMessageNotification,
-} from '@feltnight/domain/notifications';
+import { buildNewsNotification, buildMessageNotification } from '@feltnight/domain/notifications';
 import {
   buildClub,
   buildMembership,
@@ -116,7 +113,7 @@ describe('a displayed notification is withdrawn', () => {
 
 test('a notice about a membership is displayed to someone who is not a member', async () => {
   const { deliverNotification } = await launchApp({ queries: { ownMemberships: [] } });
-  await deliverNotification(buildApprovalNotification(buildClub()));
+  await deliverNotification(buildNewsNotification({ type: 'approval' }, { club: buildClub() }));
   expect(displayedById.size).toBe(1);
 });
 

@@ -1,0 +1,24 @@
+import { DAY_MS } from '@feltnight/domain/common';
+
+// Longer than the 24 hours for which a failed trigger is retried.
+const TIME_TO_LIVE_MS = 7 * DAY_MS;
+const ALREADY_EXISTS_CODE = 6;
+
+// News is `{ type, clubId, tournamentId, userIds, actorId }`; see newsAudiences.js for each type.
+function buildNewsFields(news) {
+  return { ...news, expiresAt: new Date(Date.now() + TIME_TO_LIVE_MS) };
+}
+
+/** Stores `news` for the `deliverNews` trigger. A repeated `newsId` stores nothing more. */
+export async function queueNews(database, newsId, news) {
+  try {
+    await database.doc(`news/${newsId}`).create(buildNewsFields(news));
+  } catch (error) {
+    if (error.code !== ALREADY_EXISTS_CODE) throw error;
+  }
+}
+
+/** Stores `news` in the `transaction` that causes it. */
+export function writeNews(database, news, transaction) {
+  transaction.create(database.collection('news').doc(), buildNewsFields(news));
+}
