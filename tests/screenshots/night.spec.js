@@ -1,9 +1,9 @@
-import { CHIP_SET_PRESETS } from '@feltnight/domain/chips';
+import { CHIP_COLOR_LABELS, CHIP_SET_PRESETS } from '@feltnight/domain/chips';
 import { indexLevels } from '@feltnight/domain/clock';
 import { MINUTE_MS } from '@feltnight/domain/common';
 import { buildBreak, buildLevel } from '@feltnight/domain/testing/builders.js';
 import { convertToStoredFields } from '../../functions/src/common/index.js';
-import { buildClockPath, getVisibleText } from '../support/clock.js';
+import { buildClockPath, buildDisplayPath, getVisibleText } from '../support/clock.js';
 import { openUnpairedTv } from '../support/displays.js';
 import {
   createClub,
@@ -35,12 +35,13 @@ const LEVELS = indexLevels([
 ]);
 
 /** Starts the second night of a 19-player league. */
-async function createLeagueNight() {
+async function createLeagueNight({ chipSet = CHIP_SET, getName, ...overrides } = {}) {
   const { club, members, organiser } = await createClub({
     memberCount: 19,
-    chipSet: CHIP_SET,
+    chipSet,
     pointsSystem: POINTS_SYSTEM,
   });
+  if (getName) members.forEach((member) => (member.displayName = getName(member.displayName)));
   const { id: leagueId } = await storeDocument('leagues', {
     id: generateId(),
     clubId: club.id,
@@ -69,6 +70,7 @@ async function createLeagueNight() {
     addOnLevel: 3,
     addOnStack: 5000,
     isKnockoutCreditEnabled: true,
+    ...overrides,
   });
   const runCommand = (command) => sendCommand(tournament, organiser, command);
   return {
@@ -154,6 +156,49 @@ test('a league night on a paired TV and a phone', async ({ apps }) => {
   await runCommand({ type: 'finishTournament', rankedPlayerIds, tiedPlayerIds: [playerIds[2]] });
   await captureText(tv, 'tv/joint-winners', 'Joint winners');
   await captureText(phone, 'phone/home-last-result', 'of 19');
+});
+
+test('long names, eight chips and every cut-off on the smallest screens', async ({ apps }) => {
+  const colors = Object.keys(CHIP_COLOR_LABELS);
+  const values = [500, 1000, 5000, 10_000, 25_000, 100_000, 250_000, 500_000];
+  const { tournament, organiser, playerIds, knockOutPlayer, setClock } = await createLeagueNight({
+    chipSet: values.map((value, index) => ({ value, color: colors[index] })),
+    getName: (name) => `${name} Featherstonehaugh-Smythe`.slice(0, 30),
+    startingStack: 5_000_000,
+    levels: indexLevels([
+      ...[500, 1500, 25_000].map(buildBlinds),
+      buildBreak({ note: 'Pizza is in the kitchen, and please move your cars' }),
+      ...[100_000, 200_000, 300_000].map(buildBlinds),
+    ]),
+    rebuyUntilLevel: 4,
+    lateEntryUntilLevel: 5,
+  });
+  const [phone, tv] = await Promise.all([
+    apps.openPhone(organiser, {
+      path: buildClockPath(tournament),
+      viewport: { width: 320, height: 640 },
+    }),
+    apps.openConsole(organiser, {
+      path: buildDisplayPath(tournament),
+      viewport: { width: 1280, height: 720 },
+    }),
+  ]);
+  await setClock(4, 2);
+  await expect(tv.getByText('Level 4', { exact: true })).toBeVisible();
+  await knockOutPlayer(playerIds[0]);
+  await captureText(tv, 'tv/league-long', 'is out in 19th');
+  await setClock(3, 2);
+  await captureText(tv, 'tv/league-break-long', 'Pizza');
+  await captureText(phone, 'phone/clock-cut-off-long', 'in the league');
+  await phone.getByRole('tab', { name: 'League' }).click();
+  await phone.getByText('Chips in play').evaluate((title) => {
+    title.scrollIntoView({ block: 'center' });
+  });
+  await captureText(phone, 'phone/clock-chips-long', '18/19 left');
+  await phone
+    .getByText('As it stands')
+    .evaluate((title) => title.scrollIntoView({ block: 'center' }));
+  await captureText(phone, 'phone/clock-league-long', 'Next out gets');
 });
 
 test('the chip set and the pairing dialog', async ({ apps }) => {

@@ -17,12 +17,15 @@ export function describeOpenWindows(windows) {
   );
 }
 
-/** Returns "3 rebuys · 2 add-ons", or "" when there are neither. */
-export function describeExtraEntries({ rebuyCount, addOnCount }) {
+/** Returns `["3 rebuys", "2 add-ons"]`, without a count of 0. */
+export function listExtraEntries({ rebuyCount, addOnCount }) {
   return [
     rebuyCount > 0 && formatCount(rebuyCount, 'rebuy'),
     addOnCount > 0 && formatCount(addOnCount, 'add-on'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
+}
+
+/** Returns "3 rebuys · 2 add-ons", or "" when there are neither. */
+export function describeExtraEntries(counts) {
+  return listExtraEntries(counts).join(' · ');
 }

@@ -11,7 +11,12 @@ export function Announcement({ tournament, registrations, isLive }) {
   return (
     <div key={title} role="status" aria-label="Announcement" className={classes.announcement}>
       <Icon path={mdiCardsSpade} size="5.6em" />
-      <p className={classes.title}>{title}</p>
+      <p
+        className={classes.title}
+        style={{ '--character-count': title.length + detail.length / 2 }}
+      >
+        {title}
+      </p>
       <p className={classes.detail}>{detail}</p>
     </div>
   );

@@ -1,4 +1,5 @@
 .announcement {
+  container-type: inline-size;
   position: absolute;
   inset: 3.4em 5.6em auto;
   display: flex;
@@ -21,9 +22,10 @@
   white-space: nowrap;
 }
 
+/* A long title shrinks until it fits on one line. */
 .title {
   flex: auto;
-  font-size: 5.2em;
+  font-size: clamp(2.6em, 165cqw / var(--character-count), 5.2em);
   font-weight: 800;
 }
 

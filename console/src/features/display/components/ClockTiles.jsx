@@ -1,5 +1,5 @@
 import { formatBlinds, formatNumber, formatPoints } from '@feltnight/domain/common';
-import { formatAnte } from '@feltnight/state';
+import { formatAnte, listExtraEntries } from '@feltnight/state';
 import { describeLastOut } from '../announcements.js';
 import { BreakTile } from './Countdown.jsx';
 import { StackTile, Tile, TileRow } from './Tiles.jsx';
@@ -19,22 +19,29 @@ function NextLevelTile({ level }) {
 export function ClockTiles({ tournament, registrations, clockLevel, summary, nextOutPoints }) {
   const { isBreak, blindLevel, nextBlindLevel } = clockLevel;
   const lastOut = describeLastOut(registrations);
+  const isCrowded = !isBreak && Boolean(lastOut);
   const hasNextOutTile = isBreak && Number.isFinite(nextOutPoints);
   return (
     <TileRow
       bigBlind={(nextBlindLevel ?? blindLevel).bigBlind}
       stack={summary.averageStack}
-      isCrowded={!isBreak && Boolean(lastOut)}
+      isCrowded={isCrowded}
     >
       {!isBreak && <NextLevelTile level={nextBlindLevel} />}
-      <Tile label="Players" value={`${summary.remainingCount}/${summary.entrantCount}`} />
+      <Tile
+        label="Players"
+        value={`${summary.remainingCount}/${summary.entrantCount}`}
+        suffix={listExtraEntries(summary).join('\n')}
+      />
       <StackTile label="Average stack" chipCount={summary.averageStack} blindLevel={blindLevel} />
       {hasNextOutTile ? (
         <Tile label="Next out gets" value={`${formatPoints(nextOutPoints)} pts`} />
       ) : (
         <BreakTile
           tournament={tournament}
-          fallback={<Tile label="Total chips" value={formatNumber(summary.totalChips)} />}
+          fallback={
+            !isCrowded && <Tile label="Total chips" value={formatNumber(summary.totalChips)} />
+          }
         />
       )}
       {lastOut && (

@@ -2,7 +2,6 @@ import { describeBreak, resolveChips } from '@feltnight/domain/chips';
 import { formatBlinds, formatPoints } from '@feltnight/domain/common';
 import { summarizeEntries } from '@feltnight/domain/tournament';
 import {
-  describeExtraEntries,
   formatAnte,
   formatLevelTitle,
   useClockLevel,
@@ -29,15 +28,12 @@ function Blinds({ level, isNext }) {
   );
 }
 
-function Notes({ tournament, summary, breakNote }) {
+function Notes({ tournament, breakNote }) {
   const windows = useOpenWindows(tournament);
-  const notes = [breakNote, describeExtraEntries(summary)].filter(Boolean);
-  if (windows.length + notes.length === 0) return null;
+  if (windows.length === 0 && !breakNote) return null;
   return (
     <ul className={classes.notes}>
-      {notes.map((note) => (
-        <li key={note}>{note}</li>
-      ))}
+      {breakNote && <li className={classes.breakNote}>{breakNote}</li>}
       {windows.map((text, index) => (
         <li key={index} className={classes.window}>
           {text}
@@ -47,7 +43,7 @@ function Notes({ tournament, summary, breakNote }) {
   );
 }
 
-function Clock({ tournament, clockLevel, chipSet, summary }) {
+function Clock({ tournament, clockLevel, chipSet }) {
   const { isBreak, level, levelIndex, blindLevel } = clockLevel;
   const isPaused = tournament.state === 'paused';
   const chips = resolveChips(chipSet, tournament.levels, levelIndex);
@@ -71,7 +67,6 @@ function Clock({ tournament, clockLevel, chipSet, summary }) {
       <ChipRow {...chips} />
       <Notes
         tournament={tournament}
-        summary={summary}
         breakNote={isBreak && describeBreak(level, chips.leavingChips)}
       />
     </div>
@@ -94,12 +89,7 @@ export function ClockView({ tournament, registrations, chipSet, isLive }) {
     <>
       <Announcement tournament={tournament} registrations={registrations} isLive={isLive} />
       <div className={classes.stage}>
-        <Clock
-          tournament={tournament}
-          clockLevel={clockLevel}
-          chipSet={chipSet}
-          summary={summary}
-        />
+        <Clock tournament={tournament} clockLevel={clockLevel} chipSet={chipSet} />
         <SeatChangesPanel
           tournament={tournament}
           registrations={registrations}

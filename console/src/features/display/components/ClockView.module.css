@@ -164,6 +164,13 @@
   overflow-wrap: anywhere;
 }
 
+.clock:not(:has(.chips)) .breakNote {
+  width: 100%;
+  font-size: 1.7em;
+  font-weight: 700;
+  text-wrap: balance;
+}
+
 .window {
   color: var(--color-accent);
   font-variant-numeric: tabular-nums;

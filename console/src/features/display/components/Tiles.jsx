@@ -6,10 +6,10 @@ const MIN_LONG_BIG_BLIND = 10_000;
 const MIN_LONG_STACK = 1_000_000;
 
 /** `isCrowded` makes the whole row smaller, as does a long `bigBlind` or `stack` in its tiles. */
-export function TileRow({ bigBlind, stack, isCrowded, children }) {
-  const isDense = isCrowded || bigBlind >= MIN_LONG_BIG_BLIND || stack >= MIN_LONG_STACK;
+export function TileRow({ bigBlind, stack, isCrowded = false, children }) {
+  const hasLongFigures = bigBlind >= MIN_LONG_BIG_BLIND || stack >= MIN_LONG_STACK;
   return (
-    <div className={classes.row} data-dense={isDense || undefined}>
+    <div className={classes.row} data-density={Number(hasLongFigures) + Number(isCrowded)}>
       {children}
     </div>
   );

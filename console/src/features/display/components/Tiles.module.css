@@ -23,14 +23,18 @@
 .value {
   display: flex;
   flex-wrap: wrap;
-  align-items: baseline;
+  align-items: last baseline;
   column-gap: 0.22em;
   font-size: 5.4em;
   font-weight: 700;
 }
 
-.row[data-dense] .value {
+.row[data-density='1'] .value {
   font-size: 4em;
+}
+
+.row[data-density='2'] .value {
+  font-size: 3.3em;
 }
 
 .value > * {
@@ -40,6 +44,8 @@
 .value small {
   color: var(--color-text-secondary);
   font-size: 0.5em;
+  line-height: 0.95;
+  white-space: pre;
 }
 
 .tile[data-text] {
@@ -56,8 +62,13 @@
   text-overflow: ellipsis;
 }
 
+.tile[data-text] .value span {
+  flex: none;
+  max-width: 100%;
+}
+
 .tile[data-text] .value small {
-  flex-shrink: 100;
+  line-height: inherit;
 }
 
 @media (orientation: portrait) {
@@ -66,7 +77,8 @@
     font-size: 1.4em;
   }
 
-  .tile {
+  .tile,
+  .tile[data-text] {
     flex-basis: 40%;
   }
 }

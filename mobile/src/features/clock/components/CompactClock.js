@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import { Card, Fill, Text } from '../../../components/index.js';
 import { createStyles, sizes, spacing } from '../../../theme/index.js';
 
+const MAX_SHORT_BLINDS_LENGTH = 13;
+
 /** Stands in for the ring while that is scrolled away. Screen readers use the ring. */
 export function CompactClock({ tournament, summary: { remainingCount, entrantCount } }) {
   const styles = useStyles();
   const clock = useClock(tournament);
+  const blinds = formatBlinds(clock.blindLevel);
   const isPaused = tournament.state === 'paused';
   return (
     <View aria-hidden style={styles.bar}>
@@ -25,8 +28,14 @@ export function CompactClock({ tournament, summary: { remainingCount, entrantCou
           <Text variant="label" align="right" numberOfLines={1}>
             {`${isPaused ? 'Paused' : formatLevelTitle(clock)} · ${remainingCount}/${entrantCount} left`}
           </Text>
-          <Text variant="heading" size={20} align="right" numberOfLines={1} adjustsFontSizeToFit>
-            {formatBlinds(clock.blindLevel)}
+          <Text
+            variant="heading"
+            size={blinds.length > MAX_SHORT_BLINDS_LENGTH ? 16 : 20}
+            align="right"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {blinds}
           </Text>
         </Fill>
       </Card>
