@@ -2,6 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
+import { buildAppAssociations, writeAppAssociations } from './appAssociations.js';
 import { buildConsole, buildFunctions } from './bundles.js';
 import { OUTPUT_DIRECTORY, requireSettings, ROOT_DIRECTORY } from './settings.js';
 
@@ -18,8 +19,10 @@ const settings = requireSettings([
   'FELTNIGHT_OPERATOR_NAME',
   'FELTNIGHT_OPERATOR_EMAIL',
 ]);
+const appAssociations = buildAppAssociations(process.env);
 
 await buildConsole();
+await writeAppAssociations(path.join(OUTPUT_DIRECTORY, 'console'), appAssociations);
 await buildFunctions();
 await writeFunctionParameters({
   MAIL_FROM: settings.FELTNIGHT_MAIL_FROM,

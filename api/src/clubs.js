@@ -1,4 +1,4 @@
-import { describeRemoval } from '@feltnight/domain/clubs';
+import { canRequestMembership, describeRemoval } from '@feltnight/domain/clubs';
 import { buildMembershipId, RefusalError } from '@feltnight/domain/common';
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 import { awaitRequest } from './requests.js';
@@ -11,7 +11,7 @@ export function createClubApi({ auth, database }) {
   async function assertJoined(reference, club) {
     const membership = readSnapshot(await awaitRequest(getDocFromServer(reference)));
     const context = { clubId: club.id };
-    if (!membership || membership.status === 'declined') {
+    if (canRequestMembership(membership)) {
       throw new RefusalError('club-changed', 'This club has just changed. Try again.', context);
     }
     if (membership.status === 'removed') {

@@ -75,3 +75,17 @@ test("leaving purges the club from the device's storage", async ({ apps }) => {
   await expect(phone.getByRole('button', { name: 'Find a club' })).toBeVisible();
   await expect.poll(() => readStorage(phone)).not.toContain(club.id);
 });
+
+test("deleting a club in the console takes it off a member's phone", async ({ apps }) => {
+  const { club, organiser, members } = await createClub();
+  const [phone, page] = await Promise.all([
+    apps.openPhone(members[1]),
+    apps.openConsole(organiser, { path: `/clubs/${club.id}/settings` }),
+  ]);
+  await expect(phone.getByText(club.name).first()).toBeVisible();
+  await page.getByRole('link', { name: 'Delete club' }).click();
+  await page.getByLabel("Type the club's name to confirm").fill(club.name);
+  await page.getByRole('button', { name: 'Delete this club' }).click();
+  await expect(page.getByText('Start your club')).toBeVisible();
+  await expect(phone.getByText('Pull up a chair')).toBeVisible();
+});

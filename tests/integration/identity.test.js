@@ -1,4 +1,9 @@
-import { LINK_GUEST, REINSTATE_MEMBER, RENAME_GUEST } from '@feltnight/api/operations';
+import {
+  CREATE_GUEST,
+  LINK_GUEST,
+  REINSTATE_MEMBER,
+  RENAME_GUEST,
+} from '@feltnight/api/operations';
 import { buildStandingsId } from '@feltnight/domain/common';
 import { describe, expect, test } from 'vitest';
 import { propagateDisplayName } from '../../functions/src/accounts/propagateDisplayName.js';
@@ -238,6 +243,16 @@ describe('renameGuest', () => {
       code: 'invalid-input',
     });
   });
+});
+
+test('a new guest that is submitted again with a corrected name keeps that name', async () => {
+  const { club, guest, executeOperation } = await createClubWithGuest();
+  await createTournament(club, { players: [guest] });
+  const formHistory = { openedValues: null, submittedValues: [{ displayName: guest.displayName }] };
+  await executeOperation(CREATE_GUEST, { displayName: 'Uncle Bob', formHistory });
+  expect(await findDocuments('registrations', { playerId: guest.id })).toMatchObject([
+    { displayName: 'Uncle Bob' },
+  ]);
 });
 
 test.each([LINK_GUEST, RENAME_GUEST])("%s refuses another club's guest", async (name) => {

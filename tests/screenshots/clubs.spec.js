@@ -1,5 +1,5 @@
 import { listViolations } from '../support/accessibility.js';
-import { buildLocationOptions, createApplicant } from '../support/clubs.js';
+import { buildLocationOptions, createApplicant, createInvitation } from '../support/clubs.js';
 import {
   addMember,
   createClub,
@@ -75,6 +75,10 @@ test('joining a club', async ({ apps }) => {
   await captureWithText(phone, 'Cancel request', 'phone/club-pending');
   await addMember(club, user, { status: 'removed' });
   await captureWithText(phone, 'An organiser removed you', 'phone/club-removed');
+  const { club: otherClub } = await createClub({ memberCount: 1, name: LONG_CLUB_NAME });
+  await addMember(otherClub, user, { status: 'declined' });
+  await clickButton(phone, 'Back to Home');
+  await captureWithText(phone, 'Request declined', 'phone/home-notices');
 });
 
 test("a club's menu", async ({ apps }) => {
@@ -120,13 +124,23 @@ test('the club form', async ({ apps }) => {
   await page.goto(`/clubs/${club.id}/settings`);
   await expect(page.getByRole('table', { name: 'Points by position' })).toBeVisible();
   await captureConsolePage(page, 'club-settings');
+  await page.getByRole('radio', { name: 'Public' }).click();
+  await clickButton(page, 'Save changes');
+  await captureWithText(page, 'Make public', 'console/club-make-public');
+  await clickButton(page, 'Keep editing');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.setViewportSize(NARROW_CONSOLE);
   await captureConsolePage(page, 'club-settings-390');
+  await page.goto(`/clubs/${club.id}/delete`);
+  await expect(page.getByText('Export first')).toBeVisible();
+  await captureConsolePage(page, 'club-delete-390');
 });
 
-test('members and the invitation page', async ({ apps }) => {
+test('members', async ({ apps }) => {
   const { club, organiser } = await createClub({ memberCount: 7 });
-  await createApplicant(club, 'Yara');
+  await createApplicant(club, 'Priya');
+  await createInvitation(club, organiser);
+  await addMember(club, { id: generateId(), displayName: 'Tom' });
   await createApplicant(club, 'Bartholomew Featherstonehaugh');
   const guest = {
     id: generateId(),
@@ -137,7 +151,7 @@ test('members and the invitation page', async ({ apps }) => {
   await storeDocument('guests', guest);
   const page = await apps.openConsole(organiser, { path: `/clubs/${club.id}/members` });
   await expect(page.getByText('Guests 1')).toBeVisible();
-  await expect(page.getByText('Priya')).toBeVisible();
+  await expect(page.getByText('Not used yet')).toBeVisible();
   await captureConsolePage(page, 'members');
   await page.setViewportSize(NARROW_CONSOLE);
   await captureConsolePage(page, 'members-390');
@@ -145,8 +159,39 @@ test('members and the invitation page', async ({ apps }) => {
   await captureConsolePage(page, 'members-guests-390');
   await clickButton(page, 'Link to member: Uncle Rob');
   await captureWithText(page, 'Move results', 'console/members-link-guest-390');
+});
 
+test('house rules', async ({ apps }) => {
+  const { club, organiser } = await createClub({ memberCount: 1 });
+  const path = `/clubs/${club.id}/rules`;
+  const [page, phone] = await Promise.all([
+    apps.openConsole(organiser, { path }),
+    apps.openPhone(organiser, { path }),
+  ]);
+  await captureWithText(page, 'No house rules yet', 'console/house-rules-empty');
+  await captureWithText(phone, 'No house rules yet', 'phone/house-rules-empty');
+  for (const title of ['Running late', 'Spoken bets count', 'Showdown'])
+    await clickButton(page, title);
+  await captureConsolePage(page, 'house-rules');
+  await clickButton(page, 'Save rules');
+  await captureWithText(phone, 'How we play', 'phone/house-rules');
+});
+
+test('shared links', async ({ apps }) => {
+  const { club, organiser } = await createClub({ memberCount: 1 });
+  const path = await createInvitation(club, organiser);
+  const page = await apps.openConsole(null, { path });
+  await captureWithText(page, club.name, 'console/invite-landing');
+  await page.setViewportSize(NARROW_CONSOLE);
+  await captureConsolePage(page, 'invite-landing-390');
   await page.goto(`/join/${club.joinCode}`);
-  await expect(page.getByRole('link', { name: 'Continue in the app' })).toBeVisible();
-  await captureConsolePage(page, 'join-390');
+  await captureWithText(page, 'Open in the app', 'console/join-390');
+  await page.goto(`/clubs/${club.id}/tournaments/${generateId()}`);
+  await captureWithText(page, 'Open in the app', 'console/tournament-landing-390');
+
+  const phone = await apps.openPhone(null, { path });
+  await captureWithText(phone, 'Create account and join', 'phone/sign-in-invited');
+  const signedInPhone = await apps.openPhone(await createUser());
+  await signedInPhone.goto(path);
+  await captureWithText(signedInPhone, 'Join club', 'phone/invitation');
 });

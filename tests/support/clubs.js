@@ -1,7 +1,8 @@
+import { buildInvitationPath } from '@feltnight/domain/clubs';
 import { buildMembershipId } from '@feltnight/domain/common';
 import { executeOperation } from '../../functions/src/common/index.js';
 import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
-import { addMember, createUser, readDocument } from './fixtures.js';
+import { addMember, createUser, generateId, readDocument } from './fixtures.js';
 import { services } from './stack.js';
 
 /** Runs a club operation in this process. Unlike emulator requests, such calls can overlap. */
@@ -21,6 +22,13 @@ export async function createApplicant(club, displayName = 'Yara') {
   const user = await createUser({ displayName });
   await addMember(club, user, { status: 'pending', joinCode: club.joinCode });
   return user;
+}
+
+/** Creates a link to `club` that needs no approval, and returns its path. */
+export async function createInvitation(club, organiser) {
+  const input = { clubId: club.id, invitationId: generateId(), dayCount: 7 };
+  await executeOperationAs(organiser, 'createInvitation', input);
+  return buildInvitationPath(input.invitationId);
 }
 
 /** Returns the `openPhone` options of a device at `position` that allows location. */

@@ -1,7 +1,7 @@
 import { CLUB_QUERY } from '@feltnight/api/queries';
 import { isOrganiser } from '@feltnight/domain/common';
 import { useMemberships, useQuery, useUser } from '@feltnight/state';
-import { Box, Button } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { mdiCellphone, mdiHelp } from '@mdi/js';
 import { useEffect } from 'react';
 import { Link, Outlet, useLocation, useParams } from 'react-router';
@@ -11,7 +11,7 @@ import { AccountButton } from './AccountButton.jsx';
 import { isAppPath } from './appLinks.js';
 import { buildClubPath, ClubContext } from './clubContext.js';
 import { storeLastClubId } from './lastClub.js';
-import { OpenInAppButton } from './OpenInAppButton.jsx';
+import { OpenInAppButton, StoreButtons } from './OpenInAppButton.jsx';
 
 function OrganisersOnlyPage({ clubId }) {
   const { pathname } = useLocation();
@@ -22,9 +22,10 @@ function OrganisersOnlyPage({ clubId }) {
       title="Organisers only"
       message={`${email} doesn't organise this club. Players register and follow the clock in the Feltnight app.`}
     >
-      <Box w="100%">
+      <Stack w="100%" maw={420} align="stretch">
         <OpenInAppButton pathname={isAppPath(pathname) ? pathname : buildClubPath(clubId)} />
-      </Box>
+        <StoreButtons />
+      </Stack>
       <Button component={Link} to="/" variant="default">
         Go to my clubs
       </Button>

@@ -5,7 +5,6 @@ export const APP_SCHEME = 'feltnight://';
 // The console's paths that the phone app has a screen for.
 const SHARED_PATH_PATTERNS = [
   '/clubs/:clubId',
-  '/clubs/:clubId/rules',
   '/clubs/:clubId/standings',
   '/clubs/:clubId/tournaments/:tournamentId',
   '/clubs/:clubId/tournaments/:tournamentId/results',
@@ -18,6 +17,6 @@ export function buildAppUrl(pathname) {
 
 /** Returns true when the phone app has a screen at `pathname`. */
 export function isAppPath(pathname) {
-  const isCreationForm = pathname.endsWith('/new');
+  const isCreationForm = /\/(new|enter-result)$/.test(pathname);
   return !isCreationForm && SHARED_PATH_PATTERNS.some((pattern) => matchPath(pattern, pathname));
 }

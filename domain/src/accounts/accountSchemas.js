@@ -43,8 +43,5 @@ export const deleteAccountSchema = object({});
 
 export const linkGuestSchema = object({ clubId: idSchema, guestId: idSchema, memberId: idSchema });
 
-export const renameGuestSchema = object({
-  clubId: idSchema,
-  guestId: idSchema,
-  displayName: displayNameSchema,
-});
+export const guestFormSchema = object({ displayName: displayNameSchema });
+export const renameGuestSchema = guestFormSchema.shape({ clubId: idSchema, guestId: idSchema });

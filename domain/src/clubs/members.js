@@ -39,6 +39,11 @@ export function listRepeatedNames(players) {
     .map(([{ displayName }]) => displayName);
 }
 
+/** Returns true without a `membership`, and after a declined request, which can be made again. */
+export function canRequestMembership(membership) {
+  return !membership || membership.status === 'declined';
+}
+
 export function describeRemoval(clubName) {
   return `An organiser removed you from ${clubName}. Only an organiser can let you back in.`;
 }

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { MagicLinkListener } from '../features/auth/components/MagicLinkListener.js';
+import { PendingInvitationProvider } from '../features/auth/pendingInvitation.js';
 import {
   ChooseNameScreen,
   ProfileLoadingScreen,
@@ -69,12 +70,12 @@ export function RootNavigator({ launchLink }) {
   usePushCleanUp(stage === 'signedOut');
   const deferredLink = useDeferredLink(launchLink, stage === 'ready');
   return (
-    <>
+    <PendingInvitationProvider deferredLink={deferredLink}>
       {stage === 'signedOut' && <StackContainer routes={signedOutRoutes} />}
       {stage === 'loadingProfile' && <ProfileLoadingScreen />}
       {stage === 'missingProfile' && <ChooseNameScreen />}
       {stage === 'ready' && <SignedInNavigator initialLink={deferredLink} />}
       <MagicLinkListener launchLink={launchLink} />
-    </>
+    </PendingInvitationProvider>
   );
 }

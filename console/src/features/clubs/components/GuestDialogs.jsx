@@ -1,6 +1,6 @@
 import { LINK_GUEST, RENAME_GUEST } from '@feltnight/api/operations';
 import { ACTIVE_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
-import { renameGuestSchema } from '@feltnight/domain/accounts';
+import { guestFormSchema } from '@feltnight/domain/accounts';
 import { guestLinkFormSchema } from '@feltnight/domain/clubs';
 import { formatDate, sortByDisplayName } from '@feltnight/domain/common';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
@@ -59,7 +59,7 @@ function GuestDialog({
 export function RenameGuestDialog({ guest, onClose }) {
   const form = useForm({
     defaultValues: { displayName: guest.displayName },
-    resolver: yupResolver(renameGuestSchema.pick(['displayName'])),
+    resolver: yupResolver(guestFormSchema),
   });
   const displayName = useWatch({ control: form.control, name: 'displayName' });
   const warning = useNamesakeWarning({ clubId: guest.clubId, playerId: guest.id, displayName });

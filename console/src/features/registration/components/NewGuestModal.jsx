@@ -1,26 +1,39 @@
 import { CREATE_GUEST, REGISTER_PLAYER } from '@feltnight/api/operations';
-import { displayNameSchema } from '@feltnight/domain/common';
+import { guestFormSchema } from '@feltnight/domain/accounts';
 import { useApi, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Stack } from '@mantine/core';
-import { useForm } from 'react-hook-form';
-import { object } from 'yup';
-import { DialogActions, ErrorBanner, FormField, showSuccess } from '../../../components/index.js';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  Banner,
+  DialogActions,
+  ErrorBanner,
+  FormField,
+  showSuccess,
+} from '../../../components/index.js';
 import { useDocumentId } from '../../../hooks/useDocumentId.js';
-
-const guestFormSchema = object({ displayName: displayNameSchema });
+import { useFormRequest } from '../../../hooks/useFormRequest.jsx';
+import { useNamesakeWarning } from '../../../hooks/useNamesakeWarning.js';
 
 /** Creates a guest and registers them. A retry reuses `guestId`, so it adds no second guest. */
 export function NewGuestModal({ tournament: { id: tournamentId, clubId }, onClose }) {
   const api = useApi();
   const guestId = useDocumentId();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: yupResolver(guestFormSchema),
     defaultValues: { displayName: '' },
   });
-  const request = useRequest(async ({ displayName }) => {
-    await api.executeOperation(CREATE_GUEST, { clubId, guestId, displayName });
+  const { control, handleSubmit } = form;
+  const displayName = useWatch({ control, name: 'displayName' });
+  const warning = useNamesakeWarning({ clubId, playerId: guestId, displayName });
+  const registration = useRequest(async (input) => {
+    await api.executeOperation(CREATE_GUEST, { clubId, guestId, ...input });
     await api.executeOperation(REGISTER_PLAYER, { clubId, tournamentId, playerId: guestId });
+  });
+  const request = useFormRequest(registration, {
+    form,
+    schema: guestFormSchema,
+    storedValues: null,
   });
 
   async function submitGuest(values) {
@@ -41,6 +54,9 @@ export function NewGuestModal({ tournament: { id: tournamentId, clubId }, onClos
           autoComplete="off"
           data-autofocus
         />
+        {warning && (
+          <Banner tone="warning">{warning} Pick them from the list, or add an initial.</Banner>
+        )}
         <ErrorBanner error={request.error} />
         <DialogActions onCancel={onClose}>
           <Button type="submit" loading={request.isPending}>

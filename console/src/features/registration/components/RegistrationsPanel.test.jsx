@@ -95,7 +95,14 @@ test("reuses a new guest's id after a timeout", async () => {
   await clickButton('Register guest');
   await screen.findByText('Ana is registered.');
   const [firstCall, secondCall] = executeOperation.mock.calls;
-  expect(secondCall).toEqual(firstCall);
+  expect(secondCall[1].guestId).toBe(firstCall[1].guestId);
+});
+
+test('points out a new guest whose name the club already has', async () => {
+  await renderPanel();
+  await clickButton('New guest');
+  await userEvent.type(await screen.findByLabelText("Guest's name"), 'gus');
+  expect(await screen.findByText(/already has a guest called Gus/)).toBeInTheDocument();
 });
 
 test('says that the withdrawn player was seen on the waiting list', async () => {

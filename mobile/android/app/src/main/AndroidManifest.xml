@@ -40,6 +40,21 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="feltnight" />
         </intent-filter>
+        <!-- App Links, for the paths of scripts/appAssociations.js. Android 11 and older ignore
+             pathAdvancedPattern, and reach those paths through the web page's button. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" />
+            <data android:host="${webHost}" />
+            <data android:pathPrefix="/join/" />
+            <data android:pathPrefix="/invite/" />
+            <data android:pathAdvancedPattern="/clubs/[^/]{16,128}" />
+            <data android:pathAdvancedPattern="/clubs/[^/]+/standings" />
+            <data android:pathAdvancedPattern="/clubs/[^/]+/tournaments/[^/]{16,128}" />
+            <data android:pathAdvancedPattern="/clubs/[^/]+/tournaments/[^/]+/results" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>

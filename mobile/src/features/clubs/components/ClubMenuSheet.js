@@ -25,6 +25,7 @@ const ROUTE_ITEMS = [
     title: 'Members',
     subtitle: 'Who plays here and who organises',
   },
+  { routeName: 'HouseRules', icon: 'gavel', title: 'House rules', subtitle: 'How this club plays' },
 ];
 
 function MenuItems({ onOpenRoute, onLeave }) {

@@ -1,8 +1,9 @@
-import { LOOK_UP_JOIN_CODE } from '@feltnight/api/operations';
-import { describeJoinPolicy, normalizeJoinCode } from '@feltnight/domain/clubs';
-import { describeError, isConnectionError } from '@feltnight/domain/common';
-import { useApi, useIsOnline, useRequest } from '@feltnight/state';
-import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  canRequestMembership,
+  describeJoinPolicy,
+  normalizeJoinCode,
+} from '@feltnight/domain/clubs';
+import { useIsOnline, useJoinCode, useRequest } from '@feltnight/state';
 import { View } from 'react-native';
 import {
   Badge,
@@ -31,11 +32,10 @@ const MEMBER_FEATURES = [
 ];
 const JOIN_LABELS = { public: 'Join club', private: 'Ask to join' };
 
-function ClubInvitation({ club, onJoin }) {
+/** The club behind a link, above the button that executes the join `request`. */
+export function ClubInvitation({ club, policy, buttonLabel, request }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const membership = useOwnMembership(club.id).data;
-  const request = useRequest(onJoin);
   return (
     <>
       <ScreenContent hasBottomBar>
@@ -46,7 +46,7 @@ function ClubInvitation({ club, onJoin }) {
           <Badge tone="overlay" label="YOU'RE INVITED TO" style={styles.badge} />
           <HeroTitle title={club.name} />
           <Text variant="small" color="onDarkSecondary">
-            {describeJoinPolicy(club)}
+            {policy}
           </Text>
         </HeroCard>
         <ListCard>
@@ -64,7 +64,7 @@ function ClubInvitation({ club, onJoin }) {
       <ScreenFooter>
         <ErrorBanner error={request.error} />
         <Button
-          label={membership && !request.isPending ? 'Open club' : JOIN_LABELS[club.visibility]}
+          label={buttonLabel}
           isLoading={request.isPending}
           disabled={!isOnline}
           onPress={() => request.execute()}
@@ -74,44 +74,49 @@ function ClubInvitation({ club, onJoin }) {
   );
 }
 
-function LookupError({ error, onRetry, onEnterCode }) {
-  if (isConnectionError(error) || !error.userMessage) {
-    return <ErrorState error={error} onRetry={onRetry} />;
-  }
+function LookupError({ lookup: { error, isRefused, retry }, onEnterCode }) {
+  if (!isRefused) return <ErrorState error={error} onRetry={retry} />;
   return (
-    <EmptyState
-      icon="key-remove"
-      title="This invitation didn't work"
-      message={describeError(error)}
-    >
+    <EmptyState icon="key-remove" title="This invitation didn't work" message={error.userMessage}>
       <Button label="Enter a code" icon="key-variant" onPress={onEnterCode} />
     </EmptyState>
   );
 }
 
-/** Shows the club behind a link's `code`. Opening a link never joins without a tap. */
-export function InvitationPreview({ code, onJoin, onEnterCode }) {
-  const api = useApi();
-  const joinCode = normalizeJoinCode(code);
-  const [club, setClub] = useState(null);
-  const lookup = useRequest(async () =>
-    setClub(await api.executeOperation(LOOK_UP_JOIN_CODE, { joinCode })),
-  );
-  const startLookup = useEffectEvent(lookup.execute);
-
-  useEffect(() => {
-    startLookup();
-  }, []);
-
-  if (club) return <ClubInvitation club={club} onJoin={() => onJoin(club, joinCode)} />;
+/** Renders `children(lookup.club)`, or the skeleton or the error until the club is known. */
+export function ClubLookupState({ lookup, onEnterCode, children }) {
+  if (lookup.club) return children(lookup.club);
   return (
     <ScreenContent>
       {lookup.error ? (
-        <LookupError error={lookup.error} onRetry={lookup.execute} onEnterCode={onEnterCode} />
+        <LookupError lookup={lookup} onEnterCode={onEnterCode} />
       ) : (
         <Skeleton rows={[230, 180]} />
       )}
     </ScreenContent>
+  );
+}
+
+function JoinCodeInvitation({ club, onJoin }) {
+  const canJoin = canRequestMembership(useOwnMembership(club.id).data);
+  const request = useRequest(onJoin);
+  return (
+    <ClubInvitation
+      club={club}
+      policy={describeJoinPolicy(club)}
+      buttonLabel={canJoin || request.isPending ? JOIN_LABELS[club.visibility] : 'Open club'}
+      request={request}
+    />
+  );
+}
+
+/** Shows the club behind a link's `code`. Opening a link never joins without a tap. */
+export function InvitationPreview({ code, onJoin, onEnterCode }) {
+  const joinCode = normalizeJoinCode(code);
+  return (
+    <ClubLookupState lookup={useJoinCode(joinCode)} onEnterCode={onEnterCode}>
+      {(club) => <JoinCodeInvitation club={club} onJoin={() => onJoin(club, joinCode)} />}
+    </ClubLookupState>
   );
 }
 

@@ -1,7 +1,13 @@
+import { describeDeclinedRequest, describeRemoval } from '@feltnight/domain/clubs';
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState, QueryState, ScreenContent } from '../../../components/index.js';
 import { useCancelJoinRequest } from '../useCancelJoinRequest.js';
 import { useOwnMembership } from '../useOwnMembership.js';
+
+const NON_MEMBER_TEXTS = {
+  title: 'Members only',
+  message: "You're not a member of this club. Ask one of its players for the join code.",
+};
 
 function PendingState({ membership, onExit }) {
   const { cancelJoinRequest, isCancelling } = useCancelJoinRequest(membership);
@@ -39,18 +45,18 @@ function NoAccessState({ membership }) {
       <EmptyState
         icon="account-off"
         title="You're no longer a member"
-        message={`An organiser removed you from ${membership.clubName}. Only an organiser can let you back in.`}
+        message={describeRemoval(membership.clubName)}
       >
         <Button label="Back to Home" onPress={openHome} />
       </EmptyState>
     );
   }
+  const texts =
+    membership?.status === 'declined'
+      ? { title: 'Request declined', message: describeDeclinedRequest(membership.clubName) }
+      : NON_MEMBER_TEXTS;
   return (
-    <EmptyState
-      icon="lock"
-      title="Members only"
-      message="You're not a member of this club. Ask one of its players for the join code."
-    >
+    <EmptyState icon="lock" {...texts}>
       <Button
         label="Enter a code"
         icon="key-variant"

@@ -1,3 +1,4 @@
+import { canRequestMembership } from '@feltnight/domain/clubs';
 import { combineQueries, useApi, useMemberships, useProfile } from '@feltnight/state';
 import { QueryState, Screen, ScreenHeader } from '../../../components/index.js';
 import { InvitationPreview } from '../components/InvitationPreview.js';
@@ -11,8 +12,8 @@ export function JoinClubScreen({ navigation, route }) {
   // The Club screen explains a pending or removed membership.
   async function joinClub(club, joinCode) {
     const [{ displayName }, memberships] = query.data;
-    const hasMembership = memberships.some(({ clubId }) => clubId === club.id);
-    if (!hasMembership) await api.joinClub({ club, joinCode, displayName });
+    const membership = memberships.find(({ clubId }) => clubId === club.id);
+    if (canRequestMembership(membership)) await api.joinClub({ club, joinCode, displayName });
     if (navigation.isFocused()) navigation.replace('Club', { clubId: club.id });
   }
 

@@ -7,6 +7,7 @@ import {
   SectionTitle,
   Skeleton,
 } from '../../../components/index.js';
+import { MembershipNotices } from '../../clubs/components/MembershipNotices.js';
 import { PendingClubCard } from '../../clubs/components/PendingClubCard.js';
 import { ClubCard } from '../components/ClubCard.js';
 import { HomeHeader } from '../components/HomeHeader.js';
@@ -68,6 +69,7 @@ export function HomeScreen() {
       <QueryState query={query} skeletonRows={SKELETON_ROWS}>
         {() => (
           <ScreenContent hasBottomBar>
+            <MembershipNotices />
             {isNewUser ? (
               <NewUserContent pendingMemberships={pendingMemberships} />
             ) : (
