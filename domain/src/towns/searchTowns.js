@@ -1,5 +1,6 @@
 import Fuse from 'fuse.js';
 import { TOWN_LOADERS } from '../../data/towns/index.js';
+import { matchesArea } from './areaNames.js';
 import { normalizeTownName } from './townNames.js';
 
 export const MIN_TOWN_SEARCH_LENGTH = 2;
@@ -60,29 +61,42 @@ function findBySimilarity(towns, name) {
   return new Fuse(candidates, FUSE_OPTIONS).search(name).map(({ item }) => item);
 }
 
-function filterByArea(towns, areaText) {
-  const searchArea = normalizeTownName(areaText);
-  if (!searchArea) return towns;
-  const matches = towns.filter(({ area }) =>
-    ` ${normalizeTownName(area)}`.includes(` ${searchArea}`),
-  );
-  return matches.length > 0 ? matches : towns;
+function filterByArea(towns, searchArea) {
+  return towns.filter(({ area }) => matchesArea(area, searchArea));
+}
+
+/** Reads the last words of `text` as an area, as in "portland oregon", longest name first. */
+function findByNameAndArea(towns, text) {
+  const words = text.split(' ');
+  for (let nameWordCount = words.length - 1; nameWordCount > 0; nameWordCount -= 1) {
+    const namesakes = findByPrefix(towns, words.slice(0, nameWordCount).join(' '));
+    const matches = filterByArea(namesakes, words.slice(nameWordCount).join(' '));
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
+function findByName(towns, name) {
+  for (const findTowns of [findByPrefix, findByNameAndArea, findBySimilarity]) {
+    const matches = findTowns(towns, name);
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }
 
 /**
  * Resolves with the best `{ name, area, lat, lng }` matches for `text`. Accents are ignored, and
- * so is a typo after the first letter. Text after a comma narrows the area: "Bristol, CT".
+ * so is a typo after the first letter. Text after the name narrows the area: "Bristol, CT".
  */
 export async function searchTowns(text) {
-  const [nameText, areaText = ''] = text.split(',');
-  const name = normalizeTownName(nameText);
+  const [name, searchArea] = text.split(',').map(normalizeTownName);
   if (name.length < MIN_TOWN_SEARCH_LENGTH) return [];
-  const towns = await loadTowns(name[0]);
-  const prefixMatches = findByPrefix(towns, name);
-  const matches = prefixMatches.length > 0 ? prefixMatches : findBySimilarity(towns, name);
-  return filterByArea(matches, areaText)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ searchName, ...town }) => town);
+  const nameMatches = findByName(await loadTowns(name[0]), name);
+  const areaMatches = searchArea ? filterByArea(nameMatches, searchArea) : [];
+  const matches = (areaMatches.length > 0 ? areaMatches : nameMatches).slice(0, MAX_RESULT_COUNT);
+  // A town can match under two of its names.
+  const townsByLabel = new Map(matches.map(({ searchName, ...town }) => [formatTown(town), town]));
+  return [...townsByLabel.values()];
 }
 
 export function formatTown({ name, area }) {

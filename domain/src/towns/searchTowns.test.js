@@ -16,6 +16,16 @@ test.each([
   ['swapped letters', 'Brsitol', 'Bristol, England'],
   ['a wrong letter', 'sao paolo', 'São Paulo, Brazil'],
   ['an area after a comma', 'springfield, il', 'Springfield, IL, United States'],
+  ['an area without a comma', 'Bristol England', 'Bristol, England'],
+  ["a state's name", 'Portland Oregon', 'Portland, OR, United States'],
+  ["a smaller town's state", 'Portland Maine', 'Portland, ME, United States'],
+  ['a state of two words', 'santa fe new mexico', 'Santa Fe, NM, United States'],
+  ["a country's short name", 'Birmingham USA', 'Birmingham, AL, United States'],
+  ['a short name', 'Hull', 'Kingston upon Hull, England'],
+  ['an Italian name', 'Roma', 'Rome, Italy'],
+  ['an Austrian name', 'Wien', 'Vienna, Austria'],
+  ['a German name', 'München', 'Munich, Germany'],
+  ['an English name', 'Cologne', 'Köln, Germany'],
 ])('ranks the intended town first for %s', async (_, text, expectedLabel) => {
   const [town] = await searchTowns(text);
   expect(formatTown(town)).toBe(expectedLabel);
@@ -24,6 +34,11 @@ test.each([
 test('ranks an exact name above a larger town that starts with it', async () => {
   const [town] = await searchTowns('Wells');
   expect(town.name).toBe('Wells');
+});
+
+test('lists a town once when two of its names match', async () => {
+  const labels = (await searchTowns('Milan')).map(formatTown);
+  expect(labels.filter((label) => label === 'Milan, Italy')).toHaveLength(1);
 });
 
 test('tells namesakes in one area apart by a larger neighbour', async () => {
