@@ -1,4 +1,5 @@
 import { createRandomGenerator, pickRandomItem, shuffleItems } from '@feltnight/domain/common';
+import { WITHDRAWN_REGISTRATION_FIELDS } from '@feltnight/domain/registration';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { applyCommand, buildRegistration, filterByStatus } from '@feltnight/domain/tournament';
 import { buildTournament } from '@feltnight/domain/testing/builders.js';
@@ -44,7 +45,15 @@ function playToWinner(scheduled, pointsSystem, context) {
  * played by the real rules; a running one is returned as scheduled.
  */
 export function buildDemoTournament({ club, members, defaults }, entry, entryIndex) {
-  const { dayOffset, playerCount, withoutPlayerId, presetIndex, state, ...fields } = {
+  const {
+    dayOffset,
+    playerCount,
+    declinedCount = 0,
+    withoutPlayerId,
+    presetIndex,
+    state,
+    ...fields
+  } = {
     ...defaults,
     ...entry,
   };
@@ -67,14 +76,14 @@ export function buildDemoTournament({ club, members, defaults }, entry, entryInd
   ];
   const registrations = candidates
     .filter((member) => member.id !== withoutPlayerId)
-    .slice(0, playerCount)
+    .slice(0, playerCount + declinedCount)
     .map(({ id: playerId, displayName }, slotIndex) => ({
       ...buildRegistration(
         tournament,
         { playerId, userId: playerId, displayName },
         tournament.createdAt,
       ),
-      slotIndex,
+      ...(slotIndex < playerCount ? { slotIndex } : WITHDRAWN_REGISTRATION_FIELDS),
     }));
   if (state !== 'finished') return { tournament, registrations };
   const context = { nowMs: tournament.startsAt, generateRandomNumber, clubName: club.name };

@@ -88,14 +88,22 @@ export const DEMO_CLUBS = [
         isKnockoutCreditEnabled: true,
         playerCount: 18,
       },
-      {
-        title: 'Premier League, night 8',
+      ...[
+        { playerCount: 11, declinedCount: 3 },
+        { playerCount: 6, withoutPlayerId: 'maya', pointsMultiplier: 2, finalTableSeatCount: 10 },
+        { playerCount: 0 },
+      ].map((fields, index) => ({
+        title: `Premier League, night ${index + 8}`,
         leagueId: 'riverside-premier',
         state: 'scheduled',
-        dayOffset: 7,
-        playerCount: 11,
+        dayOffset: 7 * (index + 1),
         capacity: 18,
-      },
+        rebuyUntilLevel: 6,
+        seriesId: 'riverside-series',
+        seriesNumber: index + 8,
+        announcedTournamentCount: index === 0 ? 3 : 0,
+        ...fields,
+      })),
       {
         title: 'Heads-up Evening',
         state: 'scheduled',

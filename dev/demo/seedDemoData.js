@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listRegisteredPlayers } from '@feltnight/domain/registration';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { buildClub, buildMembership, buildProfile } from '@feltnight/domain/testing/builders.js';
 import { geohashForLocation } from 'geofire-common';
@@ -82,7 +83,7 @@ function listClubDocuments({
 }
 
 function listTournamentDocuments({ tournament, registrations }) {
-  const slots = tournament.state === 'scheduled' ? registrations : [];
+  const slots = tournament.state === 'scheduled' ? listRegisteredPlayers(registrations) : [];
   return [
     ['tournaments', tournament],
     ...registrations.map((registration) => ['registrations', registration]),

@@ -95,7 +95,7 @@ test('Home, Upcoming and each state of a tournament', async ({ apps }) => {
 
   const cancelled = await createTournament(club, { state: 'cancelled' });
   await captureTournament(phone, cancelled, 'was cancelled', 'cancelled');
-  const closed = await createTournament(club, { startsAt: getEveningMs(-1), players: others });
+  const closed = await createTournament(club, { startsAt: Date.now() - 600_000, players: others });
   await captureTournament(phone, closed, 'Registration has closed', 'starting-soon');
   await captureTournament(phone, { ...open, id: 'missing' }, 'Not available', 'unavailable');
   await captureTournament(phone, open, '1 seat left', 'open');

@@ -27,5 +27,5 @@ export function selectLastResult({ finishedTournaments, liveTournaments, nowMs }
 export function formatNight(startsAt, nowMs) {
   const dayCount = differenceInCalendarDays(nowMs, startsAt);
   if (dayCount <= 0) return 'Today';
-  return dayCount === 1 ? 'Last night' : formatDate(startsAt, 'dayMonth');
+  return dayCount === 1 ? 'Last night' : formatDate(startsAt, 'dayMonth', nowMs);
 }

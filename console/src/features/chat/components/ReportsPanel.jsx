@@ -2,7 +2,7 @@ import { DISMISS_MESSAGE_REPORTS } from '@feltnight/api/operations';
 import { MESSAGE_QUERY } from '@feltnight/api/queries';
 import { groupReportsByMessage } from '@feltnight/domain/chat';
 import { formatCount, formatDate } from '@feltnight/domain/common';
-import { useQuery } from '@feltnight/state';
+import { useQuery, useServerTime } from '@feltnight/state';
 import { Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { mdiShieldCheck } from '@mdi/js';
 import {
@@ -18,6 +18,7 @@ import { getColor } from '../../../theme/theme.js';
 import { useMessageRemoval } from '../useMessageRemoval.js';
 
 function ReportCard({ message, reportCount }) {
+  const nowMs = useServerTime();
   const removal = useMessageRemoval(message);
   const dismissal = useClubOperation(DISMISS_MESSAGE_REPORTS);
 
@@ -37,7 +38,7 @@ function ReportCard({ message, reportCount }) {
       <Group justify="space-between" gap="xs" wrap="nowrap">
         <PlayerLabel
           displayName={message.displayName}
-          detail={formatDate(message.createdAt, 'dateTime')}
+          detail={formatDate(message.createdAt, 'dateTime', nowMs)}
         />
         <Badge tone="danger">{formatCount(reportCount, 'report')}</Badge>
       </Group>

@@ -1,5 +1,6 @@
 import { formatDate, LIMITS } from '@feltnight/domain/common';
 import { filterByStatus } from '@feltnight/domain/tournament';
+import { useServerTime } from '@feltnight/state';
 import { Button, Modal, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiPlay } from '@mdi/js';
@@ -13,6 +14,7 @@ import { ControlHeader } from './ControlHeader.jsx';
 import classes from './ControlLayout.module.css';
 
 export function ScheduledView() {
+  const nowMs = useServerTime();
   const { tournament, registrations, isConnected } = useControl();
   const [isCheckInOpen, checkInDialog] = useDisclosure();
   const players = filterByStatus(registrations, 'registered');
@@ -37,7 +39,7 @@ export function ScheduledView() {
   );
   return (
     <>
-      <ControlHeader description={formatDate(tournament.startsAt, 'dateTime')} />
+      <ControlHeader description={formatDate(tournament.startsAt, 'dateTime', nowMs)} />
       <ClockPanel controls={startControls} />
       <div className={classes.columns}>
         <div className={classes.side}>

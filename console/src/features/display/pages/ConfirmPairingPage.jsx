@@ -31,7 +31,7 @@ function sortByLikelihood(tournaments, nowMs) {
   return [...tournaments].sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
 }
 
-function PairingForm({ tournaments }) {
+function PairingForm({ tournaments, nowMs }) {
   const { code } = useParams();
   const api = useApi();
   const navigate = useNavigate();
@@ -67,7 +67,7 @@ function PairingForm({ tournaments }) {
             value={tournamentId}
             data={tournaments.map(({ id, title, startsAt }) => ({
               value: id,
-              label: `${title} · ${formatDate(startsAt, 'dayMonth')}`,
+              label: `${title} · ${formatDate(startsAt, 'dayMonth', nowMs)}`,
             }))}
             onChange={(event) => setSelectedId(event.currentTarget.value)}
           />
@@ -93,7 +93,7 @@ export function ConfirmPairingPage() {
   if (!query.data) return <PendingQueryPage query={query} />;
   const tournaments = tournamentQueries.flatMap(({ data }) => data);
   if (tournaments.length > 0) {
-    return <PairingForm tournaments={sortByLikelihood(tournaments, nowMs)} />;
+    return <PairingForm tournaments={sortByLikelihood(tournaments, nowMs)} nowMs={nowMs} />;
   }
   return (
     <MessagePage

@@ -1,4 +1,5 @@
 import { formatDate, formatOrdinal } from '@feltnight/domain/common';
+import { useServerTime } from '@feltnight/state';
 import { fontFamilies } from '@feltnight/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,6 +33,7 @@ function buildChartTheme(colors) {
 /** A line through the latest of `finishes`, which are sorted newest first. 1st is at the top. */
 export function FinishesChart({ finishes }) {
   const { colors } = useTheme();
+  const nowMs = useServerTime();
   const [width, setWidth] = useState(0);
   const shownFinishes = finishes.slice(0, MAX_POINT_COUNT).reverse();
   const positions = shownFinishes.map(({ finishPosition }) => finishPosition);
@@ -39,7 +41,7 @@ export function FinishesChart({ finishes }) {
 
   function formatEdgeDate(_, index) {
     const isEdge = index === 0 || index === shownFinishes.length - 1;
-    return isEdge ? formatDate(shownFinishes[index].startsAt, 'dayMonth') : '';
+    return isEdge ? formatDate(shownFinishes[index].startsAt, 'dayMonth', nowMs) : '';
   }
 
   function renderDot({ x, y, value, dataIndex }) {
