@@ -4,6 +4,7 @@ export { Badge, TournamentStateBadge } from './Badge.jsx';
 export { Banner, ErrorBanner } from './Banner.jsx';
 export { CenteredPage } from './CenteredPage.jsx';
 export { ChartTooltip } from './ChartTooltip.jsx';
+export { ChoiceCardGroup, ChoiceCards } from './ChoiceCards.jsx';
 export { DialogActions } from './DialogActions.jsx';
 export { EmptyState, ErrorState } from './EmptyState.jsx';
 export {

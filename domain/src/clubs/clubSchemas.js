@@ -12,8 +12,6 @@ import { roundCoordinate } from './locations.js';
 // Accepts a pasted position in full. It is rounded before it is stored.
 export const MAX_COORDINATE_DECIMAL_COUNT = 20;
 
-export const DEFAULT_POINTS_TABLE = [10, 7, 5, 3, 2];
-
 function createCoordinateSchema(label, maxDegrees) {
   const requiredMessage = `Choose a town from the list, or enter the ${label.toLowerCase()}.`;
   return createNumberSchema(label, {
@@ -58,7 +56,6 @@ export const clubSchema = object({
 /** Returns the stored `club` as the values of its form, which always has a table to switch to. */
 export function buildClubValues(club) {
   const { name, town, lat, lng, visibility, currency, timeZone, pointsSystem } = club;
-  const table = pointsSystem.table?.length ? pointsSystem.table : DEFAULT_POINTS_TABLE;
   return {
     name,
     town,
@@ -67,7 +64,7 @@ export function buildClubValues(club) {
     visibility,
     currency,
     timeZone,
-    pointsSystem: { ...pointsSystem, table },
+    pointsSystem: pointsSystemSchema.cast(pointsSystem),
   };
 }
 

@@ -37,3 +37,12 @@ export function findFeaturedLeague(leagues, date) {
     null
   );
 }
+
+/** Returns the league that was closed last, unless it ended over FEATURED_DAYS_AFTER_END days ago. */
+export function findRecentlyClosedLeague(leagues, nowMs) {
+  const isRecent = ({ closedAt, endDate }) =>
+    differenceInCalendarDays(nowMs, Math.min(closedAt, parseISO(endDate))) <=
+    FEATURED_DAYS_AFTER_END;
+  const recentLeagues = leagues.filter((league) => league.closedAt && isRecent(league));
+  return recentLeagues.sort((first, second) => second.closedAt - first.closedAt)[0] ?? null;
+}

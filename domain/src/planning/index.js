@@ -1,4 +1,5 @@
 export * from './clubTime.js';
+export * from './leagueForms.js';
 export * from './leagueSchemas.js';
 export * from './planningSchemas.js';
 export * from './tournamentForms.js';

@@ -1,4 +1,4 @@
-import { createRange, formatCount, formatNumber, formatOrdinal } from '../common/index.js';
+import { createRange, formatCount, formatOrdinal } from '../common/index.js';
 import { listUsedVariables } from './formula/formulaNames.js';
 import { calculatePoints } from './points.js';
 import { findPointsPreset } from './presets.js';
@@ -36,11 +36,6 @@ export function describePointsSystem(pointsSystem) {
       : 'Tied players each get the points of the position that they share.',
   ];
   return { name, description, rules: rules.filter(Boolean) };
-}
-
-/** Returns "+25" or "−3". */
-export function formatSignedPoints(points) {
-  return `${points < 0 ? '−' : '+'}${formatNumber(Math.abs(points))}`;
 }
 
 /** Returns `{ finishPosition, label, points }` for the leading positions and the last one. */

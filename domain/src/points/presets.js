@@ -1,3 +1,5 @@
+export const DEFAULT_POINTS_TABLE = [10, 7, 5, 3, 2];
+
 /** The named `custom` systems. A stored system is a preset when its `expression` is the same. */
 export const POINTS_PRESETS = [
   {

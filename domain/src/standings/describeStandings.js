@@ -64,3 +64,8 @@ export function describeStandingsBasis({ tournamentCount }, league) {
   if (!league?.countedResultCount && league?.rankingMethod !== 'average') return tournaments;
   return `${tournaments} · ${describeCountedResults(league).toLowerCase()}`;
 }
+
+/** Returns "average of 84.0 ÷ 6" for a row of a league that ranks by the average. */
+export function describeAverage({ totalPoints, tournamentCount, droppedCount }) {
+  return `average of ${formatPoints(totalPoints)} ÷ ${tournamentCount - droppedCount}`;
+}

@@ -1,4 +1,5 @@
 import {
+  convertToMajorUnits,
   formatCount,
   formatNumber,
   formatOrdinal,
@@ -6,11 +7,9 @@ import {
   formatPointsGain,
 } from '../common/index.js';
 import { calculatePointsParts, roundPoints, sumAdjustments } from '../points/index.js';
-import { listPointsInputs } from '../tournament/results.js';
+import { countEntrants, listPointsInputs } from '../tournament/results.js';
 
-function formatSummand(points) {
-  return formatPointsGain(roundPoints(points));
-}
+const DEFAULT_INPUTS = { entrantCount: 9, buyIn: 20 };
 
 /** Returns "3 knockouts" or "1.5 knockouts". */
 export function formatKnockoutCount(knockoutCount) {
@@ -28,11 +27,11 @@ function listScoredParts({ pointsSystem }, inputs) {
     },
     parts.participationPoints > 0 && {
       label: 'For playing',
-      value: formatSummand(parts.participationPoints),
+      value: formatPointsGain(parts.participationPoints),
     },
     parts.knockoutPoints > 0 && {
       label: `${formatKnockoutCount(knockoutCount)} × ${formatNumber(pointsSystem.knockoutPoints)}`,
-      value: formatSummand(parts.knockoutPoints),
+      value: formatPointsGain(roundPoints(parts.knockoutPoints)),
     },
     parts.pointsMultiplier !== 1 && {
       label: "This night's multiplier",
@@ -54,7 +53,7 @@ export function listPointsParts(tournament, { inputs, points }) {
     ...(tournament.pointsSystem ? listScoredParts(tournament, inputs) : [givenPart]),
     ...inputs.adjustments.map((adjustment) => ({
       label: adjustment.reason,
-      value: formatSummand(adjustment.points),
+      value: formatPointsGain(adjustment.points),
     })),
   ];
 }
@@ -77,4 +76,15 @@ export function listResultDetails(result, namesByPlayerId) {
     buyIns > 1 && formatCount(buyIns - 1, 'rebuy'),
     addOnCount > 0 && (addOnCount === 1 ? 'add-on' : formatCount(addOnCount, 'add-on')),
   ].filter(Boolean);
+}
+
+/** Returns the median field of the finished `tournaments`, newest first, and the newest buy-in. */
+export function buildUsualInputs(tournaments) {
+  if (tournaments.length === 0) return DEFAULT_INPUTS;
+  const counts = tournaments.map(({ results }) => countEntrants(results)).sort((a, b) => a - b);
+  const [{ buyInAmount, currency }] = tournaments;
+  return {
+    entrantCount: counts[Math.floor(counts.length / 2)],
+    buyIn: buyInAmount ? convertToMajorUnits(buyInAmount, currency) : 0,
+  };
 }

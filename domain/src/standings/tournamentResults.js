@@ -7,8 +7,8 @@ import {
   formatOrdinal,
   formatPoints,
   LIMITS,
-  sumBy,
 } from '../common/index.js';
+import { summarizeEntries } from '../tournament/entries.js';
 
 const MEDALS = { 1: '🥇', 2: '🥈', 3: '🥉' };
 
@@ -24,15 +24,12 @@ export function selectPodiumEntries(entries) {
   return entries.slice(0, 3).filter(({ rank }) => rank in MEDALS);
 }
 
-/** Returns a finished tournament's figures. `recordedLabel` is null when `buyInAmount` is 0. */
-export function calculateResultFigures({ results, buyInAmount, currency }) {
-  const buyInCount = sumBy(results, ({ buyIns }) => buyIns);
-  return {
-    entrantCount: results.length,
-    buyInCount,
-    rebuyCount: buyInCount - results.length,
-    recordedLabel: buyInAmount ? formatAmount(buyInAmount * buyInCount, currency) : null,
-  };
+/** Returns a finished tournament's figures. `recordedLabel` is null for a points-only tournament. */
+export function calculateResultFigures(tournament) {
+  const { totalAmount, ...summary } = summarizeEntries(tournament, tournament.results);
+  const { entrantCount, buyInCount, rebuyCount, addOnCount } = summary;
+  const recordedLabel = totalAmount ? formatAmount(totalAmount, tournament.currency) : null;
+  return { entrantCount, buyInCount, rebuyCount, addOnCount, recordedLabel };
 }
 
 /** Returns the results as plain text for a group chat. It holds no buy-in figures. */

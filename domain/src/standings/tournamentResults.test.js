@@ -13,6 +13,7 @@ describe('calculateResultFigures', () => {
       entrantCount: 2,
       buyInCount: 29,
       rebuyCount: 27,
+      addOnCount: 0,
       recordedLabel,
     });
   });

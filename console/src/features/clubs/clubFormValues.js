@@ -1,5 +1,5 @@
-import { DEFAULT_POINTS_TABLE } from '@feltnight/domain/clubs';
 import { CURRENCIES } from '@feltnight/domain/common';
+import { DEFAULT_POINTS_TABLE, pointsSystemSchema } from '@feltnight/domain/points';
 
 // Accounting units whose codes sort before their country's own currency.
 const FUND_CODES = ['CHE', 'CLF'];
@@ -20,6 +20,10 @@ export function buildNewClubValues() {
     visibility: 'private',
     currency: suggestCurrency(navigator.language),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    pointsSystem: { type: 'table', table: DEFAULT_POINTS_TABLE, participationPoints: 1 },
+    pointsSystem: pointsSystemSchema.cast({
+      type: 'table',
+      table: DEFAULT_POINTS_TABLE,
+      participationPoints: 1,
+    }),
   };
 }

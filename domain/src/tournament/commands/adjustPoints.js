@@ -1,5 +1,4 @@
-import { idSchema, RefusalError } from '../../common/index.js';
-import { formatSignedPoints } from '../../points/index.js';
+import { formatPointsGain, idSchema, RefusalError } from '../../common/index.js';
 import { adjustmentSchema, MAX_ADJUSTMENT_COUNT } from '../results.js';
 import { ADJUSTABLE_STATES, listAdjustments, replaceAdjustments } from './common/adjustments.js';
 import { getEntrantRefusal } from './common/refusals.js';
@@ -29,7 +28,7 @@ export const adjustPoints = {
     getEntrantRefusal(state.registrations, command.playerId) ?? getCountRefusal(state, command),
   apply: applyAdjustment,
   describeEvent: ({ playerId, points, reason }, getName) =>
-    `${formatSignedPoints(points)} for ${getName(playerId)}: ${reason}`,
+    `${formatPointsGain(points)} for ${getName(playerId)}: ${reason}`,
   describeUndo: ({ playerId, points }, getName) =>
-    `${formatSignedPoints(points)} for ${getName(playerId)}`,
+    `${formatPointsGain(points)} for ${getName(playerId)}`,
 };

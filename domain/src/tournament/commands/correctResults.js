@@ -9,6 +9,7 @@ import {
 } from '../knockouts.js';
 import { buildRanking, listRankedPositions } from '../ranking.js';
 import { buildResult, getResultsVersion, resultSchema, storeResults } from '../results.js';
+import { readjustPoints } from './common/adjustments.js';
 import { buildCorrectionDetails, describeCorrection } from './common/correctionChanges.js';
 import { createPlayerMapSchema, playerIdsSchema, versionSchema } from './common/fieldSchemas.js';
 import { selectEliminatorIds, withdrawPlayers } from './common/playerUpdates.js';
@@ -82,13 +83,13 @@ function listCorrectedPositions({ results }, { rankedPlayerIds, tiedPlayerIds })
 }
 
 // Given points stay with a player whose position is unchanged, and otherwise with the position.
-function getGivenPoints({ results }, command, { playerId, finishPosition }) {
+function getGivenPoints({ results }, command, { playerId, finishPosition, adjustments }) {
   const candidates = results.filter((result) => result.finishPosition >= finishPosition);
   const own = candidates.find(
     (result) => result.playerId === playerId && result.finishPosition === finishPosition,
   );
   const source = own ?? candidates[0] ?? results[results.length - 1];
-  return getPlayerValue(command.pointsByPlayerId, playerId) ?? source.points;
+  return getPlayerValue(command.pointsByPlayerId, playerId) ?? readjustPoints(source, adjustments);
 }
 
 // Stores the corrected position as the knockout order, so that it survives a reopening.

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { filterByStatus, findRegistration } from '../entries.js';
+import { getFormulaRefusal } from '../formulaRefusal.js';
 import { listRankedPositions } from '../ranking.js';
 import { buildResult, storeResults } from '../results.js';
 import { describeWin } from './common/descriptions.js';
@@ -28,7 +29,12 @@ function getRefusal(state, command, { nowMs }) {
   return (
     getDetailsRefusal(state.tournament, command, nowMs) ??
     getPlayerCountRefusal(rankedPlayerIds.length) ??
-    getRankingRefusal(rankedPlayerIds, rankedPlayers)
+    getRankingRefusal(rankedPlayerIds, rankedPlayers) ??
+    getFormulaRefusal(
+      mergeDetails(state.tournament, command),
+      command.pointsSystem,
+      rankedPlayerIds.length,
+    )
   );
 }
 

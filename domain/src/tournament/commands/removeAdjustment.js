@@ -1,5 +1,4 @@
-import { idSchema } from '../../common/index.js';
-import { formatSignedPoints } from '../../points/index.js';
+import { formatPointsGain, idSchema } from '../../common/index.js';
 import { adjustmentSchema } from '../results.js';
 import { ADJUSTABLE_STATES, listAdjustments, replaceAdjustments } from './common/adjustments.js';
 import { createDuplicateError, getEntrantRefusal } from './common/refusals.js';
@@ -34,5 +33,5 @@ export const removeAdjustment = {
   getRefusal,
   apply: applyAdjustmentRemoval,
   describeEvent: ({ playerId, points, reason }, getName) =>
-    `Removed ${formatSignedPoints(points)} for ${getName(playerId)}: ${reason}`,
+    `Removed ${formatPointsGain(points)} for ${getName(playerId)}: ${reason}`,
 };

@@ -1,7 +1,7 @@
 import { clearSession } from '@feltnight/state';
 import { createSlice } from '@reduxjs/toolkit';
 
-// The tournaments whose win this device has already shown confetti for.
+// The wins that this device has already celebrated: tournament ids, and an id for each title.
 const initialState = { tournamentIds: [] };
 
 const celebrationsSlice = createSlice({

@@ -1,7 +1,8 @@
+import { listWinners } from '@feltnight/domain/tournament';
+
 /** Returns "Priya", "Priya & Tom" for a tie, or "" when no element of `results` is 1st. */
 export function formatWinnerNames(results) {
-  return results
-    .filter(({ finishPosition }) => finishPosition === 1)
+  return listWinners(results)
     .map(({ displayName }) => displayName)
     .join(' & ');
 }

@@ -1,3 +1,4 @@
+import { PointsRulesScreen } from './screens/PointsRulesScreen.js';
 import { ResultsScreen } from './screens/ResultsScreen.js';
 
 export const resultRoutes = [
@@ -7,4 +8,5 @@ export const resultRoutes = [
     getId: ({ params }) => params.tournamentId,
     link: 'clubs/:clubId/tournaments/:tournamentId/results',
   },
+  { name: 'PointsRules', component: PointsRulesScreen, link: 'clubs/:clubId/points' },
 ];

@@ -6,7 +6,7 @@ import { useQuery, useStoredDocuments } from '@feltnight/state';
  * so that every result listed there opens.
  */
 export function useTournamentResults({ clubId, tournamentId }) {
-  const query = useQuery(TOURNAMENT_QUERY, { tournamentId });
+  const query = useQuery(TOURNAMENT_QUERY, tournamentId && { tournamentId });
   const needsFallback = query.isStale && query.data?.state !== 'finished';
   const history = useStoredDocuments([FINISHED_TOURNAMENTS_QUERY], needsFallback ? [clubId] : []);
   const storedTournament = history.find(({ id }) => id === tournamentId);

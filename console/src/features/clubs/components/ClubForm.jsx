@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   Banner,
+  ChoiceCards,
   CURRENCY_OPTIONS,
   FormActions,
   FormField,
@@ -13,9 +14,8 @@ import {
   useUnsavedChangesGuard,
 } from '../../../components/index.js';
 import { useFormRequest } from '../../../hooks/useFormRequest.jsx';
-import { ChoiceCards } from './ChoiceCards.jsx';
+import { PointsFields } from '../../points/PointsFields.jsx';
 import { LocationFields } from './LocationFields.jsx';
-import { PointsFields } from './PointsFields.jsx';
 
 const VISIBILITY_OPTIONS = [
   {

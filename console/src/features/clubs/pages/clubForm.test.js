@@ -74,7 +74,7 @@ describe('club settings', () => {
     await renderForm(PATH);
     await userEvent.click(screen.getByText('Formula'));
     await replaceText('Points for playing', '0');
-    await userEvent.selectOptions(screen.getByLabelText('Entrants in the preview'), '24');
+    await replaceText('Entrants in the preview', '24');
     expect(getPreviewRow('2nd')).toHaveTextContent('34.6');
   });
 

@@ -1,6 +1,6 @@
-import { DELETE_LEAGUE } from '@feltnight/api/operations';
 import { STANDINGS_QUERY } from '@feltnight/api/queries';
 import { formatCount } from '@feltnight/domain/common';
+import { describePointsSystem } from '@feltnight/domain/points';
 import {
   describeChampions,
   describeLeagueSeason,
@@ -9,21 +9,13 @@ import {
 } from '@feltnight/domain/standings';
 import { useLeaguePhase, useQuery } from '@feltnight/state';
 import { Box, Button, Center, Group, Skeleton, Stack, Text, Title } from '@mantine/core';
-import { mdiDelete, mdiPencil, mdiPodiumGold } from '@mdi/js';
+import { mdiPodiumGold } from '@mdi/js';
 import { Link } from 'react-router';
-import {
-  ActionMenu,
-  ActionMenuItem,
-  Badge,
-  Icon,
-  Panel,
-  requestConfirmation,
-  showOutcome,
-} from '../../../components/index.js';
-import { useClubOperation } from '../../../navigation/clubContext.js';
+import { Badge, Banner, Icon, Panel } from '../../../components/index.js';
 import { getColor } from '../../../theme/theme.js';
 import { buildStandingsPath } from '../../results/buildStandingsPath.js';
 import { RankedList } from '../../results/components/RankedList.jsx';
+import { LeagueMenu } from './LeagueMenu.jsx';
 
 const LEADER_COUNT = 5;
 const LEADERS_MIN_HEIGHT = 120;
@@ -32,6 +24,11 @@ const PHASE_BADGES = {
   upcoming: { tone: 'accent', children: 'Upcoming' },
   current: { tone: 'success', children: 'In season' },
   ended: { tone: 'neutral', children: 'Ended' },
+};
+
+const SEASON_ACTIONS = {
+  current: { kind: 'close', label: 'Close season' },
+  ended: { kind: 'next', label: 'Next season' },
 };
 
 function LeagueLeaders({ league, phase }) {
@@ -68,22 +65,12 @@ function LeagueLeaders({ league, phase }) {
   );
 }
 
-export function LeagueCard({ league, onEdit }) {
-  const deleteRequest = useClubOperation(DELETE_LEAGUE);
+/** `onOpenDialog(kind)` opens the `edit`, `recalculate`, `close` or `next` dialog. */
+export function LeagueCard({ league, today, onOpenDialog }) {
   const phase = useLeaguePhase(league);
-
-  async function deleteLeague() {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${league.name}?`,
-      message: 'A league can be deleted only while no tournament belongs to it.',
-      confirmLabel: 'Delete league',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const outcome = await deleteRequest.execute({ leagueId: league.id });
-    showOutcome(outcome, `${league.name} deleted.`);
-  }
-
+  const seasonAction = SEASON_ACTIONS[phase];
+  const rules = describeSeasonRules(league);
+  if (league.pointsSystem) rules.push(describePointsSystem(league.pointsSystem).name);
   return (
     <Panel component="article" aria-label={league.name}>
       <Stack h="100%" gap="sm">
@@ -98,9 +85,14 @@ export function LeagueCard({ league, onEdit }) {
             {describeLeagueSeason(league)}
           </Text>
           <Text size="sm" c="dimmed">
-            {describeSeasonRules(league).join(' · ')}
+            {rules.join(' · ')}
           </Text>
         </div>
+        {league.recalculation?.isComplete === false && (
+          <Banner tone="warning">
+            A recalculation has not finished. If this stays, recalculate again or undo it.
+          </Banner>
+        )}
         <LeagueLeaders league={league} phase={phase} />
         <Group gap="xs">
           <Button
@@ -108,18 +100,24 @@ export function LeagueCard({ league, onEdit }) {
             to={buildStandingsPath(league.clubId, league.id)}
             variant="default"
             flex={1}
+            px="xs"
+            miw="fit-content"
             leftSection={<Icon path={mdiPodiumGold} />}
           >
             Standings
           </Button>
-          <ActionMenu label={`More actions for ${league.name}`} isLoading={deleteRequest.isPending}>
-            <ActionMenuItem icon={mdiPencil} onClick={onEdit}>
-              Edit
-            </ActionMenuItem>
-            <ActionMenuItem icon={mdiDelete} isDestructive onClick={deleteLeague}>
-              Delete
-            </ActionMenuItem>
-          </ActionMenu>
+          {seasonAction && (
+            <Button
+              variant="default"
+              flex={1}
+              px="xs"
+              miw="fit-content"
+              onClick={() => onOpenDialog(seasonAction.kind)}
+            >
+              {seasonAction.label}
+            </Button>
+          )}
+          <LeagueMenu league={league} today={today} onOpenDialog={onOpenDialog} />
         </Group>
       </Stack>
     </Panel>

@@ -1,6 +1,7 @@
 import { FINISHED_TOURNAMENTS_QUERY, LEAGUE_RESULTS_QUERY } from '@feltnight/api/queries';
 import { formatDate, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import {
+  describeAverage,
   describePlayerRecord,
   describeTableScope,
   listPlayerResults,
@@ -10,6 +11,7 @@ import { Anchor, Table, Text } from '@mantine/core';
 import { Link } from 'react-router';
 import { Badge, QueryState } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { PointsFigure } from '../../points/PointsFigure.jsx';
 import { Rank } from './Rank.jsx';
 
 const LATEST_TOURNAMENT_COUNT = 20;
@@ -27,10 +29,10 @@ function PlayerResultsTable({ results, label }) {
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
-        {results.map(({ tournament, finishPosition, points, isDropped }) => (
+        {results.map(({ tournament, isDropped, ...result }) => (
           <Table.Tr key={tournament.id}>
             <Table.Td>
-              <Rank rank={finishPosition} />
+              <Rank rank={result.finishPosition} />
             </Table.Td>
             <Table.Td style={{ overflowWrap: 'anywhere' }}>
               <Anchor
@@ -50,7 +52,7 @@ function PlayerResultsTable({ results, label }) {
                   Dropped
                 </Badge>
               )}
-              {isDropped ? <s>{formatPoints(points)}</s> : formatPoints(points)}
+              <PointsFigure tournament={tournament} result={result} isDropped={isDropped} />
             </Table.Td>
           </Table.Tr>
         ))}
@@ -67,7 +69,6 @@ export function PlayerResults({ league, row }) {
     FINISHED_TOURNAMENTS_QUERY,
     league ? null : { clubId, maxCount: LATEST_TOURNAMENT_COUNT },
   );
-  const options = { countedResultCount: league?.countedResultCount };
   return (
     <>
       <Text fw={600}>
@@ -76,12 +77,13 @@ export function PlayerResults({ league, row }) {
       </Text>
       <Text size="sm" c="dimmed">
         {describePlayerRecord(row)}
+        {row.totalPoints !== undefined && ` · ${describeAverage(row)}`}
       </Text>
       <QueryState query={league ? leagueResults : latestResults} skeletonHeights={[44, 44, 44]}>
         {(tournaments) => (
           <PlayerResultsTable
             label={league ? 'Tournaments' : 'Latest tournaments'}
-            results={listPlayerResults(tournaments, row.playerId, options)}
+            results={listPlayerResults(tournaments, row.playerId, league)}
           />
         )}
       </QueryState>

@@ -88,3 +88,26 @@ td.points {
     width: 62px;
   }
 }
+
+/* The label is positioned on the row, because the number of visible columns depends on the width. */
+.qualifierLine {
+  position: relative;
+}
+
+.qualifierLine td {
+  height: 32px;
+  border-top: 0;
+}
+
+.qualifierLine span {
+  position: absolute;
+  inset: 0;
+  border-top: 2px dashed var(--color-success);
+  color: var(--color-success);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 700;
+  letter-spacing: 1px;
+  line-height: 30px;
+  text-align: center;
+  text-transform: uppercase;
+}

@@ -2,13 +2,14 @@ import { formatNumber, formatOrdinal, formatPoints } from '@feltnight/domain/com
 import {
   calculateRankChange,
   describePlayerRecord,
-  describeRankChange,
+  describeMissingTournaments,
+  findLastQualifiedIndex,
 } from '@feltnight/domain/standings';
 import { Button } from '@mantine/core';
-import { mdiArrowDownBold, mdiArrowUpBold } from '@mdi/js';
-import { memo, useState } from 'react';
-import { Icon, PlayerLabel } from '../../../components/index.js';
+import { Fragment, memo, useState } from 'react';
+import { PlayerLabel } from '../../../components/index.js';
 import { Rank } from './Rank.jsx';
+import { RankChange } from './RankChange.jsx';
 import classes from './RankingTable.module.css';
 
 const PAGE_SIZE = 100;
@@ -21,28 +22,18 @@ const RECORD_COLUMNS = [
 const DROPPED_COLUMN = { label: 'Dropped', formatCell: (row) => row.droppedCount || '–' };
 const RECORD_CELL_CLASS = `${classes.count} ${classes.record}`;
 
-function RankChange({ rankChange }) {
-  if (rankChange === 0) return null;
-  return (
-    <span
-      role="img"
-      aria-label={describeRankChange(rankChange)}
-      className={classes.rankChange}
-      data-up={rankChange > 0 || undefined}
-    >
-      <Icon path={rankChange > 0 ? mdiArrowUpBold : mdiArrowDownBold} size={13} />
-      {Math.abs(rankChange)}
-    </span>
-  );
-}
-
 function PlayerCell({ row, onSelect }) {
   // A no-break space keeps each count on the line of its noun.
   const record = describePlayerRecord(row).replaceAll(/(\d) (?=\w)/g, '$1\u00a0');
   const label = (
     <PlayerLabel
       displayName={row.displayName}
-      detail={<div className={classes.recordLine}>{record}</div>}
+      detail={
+        <>
+          <div className={classes.recordLine}>{record}</div>
+          <div className={classes.record}>{describeMissingTournaments(row)}</div>
+        </>
+      }
     />
   );
   if (!onSelect) return label;
@@ -59,9 +50,10 @@ function PlayerCell({ row, onSelect }) {
 
 /**
  * `rows` come from `calculateStandings` or a standings document. `onSelect(playerId)`, when
- * given, makes each name a button.
+ * given, is called for a click on a name or a total. `qualifierLabel` names the line for the final.
  */
-export const StandingsTable = memo(function StandingsTable({ rows, onSelect }) {
+export const StandingsTable = memo(function StandingsTable({ rows, qualifierLabel, onSelect }) {
+  const lastQualifiedIndex = qualifierLabel ? findLastQualifiedIndex(rows) : -1;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasDroppedResults = rows.some(({ droppedCount }) => droppedCount > 0);
   const columns = hasDroppedResults ? [...RECORD_COLUMNS, DROPPED_COLUMN] : RECORD_COLUMNS;
@@ -81,24 +73,35 @@ export const StandingsTable = memo(function StandingsTable({ rows, onSelect }) {
           </tr>
         </thead>
         <tbody>
-          {rows.slice(0, visibleCount).map((row) => (
-            <tr key={row.playerId}>
-              <td>
-                <div className={classes.rankCell}>
-                  <Rank rank={row.rank} />
-                  <RankChange rankChange={calculateRankChange(row)} />
-                </div>
-              </td>
-              <td>
-                <PlayerCell row={row} onSelect={onSelect} />
-              </td>
-              {columns.map(({ label, formatCell }) => (
-                <td key={label} className={RECORD_CELL_CLASS}>
-                  {formatCell(row)}
+          {rows.slice(0, visibleCount).map((row, index) => (
+            <Fragment key={row.playerId}>
+              <tr>
+                <td>
+                  <div className={classes.rankCell}>
+                    <Rank rank={row.rank} />
+                    <RankChange rankChange={calculateRankChange(row)} />
+                  </div>
                 </td>
-              ))}
-              <td className={classes.points}>{formatPoints(row.points)}</td>
-            </tr>
+                <td>
+                  <PlayerCell row={row} onSelect={onSelect} />
+                </td>
+                {columns.map(({ label, formatCell }) => (
+                  <td key={label} className={RECORD_CELL_CLASS}>
+                    {formatCell(row)}
+                  </td>
+                ))}
+                <td className={classes.points} onClick={() => onSelect?.(row.playerId)}>
+                  {formatPoints(row.points)}
+                </td>
+              </tr>
+              {index === lastQualifiedIndex && (
+                <tr className={classes.qualifierLine}>
+                  <td>
+                    <span>{qualifierLabel}</span>
+                  </td>
+                </tr>
+              )}
+            </Fragment>
           ))}
         </tbody>
       </table>

@@ -1,16 +1,18 @@
 import { formatNumber } from '@feltnight/domain/common';
 import {
   describeChampions,
+  describeQualifiers,
   describeStandingsBasis,
   listChampions,
 } from '@feltnight/domain/standings';
 import { useLeaguePhase } from '@feltnight/state';
 import { Button, Grid, Modal, SimpleGrid, Stack } from '@mantine/core';
-import { mdiTrophy } from '@mdi/js';
 import { useState } from 'react';
 import { Link } from 'react-router';
-import { Banner, Panel, StatTile } from '../../../components/index.js';
+import { Panel, StatTile } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
+import { PointsRulesPanel } from '../../points/PointsRulesPanel.jsx';
+import { ChampionCard } from './ChampionCard.jsx';
 import { PlayerResults } from './PlayerResults.jsx';
 import { PodiumPanel } from './PodiumPanel.jsx';
 import { StandingsTable } from './StandingsTable.jsx';
@@ -19,9 +21,7 @@ function ChampionBanner({ league, rows }) {
   const champions = useLeaguePhase(league) === 'ended' ? listChampions(rows) : [];
   if (champions.length === 0) return null;
   return (
-    <Banner icon={mdiTrophy} mb="md">
-      {describeChampions(champions, league)}
-    </Banner>
+    <ChampionCard champions={champions} headline={describeChampions(champions, league)} mb="md" />
   );
 }
 
@@ -42,7 +42,11 @@ export function StandingsView({ standings, league }) {
             title={league?.name ?? 'All-time'}
             description={`${describeStandingsBasis(standings, league)}. ${hint}`}
           >
-            <StandingsTable rows={rows} onSelect={setSelectedPlayerId} />
+            <StandingsTable
+              rows={rows}
+              qualifierLabel={league?.qualifierCount && describeQualifiers(league)}
+              onSelect={setSelectedPlayerId}
+            />
           </Panel>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 4 }}>
@@ -59,6 +63,7 @@ export function StandingsView({ standings, league }) {
             >
               See the latest results
             </Button>
+            <PointsRulesPanel league={league} />
           </Stack>
         </Grid.Col>
       </Grid>

@@ -1,6 +1,6 @@
 import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
 import { describeLeagueSeason } from '@feltnight/domain/standings';
-import { combineQueries, useQuery } from '@feltnight/state';
+import { combineQueries, useFeaturedLeague, useQuery } from '@feltnight/state';
 import { Button, NativeSelect } from '@mantine/core';
 import { mdiPodiumGold } from '@mdi/js';
 import { Link, useSearchParams } from 'react-router';
@@ -11,6 +11,7 @@ import {
   QueryState,
 } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { ALL_TIME_PARAM } from '../buildStandingsPath.js';
 import { StandingsView } from '../components/StandingsView.jsx';
 
 function EmptyStandings({ clubId, league }) {
@@ -36,16 +37,18 @@ export function StandingsPage() {
   const leaguesQuery = useQuery(LEAGUES_QUERY, { clubId });
   const leagues = leaguesQuery.data;
   const requestedLeagueId = searchParams.get('league');
-  const league = leagues?.find(({ id }) => id === requestedLeagueId) ?? null;
-  // The all-time table loads at once. A league's waits until the league is known to exist.
-  const isTableKnown = !requestedLeagueId || leagues !== undefined;
+  const featuredLeague = useFeaturedLeague(clubId, leagues);
+  const league = requestedLeagueId
+    ? (leagues?.find(({ id }) => id === requestedLeagueId) ?? null)
+    : featuredLeague;
+  const isTableKnown = requestedLeagueId === ALL_TIME_PARAM || leagues !== undefined;
   const standingsQuery = useQuery(
     STANDINGS_QUERY,
     isTableKnown ? { clubId, leagueId: league?.id ?? null } : null,
   );
 
   function selectLeague({ target: { value } }) {
-    setSearchParams(value ? { league: value } : {}, { replace: true });
+    setSearchParams({ league: value || ALL_TIME_PARAM }, { replace: true });
   }
 
   return (

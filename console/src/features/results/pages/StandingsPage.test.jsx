@@ -34,6 +34,29 @@ test('shows the all-time table with points and movement', async () => {
   expect(await screen.findByRole('row', { name: /^2 up 1 Maya.* 17\.0$/ })).toBeVisible();
 });
 
+test('opens on the league in season', async () => {
+  await renderStandings('', { leagues: [buildOpenLeague()] });
+  expect(await screen.findByRole('heading', { name: 'Winter League' })).toBeVisible();
+});
+
+test('draws the line for the final under the last qualifier', async () => {
+  const league = buildOpenLeague({ qualifierCount: 2 });
+  await renderStandings('', { leagues: [league], standings: buildStandings(TOURNAMENTS, league) });
+  const line = (await screen.findByText('Top 2 reach the final')).closest('tr');
+  expect(line.nextElementSibling).toHaveTextContent('Tom');
+});
+
+test("shows the parts of a result's points", async () => {
+  await renderStandings('?league=league-1');
+  await userEvent.click(
+    within(await screen.findByLabelText('Standings', { selector: 'table' })).getByText('Maya'),
+  );
+  await userEvent.click(await screen.findByRole('button', { name: '11.0' }));
+  expect(await screen.findByLabelText('How these points add up')).toHaveTextContent(
+    '1st of 310.0For playing+1.0Total11.0',
+  );
+});
+
 test('puts the chosen league in the address', async () => {
   const { router } = await renderStandings('');
   await userEvent.selectOptions(await screen.findByLabelText('League'), 'Winter League');

@@ -1,4 +1,4 @@
-import { selectPodiumEntries } from '@feltnight/domain/standings';
+import { findLastQualifiedIndex, selectPodiumEntries } from '@feltnight/domain/standings';
 import { useUser } from '@feltnight/state';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,13 +6,24 @@ import { Card, CardList, ScreenFooter } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';
 import { LeaderboardRow } from './LeaderboardRow.js';
 import { Podium } from './Podium.js';
+import { QualifierLine } from './QualifierLine.js';
 
 /**
  * A podium, the other ranks, and the user's own row pinned below with `ownDetail`. `entries` are
  * sorted `{ playerId, displayName, rank, points, detail, shortDetail?, rankChange? }`. `notice`
- * goes above the podium and `summary` below it. `onSelect(playerId)` makes each entry a button.
+ * goes above the podium, `summary` below it and `footer` at the end. `qualifierLabel` names the
+ * line under the last qualified entry. `onSelect(playerId)` makes each entry a button.
  */
-export function Leaderboard({ entries, ownDetail, notice, summary, hasTabBar, onSelect }) {
+export function Leaderboard({
+  entries,
+  ownDetail,
+  notice,
+  summary,
+  footer,
+  qualifierLabel,
+  hasTabBar,
+  onSelect,
+}) {
   const userId = useUser()?.id;
   const podiumEntries = useMemo(() => selectPodiumEntries(entries), [entries]);
   const listedEntries = useMemo(
@@ -20,21 +31,31 @@ export function Leaderboard({ entries, ownDetail, notice, summary, hasTabBar, on
     [entries, podiumEntries],
   );
   const ownEntry = entries.find(({ playerId }) => playerId === userId);
+  const lastQualifiedEntry = useMemo(() => entries[findLastQualifiedIndex(entries)], [entries]);
+  const renderLineAfter = (entry) =>
+    Boolean(qualifierLabel && entry) &&
+    entry === lastQualifiedEntry && <QualifierLine label={qualifierLabel} />;
   return (
     <>
       <CardList
         items={listedEntries}
         keyExtractor={({ playerId }) => playerId}
         renderRow={(entry) => (
-          <LeaderboardRow entry={entry} isOwn={entry === ownEntry} onSelect={onSelect} />
+          <>
+            <LeaderboardRow entry={entry} isOwn={entry === ownEntry} onSelect={onSelect} />
+            {renderLineAfter(entry)}
+          </>
         )}
         header={
           <>
             {notice}
             <Podium entries={podiumEntries} ownPlayerId={userId} onSelect={onSelect} />
+            {renderLineAfter(podiumEntries.at(-1))}
             {summary}
           </>
         }
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
         hasBottomBar={hasTabBar || Boolean(ownEntry)}
       />
       {ownEntry && (
@@ -52,5 +73,6 @@ export function Leaderboard({ entries, ownDetail, notice, summary, hasTabBar, on
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingTop: spacing.sm },
   ownCard: { paddingVertical: 0, paddingHorizontal: spacing.lg, borderRadius: radii.md },
 });

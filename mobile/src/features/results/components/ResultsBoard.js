@@ -1,14 +1,32 @@
 import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
 import { formatCount, formatNumber } from '@feltnight/domain/common';
-import { calculateResultFigures, describeStandingChange } from '@feltnight/domain/standings';
+import { describePointsMultiplier } from '@feltnight/domain/planning';
+import {
+  calculateResultFigures,
+  describeStandingChange,
+  listResultDetails,
+} from '@feltnight/domain/standings';
 import { useQuery, useUser } from '@feltnight/state';
-import { useMemo } from 'react';
-import { StatTile, StatTileRow } from '../../../components/index.js';
+import { useMemo, useState } from 'react';
+import { Badge, Row, StatTile, StatTileRow } from '../../../components/index.js';
+import { indexPlayerNames } from '../indexPlayerNames.js';
 import { Leaderboard } from './Leaderboard.js';
+import { PointsRulesButton } from './PointsRulesButton.js';
+import { PointsSheet } from './PointsSheet.js';
 import { WinnerConfetti } from './WinnerConfetti.js';
 
-function buildEntry(result) {
-  return { ...result, rank: result.finishPosition, detail: formatCount(result.buyIns, 'buy-in') };
+function listEntries(results) {
+  const namesByPlayerId = indexPlayerNames(results);
+  return results.map((result) => {
+    const buyInLabel = formatCount(result.buyIns, 'buy-in');
+    const details = listResultDetails(result, namesByPlayerId);
+    return {
+      ...result,
+      rank: result.finishPosition,
+      detail: details.join(' · ') || buyInLabel,
+      shortDetail: details[0] ?? buyInLabel,
+    };
+  });
 }
 
 /**
@@ -27,11 +45,13 @@ function useStandingChange({ id, clubId, leagueId }, playerId) {
 }
 
 function ResultFigures({ tournament }) {
-  const { entrantCount, buyInCount, recordedLabel } = calculateResultFigures(tournament);
+  const { entrantCount, buyInCount, addOnCount, recordedLabel } =
+    calculateResultFigures(tournament);
   return (
     <StatTileRow>
       <StatTile label="Entrants" value={formatNumber(entrantCount)} />
       <StatTile label="Buy-ins" value={formatNumber(buyInCount)} />
+      {addOnCount > 0 && <StatTile label="Add-ons" value={formatNumber(addOnCount)} />}
       {recordedLabel && <StatTile label="Recorded" value={recordedLabel} />}
     </StatTileRow>
   );
@@ -39,8 +59,12 @@ function ResultFigures({ tournament }) {
 
 export function ResultsBoard({ tournament }) {
   const userId = useUser()?.id;
-  const entries = useMemo(() => tournament.results.map(buildEntry), [tournament.results]);
+  const entries = useMemo(() => listEntries(tournament.results), [tournament.results]);
   const ownEntry = entries.find(({ playerId }) => playerId === userId);
+  const [selectedPlayerId, setSelectedPlayerId] = useState(null);
+  const selectedEntry = entries.find(({ playerId }) => playerId === selectedPlayerId);
+  const { id: tournamentId, clubId, pointsSystem } = tournament;
+  const multiplierLabel = describePointsMultiplier(tournament);
   const standingChange = useStandingChange(tournament, ownEntry?.playerId);
   return (
     <>
@@ -48,7 +72,23 @@ export function ResultsBoard({ tournament }) {
         entries={entries}
         ownDetail={standingChange}
         summary={<ResultFigures tournament={tournament} />}
+        notice={
+          multiplierLabel && (
+            <Row>
+              <Badge icon="star-four-points" label={multiplierLabel} />
+            </Row>
+          )
+        }
+        footer={pointsSystem && <PointsRulesButton params={{ clubId, tournamentId }} />}
+        onSelect={setSelectedPlayerId}
       />
+      {selectedEntry && (
+        <PointsSheet
+          tournament={tournament}
+          result={selectedEntry}
+          onClose={() => setSelectedPlayerId(null)}
+        />
+      )}
       {ownEntry?.rank === 1 && !tournament.importId && (
         <WinnerConfetti tournamentId={tournament.id} />
       )}

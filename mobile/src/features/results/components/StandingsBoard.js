@@ -1,23 +1,28 @@
 import {
   calculateRankChange,
   describeBestResult,
-  describeChampions,
   describeGapToLead,
+  describeMissingTournaments,
   describePlayerRecord,
+  describeQualifiers,
   describeStandingsBasis,
   listChampions,
 } from '@feltnight/domain/standings';
 import { useLeaguePhase, useUser } from '@feltnight/state';
 import { useMemo, useState } from 'react';
-import { Banner, Text } from '../../../components/index.js';
+import { Text } from '../../../components/index.js';
+import { ChampionCard } from './ChampionCard.js';
 import { Leaderboard } from './Leaderboard.js';
 import { PlayerResultsSheet } from './PlayerResultsSheet.js';
+import { PointsRulesButton } from './PointsRulesButton.js';
 
 function buildEntry(row) {
   return {
     ...row,
     detail: describePlayerRecord(row),
-    shortDetail: describeBestResult(row),
+    shortDetail:
+      describeMissingTournaments(row) ??
+      (row.isQualified ? 'in the final' : describeBestResult(row)),
     rankChange: calculateRankChange(row),
   };
 }
@@ -25,7 +30,7 @@ function buildEntry(row) {
 function ChampionBanner({ league, rows }) {
   const champions = useLeaguePhase(league) === 'ended' ? listChampions(rows) : [];
   if (champions.length === 0) return null;
-  return <Banner tone="accent" icon="trophy" message={describeChampions(champions, league)} />;
+  return <ChampionCard champions={champions} league={league} />;
 }
 
 /** A standings document with at least one row. `league` is null for the all-time table. */
@@ -49,6 +54,8 @@ export function StandingsBoard({ standings, league }) {
               '\nTap a player to see which were dropped'}
           </Text>
         }
+        footer={<PointsRulesButton params={{ clubId, leagueId: league?.id }} />}
+        qualifierLabel={league?.qualifierCount && describeQualifiers(league)}
         hasTabBar
         onSelect={setSelectedPlayerId}
       />

@@ -7,18 +7,10 @@ import { recordCelebration, selectIsCelebrated } from '../celebrationsSlice.js';
 
 const CONFETTI_COUNT = 120;
 
-/** Fires the first time it mounts for `tournamentId` on this device, unless motion is reduced. */
-export function WinnerConfetti({ tournamentId }) {
-  const dispatch = useDispatch();
+/** Fires once when it mounts, unless motion is reduced. */
+export function Confetti() {
   const { width } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
-  const isCelebrated = useSelector((state) => selectIsCelebrated(state, tournamentId));
-  const [isFiring, setIsFiring] = useState(!isCelebrated && !isMotionReduced);
-
-  useEffect(() => {
-    dispatch(recordCelebration(tournamentId));
-  }, [dispatch, tournamentId]);
-
+  const [isFiring, setIsFiring] = useState(!useReducedMotion());
   if (!isFiring) return null;
   return (
     <View aria-hidden testID="winner-confetti" style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -30,6 +22,16 @@ export function WinnerConfetti({ tournamentId }) {
       />
     </View>
   );
+}
+
+/** Fires the first time it mounts for `tournamentId` on this device. */
+export function WinnerConfetti({ tournamentId }) {
+  const dispatch = useDispatch();
+  const [wasCelebrated] = useState(useSelector((state) => selectIsCelebrated(state, tournamentId)));
+  useEffect(() => {
+    dispatch(recordCelebration(tournamentId));
+  }, [dispatch, tournamentId]);
+  return wasCelebrated ? null : <Confetti />;
 }
 
 const styles = StyleSheet.create({ overlay: { overflow: 'hidden', pointerEvents: 'none' } });

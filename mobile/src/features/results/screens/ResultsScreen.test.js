@@ -121,3 +121,30 @@ test('leads Home when the tournament no longer exists', async () => {
   await renderResults({ tournament: null });
   expect(await screen.findByRole('button', { name: 'Back to Home' })).toBeOnTheScreen();
 });
+
+function changeResult(index, fields) {
+  const results = TOURNAMENT.results.map((result, other) =>
+    other === index ? { ...result, ...fields } : result,
+  );
+  return { ...TOURNAMENT, results };
+}
+
+test("shows a player's knockouts, who put them out and their add-on", async () => {
+  const fields = { knockoutCount: 2, eliminatorIds: ['player-2', 'player-3'], addOnCount: 1 };
+  await renderResults({ tournament: changeResult(4, fields) });
+  expect(await screen.findByText('2 knockouts · out to Priya & Tom · add-on')).toBeOnTheScreen();
+});
+
+test('shows every winner of a tie', async () => {
+  await renderResults({ tournament: changeResult(1, { finishPosition: 1 }) });
+  expect(await screen.findAllByLabelText(/^1st, (Priya|Tom),/)).toHaveLength(2);
+});
+
+test('shows the parts of a points figure on a tap', async () => {
+  const adjustments = [{ points: 25, reason: 'High hand' }];
+  await renderResults({ tournament: changeResult(0, { adjustments, points: 36 }) });
+  fireEvent.press(await screen.findByLabelText(/^1st, Priya/));
+  for (const label of ['1st of 5: 10.0', 'For playing: +1.0', 'High hand: +25.0', 'Points: 36.0']) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+});

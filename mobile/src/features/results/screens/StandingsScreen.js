@@ -1,8 +1,7 @@
 import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
 import { describeLeagueSeason } from '@feltnight/domain/standings';
 import { useFeaturedLeague, useQuery } from '@feltnight/state';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import {
   Button,
   EmptyState,
@@ -11,6 +10,8 @@ import {
   ScreenContent,
   ScreenToolbar,
 } from '../../../components/index.js';
+import { ChampionCelebration } from '../components/ChampionCelebration.js';
+import { PointsRulesButton } from '../components/PointsRulesButton.js';
 import { StandingsBoard } from '../components/StandingsBoard.js';
 
 const TABLE_SKELETON_ROWS = [{ height: 210, columnCount: 3 }, 56, 56, 56, 56];
@@ -19,7 +20,7 @@ function buildLeagueOption(league) {
   return { value: league.id, label: league.name, description: describeLeagueSeason(league) };
 }
 
-function EmptyStandings({ league }) {
+function EmptyStandings({ clubId, league }) {
   const navigation = useNavigation();
   return (
     <ScreenContent hasBottomBar>
@@ -29,6 +30,7 @@ function EmptyStandings({ league }) {
         message={`The table starts when the first ${league?.name ?? 'club'} tournament ends.`}
       >
         <Button label="See what's coming up" onPress={() => navigation.navigate('Upcoming')} />
+        <PointsRulesButton params={{ clubId, leagueId: league?.id }} />
       </EmptyState>
     </ScreenContent>
   );
@@ -36,8 +38,9 @@ function EmptyStandings({ league }) {
 
 function LeagueStandings({ clubId, leagues }) {
   const featuredLeague = useFeaturedLeague(clubId, leagues);
-  // Undefined until the user chooses; null is the all-time table.
-  const [selectedLeagueId, setSelectedLeagueId] = useState(undefined);
+  const navigation = useNavigation();
+  // Undefined until the user or a link chooses; null is the all-time table.
+  const selectedLeagueId = useRoute().params?.leagueId;
   const league =
     selectedLeagueId === undefined
       ? featuredLeague
@@ -54,7 +57,7 @@ function LeagueStandings({ clubId, leagues }) {
             options={leagues.map(buildLeagueOption)}
             suggestedOption={buildLeagueOption(featuredLeague ?? leagues[0])}
             value={leagueId}
-            onChange={setSelectedLeagueId}
+            onChange={(value) => navigation.setParams({ leagueId: value })}
           />
         </ScreenToolbar>
       )}
@@ -63,10 +66,11 @@ function LeagueStandings({ clubId, leagues }) {
           standings?.rows.length > 0 ? (
             <StandingsBoard key={standings.id} standings={standings} league={league} />
           ) : (
-            <EmptyStandings league={league} />
+            <EmptyStandings clubId={clubId} league={league} />
           )
         }
       </QueryState>
+      <ChampionCelebration leagues={leagues} />
     </>
   );
 }

@@ -78,3 +78,63 @@ test("shows the user's rank on Home", async () => {
   await renderStandings({ path: '' });
   expect(await screen.findByLabelText('2nd in Winter League')).toBeOnTheScreen();
 });
+
+test('opens the league that a link names', async () => {
+  await renderStandings({ path: 'clubs/club-1/standings?leagueId=ended' });
+  expect(await screen.findByRole('tab', { name: 'Autumn League' })).toBeSelected();
+});
+
+test('draws the line for the final', async () => {
+  await renderStandings({ leagues: [buildOpenLeague({ qualifierCount: 3 })] });
+  expect(await screen.findByText('Top 3 reach the final')).toBeOnTheScreen();
+});
+
+test('marks a player who has not played the minimum', async () => {
+  await renderStandings({ leagues: [buildOpenLeague({ minTournamentCount: 3 })] });
+  expect(await screen.findByText('2 played · needs 1 more night')).toBeOnTheScreen();
+});
+
+test("shows the parts of one of a player's results", async () => {
+  await renderStandings({ leagueResults: TOURNAMENTS });
+  fireEvent.press(await screen.findByRole('button', { name: /You ·/ }));
+  fireEvent.press(screen.getByLabelText('How 8.0 points add up'));
+  expect(screen.getByLabelText('2nd of 4: 7.0')).toBeOnTheScreen();
+});
+
+describe('a league that has just been closed', () => {
+  const leagues = [buildOpenLeague({ closedAt: Date.now() })];
+  const standings = buildStandings([buildScoredTournament([1, 2])], leagues[0]);
+
+  test('celebrates its champion until they are done', async () => {
+    await renderStandings({ leagues, standings });
+    expect(await screen.findByText("You're the champion")).toBeOnTheScreen();
+    fireEvent.press(screen.getByLabelText('Done'));
+    expect(screen.queryByText("You're the champion")).toBeNull();
+  });
+
+  test('celebrates nobody else', async () => {
+    await renderStandings({ leagues });
+    await screen.findByText('Priya is the Winter League champion');
+    expect(screen.queryByText("You're the champion")).toBeNull();
+  });
+});
+
+describe('How points are earned', () => {
+  async function openRules(league) {
+    await renderStandings({ leagues: [league], finishedTournaments: TOURNAMENTS });
+    fireEvent.press(await screen.findByLabelText('How points are earned'));
+  }
+
+  test("gives the club's rule in words", async () => {
+    await openRules(LEAGUE);
+    expect(await screen.findByText('Everyone gets 1 point for playing.')).toBeOnTheScreen();
+  });
+
+  test("scores the usual field by the league's own system", async () => {
+    await openRules({
+      ...LEAGUE,
+      pointsSystem: { type: 'custom', expression: '10 * entrants / position' },
+    });
+    expect(await screen.findByLabelText('2nd: 20.0 points')).toBeOnTheScreen();
+  });
+});

@@ -17,6 +17,7 @@ import {
 import { FinishRow } from '../../results/components/FinishRow.js';
 import { ClubFilter } from '../components/ClubFilter.js';
 import { FinishesChart } from '../components/FinishesChart.js';
+import { FinishPointsSheet } from '../components/FinishPointsSheet.js';
 import { StatsTiles } from '../components/StatsTiles.js';
 import { listStatsClubs } from '../listStatsClubs.js';
 
@@ -44,7 +45,10 @@ function EmptyStats({ hasClub }) {
 function FinishList({ finishes, clubs }) {
   const navigation = useNavigation();
 
-  function renderFinish({ clubId, tournamentId, ...finish }) {
+  const [selectedFinish, setSelectedFinish] = useState(null);
+
+  function renderFinish(finish) {
+    const { clubId, tournamentId } = finish;
     const canOpenResults = clubs.some((club) => club.clubId === clubId && club.isActive);
     const openResults = () => navigation.navigate('Results', { clubId, tournamentId });
     return (
@@ -54,22 +58,28 @@ function FinishList({ finishes, clubs }) {
         title={finish.tournamentTitle}
         subtitle={`${formatDate(finish.startsAt)} · ${formatCount(finish.entrantCount, 'entrant')}`}
         onPress={canOpenResults ? openResults : undefined}
+        onPressPoints={canOpenResults ? () => setSelectedFinish(finish) : undefined}
       />
     );
   }
 
   return (
-    <CardList
-      items={finishes}
-      renderRow={renderFinish}
-      header={
-        <>
-          <StatsTiles finishes={finishes} />
-          <FinishesChart finishes={finishes} />
-        </>
-      }
-      hasBottomBar
-    />
+    <>
+      <CardList
+        items={finishes}
+        renderRow={renderFinish}
+        header={
+          <>
+            <StatsTiles finishes={finishes} />
+            <FinishesChart finishes={finishes} />
+          </>
+        }
+        hasBottomBar
+      />
+      {selectedFinish && (
+        <FinishPointsSheet finish={selectedFinish} onClose={() => setSelectedFinish(null)} />
+      )}
+    </>
   );
 }
 

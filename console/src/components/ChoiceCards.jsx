@@ -1,13 +1,12 @@
 import { Group, Radio, SimpleGrid, Text } from '@mantine/core';
 import { useController } from 'react-hook-form';
-import { Icon } from '../../../components/index.js';
 import classes from './ChoiceCards.module.css';
+import { Icon } from './Icon.jsx';
 
-/** A radio group for the field `name`. `options` are `{ value, icon, label, description }`. */
-export function ChoiceCards({ control, name, label, options }) {
-  const { field } = useController({ control, name });
+/** A radio group of `options`, which are `{ value, icon, label, description }`. */
+export function ChoiceCardGroup({ label, options, value, onChange }) {
   return (
-    <Radio.Group label={label} name={name} value={field.value} onChange={field.onChange}>
+    <Radio.Group label={label} value={value} onChange={onChange}>
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="xs">
         {options.map((option) => (
           <Radio.Card key={option.value} value={option.value} className={classes.card}>
@@ -26,4 +25,10 @@ export function ChoiceCards({ control, name, label, options }) {
       </SimpleGrid>
     </Radio.Group>
   );
+}
+
+/** A `ChoiceCardGroup` for the field `name` of a react-hook-form `control`. */
+export function ChoiceCards({ control, name, ...props }) {
+  const { field } = useController({ control, name });
+  return <ChoiceCardGroup value={field.value} onChange={field.onChange} {...props} />;
 }

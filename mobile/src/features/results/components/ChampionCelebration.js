@@ -1,0 +1,103 @@
+import { STANDINGS_QUERY } from '@feltnight/api/queries';
+import { formatNumber, formatPoints, joinDisplayNames } from '@feltnight/domain/common';
+import { findRecentlyClosedLeague } from '@feltnight/domain/leagues';
+import { describeChampions, listChampions } from '@feltnight/domain/standings';
+import { useQuery, useServerTime, useUser } from '@feltnight/state';
+import { useIsFocused } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button, Fill, Row, Stack, TableSurface, Text } from '../../../components/index.js';
+import { Overlay } from '../../../components/Overlay.js';
+import { spacing } from '../../../theme/index.js';
+import { useShareText } from '../../../utils/useShareText.js';
+import { recordCelebration, selectIsCelebrated } from '../celebrationsSlice.js';
+import { TrophyMedal } from './ChampionCard.js';
+import { Confetti } from './WinnerConfetti.js';
+
+function Figure({ label, value }) {
+  return (
+    <Fill accessible aria-label={`${label}: ${value}`}>
+      <Text variant="title" color="onDark" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="label" color="onDarkSecondary" align="center">
+        {label}
+      </Text>
+    </Fill>
+  );
+}
+
+function ChampionOverlay({ league, champions, ownRow, onClose }) {
+  const shareText = useShareText();
+  const { bottom } = useSafeAreaInsets();
+  const otherChampions = champions.filter((row) => row !== ownRow);
+  return (
+    <Overlay onClose={onClose}>
+      <TableSurface centerY="35%" radius="80%" />
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xxl }]}>
+        <View style={styles.main}>
+          <Animated.View entering={ZoomIn.springify()}>
+            <TrophyMedal size={132} />
+          </Animated.View>
+          <Text variant="label" color="onDarkSecondary" align="center">
+            {league.name}
+          </Text>
+          <Text role="heading" variant="display" color="onDark" align="center">
+            You&apos;re the champion
+          </Text>
+          {otherChampions.length > 0 && (
+            <Text color="onDark" align="center">
+              You share the title with {joinDisplayNames(otherChampions)}.
+            </Text>
+          )}
+          <Row style={styles.figures}>
+            <Figure label="Points" value={formatPoints(ownRow.points)} />
+            <Figure label="Wins" value={formatNumber(ownRow.winCount)} />
+            <Figure label="Played" value={formatNumber(ownRow.tournamentCount)} />
+          </Row>
+        </View>
+        <Stack gap="sm">
+          <Button
+            icon="share-variant"
+            label="Tell everyone"
+            onPress={() => shareText(`🏆 ${describeChampions(champions, league)}`)}
+          />
+          <Button variant="secondary" label="Done" onPress={onClose} />
+        </Stack>
+      </ScrollView>
+      <Confetti />
+    </Overlay>
+  );
+}
+
+/** Fills the screen once on this device when the user has won the most recently closed league. */
+export function ChampionCelebration({ leagues }) {
+  const dispatch = useDispatch();
+  const userId = useUser()?.id;
+  const isFocused = useIsFocused();
+  const league = findRecentlyClosedLeague(leagues, useServerTime());
+  const celebrationId = `${league?.id}_${league?.closedAt}`;
+  const isCelebrated = useSelector((state) => selectIsCelebrated(state, celebrationId));
+  const params = league && !isCelebrated && { clubId: league.clubId, leagueId: league.id };
+  const query = useQuery(STANDINGS_QUERY, params);
+  // A stored table may predate the final.
+  const champions = query.isLive ? listChampions(query.data?.rows ?? []) : [];
+  const ownRow = champions.find(({ playerId }) => playerId === userId);
+  if (!ownRow || !isFocused) return null;
+  return (
+    <ChampionOverlay
+      league={league}
+      champions={champions}
+      ownRow={ownRow}
+      onClose={() => dispatch(recordCelebration(celebrationId))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.xl, padding: spacing.xxl },
+  main: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  figures: { alignSelf: 'stretch', marginTop: spacing.lg },
+});

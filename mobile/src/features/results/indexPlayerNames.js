@@ -1,0 +1,3 @@
+export function indexPlayerNames(players) {
+  return new Map(players.map(({ playerId, displayName }) => [playerId, displayName]));
+}
