@@ -15,6 +15,7 @@ const NO_DEV_CODE = {
 // A feature may import only the features listed before it, so that no two import each other.
 const FEATURES_BY_APP = {
   console: [
+    'news',
     'points',
     'commands',
     'structures',

@@ -7,6 +7,7 @@ import { name as appName } from './app.json';
 import { alerts } from './src/services/alerts.js';
 import { appearance } from './src/services/appearance.js';
 import { appLifecycle } from './src/services/appLifecycle.js';
+import { registerBackgroundTask } from './src/services/backgroundFetch.js';
 import { ClubMap } from './src/services/ClubMap.js';
 import { startCrashReporter } from './src/services/crashReporter.js';
 import { keepAwake } from './src/services/keepAwake.js';
@@ -45,5 +46,9 @@ export function registerApp({ firebaseOptions, emulators, webUrl, sentryDsn, cre
     pushGateway: createPushGateway({ api, notifications, storage }),
   };
   registerBackgroundHandler();
+  registerBackgroundTask(
+    () => services.pushGateway.collectMessages(notifications.displayNotification),
+    crashReporter.reportError,
+  );
   AppRegistry.registerComponent(appName, () => () => <App services={services} />);
 }

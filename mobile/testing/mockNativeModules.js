@@ -11,6 +11,11 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => {}),
+  registerHeadlessTask: jest.fn(),
+  finish: jest.fn(),
+}));
 jest.mock('react-native-geolocation-service', () => ({
   requestAuthorization: jest.fn(),
   getCurrentPosition: jest.fn(),

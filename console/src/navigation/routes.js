@@ -7,6 +7,7 @@ import { displayRoutes } from '../features/display/routes.js';
 import { importRoutes } from '../features/imports/routes.js';
 import { leagueRoutes } from '../features/leagues/routes.js';
 import { legalRoutes } from '../features/legal/routes.js';
+import { newsRoutes } from '../features/news/routes.js';
 import { overviewRoutes } from '../features/overview/routes.js';
 import { planningRoutes } from '../features/planning/routes.js';
 import { resultRoutes } from '../features/results/routes.js';
@@ -32,6 +33,7 @@ const featureRoutes = [
   ...importRoutes,
   ...leagueRoutes,
   ...legalRoutes,
+  ...newsRoutes,
   ...overviewRoutes,
   ...planningRoutes,
   ...resultRoutes,

@@ -1,3 +1,5 @@
+import { isConnectionError } from '@feltnight/domain/common';
+
 const TOKEN_KEY = 'feltnight-push-token';
 
 // After a suspension a whole backlog arrives at once. Each screen's newest message stands for it.
@@ -6,11 +8,13 @@ function selectNewestPerPath(pushMessages) {
 }
 
 /**
- * The phone side of PushGateway. It receives through a Firestore listener, so it cannot wake an
- * app that the system has suspended: those messages arrive when the app next runs.
+ * The phone side of PushGateway. It receives through a Firestore listener, so it cannot wake a
+ * suspended app. A background task calls `collectMessages` instead.
  */
 export function createPushGateway({ api, notifications, storage }) {
   let tokenRequest = null;
+  // The listener and `collectMessages` can both receive a message before it is deleted.
+  const deliveredIds = new Set();
 
   async function loadToken() {
     const token = (await storage.getItem(TOKEN_KEY)) ?? api.generateId();
@@ -21,6 +25,16 @@ export function createPushGateway({ api, notifications, storage }) {
   function register() {
     tokenRequest ??= loadToken();
     return tokenRequest;
+  }
+
+  async function deliverBatch(pushMessages, handleMessage) {
+    const newMessages = pushMessages.filter(({ id }) => !deliveredIds.has(id));
+    newMessages.forEach(({ id }) => deliveredIds.add(id));
+    await Promise.all([
+      ...selectNewestPerPath(newMessages).map((pushMessage) => handleMessage(pushMessage)),
+      // A document whose deletion fails arrives again at the next launch, until it expires.
+      ...pushMessages.map(({ id }) => api.deletePushMessage(id).catch(() => {})),
+    ]);
   }
 
   return {
@@ -38,18 +52,25 @@ export function createPushGateway({ api, notifications, storage }) {
 
     /** Calls `handleMessage({ id, title, body, data })`. Returns an unsubscribe function. */
     onMessage(handleMessage) {
-      function handleBatch(pushMessages) {
-        selectNewestPerPath(pushMessages).forEach((pushMessage) => handleMessage(pushMessage));
-        // A document whose deletion fails arrives again at the next launch, until it expires.
-        pushMessages.forEach(({ id }) => api.deletePushMessage(id).catch(() => {}));
-      }
-
       const subscription = register().then((token) =>
-        api.subscribeToPushMessages(token, handleBatch),
+        api.subscribeToPushMessages(token, (batch) => deliverBatch(batch, handleMessage)),
       );
       return () => {
         subscription.then((unsubscribe) => unsubscribe());
       };
+    },
+
+    /** Delivers the waiting messages once, and resolves when they have been handled. */
+    async collectMessages(handleMessage) {
+      const token = await storage.getItem(TOKEN_KEY);
+      if (!token) return;
+      // The system has closed the sockets of a suspended app.
+      await api.restartConnection();
+      try {
+        await deliverBatch(await api.fetchPushMessages(token), handleMessage);
+      } catch (error) {
+        if (!isConnectionError(error)) throw error;
+      }
     },
 
     /** Calls `handleOpen(data)` for each tapped notification. Returns an unsubscribe function. */

@@ -42,3 +42,25 @@ test('every document of a backlog is deleted', async () => {
   const { api } = await deliverPushMessages(['chat', 'chat']);
   expect(api.deletePushMessage.mock.calls).toEqual([[0], [1]]);
 });
+
+describe('collecting in the background', () => {
+  async function collectIds(collectionCount, { isRegistered = true } = {}) {
+    const dependencies = createDependencies();
+    dependencies.api.fetchPushMessages = async () => [{ id: 'waiting', data: { path: 'chat' } }];
+    const gateway = createPushGateway(dependencies);
+    if (isRegistered) await gateway.register();
+    const receivedIds = [];
+    for (let count = 0; count < collectionCount; count += 1) {
+      await gateway.collectMessages(({ id }) => receivedIds.push(id));
+    }
+    return receivedIds;
+  }
+
+  test('delivers a waiting message once', async () => {
+    expect(await collectIds(2)).toEqual(['waiting']);
+  });
+
+  test('delivers nothing on a signed-out phone', async () => {
+    expect(await collectIds(1, { isRegistered: false })).toEqual([]);
+  });
+});

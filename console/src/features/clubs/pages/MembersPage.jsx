@@ -6,6 +6,7 @@ import { Grid, Stack } from '@mantine/core';
 import { Badge, Banner, ErrorState, PageHeader, Panel } from '../../../components/index.js';
 import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import { useClub } from '../../../navigation/clubContext.js';
+import { UnreachableMembersButton } from '../../news/components/UnreachableMembersButton.jsx';
 import { InstantInvitationsPanel } from '../components/InstantInvitationsPanel.jsx';
 import { InvitationPanel } from '../components/InvitationPanel.jsx';
 import { JoinRequestRow } from '../components/MemberRows.jsx';
@@ -49,7 +50,9 @@ function RepeatedNamesBanner() {
 export function MembersPage() {
   return (
     <>
-      <PageHeader title="Members" />
+      <PageHeader title="Members">
+        <UnreachableMembersButton />
+      </PageHeader>
       <Grid>
         <Grid.Col span={{ base: 12, lg: 8 }}>
           <Stack>

@@ -11,14 +11,14 @@ const SECTIONS = {
   ],
   'Who sees it': [
     "Members of your club see your display name, your play and your messages. They don't see your e-mail address.",
-    'Organisers also see requests to join and reported messages.',
+    'Organisers also see requests to join, reported messages, and whether you get club news by e-mail.',
     "Anyone with an account sees a public club's name, town and location to about a kilometre, and can join it and then read its venue notes and chat.",
   ],
   'Your location':
     'If you allow it, the app uses your rough location to list clubs within 50 km. The area is sent as a search and is not saved to your account. The map is drawn by Apple or Google, who receive the area shown.',
   'Who processes it for us': [
     'Google Firebase holds the accounts and the database, and logs the network addresses of requests.',
-    'Our mail provider delivers sign-in links.',
+    'Our mail provider delivers sign-in links, and club news to confirmed addresses. Every such mail has a link to unsubscribe.',
     "Sentry may receive a report when the phone app fails: the device's model, the app's version and where the code failed. It holds no e-mail address, sign-in token or message text.",
   ],
   'How long we keep it': [

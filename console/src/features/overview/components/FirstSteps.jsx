@@ -16,7 +16,7 @@ function listSteps(club, [firstTournament]) {
     },
     {
       title: 'Publish a tournament',
-      message: 'Pick a date and a blind structure. Members are notified.',
+      message: 'Pick a date and a blind structure. Members see it in the app.',
       path: 'tournaments/new',
       isDone: Boolean(firstTournament),
     },

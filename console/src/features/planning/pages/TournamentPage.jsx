@@ -14,6 +14,7 @@ import {
 } from '../../../components/index.js';
 import { useClubTournament } from '../../../hooks/useClubTournament.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { UnreachableMembersButton } from '../../news/components/UnreachableMembersButton.jsx';
 import { RegistrationsPanel } from '../../registration/components/RegistrationsPanel.jsx';
 import { LevelTable } from '../../structures/components/LevelTable.jsx';
 import { OverdueNotice } from '../components/OverdueNotice.jsx';
@@ -54,6 +55,7 @@ function TournamentBody({ tournament }) {
         {!importId && <StackTiles tournament={tournament} />}
         <TournamentDetails tournament={tournament} />
         <RulesPanel tournament={tournament} />
+        {['scheduled', 'cancelled'].includes(state) && <UnreachableMembersButton />}
       </Stack>
       {hasRoster && <RegistrationsPanel tournament={tournament} />}
       {state === 'finished' && <ResultSummary tournament={tournament} />}

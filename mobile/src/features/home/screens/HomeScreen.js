@@ -1,4 +1,4 @@
-import { useMemberships } from '@feltnight/state';
+import { useMemberships, useUser } from '@feltnight/state';
 import {
   EmptyState,
   QueryState,
@@ -10,6 +10,7 @@ import {
 import { MembershipNotices } from '../../clubs/components/MembershipNotices.js';
 import { PendingClubCard } from '../../clubs/components/PendingClubCard.js';
 import { ClubCard } from '../components/ClubCard.js';
+import { ConfirmAddressBanner } from '../components/ConfirmAddressBanner.js';
 import { HomeHeader } from '../components/HomeHeader.js';
 import { JoinClubButtons } from '../components/JoinClubButtons.js';
 import { TournamentSections } from '../components/TournamentSections.js';
@@ -45,10 +46,12 @@ function NewUserContent({ pendingMemberships }) {
 function MemberContent({ activeMemberships, pendingMemberships }) {
   // A deep link mounts Home below its target, whose queries must not wait behind those of Home.
   const hasBeenFocused = useHasBeenFocused();
+  const isEmailVerified = useUser()?.isEmailVerified;
   if (!hasBeenFocused) return <Skeleton rows={SKELETON_ROWS} />;
   return (
     <>
       <TournamentSections memberships={activeMemberships} />
+      {isEmailVerified === false && <ConfirmAddressBanner />}
       <SectionTitle icon="cards-spade" title="Your clubs" />
       {activeMemberships.map((membership) => (
         <ClubCard key={membership.id} membership={membership} />

@@ -19,6 +19,12 @@ const TOGGLES = [
     title: 'Messages',
     subtitle: 'When someone writes in a chat',
   },
+  {
+    name: 'notifyByMail',
+    icon: 'email',
+    title: 'E-mail',
+    subtitle: 'Changes, seats and reminders, to a confirmed address',
+  },
 ];
 
 function ToggleRow({ toggle: { name, subtitle, ...rowProps } }) {
@@ -26,7 +32,8 @@ function ToggleRow({ toggle: { name, subtitle, ...rowProps } }) {
   const showToast = useToast();
   const profile = useProfile().data;
   const request = useRequest((isEnabled) => api.setNotificationToggle(name, isEnabled));
-  const storedValue = Boolean(profile?.[name]);
+  // A profile without `notifyByMail` has it on.
+  const storedValue = Boolean(profile) && profile[name] !== false;
   // Shown as pending until the profile holds it.
   const [requestedValue, setRequestedValue] = useState(null);
   if (requestedValue === storedValue) setRequestedValue(null);

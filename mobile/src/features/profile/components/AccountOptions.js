@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ListCard, useConfirmation } from '../../../components/index.js';
 import { useOpenWebPage } from '../../../utils/useOpenWebPage.js';
 import { useDeviceSignOut } from '../../auth/useDeviceSignOut.js';
-import { useOwnMagicLink } from '../useOwnMagicLink.js';
+import { useOwnMagicLink } from '../../../utils/useOwnMagicLink.js';
 import { OptionRow } from './OptionRow.js';
 
 function MagicLinkRow({ purpose, ...props }) {

@@ -25,7 +25,7 @@ import {
 } from '../../../components/index.js';
 import { PasswordField } from '../../auth/components/AccountFields.js';
 import { useDeviceSignOut } from '../../auth/useDeviceSignOut.js';
-import { useOwnMagicLink } from '../useOwnMagicLink.js';
+import { useOwnMagicLink } from '../../../utils/useOwnMagicLink.js';
 
 const EFFECT_ICONS = {
   account: 'account-off',

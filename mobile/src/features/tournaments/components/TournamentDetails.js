@@ -14,6 +14,7 @@ import {
 } from '../../../components/index.js';
 import { formatWinnerNames } from '../../results/formatWinnerNames.js';
 import { useRosterSummary } from '../useRosterSummary.js';
+import { CalendarButton } from './CalendarButton.js';
 import { PlayersCard } from './PlayersCard.js';
 import { RulesCard } from './RulesCard.js';
 import { TournamentHero } from './TournamentHero.js';
@@ -78,6 +79,7 @@ export function TournamentDetails({ tournament, registrationsQuery }) {
       {!notice && (
         <PlayersSection tournament={tournament} registrationsQuery={registrationsQuery} />
       )}
+      {state === 'scheduled' && <CalendarButton tournament={tournament} />}
       <RulesCard tournament={tournament} />
       {hasStructure && (
         <>

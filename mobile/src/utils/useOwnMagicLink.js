@@ -1,7 +1,7 @@
 import { describeSentMagicLink } from '@feltnight/domain/accounts';
 import { describeError } from '@feltnight/domain/common';
 import { useMagicLinkRequest, useUser } from '@feltnight/state';
-import { useToast } from '../../components/index.js';
+import { useToast } from '../components/index.js';
 
 /** Returns `{ sendLink, isPending }` for a link of `purpose` to the user's own address. */
 export function useOwnMagicLink(purpose) {

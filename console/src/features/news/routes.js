@@ -1,0 +1,7 @@
+export const newsRoutes = [
+  {
+    area: 'public',
+    path: 'calendar',
+    loadPage: async () => (await import('./pages/CalendarPage.jsx')).CalendarPage,
+  },
+];
