@@ -24,7 +24,7 @@ export function selectLastResult({ finishedTournaments, liveTournaments, nowMs }
 }
 
 /** Returns "Today", "Last night" or the date, in the device's time zone. */
-export function formatNight(startsAt, nowMs) {
+export function formatRelativeDay(startsAt, nowMs) {
   const dayCount = differenceInCalendarDays(nowMs, startsAt);
   if (dayCount <= 0) return 'Today';
   return dayCount === 1 ? 'Last night' : formatDate(startsAt, 'dayMonth', nowMs);

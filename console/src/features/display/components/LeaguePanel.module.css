@@ -1,10 +1,8 @@
 .panel {
+  composes: surface from './Surface.module.css';
   flex: none;
   width: 60em;
   padding: 2.4em 3em 1em;
-  border: max(1px, 0.1em) solid var(--color-border);
-  border-radius: 2.4em;
-  background: var(--surface);
 }
 
 .panel header {

@@ -1,9 +1,7 @@
 .panel {
+  composes: surface from './Surface.module.css';
   min-width: 0;
   padding: 2.2em 2.8em;
-  border: max(1px, 0.1em) solid var(--color-border);
-  border-radius: 2.4em;
-  background: var(--surface);
 }
 
 .panel header {

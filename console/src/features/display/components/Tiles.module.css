@@ -4,11 +4,9 @@
 }
 
 .tile {
+  composes: surface from './Surface.module.css';
   flex: 1 0 auto;
   padding: 2.1em 2.8em;
-  border: max(1px, 0.1em) solid var(--color-border);
-  border-radius: 2.4em;
-  background: var(--surface);
 }
 
 .label {

@@ -4,6 +4,7 @@ import { convertToBigBlinds, filterByStatus } from '@feltnight/domain/tournament
 import { StatTile, StatTileRow } from '../../../components/index.js';
 
 function StackTile({ label, chipCount, blindLevel }) {
+  if (chipCount === null) return <StatTile label={label} value="–" />;
   const suffix = `${formatNumber(convertToBigBlinds(chipCount, blindLevel))} BB`;
   return <StatTile label={label} value={formatNumber(chipCount)} suffix={suffix} />;
 }
@@ -12,7 +13,7 @@ export function EntrantTiles({ tournament, registrations, summary, ownRegistrati
   const { remainingCount, entrantCount, averageStack } = summary;
   const registeredCount = filterByStatus(registrations, 'registered').length;
   // The tournament's snapshot can arrive before that of its registrations.
-  const hasStarted = remainingCount > 0;
+  const hasStarted = entrantCount > 0;
   return (
     <StatTileRow>
       {hasStarted ? (

@@ -6,12 +6,23 @@ import {
   findLastQualifiedIndex,
 } from '@feltnight/domain/standings';
 import { useServerTime, useUser } from '@feltnight/state';
-import { Fragment, useMemo } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, ErrorBanner, Fill, Row, Skeleton, Text } from '../../../components/index.js';
-import { createStyles, radii, spacing } from '../../../theme/index.js';
+import {
+  Avatar,
+  Card,
+  ErrorBanner,
+  Fill,
+  Row,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
+import { createStyles, spacing } from '../../../theme/index.js';
+import { QualifierLine } from '../../results/components/QualifierLine.js';
 import { RankChange } from '../../results/components/RankChange.js';
 import { ExpandableList } from './ExpandableList.js';
+import { LivePointsSheet } from './LivePointsSheet.js';
 
 const SKELETON_ROWS = [96, 280];
 
@@ -23,11 +34,11 @@ function describeTonight({ isStillIn, tonightPoints, tonightPosition }, isMinimu
     : `Out ${formatOrdinal(tonightPosition)} · ${points}`;
 }
 
-function LeagueRow({ row, isOwn, isMinimum }) {
+function LeagueRow({ row, isOwn, isMinimum, onPress }) {
   const { dot } = useStyles();
   const { rank, displayName, points, isStillIn } = row;
   return (
-    <Row accessible style={styles.row}>
+    <Touchable disabled={row.tonightPoints === null} style={styles.row} onPress={onPress}>
       <Text variant="strong" color="textSecondary" align="center" isTabular style={styles.rank}>
         {rank}
       </Text>
@@ -47,18 +58,7 @@ function LeagueRow({ row, isOwn, isMinimum }) {
       <Text variant="heading" isTabular>
         {formatPoints(points)}
       </Text>
-    </Row>
-  );
-}
-
-function QualifierLine({ league }) {
-  const { qualifierLine } = useStyles();
-  return (
-    <View style={qualifierLine}>
-      <Text variant="label" size={11} color="success" align="center">
-        {describeQualifiers(league)}
-      </Text>
-    </View>
+    </Touchable>
   );
 }
 
@@ -101,6 +101,7 @@ function OwnOutlook({ inputs, playerId }) {
 
 function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
   const userId = useUser()?.id;
+  const [selectedPlayerId, setSelectedPlayerId] = useState(null);
   const isOwn = ({ playerId }) => playerId === userId;
   const lastQualifier = rows[findLastQualifiedIndex(rows)];
   return (
@@ -123,11 +124,23 @@ function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
         isPinned={isOwn}
         renderItem={(row) => (
           <Fragment key={row.playerId}>
-            <LeagueRow row={row} isOwn={isOwn(row)} isMinimum={isMinimum} />
-            {row === lastQualifier && <QualifierLine league={inputs.league} />}
+            <LeagueRow
+              row={row}
+              isOwn={isOwn(row)}
+              isMinimum={isMinimum}
+              onPress={() => setSelectedPlayerId(row.playerId)}
+            />
+            {row === lastQualifier && <QualifierLine label={describeQualifiers(inputs.league)} />}
           </Fragment>
         )}
       />
+      {selectedPlayerId && (
+        <LivePointsSheet
+          inputs={inputs}
+          playerId={selectedPlayerId}
+          onClose={() => setSelectedPlayerId(null)}
+        />
+      )}
     </>
   );
 }
@@ -140,19 +153,19 @@ export function LeagueTab({ query }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  qualifierLine: {
-    marginBottom: spacing.xs,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.sm,
-    backgroundColor: colors.successTint,
-  },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.success },
 }));
 
 const styles = StyleSheet.create({
   summary: { gap: 2 },
   heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  row: { minHeight: 56, paddingVertical: spacing.sm },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   rank: { minWidth: 20 },
   detail: { flexShrink: 1 },
 });

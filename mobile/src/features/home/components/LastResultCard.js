@@ -4,7 +4,7 @@ import {
   formatPoints,
   formatPointsGain,
 } from '@feltnight/domain/common';
-import { formatNight } from '@feltnight/domain/recap';
+import { formatRelativeDay } from '@feltnight/domain/recap';
 import { formatKnockoutCount } from '@feltnight/domain/standings';
 import { useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
@@ -54,7 +54,7 @@ export function LastResultCard({ tournament, nowMs }) {
         <Row>
           <Badge
             tone="overlay"
-            label={`${formatNight(startsAt, nowMs)} · ${title}`}
+            label={`${formatRelativeDay(startsAt, nowMs)} · ${title}`}
             style={styles.badge}
           />
         </Row>

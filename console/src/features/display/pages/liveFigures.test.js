@@ -1,6 +1,6 @@
 import { CHIP_SET_PRESETS } from '@feltnight/domain/chips';
 import { buildClub, START_MS } from '@feltnight/domain/testing/builders.js';
-import { buildLeagueNight } from '@feltnight/domain/testing/leagueNight.js';
+import { buildLeagueTournament } from '@feltnight/domain/testing/leagueTournament.js';
 import { applyCommands, buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
 import { act, screen, within } from '@testing-library/react';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
@@ -100,7 +100,7 @@ it('names every winner of a four-way tie', async () => {
 
 describe('the league as it stands', () => {
   it("adds tonight's certain points to the table", async () => {
-    await renderDisplay(buildLeagueNight());
+    await renderDisplay(buildLeagueTournament());
     const rows = within(screen.getByLabelText('The league as it stands')).getAllByRole('listitem');
     expect(rows.map(({ textContent }) => textContent)).toEqual([
       '1PPriya+6.026.0',
@@ -111,7 +111,7 @@ describe('the league as it stands', () => {
   });
 
   it('says what the next player out gets at a break', async () => {
-    await renderDisplay(buildLeagueNight(), BREAK_START_SEC);
+    await renderDisplay(buildLeagueTournament(), BREAK_START_SEC);
     expect(getGroup('Next out gets')).toHaveTextContent('6.0 pts');
   });
 

@@ -1,7 +1,7 @@
 import { CHIP_SET_PRESETS } from '@feltnight/domain/chips';
 import { createTimeoutError } from '@feltnight/domain/common';
 import { buildClub, START_MS } from '@feltnight/domain/testing/builders.js';
-import { buildLeagueNight } from '@feltnight/domain/testing/leagueNight.js';
+import { buildLeagueTournament } from '@feltnight/domain/testing/leagueTournament.js';
 import { applyCommands, buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../testing/renderApp.js';
@@ -17,7 +17,7 @@ async function renderClock(queries, elapsedSec = 0) {
   return api;
 }
 
-async function renderLeagueTab(queries = buildLeagueNight()) {
+async function renderLeagueTab(queries = buildLeagueTournament()) {
   await renderClock(queries);
   fireEvent.press(screen.getByRole('tab', { name: 'League' }));
 }
@@ -63,13 +63,20 @@ describe('the League tab', () => {
     expect(screen.getByText('Out 4th · +4.0')).toBeOnTheScreen();
   });
 
+  it("shows the parts of a player's points on a tap", async () => {
+    await renderLeagueTab();
+    fireEvent.press(screen.getByText('Out 4th · +4.0'));
+    expect(screen.getByLabelText('4th of 4: 3.0')).toBeOnTheScreen();
+    expect(screen.getByLabelText('For playing: +1.0')).toBeOnTheScreen();
+  });
+
   it('draws the line for the final', async () => {
     await renderLeagueTab();
     expect(screen.getByText('Top 2 reach the final')).toBeOnTheScreen();
   });
 
   it('offers Retry when the table does not load', async () => {
-    await renderLeagueTab({ ...buildLeagueNight(), standings: createTimeoutError(10_000) });
+    await renderLeagueTab({ ...buildLeagueTournament(), standings: createTimeoutError(10_000) });
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
@@ -81,10 +88,10 @@ describe('the League tab', () => {
 
 describe('a user who goes out', () => {
   it('sees their points and league rank at once', async () => {
-    const night = buildLeagueNight();
-    const api = await renderClock(night);
+    const scenario = buildLeagueTournament();
+    const api = await renderClock(scenario);
     act(() =>
-      api.setQueryData('registrations', applyCommands(night, [OWN_KNOCKOUT]).registrations),
+      api.setQueryData('registrations', applyCommands(scenario, [OWN_KNOCKOUT]).registrations),
     );
     expect(screen.getByText('+6.0 pts · 3rd in the league')).toBeOnTheScreen();
   });

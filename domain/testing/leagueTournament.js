@@ -7,7 +7,7 @@ const POINTS_SYSTEM = { type: 'table', table: [10, 7, 5, 3], participationPoints
  * Returns the query data of a four-player league night in which Ines is out. Before it Priya has
  * 20 points, Tom 12, Maya 11 and Ines 2, and two players reach the final.
  */
-export function buildLeagueNight() {
+export function buildLeagueTournament() {
   const league = { id: 'league-1', clubId: 'club-1', name: 'Winter League', qualifierCount: 2 };
   const running = buildRunningTournament({
     playerCount: 4,
@@ -22,10 +22,10 @@ export function buildLeagueNight() {
     finishPosition: [3, 1, 2, 4][index],
     points: [11, 20, 12, 2][index],
   }));
-  const earlierNight = { id: 'tournament-0', title: 'Night 1', startsAt: 0, results };
+  const earlierTournament = { id: 'tournament-0', title: 'Night 1', startsAt: 0, results };
   const { tournament, registrations } = applyCommands(running, [
     { type: 'recordKnockout', playerId: 'player-4', expectedBuyInCount: 1 },
   ]);
-  const standings = buildStandingsTable([earlierNight], league);
+  const standings = buildStandingsTable([earlierTournament], league);
   return { tournament, registrations, league, standings };
 }

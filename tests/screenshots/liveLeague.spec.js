@@ -35,7 +35,7 @@ const LEVELS = indexLevels([
 ]);
 
 /** Starts the second night of a 19-player league. */
-async function createLeagueNight({ chipSet = CHIP_SET, getName, ...overrides } = {}) {
+async function createLeagueTournament({ chipSet = CHIP_SET, getName, ...overrides } = {}) {
   const { club, members, organiser } = await createClub({
     memberCount: 19,
     chipSet,
@@ -52,14 +52,8 @@ async function createLeagueNight({ chipSet = CHIP_SET, getName, ...overrides } =
     qualifierCount: 6,
   });
   const fields = { organiser, leagueId, capacity: 20, levels: LEVELS };
-  const firstNightOrder = [
-    members[18],
-    members[1],
-    members[2],
-    members[0],
-    ...members.slice(3, 18),
-  ];
-  await createFinishedTournament(club, { ...fields, players: firstNightOrder });
+  const firstRanking = [members[18], members[1], members[2], members[0], ...members.slice(3, 18)];
+  await createFinishedTournament(club, { ...fields, players: firstRanking });
   await expect.poll(() => readDocument(`standings/${club.id}_${leagueId}`)).not.toBeNull();
   const tournament = await createRunningTournament(club, {
     ...fields,
@@ -106,8 +100,8 @@ async function captureText(page, name, text) {
 
 test('a league night on a paired TV and a phone', async ({ apps }) => {
   test.slow();
-  const night = await createLeagueNight();
-  const { tournament, organiser, playerIds, runCommand, knockOutPlayer, setClock } = night;
+  const scenario = await createLeagueTournament();
+  const { tournament, organiser, playerIds, runCommand, knockOutPlayer, setClock } = scenario;
   const { tv, code } = await openUnpairedTv(apps, { viewport: TV_VIEWPORT });
   await captureScreenshots(tv, 'tv/pairing');
   const [phone, control] = await Promise.all([
@@ -143,6 +137,9 @@ test('a league night on a paired TV and a phone', async ({ apps }) => {
     tabs.scrollIntoView();
   });
   await captureText(phone, 'phone/clock-league', /^5th · /);
+  await phone.getByText('Priya', { exact: true }).last().click();
+  await captureText(phone, 'phone/clock-league-points', 'For playing');
+  await phone.keyboard.press('Escape');
   await knockOutPlayer(playerIds[0]);
   await phone.getByRole('timer').evaluate((timer) => timer.scrollIntoView({ block: 'end' }));
   await expect(phone.getByText('4/19 left')).toBeHidden();
@@ -161,18 +158,19 @@ test('a league night on a paired TV and a phone', async ({ apps }) => {
 test('long names, eight chips and every cut-off on the smallest screens', async ({ apps }) => {
   const colors = Object.keys(CHIP_COLOR_LABELS);
   const values = [500, 1000, 5000, 10_000, 25_000, 100_000, 250_000, 500_000];
-  const { tournament, organiser, playerIds, knockOutPlayer, setClock } = await createLeagueNight({
-    chipSet: values.map((value, index) => ({ value, color: colors[index] })),
-    getName: (name) => `${name} Featherstonehaugh-Smythe`.slice(0, 30),
-    startingStack: 5_000_000,
-    levels: indexLevels([
-      ...[500, 1500, 25_000].map(buildBlinds),
-      buildBreak({ note: 'Pizza is in the kitchen, and please move your cars' }),
-      ...[100_000, 200_000, 300_000].map(buildBlinds),
-    ]),
-    rebuyUntilLevel: 4,
-    lateEntryUntilLevel: 5,
-  });
+  const { tournament, organiser, playerIds, knockOutPlayer, setClock } =
+    await createLeagueTournament({
+      chipSet: values.map((value, index) => ({ value, color: colors[index] })),
+      getName: (name) => `${name} Featherstonehaugh-Smythe`.slice(0, 30),
+      startingStack: 5_000_000,
+      levels: indexLevels([
+        ...[500, 1500, 25_000].map(buildBlinds),
+        buildBreak({ note: 'Pizza is in the kitchen, and please move your cars' }),
+        ...[100_000, 200_000, 300_000].map(buildBlinds),
+      ]),
+      rebuyUntilLevel: 4,
+      lateEntryUntilLevel: 5,
+    });
   const [phone, tv] = await Promise.all([
     apps.openPhone(organiser, {
       path: buildClockPath(tournament),
