@@ -90,6 +90,10 @@ test('planning a series with rules', async ({ apps }) => {
   await captureConsole(page, 'tournament-form-series', 'Skipped');
   const viewport = page.viewportSize();
   await page.setViewportSize(NARROW_VIEWPORT);
+  await expect(page.getByRole('link', { name: 'Cancel' })).toBeHidden();
+  await expect
+    .poll(async () => (await page.getByLabel('Title', { exact: true }).boundingBox()).x)
+    .toBeLessThan(60);
   await captureConsole(page, 'tournament-form-series-narrow', 'Skipped');
   await page.setViewportSize(viewport);
 
@@ -130,7 +134,7 @@ test('a series on the phone', async ({ apps }) => {
   await captureState(phone, 'phone/tournament-rules', 'Final table', {});
   await phone.setViewportSize({ width: 320, height: 640 });
   await phone.goto(`${path}/${nights[1].id}`);
-  await captureState(phone, 'phone/tournament-declined-narrow', /not coming/, {});
+  await captureState(phone, 'phone/tournament-declined-narrow', 'Nobody has registered', {});
   await phone.goto(`/clubs/${nights[0].clubId}`);
   await captureState(phone, 'phone/upcoming-series-narrow', /5\/24/, {});
 });

@@ -7,7 +7,7 @@ import classes from '../../../components/Rows.module.css';
 function formatEventTime(timeMs, tournament) {
   const time = formatDate(timeMs, 'time');
   const isOnStartDate = formatDate(timeMs) === formatDate(tournament.startsAt);
-  return isOnStartDate ? time : `${formatDate(timeMs, 'dayMonth')}, ${time}`;
+  return isOnStartDate ? time : `${formatDate(timeMs)}, ${time}`;
 }
 
 /** Lists `events`. `renderAction(event)` may return a control for the end of a row. */

@@ -64,45 +64,49 @@ function OccurrenceList({ values, recurrence, leagues, onChangeSkippedDates }) {
   );
 }
 
-/** Repeats a new tournament. Only the choice of frequency shows until one is picked. */
-export function RecurrenceFields({ form: { control, register, setValue }, leagues }) {
-  const [title, date, time, leagueId, recurrence] = useWatch({
-    control,
-    name: ['title', 'date', 'time', 'leagueId', 'recurrence'],
-  });
-  const hasDate = isValidCalendarDate(date);
-  const isSeries = recurrence.frequency !== 'none';
-  const options = hasDate
+export function FrequencyField({ form: { control, setValue } }) {
+  const [date, frequency] = useWatch({ control, name: ['date', 'recurrence.frequency'] });
+  const options = isValidCalendarDate(date)
     ? listFrequencyOptions(date)
-    : [{ value: recurrence.frequency, label: 'Choose a date first' }];
+    : [{ value: frequency, label: 'Choose a date first' }];
 
   // A new date may not be the last of its weekday in the month.
-  const isOffered = options.some(({ value }) => value === recurrence.frequency);
+  const isOffered = options.some(({ value }) => value === frequency);
   useEffect(() => {
     if (!isOffered) setValue('recurrence.frequency', 'monthly');
   }, [isOffered, setValue]);
 
   return (
+    <FormField
+      control={control}
+      name="recurrence.frequency"
+      label="Repeat"
+      component={NativeSelect}
+      data={options}
+    />
+  );
+}
+
+/** The length, titles and dates of a series. Renders nothing until the tournament repeats. */
+export function RecurrenceFields({ form: { control, register, setValue }, leagues }) {
+  const [title, date, time, leagueId, recurrence] = useWatch({
+    control,
+    name: ['title', 'date', 'time', 'leagueId', 'recurrence'],
+  });
+  if (recurrence.frequency === 'none') return null;
+
+  return (
     <>
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
-        <FormField
-          control={control}
-          name="recurrence.frequency"
-          label="Repeat"
-          component={NativeSelect}
-          data={options}
-        />
-        {isSeries && (
-          <NumberField control={control} name="recurrence.tournamentCount" label="Nights" />
-        )}
-      </SimpleGrid>
-      {isSeries && (
+        <NumberField control={control} name="recurrence.tournamentCount" label="Nights" />
         <Checkbox
           {...register('recurrence.isNumbered')}
-          label={`Number the titles: ${title.trim() || 'Winter League'}, night 1`}
+          label="Number the nights"
+          description={`${title.trim() || 'Winter League'}, night 1`}
+          mt={{ xs: 26 }}
         />
-      )}
-      {isSeries && hasDate && recurrenceSchema.isValidSync(recurrence) && (
+      </SimpleGrid>
+      {isValidCalendarDate(date) && recurrenceSchema.isValidSync(recurrence) && (
         <OccurrenceList
           values={{ title, date, time, leagueId }}
           recurrence={recurrenceSchema.cast(recurrence)}

@@ -1,11 +1,8 @@
 import { getLevelNumber } from '@feltnight/domain/clock';
 import { formatCount } from '@feltnight/domain/common';
-import { RULE_FIELD_NAMES } from '@feltnight/domain/planning';
-import { Button, Checkbox, SimpleGrid, Stack, Text } from '@mantine/core';
-import { mdiPlus } from '@mdi/js';
-import { useState } from 'react';
+import { Checkbox, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useWatch } from 'react-hook-form';
-import { AmountField, Banner, Icon, NumberField, Panel } from '../../../components/index.js';
+import { AmountField, Banner, NumberField } from '../../../components/index.js';
 
 const LEVEL_FIELD_NAMES = ['rebuyUntilLevel', 'addOnLevel', 'lateEntryUntilLevel'];
 
@@ -38,7 +35,8 @@ function LevelCountWarning({ control, levels }) {
   );
 }
 
-function RuleInputs({ form: { control, register }, levels }) {
+/** The optional rules. `levels` are undefined until a structure is chosen. */
+export function RuleFields({ form: { control, register }, levels }) {
   const [currency, rebuyStack] = useWatch({ control, name: ['currency', 'rebuyStack'] });
   const props = { control };
   return (
@@ -111,37 +109,5 @@ function RuleInputs({ form: { control, register }, levels }) {
         description="Each knockout then asks who made it. Needed for knockout points."
       />
     </Stack>
-  );
-}
-
-/** The optional rules, folded away until one of them has a value. `levels` may be undefined. */
-export function RuleFields({ form, levels }) {
-  const ruleValues = useWatch({ control: form.control, name: RULE_FIELD_NAMES });
-  const [isOpen, setIsOpen] = useState(false);
-  if (!isOpen && ruleValues.some((value) => value || value === 0)) setIsOpen(true);
-
-  return (
-    <Panel
-      title="Rules"
-      description={
-        isOpen
-          ? 'All optional. A break straight after a level counts as part of it.'
-          : 'Cut-offs, an add-on, knockouts, double points.'
-      }
-      pb={isOpen ? 'md' : 4}
-      actions={
-        !isOpen && (
-          <Button
-            variant="default"
-            leftSection={<Icon path={mdiPlus} />}
-            onClick={() => setIsOpen(true)}
-          >
-            Add rules
-          </Button>
-        )
-      }
-    >
-      {isOpen && <RuleInputs form={form} levels={levels} />}
-    </Panel>
   );
 }

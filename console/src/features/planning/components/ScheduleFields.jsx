@@ -13,6 +13,7 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner, FormField, listLeagueOptions, Panel } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
+import { FrequencyField, RecurrenceFields } from './RecurrenceFields.jsx';
 
 const PAST_START_WARNING =
   "This time has passed, so players can't register themselves. You can still add them.";
@@ -60,8 +61,7 @@ function useProposedLeague({ getValues, setValue, subscribe }, { leagues, isNew 
   }, [getValues, setValue, subscribe, leagues, isNew]);
 }
 
-/** `children` follow the date and time. */
-export function ScheduleFields({ form, leagues, isNew, children }) {
+export function ScheduleFields({ form, leagues, isNew }) {
   const { control } = form;
   const { timeZone } = useClub();
   useProposedLeague(form, { leagues, isNew });
@@ -89,19 +89,22 @@ export function ScheduleFields({ form, leagues, isNew, children }) {
             name="time"
             label="Start time"
             type="time"
-            description={`In the club's time zone, ${describeTimeZone(timeZone)}.`}
+            description={`On the club's clock: ${describeTimeZone(timeZone)}.`}
           />
         </SimpleGrid>
         <ScheduleWarnings control={control} leagues={leagues} />
-        {children}
-        <FormField
-          control={control}
-          name="venueNote"
-          label="Venue note"
-          component={Textarea}
-          rows={2}
-          placeholder="e.g. Tom's place, ring the top bell"
-        />
+        <SimpleGrid cols={{ base: 1, xs: isNew ? 2 : 1 }} spacing="sm">
+          <FormField
+            control={control}
+            name="venueNote"
+            label="Venue note"
+            component={Textarea}
+            rows={2}
+            placeholder="e.g. Tom's place, ring the top bell"
+          />
+          {isNew && <FrequencyField form={form} />}
+        </SimpleGrid>
+        {isNew && <RecurrenceFields form={form} leagues={leagues} />}
       </Stack>
     </Panel>
   );

@@ -52,7 +52,6 @@ function ActionDialog({
       <Stack gap="sm">
         {children}
         <SeriesScopeField
-          label="This night is part of a series"
           laterCount={laterCount}
           value={includesLater}
           onChange={setIncludesLater}

@@ -26,8 +26,6 @@ import { useFormRequest } from '../../../hooks/useFormRequest.jsx';
 import { buildClubPath, useClub, useClubOperation } from '../../../navigation/clubContext.js';
 import { useLaterTournaments } from '../useLaterTournaments.js';
 import { PlayFields } from './PlayFields.jsx';
-import { RecurrenceFields } from './RecurrenceFields.jsx';
-import { RuleFields } from './RuleFields.jsx';
 import { ScheduleFields } from './ScheduleFields.jsx';
 import { SeriesScopeField } from './SeriesScopeField.jsx';
 import { StructureField, useSelectedLevels } from './StructureField.jsx';
@@ -56,12 +54,10 @@ function SeriesPanel({ control, tournament }) {
     <Panel
       title={`Night ${tournament.seriesNumber} of a series`}
       description="Later nights take only the fields that you change. A new date moves them by as many days."
-      pb="xs"
     >
       <FormField
         control={control}
         name="includesLater"
-        aria-label="Apply changes to"
         component={SeriesScopeField}
         laterCount={laterCount}
       />
@@ -123,11 +119,8 @@ export function TournamentForm({ tournament, values, leagues, structures }) {
         <Grid.Col span={{ base: 12, lg: 7 }}>
           <Stack gap="sm">
             <SeriesPanel control={control} tournament={tournament} />
-            <ScheduleFields form={form} leagues={leagues} isNew={!tournament}>
-              {!tournament && <RecurrenceFields form={form} leagues={leagues} />}
-            </ScheduleFields>
-            <PlayFields control={control} />
-            <RuleFields form={form} levels={levels} />
+            <ScheduleFields form={form} leagues={leagues} isNew={!tournament} />
+            <PlayFields form={form} levels={levels} />
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 5 }}>

@@ -54,7 +54,7 @@ export function AddPlayerControls({ tournament, registrations }) {
           aria-label="Register a member or guest"
           placeholder="Register a member or guest"
           nothingFoundMessage="Nobody left to register by that name"
-          flex="999 1 240px"
+          w="100%"
           searchable
           filter={filterOptionGroups}
           disabled={!isOnline}

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components/index.js';
+import { spacing } from '../../../theme/index.js';
+import { StatusLabel } from './StatusLabel.js';
 
 /**
  * Register, and "Can't make it" until the user has said so. In a list, `title` tells the rows'
@@ -21,7 +23,14 @@ export function AnswerButtons({ registration, title, isCompact, isPrimary = true
         style={styles.register}
         onPress={registration.registerUser}
       />
-      {!isDeclined && (
+      {isDeclined ? (
+        <StatusLabel
+          icon="close-circle"
+          color="textSecondary"
+          label="Not coming"
+          style={styles.declined}
+        />
+      ) : (
         <Button
           label="Can't make it"
           aria-label={title ? `Can't make it to ${title}` : "Can't make it"}
@@ -40,5 +49,6 @@ export function AnswerButtons({ registration, title, isCompact, isPrimary = true
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
   register: { flexGrow: 8 },
+  declined: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
   decline: { flexGrow: 1 },
 });

@@ -34,9 +34,8 @@ function describeOwnSeat(ownRegistration) {
   return `You're at ${formatSeat(ownRegistration)}.`;
 }
 
-function getRegisterHint({ status, isDisabled, isDeclined }) {
+function getRegisterHint({ status, isDisabled }) {
   if (isDisabled) return "You can register when you're back online.";
-  if (isDeclined) return "The organisers see that you're not coming.";
   return status === 'full' ? 'Every seat is taken, but you can wait for one.' : null;
 }
 

@@ -9,7 +9,6 @@ import {
   DateTile,
   ErrorBanner,
   Fill,
-  Icon,
   Row,
   Stack,
   Text,
@@ -18,30 +17,19 @@ import {
 import { spacing } from '../../../theme/index.js';
 import { useRegistration } from '../useRegistration.js';
 import { AnswerButtons } from './AnswerButtons.js';
+import { StatusLabel } from './StatusLabel.js';
 
 // The labels wrap onto their own line when less than this is left for the summary.
 const MIN_SUMMARY_WIDTH = 190;
 
-function getStatusLabel({ status, waitingPosition, isDeclined }) {
+function getStatusLabel({ status, waitingPosition }) {
   if (status === 'registered')
     return { icon: 'check-circle', color: 'success', label: "You're in" };
   if (status === 'waiting') {
     const label = `${formatOrdinal(waitingPosition)} in line`;
     return { icon: 'account-clock', color: 'warning', label };
   }
-  if (status === 'closed') return { icon: 'lock', color: 'textSecondary', label: 'Closed' };
-  return isDeclined ? { icon: 'close-circle', color: 'textSecondary', label: 'Not coming' } : null;
-}
-
-function StatusLabel({ icon, color, label }) {
-  return (
-    <Row gap="xs">
-      <Icon name={icon} size={16} color={color} />
-      <Text variant="small" weight={700} color={color}>
-        {label}
-      </Text>
-    </Row>
-  );
+  return status === 'closed' ? { icon: 'lock', color: 'textSecondary', label: 'Closed' } : null;
 }
 
 function describeRow(tournament, { status, registeredCount }, nowMs) {

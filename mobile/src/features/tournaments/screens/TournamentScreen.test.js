@@ -127,7 +127,7 @@ describe('registering', () => {
     const executeOperation = () => Promise.reject(createTimeoutError(10_000));
     await renderTournament({ api: { executeOperation } });
     await pressButton("Can't make it");
-    expect(screen.queryByText(/not coming/)).toBeNull();
+    expect(screen.queryByText('Not coming')).toBeNull();
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
