@@ -1,6 +1,7 @@
 import { createRange, createTimeoutError } from '@feltnight/domain/common';
 import { buildSummaryPages } from '@feltnight/domain/overview';
 import {
+  buildClub,
   buildMembership,
   buildRegistrations,
   buildTournament,
@@ -116,6 +117,14 @@ test('clears a filter that matches nothing', async () => {
   fireEvent.change(screen.getByLabelText('From'), { target: { value: '2030-01-01' } });
   await userEvent.click(screen.getByText('Show all tournaments'));
   expect(screen.getByLabelText('Recorded')).toHaveTextContent('£75');
+});
+
+test("filters by the date that a row shows, whatever the club's time zone", async () => {
+  const startsAt = new Date(2027, 0, 15, 23, 30).getTime();
+  const club = buildClub({ timeZone: 'Pacific/Kiritimati' });
+  await renderOverview([buildPlayedTournament({ startsAt })], { club });
+  fireEvent.change(screen.getByLabelText('To'), { target: { value: '2027-01-15' } });
+  expect(getFirstRowHeader()).toHaveTextContent('15 Jan 2027');
 });
 
 test('sorts the breakdown by a column', async () => {
