@@ -17,10 +17,12 @@ test('a 12-night season is published from one form', async ({ apps }) => {
   await expect(page.getByRole('region', { name: 'Upcoming' }).getByRole('listitem')).toHaveCount(
     12,
   );
-  const nights = await findDocuments('tournaments', { clubId: club.id });
-  nights.sort((first, second) => first.startsAt - second.startsAt);
-  const starts = nights.map(({ startsAt }) => convertMillisToZonedTime(startsAt, club.timeZone));
-  expect(nights.map(({ title }) => title)).toEqual(
+  const tournaments = await findDocuments('tournaments', { clubId: club.id });
+  tournaments.sort((first, second) => first.startsAt - second.startsAt);
+  const starts = tournaments.map(({ startsAt }) =>
+    convertMillisToZonedTime(startsAt, club.timeZone),
+  );
+  expect(tournaments.map(({ title }) => title)).toEqual(
     createRange(12, 1).map((number) => `Winter League, night ${number}`),
   );
   expect([starts[2], starts[11]]).toEqual([

@@ -30,16 +30,16 @@ async function createSeries(overrides) {
   };
   await runOperation('saveTournament', firstInput);
 
-  async function listNights() {
+  async function listTournaments() {
     const tournaments = await findDocuments('tournaments', { clubId: club.id });
     return tournaments.sort((first, second) => first.startsAt - second.startsAt);
   }
   return {
     ...fixture,
     firstInput,
-    listNights,
-    nights: await listNights(),
-    listField: async (name) => (await listNights()).map((tournament) => tournament[name]),
+    listTournaments,
+    tournaments: await listTournaments(),
+    listField: async (name) => (await listTournaments()).map((tournament) => tournament[name]),
     resubmitForm: (changes) =>
       runOperation('saveTournament', {
         ...firstInput,
@@ -51,7 +51,7 @@ async function createSeries(overrides) {
 
 describe('a new series', () => {
   test("has numbered nights at the club's time across daylight saving", async () => {
-    expect((await createSeries()).nights).toMatchObject([
+    expect((await createSeries()).tournaments).toMatchObject([
       { title: 'Cup, night 1', state: 'scheduled', startsAt: Date.UTC(2027, 2, 19, 19, 30) },
       { title: 'Cup, night 2', state: 'scheduled', startsAt: Date.UTC(2027, 2, 26, 19, 30) },
       { title: 'Cup, night 3', state: 'scheduled', startsAt: Date.UTC(2027, 3, 2, 18, 30) },
@@ -59,12 +59,16 @@ describe('a new series', () => {
   });
 
   test('is announced once', async () => {
-    const { club, members, nights, runOperation, listNights } = await createSeries({
+    const { club, members, tournaments, runOperation, listTournaments } = await createSeries({
       shouldPublish: false,
     });
     await updateProfile(members[1], { pushTokens: ['phone'] });
-    await runOperation('publishTournament', { tournamentId: nights[0].id, includesLater: true });
-    for (const after of await listNights()) await notifyOfTournamentChange(services, { after });
+    await runOperation('publishTournament', {
+      tournamentId: tournaments[0].id,
+      includesLater: true,
+    });
+    for (const after of await listTournaments())
+      await notifyOfTournamentChange(services, { after });
     await waitForNews(club, 'publication');
     expect(await findDocuments('pushMessages', { 'data.clubId': club.id })).toMatchObject([
       { title: '3 new tournaments, starting with Cup, night 1' },
@@ -97,36 +101,36 @@ describe('a form submitted again after a lost response', () => {
   });
 
   test('is not undone by the first submit arriving late', async () => {
-    const { resubmitForm, runOperation, firstInput, listNights } = await createSeries();
+    const { resubmitForm, runOperation, firstInput, listTournaments } = await createSeries();
     await resubmitForm({ recurrence: { ...WEEKLY, tournamentCount: 2 } });
     await runOperation('saveTournament', firstInput);
-    expect(await listNights()).toHaveLength(2);
+    expect(await listTournaments()).toHaveLength(2);
   });
 });
 
 describe('an edit', () => {
   test('changes one night by default', async () => {
-    const { nights, openForm, listField } = await createSeries();
-    await openForm(nights[1]).submit({ capacity: 12 });
+    const { tournaments, openForm, listField } = await createSeries();
+    await openForm(tournaments[1]).submit({ capacity: 12 });
     expect(await listField('capacity')).toEqual([24, 12, 24]);
   });
 
   test('can change all later nights', async () => {
-    const { nights, openForm, listField } = await createSeries();
-    await openForm(nights[1]).submit({ capacity: 12, includesLater: true });
+    const { tournaments, openForm, listField } = await createSeries();
+    await openForm(tournaments[1]).submit({ capacity: 12, includesLater: true });
     expect(await listField('capacity')).toEqual([24, 12, 12]);
   });
 
   test("keeps a later night's own value of another field", async () => {
-    const { nights, openForm, listField } = await createSeries();
-    await openForm(nights[2]).submit({ pointsMultiplier: 2 });
-    await openForm(nights[0]).submit({ capacity: 12, includesLater: true });
+    const { tournaments, openForm, listField } = await createSeries();
+    await openForm(tournaments[2]).submit({ pointsMultiplier: 2 });
+    await openForm(tournaments[0]).submit({ capacity: 12, includesLater: true });
     expect(await listField('pointsMultiplier')).toEqual([1, 1, 2]);
   });
 
   test('moves later nights once when it is submitted twice', async () => {
-    const { nights, openForm, listField } = await createSeries();
-    const form = openForm(nights[1]);
+    const { tournaments, openForm, listField } = await createSeries();
+    const form = openForm(tournaments[1]);
     await form.submit({ date: '2027-03-27', includesLater: true });
     await form.submit({ date: '2027-03-27', includesLater: true });
     expect((await listField('startsAt'))[2]).toBe(Date.UTC(2027, 3, 3, 18, 30));
@@ -134,15 +138,18 @@ describe('an edit', () => {
 });
 
 test('cancels a night and all later ones, also when the request is repeated', async () => {
-  const { nights, runOperation, listField } = await createSeries();
-  const input = { tournamentId: nights[1].id, commandId: generateId() };
+  const { tournaments, runOperation, listField } = await createSeries();
+  const input = { tournamentId: tournaments[1].id, commandId: generateId() };
   await runOperation('cancelTournamentSeries', input);
   await runOperation('cancelTournamentSeries', input);
   expect(await listField('state')).toEqual(['scheduled', 'cancelled', 'cancelled']);
 });
 
 test('deletes a draft and all later ones', async () => {
-  const { nights, runOperation, listField } = await createSeries({ shouldPublish: false });
-  await runOperation('deleteDraftTournament', { tournamentId: nights[1].id, includesLater: true });
+  const { tournaments, runOperation, listField } = await createSeries({ shouldPublish: false });
+  await runOperation('deleteDraftTournament', {
+    tournamentId: tournaments[1].id,
+    includesLater: true,
+  });
   expect(await listField('title')).toEqual(['Cup, night 1']);
 });

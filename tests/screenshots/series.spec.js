@@ -57,7 +57,7 @@ async function createSeason() {
     title: 'New Year Turbo',
     startsAt: getEveningMs(-9),
   });
-  const nights = await Promise.all(
+  const tournaments = await Promise.all(
     createRange(4, 1).map((seriesNumber) =>
       createTournament(club, {
         ...fields,
@@ -70,13 +70,13 @@ async function createSeason() {
       }),
     ),
   );
-  await runOperation('declineTournament', { tournamentId: nights[0].id }, members[6]);
-  await runOperation('declineTournament', { tournamentId: nights[1].id }, members[5]);
-  return { members, organiser, overdue, nights, path: `/clubs/${club.id}/tournaments` };
+  await runOperation('declineTournament', { tournamentId: tournaments[0].id }, members[6]);
+  await runOperation('declineTournament', { tournamentId: tournaments[1].id }, members[5]);
+  return { members, organiser, overdue, tournaments, path: `/clubs/${club.id}/tournaments` };
 }
 
 test('planning a series with rules', async ({ apps }) => {
-  const { organiser, nights, path } = await createSeason();
+  const { organiser, tournaments, path } = await createSeason();
   const page = await apps.openConsole(organiser, { path: `${path}/new` });
   await captureConsole(page, 'tournament-form-new', 'Add rules');
   await page.getByLabel('Title').fill('Winter League');
@@ -97,20 +97,20 @@ test('planning a series with rules', async ({ apps }) => {
   await captureConsole(page, 'tournament-form-series-narrow', 'Skipped');
   await page.setViewportSize(viewport);
 
-  const editPage = await apps.openConsole(organiser, { path: `${path}/${nights[0].id}/edit` });
+  const editPage = await apps.openConsole(organiser, { path: `${path}/${tournaments[0].id}/edit` });
   await editPage.getByLabel('Capacity').fill('20');
-  await database.doc(`tournaments/${nights[0].id}`).update({ capacity: 16 });
+  await database.doc(`tournaments/${tournaments[0].id}`).update({ capacity: 16 });
   await getButton(editPage, 'Save changes').click();
   await captureConsole(editPage, 'tournament-form-conflict', 'Restore mine');
 });
 
 test('who is coming, and an overdue tournament', async ({ apps }) => {
-  const { organiser, overdue, nights, path } = await createSeason();
+  const { organiser, overdue, tournaments, path } = await createSeason();
   const page = await apps.openConsole(organiser, { path });
   await captureConsole(page, 'tournaments-series', '5/24 registered');
   await page.goto(`${path}/${overdue.id}`);
   await captureConsole(page, 'tournament-overdue', 'never started', {});
-  await page.goto(`${path}/${nights[0].id}`);
+  await page.goto(`${path}/${tournaments[0].id}`);
   await captureConsole(page, 'tournament-rules', 'Out (1)', {});
   await getButton(page, 'Tick list').click();
   await getButton(page, /^Same as last time/).click();
@@ -124,17 +124,17 @@ test('who is coming, and an overdue tournament', async ({ apps }) => {
 });
 
 test('a series on the phone', async ({ apps }) => {
-  const { members, nights, path } = await createSeason();
+  const { members, tournaments, path } = await createSeason();
   const phone = await apps.openPhone(members[5]);
   await captureState(phone, 'phone/home-series', 'Not coming', {});
-  await phone.goto(`/clubs/${nights[0].clubId}`);
+  await phone.goto(`/clubs/${tournaments[0].clubId}`);
   await captureState(phone, 'phone/upcoming-series', 'Overdue', {});
-  await phone.goto(`${path}/${nights[0].id}`);
+  await phone.goto(`${path}/${tournaments[0].id}`);
   await phone.getByText('Knockouts').scrollIntoViewIfNeeded();
   await captureState(phone, 'phone/tournament-rules', 'Final table', {});
   await phone.setViewportSize({ width: 320, height: 640 });
-  await phone.goto(`${path}/${nights[1].id}`);
+  await phone.goto(`${path}/${tournaments[1].id}`);
   await captureState(phone, 'phone/tournament-declined-narrow', 'Nobody has registered', {});
-  await phone.goto(`/clubs/${nights[0].clubId}`);
+  await phone.goto(`/clubs/${tournaments[0].clubId}`);
   await captureState(phone, 'phone/upcoming-series-narrow', /5\/24/, {});
 });

@@ -10,7 +10,7 @@ import {
 
 const VALUES = { title: 'Winter League', date: '2027-01-15', time: '19:30', leagueId: null };
 
-function listNights(recurrence, { leagues = [], ...values } = {}) {
+function listScheduledOccurrences(recurrence, { leagues = [], ...values } = {}) {
   return listOccurrences(
     { ...VALUES, ...values },
     { ...DEFAULT_RECURRENCE, frequency: 'weekly', tournamentCount: 3, ...recurrence },
@@ -27,11 +27,13 @@ test.each([
   ['monthly', '2027-02-26', ['2027-02-26', '2027-03-26', '2027-04-23']],
   ['monthlyLast', '2027-02-26', ['2027-02-26', '2027-03-26', '2027-04-30']],
 ])('repeats %s from %s', (frequency, date, expectedDates) => {
-  expect(listNights({ frequency }, { date }).map((night) => night.date)).toEqual(expectedDates);
+  expect(
+    listScheduledOccurrences({ frequency }, { date }).map((occurrence) => occurrence.date),
+  ).toEqual(expectedDates);
 });
 
 test('extends the series by a skipped date, and numbers only the nights played', () => {
-  expect(listNights({ skippedDates: ['2027-01-22'] })).toMatchObject([
+  expect(listScheduledOccurrences({ skippedDates: ['2027-01-22'] })).toMatchObject([
     { date: '2027-01-15', title: 'Winter League, night 1' },
     { date: '2027-01-29', title: 'Winter League, night 2' },
     { date: '2027-02-05', title: 'Winter League, night 3' },
@@ -39,12 +41,14 @@ test('extends the series by a skipped date, and numbers only the nights played',
 });
 
 test('shortens a long title to fit its number', () => {
-  expect(listNights({}, { title: 'x'.repeat(60) })[2].title).toBe(`${'x'.repeat(51)}, night 3`);
+  expect(listScheduledOccurrences({}, { title: 'x'.repeat(60) })[2].title).toBe(
+    `${'x'.repeat(51)}, night 3`,
+  );
 });
 
 test("keeps the club's local time across daylight saving", () => {
-  const startTimes = listNights({ tournamentCount: 2 }, { date: '2027-03-26' }).map(({ date }) =>
-    convertZonedTimeToMillis({ date, time: '19:30' }, 'Europe/London'),
+  const startTimes = listScheduledOccurrences({ tournamentCount: 2 }, { date: '2027-03-26' }).map(
+    ({ date }) => convertZonedTimeToMillis({ date, time: '19:30' }, 'Europe/London'),
   );
   expect(startTimes).toEqual([Date.UTC(2027, 2, 26, 19, 30), Date.UTC(2027, 3, 2, 18, 30)]);
 });
@@ -54,8 +58,8 @@ test('gives each league night to the league in season on its date', () => {
     { id: 'spring', startDate: '2027-01-25', endDate: '2027-03-31' },
     { id: 'winter', startDate: '2027-01-01', endDate: '2027-01-20' },
   ];
-  const nights = listNights({}, { leagues, leagueId: 'winter' });
-  expect(nights.map(({ leagueId }) => leagueId)).toEqual(['winter', null, 'spring']);
+  const occurrences = listScheduledOccurrences({}, { leagues, leagueId: 'winter' });
+  expect(occurrences.map(({ leagueId }) => leagueId)).toEqual(['winter', null, 'spring']);
 });
 
 test('offers both monthly patterns for a date that is the fourth and the last', () => {

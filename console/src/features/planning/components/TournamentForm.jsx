@@ -31,8 +31,9 @@ import { SeriesScopeField } from './SeriesScopeField.jsx';
 import { StructureField, useSelectedLevels } from './StructureField.jsx';
 
 function describeSave({ title, recurrence, includesLater }, { shouldPublish, isAlreadyPublished }) {
-  const nightCount = recurrence?.tournamentCount ?? 1;
-  const subject = nightCount > 1 ? `${formatCount(nightCount, 'night')} of ${title}` : title;
+  const tournamentCount = recurrence?.tournamentCount ?? 1;
+  const subject =
+    tournamentCount > 1 ? `${formatCount(tournamentCount, 'night')} of ${title}` : title;
   if (isAlreadyPublished) return `${subject} had already been published. Your changes are saved.`;
   return `${subject}${includesLater ? ' and the later nights' : ''} ${shouldPublish ? 'published' : 'saved'}.`;
 }
