@@ -13,7 +13,7 @@ async function startTcpProxy(targetPort, link) {
     for (const [source, destination] of [connection.sockets, [target, client]]) {
       // One chain for each direction keeps the order of its chunks.
       let transit = Promise.resolve();
-      function forward(deliver) {
+      function forwardEvent(deliver) {
         if (connection.isDropped) return;
         const delay = link.roundTripMs > 0 && waitForTimeout(link.roundTripMs / 2);
         transit = Promise.all([transit, delay, link.stall?.promise]).then(deliver);
@@ -21,10 +21,10 @@ async function startTcpProxy(targetPort, link) {
       source.setNoDelay(true);
       source.on('data', (chunk) => {
         if (source === target && link.filter?.pattern.test(chunk)) link.filter.chunks.push(chunk);
-        else forward(() => destination.write(chunk));
+        else forwardEvent(() => destination.write(chunk));
       });
       source.on('error', () => destination.destroy());
-      source.on('close', () => forward(() => destination.end()));
+      source.on('close', () => forwardEvent(() => destination.end()));
     }
   });
   await new Promise((resolve) => server.listen(0, HOST, resolve));
