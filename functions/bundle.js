@@ -12,7 +12,7 @@ async function writeManifest(outputDirectory) {
     name: 'feltnight-functions',
     private: true,
     main: 'index.js',
-    engines: { node: '22' },
+    engines: { node: '24' },
     dependencies: Object.fromEntries(RUNTIME_PACKAGES.map((name) => [name, dependencies[name]])),
   };
   await mkdir(outputDirectory, { recursive: true });
