@@ -1,4 +1,4 @@
-export { selectClockOffsetMs, useConnectionMonitor, useIsOnline } from './connection/index.js';
+export { selectClockOffsetMs, useIsOnline } from './connection/index.js';
 export { useClock, useClockLevel, useServerTime } from './hooks/useClock.js';
 export { useRequest } from './hooks/useRequest.js';
 export { usePagedQuery } from './queries/usePagedQuery.js';

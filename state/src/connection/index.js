@@ -1,2 +1,2 @@
 export { selectClockOffsetMs } from './connectionSlice.js';
-export { useConnectionMonitor, useIsOnline } from './useConnection.js';
+export { useIsOnline } from './useConnection.js';

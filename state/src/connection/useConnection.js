@@ -5,7 +5,3 @@ import { selectIsOnline } from './connectionSlice.js';
 export function useIsOnline() {
   return useSelector(selectIsOnline);
 }
-
-export function useConnectionMonitor(query) {
-  return !query.isStale;
-}
