@@ -11,6 +11,7 @@ import { buildDisplayId } from '@feltnight/domain/displays';
 import { describe, expect, test } from 'vitest';
 import { consumeRateLimit, executeOperation } from '../../functions/src/common/index.js';
 import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
+import { generateEmail, readMagicLinkToken } from '../support/accounts.js';
 import { createClient } from '../support/clients.js';
 import {
   createClub,
@@ -84,6 +85,16 @@ describe('a TV', () => {
   test('cannot create a profile', async () => {
     const { tv } = await createScenario();
     await expect(tv.createProfile({ displayName: 'Telly' })).rejects.toMatchObject(DENIED);
+  });
+
+  test("cannot keep an e-mail address from the address's owner", async () => {
+    const { display } = await createScenario();
+    const email = generateEmail();
+    await services.auth.updateUser(display.id, { email });
+    const owner = await createClient();
+    await owner.sendMagicLink({ email });
+    await owner.redeemMagicLink(await readMagicLinkToken(email));
+    expect((await services.auth.getUserByEmail(email)).uid).not.toBe(display.id);
   });
 
   test('is paired for a day', async () => {

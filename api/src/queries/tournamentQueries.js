@@ -85,17 +85,26 @@ export const OWN_REGISTRATION_QUERY = defineQuery(
     doc(database, 'registrations', buildRegistrationId(tournamentId, userId)),
 );
 
-/** The user's latest `maxCount` registrations before a start, or without it, those with a seat. */
+/** The user's latest `maxCount` registrations before a start. */
 export const OWN_REGISTRATIONS_QUERY = defineQuery(
   'ownRegistrations',
   (database, { userId, maxCount }) =>
     query(
       collection(database, 'registrations'),
       where('userId', '==', userId),
-      ...(maxCount
-        ? [where('status', '==', 'registered'), orderBy('createdAt', 'desc'), limit(maxCount)]
-        : [where('tableNo', '>', 0)]),
+      where('status', '==', 'registered'),
+      orderBy('createdAt', 'desc'),
+      limit(maxCount),
     ),
+);
+
+/** The user's registrations that have a seat. A knockout or a finish clears the seat. */
+export const OWN_SEATS_QUERY = defineQuery('ownSeats', (database, { userId }) =>
+  query(
+    collection(database, 'registrations'),
+    where('userId', '==', userId),
+    where('tableNo', '>', 0),
+  ),
 );
 
 export const TOURNAMENT_EVENTS_QUERY = defineQuery(

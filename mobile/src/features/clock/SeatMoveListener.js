@@ -1,5 +1,4 @@
-import { OWN_REGISTRATIONS_QUERY } from '@feltnight/api/queries';
-import { isSeated } from '@feltnight/domain/seating';
+import { OWN_SEATS_QUERY } from '@feltnight/api/queries';
 import { useQuery, useUser } from '@feltnight/state';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -10,16 +9,13 @@ import { acknowledgeMove, recordSeat, selectPendingMoves } from './seatsSlice.js
 export function SeatMoveListener() {
   const dispatch = useDispatch();
   const user = useUser();
-  const { data: registrations, isLive } = useQuery(
-    OWN_REGISTRATIONS_QUERY,
-    user && { userId: user.id },
-  );
+  const { data: registrations, isLive } = useQuery(OWN_SEATS_QUERY, user && { userId: user.id });
   const pendingMoves = useSelector(selectPendingMoves);
 
   useEffect(() => {
     // Stored registrations can be older than the recorded seats.
     if (!isLive) return;
-    registrations?.filter(isSeated).forEach((registration) => dispatch(recordSeat(registration)));
+    registrations?.forEach((registration) => dispatch(recordSeat(registration)));
   }, [dispatch, isLive, registrations]);
 
   const id = registrations?.find((registration) => pendingMoves[registration.id])?.id;

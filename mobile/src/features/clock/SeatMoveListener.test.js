@@ -5,18 +5,18 @@ import { renderApp } from '../../../testing/renderApp.js';
 
 const [REGISTRATION] = buildRegistrations(1, buildTournament());
 
-function buildOwnRegistrations(tableNo) {
+function buildOwnSeats(tableNo) {
   return [{ ...REGISTRATION, status: 'playing', tableNo, seatNo: 4 }];
 }
 
 async function renderChat({ tableNo = 1, storage } = {}) {
   const services = await renderApp({
     path: 'clubs/club-1/chat',
-    queries: { ownRegistrations: buildOwnRegistrations(tableNo) },
+    queries: { ownSeats: buildOwnSeats(tableNo) },
     storage,
   });
   const moveToTable = (nextTableNo) =>
-    act(() => services.api.setQueryData('ownRegistrations', buildOwnRegistrations(nextTableNo)));
+    act(() => services.api.setQueryData('ownSeats', buildOwnSeats(nextTableNo)));
   return { ...services, moveToTable };
 }
 
@@ -52,7 +52,7 @@ test('announces a return to the earlier seat before the first move is confirmed'
 test('drops the notice when the player is knocked out', async () => {
   const { api, moveToTable } = await renderChat();
   moveToTable(2);
-  act(() => api.setQueryData('ownRegistrations', []));
+  act(() => api.setQueryData('ownSeats', []));
   expect(queryDialog()).toBeNull();
 });
 
