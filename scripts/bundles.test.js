@@ -30,6 +30,10 @@ test('the built functions load and export the three callables', () => {
   ]);
 });
 
+test('every built function has at most 10 instances', () => {
+  expect(listNames(({ maxInstances }) => maxInstances !== 10)).toEqual([]);
+});
+
 test('every built trigger is retried', () => {
   expect(listNames(({ eventTrigger }) => eventTrigger?.retry)).toEqual(
     listNames(({ eventTrigger }) => eventTrigger),

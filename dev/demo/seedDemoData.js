@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listRegisteredPlayers } from '@feltnight/domain/registration';
+import { SUGGESTED_HOUSE_RULES } from '@feltnight/domain/clubs';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { buildClub, buildMembership, buildProfile } from '@feltnight/domain/testing/builders.js';
 import { geohashForLocation } from 'geofire-common';
@@ -40,6 +41,19 @@ function listClubDocuments({
       }),
     ],
     ['joinCodes', { id: club.joinCode, clubId }],
+    [
+      'invitations',
+      {
+        id: randomUUID().replaceAll('-', ''),
+        clubId,
+        joinCount: 2,
+        expiresAt: getDateAfterDays(7).getTime(),
+      },
+    ],
+    [
+      'houseRules',
+      { id: clubId, clubId, rules: SUGGESTED_HOUSE_RULES.slice(0, 4), updatedAt: createdAt },
+    ],
     ...members.map((member, index) => [
       'memberships',
       buildMember(member, {

@@ -22,7 +22,7 @@ function generateReadableEmail() {
 
 async function assignReadableEmail(user) {
   const email = generateReadableEmail();
-  await services.auth.updateUser(user.id, { email });
+  await services.auth.updateUser(user.id, { email, emailVerified: true });
   return { ...user, email };
 }
 

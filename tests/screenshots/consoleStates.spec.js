@@ -40,7 +40,7 @@ test('a shared link opened by a player', async ({ apps }) => {
     viewport: NARROW_VIEWPORT,
   };
   const signedOutPage = await apps.openConsole(null, options);
-  await captureWithHeading(signedOutPage, 'Organiser console', 'shared-link-390');
+  await captureWithHeading(signedOutPage, 'Poker night', 'shared-link-390');
   const playerPage = await apps.openConsole(members[1], options);
   await captureWithHeading(playerPage, 'Organisers only', 'no-access-390');
 });

@@ -1,7 +1,7 @@
 // A `change` is `{ fromId, identity: { playerId, userId, displayName } }`. Each function here is
 // idempotent, and reads only documents that refer to the person.
-import { FORMER_PLAYER_NAME, listStoredFields } from '@feltnight/domain/accounts';
-import { splitIntoChunks } from '@feltnight/domain/common';
+import { listStoredFields } from '@feltnight/domain/accounts';
+import { FORMER_PLAYER_NAME, splitIntoChunks } from '@feltnight/domain/common';
 import {
   deleteMatches,
   getDocument,

@@ -2,11 +2,11 @@ import { Button } from '@mantine/core';
 import { AppLandingPage } from './AppLandingPage.jsx';
 
 const TOURNAMENT_TEXTS = {
-  title: 'Poker night is on',
+  title: 'Poker night',
   message: 'Open the app to see this tournament, take your seat and follow the clock.',
 };
 const RESULT_TEXTS = {
-  title: 'The results are in',
+  title: 'Results and standings',
   message: 'Open the app to see who won and where everyone stands.',
 };
 const CLUB_TEXTS = {

@@ -42,7 +42,7 @@ describe.each([
 
 test('a tournament link reads nothing for a signed-out visitor', async () => {
   const { api } = await renderOnPhone(TOURNAMENT_PATH);
-  await screen.findByText('Poker night is on');
+  await screen.findByText('Poker night');
   expect(api.listOpenQueryNames()).toEqual([]);
 });
 
