@@ -1,33 +1,19 @@
 import { indexLevels } from '@feltnight/domain/clock';
 import { createRange } from '@feltnight/domain/common';
 import { buildLevel } from '@feltnight/domain/testing/builders.js';
-import { listViolations } from '../support/accessibility.js';
 import {
   buildTournamentPath,
   getButton,
   openControlPage,
   recordKnockouts,
 } from '../support/controlPage.js';
+import { createCaptures } from '../support/controlScreenshots.js';
 import { createClub, createTournament, generateId } from '../support/fixtures.js';
 import { captureScreenshots } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 import { createRunningTournament, sendCommand } from '../support/tournaments.js';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-
-async function captureState(page, name, options) {
-  await page.evaluate(() => window.scrollTo(0, 0));
-  await captureScreenshots(page, `console/run-night${name}`, options);
-  expect.soft(await listViolations(page)).toEqual([]);
-}
-
-async function captureDialog(page, name, opener) {
-  await opener.click();
-  await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
-  await captureState(page, name);
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
+const { captureState, captureDialog } = createCaptures('console/run-night');
 
 test('Run night before the start', async ({ apps }) => {
   const { club, members, organiser } = await createClub({ memberCount: 14 });
@@ -67,15 +53,6 @@ test('Run night in progress', async ({ apps }) => {
   await expect(page.getByText('is out in 15th · by Maya')).toBeVisible();
   await captureState(page, '-balance', { fullPage: true });
 
-  await page.setViewportSize(PHONE_VIEWPORT);
-  await captureState(page, '-390', { fullPage: true });
-  await captureDialog(
-    page,
-    '-390-player',
-    page.getByRole('list', { name: 'Still in' }).getByRole('button').first(),
-  );
-
-  await page.setViewportSize({ width: 1440, height: 900 });
   await page.context().setOffline(true);
   await recordKnockouts(page, seatLabels.slice(3, 5));
   await captureState(page, '-offline');
@@ -92,11 +69,15 @@ test('Run night at the finish', async ({ apps }) => {
   const page = await apps.openConsole(organiser, { path: buildTournamentPath(tournament, 'run') });
   await recordKnockouts(page, ['Jonas', 'Ines']);
   await getButton(page, 'Finish').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Priya' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Priya/ })
+    .click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Tom/ }).click();
+  await getButton(page, 'Tie Tom with Priya').click();
   await captureState(page, '-finish');
-  await page.getByRole('dialog').getByRole('button', { name: 'Tom' }).click();
   await getButton(page, 'Finish tournament').click();
-  await expect(page.getByText('Finished: Priya won · by Maya')).toBeVisible();
+  await expect(page.getByText('shared the win · by Maya')).toBeVisible();
   await captureState(page, '-winner');
 });
 

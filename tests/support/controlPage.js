@@ -23,3 +23,30 @@ export function getStatTile(page, name) {
 export async function recordKnockouts(page, displayNames) {
   for (const displayName of displayNames) await getButton(page, `Knock out ${displayName}`).click();
 }
+
+export const PHONE_CONSOLE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
+
+/** The rules of a night that uses every one. Its windows close after the first break. */
+export const NIGHT_RULES = {
+  rebuyUntilLevel: 2,
+  lateEntryUntilLevel: 2,
+  maxRebuyCount: 1,
+  rebuyAmount: 1500,
+  addOnLevel: 2,
+  addOnStack: 5000,
+  addOnAmount: 1000,
+  isKnockoutCreditEnabled: true,
+};
+
+/** Returns the tile of a player on Run night at phone width. */
+export function getPlayerTile(page, displayName) {
+  return page.getByRole('tabpanel').getByRole('button', { name: new RegExp(`^${displayName}\\b`) });
+}
+
+/** Returns the names on the tiles of one table. */
+export function listTableNames(page, tableNo) {
+  return page
+    .getByRole('list', { name: `Table ${tableNo}` })
+    .getByRole('button')
+    .evaluateAll((tiles) => tiles.map((tile) => tile.innerText.split('\n')[1]));
+}

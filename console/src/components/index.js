@@ -27,6 +27,7 @@ export { OfflineBar } from './OfflineBar.jsx';
 export { PagedItems } from './PagedItems.jsx';
 export { PageHeader } from './PageHeader.jsx';
 export { Panel } from './Panel.jsx';
+export { PlayerPicker } from './PlayerPicker.jsx';
 export { PokerChip } from './PokerChip.jsx';
 export { QueryState, SkeletonRows } from './QueryState.jsx';
 export { SearchInput } from './SearchInput.jsx';

@@ -9,4 +9,14 @@ export const resultRoutes = [
     path: 'tournaments/:tournamentId/results',
     loadPage: async () => (await import('./pages/ResultsPage.jsx')).ResultsPage,
   },
+  {
+    area: 'club',
+    path: 'tournaments/:tournamentId/enter-result',
+    loadPage: async () => (await import('./pages/EnterResultPage.jsx')).EnterResultPage,
+  },
+  {
+    area: 'club',
+    path: 'tournaments/enter-result',
+    loadPage: async () => (await import('./pages/EnterResultPage.jsx')).EnterPastResultPage,
+  },
 ];

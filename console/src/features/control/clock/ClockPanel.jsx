@@ -6,6 +6,7 @@ import { getColor } from '../../../theme/theme.js';
 import { useControl } from '../hooks/controlContext.js';
 import { ClockControls } from './ClockControls.jsx';
 import classes from './ClockPanel.module.css';
+import { EntryWindows } from './EntryWindows.jsx';
 
 function Countdown({ tournament }) {
   const { remainingSec, remainingFraction } = useClock(tournament);
@@ -47,9 +48,40 @@ function describeNextLevel(nextBlindLevel) {
   return `Next ${formatBlinds(nextBlindLevel)}${ante}`;
 }
 
+export function BlindSummary() {
+  const { tournament } = useControl();
+  const { level, isBreak, blindLevel, nextBlindLevel } = useClockLevel(tournament);
+  return (
+    <div className={classes.blinds}>
+      <div className="label">{isBreak ? 'Blinds after the break' : 'Blinds'}</div>
+      <div className={classes.blindFigures}>
+        <span>{formatBlinds(blindLevel)}</span>{' '}
+        {blindLevel.ante > 0 && (
+          <Text
+            span
+            fz={20}
+            fw={700}
+            lh={1.3}
+            c={getColor('accent')}
+            style={{ whiteSpace: 'nowrap' }}
+          >
+            Ante {formatNumber(blindLevel.ante)}
+          </Text>
+        )}
+      </div>
+      <Text c="dimmed">
+        {level.note && `${level.note} · `}
+        {describeNextLevel(nextBlindLevel)}
+        <BreakCountdown tournament={tournament} />
+      </Text>
+      <EntryWindows />
+    </div>
+  );
+}
+
 export function ClockPanel({ controls = <ClockControls /> }) {
   const { tournament } = useControl();
-  const { level, levelNumber, isBreak, blindLevel, nextBlindLevel } = useClockLevel(tournament);
+  const { levelNumber, isBreak } = useClockLevel(tournament);
   return (
     <Panel aria-label="Clock" mb="md" className={classes.panel} data-state={tournament.state}>
       <div className={classes.time}>
@@ -58,29 +90,7 @@ export function ClockPanel({ controls = <ClockControls /> }) {
         </Text>
         <Countdown tournament={tournament} />
       </div>
-      <div className={classes.blinds}>
-        <div className="label">{isBreak ? 'Blinds after the break' : 'Blinds'}</div>
-        <div className={classes.blindFigures}>
-          <span>{formatBlinds(blindLevel)}</span>{' '}
-          {blindLevel.ante > 0 && (
-            <Text
-              span
-              fz={20}
-              fw={700}
-              lh={1.3}
-              c={getColor('accent')}
-              style={{ whiteSpace: 'nowrap' }}
-            >
-              Ante {formatNumber(blindLevel.ante)}
-            </Text>
-          )}
-        </div>
-        <Text c="dimmed">
-          {level.note && `${level.note} · `}
-          {describeNextLevel(nextBlindLevel)}
-          <BreakCountdown tournament={tournament} />
-        </Text>
-      </div>
+      <BlindSummary />
       <div className={classes.controls}>{controls}</div>
     </Panel>
   );

@@ -36,6 +36,15 @@
   line-height: 1.2;
 }
 
+.entryWindows {
+  display: flex;
+  align-items: center;
+  column-gap: 4px;
+  color: var(--color-text-secondary);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+
 .controls {
   flex: 1 0 100%;
 }

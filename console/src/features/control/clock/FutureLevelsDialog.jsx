@@ -1,5 +1,5 @@
-import { levelsSchema } from '@feltnight/domain/clock';
-import { useClockLevel } from '@feltnight/state';
+import { getLevelsVersion, levelsSchema } from '@feltnight/domain/clock';
+import { useClockLevel, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Text } from '@mantine/core';
 import { useState } from 'react';
@@ -8,6 +8,7 @@ import { array, object } from 'yup';
 import {
   Banner,
   DialogActions,
+  ErrorBanner,
   requestDiscardConfirmation,
   showSuccess,
 } from '../../../components/index.js';
@@ -19,9 +20,12 @@ const formSchema = object({ levels: array(levelsSchema.innerType) });
 
 /** Edits the levels after the one that is on the clock when the dialog mounts. */
 export function FutureLevelsDialog({ onClose }) {
-  const { tournament, isConnected, sendCommand } = useControl();
+  const { tournament, isConnected, submitCommand } = useControl();
   const clock = useClockLevel(tournament);
+  const request = useRequest(submitCommand);
+  const version = getLevelsVersion(tournament);
   const [expectedClock, setExpectedClock] = useState(clock);
+  const [expectedVersion, setExpectedVersion] = useState(version);
   const readFormValues = () => ({ levels: tournament.levels.slice(clock.levelIndex + 1) });
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: yupResolver(formSchema),
@@ -29,15 +33,19 @@ export function FutureLevelsDialog({ onClose }) {
   });
   const { isDirty } = formState;
   const hasLevelChanged = clock.levelIndex !== expectedClock.levelIndex;
+  const isOutdated = (hasLevelChanged || version !== expectedVersion) && !request.isPending;
 
   function reloadLevels() {
     setExpectedClock(clock);
+    setExpectedVersion(version);
     reset(readFormValues());
   }
 
-  function saveLevels({ levels }) {
+  async function saveLevels({ levels }) {
     const expectedLevelIndex = expectedClock.levelIndex;
-    if (!sendCommand({ type: 'updateFutureLevels', expectedLevelIndex, levels })) return;
+    const command = { type: 'updateFutureLevels', expectedLevelIndex, expectedVersion, levels };
+    const { isSuccess } = await request.execute(command);
+    if (!isSuccess) return;
     showSuccess('Later levels changed.');
     onClose();
   }
@@ -74,7 +82,7 @@ export function FutureLevelsDialog({ onClose }) {
             ({ isBreak }, index) => !isBreak && index <= expectedClock.levelIndex,
           )}
         />
-        {hasLevelChanged && (
+        {isOutdated && (
           <Banner
             tone="warning"
             mt="sm"
@@ -84,11 +92,15 @@ export function FutureLevelsDialog({ onClose }) {
               </Button>
             }
           >
-            The clock has moved to another level, so this list can&apos;t be saved.
+            {hasLevelChanged
+              ? 'The clock has moved to another level'
+              : 'Another organiser has changed the levels'}
+            , so this list can&apos;t be saved.
           </Banner>
         )}
+        {!isOutdated && <ErrorBanner error={request.error} mt="sm" />}
         <DialogActions onCancel={requestClose}>
-          <Button type="submit" disabled={!isConnected || hasLevelChanged}>
+          <Button type="submit" disabled={!isConnected || isOutdated} loading={request.isPending}>
             Save levels
           </Button>
         </DialogActions>

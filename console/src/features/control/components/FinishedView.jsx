@@ -1,5 +1,10 @@
-import { formatBuyInTotal, formatPoints } from '@feltnight/domain/common';
-import { summarizeEntries } from '@feltnight/domain/tournament';
+import {
+  formatBuyInTotal,
+  formatPoints,
+  joinDisplayNames,
+  joinNames,
+} from '@feltnight/domain/common';
+import { listWinners, summarizeEntries } from '@feltnight/domain/tournament';
 import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { mdiCrown } from '@mdi/js';
 import { Link } from 'react-router';
@@ -8,13 +13,22 @@ import { buildClubPath } from '../../../navigation/clubContext.js';
 import { getColor } from '../../../theme/theme.js';
 import { TopFinishersPanel } from '../../results/components/TopFinishersPanel.jsx';
 import { useControl } from '../hooks/controlContext.js';
+import { useIsPending } from '../hooks/useIsPending.js';
 import { ControlHeader } from './ControlHeader.jsx';
 import { LatestEventsPanel } from './LatestEventsPanel.jsx';
 
+// An imported tournament may not list its winner.
+function describeWinners(winners) {
+  if (winners.length === 0) return 'Finished';
+  return `${joinDisplayNames(winners)} ${winners.length > 1 ? 'share the win' : 'wins'}`;
+}
+
 function WinnerPanel() {
   const { tournament, undoableEvents, isConnected, sendCommand } = useControl();
-  const [winner] = tournament.results;
-  const canReopen = undoableEvents.length === 0 && !tournament.importId;
+  const isReopening = useIsPending('reopenTournament');
+  const winners = listWinners(tournament.results);
+  const pointsLabels = new Set(winners.map(({ points }) => formatPoints(points)));
+  const canReopen = undoableEvents.length === 0 && tournament.survivorCount > 0;
 
   async function undoFinish() {
     const isConfirmed = await requestConfirmation({
@@ -33,11 +47,26 @@ function WinnerPanel() {
     >
       <Stack align="center" gap={4} ta="center">
         <Icon path={mdiCrown} size={44} color="gold" />
-        <Avatar displayName={winner.displayName} size={88} />
-        <Title order={2} fz={40} fw={800} mt="xs" style={{ overflowWrap: 'anywhere' }}>
-          {winner.displayName} wins
+        <Group justify="center" gap="xs">
+          {winners.map(({ playerId, displayName }) => (
+            <Avatar key={playerId} displayName={displayName} size={winners.length > 2 ? 64 : 88} />
+          ))}
+        </Group>
+        <Title
+          order={2}
+          fz={{ base: 32, sm: 40 }}
+          fw={800}
+          mt="xs"
+          style={{ overflowWrap: 'anywhere' }}
+        >
+          {describeWinners(winners)}
         </Title>
-        <Text c="dimmed">{formatPoints(winner.points)} points</Text>
+        {winners.length > 0 && (
+          <Text c="dimmed">
+            {joinNames([...pointsLabels])} points
+            {winners.length > 1 && pointsLabels.size === 1 && ' each'}
+          </Text>
+        )}
         <Group justify="center" gap="xs" mt="md">
           <Button
             component={Link}
@@ -46,7 +75,12 @@ function WinnerPanel() {
             See the results
           </Button>
           {canReopen && (
-            <Button variant="default" disabled={!isConnected} onClick={undoFinish}>
+            <Button
+              variant="default"
+              disabled={!isConnected}
+              loading={isReopening}
+              onClick={undoFinish}
+            >
               Undo: finish
             </Button>
           )}

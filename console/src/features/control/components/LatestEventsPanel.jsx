@@ -28,15 +28,27 @@ function EventAction({ event }) {
   );
 }
 
+function renderAction(event) {
+  return <EventAction event={event} />;
+}
+
+export function FullLog() {
+  const { tournament, registrations, events } = useControl();
+  return (
+    <EventLog
+      tournament={tournament}
+      registrations={registrations}
+      latestEvents={events}
+      renderAction={renderAction}
+    />
+  );
+}
+
 export function LatestEventsPanel(props) {
   const { tournament, registrations, events } = useControl();
   const eventsQuery = useLatestEvents(tournament.clubId, tournament.id);
   const [isLogOpen, logDialog] = useDisclosure();
-  const listProps = {
-    tournament,
-    registrations,
-    renderAction: (event) => <EventAction event={event} />,
-  };
+  const listProps = { tournament, registrations, renderAction };
   return (
     <Panel
       title="Latest"
@@ -57,7 +69,7 @@ export function LatestEventsPanel(props) {
         {() => <EventList {...listProps} events={events.slice(0, LATEST_EVENT_COUNT)} />}
       </QueryState>
       <Modal opened={isLogOpen} onClose={logDialog.close} title="Full log" size="lg">
-        <EventLog {...listProps} latestEvents={events} />
+        <FullLog />
       </Modal>
     </Panel>
   );

@@ -1,5 +1,8 @@
 import { Button } from '@mantine/core';
 
+/** The `styles` of a Mantine Button whose label holds a name, and so may need a second line. */
+export const WRAPPING_STYLES = { label: { whiteSpace: 'normal', lineHeight: 1.15 } };
+
 /**
  * A button that ignores the second click of a double click. Commands apply at once, so that click
  * would repeat the action, or hit the row that has moved under the pointer. It renders `as` a

@@ -4,22 +4,20 @@ import { Icon } from '../../../components/index.js';
 import { buildUndoCommand } from '../../commands/events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
 import { useShortcuts } from '../hooks/useShortcuts.js';
-import classes from './ControlLayout.module.css';
-import { SingleClickButton } from './SingleClickButton.jsx';
+import { SingleClickButton, WRAPPING_STYLES } from './SingleClickButton.jsx';
 
-/** Undoes the newest event that can be undone, and names it. Renders nothing without one. */
-export function UndoButton() {
+/** Undoes the newest event that can be undone, and names it. Renders `fallback` without one. */
+export function UndoButton({ fallback = null }) {
   const { undoableEvents, registrations, isConnected, sendCommand } = useControl();
   const [event] = undoableEvents;
   const isEnabled = Boolean(event) && (isConnected || isDeferrable(event.undoCommand));
   const undoEvent = () => sendCommand(buildUndoCommand(event));
   useShortcuts({ undoLatestEvent: isEnabled ? undoEvent : null });
-  if (!event) return null;
+  if (!event) return fallback;
   return (
     <SingleClickButton
       variant="default"
-      className={classes.undoButton}
-      styles={{ label: { whiteSpace: 'normal', lineHeight: 1.15 } }}
+      styles={WRAPPING_STYLES}
       leftSection={<Icon path={mdiUndo} />}
       disabled={!isEnabled}
       onClick={undoEvent}

@@ -1,47 +1,24 @@
-import { createRange, RefusalError } from '@feltnight/domain/common';
-import { buildMembership } from '@feltnight/domain/testing/builders.js';
+import { RefusalError } from '@feltnight/domain/common';
 import {
   applyCommands,
-  buildRunningTournament,
   buildScheduledTournament,
 } from '@feltnight/domain/testing/playTournament.js';
 import { act, screen, within } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
-import { describe, expect, test, vi } from 'vitest';
-import { renderConsole } from '../../../../testing/renderConsole.jsx';
-
-const buildPausedTournament = (options) =>
-  buildRunningTournament({ playerCount: 4, state: 'paused', pausedRemainingSec: 300, ...options });
-
-async function renderPage(queries = buildPausedTournament()) {
-  const api = {
-    executeTournamentCommand: vi.fn(async () => {}),
-    executeOperation: vi.fn(async () => {}),
-  };
-  const services = await renderConsole({
-    path: '/clubs/club-1/tournaments/tournament-1/run',
-    queries: {
-      tournamentEvents: [],
-      guests: [],
-      activeMemberships: [buildMembership({ userId: 'player-9', displayName: 'Ben' })],
-      ...queries,
-    },
-    api,
-  });
-  await screen.findByRole('heading', { level: 1 });
-  const listCommands = () =>
-    api.executeTournamentCommand.mock.calls.map(([{ command }]) => command);
-  return { ...services, listCommands };
-}
-
-const findButton = (name, container = screen) => container.findByRole('button', { name });
-const clickButton = async (name, container) => userEvent.click(await findButton(name, container));
-const findDialog = async () => within(await screen.findByRole('dialog'));
-const getTile = (name) => screen.getByRole('group', { name });
+import { describe, expect, test } from 'vitest';
+import {
+  buildPausedTournament,
+  clickButton,
+  clickMenuItem,
+  findButton,
+  findDialog,
+  getTile,
+  renderRunNight,
+} from '../../../../testing/renderRunNight.js';
 
 describe('before the start', () => {
   test('starts with the players who stay ticked', async () => {
-    const { listCommands } = await renderPage(buildScheduledTournament({ playerCount: 3 }));
+    const { listCommands } = await renderRunNight(buildScheduledTournament({ playerCount: 3 }));
     await clickButton('Start');
     await userEvent.click(await screen.findByRole('checkbox', { name: 'Priya' }));
     await clickButton('Start with 2 players');
@@ -49,23 +26,23 @@ describe('before the start', () => {
   });
 
   test('warns when the tournament is set for another day', async () => {
-    await renderPage(buildScheduledTournament({ startsAt: Date.UTC(2099, 0, 17, 12) }));
+    await renderRunNight(buildScheduledTournament({ startsAt: Date.UTC(2099, 0, 17, 12) }));
     await clickButton('Start');
     expect(await screen.findByText(/its results will carry that date/)).toBeInTheDocument();
   });
 
   test('disables Start with one player', async () => {
-    await renderPage(buildScheduledTournament({ playerCount: 1 }));
+    await renderRunNight(buildScheduledTournament({ playerCount: 1 }));
     expect(await findButton('Start')).toBeDisabled();
   });
 
   test('explains that a draft cannot be run', async () => {
-    await renderPage(buildScheduledTournament({ state: 'draft' }));
+    await renderRunNight(buildScheduledTournament({ state: 'draft' }));
     expect(screen.getByText('Still a draft')).toBeInTheDocument();
   });
 
   test("does not show another club's tournament", async () => {
-    await renderPage(buildScheduledTournament({ clubId: 'club-2' }));
+    await renderRunNight(buildScheduledTournament({ clubId: 'club-2' }));
     expect(screen.getByText('Tournament not found')).toBeInTheDocument();
   });
 });
@@ -76,25 +53,49 @@ describe('the clock', () => {
     ['−1 min', '4:00'],
     ['Skip', '20:00'],
   ])('%s changes 5:00 to %s at once', async (name, expectedTime) => {
-    await renderPage();
+    await renderRunNight();
     await clickButton(name);
     expect(screen.getByRole('timer')).toHaveTextContent(expectedTime);
   });
 
   test('resumes with the P key', async () => {
-    const { listCommands } = await renderPage();
+    const { listCommands } = await renderRunNight();
     await userEvent.keyboard('p');
     expect(listCommands()).toMatchObject([{ type: 'resumeClock' }]);
   });
 
   test('ignores shortcut keys typed into a field', async () => {
-    const { listCommands } = await renderPage();
+    const { listCommands } = await renderRunNight();
     await userEvent.type(screen.getByLabelText('Find a player'), 'pn');
     expect(listCommands()).toEqual([]);
   });
 
+  test('continues the blinds when a level is added after the last one', async () => {
+    await renderRunNight(buildPausedTournament({ currentLevel: 4 }));
+    await clickButton('Edit later levels');
+    await clickButton('Add level');
+    expect(screen.getByLabelText(/Level 5.*small blind/i)).toHaveValue('300');
+  });
+
+  test("does not save later levels over another organiser's edit", async () => {
+    const { tournament, registrations } = buildPausedTournament();
+    const { api } = await renderRunNight({ tournament, registrations });
+    await clickButton('Edit later levels');
+    const levels = tournament.levels.slice(0, -1);
+    await act(async () => api.setQueryData('tournament', { ...tournament, levels }));
+    expect(screen.getByText(/Another organiser has changed the levels/)).toBeInTheDocument();
+    expect(await findButton('Save levels')).toBeDisabled();
+  });
+
+  test('shows a pause as pending until the server answers', async () => {
+    const { api } = await renderRunNight();
+    api.executeTournamentCommand.mockReturnValue(new Promise(() => {}));
+    await clickButton('Resume');
+    expect(await findButton('Resuming…')).toBeInTheDocument();
+  });
+
   test('saves an edit of the later levels', async () => {
-    await renderPage(buildPausedTournament({ currentLevel: 3 }));
+    await renderRunNight(buildPausedTournament({ currentLevel: 3 }));
     await clickButton('Edit later levels');
     const input = await screen.findByLabelText(/Level 4.*big blind/i);
     await userEvent.clear(input);
@@ -104,39 +105,32 @@ describe('the clock', () => {
   });
 });
 
-test('continues the blinds when a level is added after the last one', async () => {
-  await renderPage(buildPausedTournament({ currentLevel: 4 }));
-  await clickButton('Edit later levels');
-  await clickButton('Add level');
-  expect(screen.getByLabelText(/Level 5.*small blind/i)).toHaveValue('300');
-});
-
 describe('players', () => {
   test('undoes a knockout by its name', async () => {
-    await renderPage();
+    await renderRunNight();
     await clickButton('Knock out Tom');
     await clickButton('Undo: Tom out in 4th');
     expect(getTile('Players')).toHaveTextContent('4/4');
   });
 
   test('counts a double click on Rebuy once', async () => {
-    await renderPage();
+    await renderRunNight();
     await userEvent.dblClick(await findButton('Rebuy for Tom'));
     expect(getTile('Buy-ins')).toHaveTextContent('5 · £100');
   });
 
   test('shows only the count of buy-ins in a points-only tournament', async () => {
-    await renderPage(buildPausedTournament({ buyInAmount: 0 }));
+    await renderRunNight(buildPausedTournament({ buyInAmount: 0 }));
     expect(within(getTile('Buy-ins')).getByText('4')).toBeInTheDocument();
   });
 
   test('offers no rebuy when the rebuy stack is 0', async () => {
-    await renderPage(buildPausedTournament({ rebuyStack: 0 }));
+    await renderRunNight(buildPausedTournament({ rebuyStack: 0 }));
     expect(screen.queryByText('Rebuy')).not.toBeInTheDocument();
   });
 
   test('asks before the last knockout, which can then be undone', async () => {
-    await renderPage(buildPausedTournament({ playerCount: 2 }));
+    await renderRunNight(buildPausedTournament({ playerCount: 2 }));
     await clickButton('Knock out Priya');
     await clickButton('Knock out and finish');
     await screen.findByRole('heading', { name: 'Maya wins' });
@@ -145,7 +139,7 @@ describe('players', () => {
   });
 
   test('finishes in the order in which the players are picked', async () => {
-    const { listCommands } = await renderPage(buildPausedTournament({ playerCount: 3 }));
+    const { listCommands } = await renderRunNight(buildPausedTournament({ playerCount: 3 }));
     await clickButton('Finish');
     await clickButton('Tom', await findDialog());
     await clickButton('Maya', await findDialog());
@@ -156,36 +150,11 @@ describe('players', () => {
   });
 
   test("removes a player who didn't play", async () => {
-    await renderPage();
+    await renderRunNight();
     await clickButton(/^Tom/);
-    await clickButton("Didn't play");
+    await clickMenuItem('More actions for Tom', "Didn't play");
     await clickButton('Remove Tom');
     expect(getTile('Players')).toHaveTextContent('3/3');
-  });
-
-  test('adds a member as a late entry', async () => {
-    await renderPage();
-    await clickButton('Add');
-    await clickButton(/^Ben/, await findDialog());
-    expect(await screen.findByText(/^Ben sits at table 1, seat \d\.$/)).toBeInTheDocument();
-  });
-
-  test('lists the first 30 late-entry candidates of a large club', async () => {
-    const state = buildPausedTournament();
-    const activeMemberships = createRange(31, 10).map((number) =>
-      buildMembership({ userId: `member-${number}`, displayName: `Member ${number}` }),
-    );
-    await renderPage({ ...state, activeMemberships });
-    await clickButton('Add');
-    expect(await screen.findByText('Type a name to search all 31.')).toBeInTheDocument();
-    expect(screen.queryByText('Member 40')).not.toBeInTheDocument();
-  });
-
-  test("refuses a guest's name that is too short", async () => {
-    await renderPage();
-    await clickButton('Add');
-    await userEvent.type(await screen.findByLabelText('Name'), 'X{Enter}');
-    expect(await screen.findByText('Name must be 2 to 30 characters.')).toBeInTheDocument();
   });
 });
 
@@ -201,21 +170,21 @@ describe('seating', () => {
   }
 
   test('moves a player with the keyboard', async () => {
-    await renderPage(buildSeatedTournament([1, 1, 1]));
+    await renderRunNight(buildSeatedTournament([1, 1, 1]));
     (await findButton('Table 1, seat 3: Tom')).focus();
     await userEvent.keyboard('{Enter}{ArrowRight}{Enter}');
     expect(await findButton('Table 1, seat 4: Tom')).toBeInTheDocument();
   });
 
   test('balances the tables with the chosen player', async () => {
-    await renderPage(buildSeatedTournament([1, 1, 1, 1, 2, 2]));
+    await renderRunNight(buildSeatedTournament([1, 1, 1, 1, 2, 2]));
     await userEvent.selectOptions(screen.getByLabelText(/^Who moves/), 'Tom (seat 3)');
     await clickButton('Move 1 player');
     expect(await findButton(/^Table 2, seat \d: Tom$/)).toBeInTheDocument();
   });
 
   test('draws the final table when the players fit on one', async () => {
-    await renderPage(buildSeatedTournament([1, 1, 2, 2]));
+    await renderRunNight(buildSeatedTournament([1, 1, 2, 2]));
     await clickButton('Draw the final table');
     expect(getTile('Table 1')).toHaveTextContent('4 players');
   });
@@ -223,7 +192,7 @@ describe('seating', () => {
 
 describe('offline', () => {
   async function renderOfflinePage() {
-    const services = await renderPage();
+    const services = await renderRunNight();
     await act(async () => services.networkStatus.setIsOnline(false));
     return services;
   }

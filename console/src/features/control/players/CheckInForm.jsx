@@ -1,11 +1,13 @@
-import { formatCount, formatDate, LIMITS, sortByDisplayName } from '@feltnight/domain/common';
+import { formatCount, formatDate, LIMITS } from '@feltnight/domain/common';
 import { useServerTime } from '@feltnight/state';
-import { Anchor, Button, Checkbox, SimpleGrid, Text } from '@mantine/core';
+import { Anchor, Button, Text } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
 import { Link } from 'react-router';
 import { Banner, DialogActions } from '../../../components/index.js';
-import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
+import { buildClubPath } from '../../../navigation/clubContext.js';
 import { useControl } from '../hooks/controlContext.js';
+import { useIsPending } from '../hooks/useIsPending.js';
+import { TickList } from './TickList.jsx';
 
 /** Warns of a start on another day than `startsAt`, which may mean the wrong tournament. */
 function DateWarning({ tournament: { id, clubId, startsAt } }) {
@@ -31,7 +33,7 @@ function DateWarning({ tournament: { id, clubId, startsAt } }) {
 
 export function CheckInForm({ players, onCancel }) {
   const { tournament, isConnected, sendCommand } = useControl();
-  const { pointsSystem } = useClub();
+  const isPending = useIsPending('startTournament');
   // Holding the absent ids keeps a player who registers meanwhile ticked.
   const absentIds = useSet();
   const checkedInPlayerIds = players
@@ -45,23 +47,13 @@ export function CheckInForm({ players, onCancel }) {
       <Text size="sm" c="dimmed" mb="xs">
         Untick anyone who isn&apos;t here. You can add them later as a late entry.
       </Text>
-      <SimpleGrid cols={2} spacing="xs" verticalSpacing={0}>
-        {sortByDisplayName(players).map(({ playerId, displayName }) => (
-          <Checkbox
-            key={playerId}
-            label={displayName}
-            checked={!absentIds.has(playerId)}
-            onChange={(event) =>
-              event.currentTarget.checked ? absentIds.delete(playerId) : absentIds.add(playerId)
-            }
-            styles={{
-              body: { alignItems: 'center' },
-              labelWrapper: { flex: 1 },
-              label: { paddingBlock: 10, fontWeight: 600, overflowWrap: 'anywhere' },
-            }}
-          />
-        ))}
-      </SimpleGrid>
+      <TickList
+        players={players}
+        checkedIds={checkedInPlayerIds}
+        onChange={(playerId, isChecked) =>
+          isChecked ? absentIds.delete(playerId) : absentIds.add(playerId)
+        }
+      />
       {!hasEnoughPlayers && (
         <Banner tone="warning" mt="xs">
           It takes two players to start.
@@ -70,7 +62,8 @@ export function CheckInForm({ players, onCancel }) {
       <DialogActions onCancel={onCancel}>
         <Button
           disabled={!isConnected || !hasEnoughPlayers}
-          onClick={() => sendCommand({ type: 'startTournament', checkedInPlayerIds, pointsSystem })}
+          loading={isPending}
+          onClick={() => sendCommand({ type: 'startTournament', checkedInPlayerIds })}
         >
           Start with {formatCount(checkedInPlayerIds.length, 'player')}
         </Button>

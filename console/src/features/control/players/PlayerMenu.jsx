@@ -1,55 +1,46 @@
-import { formatCount, formatNumber, formatOrdinal } from '@feltnight/domain/common';
-import { formatSeat } from '@feltnight/domain/seating';
-import { listRemainingPlayers } from '@feltnight/domain/tournament';
-import { Stack, Text } from '@mantine/core';
-import { SingleClickButton } from '../components/SingleClickButton.jsx';
+import { formatNumber } from '@feltnight/domain/common';
+import { listKnockouts } from '@feltnight/domain/tournament';
+import { mdiAccountRemove, mdiPlusMinusVariant, mdiPokerChip, mdiTarget, mdiUndo } from '@mdi/js';
+import { ActionMenu, ActionMenuItem } from '../../../components/index.js';
 import { useControl } from '../hooks/controlContext.js';
+import { useOpenDialog } from '../hooks/dialogContext.js';
 
-/** Every action on `player`, as large buttons. `onClose` is called before the chosen action. */
-export function PlayerMenu({ player, actions, onClose }) {
-  const { tournament, registrations, isConnected } = useControl();
-  const isPlaying = player.status === 'playing';
-  const nextPosition = listRemainingPlayers(registrations).length;
-  const bindAction = (action) => ({
-    h: 52,
-    onClick() {
-      onClose();
-      action(player);
-    },
-  });
+/** The rarer actions on `player`. `actions` are those of `usePlayerActions`. */
+export function PlayerMenu({ player, actions }) {
+  const { tournament, isConnected } = useControl();
+  const openDialog = useOpenDialog();
+  const { playerId, status, buyIns } = player;
   return (
-    <Stack gap="xs">
-      <Text c="dimmed">
-        {isPlaying ? `At ${formatSeat(player)}` : `Out in ${formatOrdinal(player.finishPosition)}`}{' '}
-        · {formatCount(player.buyIns, 'buy-in')}
-      </Text>
-      {isPlaying && (
-        <SingleClickButton variant="danger" data-autofocus {...bindAction(actions.recordKnockout)}>
-          Knock out in {formatOrdinal(nextPosition)}
-        </SingleClickButton>
+    <ActionMenu label={`More actions for ${player.displayName}`}>
+      {status === 'playing' && tournament.rebuyStack > 0 && (
+        <ActionMenuItem icon={mdiPokerChip} onClick={() => actions.addRebuy(player)}>
+          Rebuy {formatNumber(tournament.rebuyStack)} chips, not out
+        </ActionMenuItem>
       )}
-      {actions.addRebuy && (
-        <SingleClickButton variant="default" {...bindAction(actions.addRebuy)}>
-          Rebuy for {formatNumber(tournament.rebuyStack)} chips
-        </SingleClickButton>
-      )}
-      {!isPlaying && (
-        <SingleClickButton variant="default" {...bindAction(actions.undoKnockout)}>
-          Undo the knockout
-        </SingleClickButton>
-      )}
-      {player.buyIns > 1 && (
-        <SingleClickButton variant="default" {...bindAction(actions.undoRebuy)}>
+      {buyIns > 1 && (
+        <ActionMenuItem icon={mdiUndo} onClick={() => actions.undoRebuy(player)}>
           Undo the last rebuy
-        </SingleClickButton>
+        </ActionMenuItem>
       )}
-      <SingleClickButton
-        variant="subtle"
+      {tournament.isKnockoutCreditEnabled && listKnockouts(player).length > 0 && (
+        <ActionMenuItem icon={mdiTarget} onClick={() => openDialog('credit', playerId)}>
+          Change who knocked them out
+        </ActionMenuItem>
+      )}
+      <ActionMenuItem
+        icon={mdiPlusMinusVariant}
+        onClick={() => openDialog('adjustments', playerId)}
+      >
+        Adjust points
+      </ActionMenuItem>
+      <ActionMenuItem
+        icon={mdiAccountRemove}
+        isDestructive
         disabled={!isConnected}
-        {...bindAction(actions.removeEntrant)}
+        onClick={() => actions.removeEntrant(player)}
       >
         Didn&apos;t play
-      </SingleClickButton>
-    </Stack>
+      </ActionMenuItem>
+    </ActionMenu>
   );
 }

@@ -1,11 +1,11 @@
 import { formatCount, formatOrdinal } from '@feltnight/domain/common';
 import { formatShortSeat } from '@feltnight/domain/seating';
-import { mdiChevronRight, mdiCloudSyncOutline } from '@mdi/js';
 import { memo } from 'react';
-import { Icon, PlayerLabel } from '../../../components/index.js';
+import { PlayerLabel } from '../../../components/index.js';
 import rowClasses from '../../../components/Rows.module.css';
 import { SingleClickButton } from '../components/SingleClickButton.jsx';
 import classes from './PlayerRow.module.css';
+import { WaitingMark } from './WaitingMark.jsx';
 
 function describePlayer(player) {
   return [
@@ -13,6 +13,7 @@ function describePlayer(player) {
       ? formatShortSeat(player)
       : `Out in ${formatOrdinal(player.finishPosition)}`,
     player.buyIns > 1 && formatCount(player.buyIns, 'buy-in'),
+    player.addOnCount > 0 && 'Add-on',
     player.userId === null && 'Guest',
   ]
     .filter(Boolean)
@@ -26,7 +27,7 @@ function RowAction(props) {
 /** Each handler receives `player`. `onRebuy` is null when the tournament has no rebuys. */
 export const PlayerRow = memo(function PlayerRow({
   player,
-  isDelayed,
+  isWaiting,
   onOpen,
   onRebuy,
   onKnockout,
@@ -41,19 +42,7 @@ export const PlayerRow = memo(function PlayerRow({
         onClick={() => onOpen(player)}
       >
         <PlayerLabel displayName={displayName} detail={describePlayer(player)} flex={1} />
-        {isDelayed && (
-          <span
-            role="img"
-            aria-label="Waiting to be sent"
-            title="Waiting to be sent"
-            className={classes.icon}
-          >
-            <Icon path={mdiCloudSyncOutline} color="warning" />
-          </span>
-        )}
-        <span className={classes.chevron}>
-          <Icon path={mdiChevronRight} size={22} color="textSecondary" />
-        </span>
+        {isWaiting && <WaitingMark />}
       </button>
       {onRebuy && (
         <RowAction aria-label={`Rebuy for ${displayName}`} onClick={() => onRebuy(player)}>

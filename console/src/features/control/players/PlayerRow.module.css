@@ -26,21 +26,3 @@
 .action[data-destructive]:hover {
   background: color-mix(in srgb, var(--color-danger-tint), var(--color-live) 12%);
 }
-
-.icon,
-.chevron {
-  line-height: 0;
-}
-
-/* On a phone the row has no actions of its own, so a stray tap while scrolling changes nothing. */
-@media (max-width: 47.99em) {
-  .action {
-    display: none;
-  }
-}
-
-@media (min-width: 48em) {
-  .chevron {
-    display: none;
-  }
-}

@@ -4,24 +4,25 @@ import {
   listEntrants,
   listRemainingPlayers,
 } from '@feltnight/domain/tournament';
-import { Button, Group, Modal, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Button, Group, Text } from '@mantine/core';
 import { mdiAccountPlus } from '@mdi/js';
 import { useCallback, useRef, useState } from 'react';
 import { Icon, Panel, SearchInput } from '../../../components/index.js';
 import { useProgressiveList } from '../../../hooks/useProgressiveList.js';
+import { findByName } from '../../results/entry/findByName.js';
 import { useControl } from '../hooks/controlContext.js';
+import { useOpenDialog } from '../hooks/dialogContext.js';
 import { useShortcuts } from '../hooks/useShortcuts.js';
-import { findByName } from './findByName.js';
-import { LateEntryForm } from './LateEntryForm.jsx';
-import { PlayerMenu } from './PlayerMenu.jsx';
+import { AddOnButton } from './AddOnSheet.jsx';
+import { NoMatchNotice } from './NoMatchNotice.jsx';
 import { PlayerRow } from './PlayerRow.jsx';
 import classes from './PlayersPanel.module.css';
 import { usePlayerActions } from './usePlayerActions.js';
+import { listWaitingPlayerIds } from './WaitingMark.jsx';
 
 const INITIAL_ROW_COUNT = 24;
 
-function PlayerList({ label, players, delayedPlayerIds, ...rowHandlers }) {
+function PlayerList({ label, players, waitingPlayerIds, ...rowHandlers }) {
   const renderedPlayers = useProgressiveList(players, INITIAL_ROW_COUNT);
   if (players.length === 0) return null;
   return (
@@ -34,7 +35,7 @@ function PlayerList({ label, players, delayedPlayerIds, ...rowHandlers }) {
           <PlayerRow
             key={player.playerId}
             player={player}
-            isDelayed={delayedPlayerIds.includes(player.playerId)}
+            isWaiting={waitingPlayerIds.includes(player.playerId)}
             {...rowHandlers}
           />
         ))}
@@ -44,26 +45,24 @@ function PlayerList({ label, players, delayedPlayerIds, ...rowHandlers }) {
 }
 
 export function PlayersPanel({ className }) {
-  const { registrations, delayedEntries, isConnected } = useControl();
+  const { tournament, registrations, delayedEntries } = useControl();
   const actions = usePlayerActions();
   const searchInputRef = useRef(null);
   const [searchText, setSearchText] = useState('');
-  const [openPlayerId, setOpenPlayerId] = useState(null);
-  const [isLateEntryOpen, lateEntryDialog] = useDisclosure();
+  const openDialog = useOpenDialog();
+  const openPlayer = useCallback(({ playerId }) => openDialog('player', playerId), [openDialog]);
+  const openLateEntry = () => openDialog('lateEntry');
   useShortcuts({
     findPlayer: () => searchInputRef.current.focus(),
-    addEntrant: isConnected ? lateEntryDialog.open : null,
+    addEntrant: openLateEntry,
   });
 
-  const entrants = listEntrants(registrations);
-  const matches = searchMembers(entrants, searchText);
-  const openPlayer = entrants.find(({ playerId }) => playerId === openPlayerId);
-  const delayedPlayerIds = delayedEntries.map(({ command }) => command.playerId);
+  const matches = searchMembers(listEntrants(registrations), searchText);
   const listProps = {
-    delayedPlayerIds,
-    onOpen: useCallback(({ playerId }) => setOpenPlayerId(playerId), []),
-    onRebuy: actions.addRebuy,
-    onKnockout: actions.recordKnockout,
+    waitingPlayerIds: listWaitingPlayerIds(delayedEntries),
+    onOpen: openPlayer,
+    onRebuy: tournament.rebuyStack > 0 ? actions.addRebuy : null,
+    onKnockout: tournament.isKnockoutCreditEnabled ? openPlayer : actions.recordKnockout,
   };
 
   function handleSearchKeyDown(event) {
@@ -74,12 +73,7 @@ export function PlayersPanel({ className }) {
     // Leaving the field lets the next key act as a shortcut.
     event.currentTarget.blur();
     setSearchText('');
-    if (isMatchChosen) setOpenPlayerId(match.playerId);
-  }
-
-  function closePlayerMenu() {
-    setOpenPlayerId(null);
-    setSearchText('');
+    if (isMatchChosen) openPlayer(match);
   }
 
   return (
@@ -97,41 +91,18 @@ export function PlayersPanel({ className }) {
           <Button
             variant="default"
             leftSection={<Icon path={mdiAccountPlus} />}
-            disabled={!isConnected}
-            onClick={lateEntryDialog.open}
+            onClick={openLateEntry}
           >
             Add
           </Button>
         </Group>
+        <AddOnButton mt="xs" flex="none" />
         <div className={classes.scrollArea}>
           <PlayerList label="Still in" players={listRemainingPlayers(matches)} {...listProps} />
           <PlayerList label="Out" players={listEliminatedPlayers(matches)} {...listProps} />
-          {matches.length === 0 && (
-            <Text c="dimmed" ta="center" py="xl">
-              Nobody by that name is in this tournament. Use Add for a late entry.
-            </Text>
-          )}
+          {matches.length === 0 && <NoMatchNotice />}
         </div>
       </Panel>
-      <Modal
-        opened={Boolean(openPlayer)}
-        onClose={closePlayerMenu}
-        title={openPlayer?.displayName}
-        size="sm"
-        transitionProps={{ exitDuration: 0 }}
-      >
-        {openPlayer && (
-          <PlayerMenu player={openPlayer} actions={actions} onClose={closePlayerMenu} />
-        )}
-      </Modal>
-      <Modal
-        opened={isLateEntryOpen}
-        onClose={lateEntryDialog.close}
-        title="Add a late entry"
-        centered={false}
-      >
-        <LateEntryForm onAdded={lateEntryDialog.close} />
-      </Modal>
     </div>
   );
 }

@@ -3,41 +3,37 @@ import { useCallbackRef } from '@mantine/hooks';
 import { requestConfirmation } from '../../../components/index.js';
 import { buildUndoCommand } from '../../commands/events/listUndoableEvents.js';
 import { useControl } from '../hooks/controlContext.js';
+import { useLimitedCommand } from '../hooks/useLimitedCommand.js';
 
-/** Returns the commands on one player. `addRebuy` is null when the tournament has no rebuys. */
+function buildCommand(type, { playerId, buyIns }, fields) {
+  return { type, playerId, expectedBuyInCount: buyIns, ...fields };
+}
+
+/** Returns the commands on one player, each called with the player's registration. */
 export function usePlayerActions() {
-  const { tournament, registrations, undoableEvents, sendCommand } = useControl();
-
-  // Returns the only player left once `playerId` is gone, or null.
-  function findWinnerWithout(playerId) {
-    const others = listRemainingPlayers(registrations).filter(
-      (player) => player.playerId !== playerId,
-    );
-    return others.length === 1 ? others[0] : null;
-  }
+  const { registrations, undoableEvents, sendCommand } = useControl();
+  const sendLimitedCommand = useLimitedCommand();
 
   // The two actions of a row keep their identity, so that an unchanged row does not render.
-  const recordKnockout = useCallbackRef(async ({ playerId, displayName, buyIns }) => {
-    const winner = findWinnerWithout(playerId);
-    if (winner) {
-      const isConfirmed = await requestConfirmation({
-        title: `${winner.displayName} wins?`,
-        message: `Knocking out ${displayName} finishes the tournament and shows everyone the results.`,
-        confirmLabel: 'Knock out and finish',
-      });
-      if (!isConfirmed) return;
+  const recordKnockout = useCallbackRef(async (player, fields) => {
+    const command = buildCommand('recordKnockout', player, fields);
+    const others = listRemainingPlayers(registrations).filter(
+      ({ playerId }) => playerId !== player.playerId,
+    );
+    if (others.length !== 1) {
+      sendCommand(command);
+      return;
     }
-    sendCommand({
-      type: 'recordKnockout',
-      playerId,
-      expectedBuyInCount: buyIns,
-      confirmedWinnerId: winner?.playerId ?? null,
+    const [winner] = others;
+    const isConfirmed = await requestConfirmation({
+      title: `${winner.displayName} wins?`,
+      message: `Knocking out ${player.displayName} finishes the tournament and shows everyone the results.`,
+      confirmLabel: 'Knock out and finish',
     });
+    if (isConfirmed) sendCommand({ ...command, confirmedWinnerId: winner.playerId });
   });
 
-  const addRebuy = useCallbackRef(({ playerId, buyIns }) => {
-    sendCommand({ type: 'addRebuy', playerId, expectedBuyInCount: buyIns });
-  });
+  const addRebuy = useCallbackRef((player) => sendLimitedCommand(buildCommand('addRebuy', player)));
 
   // The original event is marked as undone when it is recent enough to be loaded.
   function sendUndoCommand(command) {
@@ -46,14 +42,6 @@ export function usePlayerActions() {
         undoCommand.type === command.type && undoCommand.playerId === command.playerId,
     );
     sendCommand(event ? buildUndoCommand(event) : command);
-  }
-
-  function undoKnockout({ playerId }) {
-    sendUndoCommand({ type: 'undoKnockout', playerId });
-  }
-
-  function undoRebuy({ playerId, buyIns }) {
-    sendUndoCommand({ type: 'undoRebuy', playerId, expectedBuyInCount: buyIns });
   }
 
   async function removeEntrant({ playerId, displayName }) {
@@ -68,9 +56,13 @@ export function usePlayerActions() {
 
   return {
     recordKnockout,
-    addRebuy: tournament.rebuyStack > 0 ? addRebuy : null,
-    undoKnockout,
-    undoRebuy,
+    addRebuy,
     removeEntrant,
+    recordKnockoutAndRebuy: (player, fields) =>
+      sendLimitedCommand(buildCommand('recordKnockoutAndRebuy', player, fields)),
+    correctKnockout: ({ playerId }, fields) =>
+      sendCommand({ type: 'correctKnockout', playerId, ...fields }),
+    undoKnockout: (player) => sendUndoCommand(buildCommand('undoKnockout', player)),
+    undoRebuy: (player) => sendUndoCommand(buildCommand('undoRebuy', player)),
   };
 }

@@ -1,12 +1,20 @@
 import { formatCount, sortByDisplayName } from '@feltnight/domain/common';
-import { formatSeat, listTables, suggestSeatMoves } from '@feltnight/domain/seating';
+import {
+  fitsFinalTable,
+  formatSeat,
+  listTables,
+  suggestSeatMoves,
+} from '@feltnight/domain/seating';
 import { Group, NativeSelect, Text, Title } from '@mantine/core';
 import { mdiScaleBalance, mdiTableMergeCells } from '@mdi/js';
 import { useState } from 'react';
 import { Icon, Panel } from '../../../components/index.js';
 import { getColor } from '../../../theme/theme.js';
+import { Prompt } from '../components/Prompt.jsx';
+import { Sheet } from '../components/Sheet.jsx';
 import { SingleClickButton } from '../components/SingleClickButton.jsx';
 import { useControl } from '../hooks/controlContext.js';
+import { useOpenDialog } from '../hooks/dialogContext.js';
 
 function describeMove(move, registrations) {
   const { displayName } = registrations.find(({ playerId }) => playerId === move.playerId);
@@ -20,7 +28,7 @@ function MovingPlayerSelect({ tables, move, onChange }) {
     <NativeSelect
       label="Who moves (usually the next big blind)"
       flex="1 1 260px"
-      maw={320}
+      maw={350}
       data={sortByDisplayName(players).map(({ playerId, displayName, seatNo }) => ({
         value: playerId,
         label: `${displayName} (seat ${seatNo})`,
@@ -31,59 +39,114 @@ function MovingPlayerSelect({ tables, move, onChange }) {
   );
 }
 
-/** Proposes the moves that balance the tables or break one. Renders nothing when none is due. */
-export function SeatSuggestion(props) {
+const ICONS_BY_TYPE = { balance: mdiScaleBalance, breakTable: mdiTableMergeCells };
+
+function useSuggestion(options) {
+  const { tournament, registrations } = useControl();
+  return suggestSeatMoves(tournament, registrations, options);
+}
+
+function formatTitle({ type, tableNo }) {
+  return type === 'balance' ? 'Balance the tables' : `Break table ${tableNo}`;
+}
+
+function summarizeSuggestion(suggestion) {
+  const { type, moves } = suggestion;
+  if (type !== 'balance') return formatTitle(suggestion);
+  if (moves.length === 1) return `Move one to table ${moves[0].tableNo}`;
+  return `Move ${moves.length} to balance the tables`;
+}
+
+/** The moves of the current suggestion and its buttons. A suggestion must be due. */
+function SuggestionForm({ onSent }) {
   const { tournament, registrations, isConnected, sendCommand } = useControl();
   const [movingPlayerId, setMovingPlayerId] = useState();
-  const suggestion = suggestSeatMoves(tournament, registrations, { movingPlayerId });
-  if (!suggestion) return null;
+  const { type, moves } = useSuggestion({ movingPlayerId });
 
-  const tables = listTables(tournament, registrations);
-  const isBalance = suggestion.type === 'balance';
-  const title = isBalance ? 'Balance the tables' : `Break table ${suggestion.tableNo}`;
-
-  function applyMoves() {
-    const moves = suggestion.moves.map(({ playerId, tableNo, seatNo }) => ({
-      playerId,
-      tableNo,
-      seatNo,
-    }));
-    sendCommand({ type: 'movePlayers', moves });
+  function sendSeating(command) {
+    if (!sendCommand(command)) return;
     setMovingPlayerId(undefined);
+    onSent?.();
   }
 
   return (
-    <Panel aria-label={title} bd={`1px solid ${getColor('accentBorder')}`} {...props}>
-      <Group gap="xs" aria-live="polite">
-        <Icon path={isBalance ? mdiScaleBalance : mdiTableMergeCells} size={22} color="accent" />
-        <Title order={2}>{title}</Title>
-      </Group>
+    <>
       <Text component="ul" p={0} mt={4} mb="sm" style={{ listStyle: 'none' }}>
-        {suggestion.moves.map((move) => (
+        {moves.map((move) => (
           <li key={move.playerId}>{describeMove(move, registrations)}</li>
         ))}
       </Text>
       <Group gap="xs" align="flex-end">
-        {isBalance && (
+        {type === 'balance' && (
           <MovingPlayerSelect
-            tables={tables}
-            move={suggestion.moves[0]}
+            tables={listTables(tournament, registrations)}
+            move={moves[0]}
             onChange={setMovingPlayerId}
           />
         )}
-        <SingleClickButton variant="light" onClick={applyMoves}>
-          Move {formatCount(suggestion.moves.length, 'player')}
+        <SingleClickButton
+          variant={onSent ? 'filled' : 'light'}
+          flex={onSent && 'auto'}
+          onClick={() => sendSeating({ type: 'movePlayers', moves })}
+        >
+          Move {formatCount(moves.length, 'player')}
         </SingleClickButton>
-        {!isBalance && tables.length === 2 && (
+        {fitsFinalTable(tournament, registrations) && (
           <SingleClickButton
             variant="default"
+            flex={onSent && 'auto'}
             disabled={!isConnected}
-            onClick={() => sendCommand({ type: 'drawSeats' })}
+            onClick={() => sendSeating({ type: 'drawSeats' })}
           >
             Draw the final table
           </SingleClickButton>
         )}
       </Group>
+    </>
+  );
+}
+
+/** Proposes the moves that balance the tables or break one. Renders nothing when none is due. */
+export function SuggestionPanel() {
+  const suggestion = useSuggestion();
+  if (!suggestion) return null;
+  const title = formatTitle(suggestion);
+  return (
+    <Panel aria-label={title} bd={`1px solid ${getColor('accentBorder')}`}>
+      <Group gap="xs" aria-live="polite">
+        <Icon path={ICONS_BY_TYPE[suggestion.type]} size={22} color="accent" />
+        <Title order={2}>{title}</Title>
+      </Group>
+      <SuggestionForm />
     </Panel>
+  );
+}
+
+/** The one-line SuggestionPanel of a phone, which opens a SuggestionSheet. */
+export function SuggestionPrompt() {
+  const suggestion = useSuggestion();
+  const openDialog = useOpenDialog();
+  if (!suggestion) return null;
+  return (
+    <Prompt
+      icon={ICONS_BY_TYPE[suggestion.type]}
+      actionLabel="Review"
+      onClick={() => openDialog('suggestion')}
+    >
+      {summarizeSuggestion(suggestion)}
+    </Prompt>
+  );
+}
+
+export function SuggestionSheet({ onClose }) {
+  const suggestion = useSuggestion();
+  return (
+    <Sheet title={suggestion ? formatTitle(suggestion) : 'Balanced'} onClose={onClose}>
+      {suggestion ? (
+        <SuggestionForm onSent={onClose} />
+      ) : (
+        <Text c="dimmed">The seating has just changed, and nobody needs to move.</Text>
+      )}
+    </Sheet>
   );
 }

@@ -11,9 +11,10 @@ import {
 import { isInProgress } from '@feltnight/domain/clock';
 import { createRange, sortByDisplayName } from '@feltnight/domain/common';
 import {
-  buildTable,
+  fitsFinalTable,
   formatSeat,
   getSeatsPerTable,
+  getTable,
   isSeated,
   listSeatablePlayers,
   listTables,
@@ -47,14 +48,11 @@ function listVisibleTables(tournament, registrations) {
   const tables = listTables(tournament, registrations);
   if (isInProgress(tournament)) return tables;
   const playerCount = listSeatablePlayers(registrations).length;
-  const tableCount = Math.max(
-    Math.ceil(playerCount / getSeatsPerTable(tournament)),
-    tables.at(-1)?.tableNo ?? 1,
-  );
-  return createRange(tableCount, 1).map(
-    (tableNo) =>
-      tables.find((table) => table.tableNo === tableNo) ?? buildTable(tournament, tableNo, []),
-  );
+  const neededCount = fitsFinalTable(tournament, registrations)
+    ? 1
+    : Math.ceil(playerCount / getSeatsPerTable(tournament));
+  const tableCount = Math.max(neededCount, tables.at(-1)?.tableNo ?? 1);
+  return createRange(tableCount, 1).map((tableNo) => getTable(tournament, registrations, tableNo));
 }
 
 /** Left and right step through the seats; up and down go to the same seat of another table. */
@@ -100,7 +98,8 @@ export function SeatingChart({ selectedPlayer, onSelect }) {
   function movePlayer({ playerId }, { tableNo, seatNo, player: occupant }) {
     onSelect(null);
     if (occupant?.playerId === playerId) return;
-    sendCommand({ type: 'movePlayers', moves: [{ playerId, tableNo, seatNo }] });
+    const occupantPlayerId = occupant?.playerId ?? null;
+    sendCommand({ type: 'movePlayers', moves: [{ playerId, tableNo, seatNo, occupantPlayerId }] });
   }
 
   const handleSeatPress = useCallbackRef((seat) => {

@@ -1,7 +1,7 @@
 import { isInProgress } from '@feltnight/domain/clock';
 import { formatCount } from '@feltnight/domain/common';
 import {
-  getSeatsPerTable,
+  fitsFinalTable,
   listSeatablePlayers,
   listTables,
   suggestSeatMoves,
@@ -13,6 +13,7 @@ import { Icon, Panel, requestConfirmation } from '../../../components/index.js';
 import { getColor } from '../../../theme/theme.js';
 import { SingleClickButton } from '../components/SingleClickButton.jsx';
 import { useControl } from '../hooks/controlContext.js';
+import { useIsPending } from '../hooks/useIsPending.js';
 import { SeatingChart } from './SeatingChart.jsx';
 
 function BalancedLabel() {
@@ -28,11 +29,12 @@ function BalancedLabel() {
 
 export function SeatingPanel() {
   const { tournament, registrations, isConnected, sendCommand } = useControl();
+  const isDrawPending = useIsPending('drawSeats');
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
   const players = listSeatablePlayers(registrations);
   const selectedPlayer = players.find(({ playerId }) => playerId === selectedPlayerId);
   const hasStarted = isInProgress(tournament);
-  const isFinalTable = hasStarted && players.length <= getSeatsPerTable(tournament);
+  const isFinalTable = hasStarted && fitsFinalTable(tournament, registrations);
   const isBalanced =
     hasStarted &&
     listTables(tournament, registrations).length > 1 &&
@@ -66,6 +68,7 @@ export function SeatingPanel() {
             variant="default"
             leftSection={<Icon path={mdiShuffleVariant} />}
             disabled={!isConnected || players.length === 0}
+            loading={isDrawPending}
             onClick={drawSeats}
           >
             {isFinalTable ? 'Redraw final table' : 'Auto-seat'}

@@ -11,7 +11,8 @@ const BLOCK_HEIGHTS_BY_RANK = { 1: 96, 2: 76, 3: 62 };
 /** `entries` are sorted `{ playerId, displayName, rank, points }`. */
 export function PodiumPanel({ entries }) {
   const podiumEntries = selectPodiumEntries(entries);
-  if (podiumEntries.length === 0) return null;
+  // A podium would leave out some of four or more winners.
+  if (podiumEntries.length === 0 || entries[podiumEntries.length]?.rank === 1) return null;
   return (
     <Panel aria-label="Podium">
       <ol className={classes.podium}>

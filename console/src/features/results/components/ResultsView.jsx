@@ -1,8 +1,9 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
-import { formatBuyIn, formatDate, formatNumber } from '@feltnight/domain/common';
-import { calculateResultFigures } from '@feltnight/domain/standings';
+import { formatDate, joinDisplayNames } from '@feltnight/domain/common';
+import { describePointsMultiplier } from '@feltnight/domain/planning';
+import { listWinners } from '@feltnight/domain/tournament';
 import { useIsOnline, useQuery } from '@feltnight/state';
-import { Anchor, Button, Grid, SimpleGrid, Stack } from '@mantine/core';
+import { Anchor, Button, Grid, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiPencil, mdiRestore } from '@mdi/js';
 import { Link, useNavigate } from 'react-router';
@@ -14,37 +15,16 @@ import {
   QueryState,
   requestConfirmation,
   showError,
-  StatTile,
   TournamentStateBadge,
 } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { EventLog } from '../../commands/events/EventLog.jsx';
 import { buildStandingsPath } from '../buildStandingsPath.js';
 import { useCommandRequest } from '../../commands/queue/useSubmitCommand.js';
-import { CorrectionForm } from './CorrectionForm.jsx';
+import { CorrectionForm } from '../entry/CorrectionForm.jsx';
 import { PodiumPanel } from './PodiumPanel.jsx';
+import { ResultFigures } from './ResultFigures.jsx';
 import { ResultsTable } from './ResultsTable.jsx';
-
-function ResultFigures({ tournament }) {
-  const { entrantCount, buyInCount, rebuyCount, recordedLabel } =
-    calculateResultFigures(tournament);
-  return (
-    <SimpleGrid cols={{ base: 2, sm: 4 }} mb="md">
-      <StatTile label="Entrants" value={formatNumber(entrantCount)} />
-      <StatTile label="Buy-ins" value={formatNumber(buyInCount)} />
-      <StatTile label="Rebuys" value={formatNumber(rebuyCount)} />
-      {recordedLabel ? (
-        <StatTile
-          label="Recorded"
-          value={recordedLabel}
-          suffix={`${formatBuyIn(tournament)} each`}
-        />
-      ) : (
-        <StatTile label="Buy-in" value={formatBuyIn(tournament)} />
-      )}
-    </SimpleGrid>
-  );
-}
 
 function ReopenButton({ tournament, disabled }) {
   const navigate = useNavigate();
@@ -77,32 +57,69 @@ function ReopenButton({ tournament, disabled }) {
   );
 }
 
-function EventLogPanel({ tournament }) {
-  const query = useQuery(REGISTRATIONS_QUERY, {
-    clubId: tournament.clubId,
-    tournamentId: tournament.id,
-  });
+function ResultPanels({ tournament, league, registrationsQuery }) {
+  const { clubId, results } = tournament;
   return (
-    <Panel title="Event log">
-      <QueryState query={query} skeletonHeights={[36, 36, 36]}>
-        {(registrations) => <EventLog tournament={tournament} registrations={registrations} />}
-      </QueryState>
-    </Panel>
+    <Stack>
+      <ResultFigures tournament={tournament} />
+      <Grid>
+        <Grid.Col span={{ base: 12, lg: 8 }}>
+          <Panel
+            title="Results"
+            description="Select a player's points to see their parts or adjust them."
+            actions={
+              <Anchor
+                component={Link}
+                to={buildStandingsPath(clubId, league?.id)}
+                size="sm"
+                fw={600}
+              >
+                See the standings
+              </Anchor>
+            }
+          >
+            <ResultsTable tournament={tournament} />
+          </Panel>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, lg: 4 }}>
+          <Stack>
+            <PodiumPanel
+              entries={results.map((result) => ({ ...result, rank: result.finishPosition }))}
+            />
+            <Panel title="Event log">
+              <QueryState query={registrationsQuery} skeletonHeights={[36, 36, 36]}>
+                {(registrations) => (
+                  <EventLog tournament={tournament} registrations={registrations} />
+                )}
+              </QueryState>
+            </Panel>
+          </Stack>
+        </Grid.Col>
+      </Grid>
+    </Stack>
   );
 }
 
 /** A finished `tournament`, with its correction form and event log. */
 export function ResultsView({ tournament, leagues }) {
-  const { clubId, title, startsAt, results, importId } = tournament;
+  const { clubId, title, startsAt, importId, survivorCount } = tournament;
+  const winners = listWinners(tournament.results);
   const isOnline = useIsOnline();
   const [isCorrecting, correction] = useDisclosure();
   const league = leagues.find(({ id }) => id === tournament.leagueId);
-  const standingsPath = buildStandingsPath(clubId, league?.id);
+  const registrationsQuery = useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId: tournament.id });
   return (
     <>
       <PageHeader
         title={title}
-        description={[formatDate(startsAt), league?.name].filter(Boolean).join(' · ')}
+        description={[
+          formatDate(startsAt),
+          league?.name,
+          describePointsMultiplier(tournament),
+          winners.length > 1 && `Won by ${joinDisplayNames(winners)}`,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
         badge={
           importId ? (
             <Badge tone="neutral">Imported</Badge>
@@ -114,7 +131,7 @@ export function ResultsView({ tournament, leagues }) {
       >
         {!isCorrecting && (
           <>
-            {!importId && <ReopenButton tournament={tournament} disabled={!isOnline} />}
+            {survivorCount > 0 && <ReopenButton tournament={tournament} disabled={!isOnline} />}
             <Button
               leftSection={<Icon path={mdiPencil} />}
               disabled={!isOnline}
@@ -125,33 +142,20 @@ export function ResultsView({ tournament, leagues }) {
           </>
         )}
       </PageHeader>
-      <ResultFigures tournament={tournament} />
-      <Grid>
-        <Grid.Col span={{ base: 12, lg: 7 }}>
-          {isCorrecting ? (
-            <CorrectionForm tournament={tournament} leagues={leagues} onClose={correction.close} />
-          ) : (
-            <Panel
-              title="Results"
-              actions={
-                <Anchor component={Link} to={standingsPath} size="sm" fw={600}>
-                  See the standings
-                </Anchor>
-              }
-            >
-              <ResultsTable results={results} />
-            </Panel>
-          )}
-        </Grid.Col>
-        <Grid.Col span={{ base: 12, lg: 5 }}>
-          <Stack>
-            <PodiumPanel
-              entries={results.map((result) => ({ ...result, rank: result.finishPosition }))}
-            />
-            <EventLogPanel tournament={tournament} />
-          </Stack>
-        </Grid.Col>
-      </Grid>
+      {isCorrecting ? (
+        <CorrectionForm
+          tournament={tournament}
+          registrations={registrationsQuery.data ?? []}
+          leagues={leagues}
+          onClose={correction.close}
+        />
+      ) : (
+        <ResultPanels
+          tournament={tournament}
+          league={league}
+          registrationsQuery={registrationsQuery}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ const LISTED_RESULT_COUNT = 5;
 
 export function TopFinishersPanel({ results }) {
   const entries = results
-    .slice(0, LISTED_RESULT_COUNT)
+    .filter(({ finishPosition }, index) => index < LISTED_RESULT_COUNT || finishPosition === 1)
     .map((result) => ({ ...result, rank: result.finishPosition }));
   return (
     <Panel title="Top finishers">

@@ -1,0 +1,41 @@
+import { formatBlinds, formatCountdown, formatNumber } from '@feltnight/domain/common';
+import { listEntrants, listRemainingPlayers } from '@feltnight/domain/tournament';
+import { useClock, useClockLevel } from '@feltnight/state';
+import { PauseButton } from '../clock/PauseButton.jsx';
+import { useControl } from '../hooks/controlContext.js';
+import classes from './Compact.module.css';
+
+function Countdown({ tournament }) {
+  const { remainingSec } = useClock(tournament);
+  return (
+    <div
+      role="timer"
+      className={`${classes.countdown} tabular`}
+      data-final-minute={remainingSec <= 60 || undefined}
+    >
+      {formatCountdown(remainingSec)}
+    </div>
+  );
+}
+
+export function ClockBar() {
+  const { tournament, registrations } = useControl();
+  const { levelNumber, isBreak, blindLevel } = useClockLevel(tournament);
+  return (
+    <section aria-label="Clock" className={classes.clockBar} data-state={tournament.state}>
+      <Countdown tournament={tournament} />
+      <div className={classes.level}>
+        <div className={classes.levelLabel}>
+          {tournament.state === 'paused' && 'Paused · '}
+          {isBreak ? 'Break' : `Level\u00a0${levelNumber}`} ·{' '}
+          {listRemainingPlayers(registrations).length}/{listEntrants(registrations).length}
+        </div>
+        {formatBlinds(blindLevel)}{' '}
+        {blindLevel.ante > 0 && (
+          <span className={classes.ante}>Ante {formatNumber(blindLevel.ante)}</span>
+        )}
+      </div>
+      <PauseButton isIconOnly />
+    </section>
+  );
+}

@@ -1,0 +1,147 @@
+.view {
+  position: fixed;
+  z-index: 150;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  container: page / inline-size;
+  background: var(--color-background);
+}
+
+.clockBar {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 12px 16px;
+  border-bottom: 1px solid var(--color-border);
+}
+
+.countdown {
+  font-size: clamp(28px, 11cqw, 44px);
+  font-weight: 700;
+  line-height: 1;
+}
+
+.clockBar[data-state='paused'] .countdown,
+.countdown[data-final-minute] {
+  color: var(--color-warning);
+}
+
+.level {
+  flex: 1;
+  min-width: 0;
+  font-size: 1.125rem;
+  font-weight: 700;
+  line-height: 1.2;
+}
+
+.levelLabel {
+  color: var(--color-accent);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+
+.ante {
+  color: var(--color-text-secondary);
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.tabs {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+}
+
+.tabList {
+  flex: none;
+  flex-wrap: nowrap;
+  gap: 0;
+  margin: 10px 16px 0;
+  padding: 2px;
+  border: 1px solid var(--color-border);
+  border-radius: var(--mantine-radius-md);
+  background: var(--color-raised);
+}
+
+.tab {
+  flex: 1;
+  height: 44px;
+  padding: 0;
+  border-radius: 12px;
+  color: var(--color-text-secondary);
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+
+.tab[data-active] {
+  color: var(--color-on-primary);
+}
+
+.tabPanel {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 10px;
+  padding: 10px 16px 16px;
+  overflow-y: auto;
+  overscroll-behavior: contain;
+}
+
+.tabPanel > * {
+  flex: none;
+}
+
+.footer {
+  display: grid;
+  gap: 8px;
+  padding: 10px 16px max(12px, env(safe-area-inset-bottom));
+  border-top: 1px solid var(--color-border);
+  background: var(--color-card);
+}
+
+.footerActions {
+  display: flex;
+  gap: 8px;
+}
+
+.footerActions > :first-child {
+  flex: 1;
+  min-width: 0;
+}
+
+/* In landscape, the footer is a column beside the tabs. */
+@media (max-height: 30em) {
+  .view {
+    display: grid;
+    grid-template: auto minmax(0, 1fr) / minmax(0, 1fr) 340px;
+  }
+
+  .tabs {
+    grid-area: 1 / 1 / 3 / 2;
+    border-right: 1px solid var(--color-border);
+  }
+
+  .countdown {
+    font-size: 36px;
+  }
+
+  .footer {
+    align-content: end;
+    overflow-y: auto;
+    border-top: 0;
+  }
+}
+
+/* Toasts and the queue's notices appear above the footer, so they never cover Undo. */
+:global(:root):has(.view) {
+  --queue-notices-bottom: 136px;
+}
+
+:global(:root):has(.view) :global(.mantine-Notifications-root[data-position='bottom-center']) {
+  bottom: 136px;
+}

@@ -1,0 +1,50 @@
+import { joinDisplayNames } from '@feltnight/domain/common';
+import { listKnockoutOrder, listRemainingPlayers } from '@feltnight/domain/tournament';
+import { useClockLevel } from '@feltnight/state';
+import { mdiCrown, mdiPokerChip } from '@mdi/js';
+import { useControl } from '../hooks/controlContext.js';
+import { useOpenDialog } from '../hooks/dialogContext.js';
+import { useIsPending } from '../hooks/useIsPending.js';
+import { Prompt } from './Prompt.jsx';
+
+// Two organisers can knock out the last two players, and then the later one out is the winner.
+function describeLastPlayers(players, registrations) {
+  if (players.length === 1) return `Only ${players[0].displayName} is left. Did they win?`;
+  return `Everyone is out. Did ${joinDisplayNames(listKnockoutOrder(registrations).at(-1) ?? [])} win?`;
+}
+
+/** Asks for the finish when commands have decided a winner whom nobody confirmed. */
+export function WinnerPrompt() {
+  const { registrations, isConnected, sendCommand } = useControl();
+  const isPending = useIsPending('finishTournament');
+  const players = listRemainingPlayers(registrations);
+  if (players.length > 1) return null;
+  const rankedPlayerIds = players.map(({ playerId }) => playerId);
+  return (
+    <Prompt
+      icon={mdiCrown}
+      actionLabel="Yes, finish"
+      disabled={!isConnected}
+      loading={isPending}
+      onClick={() => sendCommand({ type: 'finishTournament', rankedPlayerIds })}
+    >
+      {describeLastPlayers(players, registrations)}
+    </Prompt>
+  );
+}
+
+/** Offers the tick list during the add-on's level and the break after it; without one, any break. */
+export function AddOnPrompt() {
+  const { tournament, registrations } = useControl();
+  const { levelNumber, isBreak } = useClockLevel(tournament);
+  const openDialog = useOpenDialog();
+  const isDue = tournament.addOnLevel ? levelNumber === tournament.addOnLevel : isBreak;
+  if (!tournament.addOnStack || !isDue) return null;
+  const players = listRemainingPlayers(registrations);
+  const takenCount = players.filter(({ addOnCount }) => addOnCount > 0).length;
+  return (
+    <Prompt icon={mdiPokerChip} actionLabel="Record add-ons" onClick={() => openDialog('addOns')}>
+      {takenCount} of {players.length} took the add-on
+    </Prompt>
+  );
+}

@@ -1,0 +1,31 @@
+import { Drawer, Modal } from '@mantine/core';
+import { useIsCompact } from '../hooks/useIsCompact.js';
+import classes from './Sheet.module.css';
+
+// Below the confirmations that a sheet opens, which Mantine puts at 200.
+const Z_INDEX = 190;
+
+/**
+ * An open dialog: within a thumb's reach at the bottom of a phone, and centred on a wider screen.
+ * `hasInput` puts it at the top, clear of the on-screen keyboard. `actions` precede Close.
+ */
+export function Sheet({ title, actions, hasInput, onClose, children }) {
+  const isDrawer = useIsCompact() && !hasInput;
+  const Dialog = isDrawer ? Drawer : Modal;
+  const placement = isDrawer
+    ? { position: 'bottom', classNames: { content: classes.drawer, inner: classes.inner } }
+    : { centered: !hasInput, radius: 'lg' };
+  return (
+    <Dialog.Root opened onClose={onClose} zIndex={Z_INDEX} padding="lg" {...placement}>
+      <Dialog.Overlay />
+      <Dialog.Content>
+        <Dialog.Header component="div" className={classes.header}>
+          <Dialog.Title className={classes.title}>{title}</Dialog.Title>
+          {actions}
+          <Dialog.CloseButton size={44} iconSize={20} radius="xl" ml={0} />
+        </Dialog.Header>
+        <Dialog.Body>{children}</Dialog.Body>
+      </Dialog.Content>
+    </Dialog.Root>
+  );
+}

@@ -1,0 +1,9 @@
+import { Text } from '@mantine/core';
+
+export function NoMatchNotice() {
+  return (
+    <Text c="dimmed" ta="center" py="xl">
+      Nobody by that name is in this tournament. Add them as a late entry.
+    </Text>
+  );
+}

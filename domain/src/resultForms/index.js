@@ -1,0 +1,3 @@
+export * from './finishingOrder.js';
+export * from './resultForm.js';
+export * from './resultCommand.js';
