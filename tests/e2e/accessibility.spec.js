@@ -143,11 +143,12 @@ test("an organiser's pages pass axe in both schemes and fit a phone", async ({ a
 test("an import's problems pass axe in both schemes and fit a phone", async ({ apps }) => {
   const page = await openImportPage(apps);
   await pasteCells(page, 'date,player,position\n05/06/2026,Maya,1\n05/06/2026,Bo,2');
-  await expect(page.getByRole('region', { name: /^Which day is/ })).toBeFocused();
+  await expect(page.getByRole('region', { name: 'Review of the import' })).toBeFocused();
   await checkState(page, 'date question');
 
+  await getButton(page, 'Cancel').click();
   await uploadFile(page, 'results.csv', joinRows([...RESULT_ROWS, ['soon', '', 'Bo', 1, 1]]));
-  await expect(page.getByRole('region', { name: /^1 row to fix/ })).toBeFocused();
+  await expect(page.getByRole('region', { name: '1 thing to fix' })).toBeVisible();
   await checkState(page, 'row errors');
 });
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import writeWorkbook from 'write-excel-file/node';
-import { createClub, findDocuments, readDocument } from '../support/fixtures.js';
+import { createClub, readDocument } from '../support/fixtures.js';
 import { joinRows, pasteCells, RESULT_ROWS, uploadFile } from '../support/importPage.js';
 import { expect, test } from '../support/test.js';
 
@@ -21,81 +21,78 @@ async function confirmImport(page) {
   await expect(page.getByText('Imported 2 tournaments.')).toBeVisible();
 }
 
-test('every format previews the same standings', async ({ apps }) => {
-  const { page } = await openImportPage(apps);
+async function openImportedClub(apps) {
+  const fixture = await openImportPage(apps);
+  await uploadFile(fixture.page, 'results.csv', joinRows(RESULT_ROWS));
+  await confirmImport(fixture.page);
+  await expect.poll(fixture.readStandings).toEqual(EXPECTED_STANDINGS);
+  return fixture;
+}
+
+function buildWorkbook() {
   const convertCell = (cell) =>
     /^2026/.test(cell) ? { value: new Date(cell), format: 'dd/mm/yyyy' } : cell;
-  const workbook = await writeWorkbook(RESULT_ROWS.map((row) => row.map(convertCell))).toBuffer();
-  const sources = {
-    'Windows-1252': () =>
-      uploadFile(
-        page,
-        'a.csv',
-        Buffer.from(`Thursday league;;;;\r\n${joinRows(RESULT_ROWS, ';')}`, 'latin1'),
-      ),
-    'UTF-16': () =>
-      uploadFile(page, 'a.txt', Buffer.from(`\ufeff${joinRows(RESULT_ROWS, '\t')}`, 'utf16le')),
-    xlsx: () => uploadFile(page, 'a.xlsx', workbook),
-    pasted: () => pasteCells(page, joinRows(RESULT_ROWS, '\t')),
-  };
-  for (const [name, openSource] of Object.entries(sources)) {
-    await test.step(name, async () => {
-      await openSource();
-      await page.getByRole('radiogroup', { name: 'View' }).getByText('Standings').click();
-      await expect(page.getByRole('table', { name: 'Standings' })).toContainText(
-        /Renée.*19\.0.*André.*17\.0.*Maya.*8\.0/,
-      );
-      await page.getByRole('button', { name: 'Cancel' }).click();
-    });
-  }
+  return writeWorkbook(RESULT_ROWS.map((row) => row.map(convertCell))).toBuffer();
+}
+
+const FILE_BUILDERS = {
+  'windows-1252.csv': () =>
+    Buffer.from(`Thursday league;;;;\r\n${joinRows(RESULT_ROWS, ';')}`, 'latin1'),
+  'utf-16.txt': () => Buffer.from(`\ufeff${joinRows(RESULT_ROWS, '\t')}`, 'utf16le'),
+  'workbook.xlsx': buildWorkbook,
+};
+
+for (const [fileName, buildFile] of Object.entries(FILE_BUILDERS)) {
+  test(`${fileName} previews the standings`, async ({ apps }) => {
+    const { page } = await openImportPage(apps);
+    await uploadFile(page, fileName, await buildFile());
+    await page.getByRole('radiogroup', { name: 'View' }).getByText('Standings').click();
+    await expect(page.getByRole('table', { name: 'Standings' })).toContainText(
+      /Renée.*19\.0.*André.*17\.0.*Maya.*8\.0/,
+    );
+  });
+}
+
+test('a file that is not a workbook is refused with advice', async ({ apps }) => {
+  const { page } = await openImportPage(apps);
+  await uploadFile(page, 'results.xlsx', joinRows(RESULT_ROWS));
+  await expect(page.getByRole('alert')).toContainText("results.xlsx can't be read");
 });
 
-test('an import reaches the standings, is not repeated, and can be undone', async ({ apps }) => {
-  const { page, readStandings } = await openImportPage(apps);
-  await uploadFile(page, 'results.csv', joinRows(RESULT_ROWS));
-  await confirmImport(page);
-  await expect.poll(readStandings).toEqual(EXPECTED_STANDINGS);
-
+test('a file is not imported twice', async ({ apps }) => {
+  const { page } = await openImportedClub(apps);
   await uploadFile(page, 'results.csv', joinRows(RESULT_ROWS));
   await expect(page.getByText('Already imported')).toBeVisible();
-  await page.getByRole('button', { name: 'Choose another file' }).click();
+});
 
+test('an undone import leaves the standings', async ({ apps }) => {
+  const { page, readStandings } = await openImportedClub(apps);
   await page.getByRole('button', { name: 'Undo results.csv' }).click();
   await page.getByRole('button', { name: 'Undo import' }).click();
   await expect.poll(readStandings).toEqual([]);
 });
 
-test('the organiser changes who a name is matched to', async ({ apps }) => {
-  const { page, readStandings } = await openImportPage(apps);
+test('a changed night replaces the stored one', async ({ apps }) => {
+  const { page, readStandings } = await openImportedClub(apps);
+  await pasteCells(page, 'Date,1st,2nd\n2026-05-22,Renée,André');
+  await page.getByLabel('22 May 2026 · Poker night').selectOption('Replace with the file');
+  await page.getByRole('button', { name: 'Import 1 tournament' }).click();
+  await expect.poll(readStandings).toEqual(['Renée 22', 'André 14', 'Maya 8']);
+});
+
+test('the next import remembers who a name was matched to', async ({ apps }) => {
+  const { page } = await openImportPage(apps);
+  const match = page.getByRole('combobox', { name: 'Match for Renée' });
   await uploadFile(page, 'results.csv', joinRows(RESULT_ROWS));
-  await page.getByRole('combobox', { name: 'Match for Renée' }).click();
+  await match.click();
   await page.getByRole('option', { name: 'Priya (member)' }).click();
   await confirmImport(page);
-  await expect.poll(readStandings).toContain('Priya 19');
-});
-
-test('an ambiguous date asks which day it is', async ({ apps }) => {
-  const { page } = await openImportPage(apps);
-  await pasteCells(page, 'date,player,position\n05/06/2026,Maya,1\n05/06/2026,Bo,2');
-  await page.getByRole('button', { name: '6 May 2026 (month first)' }).click();
-  await expect(page.getByText('6 May 2026 · Poker night')).toBeVisible();
-});
-
-test('a faulty row is named and nothing is stored', async ({ apps }) => {
-  const { club, page } = await openImportPage(apps);
-  await uploadFile(
-    page,
-    'results.csv',
-    joinRows([...RESULT_ROWS, ['2026-05-22', 'Summer', 'André', 3, 1]]),
-  );
-  await expect(page.getByRole('alert')).toContainText(/Row 7.*André is listed twice on 2026-05-22/);
-  expect(await findDocuments('tournaments', { clubId: club.id })).toEqual([]);
+  await pasteCells(page, 'Date,1st,2nd\n2026-05-29,Renée,André');
+  await expect(match).toHaveValue('Priya (member)');
 });
 
 test("one club's export gives another club the same standings", async ({ apps }) => {
-  const source = await openImportPage(apps);
-  await uploadFile(source.page, 'results.csv', joinRows(RESULT_ROWS));
-  await confirmImport(source.page);
+  const source = await openImportedClub(apps);
   const download = source.page.waitForEvent('download');
   await source.page.getByRole('button', { name: 'Export results' }).click();
 

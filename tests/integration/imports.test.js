@@ -1,7 +1,6 @@
-import { FINISH_IMPORT, IMPORT_CHUNK, UNDO_IMPORT } from '@feltnight/api/operations';
+import { FINISH_IMPORT, UNDO_IMPORT } from '@feltnight/api/operations';
 import { OWN_FINISHES_QUERY } from '@feltnight/api/queries';
 import { expect, test } from 'vitest';
-import { createClient } from '../support/clients.js';
 import {
   createClub,
   createTournament,
@@ -10,72 +9,8 @@ import {
   readDocument,
   storeDocument,
 } from '../support/fixtures.js';
+import { createImportFixture } from '../support/imports.js';
 import { sendCommand } from '../support/tournaments.js';
-
-async function createImportFixture() {
-  const { club, members, organiser } = await createClub();
-  const api = await createClient(organiser);
-  const guest = { id: generateId(), displayName: 'Gus', importKey: 'gus' };
-  const league = {
-    id: generateId(),
-    name: 'Summer',
-    startDate: '2026-05-15',
-    endDate: '2026-05-22',
-  };
-  const importId = generateId();
-  const buildImported = (date, winnerId = organiser.id) => ({
-    importKey: date,
-    date,
-    orderInDay: 0,
-    title: 'Poker night',
-    leagueId: league.id,
-    buyInAmount: 1000,
-    currency: 'GBP',
-    results: [
-      { playerId: winnerId, finishPosition: 1, points: 12.5, buyIns: 1 },
-      { playerId: guest.id, finishPosition: 2, points: 4, buyIns: 2 },
-    ],
-  });
-  const callOperation = (operation, input) =>
-    api.executeOperation(operation, { clubId: club.id, importId, ...input });
-  const sendChunk = (tournaments, input) =>
-    callOperation(IMPORT_CHUNK, {
-      sourceName: 'results.csv',
-      tournaments,
-      newGuests: [guest],
-      newLeagues: [league],
-      ...input,
-    });
-
-  async function undoImport() {
-    while (!(await callOperation(UNDO_IMPORT)).isDone);
-  }
-
-  async function countDocuments() {
-    const names = ['tournaments', 'registrations', 'guests', 'leagues', 'imports'];
-    const lists = await Promise.all(names.map((name) => findDocuments(name, { clubId: club.id })));
-    return Object.fromEntries(names.map((name, index) => [name, lists[index].length]));
-  }
-
-  const readStandings = async () =>
-    (await readDocument(`standings/${club.id}_all-time`))?.rows.map(
-      ({ displayName, points }) => `${displayName} ${points}`,
-    );
-  return {
-    club,
-    members,
-    organiser,
-    api,
-    guest,
-    league,
-    buildImported,
-    callOperation,
-    sendChunk,
-    undoImport,
-    countDocuments,
-    readStandings,
-  };
-}
 
 const NO_DOCUMENTS = { tournaments: 0, registrations: 0, guests: 0, leagues: 0, imports: 0 };
 
@@ -92,6 +27,13 @@ test("an imported result reaches the member's own stats", async () => {
   expect(await api.fetchQuery(OWN_FINISHES_QUERY, { userId: organiser.id })).toMatchObject([
     { finishPosition: 1, entrantCount: 2, startsAt: Date.UTC(2026, 4, 15, 18, 30) },
   ]);
+});
+
+test('the former player of an export becomes a guest', async () => {
+  const { guest, buildImported, sendChunk } = await createImportFixture();
+  const newGuests = [{ ...guest, displayName: 'Former player' }];
+  await sendChunk([buildImported('2026-05-15')], { newGuests });
+  expect(await readDocument(`guests/${guest.id}`)).toMatchObject({ displayName: 'Former player' });
 });
 
 test('a repeated request stores nothing twice', async () => {
@@ -181,4 +123,83 @@ test('a correction of an imported tournament keeps the given points of each posi
     rankedPlayerIds: [guest.id, organiser.id],
   });
   await expect.poll(readStandings).toEqual(['Gus 12.5', 'Maya 4']);
+});
+
+test('undoing two imports oldest first leaves no guest and no league', async () => {
+  const { buildImported, sendChunk, undoImport, countDocuments } = await createImportFixture();
+  const laterImport = { importId: generateId() };
+  await sendChunk([buildImported('2026-05-15')]);
+  await sendChunk([buildImported('2026-05-22')], laterImport);
+  await undoImport();
+  await undoImport(laterImport);
+  expect(await countDocuments()).toEqual(NO_DOCUMENTS);
+});
+
+test('an interrupted undo leaves the standings of what remains', async () => {
+  const { buildImported, sendChunk, callOperation, readStandings } = await createImportFixture();
+  await sendChunk([buildImported('2026-05-15')]);
+  await callOperation(FINISH_IMPORT);
+  await expect.poll(readStandings).toHaveLength(2);
+  await callOperation(UNDO_IMPORT);
+  await expect.poll(readStandings).toEqual([]);
+});
+
+test('an import that is being undone takes no more tournaments', async () => {
+  const { buildImported, sendChunk, callOperation } = await createImportFixture();
+  await sendChunk([buildImported('2026-05-15')]);
+  await callOperation(UNDO_IMPORT);
+  await expect(sendChunk([buildImported('2026-05-22')])).rejects.toThrow('import-undone');
+});
+
+test('knockouts, add-ons and adjustments are stored', async () => {
+  const { club, buildImported, sendChunk } = await createImportFixture();
+  const counts = {
+    knockoutCount: 1.5,
+    addOnCount: 1,
+    adjustments: [{ points: -3, reason: 'Late' }],
+  };
+  const imported = buildImported('2026-05-15');
+  Object.assign(imported.results[0], counts);
+  await sendChunk([imported]);
+  const [tournament] = await findDocuments('tournaments', { clubId: club.id });
+  expect(tournament.results[0]).toMatchObject(counts);
+});
+
+test("results without points keep the club's system for a later correction", async () => {
+  const { club, buildImported, sendChunk } = await createImportFixture();
+  await sendChunk([{ ...buildImported('2026-05-15'), hasGivenPoints: false }]);
+  expect(await findDocuments('tournaments', { clubId: club.id })).toMatchObject([
+    { pointsSystem: club.pointsSystem, results: [{ points: 11 }, { points: 8 }] },
+  ]);
+});
+
+test('finishing extends an imported league and gives it the adopted points system', async () => {
+  const { league, buildImported, sendChunk, callOperation } = await createImportFixture();
+  const changes = {
+    endDate: '2026-09-30',
+    pointsSystem: { type: 'formula', participationPoints: 2 },
+  };
+  await sendChunk([buildImported('2026-05-15')]);
+  await callOperation(FINISH_IMPORT, { leagueUpdates: [{ leagueId: league.id, ...changes }] });
+  expect(await readDocument(`leagues/${league.id}`)).toMatchObject(changes);
+});
+
+test("finishing cannot change another club's league", async () => {
+  const { callOperation } = await createImportFixture();
+  const { id: leagueId } = await storeDocument('leagues', {
+    id: generateId(),
+    clubId: generateId(),
+  });
+  const leagueUpdates = [{ leagueId, endDate: '2026-09-30' }];
+  await expect(callOperation(FINISH_IMPORT, { leagueUpdates })).rejects.toThrow('not-found');
+});
+
+test("finishing remembers names for the club's own players only", async () => {
+  const { club, organiser, callOperation } = await createImportFixture();
+  const outsider = await storeDocument('guests', { id: generateId(), clubId: generateId() });
+  const aliasUpdates = [organiser, outsider].map(({ id }) => ({ playerId: id, aliasKeys: ['7'] }));
+  await callOperation(FINISH_IMPORT, { aliasUpdates });
+  const paths = [`memberships/${club.id}_${organiser.id}`, `guests/${outsider.id}`];
+  const documents = await Promise.all(paths.map((path) => readDocument(path)));
+  expect(documents.map(({ aliasKeys }) => aliasKeys)).toEqual([['7'], undefined]);
 });

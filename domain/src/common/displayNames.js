@@ -16,6 +16,10 @@ export function normalizeDisplayName(displayName) {
   return normalizeSearchText(displayName.normalize('NFKC')).replace(/\s|\u200c|\u200d|\ufe0f/g, '');
 }
 
+export function isVisibleName(displayName) {
+  return VISIBLE_CHARACTER_PATTERN.test(displayName) && !HIDDEN_CHARACTER_PATTERN.test(displayName);
+}
+
 function isFormerPlayerName(displayName) {
   return normalizeDisplayName(displayName).replace(/[^a-z]/g, '') === 'formerplayer';
 }
@@ -25,8 +29,7 @@ export function createDisplayNameSchema({ requiredMessage } = {}) {
     .test(
       'visible',
       'A name must be visible text, without hidden characters.',
-      (name) =>
-        !name || (VISIBLE_CHARACTER_PATTERN.test(name) && !HIDDEN_CHARACTER_PATTERN.test(name)),
+      (name) => !name || isVisibleName(name),
     )
     .test(
       'reserved',

@@ -8,7 +8,10 @@ import {
   listTournamentFigures,
 } from '../overview/index.js';
 import { convertMillisToZonedTime } from '../planning/index.js';
+import { sumAdjustments } from '../points/index.js';
 import { sortChronologically } from '../standings/index.js';
+import { buildResult, countEntrants } from '../tournament/index.js';
+import { formatAdjustmentReasons } from './sheets/index.js';
 
 // Excel reads a file as UTF-8 only when it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -30,6 +33,11 @@ function formatPosition({ finishPosition, tournament }) {
   return isTie ? `T${finishPosition}` : finishPosition;
 }
 
+function convertAmount(tournament, field) {
+  const amount = tournament[field] ?? null;
+  return amount === null ? null : convertToMajorUnits(amount, tournament.currency);
+}
+
 export function buildImportTemplateCsv() {
   const rows = [
     ['Date', 'Title', 'League', 'Player', 'Position', 'Points', 'Buy-ins'],
@@ -39,12 +47,17 @@ export function buildImportTemplateCsv() {
   return BYTE_ORDER_MARK + Papa.unparse(rows);
 }
 
-/** One row a result. The two id columns keep namesakes and same-day tournaments apart on import. */
+/** One row a result. The id columns keep namesakes and same-day tournaments apart on import. */
 export function buildResultsCsv(tournaments, { leagues, timeZone }) {
   const rows = sortChronologically(tournaments).flatMap((tournament) => {
     const { date } = convertMillisToZonedTime(tournament.startsAt, timeZone);
     const league = leagues.find(({ id }) => id === tournament.leagueId);
-    return tournament.results.map((result) => ({ ...result, tournament, date, league }));
+    return tournament.results.map((result) => ({
+      ...buildResult(result),
+      tournament,
+      date,
+      league,
+    }));
   });
   return buildCsv(rows, {
     Date: (row) => row.date,
@@ -54,12 +67,24 @@ export function buildResultsCsv(tournaments, { leagues, timeZone }) {
     Position: formatPosition,
     Points: (row) => row.points,
     'Buy-ins': (row) => row.buyIns,
-    'Buy-in amount': ({ tournament }) =>
-      convertToMajorUnits(tournament.buyInAmount, tournament.currency),
+    Rebuys: (row) => row.buyIns - 1,
+    'Add-ons': (row) => row.addOnCount,
+    Knockouts: (row) => row.knockoutCount,
+    Adjustment: (row) => (row.adjustments.length > 0 ? sumAdjustments(row.adjustments) : null),
+    'Adjustment reason': (row) => formatAdjustmentReasons(row.adjustments),
+    Entrants: ({ tournament }) => countEntrants(tournament.results, tournament),
+    'Buy-in amount': (row) => convertAmount(row.tournament, 'buyInAmount'),
+    'Rebuy amount': (row) => convertAmount(row.tournament, 'rebuyAmount'),
+    'Add-on amount': (row) => convertAmount(row.tournament, 'addOnAmount'),
     Currency: (row) => row.tournament.currency,
+    'Ranked by': (row) =>
+      row.league && (row.league.rankingMethod === 'average' ? 'Average' : 'Total'),
     'Results counted': (row) => row.league?.countedResultCount,
+    'Minimum tournaments': (row) => row.league?.minTournamentCount,
+    Qualifiers: (row) => row.league?.qualifierCount,
     'Player ID': (row) => row.playerId,
     'Tournament ID': (row) => row.tournament.id,
+    'League ID': (row) => row.league?.id,
   });
 }
 
@@ -113,6 +138,7 @@ export function buildFiguresCsv(tournaments, { grouping, leagues, club }) {
     ...columns,
     Rebuys: (row) => row.rebuyCount,
     'Buy-ins': (row) => row.buyInCount,
+    'Add-ons': (row) => row.addOnCount,
     ...Object.fromEntries(amountColumns),
   });
 }

@@ -1,104 +1,101 @@
-import { FORMER_PLAYER_NAME } from '../accounts/index.js';
-import { groupBy, hashText, normalizeSearchText, sortByDisplayName } from '../common/index.js';
-import { calculatePoints } from '../points/index.js';
-import { groupResultsByPlayer } from '../standings/index.js';
+import { hashText } from '../common/index.js';
+import { formatCalendarDate } from '../planning/index.js';
+import { selectPointsSystem } from '../points/index.js';
+import { listPointsInputs, scoreResults } from '../tournament/index.js';
+import { identifyPlayers, listAliasUpdates } from './matchPlayers.js';
+import { getStoredVersion, listDifferences, matchStoredTournaments } from './matchTournaments.js';
+import { listLeagueUpdates, planLeagues } from './proposeSeasons.js';
 
 const IMPORTED_TITLE = 'Poker night';
-
-// Deleted accounts share this name, so it identifies nobody.
-const FORMER_PLAYER_KEY = normalizeSearchText(FORMER_PLAYER_NAME);
+const OPTIONAL_RESULT_FIELDS = ['buyIns', 'addOnCount', 'knockoutCount', 'adjustments'];
 
 export const MAX_CHUNK_RESULT_COUNT = 500;
 export const MAX_CHUNK_TOURNAMENT_COUNT = 100;
 
-// A hash, because a file's player id can be an account's, which must not outlive the account.
-function buildGuestImportKey(fileId) {
-  return String(hashText(fileId));
-}
+// What the organiser can do with a tournament of each status, the default first.
+const ACTIONS_BY_STATUS = {
+  new: ['add'],
+  unchanged: ['skip'],
+  changed: ['skip', 'replace', 'add'],
+  scheduled: ['replace', 'add', 'skip'],
+  inProgress: ['skip', 'add'],
+};
 
-function groupByName(players) {
-  return groupBy(players, ({ displayName }) => normalizeSearchText(displayName));
-}
-
-/** Returns the tournaments of the file that the club's `finishedTournaments` do not hold yet. */
-export function selectNewTournaments(tournaments, finishedTournaments) {
-  const knownKeys = new Set(finishedTournaments.flatMap(({ id, importKey }) => [id, importKey]));
-  return tournaments.filter(
-    ({ importKey, sourceId }) => !knownKeys.has(importKey) && !knownKeys.has(sourceId),
-  );
-}
-
-/**
- * Returns each player of the file as `{ fileId, displayName, resultCount, matchId }`. `matchId`
- * is the id of one of `clubPlayers` (`{ playerId, displayName, importKey }`), or null for a new
- * guest. A name matches only when it is unique in both the file and the club.
- */
-export function matchImportedPlayers(tournaments, clubPlayers) {
-  const filePlayers = groupResultsByPlayer(tournaments).map((results) => {
-    const [{ playerId: fileId, displayName }] = results;
-    return { fileId, displayName, resultCount: results.length };
-  });
-  const knownIds = new Map(
-    clubPlayers.flatMap(({ playerId, importKey }) => [
-      [importKey, playerId],
-      [`id:${playerId}`, playerId],
-    ]),
-  );
-  const findKnownId = (fileId) => knownIds.get(buildGuestImportKey(fileId)) ?? knownIds.get(fileId);
-  const matchedIds = new Set(filePlayers.map(({ fileId }) => findKnownId(fileId)));
-  const clubGroups = groupByName(clubPlayers.filter(({ playerId }) => !matchedIds.has(playerId)));
-  const fileGroups = groupByName(filePlayers);
-
-  function findMatchId({ fileId, displayName }) {
-    if (findKnownId(fileId)) return findKnownId(fileId);
-    const key = normalizeSearchText(displayName);
-    const isUnique = fileGroups.get(key).length === 1 && clubGroups.get(key)?.length === 1;
-    return isUnique && key !== FORMER_PLAYER_KEY ? clubGroups.get(key)[0].playerId : null;
+function compareWithStored(tournament, stored) {
+  if (!stored) return { status: 'new', differences: [] };
+  if (stored.state !== 'finished') {
+    const isScheduled = stored.state === 'scheduled';
+    return { status: isScheduled ? 'scheduled' : 'inProgress', differences: [] };
   }
-  return sortByDisplayName(filePlayers).map((player) => ({
-    ...player,
-    matchId: findMatchId(player),
-  }));
+  const differences = listDifferences(tournament, stored);
+  return { status: differences.length > 0 ? 'changed' : 'unchanged', differences };
 }
 
-/** Gives each result its points. The entrant count is the last position when only some are listed. */
-export function scoreImportedResults(results, pointsSystem) {
-  const entrantCount = Math.max(
-    results.length,
-    ...results.map(({ finishPosition }) => finishPosition),
+// What the file does not give comes from the `replaced` tournament, or else from the defaults.
+function completeTournament(tournament, replaced, { club, buyInAmount }) {
+  const missingFields = OPTIONAL_RESULT_FIELDS.filter(
+    (field) => !tournament.givenFields.includes(field),
   );
-  const scoredResults = results.map((result) => ({
-    ...result,
-    points:
-      result.points ??
-      calculatePoints(pointsSystem, { finishPosition: result.finishPosition, entrantCount }),
-  }));
-  return { entrantCount, results: scoredResults };
+  const completeResult = (result) => {
+    const stored = replaced?.results?.find(({ playerId }) => playerId === result.playerId) ?? {};
+    const keptFields = missingFields.filter((field) => field in stored);
+    return { ...result, ...Object.fromEntries(keptFields.map((field) => [field, stored[field]])) };
+  };
+  // A label such as "Game 3" does not rename a tournament that was planned in Feltnight.
+  const title = replaced && !replaced.importId ? replaced.title : tournament.title;
+  const hasAmount = tournament.buyInAmount !== null;
+  return {
+    date: tournament.date,
+    orderInDay: tournament.orderInDay,
+    title: title || replaced?.title || IMPORTED_TITLE,
+    leagueId: tournament.leagueId ?? replaced?.leagueId ?? null,
+    currency: hasAmount ? tournament.currency : (replaced ?? club).currency,
+    buyInAmount: tournament.buyInAmount ?? replaced?.buyInAmount ?? buyInAmount,
+    rebuyAmount: tournament.rebuyAmount ?? replaced?.rebuyAmount ?? null,
+    addOnAmount: tournament.addOnAmount ?? replaced?.addOnAmount ?? 0,
+    pointsMultiplier: replaced?.pointsMultiplier ?? 1,
+    entrantCount: tournament.entrantCount,
+    results: tournament.results.map(completeResult),
+  };
 }
 
-function planLeagues(tournaments, leagues, getNewId) {
-  const leaguesByName = new Map(
-    leagues.map((league) => [normalizeSearchText(league.name), league]),
-  );
-  const newLeagues = [];
-  const leagueIds = tournaments.map(({ leagueName: name, date, countedResultCount }) => {
-    if (!name) return null;
-    const key = normalizeSearchText(name);
-    if (!leaguesByName.has(key)) {
-      leaguesByName.set(key, {
-        id: getNewId(`league ${key}`),
-        name,
-        startDate: date,
-        countedResultCount,
-      });
-      newLeagues.push(leaguesByName.get(key));
-    }
-    const league = leaguesByName.get(key);
-    // `tournaments` are oldest first, so the last one seen ends a new league.
-    if (newLeagues.includes(league)) league.endDate = date;
-    return league.id;
-  });
-  return { newLeagues, leagueIds };
+function fillInPoints(tournament, pointsSystem) {
+  const { results } = tournament;
+  if (results.every(({ points }) => points !== null)) return results;
+  const scoredResults = scoreResults({ ...tournament, pointsSystem }, results);
+  return results.map((result, index) => (result.points === null ? scoredResults[index] : result));
+}
+
+function planTournament(source, stored, { actionsByKey, seasonsByKey, allLeagues, ...options }) {
+  const { status, differences } = compareWithStored(source, stored);
+  const actions = ACTIONS_BY_STATUS[status];
+  const action = actions.find((name) => name === actionsByKey[source.importKey]) ?? actions[0];
+  const replaced = action === 'replace' ? stored : null;
+  const completed = completeTournament(source, replaced, options);
+  const league = allLeagues.find(({ id }) => id === completed.leagueId);
+  const adoptedSystem = seasonsByKey.get(source.importKey).pointsSystem;
+  const pointsSystem =
+    adoptedSystem ?? replaced?.pointsSystem ?? selectPointsSystem(options.club, league);
+  // The server skips a key that it has, so one that is added beside its namesake gets its own.
+  const isKeyTaken = action === 'add' && options.storedKeys.has(source.importKey);
+  const suffix = isKeyTaken ? `|${hashText(JSON.stringify(source.results))}` : '';
+  return {
+    key: source.importKey,
+    status,
+    differences,
+    actions,
+    action,
+    stored,
+    givenResults: completed.results,
+    tournament: {
+      ...completed,
+      importKey: source.importKey + suffix,
+      replaces: replaced && { tournamentId: replaced.id, version: getStoredVersion(replaced) },
+      hasGivenPoints:
+        Boolean(adoptedSystem) || source.results.some(({ points }) => points !== null),
+      results: fillInPoints(completed, pointsSystem),
+    },
+  };
 }
 
 function describeDuplicateMatch(tournaments) {
@@ -107,63 +104,85 @@ function describeDuplicateMatch(tournaments) {
       ({ playerId }, index) => results.findIndex((other) => other.playerId === playerId) !== index,
     );
     if (repeated) {
-      return `Two names that played on ${date} are both matched to ${repeated.displayName}.`;
+      return `Two names that played on ${formatCalendarDate(date)} are both matched to ${repeated.displayName}.`;
     }
   }
   return null;
 }
 
+function selectUsed(documents, tournaments) {
+  const usedIds = new Set(
+    tournaments.flatMap(({ leagueId, results }) => [
+      leagueId,
+      ...results.map(({ playerId }) => playerId),
+    ]),
+  );
+  return documents.filter(({ id }) => usedIds.has(id));
+}
+
 /**
- * Returns what an import would store: `{ tournaments, newGuests, newLeagues, clashMessage }`.
+ * Returns what an import would store: `{ tournaments, newGuests, newLeagues, leagueUpdates,
+ * aliasUpdates, clashMessage }`. `items` says for each of `parsedTournaments` how it compares with
+ * `storedTournaments`, and what is done with it: its entry in `actionsByKey`, or the default.
  * `getNewId(key)` returns the same new document id for the same key. `buyInAmount` applies to
  * tournaments for which the file gives none.
  */
 export function buildImportPlan(
   parsedTournaments,
-  { matches, clubPlayers, leagues, club, buyInAmount, getNewId },
+  { matches, seasons, storedTournaments = [], actionsByKey = {}, ...options },
 ) {
-  const namesById = new Map(
-    clubPlayers.map(({ playerId, displayName }) => [playerId, displayName]),
-  );
-  const identities = new Map(
-    matches.map(({ fileId, displayName, matchId }) => [
-      fileId,
-      {
-        playerId: matchId ?? getNewId(`guest ${fileId}`),
-        displayName: namesById.get(matchId) ?? displayName,
-      },
-    ]),
-  );
-  const newGuests = matches
-    .filter(({ matchId }) => matchId === null)
-    .map(({ fileId, displayName }) => ({
-      id: identities.get(fileId).playerId,
-      displayName,
-      importKey: buildGuestImportKey(fileId),
-    }));
-  const { newLeagues, leagueIds } = planLeagues(parsedTournaments, leagues, getNewId);
-
-  const countsByDate = new Map();
-  const tournaments = parsedTournaments.map((tournament, index) => {
-    const { importKey, date, title, results } = tournament;
-    const orderInDay = countsByDate.get(date) ?? 0;
-    countsByDate.set(date, orderInDay + 1);
-    const identifiedResults = results.map((result) => ({
+  const { clubPlayers, leagues, club } = options;
+  const { identities, newGuests } = identifyPlayers(matches, options);
+  const { newLeagues, leaguesByImportKey } = planLeagues(seasons, options);
+  const sources = parsedTournaments.map((tournament, index) => ({
+    ...tournament,
+    orderInDay: index - parsedTournaments.findIndex(({ date }) => date === tournament.date),
+    leagueId: leaguesByImportKey.get(tournament.importKey)?.id ?? null,
+    results: tournament.results.map((result) => ({
       ...result,
       ...identities.get(result.playerId),
-    }));
-    return {
-      importKey,
-      date,
-      orderInDay,
-      title: title || IMPORTED_TITLE,
-      leagueId: leagueIds[index],
-      buyInAmount: tournament.buyInAmount ?? buyInAmount,
-      currency: tournament.buyInAmount === null ? club.currency : tournament.currency,
-      results: scoreImportedResults(identifiedResults, club.pointsSystem).results,
-    };
-  });
-  return { tournaments, newGuests, newLeagues, clashMessage: describeDuplicateMatch(tournaments) };
+    })),
+  }));
+  const storedByKey = matchStoredTournaments(sources, storedTournaments, club.timeZone);
+  const context = {
+    ...options,
+    actionsByKey,
+    allLeagues: [...leagues, ...newLeagues],
+    storedKeys: new Set(storedTournaments.map(({ importKey }) => importKey)),
+    seasonsByKey: new Map(
+      seasons.flatMap((season) => season.importKeys.map((key) => [key, season])),
+    ),
+  };
+  const items = sources.map((source) =>
+    planTournament(source, storedByKey.get(source.importKey), context),
+  );
+  const tournaments = items
+    .filter(({ action }) => action !== 'skip')
+    .map((item) => item.tournament);
+  return {
+    items,
+    tournaments,
+    newGuests: selectUsed(newGuests, tournaments),
+    newLeagues: selectUsed(newLeagues, tournaments),
+    leagueUpdates: listLeagueUpdates(seasons, leagues),
+    aliasUpdates: listAliasUpdates(matches, { identities, clubPlayers }),
+    clashMessage: describeDuplicateMatch(tournaments),
+  };
+}
+
+/**
+ * Returns the inputs of `inferPointsSystem` for the plan's `items`: each result with points of its
+ * own, and with its `date` and `displayName`.
+ */
+export function listScoredResults(items) {
+  return items.flatMap(({ tournament, givenResults }) =>
+    listPointsInputs(tournament, givenResults)
+      .map((inputs, index) => {
+        const { displayName, points } = givenResults[index];
+        return { ...inputs, date: tournament.date, displayName, points };
+      })
+      .filter(({ points }) => points !== null),
+  );
 }
 
 /** Splits a plan into requests of whole tournaments, each with the new guests and leagues it uses. */
@@ -174,25 +193,16 @@ export function splitImportPlan({ tournaments, newGuests, newLeagues }) {
     resultCount += tournament.results.length;
     if (
       resultCount > MAX_CHUNK_RESULT_COUNT ||
-      chunks[chunks.length - 1].length === MAX_CHUNK_TOURNAMENT_COUNT
+      chunks.at(-1).length === MAX_CHUNK_TOURNAMENT_COUNT
     ) {
       chunks.push([]);
       resultCount = tournament.results.length;
     }
-    chunks[chunks.length - 1].push(tournament);
+    chunks.at(-1).push(tournament);
   }
-  return chunks.map((chunk) => {
-    const usedIds = new Set(
-      chunk.flatMap(({ leagueId, results }) => [
-        leagueId,
-        ...results.map(({ playerId }) => playerId),
-      ]),
-    );
-    const selectUsed = (documents) => documents.filter(({ id }) => usedIds.has(id));
-    return {
-      tournaments: chunk,
-      newGuests: selectUsed(newGuests),
-      newLeagues: selectUsed(newLeagues),
-    };
-  });
+  return chunks.map((chunk) => ({
+    tournaments: chunk,
+    newGuests: selectUsed(newGuests, chunk),
+    newLeagues: selectUsed(newLeagues, chunk),
+  }));
 }

@@ -6,3 +6,4 @@ export * from './knockouts.js';
 export * from './ranking.js';
 export * from './results.js';
 export * from './unplannedTournament.js';
+export { withdrawPlayers } from './commands/common/playerUpdates.js';

@@ -13,7 +13,7 @@ import { calculatePoints } from '../points/index.js';
 import { buildEntry, isEntrant, listEliminatedPlayers, summarizeEntries } from './entries.js';
 
 const MAX_POINTS = 1_000_000;
-const MAX_KNOCKOUT_COUNT = LIMITS.maxPlayerCount * LIMITS.maxBuyInCount;
+export const MAX_KNOCKOUT_COUNT = LIMITS.maxPlayerCount * LIMITS.maxBuyInCount;
 const KNOCKOUT_COUNT_MESSAGE = `Knockouts must be a number from 0 to ${MAX_KNOCKOUT_COUNT}.`;
 
 export const MAX_ADJUSTMENT_COUNT = 20;
@@ -61,16 +61,20 @@ export function listResults(registrations) {
   return listEliminatedPlayers(registrations).map(buildResult);
 }
 
-/** An imported tournament may list fewer results than it had entrants. */
-export function countEntrants(results) {
-  return Math.max(results.length, ...results.map(({ finishPosition }) => finishPosition));
+/** An imported tournament may list fewer results than it had entrants, and give `entrantCount`. */
+export function countEntrants(results, { entrantCount = 0 } = {}) {
+  return Math.max(
+    entrantCount,
+    results.length,
+    ...results.map(({ finishPosition }) => finishPosition),
+  );
 }
 
 /** Returns the inputs of `calculatePoints` for each of `results`, which are all the entrants. */
 export function listPointsInputs(tournament, results) {
   const { buyInAmount = 0, currency } = tournament;
   const totals = summarizeEntries(tournament, results);
-  const entrantCount = countEntrants(results);
+  const entrantCount = countEntrants(results, tournament);
   const resultsByPosition = groupBy(results, ({ finishPosition }) => finishPosition);
   return results.map((result) => {
     const entry = buildEntry(result);
@@ -108,7 +112,7 @@ export function scoreResults(tournament, results) {
 export function storeResults({ tournament, registrations }, results, { clubName } = {}) {
   const scoredResults = scoreResults(tournament, results.map(buildResult));
   const resultsByPlayerId = new Map(scoredResults.map((result) => [result.playerId, result]));
-  const entrantCount = countEntrants(results);
+  const entrantCount = countEntrants(results, tournament);
   const copyResult = (registration) => ({
     ...registration,
     ...resultsByPlayerId.get(registration.playerId),

@@ -1,6 +1,6 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { deleteAccount } from './deleteAccount.js';
-import { linkGuest, renameGuest } from './guests.js';
+import { addGuests, deleteGuest, linkGuest, mergeGuests, renameGuest } from './guests.js';
 import { exchangeMagicLink, sendMagicLink } from './magicLinks.js';
 import { propagateDisplayName } from './propagateDisplayName.js';
 import { endOtherSessions } from './sessions.js';
@@ -14,6 +14,9 @@ export const accountOperations = {
   deleteAccount,
   linkGuest,
   renameGuest,
+  addGuests,
+  mergeGuests,
+  deleteGuest,
 };
 
 export function createAccountTriggers(services) {

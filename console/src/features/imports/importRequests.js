@@ -4,6 +4,7 @@ import {
   FINISHED_TOURNAMENTS_QUERY,
   GUESTS_QUERY,
   LEAGUES_QUERY,
+  OPEN_TOURNAMENTS_QUERY,
 } from '@feltnight/api/queries';
 
 // One read may return years of results.
@@ -20,28 +21,19 @@ export function fetchFinishedTournaments(api, clubId) {
   );
 }
 
-/** Returns what a file is matched against: `{ finishedTournaments, leagues, clubPlayers }`. */
+/** Returns what a file is matched against: `{ storedTournaments, leagues, clubPlayers }`. */
 export async function fetchClubRecords(api, clubId) {
-  const [finishedTournaments, leagues, memberships, guests] = await Promise.all([
+  const [finishedTournaments, openTournaments, leagues, memberships, guests] = await Promise.all([
     fetchFinishedTournaments(api, clubId),
-    ...[LEAGUES_QUERY, ACTIVE_MEMBERSHIPS_QUERY, GUESTS_QUERY].map((query) =>
-      api.fetchQuery(query, { clubId }),
+    ...[OPEN_TOURNAMENTS_QUERY, LEAGUES_QUERY, ACTIVE_MEMBERSHIPS_QUERY, GUESTS_QUERY].map(
+      (query) => api.fetchQuery(query, { clubId }),
     ),
   ]);
   const clubPlayers = [
-    ...memberships.map(({ userId, displayName }) => ({
-      playerId: userId,
-      displayName,
-      isGuest: false,
-    })),
-    ...guests.map(({ id, displayName, importKey }) => ({
-      playerId: id,
-      displayName,
-      importKey,
-      isGuest: true,
-    })),
+    ...memberships.map((member) => ({ ...member, playerId: member.userId, isGuest: false })),
+    ...guests.map((guest) => ({ ...guest, playerId: guest.id, isGuest: true })),
   ];
-  return { finishedTournaments, leagues, clubPlayers };
+  return { storedTournaments: [...finishedTournaments, ...openTournaments], leagues, clubPlayers };
 }
 
 export function storeImportChunk(api, input) {
@@ -49,8 +41,8 @@ export function storeImportChunk(api, input) {
 }
 
 /** Marks the club's imports as complete, which rebuilds its standings. */
-export function finishImport(api, clubId) {
-  return api.executeOperation(FINISH_IMPORT, { clubId });
+export function finishImport(api, clubId, updates) {
+  return api.executeOperation(FINISH_IMPORT, { clubId, ...updates });
 }
 
 /** Each request removes part of the import, so this repeats until the server reports `isDone`. */

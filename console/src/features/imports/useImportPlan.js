@@ -2,58 +2,67 @@ import { parseAmount } from '@feltnight/domain/common';
 import {
   buildImportPlan,
   matchImportedPlayers,
-  selectNewTournaments,
+  NEW_LEAGUE_ID,
+  proposeSeasons,
   splitImportPlan,
 } from '@feltnight/domain/imports';
+import { leagueSchema } from '@feltnight/domain/planning';
 import { useApi, useRequest } from '@feltnight/state';
 import { useMemo, useState } from 'react';
+import { useDocumentIds } from '../../hooks/useDocumentIds.js';
 import { useClub } from '../../navigation/clubContext.js';
 import { finishImport, storeImportChunk } from './importRequests.js';
 
-function createIdCache(api) {
-  const idsByKey = new Map();
-  return (key) => {
-    if (!idsByKey.has(key)) idsByKey.set(key, api.generateId());
-    return idsByKey.get(key);
-  };
+/** Returns `proposals` with the organiser's changes, and `changeItem(key, fields)`. */
+function useChangedItems(proposals, keyField) {
+  const [changesByKey, setChangesByKey] = useState(new Map());
+  const items = useMemo(
+    () => proposals.map((item) => ({ ...item, ...changesByKey.get(item[keyField]) })),
+    [proposals, changesByKey, keyField],
+  );
+  const changeItem = (key, fields) =>
+    setChangesByKey((changes) => new Map(changes).set(key, { ...changes.get(key), ...fields }));
+  return [items, changeItem];
 }
 
-/** Holds the organiser's choices for `parsedTournaments`, and stores the resulting plan. */
-export function useImportPlan({ sourceName, parsedTournaments, records }) {
+/** Returns the fault of a new league's name or dates, by field. */
+export function validateSeason(season) {
+  if (season.leagueId !== NEW_LEAGUE_ID) return {};
+  try {
+    leagueSchema.pick(['name', 'startDate', 'endDate']).validateSync(season, { abortEarly: false });
+    return {};
+  } catch ({ inner: errors }) {
+    return Object.fromEntries(errors.map(({ path, message }) => [path, message]));
+  }
+}
+
+/** Holds the organiser's choices for the parsed `tournaments`, and stores the resulting plan. */
+export function useImportPlan(tournaments, { sourceName, records, today }) {
   const api = useApi();
   const club = useClub();
-  const [getNewId] = useState(() => createIdCache(api));
-  const [chosenMatchIds, setChosenMatchIds] = useState(new Map());
+  const getNewId = useDocumentIds();
+  const [actionsByKey, setActionsByKey] = useState({});
   const [buyInText, setBuyInText] = useState('0');
   const [storedFraction, setStoredFraction] = useState(0);
   const buyInAmount = parseAmount(buyInText, club.currency);
-
-  const newTournaments = useMemo(
-    () => selectNewTournaments(parsedTournaments, records.finishedTournaments),
-    [parsedTournaments, records],
+  const [matches, changeMatch] = useChangedItems(
+    useMemo(() => matchImportedPlayers(tournaments, records.clubPlayers), [tournaments, records]),
+    'fileId',
   );
-  const matches = useMemo(
-    () =>
-      matchImportedPlayers(newTournaments, records.clubPlayers).map((match) =>
-        chosenMatchIds.has(match.fileId)
-          ? { ...match, matchId: chosenMatchIds.get(match.fileId) }
-          : match,
-      ),
-    [newTournaments, records, chosenMatchIds],
+  const [seasons, changeSeason] = useChangedItems(
+    useMemo(
+      () => proposeSeasons(tournaments, { ...records, today }),
+      [tournaments, records, today],
+    ),
+    'key',
   );
-  const plan = useMemo(
-    () =>
-      buildImportPlan(newTournaments, {
-        ...records,
-        matches,
-        club,
-        buyInAmount: buyInAmount ?? 0,
-        getNewId,
-      }),
-    [newTournaments, records, matches, club, buyInAmount, getNewId],
-  );
+  const plan = useMemo(() => {
+    const choices = { matches, seasons, actionsByKey, buyInAmount: buyInAmount ?? 0 };
+    return buildImportPlan(tournaments, { ...records, ...choices, club, getNewId });
+  }, [tournaments, records, matches, seasons, actionsByKey, club, buyInAmount, getNewId]);
 
   const storeRequest = useRequest(async () => {
+    const { leagueUpdates, aliasUpdates } = plan;
     const chunks = splitImportPlan(plan);
     const ids = { clubId: club.id, importId: getNewId('import') };
     for (const [chunkIndex, chunk] of chunks.entries()) {
@@ -61,17 +70,26 @@ export function useImportPlan({ sourceName, parsedTournaments, records }) {
       await storeImportChunk(api, { ...ids, sourceName, ...chunk });
     }
     setStoredFraction(1);
-    await finishImport(api, club.id);
+    await finishImport(api, club.id, { leagueUpdates, aliasUpdates });
   });
 
+  const isSeasonValid = (season) => Object.keys(validateSeason(season)).length === 0;
   return {
     plan,
     matches,
-    chooseMatch: (fileId, matchId) =>
-      setChosenMatchIds(new Map(chosenMatchIds).set(fileId, matchId)),
-    skippedCount: parsedTournaments.length - newTournaments.length,
-    needsBuyIn: newTournaments.some((tournament) => tournament.buyInAmount === null),
-    buyIn: { text: buyInText, setText: setBuyInText, isValid: buyInAmount !== null },
+    changeMatch,
+    seasons,
+    changeSeason,
+    chooseActions: (actions) => setActionsByKey({ ...actionsByKey, ...actions }),
+    buyIn: {
+      isNeeded: plan.items.some(
+        ({ action }, index) => action === 'add' && tournaments[index].buyInAmount === null,
+      ),
+      text: buyInText,
+      setText: setBuyInText,
+      isValid: buyInAmount !== null,
+    },
+    isValid: !plan.clashMessage && buyInAmount !== null && seasons.every(isSeasonValid),
     storeRequest,
     storedFraction,
   };

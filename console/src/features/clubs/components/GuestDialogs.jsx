@@ -1,8 +1,9 @@
-import { LINK_GUEST, RENAME_GUEST } from '@feltnight/api/operations';
-import { ACTIVE_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
+import { LINK_GUEST, MERGE_GUESTS, RENAME_GUEST } from '@feltnight/api/operations';
+import { ACTIVE_MEMBERSHIPS_QUERY, GUESTS_QUERY } from '@feltnight/api/queries';
 import { guestFormSchema } from '@feltnight/domain/accounts';
 import { guestLinkFormSchema } from '@feltnight/domain/clubs';
 import { formatDate, sortByDisplayName } from '@feltnight/domain/common';
+import { guestMergeFormSchema } from '@feltnight/domain/imports';
 import { useApi, useQuery, useRequest } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Select, Stack, Text } from '@mantine/core';
@@ -116,6 +117,47 @@ export function LinkGuestDialog({ guest, onClose }) {
         name="memberId"
         label="Member"
         placeholder="Find a member"
+        nothingFoundMessage="Nobody by that name"
+        limit={50}
+        data={options}
+      />
+    </GuestDialog>
+  );
+}
+
+export function MergeGuestDialog({ guest, onClose }) {
+  const form = useForm({
+    defaultValues: { targetGuestId: '' },
+    resolver: yupResolver(guestMergeFormSchema),
+  });
+  const guests = useQuery(GUESTS_QUERY, { clubId: useClub().id }).data ?? [];
+  const options = sortByDisplayName(guests)
+    .filter(({ id }) => id !== guest.id)
+    .map(({ id, displayName, createdAt }) => ({
+      value: id,
+      label: `${displayName} (added ${formatDate(createdAt)})`,
+    }));
+  return (
+    <GuestDialog
+      operation={MERGE_GUESTS}
+      guest={guest}
+      form={form}
+      title={`Merge ${guest.displayName} into another guest`}
+      submitLabel="Merge guests"
+      successMessage="Guests merged."
+      onClose={onClose}
+    >
+      <Text c="dimmed">
+        {guest.displayName}&apos;s results and points move to the other guest, whose name is kept.
+        This can&apos;t be undone.
+      </Text>
+      <FormField
+        searchable
+        component={Select}
+        control={form.control}
+        name="targetGuestId"
+        label="Guest to keep"
+        placeholder="Find a guest"
         nothingFoundMessage="Nobody by that name"
         limit={50}
         data={options}

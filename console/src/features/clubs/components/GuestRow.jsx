@@ -1,32 +1,60 @@
+import { DELETE_GUEST } from '@feltnight/api/operations';
 import { formatDate } from '@feltnight/domain/common';
-import { ActionIcon, Button } from '@mantine/core';
-import { mdiLinkVariant, mdiPencil } from '@mdi/js';
+import { useApi, useRequest } from '@feltnight/state';
+import { Button } from '@mantine/core';
+import { mdiCallMerge, mdiDelete, mdiLinkVariant, mdiPencil } from '@mdi/js';
 import { useState } from 'react';
-import { Icon } from '../../../components/index.js';
-import { LinkGuestDialog, RenameGuestDialog } from './GuestDialogs.jsx';
+import {
+  ActionMenu,
+  ActionMenuItem,
+  Icon,
+  requestConfirmation,
+  showOutcome,
+} from '../../../components/index.js';
+import { LinkGuestDialog, MergeGuestDialog, RenameGuestDialog } from './GuestDialogs.jsx';
 import { PersonRow } from './PersonList.jsx';
 
 export function GuestRow({ person: guest }) {
+  const { id: guestId, clubId, displayName, createdAt } = guest;
+  const api = useApi();
+  const deletion = useRequest(() => api.executeOperation(DELETE_GUEST, { clubId, guestId }));
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${displayName}?`,
+      message: 'Only a guest who has no results and is not registered can be deleted.',
+      confirmLabel: 'Delete guest',
+      isDestructive: true,
+    });
+    if (isConfirmed) showOutcome(await deletion.execute(), `${displayName} was deleted.`);
+  }
+
   return (
-    <PersonRow displayName={guest.displayName} detail={`Added ${formatDate(guest.createdAt)}`}>
+    <PersonRow displayName={displayName} detail={`Added ${formatDate(createdAt)}`}>
       <Button
         variant="default"
-        aria-label={`Link to member: ${guest.displayName}`}
+        aria-label={`Link to member: ${displayName}`}
         leftSection={<Icon path={mdiLinkVariant} />}
         onClick={() => setDialogName('link')}
       >
         Link to member
       </Button>
-      <ActionIcon
-        aria-label={`Rename ${guest.displayName}`}
-        onClick={() => setDialogName('rename')}
-      >
-        <Icon path={mdiPencil} />
-      </ActionIcon>
+      <ActionMenu label={`More for ${displayName}`} isLoading={deletion.isPending}>
+        <ActionMenuItem icon={mdiPencil} onClick={() => setDialogName('rename')}>
+          Rename
+        </ActionMenuItem>
+        <ActionMenuItem icon={mdiCallMerge} onClick={() => setDialogName('merge')}>
+          Merge into another guest
+        </ActionMenuItem>
+        <ActionMenuItem icon={mdiDelete} isDestructive onClick={confirmDeletion}>
+          Delete
+        </ActionMenuItem>
+      </ActionMenu>
       {dialogName === 'link' && <LinkGuestDialog guest={guest} onClose={closeDialog} />}
       {dialogName === 'rename' && <RenameGuestDialog guest={guest} onClose={closeDialog} />}
+      {dialogName === 'merge' && <MergeGuestDialog guest={guest} onClose={closeDialog} />}
     </PersonRow>
   );
 }

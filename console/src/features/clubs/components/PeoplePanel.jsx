@@ -11,6 +11,7 @@ import { mdiAccountGroup, mdiAccountOff, mdiAccountQuestion, mdiMagnify } from '
 import { useMemo, useState } from 'react';
 import { EmptyState, Panel, QueryState, SearchInput } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
+import { AddGuestsButton } from './AddGuestsButton.jsx';
 import { GuestRow } from './GuestRow.jsx';
 import { ActiveMemberRow, RemovedMemberRow } from './MemberRows.jsx';
 import { PersonList } from './PersonList.jsx';
@@ -32,7 +33,7 @@ const GROUPS = {
       icon: mdiAccountQuestion,
       title: 'No guests yet',
       message:
-        'Add a guest to a tournament when someone plays without an account. If they join later, link them here to keep their results.',
+        'Add the people who play without an account. If they join later, link them here to keep their results.',
     },
   },
   removed: {
@@ -101,6 +102,7 @@ export function PeoplePanel() {
           value={searchText}
           onChange={setSearchText}
         />
+        {groupName === 'guests' && <AddGuestsButton />}
       </Group>
       <QueryState query={queries[groupName]} skeletonHeights={[52, 52, 52, 52, 52]}>
         {(people) => (

@@ -114,7 +114,8 @@ test('finds one of 1,000 members while rendering a single page', async () => {
 test('renames a guest', async () => {
   const api = await renderMembers();
   await clickText('Guests 1');
-  await clickLabel('Rename Rob');
+  await clickLabel('More for Rob');
+  await clickText('Rename');
   await userEvent.type(await screen.findByLabelText('Name'), 'ert{Enter}');
   await screen.findByText('Guest renamed.');
   expect(api.executeOperation).toHaveBeenCalledWith(RENAME_GUEST, {

@@ -21,16 +21,19 @@ function ImportRow({
   tournamentCount,
   resultCount,
   isComplete,
+  isUndoing,
 }) {
   const api = useApi();
   const finish = useRequest(() => finishImport(api, clubId));
   const undo = useRequest(() => undoImport(api, { clubId, importId }));
-  const isInterrupted = !isComplete && !undo.isPending;
+  const isInterrupted = !isComplete && !isUndoing && !undo.isPending;
+  const isUndoInterrupted = isUndoing && !undo.isPending;
+  const undoLabel = isUndoInterrupted ? 'Finish undoing' : 'Undo';
 
   async function confirmUndo() {
     const isConfirmed = await requestConfirmation({
       title: `Undo the import of ${sourceName}?`,
-      message: `This removes ${formatCount(tournamentCount, 'tournament')}, with any corrections, and the guests and leagues that only they use.`,
+      message: `This removes ${formatCount(tournamentCount, 'tournament')}, with any corrections, and the guests and leagues that only they use. A tournament that it replaced returns to what it was.`,
       confirmLabel: 'Undo import',
       isDestructive: true,
     });
@@ -48,6 +51,7 @@ function ImportRow({
             {formatDate(createdAt)} · {formatCount(tournamentCount, 'tournament')} ·{' '}
             {formatCount(resultCount, 'result')}
             {isInterrupted && '. Import the file again to add the rest.'}
+            {isUndoInterrupted && ' still to remove.'}
           </Text>
         </Box>
         {isInterrupted && (
@@ -58,13 +62,14 @@ function ImportRow({
             </Button>
           </>
         )}
+        {isUndoInterrupted && <Badge tone="warning">Partly undone</Badge>}
         <Button
           variant="danger"
-          aria-label={`Undo ${sourceName}`}
+          aria-label={`${undoLabel} ${sourceName}`}
           loading={undo.isPending}
           onClick={confirmUndo}
         >
-          Undo
+          {undoLabel}
         </Button>
       </Group>
       <ErrorBanner error={undo.error ?? finish.error} />

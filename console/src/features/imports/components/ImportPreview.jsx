@@ -1,125 +1,86 @@
-import { formatCount, formatNumber, sumBy } from '@feltnight/domain/common';
-import { Button, Group, Progress, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { mdiCheckAll } from '@mdi/js';
-import {
-  Banner,
-  EmptyState,
-  ErrorBanner,
-  Panel,
-  StatTile,
-  useUnsavedChangesGuard,
-} from '../../../components/index.js';
+import { formatCount, formatNumber } from '@feltnight/domain/common';
+import { calculateBuyInFigures, formatRecordedAmount } from '@feltnight/domain/overview';
+import { SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { Banner, Panel, StatTile } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
-import { useImportPlan } from '../useImportPlan.js';
 import { NameMatches } from './NameMatches.jsx';
 import { PlannedResults } from './PlannedResults.jsx';
+import { SeasonsPanel } from './SeasonsPanel.jsx';
+import { StoredMatchesPanel } from './StoredMatchesPanel.jsx';
 
 function PlanFigures({ plan }) {
+  const figures = calculateBuyInFigures(plan.tournaments);
+  const amounts = Object.keys(figures.amountsByCurrency).map((currency) =>
+    formatRecordedAmount(figures, currency),
+  );
   return (
-    <SimpleGrid cols={{ base: 2, sm: 4 }} spacing="xs">
-      <StatTile label="Tournaments" value={formatNumber(plan.tournaments.length)} />
-      <StatTile
-        label="Results"
-        value={formatNumber(sumBy(plan.tournaments, ({ results }) => results.length))}
-      />
+    <SimpleGrid cols={{ base: 2, sm: 3, lg: 5 }} spacing="xs">
+      <StatTile label="Tournaments" value={formatNumber(figures.tournamentCount)} />
+      <StatTile label="Results" value={formatNumber(figures.entrantCount)} />
+      <StatTile label="Buy-ins" value={formatNumber(figures.buyInCount)} />
+      <StatTile label="Recorded" value={amounts.join(' + ') || 'Points only'} />
       <StatTile label="New guests" value={formatNumber(plan.newGuests.length)} />
-      <StatTile label="New leagues" value={formatNumber(plan.newLeagues.length)} />
     </SimpleGrid>
   );
 }
 
-export function ImportPreview({ onCancel, onImported, ...source }) {
-  const club = useClub();
-  const {
-    plan,
-    matches,
-    chooseMatch,
-    skippedCount,
-    needsBuyIn,
-    buyIn,
-    storeRequest,
-    storedFraction,
-  } = useImportPlan(source);
-  const { isPending, error } = storeRequest;
-  useUnsavedChangesGuard(isPending);
+function SummaryPanel({ plan, buyIn }) {
+  const { currency } = useClub();
+  const unchangedCount = plan.items.filter(({ status }) => status === 'unchanged').length;
+  return (
+    <Panel
+      title="Preview"
+      description="Points in the file are kept. The rest follow the league's or the club's points system. Nobody is notified."
+    >
+      <Stack gap="sm">
+        <PlanFigures plan={plan} />
+        {unchangedCount > 0 && (
+          <Banner>
+            Skipping {formatCount(unchangedCount, 'tournament')} that your club already has.
+          </Banner>
+        )}
+        {buyIn.isNeeded && (
+          <TextInput
+            label={`Buy-in (${currency}), or 0 for points only`}
+            inputMode="decimal"
+            maw={280}
+            value={buyIn.text}
+            error={!buyIn.isValid && 'Enter an amount such as 20 or 19.99.'}
+            onChange={(event) => buyIn.setText(event.currentTarget.value)}
+          />
+        )}
+      </Stack>
+    </Panel>
+  );
+}
 
-  async function storePlan() {
-    if ((await storeRequest.execute()).isSuccess) onImported(plan.tournaments.length);
-  }
-
-  if (plan.tournaments.length === 0) {
+/** Shows what the import would store. `planning` is the value of `useImportPlan`. */
+export function ImportPreview({ planning, records, today }) {
+  const { plan } = planning;
+  if (plan.items.every(({ status }) => status === 'unchanged') && plan.aliasUpdates.length === 0) {
     return (
-      <Panel>
-        <EmptyState
-          icon={mdiCheckAll}
-          title="Already imported"
-          message={`Your club has every tournament in ${source.sourceName}.`}
-        >
-          <Button onClick={onCancel}>Choose another file</Button>
-        </EmptyState>
-      </Panel>
+      <Banner tone="success">Already imported. Your club has every tournament in this file.</Banner>
     );
   }
   return (
     <>
-      <Panel
-        title={`Preview of ${source.sourceName}`}
-        description="Points in the file are kept. The rest follow your club's points system. Nobody is notified."
-      >
-        <Stack gap="sm">
-          <PlanFigures plan={plan} />
-          {skippedCount > 0 && (
-            <Banner>
-              Skipping {formatCount(skippedCount, 'tournament')} that your club already has.
+      <SummaryPanel plan={plan} buyIn={planning.buyIn} />
+      <StoredMatchesPanel items={plan.items} onChoose={planning.chooseActions} />
+      <SeasonsPanel {...planning} leagues={records.leagues} today={today} />
+      <SimpleGrid cols={{ base: 1, lg: 2 }} style={{ alignItems: 'start' }}>
+        <Panel title="Who is who" description="Your choices are remembered for the next import.">
+          {plan.clashMessage && (
+            <Banner tone="danger" mb="sm">
+              {plan.clashMessage}
             </Banner>
           )}
-          {plan.clashMessage && <Banner tone="danger">{plan.clashMessage}</Banner>}
-          <ErrorBanner error={error} />
-          {isPending && (
-            <Progress
-              aria-label="Import progress"
-              value={Math.round(storedFraction * 100)}
-              size="lg"
-              animated
-            />
-          )}
-          <Group align="flex-end" gap="xs">
-            {needsBuyIn && (
-              <TextInput
-                label={`Buy-in (${club.currency}), or 0 for points only`}
-                inputMode="decimal"
-                disabled={isPending}
-                value={buyIn.text}
-                error={!buyIn.isValid && 'Enter an amount such as 20 or 19.99.'}
-                onChange={(event) => buyIn.setText(event.currentTarget.value)}
-              />
-            )}
-            <Button variant="default" ml="auto" disabled={isPending} onClick={onCancel}>
-              Cancel
-            </Button>
-            <Button
-              loading={isPending}
-              disabled={Boolean(plan.clashMessage) || !buyIn.isValid}
-              onClick={storePlan}
-            >
-              {error ? 'Retry' : `Import ${formatCount(plan.tournaments.length, 'tournament')}`}
-            </Button>
-          </Group>
-        </Stack>
-      </Panel>
-      <SimpleGrid cols={{ base: 1, lg: 2 }} style={{ alignItems: 'start' }}>
-        <Panel
-          title="Who is who"
-          description="A guest can be linked to a member later, under Members."
-        >
           <NameMatches
-            matches={matches}
-            clubPlayers={source.records.clubPlayers}
-            disabled={isPending}
-            onChoose={chooseMatch}
+            matches={planning.matches}
+            clubPlayers={records.clubPlayers}
+            onChange={planning.changeMatch}
           />
         </Panel>
-        <PlannedResults plan={plan} records={source.records} />
+        <PlannedResults plan={plan} records={records} />
       </SimpleGrid>
     </>
   );

@@ -1,31 +1,61 @@
-import { formatBuyIn, formatCount } from '@feltnight/domain/common';
+import {
+  formatAmount,
+  formatCount,
+  formatOrdinal,
+  formatPoints,
+  joinDisplayNames,
+} from '@feltnight/domain/common';
+import { formatCalendarDate } from '@feltnight/domain/planning';
 import { calculateStandings } from '@feltnight/domain/standings';
-import { NativeSelect, SegmentedControl, Stack, Text } from '@mantine/core';
+import { listWinners, summarizeEntries } from '@feltnight/domain/tournament';
+import { Accordion, NativeSelect, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { listLeagueOptions, PagedItems, Panel } from '../../../components/index.js';
 import { StandingsTable } from '../../results/components/StandingsTable.jsx';
-import { formatCalendarDate } from '../formatCalendarDate.js';
 
-const PAGE_SIZE = 25;
+const PAGE_SIZE = 12;
 const VIEWS = ['Tournaments', 'Standings'];
 
+function describeResult({ displayName, points, buyIns, addOnCount, knockoutCount }) {
+  const counts = [
+    buyIns > 1 && formatCount(buyIns, 'buy-in'),
+    addOnCount > 0 && formatCount(addOnCount, 'add-on'),
+    knockoutCount > 0 && formatCount(knockoutCount, 'knockout'),
+  ];
+  return [displayName, `${formatPoints(points)} points`, ...counts].filter(Boolean).join(' · ');
+}
+
 function PlannedTournament({ tournament, league }) {
-  const { date, title, results } = tournament;
+  const { date, title, results, entrantCount, currency } = tournament;
+  const { buyInCount, addOnCount, totalAmount } = summarizeEntries(tournament, results);
+  const winners = listWinners(results);
   const facts = [
     league?.name,
-    formatCount(results.length, 'player'),
-    formatBuyIn(tournament),
-    results[0].finishPosition === 1 && `won by ${results[0].displayName}`,
+    (entrantCount > results.length ? `${results.length} of ` : '') +
+      formatCount(entrantCount, 'entrant'),
+    formatCount(buyInCount, 'buy-in'),
+    addOnCount > 0 && formatCount(addOnCount, 'add-on'),
+    totalAmount > 0 && formatAmount(totalAmount, currency),
+    winners.length > 0 && `won by ${joinDisplayNames(winners)}`,
   ];
   return (
-    <div>
-      <Text fw={700} truncate>
-        {formatCalendarDate(date)} · {title}
-      </Text>
-      <Text size="sm" c="dimmed">
-        {facts.filter(Boolean).join(' · ')}
-      </Text>
-    </div>
+    <Accordion.Item value={tournament.importKey}>
+      <Accordion.Control px={0} styles={{ label: { paddingBlock: 8 } }}>
+        <Text component="div" fw={700} truncate>
+          {formatCalendarDate(date)} · {title}
+        </Text>
+        <Text component="div" size="sm" c="dimmed">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Accordion.Control>
+      <Accordion.Panel>
+        {results.map((result) => (
+          <Text key={result.playerId} size="sm">
+            <b>{formatOrdinal(result.finishPosition)}</b> {describeResult(result)}
+          </Text>
+        ))}
+      </Accordion.Panel>
+    </Accordion.Item>
   );
 }
 
@@ -55,10 +85,11 @@ function PlannedStandings({ tournaments, leagues }) {
 export function PlannedResults({ plan, records }) {
   const [view, setView] = useState(VIEWS[0]);
   const leagues = useMemo(() => [...plan.newLeagues, ...records.leagues], [plan, records]);
-  const allTournaments = useMemo(
-    () => [...plan.tournaments, ...records.finishedTournaments],
-    [plan, records],
-  );
+  const allTournaments = useMemo(() => {
+    const replacedIds = new Set(plan.tournaments.map(({ replaces }) => replaces?.tournamentId));
+    const isKept = ({ id, state }) => state === 'finished' && !replacedIds.has(id);
+    return [...plan.tournaments, ...records.storedTournaments.filter(isKept)];
+  }, [plan, records]);
   return (
     <Panel
       title="After the import"
@@ -67,7 +98,8 @@ export function PlannedResults({ plan, records }) {
       {view === 'Standings' ? (
         <PlannedStandings tournaments={allTournaments} leagues={leagues} />
       ) : (
-        <Stack gap="sm">
+        <Accordion multiple keepMounted={false}>
+          {plan.tournaments.length === 0 && <Text c="dimmed">Nothing changes.</Text>}
           <PagedItems items={plan.tournaments} pageSize={PAGE_SIZE}>
             {(tournaments) =>
               tournaments.map((tournament) => (
@@ -79,7 +111,7 @@ export function PlannedResults({ plan, records }) {
               ))
             }
           </PagedItems>
-        </Stack>
+        </Accordion>
       )}
     </Panel>
   );

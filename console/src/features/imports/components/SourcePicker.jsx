@@ -4,6 +4,7 @@ import { mdiDownload, mdiFileTableOutline } from '@mdi/js';
 import { useState } from 'react';
 import { ErrorBanner, Icon, Panel } from '../../../components/index.js';
 import { downloadCsv } from '../downloadCsv.js';
+import { LayoutExamples } from './LayoutExamples.jsx';
 import classes from './SourcePicker.module.css';
 
 function DropArea({ isLoading, onFile }) {
@@ -58,7 +59,7 @@ export function SourcePicker({ request, pastedText, onPastedTextChange }) {
   return (
     <Panel
       title="Import past results"
-      description="One row for each result, with date, player and position. Title, league, points and buy-ins are optional."
+      description="Use your club's spreadsheet as it is, or a list of names in finishing order."
       actions={
         <Button
           variant="default"
@@ -91,6 +92,7 @@ export function SourcePicker({ request, pastedText, onPastedTextChange }) {
         </Stack>
       </SimpleGrid>
       <ErrorBanner error={request.error} mt="sm" />
+      <LayoutExamples mt="md" />
     </Panel>
   );
 }

@@ -1,31 +1,17 @@
 import { formatCount } from '@feltnight/domain/common';
-import { parseResultsCsv, parseResultSheets } from '@feltnight/domain/imports';
-import { convertMillisToZonedTime } from '@feltnight/domain/planning';
-import { useApi, useRequest, useServerTime } from '@feltnight/state';
+import { readTextSheet } from '@feltnight/domain/imports';
+import { useApi, useRequest } from '@feltnight/state';
 import { Anchor, Stack } from '@mantine/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { Banner, PageHeader } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { ExportPanel } from '../components/ExportPanel.jsx';
 import { ImportHistory } from '../components/ImportHistory.jsx';
-import { ImportPreview } from '../components/ImportPreview.jsx';
-import { DateOrderQuestion, RowErrors } from '../components/ParseProblems.jsx';
+import { ImportReview } from '../components/ImportReview.jsx';
 import { SourcePicker } from '../components/SourcePicker.jsx';
+import { readImportFile } from '../files/readImportFile.js';
 import { fetchClubRecords } from '../importRequests.js';
-import { readImportFile } from '../readImportFile.js';
-
-function useParsedSource(source) {
-  const { currency, timeZone } = useClub();
-  const maxDate = convertMillisToZonedTime(useServerTime(), timeZone).date;
-  return useMemo(() => {
-    if (!source) return null;
-    const options = { dateOrder: source.dateOrder, currency, maxDate };
-    return source.sheets
-      ? parseResultSheets(source.sheets, options)
-      : parseResultsCsv(source.text, options);
-  }, [source, currency, maxDate]);
-}
 
 function ImportedBanner({ tournamentCount }) {
   const link = (
@@ -46,13 +32,14 @@ export function ImportPage() {
   const [pastedText, setPastedText] = useState('');
   const [source, setSource] = useState(null);
   const [importedCount, setImportedCount] = useState(null);
-  const parsed = useParsedSource(source);
 
   const openRequest = useRequest(async ({ file, text }) => {
-    setSource(null);
     setImportedCount(null);
-    const content = file ? await readImportFile(file) : { name: 'pasted cells', text };
-    setSource({ ...content, records: await fetchClubRecords(api, club.id) });
+    const [sheets, records] = await Promise.all([
+      file ? readImportFile(file) : [readTextSheet(text)],
+      fetchClubRecords(api, club.id),
+    ]);
+    setSource({ sourceName: file?.name ?? 'pasted cells', sheets, records });
   });
 
   function handleImported(tournamentCount) {
@@ -65,26 +52,11 @@ export function ImportPage() {
     <>
       <PageHeader title="Import and export" />
       <Stack>
-        {parsed?.errors.length === 0 ? (
-          <ImportPreview
-            sourceName={source.name}
-            parsedTournaments={parsed.tournaments}
-            records={source.records}
-            onCancel={() => setSource(null)}
-            onImported={handleImported}
-          />
+        {source ? (
+          <ImportReview {...source} onCancel={() => setSource(null)} onImported={handleImported} />
         ) : (
           <>
             {importedCount !== null && <ImportedBanner tournamentCount={importedCount} />}
-            {parsed?.ambiguousDate && (
-              <DateOrderQuestion
-                ambiguousDate={parsed.ambiguousDate}
-                onChoose={(dateOrder) => setSource({ ...source, dateOrder })}
-              />
-            )}
-            {parsed && !parsed.ambiguousDate && (
-              <RowErrors sourceName={source.name} errors={parsed.errors} />
-            )}
             <SourcePicker
               request={openRequest}
               pastedText={pastedText}

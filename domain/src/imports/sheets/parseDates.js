@@ -1,5 +1,5 @@
-import { DAY_MS } from '../common/index.js';
-import { isValidCalendarDate } from '../planning/index.js';
+import { DAY_MS } from '../../common/index.js';
+import { isValidCalendarDate } from '../../planning/index.js';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
@@ -9,6 +9,11 @@ const WEEKDAY_PATTERN = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)
 const TIME_PATTERN = /[t\s,]+(at )?\d{1,2}:\d\d.*$/;
 // Day 0 of a spreadsheet's date serial numbers.
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const MAX_DATE_LENGTH = 60;
+const NO_DATE = { dayFirst: null, monthFirst: null };
+
+/** A leap year, in which every day and month is a date. */
+export const PLACEHOLDER_YEAR = 2000;
 
 function buildDate(year, month, day) {
   const fullYear = year.length === 2 ? `20${year}` : year;
@@ -35,18 +40,33 @@ function readUnambiguousDate(text, tokens) {
 }
 
 /**
- * Returns `{ dayFirst, monthFirst }`: the YYYY-MM-DD date that `cellText` means in each order, or
- * null where it is not a date. They differ only for a spelling such as 03/04/2026.
+ * Returns `{ dayFirst, monthFirst, hasYear }`: the YYYY-MM-DD date that `cellText` means in each
+ * order, or null where it is not a date. They differ only for a spelling such as 03/04/2026. A
+ * date without a year is in PLACEHOLDER_YEAR.
  */
 export function readDateCandidates(cellText) {
+  if (cellText.length > MAX_DATE_LENGTH) return NO_DATE;
   const text = cellText.toLowerCase().replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '');
   const tokens = text.replace(/(\d)(st|nd|rd|th)\b( of)?/, '$1').match(/\d+|[a-z]+/g) ?? [];
+  // "3.5" is a number, and "3.5." a date.
+  const hasYear = tokens.length !== 2 || /^\d+[.,]\d+$/.test(text);
+  if (!hasYear) tokens.push(String(PLACEHOLDER_YEAR));
   if (/^\d{1,2} \d{1,2} (\d\d|\d{4})$/.test(tokens.join(' '))) {
     const [first, second, year] = tokens;
-    return { dayFirst: buildDate(year, second, first), monthFirst: buildDate(year, first, second) };
+    const dayFirst = buildDate(year, second, first);
+    return { dayFirst, monthFirst: buildDate(year, first, second), hasYear };
   }
   const date = readUnambiguousDate(text, tokens);
-  return { dayFirst: date, monthFirst: date };
+  return { dayFirst: date, monthFirst: date, hasYear };
+}
+
+export function isDateText(text) {
+  const { dayFirst, monthFirst } = readDateCandidates(text);
+  return Boolean(dayFirst || monthFirst);
+}
+
+export function isMonthName(text) {
+  return findMonth(text.toLowerCase().replace(/[ -]\d{4}$/, '')) > 0;
 }
 
 /**
@@ -61,4 +81,8 @@ export function inferDateOrder(candidateList) {
   return candidateList.every(({ dayFirst, monthFirst }) => dayFirst === monthFirst)
     ? 'dayFirst'
     : null;
+}
+
+export function countDaysBetween(firstDate, secondDate) {
+  return (Date.parse(secondDate) - Date.parse(firstDate)) / DAY_MS;
 }

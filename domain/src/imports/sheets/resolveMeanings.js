@@ -1,0 +1,134 @@
+import { formatAmount, groupBy } from '../../common/index.js';
+import { findCurrencyMark, quoteCell, readNumber } from './parseCells.js';
+import { buildOptions } from './questionnaire.js';
+
+// A larger count than this is rarer than an amount of that size.
+const MAX_USUAL_COUNT = 4;
+const AMOUNT_ROLES = ['buyInAmount', 'rebuyAmount', 'addOnAmount'];
+const CURRENCIES_BY_SYMBOL = { $: 'USD', '€': 'EUR', '£': 'GBP', '¥': 'JPY', '₹': 'INR' };
+
+/** Returns a key that the records of one tournament share, before their dates are parsed. */
+export function getRecordKey({ scope, cells }) {
+  return [scope, cells.date, cells.title, cells.tournamentId].join('|');
+}
+
+function listValuesByTournament(records, role) {
+  return [...groupBy(records, getRecordKey).values()]
+    .map((group) => group.map(({ cells }) => readNumber(cells[role])).filter(Boolean))
+    .filter((values) => values.length > 0);
+}
+
+function findAmountLikeRecord(records, role, heading) {
+  return records.find(({ cells }) => {
+    const value = readNumber(cells[role]);
+    if (!value) return Boolean(findCurrencyMark(cells[role]));
+    return (
+      value > MAX_USUAL_COUNT ||
+      !Number.isInteger(value) ||
+      findCurrencyMark(heading + cells[role]) ||
+      (value > 1 && value === readNumber(cells.buyInAmount))
+    );
+  });
+}
+
+function findFieldSizeRecord(records, role) {
+  const isFieldSize = (values) => values[0] > 1 && values.every((value) => value === values[0]);
+  const lists = listValuesByTournament(records, role).filter(({ length }) => length > 1);
+  if (!lists.some(isFieldSize)) return undefined;
+  return records.find(({ cells }) => readNumber(cells[role]) === lists.find(isFieldSize)[0]);
+}
+
+function findCountLikeRecord(records, role, heading) {
+  const lists = listValuesByTournament(records, role);
+  const isCount = (value) => Number.isInteger(value) && value <= MAX_USUAL_COUNT;
+  const record = records.findLast(({ cells }) => readNumber(cells[role]));
+  const hasMark = findCurrencyMark(heading + record?.cells[role]) || record?.cells.currency;
+  return !hasMark && lists.flat().every(isCount) ? record : undefined;
+}
+
+// By role: `findRecord` returns a record that casts doubt on it, and `meanings` the other roles.
+const DOUBTS = {
+  score: {
+    findRecord: (records) => records.find(({ cells }) => readNumber(cells.score)),
+    meanings: { position: 'Positions (1 wins)', points: 'Points (the most wins)' },
+  },
+  buyIns: {
+    findRecord: (...args) => findAmountLikeRecord(...args) ?? findFieldSizeRecord(...args),
+    meanings: {
+      entrantCount: 'The size of the field',
+      buyIns: "Each player's number of buy-ins",
+      buyInAmount: 'An amount',
+    },
+  },
+  buyInAmount: {
+    findRecord: findCountLikeRecord,
+    meanings: { buyIns: 'A count', buyInAmount: 'An amount' },
+  },
+  rebuys: {
+    findRecord: findAmountLikeRecord,
+    meanings: { rebuys: 'A count', rebuyAmount: 'An amount' },
+  },
+  addOns: {
+    findRecord: findAmountLikeRecord,
+    meanings: { addOns: 'A count', addOnAmount: 'An amount' },
+  },
+};
+
+function askMeaning(records, { role, heading }, ask) {
+  const record = DOUBTS[role].findRecord(records, role, heading);
+  if (!record) return role;
+  const answer = ask({
+    id: `meaning:${role}`,
+    rowNumber: record.rowNumber,
+    title: role === 'score' ? 'What are the numbers?' : `What is in the ${heading} column?`,
+    description: `Row ${record.rowNumber} has ${quoteCell(record.cells[role])}.`,
+    options: buildOptions(DOUBTS[role].meanings),
+  });
+  return answer ?? Object.keys(DOUBTS[role].meanings).at(-1);
+}
+
+/**
+ * Asks about each column whose values do not fit its role, such as a rebuy count of 20. Returns
+ * `{ records, columns }` with the roles of the answers.
+ */
+export function resolveMeanings({ records, columns }, ask) {
+  const alignedRecords = records.filter(({ surplusCell }) => !surplusCell);
+  const doubtfulColumns = columns.filter(({ role }) => role in DOUBTS);
+  const changes = [...groupBy(doubtfulColumns, ({ role }) => role).values()]
+    .map(([column]) => [column.role, askMeaning(alignedRecords, column, ask)])
+    .filter(([role, meaning]) => role !== meaning);
+  if (changes.length === 0) return { records, columns };
+
+  const meaningsByRole = new Map(changes);
+  const getMeaning = (role) => meaningsByRole.get(role) ?? role;
+  const renameCells = (cells) =>
+    Object.fromEntries(Object.entries(cells).map(([role, text]) => [getMeaning(role), text]));
+  return {
+    records: records.map((record) => ({ ...record, cells: renameCells(record.cells) })),
+    columns: columns.map((column) => ({ ...column, role: getMeaning(column.role) })),
+  };
+}
+
+/** Returns `getCurrency(record)`, which asks when an amount is marked with another currency. */
+export function createCurrencyResolver(columns, clubCurrency, ask) {
+  const headings = columns.filter(({ role }) => AMOUNT_ROLES.includes(role));
+  const headingText = headings.map(({ heading }) => heading).join(' ');
+  const clubMarks = formatAmount(0, clubCurrency) + clubCurrency;
+
+  return ({ rowNumber, cells }) => {
+    const mark = findCurrencyMark([...AMOUNT_ROLES.map((role) => cells[role]), headingText].join());
+    if (!mark || clubMarks.includes(mark)) return clubCurrency;
+    const markedCurrency = mark.length === 1 ? CURRENCIES_BY_SYMBOL[mark] : mark;
+    const answer = ask({
+      id: `currency:${mark}`,
+      rowNumber,
+      title: `Which currency is ${mark}?`,
+      description: `The file has amounts in ${mark}, and your club uses ${clubCurrency}. Nothing is converted.`,
+      options: buildOptions({
+        ...(markedCurrency && { [markedCurrency]: `Record them in ${markedCurrency}` }),
+        [clubCurrency]: `Record them in ${clubCurrency}`,
+      }),
+    });
+    return answer ?? clubCurrency;
+  };
+}
