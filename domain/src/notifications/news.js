@@ -5,7 +5,7 @@ import { formatZonedDateTime } from '../planning/clubTime.js';
 const VIEW_ACTION = 'View tournament';
 
 const TOURNAMENT_TEXTS = {
-  publication: { headline: 'New tournament', message: 'Registration is open.', action: 'Register' },
+  publication: { headline: 'New tournament', message: 'Your club has posted a game.' },
   newTime: { headline: 'New time', message: 'The start time has changed.' },
   newVenue: { headline: 'New venue', message: 'The venue note has changed.' },
   newTimeAndVenue: {

@@ -86,10 +86,14 @@ export function PublishDialog(props) {
       outcome="published"
     >
       {startsAt > nowMs ? (
-        <Text c="dimmed">Members are notified, and can register until {startText}.</Text>
+        <Text c="dimmed">
+          Members can register until {startText}. It is announced in the app, and by e-mail to
+          confirmed addresses.
+        </Text>
       ) : (
         <Banner tone="warning">
-          Its start, {startText}, has passed. Members are notified, but can't register themselves.
+          Its start, {startText}, has passed. It is still announced, but members can't register
+          themselves.
         </Banner>
       )}
     </ActionDialog>
@@ -98,8 +102,9 @@ export function PublishDialog(props) {
 
 function describeCancellation(tournament) {
   if (isDraft(tournament)) return 'It moves to the cancelled list.';
-  if (!isInProgress(tournament)) return 'Registered players are notified.';
-  return 'The clock stops and the players are notified. It gives no points and no buy-in figures.';
+  if (!isInProgress(tournament))
+    return 'Registered and waiting members are told in the app, and by e-mail if their address is confirmed.';
+  return 'The clock stops on every screen. It gives no points and no buy-in figures.';
 }
 
 export function CancelDialog(props) {
