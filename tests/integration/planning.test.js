@@ -1,40 +1,27 @@
 import { convertTournamentToForm } from '@feltnight/domain/planning';
 import { buildLevel, buildLevels, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { executeOperation } from '../../functions/src/common/index.js';
-import { planningOperations } from '../../functions/src/planning/index.js';
-import {
-  createClub,
-  createTournament,
-  findDocuments,
-  generateId,
-  readDocument,
-} from '../support/fixtures.js';
-import { createSeasonLeague, createStructure } from '../support/planning.js';
+import { createTournament, findDocuments, generateId, readDocument } from '../support/fixtures.js';
+import { createPlanningClub, createSeasonLeague, createStructure } from '../support/planning.js';
 import { listRegisteredNames, buildWaitingList } from '../support/registration.js';
-import { services } from '../support/stack.js';
 import { readTournament, sendCommand } from '../support/tournaments.js';
 
 const OTHER_CLUB = { id: generateId() };
 const NOT_FOUND = { code: 'not-found' };
 
-let club, members, organiser, structure;
+let club, members, organiser, structure, runOperation;
 
 beforeAll(async () => {
-  ({ club, members, organiser } = await createClub({ memberCount: 3 }));
-  structure = await createStructure(club);
+  ({ club, members, organiser, structure, runOperation } = await createPlanningClub({
+    memberCount: 3,
+  }));
 });
-
-function executePlanningOperation(operation, input) {
-  const data = { operation, input: { clubId: club.id, ...input } };
-  return executeOperation(services, planningOperations, { userId: organiser.id, data });
-}
 
 /** Saves the form of `tournament` with `overrides`, and returns the stored tournament. */
 async function saveTournament(overrides, tournament = buildTournament({ id: generateId() })) {
   const values = convertTournamentToForm(tournament, club.timeZone);
   const ids = { tournamentId: tournament.id, structureId: structure.id };
-  await executePlanningOperation('saveTournament', { ...values, ...ids, ...overrides });
+  await runOperation('saveTournament', { ...values, ...ids, ...overrides });
   return readTournament(tournament);
 }
 
@@ -42,22 +29,22 @@ describe('blind structures', () => {
   test('stores levels with their indexes', async () => {
     const structureId = generateId();
     const levels = [buildLevel({ index: 7 }), buildLevel({ index: 7 })];
-    await executePlanningOperation('saveBlindStructure', { structureId, name: 'Short', levels });
+    await runOperation('saveBlindStructure', { structureId, name: 'Short', levels });
     const stored = await readDocument(`blindStructures/${structureId}`);
     expect(stored.levels.map(({ index }) => index)).toEqual([0, 1]);
   });
 
   test('refuses a structure that ends with a break', async () => {
     const input = { structureId: generateId(), name: 'Short', levels: buildLevels().slice(0, 3) };
-    await expect(executePlanningOperation('saveBlindStructure', input)).rejects.toMatchObject({
+    await expect(runOperation('saveBlindStructure', input)).rejects.toMatchObject({
       userMessage: "The first and last levels can't be breaks.",
     });
   });
 
   test('deletes a structure, also when the request is repeated', async () => {
     const { id: structureId } = await createStructure(club);
-    await executePlanningOperation('deleteBlindStructure', { structureId });
-    await executePlanningOperation('deleteBlindStructure', { structureId });
+    await runOperation('deleteBlindStructure', { structureId });
+    await runOperation('deleteBlindStructure', { structureId });
     expect(await readDocument(`blindStructures/${structureId}`)).toBeNull();
   });
 
@@ -65,9 +52,9 @@ describe('blind structures', () => {
     "%s refuses another club's id",
     async (operation) => {
       const { id: structureId, name, levels } = await createStructure(OTHER_CLUB);
-      await expect(
-        executePlanningOperation(operation, { structureId, name, levels }),
-      ).rejects.toMatchObject(NOT_FOUND);
+      await expect(runOperation(operation, { structureId, name, levels })).rejects.toMatchObject(
+        NOT_FOUND,
+      );
     },
   );
 });
@@ -77,7 +64,7 @@ describe('leagues', () => {
 
   test('stores a best-N league', async () => {
     const leagueId = generateId();
-    await executePlanningOperation('saveLeague', { ...values, leagueId, countedResultCount: 8 });
+    await runOperation('saveLeague', { ...values, leagueId, countedResultCount: 8 });
     expect(await readDocument(`leagues/${leagueId}`)).toMatchObject({
       ...values,
       id: leagueId,
@@ -88,13 +75,13 @@ describe('leagues', () => {
 
   test('requests a rebuild of the standings', async () => {
     const { resultsRevision } = await readDocument(`clubs/${club.id}`);
-    await executePlanningOperation('saveLeague', { ...values, leagueId: generateId() });
+    await runOperation('saveLeague', { ...values, leagueId: generateId() });
     expect((await readDocument(`clubs/${club.id}`)).resultsRevision).toBe(resultsRevision + 1);
   });
 
   test('refuses the id of the all-time table', async () => {
     await expect(
-      executePlanningOperation('saveLeague', { ...values, leagueId: 'all-time' }),
+      runOperation('saveLeague', { ...values, leagueId: 'all-time' }),
     ).rejects.toMatchObject({
       code: 'invalid-input',
     });
@@ -103,7 +90,7 @@ describe('leagues', () => {
   test('refuses to delete a league that a tournament uses', async () => {
     const { id: leagueId } = await createSeasonLeague(club);
     await createTournament(club, { leagueId, state: 'draft' });
-    await expect(executePlanningOperation('deleteLeague', { leagueId })).rejects.toMatchObject({
+    await expect(runOperation('deleteLeague', { leagueId })).rejects.toMatchObject({
       code: 'league-in-use',
     });
   });
@@ -111,16 +98,14 @@ describe('leagues', () => {
   test('deletes a league and unlinks its cancelled tournaments', async () => {
     const { id: leagueId } = await createSeasonLeague(club);
     const tournament = await createTournament(club, { leagueId, state: 'cancelled' });
-    await executePlanningOperation('deleteLeague', { leagueId });
+    await runOperation('deleteLeague', { leagueId });
     expect(await readDocument(`leagues/${leagueId}`)).toBeNull();
     expect((await readTournament(tournament)).leagueId).toBeNull();
   });
 
   test.each(['saveLeague', 'deleteLeague'])("%s refuses another club's id", async (operation) => {
     const { id: leagueId } = await createSeasonLeague(OTHER_CLUB);
-    await expect(
-      executePlanningOperation(operation, { ...values, leagueId }),
-    ).rejects.toMatchObject(NOT_FOUND);
+    await expect(runOperation(operation, { ...values, leagueId })).rejects.toMatchObject(NOT_FOUND);
   });
 });
 
@@ -216,7 +201,7 @@ describe('saveTournament', () => {
 describe('drafts', () => {
   test("publishing copies the structure's current levels", async () => {
     const draft = await createTournament(club, { state: 'draft', structureId: structure.id });
-    await executePlanningOperation('publishTournament', { tournamentId: draft.id });
+    await runOperation('publishTournament', { tournamentId: draft.id });
     expect(await readTournament(draft)).toMatchObject({
       state: 'scheduled',
       levels: structure.levels,
@@ -225,21 +210,19 @@ describe('drafts', () => {
 
   test('publishing again changes nothing', async () => {
     const tournament = await createTournament(club, { structureId: structure.id });
-    await executePlanningOperation('publishTournament', { tournamentId: tournament.id });
+    await runOperation('publishTournament', { tournamentId: tournament.id });
     expect((await readTournament(tournament)).levels).toEqual(tournament.levels);
   });
 
   test('deletes a draft', async () => {
     const draft = await createTournament(club, { state: 'draft' });
-    await executePlanningOperation('deleteDraftTournament', { tournamentId: draft.id });
+    await runOperation('deleteDraftTournament', { tournamentId: draft.id });
     expect(await readTournament(draft)).toBeNull();
   });
 
   test('refuses to delete a published tournament', async () => {
     const { id: tournamentId } = await createTournament(club);
-    await expect(
-      executePlanningOperation('deleteDraftTournament', { tournamentId }),
-    ).rejects.toMatchObject({
+    await expect(runOperation('deleteDraftTournament', { tournamentId })).rejects.toMatchObject({
       code: 'not-a-draft',
     });
   });
@@ -248,9 +231,7 @@ describe('drafts', () => {
     "%s refuses another club's id",
     async (operation) => {
       const { id: tournamentId } = await createTournament(OTHER_CLUB, { state: 'draft' });
-      await expect(executePlanningOperation(operation, { tournamentId })).rejects.toMatchObject(
-        NOT_FOUND,
-      );
+      await expect(runOperation(operation, { tournamentId })).rejects.toMatchObject(NOT_FOUND);
     },
   );
 });
