@@ -15,8 +15,8 @@ function DateWarning({ tournament: { id, clubId, startsAt } }) {
   if (formatDate(startsAt) === formatDate(nowMs)) return null;
   return (
     <Banner tone="warning" mb="sm">
-      This tournament is set for {formatDate(startsAt, 'weekdayDate')}, and its results will carry
-      that date. To change it,{' '}
+      This tournament is set for {formatDate(startsAt, 'weekdayDate', nowMs)}, and its results will
+      carry that date. To change it,{' '}
       <Anchor
         component={Link}
         to={buildClubPath(clubId, 'tournaments', id, 'edit')}
