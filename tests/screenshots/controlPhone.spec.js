@@ -5,9 +5,11 @@ import {
   NIGHT_RULES,
   openControlPage,
   PHONE_CONSOLE_OPTIONS,
+  tapKnockout,
 } from '../support/controlPage.js';
 import { createCaptures } from '../support/controlScreenshots.js';
 import { createClub } from '../support/fixtures.js';
+import { captureScreenshots } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 import { createRunningTournament } from '../support/tournaments.js';
 
@@ -20,23 +22,18 @@ async function openNight(apps, { playerCount, ...overrides }) {
   return openControlPage(apps, organiser, tournament, PHONE_CONSOLE_OPTIONS);
 }
 
-async function recordKnockout(page, displayName) {
-  await getPlayerTile(page, displayName).tap();
-  await getButton(page, /^Out in/).tap();
-}
-
 test('Run night at phone width, with every rule', async ({ apps }) => {
   const page = await openNight(apps, { playerCount: 18, elapsedMs: 1_644_000, ...NIGHT_RULES });
   await captureState(page, '');
   const names = await listTableNames(page, 2);
-  await recordKnockout(page, names[0]);
+  await tapKnockout(page, names[0]);
   await getPlayerTile(page, names[1]).tap();
   await page.getByRole('dialog').getByRole('button', { name: names[3], exact: true }).tap();
   await captureState(page, '-player');
   await getButton(page, /^More actions/).tap();
-  await captureState(page, '-player-menu');
+  await captureScreenshots(page, 'console/run-night-390-player-menu');
   await captureDialog(page, '-adjustment', page.getByRole('menuitem', { name: 'Adjust points' }));
-  await recordKnockout(page, names[1]);
+  await tapKnockout(page, names[1]);
   await captureState(page, '-suggestion');
   await captureDialog(page, '-moves', getButton(page, 'Review'));
   await captureDialog(page, '-out', getPlayerTile(page, names[1]));
@@ -62,7 +59,7 @@ test('Run night at phone width, offline and past a limit', async ({ apps }) => {
   await captureDialog(page, '-limit', getButton(page, 'Out, and rebuys'));
   await captureState(page, '-plain');
   await page.context().setOffline(true);
-  await recordKnockout(page, 'Tom');
+  await tapKnockout(page, 'Tom');
   await expect(page.getByText('1 action waiting to be sent')).toBeVisible();
   await captureState(page, '-offline');
   await page.context().setOffline(false);

@@ -41,7 +41,7 @@ test('Results with credit, add-ons and a tie, and their correction', async ({ ap
   await captureState(page, '-credit');
   await captureDialog(page, '-points', getButton(page, '31.0'));
   await page.setViewportSize(PHONE_CONSOLE_OPTIONS.viewport);
-  await captureState(page, '-credit-390', { fullPage: true });
+  await captureState(page, '-credit-390');
   await getButton(page, 'Correct results').click();
   await getButton(page, 'Move Ines up').click();
   await captureState(page, '-correction-390', { fullPage: true });

@@ -40,7 +40,9 @@ export const NIGHT_RULES = {
 
 /** Returns the tile of a player on Run night at phone width. */
 export function getPlayerTile(page, displayName) {
-  return page.getByRole('tabpanel').getByRole('button', { name: new RegExp(`^${displayName}\\b`) });
+  return page
+    .getByRole('tabpanel')
+    .getByRole('button', { name: new RegExp(`^${displayName}( |$)`) });
 }
 
 /** Returns the names on the tiles of one table. */
@@ -49,4 +51,11 @@ export function listTableNames(page, tableNo) {
     .getByRole('list', { name: `Table ${tableNo}` })
     .getByRole('button')
     .evaluateAll((tiles) => tiles.map((tile) => tile.innerText.split('\n')[1]));
+}
+
+/** Knocks out a player at phone width. `action` names the sheet's button. */
+export async function tapKnockout(page, displayName, { eliminatorName, action = /^Out in/ } = {}) {
+  await getPlayerTile(page, displayName).tap();
+  if (eliminatorName) await getButton(page.getByRole('dialog'), eliminatorName).tap();
+  await getButton(page, action).tap();
 }

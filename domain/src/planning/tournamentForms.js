@@ -10,6 +10,11 @@ import {
 
 export const DEFAULT_START_TIME = '19:30';
 
+/** Returns false for an imported or hand-entered night, which has no levels, stacks or seating. */
+export function isPlanned({ levels }) {
+  return levels.length > 0;
+}
+
 export function isTournamentEditable({ state }) {
   return state === 'draft' || state === 'scheduled';
 }

@@ -1,23 +1,13 @@
-import { array, object, string } from 'yup';
 import {
-  createIntegerSchema,
   formatAmount,
   formatCount,
   formatDate,
   formatOrdinal,
   formatPoints,
-  LIMITS,
 } from '../common/index.js';
 import { summarizeEntries } from '../tournament/entries.js';
 
 const MEDALS = { 1: '🥇', 2: '🥈', 3: '🥉' };
-
-export const correctionFormSchema = object({
-  leagueId: string(),
-  players: array(
-    object({ buyIns: createIntegerSchema('Buy-ins', { min: 1, max: LIMITS.maxBuyInCount }) }),
-  ),
-});
 
 /** Returns the first three of the sorted `entries`, less any whose `rank` earns no medal. */
 export function selectPodiumEntries(entries) {

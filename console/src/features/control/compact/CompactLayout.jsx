@@ -69,7 +69,7 @@ function Footer() {
         <UndoButton
           fallback={
             <Text size="sm" c="dimmed" my="auto">
-              Tap a player who is out.
+              Tap a name to record a knockout.
             </Text>
           }
         />

@@ -33,18 +33,22 @@ export function WinnerPrompt() {
   );
 }
 
-/** Offers the tick list during the add-on's level and the break after it; without one, any break. */
+// The add-on is due in the break after its level, or in that level when no break follows it.
+function isAddOnDue({ addOnLevel, levels }, { levelIndex, levelNumber, isBreak }) {
+  if (!addOnLevel) return isBreak;
+  return levelNumber === addOnLevel && (isBreak || !levels[levelIndex + 1]?.isBreak);
+}
+
 export function AddOnPrompt() {
   const { tournament, registrations } = useControl();
-  const { levelNumber, isBreak } = useClockLevel(tournament);
+  const clock = useClockLevel(tournament);
   const openDialog = useOpenDialog();
-  const isDue = tournament.addOnLevel ? levelNumber === tournament.addOnLevel : isBreak;
-  if (!tournament.addOnStack || !isDue) return null;
+  if (!tournament.addOnStack || !isAddOnDue(tournament, clock)) return null;
   const players = listRemainingPlayers(registrations);
   const takenCount = players.filter(({ addOnCount }) => addOnCount > 0).length;
   return (
     <Prompt icon={mdiPokerChip} actionLabel="Record add-ons" onClick={() => openDialog('addOns')}>
-      {takenCount} of {players.length} took the add-on
+      {takenCount} of {players.length} so far
     </Prompt>
   );
 }

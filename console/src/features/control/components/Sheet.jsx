@@ -4,6 +4,7 @@ import classes from './Sheet.module.css';
 
 // Below the confirmations that a sheet opens, which Mantine puts at 200.
 const Z_INDEX = 190;
+const CLOCK_BAR_HEIGHT = 80;
 
 /**
  * An open dialog: within a thumb's reach at the bottom of a phone, and centred on a wider screen.
@@ -14,7 +15,7 @@ export function Sheet({ title, actions, hasInput, onClose, children }) {
   const Dialog = isDrawer ? Drawer : Modal;
   const placement = isDrawer
     ? { position: 'bottom', classNames: { content: classes.drawer, inner: classes.inner } }
-    : { centered: !hasInput, radius: 'lg' };
+    : { centered: !hasInput, yOffset: CLOCK_BAR_HEIGHT, radius: 'lg' };
   return (
     <Dialog.Root opened onClose={onClose} zIndex={Z_INDEX} padding="lg" {...placement}>
       <Dialog.Overlay />

@@ -1,10 +1,11 @@
 import { isInProgress } from '@feltnight/domain/clock';
-import { isTournamentEditable } from '@feltnight/domain/planning';
+import { isPlanned, isTournamentEditable } from '@feltnight/domain/planning';
 import { Button } from '@mantine/core';
 import {
   mdiCalendarRemove,
   mdiContentCopy,
   mdiDelete,
+  mdiFormatListNumbered,
   mdiPencil,
   mdiPlay,
   mdiPodiumGold,
@@ -23,7 +24,7 @@ function LinkButton({ icon, ...props }) {
 }
 
 export function TournamentActions({ tournament }) {
-  const { id, clubId, state, importId } = tournament;
+  const { id, clubId, state } = tournament;
   const [dialogName, setDialogName] = useState(null);
   const Dialog = DIALOGS[dialogName];
   const listPath = buildClubPath(clubId, 'tournaments');
@@ -51,11 +52,20 @@ export function TournamentActions({ tournament }) {
           Results
         </LinkButton>
       )}
-      {!importId && (
+      {isPlanned(tournament) && (
         <ActionMenu label="More actions">
           <ActionMenuItem component={Link} to={`${listPath}/new?copy=${id}`} icon={mdiContentCopy}>
             Duplicate a week later
           </ActionMenuItem>
+          {isTournamentEditable(tournament) && (
+            <ActionMenuItem
+              component={Link}
+              to={`${listPath}/${id}/enter-result`}
+              icon={mdiFormatListNumbered}
+            >
+              Enter its result by hand
+            </ActionMenuItem>
+          )}
           {(isOpen || state === 'draft') && (
             <ActionMenuItem
               icon={mdiCalendarRemove}

@@ -1,6 +1,10 @@
 import { LEAGUES_QUERY } from '@feltnight/api/queries';
 import { formatBuyIn, formatDate, formatNumber } from '@feltnight/domain/common';
-import { convertMillisToZonedTime, listTournamentRules } from '@feltnight/domain/planning';
+import {
+  convertMillisToZonedTime,
+  listTournamentRules,
+  isPlanned,
+} from '@feltnight/domain/planning';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { Anchor, Center, Group, SimpleGrid, Text } from '@mantine/core';
 import {
@@ -64,19 +68,21 @@ function LeagueLink({ clubId, leagueId }) {
 }
 
 export function TournamentDetails({ tournament }) {
-  const { clubId, leagueId, startsAt, venueNote, capacity, seatsPerTable, importId } = tournament;
+  const { clubId, leagueId, startsAt, venueNote, capacity, seatsPerTable } = tournament;
   const { timeZone } = useClub();
   const nowMs = useServerTime();
   return (
     <Panel title="Details">
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <Detail icon={mdiCalendarClock} label="Start">
-          {importId ? formatDate(startsAt) : describeStart(tournament, timeZone, nowMs)}
+          {isPlanned(tournament)
+            ? describeStart(tournament, timeZone, nowMs)
+            : formatDate(startsAt)}
         </Detail>
         <Detail icon={mdiTrophy} label="League">
           {leagueId ? <LeagueLink clubId={clubId} leagueId={leagueId} /> : 'No league'}
         </Detail>
-        {!importId && (
+        {isPlanned(tournament) && (
           <>
             <Detail icon={mdiMapMarker} label="Venue">
               {venueNote || 'No venue note'}

@@ -1,5 +1,6 @@
 import { BLIND_STRUCTURES_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
+import { isPlanned } from '@feltnight/domain/planning';
 import { describeStructureLength } from '@feltnight/domain/structures';
 import { useQuery } from '@feltnight/state';
 import { Stack } from '@mantine/core';
@@ -46,20 +47,20 @@ function LevelsPanel({ tournament: { clubId, structureId, state, levels: copiedL
 }
 
 function TournamentBody({ tournament }) {
-  const { state, importId } = tournament;
+  const { state } = tournament;
   const hasRoster = state !== 'draft' && state !== 'finished';
   return (
     <div className={classes.layout}>
       <Stack gap="sm">
         {isInProgress(tournament) && <LiveSummary tournament={tournament} />}
-        {!importId && <StackTiles tournament={tournament} />}
+        {isPlanned(tournament) && <StackTiles tournament={tournament} />}
         <TournamentDetails tournament={tournament} />
         <RulesPanel tournament={tournament} />
         {['scheduled', 'cancelled'].includes(state) && <UnreachableMembersButton />}
       </Stack>
       {hasRoster && <RegistrationsPanel tournament={tournament} />}
       {state === 'finished' && <ResultSummary tournament={tournament} />}
-      {!importId && <LevelsPanel tournament={tournament} />}
+      {isPlanned(tournament) && <LevelsPanel tournament={tournament} />}
     </div>
   );
 }

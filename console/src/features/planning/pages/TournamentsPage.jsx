@@ -8,17 +8,23 @@ import {
 import { isInProgress } from '@feltnight/domain/clock';
 import { splitScheduledTournaments } from '@feltnight/domain/registration';
 import { combineQueries, usePagedQuery, useQuery, useServerTime } from '@feltnight/state';
-import { SegmentedControl, Stack } from '@mantine/core';
-import { mdiCalendarPlus, mdiCalendarRemove, mdiFlagCheckered } from '@mdi/js';
-import { useSearchParams } from 'react-router';
+import { Button, SegmentedControl, Stack } from '@mantine/core';
+import {
+  mdiCalendarPlus,
+  mdiCalendarRemove,
+  mdiFlagCheckered,
+  mdiFormatListNumbered,
+} from '@mdi/js';
+import { Link, useSearchParams } from 'react-router';
 import {
   EmptyState,
+  Icon,
   LoadMoreButton,
   PageHeader,
   Panel,
   QueryState,
 } from '../../../components/index.js';
-import { useClub } from '../../../navigation/clubContext.js';
+import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { NewTournamentButton } from '../components/NewTournamentButton.jsx';
 import { TournamentList } from '../components/TournamentList.jsx';
 
@@ -127,6 +133,14 @@ export function TournamentsPage() {
   return (
     <>
       <PageHeader title="Tournaments">
+        <Button
+          component={Link}
+          to={buildClubPath(clubId, 'tournaments', 'enter-result')}
+          variant="default"
+          leftSection={<Icon path={mdiFormatListNumbered} />}
+        >
+          Enter a result
+        </Button>
         <NewTournamentButton />
       </PageHeader>
       <Stack gap="sm">

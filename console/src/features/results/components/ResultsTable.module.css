@@ -7,7 +7,7 @@
 }
 
 .container :is(.optional, .pointsHeader) {
-  width: 88px;
+  width: 96px;
   text-align: right;
 }
 

@@ -38,7 +38,6 @@
 }
 
 .counts {
-  flex-wrap: wrap;
   grid-area: counts;
 }
 
@@ -92,12 +91,12 @@
 /* A count, or the button of the eliminators, with its label inside the border. */
 .cell {
   display: flex;
-  flex: none;
   flex-direction: column;
   justify-content: center;
   width: 5.25rem;
+  min-width: 0;
   min-height: 44px;
-  padding: 0 10px;
+  padding: 0 8px;
   border: 1px solid var(--color-border);
   border-radius: var(--mantine-radius-md);
   background: var(--color-raised);
@@ -119,6 +118,7 @@ button.cell {
 }
 
 .cellLabel {
+  overflow: hidden;
   color: var(--color-text-secondary);
   font-size: 0.6875rem;
   white-space: nowrap;
@@ -141,6 +141,13 @@ button.cell {
   grid-column: 1 / -1;
   color: var(--color-danger);
   font-size: 0.875rem;
+}
+
+@container rows (min-width: 520px) {
+  .row:not(:has(.cell + .cell)) {
+    grid-template-areas: 'player order counts';
+    grid-template-columns: minmax(0, 1fr) auto auto;
+  }
 }
 
 @container rows (min-width: 720px) {
