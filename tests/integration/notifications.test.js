@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { handleMessageChange } from '../../functions/src/notifications/index.js';
 import { createMessage, updateProfile } from '../support/chat.js';
 import { createClient } from '../support/clients.js';
+import { createApplicant, executeOperationAs } from '../support/clubs.js';
 import {
   addMember,
   createClub,
@@ -15,6 +16,14 @@ import { createClubWithTokens, listPushedNames } from '../support/news.js';
 import { database, services } from '../support/stack.js';
 
 const listPushMessages = (club) => findDocuments('pushMessages', { 'data.clubId': club.id });
+
+async function listMessageRecipients(club) {
+  const pushMessages = await listPushMessages(club);
+  return pushMessages
+    .filter(({ data }) => data.channelId === 'messages')
+    .map(({ token }) => token)
+    .sort();
+}
 
 // Calling the handler as well as the emulator's trigger tells the test when the fan-out is over.
 async function postMessage(club, author) {
@@ -38,7 +47,16 @@ describe('a message', () => {
     const fixture = await createClubWithTokens();
     await prepareClub(fixture);
     await postMessage(fixture.club, fixture.maya);
-    expect(await listPushedNames(fixture.club)).toEqual(['Priya']);
+    expect(await listMessageRecipients(fixture.club)).toEqual(['Priya']);
+  });
+
+  test.each([
+    ['marks an organiser', 'maya', 'Organiser · Riverside Poker Club'],
+    ['does not mark a player', 'tom', 'Riverside Poker Club'],
+  ])('%s in its title', async (_, senderName, expectedTitle) => {
+    const fixture = await createClubWithTokens();
+    await postMessage(fixture.club, fixture[senderName]);
+    expect((await listPushMessages(fixture.club))[0].title).toBe(expectedTitle);
   });
 
   test('follows a change of members that leaves their count the same', async () => {
@@ -47,7 +65,7 @@ describe('a message', () => {
     await addMember(club, tom, { status: 'removed' });
     await addMember(club, await createUser({ pushTokens: ['Yara'] }));
     await postMessage(club, maya);
-    expect(await listPushedNames(club)).toEqual(['Priya', 'Priya', 'Tom', 'Yara']);
+    expect(await listMessageRecipients(club)).toEqual(['Priya', 'Priya', 'Tom', 'Yara']);
   });
 
   test('reaches the others when a member stores a reference as a push token', async () => {
@@ -125,4 +143,18 @@ test('a 21st push token replaces the oldest', async () => {
     ...pushTokens.slice(1),
     'new',
   ]);
+});
+
+test('a removed member is told, and nobody else', async () => {
+  const { club, maya, tom } = await createClubWithTokens();
+  await executeOperationAs(maya, 'removeMember', { clubId: club.id, memberId: tom.id });
+  await expect.poll(() => listPushedNames(club, "You're no longer a member")).toEqual(['Tom']);
+});
+
+test('a declined applicant is told', async () => {
+  const { club, maya } = await createClubWithTokens();
+  const applicant = await createApplicant(club);
+  await updateProfile(applicant, { pushTokens: ['Yara'] });
+  await executeOperationAs(maya, 'declineJoinRequest', { clubId: club.id, memberId: applicant.id });
+  await expect.poll(() => listPushedNames(club, 'Request declined')).toEqual(['Yara']);
 });

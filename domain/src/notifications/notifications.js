@@ -1,3 +1,5 @@
+import { describeDeclinedRequest, describeRemoval } from '../clubs/members.js';
+
 // A notification is `{ title, body, data: { path, clubId, channelId, senderId } }`. `path` is the
 // deep link that a tap opens, and `channelId` a key of NOTIFICATION_CHANNELS.
 export const NOTIFICATION_CHANNELS = {
@@ -18,9 +20,10 @@ export function buildChatPath(clubId) {
   return `clubs/${clubId}/chat`;
 }
 
-export function buildMessageNotification(club, message) {
+/** The title marks an organiser, because a member can put any text in their name. */
+export function buildMessageNotification(club, message, { isFromOrganiser } = {}) {
   return {
-    title: club.name,
+    title: isFromOrganiser ? `Organiser · ${club.name}` : club.name,
     body: `${message.displayName}: ${truncateText(message.body)}`,
     data: {
       path: buildChatPath(club.id),
@@ -31,6 +34,18 @@ export function buildMessageNotification(club, message) {
       // The phone compares it with the read marker, which holds a message's own time.
       messageTimeMs: message.createdAt,
     },
+  };
+}
+
+/** Tells the user of a `declined` or `removed` membership. */
+export function buildMembershipEndNotification({ clubId, clubName, status }) {
+  const texts =
+    status === 'declined'
+      ? { title: 'Request declined', body: describeDeclinedRequest(clubName) }
+      : { title: "You're no longer a member", body: describeRemoval(clubName) };
+  return {
+    ...texts,
+    data: { path: `clubs/${clubId}`, clubId, channelId: 'membership', senderId: null },
   };
 }
 

@@ -1,7 +1,7 @@
-import { HOUR_MS } from '@feltnight/domain/common';
+import { HOUR_MS, isOrganiser } from '@feltnight/domain/common';
 import { buildMessageNotification } from '@feltnight/domain/notifications';
 import { deleteMessageReports } from '../chat/index.js';
-import { getDocument } from '../common/index.js';
+import { getDocument, getMembershipReference } from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';
 
 // A restored backup creates old messages again, which must not be announced.
@@ -13,11 +13,13 @@ async function notifyOfMessage(services, messageId) {
   // The event holds the message as it was written. It may have been deleted since.
   const message = await getDocument(services.database.doc(`messages/${messageId}`));
   if (!message || message.deleted) return;
+  const senderReference = getMembershipReference(services.database, message.clubId, message.userId);
+  const isFromOrganiser = isOrganiser(await getDocument(senderReference));
   await notifyMembers(services, {
     notificationId: buildNotificationId(message),
     clubId: message.clubId,
     toggleName: 'notifyMessages',
-    buildNotification: (club) => buildMessageNotification(club, message),
+    buildNotification: (club) => buildMessageNotification(club, message, { isFromOrganiser }),
   });
 }
 

@@ -19,7 +19,9 @@ test('a message notifies a member in the background, and a tap opens the chat', 
     buildClubMessage(club, sender, { body: 'Cards in the air at eight' }),
   );
   await phone
-    .getByRole('button', { name: `Notification: ${club.name}. Maya: Cards in the air at eight` })
+    .getByRole('button', {
+      name: `Notification: Organiser · ${club.name}. Maya: Cards in the air at eight`,
+    })
     .click();
   await setPageVisibility(phone, 'visible');
 
