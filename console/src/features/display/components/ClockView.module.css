@@ -17,7 +17,7 @@
   align-items: center;
   justify-content: center;
   max-height: 100%;
-  padding-block: 0.6em 2em;
+  padding-block: 1.6em 2em;
   text-align: center;
 }
 
