@@ -11,7 +11,7 @@ const MAX_SAMPLE_SIZE = 200;
 const SAMPLE_RUN_LENGTH = 25;
 // Each refit leaves out the results farthest from the last, such as a double night or a mistake.
 const KEPT_FRACTIONS = [1, 0.9, 0.8, 0.7, 0.6];
-const SQUARE_ROOT_EXPRESSION = '10 * sqrt(entrants / position)';
+const SQUARE_ROOT_EXPRESSION = 'sqrt(entrants / position)';
 
 const BASE_EXPRESSIONS = [
   SQUARE_ROOT_EXPRESSION,
@@ -123,10 +123,12 @@ function listCoefficients(samples) {
 
 function buildScaledSystem(baseExpression, { scale, rounding, shift, knockoutPoints }) {
   const participationPoints = Number.isInteger(shift) && shift > 0 ? shift : 0;
-  const scaled = scale === 1 ? baseExpression : `${scale} * (${baseExpression})`;
+  const isSum = /^[^([]*[+-]/.test(baseExpression);
+  const factor = isSum ? `(${baseExpression})` : baseExpression;
+  const scaled = scale === 1 ? baseExpression : `${scale} * ${factor}`;
   const term = shift === participationPoints ? '' : ` ${shift < 0 ? '-' : '+'} ${Math.abs(shift)}`;
   const expression = rounding.wrapExpression(scaled) + term;
-  const isFormula = expression === `round(${SQUARE_ROOT_EXPRESSION}, 1)`;
+  const isFormula = expression === `round(10 * ${SQUARE_ROOT_EXPRESSION}, 1)`;
   return {
     ...(isFormula ? { type: 'formula' } : { type: 'custom', expression }),
     participationPoints,
@@ -156,9 +158,10 @@ function fitExpression(baseExpression, allSamples) {
     ),
   );
   const fit = fits.reduce((best, other) => (other.matchCount > best.matchCount ? other : best));
+  const pointsSystem = buildScaledSystem(baseExpression, fit);
   return {
-    pointsSystem: buildScaledSystem(baseExpression, fit),
-    isScaled: fit.scale !== 1,
+    pointsSystem,
+    isScaled: fit.scale !== 1 && pointsSystem.type !== 'formula',
     parameterCount: 1 + [fit.scale - 1, fit.shift, fit.knockoutPoints].filter(Boolean).length,
   };
 }

@@ -90,6 +90,8 @@ export function useImportPlan(tournaments, { sourceName, records, today }) {
       isValid: buyInAmount !== null,
     },
     isValid: !plan.clashMessage && buyInAmount !== null && seasons.every(isSeasonValid),
+    // The server skips what it already has, so a later change would apply to only part of the file.
+    isPartlyStored: storedFraction > 0 || Boolean(storeRequest.error?.isUnconfirmed),
     storeRequest,
     storedFraction,
   };

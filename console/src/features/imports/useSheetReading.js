@@ -29,6 +29,9 @@ export function useSheetReading(sheets, today) {
       ([, role]) => hasRepeatedRoles(mapping) || !Object.values(newRoles).includes(role),
     );
     setMapping({ ...mapping, roles: { ...Object.fromEntries(keptRoles), ...newRoles } });
+    // An earlier answer about a role's meaning must not override this choice.
+    const staleAnswers = Object.values(newRoles).map((role) => [`meaning:${role}`, undefined]);
+    setAnswers({ ...answers, ...Object.fromEntries(staleAnswers) });
   }
 
   return {

@@ -15,13 +15,13 @@ function findSmallestAmount(entries, field) {
 }
 
 // Returns the price that a rebuy or an add-on has in most tournaments, judging by the whole file.
-function findUsualPrice(entries, field, ask) {
+function findUsualPrice(entries, field, askQuestion) {
   const { name, countField } = PURCHASES[field];
   const amount = findSmallestAmount(entries, field);
   const entry = entries.find((candidate) => candidate[field] === amount);
   const buyInAmount = entry?.[countField] === null && entry.buyInAmount;
   if (!buyInAmount || buyInAmount >= amount || amount % buyInAmount !== 0) return amount;
-  const answer = ask({
+  const answer = askQuestion({
     id: `price:${field}`,
     rowNumber: entry.rowNumber,
     title: `How much is one ${name}?`,
@@ -51,9 +51,9 @@ function resolvePrice(entries, field, usualPrice) {
     (entry) => entry[field] % price !== 0 || entry[field] / price >= LIMITS.maxBuyInCount,
   );
   if (!misfit) return price;
-  const format = (amount) => formatAmount(amount, misfit.currency);
+  const formatPaid = (amount) => formatAmount(amount, misfit.currency);
   throw createCellError(
-    `${format(misfit[field])} isn't a number of ${name}s of ${format(price)}, the smallest of that date. Correct it, or ignore the column.`,
+    `${formatPaid(misfit[field])} isn't a number of ${name}s of ${formatPaid(price)}, the smallest of that date. Correct it, or ignore the column.`,
     misfit.rowNumber,
   );
 }
@@ -62,10 +62,10 @@ function resolvePrice(entries, field, usualPrice) {
  * Returns `countPurchases(entries)` for the tournaments among `allEntries`. It gives one
  * tournament's `currency` and prices, and its `entries` with `buyIns` and `addOnCount`.
  */
-export function createPurchaseCounter(allEntries, ask) {
+export function createPurchaseCounter(allEntries, askQuestion) {
   const usualPrices = {
-    rebuyAmount: findUsualPrice(allEntries, 'rebuyAmount', ask),
-    addOnAmount: findUsualPrice(allEntries, 'addOnAmount', ask),
+    rebuyAmount: findUsualPrice(allEntries, 'rebuyAmount', askQuestion),
+    addOnAmount: findUsualPrice(allEntries, 'addOnAmount', askQuestion),
   };
   return (entries) => {
     const prices = Object.fromEntries(

@@ -43,11 +43,11 @@ function assertPlayerCount(entries, maxCount = LIMITS.maxPlayerCount) {
 }
 
 // A result's points include its adjustments.
-function resolvePoints({ points, adjustments, rowNumber, displayName }, { ask, isExport }) {
+function resolvePoints({ points, adjustments, rowNumber, displayName }, { askQuestion, isExport }) {
   if (points === null || adjustments.length === 0 || isExport) return points;
   const adjustment = sumAdjustments(adjustments);
   const total = roundPoints(points + adjustment);
-  const answer = ask({
+  const answer = askQuestion({
     id: 'adjustedPoints',
     rowNumber,
     title: 'Do the points include the adjustment?',
@@ -95,17 +95,17 @@ function addImportKeys(tournaments) {
  * Groups parsed entries into `{ tournaments, errors }`, oldest first. A player keeps their first
  * spelling. `isExport` is true for Feltnight's own file, which leaves nothing to ask.
  */
-export function groupResults(entries, { ask, isExport }) {
+export function groupResults(entries, { askQuestion, isExport }) {
   const options = {
-    ask,
+    askQuestion,
     isExport,
-    countPurchases: createPurchaseCounter(entries, ask),
+    countPurchases: createPurchaseCounter(entries, askQuestion),
     displayNames: new Map(entries.toReversed().map((entry) => [entry.playerId, entry.displayName])),
   };
   const groups = groupBy(entries, ({ scope, tournament }) => scope + buildImportKey(tournament));
   const { values, errors } = collectErrors(groups.values(), (group) => {
     assertPlayerCount(group, MAX_ENTRY_COUNT);
-    return splitTournaments(group, ask).map((part) => buildTournament(part, options));
+    return splitTournaments(group, askQuestion).map((part) => buildTournament(part, options));
   });
   const tournaments = addImportKeys(values.flat().filter(({ results }) => results.length > 0));
   tournaments.sort((first, second) => first.date.localeCompare(second.date));

@@ -68,14 +68,14 @@ function selectPlayedRecords({ records, summaryRowCount, nextTableRowNumber }, {
   };
 }
 
-function parseRecords(table, { ask, currency = 'USD', maxDate = '2099-12-31', dateOrder }) {
+function parseRecords(table, { askQuestion, currency = 'USD', maxDate = '2099-12-31', dateOrder }) {
   const isExport = ['playerId', 'tournamentId'].every((name) =>
     table.columns.some(({ role }) => role === name),
   );
-  const { records, columns } = isExport ? table : resolveMeanings(table, ask);
+  const { records, columns } = isExport ? table : resolveMeanings(table, askQuestion);
   const resolvers = {
-    getDate: createDateResolver(records, { ask, dateOrder, maxDate }),
-    getCurrency: createCurrencyResolver(columns, currency, ask),
+    getDate: createDateResolver(records, { askQuestion, dateOrder, maxDate }),
+    getCurrency: createCurrencyResolver(columns, currency, askQuestion),
   };
   const { values: entries, errors } = collectErrors(records, (record) =>
     parseRecord(record, resolvers),
@@ -98,7 +98,7 @@ function removeRepeatedErrors(errors) {
  * when not given. `currency` is the club's, and a date after `maxDate` is an error.
  */
 export function parseResultSheet(rows, mapping, { answers = {}, ...options } = {}) {
-  const { ask, listQuestions } = createQuestionnaire(answers);
+  const { askQuestion, listQuestions } = createQuestionnaire(answers);
   const hasOpenQuestion = () => listQuestions().some(({ answer }) => answer === undefined);
   if (!hasRequiredRoles(mapping)) return NO_OUTCOME;
   if (rows.length * countResultColumns(mapping) > MAX_RESULT_CELL_COUNT) {
@@ -122,12 +122,12 @@ export function parseResultSheet(rows, mapping, { answers = {}, ...options } = {
 
   const { entries, errors, isExport, givenFields } = parseRecords(
     { ...table, records },
-    { ...options, ask },
+    { ...options, askQuestion },
   );
   // A refused row or an unknown date would make a tournament look incomplete or repeated.
   const isDateOpen = listQuestions().some(({ options: choices, answer }) => !choices && !answer);
   if (errors.length > 0 || isDateOpen) return buildOutcome(errors);
-  const grouped = groupResults(entries, { ask, isExport });
+  const grouped = groupResults(entries, { askQuestion, isExport });
   if (grouped.errors.length + grouped.tournaments.length === 0) {
     const rowNumber = Math.max(1, mapping.headerRowIndex + 1);
     return buildOutcome([{ rowNumber, message: 'There are no results below the header.' }]);

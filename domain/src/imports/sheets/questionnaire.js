@@ -2,14 +2,14 @@ import { isValidCalendarDate } from '../../planning/index.js';
 
 /**
  * Collects what a file does not say. A question is `{ id, rowNumber, title, description, options }`,
- * and one without `options` asks for a date. `ask` records each id once and returns its entry in
+ * and one without `options` asks for a date. `askQuestion` records each id once and returns its entry in
  * `answers`, or undefined. The caller then goes on with a guess, so that one pass finds every
  * question; its result counts only when all are answered.
  */
 export function createQuestionnaire(answers) {
   const questionsById = new Map();
 
-  function ask(question) {
+  function askQuestion(question) {
     if (!questionsById.has(question.id)) {
       const answer = answers[question.id];
       const isValid =
@@ -18,7 +18,7 @@ export function createQuestionnaire(answers) {
     }
     return questionsById.get(question.id).answer;
   }
-  return { ask, listQuestions: () => [...questionsById.values()] };
+  return { askQuestion, listQuestions: () => [...questionsById.values()] };
 }
 
 /** Converts `{ value: label }` to a question's options. */

@@ -21,7 +21,7 @@ function rankBy(entries, getValue) {
 }
 
 /** Returns the tournaments among `entries` of one date, whose positions can start again. */
-export function splitTournaments(entries, ask) {
+export function splitTournaments(entries, askQuestion) {
   const parts = [[]];
   for (const entry of entries) {
     const { finishPosition } = entry;
@@ -35,7 +35,7 @@ export function splitTournaments(entries, ask) {
     return [entries];
   }
   const { rowNumber } = parts[1][0];
-  const answer = ask({
+  const answer = askQuestion({
     id: 'restartedPositions',
     rowNumber,
     title: `Was there a second tournament on ${describeDate(entries)}?`,
@@ -45,9 +45,9 @@ export function splitTournaments(entries, ask) {
   return answer === 'tie' ? [entries] : parts;
 }
 
-function assignPositions(entries, ask) {
+function assignPositions(entries, askQuestion) {
   if (entries[0].listOrder !== null) {
-    const answer = ask({
+    const answer = askQuestion({
       id: 'listOrder',
       rowNumber: entries[0].rowNumber,
       title: 'Who won?',
@@ -66,7 +66,7 @@ function assignPositions(entries, ask) {
   const unranked = entries.filter(({ finishPosition }) => !finishPosition);
   if (unranked.length === 0) return ranked;
   const { displayName, rowNumber } = unranked[0];
-  const answer = ask({
+  const answer = askQuestion({
     id: 'unrankedPlayer',
     rowNumber,
     title: `Did ${displayName} play on ${describeDate(entries)}?`,
@@ -82,12 +82,12 @@ function assignPositions(entries, ask) {
 }
 
 // A player's best position counts, and the positions below their other rows close up.
-function mergeRepeatedPlayers(entries, ask) {
+function mergeRepeatedPlayers(entries, askQuestion) {
   const groups = [...groupBy(sortByPosition(entries), ({ playerId }) => playerId).values()];
   const repeats = groups.flatMap((group) => group.slice(1));
   if (repeats.length === 0) return entries;
   const { displayName, rowNumber } = repeats[0];
-  const answer = ask({
+  const answer = askQuestion({
     id: 'repeatedPlayer',
     rowNumber,
     title: `${displayName} is listed twice on ${describeDate(entries)}. Is that a rebuy?`,
@@ -126,7 +126,7 @@ function closeGaps(entries) {
   );
 }
 
-function resolveGaps(sortedEntries, { ask, isFieldKnown }) {
+function resolveGaps(sortedEntries, { askQuestion, isFieldKnown }) {
   const closedUp = rankBy(sortedEntries, ({ finishPosition }) => finishPosition);
   // After a tie, the next position is 4 whether the file says 2, 2, 4 or 2, 2, 3.
   const asWritten = sortedEntries.map((entry, index) => ({
@@ -139,7 +139,7 @@ function resolveGaps(sortedEntries, { ask, isFieldKnown }) {
   if (index === -1 || isFieldKnown) return asWritten;
   const { displayName, finishPosition, rowNumber } = asWritten[index];
   const corrected = closeGaps(sortedEntries);
-  const answer = ask({
+  const answer = askQuestion({
     id: `positionGap:${finishPosition > 2 * sortedEntries.length ? 'large' : 'small'}`,
     rowNumber,
     title: `Was ${displayName} really ${formatOrdinal(finishPosition)} on ${describeDate(sortedEntries)}?`,
@@ -153,10 +153,12 @@ function resolveGaps(sortedEntries, { ask, isFieldKnown }) {
 }
 
 /** Returns the entries of one tournament with one final position for each player, winner first. */
-export function rankEntries(entries, { ask, isExport }) {
-  const ranked = sortByPosition(mergeRepeatedPlayers(assignPositions(entries, ask), ask));
+export function rankEntries(entries, { askQuestion, isExport }) {
+  const ranked = sortByPosition(
+    mergeRepeatedPlayers(assignPositions(entries, askQuestion), askQuestion),
+  );
   if (ranked.length < LIMITS.minPlayerCount) return ranked;
   const lastPosition = ranked.at(-1).finishPosition;
   const isFieldKnown = isExport || entries.some(({ entrantCount }) => entrantCount >= lastPosition);
-  return sortByPosition(resolveGaps(ranked, { ask, isFieldKnown }));
+  return sortByPosition(resolveGaps(ranked, { askQuestion, isFieldKnown }));
 }

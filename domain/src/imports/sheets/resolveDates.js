@@ -14,13 +14,13 @@ const ORDER_NAMES = { dayFirst: 'day first', monthFirst: 'month first' };
 const OFFERED_YEAR_COUNT = 8;
 const HALF_YEAR_DAY_COUNT = 183;
 
-function askDateOrder(cells, ask) {
+function askDateOrder(cells, askQuestion) {
   const { text, rowNumber, hasYear, ...dates } = cells.find(
     ({ dayFirst, monthFirst }) => dayFirst !== monthFirst,
   );
   const describeOrder = (order) =>
     `${formatCalendarDate(dates[order], hasYear ? 'date' : 'dayMonth')} (${ORDER_NAMES[order]})`;
-  return ask({
+  return askQuestion({
     id: 'dateOrder',
     rowNumber,
     title: `Is the date ${quoteCell(text)} day first or month first?`,
@@ -30,11 +30,11 @@ function askDateOrder(cells, ask) {
 }
 
 // Asks for the year of the first date that has none. Each next one is the nearest to the last.
-function addYears(cells, { ask, maxDate }) {
+function addYears(cells, { askQuestion, maxDate }) {
   const firstCell = cells.find(({ date, hasYear }) => date && !hasYear);
   if (!firstCell) return cells;
   const years = createRange(OFFERED_YEAR_COUNT).map((age) => parseInt(maxDate, 10) - age);
-  const answer = ask({
+  const answer = askQuestion({
     id: 'year',
     rowNumber: firstCell.rowNumber,
     title: `In which year was ${formatCalendarDate(firstCell.date, 'dayMonth')}?`,
@@ -63,15 +63,15 @@ function describeUndated({ label, cells, scope, rowNumber }) {
  * Returns `getDate(record)`, which gives a YYYY-MM-DD date or throws a cell error. It asks for the
  * order of day and month, for a missing year, and for the date of each tournament that has none.
  */
-export function createDateResolver(records, { ask, dateOrder, maxDate }) {
+export function createDateResolver(records, { askQuestion, dateOrder, maxDate }) {
   const dateCells = [...groupBy(records, ({ cells }) => cells.date ?? '')].map(
     ([text, [{ rowNumber }]]) => ({ text, rowNumber, ...readDateCandidates(text) }),
   );
   const order =
-    dateOrder ?? inferDateOrder(dateCells) ?? askDateOrder(dateCells, ask) ?? 'dayFirst';
+    dateOrder ?? inferDateOrder(dateCells) ?? askDateOrder(dateCells, askQuestion) ?? 'dayFirst';
   const orderedCells = dateCells.map((cell) => ({ ...cell, date: cell[order] }));
   const cellsByText = new Map(
-    addYears(orderedCells, { ask, maxDate }).map((cell) => [cell.text, cell]),
+    addYears(orderedCells, { askQuestion, maxDate }).map((cell) => [cell.text, cell]),
   );
   const recordsByKey = groupBy(records, getRecordKey);
 
@@ -87,7 +87,7 @@ export function createDateResolver(records, { ask, dateOrder, maxDate }) {
     }
     const name = describeUndated(record);
     const question = { id: `date:${key}`, rowNumber: record.rowNumber, name };
-    return ask({ ...question, title: `Which date is "${name}"?` }) ?? maxDate;
+    return askQuestion({ ...question, title: `Which date is "${name}"?` }) ?? maxDate;
   }
 
   return (record) => {

@@ -74,10 +74,18 @@ const DOUBTS = {
   },
 };
 
-function askMeaning(records, { role, heading }, ask) {
+/** Returns `roles`, by column index, with the meanings that the answers to `questions` give. */
+export function applyMeanings(roles, questions) {
+  const getMeaning = (role) => questions.find(({ id }) => id === `meaning:${role}`)?.answer ?? role;
+  return Object.fromEntries(
+    Object.entries(roles).map(([index, role]) => [index, getMeaning(role)]),
+  );
+}
+
+function askMeaning(records, { role, heading }, askQuestion) {
   const record = DOUBTS[role].findRecord(records, role, heading);
   if (!record) return role;
-  const answer = ask({
+  const answer = askQuestion({
     id: `meaning:${role}`,
     rowNumber: record.rowNumber,
     title: role === 'score' ? 'What are the numbers?' : `What is in the ${heading} column?`,
@@ -91,11 +99,11 @@ function askMeaning(records, { role, heading }, ask) {
  * Asks about each column whose values do not fit its role, such as a rebuy count of 20. Returns
  * `{ records, columns }` with the roles of the answers.
  */
-export function resolveMeanings({ records, columns }, ask) {
+export function resolveMeanings({ records, columns }, askQuestion) {
   const alignedRecords = records.filter(({ surplusCell }) => !surplusCell);
   const doubtfulColumns = columns.filter(({ role }) => role in DOUBTS);
   const changes = [...groupBy(doubtfulColumns, ({ role }) => role).values()]
-    .map(([column]) => [column.role, askMeaning(alignedRecords, column, ask)])
+    .map(([column]) => [column.role, askMeaning(alignedRecords, column, askQuestion)])
     .filter(([role, meaning]) => role !== meaning);
   if (changes.length === 0) return { records, columns };
 
@@ -110,7 +118,7 @@ export function resolveMeanings({ records, columns }, ask) {
 }
 
 /** Returns `getCurrency(record)`, which asks when an amount is marked with another currency. */
-export function createCurrencyResolver(columns, clubCurrency, ask) {
+export function createCurrencyResolver(columns, clubCurrency, askQuestion) {
   const headings = columns.filter(({ role }) => AMOUNT_ROLES.includes(role));
   const headingText = headings.map(({ heading }) => heading).join(' ');
   const clubMarks = formatAmount(0, clubCurrency) + clubCurrency;
@@ -119,7 +127,7 @@ export function createCurrencyResolver(columns, clubCurrency, ask) {
     const mark = findCurrencyMark([...AMOUNT_ROLES.map((role) => cells[role]), headingText].join());
     if (!mark || clubMarks.includes(mark)) return clubCurrency;
     const markedCurrency = mark.length === 1 ? CURRENCIES_BY_SYMBOL[mark] : mark;
-    const answer = ask({
+    const answer = askQuestion({
       id: `currency:${mark}`,
       rowNumber,
       title: `Which currency is ${mark}?`,

@@ -64,8 +64,8 @@ export function ImportPreview({ planning, records, today }) {
   }
   return (
     <>
-      <SummaryPanel plan={plan} buyIn={planning.buyIn} />
       <StoredMatchesPanel items={plan.items} onChoose={planning.chooseActions} />
+      {plan.tournaments.length > 0 && <SummaryPanel plan={plan} buyIn={planning.buyIn} />}
       <SeasonsPanel {...planning} leagues={records.leagues} today={today} />
       <SimpleGrid cols={{ base: 1, lg: 2 }} style={{ alignItems: 'start' }}>
         <Panel title="Who is who" description="Your choices are remembered for the next import.">

@@ -44,7 +44,7 @@ export function ImportReview({ sourceName, sheets, records, onCancel, onImported
   const { isPending, error, execute } = planning.storeRequest;
   const tournamentCount = planning.plan.tournaments.length;
   const obstacle = describeObstacle(parsed, planning);
-  useUnsavedChangesGuard(isPending || Object.keys(reading.answers).length > 0);
+  useUnsavedChangesGuard(isPending || Object.values(reading.answers).some(Boolean));
 
   // The review replaces the control that had the focus.
   const rootRef = useRef(null);
@@ -64,7 +64,7 @@ export function ImportReview({ sourceName, sheets, records, onCancel, onImported
       tabIndex={-1}
       style={{ outline: 'none' }}
     >
-      <Fieldset variant="unstyled" disabled={isPending} miw={0}>
+      <Fieldset variant="unstyled" disabled={isPending || planning.isPartlyStored} miw={0} m={0}>
         <Stack>
           {!parsed.isReadable && reading.mapping.confidence === 0 && <UnreadablePanel />}
           <SheetPanel sourceName={sourceName} reading={reading} />

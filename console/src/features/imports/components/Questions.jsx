@@ -31,11 +31,14 @@ function ChoiceQuestion({ question: { id, title, description, options, answer },
   );
 }
 
-// Each empty date follows the one before it by `dayCount` days.
+// Each empty date follows the one before it by `dayCount` days. When none is empty, all but the
+// first are filled again.
 function fillDates(questions, dayCount) {
+  const isRefill = questions.every(({ answer }) => answer);
   let date;
-  const answers = questions.map(({ id, answer }) => {
-    date = answer ?? addCalendarDays(date, dayCount);
+  const answers = questions.map(({ id, answer }, index) => {
+    const isKept = answer && (index === 0 || !isRefill);
+    date = isKept ? answer : addCalendarDays(date, dayCount);
     return [id, date];
   });
   return Object.fromEntries(answers);
@@ -43,7 +46,6 @@ function fillDates(questions, dayCount) {
 
 function DateQuestions({ questions, answers, today, onAnswer }) {
   const isSingle = questions.length === 1;
-  const canFill = questions[0].answer && questions.some(({ answer }) => !answer);
   return (
     <Stack gap="xs">
       <Input.Label labelElement="div" {...TITLE_PROPS}>
@@ -68,13 +70,13 @@ function DateQuestions({ questions, answers, today, onAnswer }) {
       {!isSingle && (
         <Group gap="xs">
           <Text size="sm" c="dimmed">
-            Enter the first date, then fill in the empty ones:
+            Enter the first date, then fill in the rest:
           </Text>
           {Object.entries(INTERVALS).map(([label, dayCount]) => (
             <Button
               key={label}
               variant="default"
-              disabled={!canFill}
+              disabled={!questions[0].answer}
               onClick={() => onAnswer(fillDates(questions, dayCount))}
             >
               {label}

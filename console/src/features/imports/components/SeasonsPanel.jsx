@@ -20,7 +20,7 @@ function describeOutcome(season, league, today) {
     const extension = endDate ? ` It will now end on ${formatCalendarDate(endDate)}.` : '';
     return `${league.name} runs ${describeLeagueSeason(league)}.${extension}`;
   }
-  if (!season.leagueId) return 'These count in the all-time standings only.';
+  if (!season.leagueId) return 'New tournaments count in the all-time standings only.';
   return season.endDate < today
     ? 'This season is over, so its leader is the champion. If it goes on, choose a later end date.'
     : 'This season is in progress. It has no champion until its end date has passed.';

@@ -1,5 +1,5 @@
 import { formatCount, joinNames } from '@feltnight/domain/common';
-import { HEADER_SEARCH_ROW_COUNT, NO_HEADER_INDEX } from '@feltnight/domain/imports';
+import { applyMeanings, HEADER_SEARCH_ROW_COUNT, NO_HEADER_INDEX } from '@feltnight/domain/imports';
 import { Button, NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { Banner, Panel } from '../../../components/index.js';
@@ -11,7 +11,11 @@ const MAX_ROW_LABEL_LENGTH = 40;
 
 function listHeaderOptions(rows) {
   const options = rows.slice(0, HEADER_SEARCH_ROW_COUNT).flatMap((row, rowIndex) => {
-    const text = row.filter(Boolean).join(', ').slice(0, MAX_ROW_LABEL_LENGTH);
+    const fullText = row.filter(Boolean).join(', ');
+    const text =
+      fullText.length > MAX_ROW_LABEL_LENGTH
+        ? `${fullText.slice(0, MAX_ROW_LABEL_LENGTH)}…`
+        : fullText;
     return text ? { value: String(rowIndex), label: `Row ${rowIndex + 1}: ${text}` } : [];
   });
   return [{ value: String(NO_HEADER_INDEX), label: 'No header row' }, ...options];
@@ -101,7 +105,11 @@ export function SheetPanel({ sourceName, reading }) {
     >
       <Stack gap="sm">
         <MappingFields {...reading} changeMapping={changeMapping} />
-        <SheetGrid rows={rows} mapping={mapping} onRoleChange={changeRole} />
+        <SheetGrid
+          rows={rows}
+          mapping={{ ...mapping, roles: applyMeanings(mapping.roles, parsed.questions) }}
+          onRoleChange={changeRole}
+        />
         {offer && (
           <Banner
             action={

@@ -1,4 +1,5 @@
 import { FINISH_IMPORT, IMPORT_CHUNK } from '@feltnight/api/operations';
+import { createTimeoutError } from '@feltnight/domain/common';
 import { START_MS } from '@feltnight/domain/testing/builders.js';
 import { fireEvent, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -93,6 +94,21 @@ test('fills in weekly dates after the first', async () => {
   await userEvent.click(screen.getByText('Every week'));
   const { tournaments } = await confirmImport(api);
   expect(tournaments.map(({ date }) => date)).toEqual(['2026-03-20', '2026-03-27', '2026-04-03']);
+});
+
+test('shows a column as what the answer makes it', async () => {
+  await previewCells('Date,Name,Place,Rebuy\n2026-05-15,Ines,1,20\n2026-05-15,Kofi,2,0');
+  await userEvent.click(screen.getByText('An amount'));
+  expect(screen.getByLabelText('Column D')).toHaveDisplayValue('Rebuy (amount)');
+});
+
+test('allows no change after a request that may have been stored', async () => {
+  const api = await previewCells('Date,1st,2nd\n2026-05-15,Ines,Kofi');
+  const error = Object.assign(createTimeoutError(1), { isUnconfirmed: true });
+  api.executeOperation.mockRejectedValueOnce(error);
+  await userEvent.click(screen.getByText('Import 1 tournament'));
+  await screen.findByText(error.userMessage);
+  expect(screen.getByLabelText('Column B')).toBeDisabled();
 });
 
 test('names a faulty row', async () => {
