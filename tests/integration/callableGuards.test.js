@@ -152,12 +152,13 @@ describe('arguments', () => {
     test.each(operationsWithInput)('are refused by %s', async (name) => {
       const fieldNames = Object.keys(OPERATIONS[name].schema.fields);
       const input = Object.fromEntries(fieldNames.map((fieldName) => [fieldName, badValue]));
-      const hasOtherFields = fieldNames.length > 1;
+      const needsOtherFields =
+        fieldNames.length > 1 && !OPERATIONS[name].schema.isValidSync({ clubId: club.id });
       expect(
         await callOperation(
           'organiser',
           name,
-          hasOtherFields ? { ...input, clubId: club.id } : input,
+          needsOtherFields ? { ...input, clubId: club.id } : input,
         ),
       ).toBe('invalid-input');
     });

@@ -97,7 +97,7 @@ export const finishImportSchema = object({
   clubId: idSchema,
   leagueUpdates: createListSchema(
     object({
-      leagueId: tournamentSchema.fields.leagueId,
+      leagueId: leagueIdsSchema.fields.leagueId.nullable(),
       endDate: createDateSchema('End date').notRequired(),
       pointsSystem: leagueSchema.fields.pointsSystem,
     }),
