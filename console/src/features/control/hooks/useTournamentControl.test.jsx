@@ -12,7 +12,7 @@ afterEach(() => {
   vi.restoreAllMocks();
 });
 
-async function renderRunNight(answerCommand, queries) {
+async function renderControlPage(answerCommand, queries) {
   const nowMs = Date.now();
   const state = buildRunningTournament({ playerCount: 6, startedAt: nowMs, levelStartedAt: nowMs });
   const { api } = await renderConsole({
@@ -42,19 +42,19 @@ function fillStorage() {
 }
 
 test('a pause that the server has not answered does not show as done', async () => {
-  await renderRunNight(NO_ANSWER);
+  await renderControlPage(NO_ANSWER);
   await clickButton('Pause');
   expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
 });
 
 test('a pause that timed out is called unconfirmed', async () => {
-  await renderRunNight(failWith(createTimeoutError(10_000)));
+  await renderControlPage(failWith(createTimeoutError(10_000)));
   await clickButton('Pause');
   expect(await screen.findByText('Not confirmed yet: Clock paused')).toBeInTheDocument();
 });
 
 test("a skip whose response is lost shows as done once the server's data has it", async () => {
-  const { deliverLastCommand } = await renderRunNight(failWith(createTimeoutError(10_000)));
+  const { deliverLastCommand } = await renderControlPage(failWith(createTimeoutError(10_000)));
   await clickButton(/^Skip/);
   deliverLastCommand();
   expect(screen.getAllByText('50 / 100')).not.toHaveLength(0);
@@ -63,14 +63,14 @@ test("a skip whose response is lost shows as done once the server's data has it"
 
 test('a knockout that another organiser recorded first is not called a failure', async () => {
   const refusal = new RefusalError('already-out', 'Tom is already out.', { isDuplicate: true });
-  await renderRunNight(failWith(refusal));
+  await renderControlPage(failWith(refusal));
   await clickButton('Knock out Tom');
   expect(await screen.findByText('Already recorded: Tom is out in 6th')).toBeInTheDocument();
 });
 
 test('a rebuy that the server finds past the limit can be recorded anyway', async () => {
   const refusal = new RefusalError('past-limit', 'Rebuys closed after level 1.');
-  const { api } = await renderRunNight(failWith(refusal));
+  const { api } = await renderControlPage(failWith(refusal));
   await clickButton('Rebuy for Tom');
   await clickButton('Record it anyway');
   expect(api.executeTournamentCommand.mock.lastCall[0].command).toMatchObject({
@@ -80,7 +80,7 @@ test('a rebuy that the server finds past the limit can be recorded anyway', asyn
 });
 
 test('the full log lists the actions that wait', async () => {
-  await renderRunNight(NO_ANSWER);
+  await renderControlPage(NO_ANSWER);
   for (const name of ['Tom', 'Ines', 'Jonas', 'Dev']) await clickButton(`Knock out ${name}`);
   await clickButton('Full log');
   const log = within(await screen.findByRole('dialog', { name: 'Full log' }));
@@ -89,7 +89,7 @@ test('the full log lists the actions that wait', async () => {
 
 test('a full storage is reported when an action cannot be kept', async () => {
   fillStorage();
-  await renderRunNight(NO_ANSWER);
+  await renderControlPage(NO_ANSWER);
   await clickButton('Knock out Tom');
   expect(screen.getByText("This browser's storage is full")).toBeInTheDocument();
 });
