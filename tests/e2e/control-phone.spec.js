@@ -1,7 +1,7 @@
 import {
   getButton,
   listTableNames,
-  NIGHT_RULES,
+  FULL_RULES,
   openControlPage,
   PHONE_CONSOLE_OPTIONS,
   tapKnockout,
@@ -12,18 +12,18 @@ import { createRunningTournament } from '../support/tournaments.js';
 
 const WHOLLY = { ratio: 1 };
 
-async function openNight(apps, memberCount) {
+async function openRunningTournament(apps, memberCount) {
   const { club, members, organiser } = await createClub({ memberCount });
   const tournament = await createRunningTournament(club, {
     organiser,
     players: members,
-    ...NIGHT_RULES,
+    ...FULL_RULES,
   });
   return openControlPage(apps, organiser, tournament, PHONE_CONSOLE_OPTIONS);
 }
 
 test('18 players fit at 390 × 844', async ({ apps }) => {
-  const page = await openNight(apps, 18);
+  const page = await openRunningTournament(apps, 18);
 
   const tiles = page.getByRole('tabpanel').getByRole('button');
 
@@ -32,7 +32,7 @@ test('18 players fit at 390 × 844', async ({ apps }) => {
 });
 
 test('the clock and Pause stay in view while the tables scroll', async ({ apps }) => {
-  const page = await openNight(apps, 19);
+  const page = await openRunningTournament(apps, 19);
   await page.getByRole('tab', { name: 'Tables' }).tap();
 
   await page.getByRole('group', { name: 'Table 3' }).scrollIntoViewIfNeeded();
@@ -42,7 +42,7 @@ test('the clock and Pause stay in view while the tables scroll', async ({ apps }
 });
 
 test('a balancing suggestion appears beside Undo', async ({ apps }) => {
-  const page = await openNight(apps, 18);
+  const page = await openRunningTournament(apps, 18);
   const names = await listTableNames(page, 2);
 
   for (const name of names.slice(0, 2)) await tapKnockout(page, name);

@@ -49,11 +49,11 @@ test('a knockout works with the keyboard alone', async ({ apps }) => {
 
 test.describe('a knockout queued offline', () => {
   async function queueKnockout(apps) {
-    const night = await openRunningTournament(apps, { serviceWorkers: 'allow' });
-    await waitForOfflineCopy(night.page);
-    await night.page.context().setOffline(true);
-    await recordKnockouts(night.page, ['Tom']);
-    return night;
+    const fixture = await openRunningTournament(apps, { serviceWorkers: 'allow' });
+    await waitForOfflineCopy(fixture.page);
+    await fixture.page.context().setOffline(true);
+    await recordKnockouts(fixture.page, ['Tom']);
+    return fixture;
   }
 
   test('survives a reload', async ({ apps }) => {

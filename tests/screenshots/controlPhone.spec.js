@@ -2,7 +2,7 @@ import {
   getButton,
   getPlayerTile,
   listTableNames,
-  NIGHT_RULES,
+  FULL_RULES,
   openControlPage,
   PHONE_CONSOLE_OPTIONS,
   tapKnockout,
@@ -15,7 +15,7 @@ import { createRunningTournament } from '../support/tournaments.js';
 
 const { captureState, captureDialog } = createCaptures('console/run-night-390');
 
-async function openNight(apps, { playerCount, ...overrides }) {
+async function openRunningTournament(apps, { playerCount, ...overrides }) {
   const { club, members, organiser } = await createClub({ memberCount: playerCount + 2 });
   const players = members.slice(0, playerCount);
   const tournament = await createRunningTournament(club, { organiser, players, ...overrides });
@@ -23,7 +23,11 @@ async function openNight(apps, { playerCount, ...overrides }) {
 }
 
 test('Run night at phone width, with every rule', async ({ apps }) => {
-  const page = await openNight(apps, { playerCount: 18, elapsedMs: 1_644_000, ...NIGHT_RULES });
+  const page = await openRunningTournament(apps, {
+    playerCount: 18,
+    elapsedMs: 1_644_000,
+    ...FULL_RULES,
+  });
   await captureState(page, '');
   const names = await listTableNames(page, 2);
   await tapKnockout(page, names[0]);
@@ -53,7 +57,11 @@ test('Run night at phone width, with every rule', async ({ apps }) => {
 });
 
 test('Run night at phone width, offline and past a limit', async ({ apps }) => {
-  const page = await openNight(apps, { playerCount: 5, elapsedMs: 1_644_000, rebuyUntilLevel: 1 });
+  const page = await openRunningTournament(apps, {
+    playerCount: 5,
+    elapsedMs: 1_644_000,
+    rebuyUntilLevel: 1,
+  });
   await getPlayerTile(page, 'Tom').tap();
   await captureState(page, '-plain-player');
   await captureDialog(page, '-limit', getButton(page, 'Out, and rebuys'));

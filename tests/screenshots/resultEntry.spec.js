@@ -1,7 +1,7 @@
 import {
   buildTournamentPath,
   getButton,
-  NIGHT_RULES,
+  FULL_RULES,
   PHONE_CONSOLE_OPTIONS,
 } from '../support/controlPage.js';
 import { createCaptures } from '../support/controlScreenshots.js';
@@ -17,7 +17,7 @@ test('Results with credit, add-ons and a tie, and their correction', async ({ ap
   const tournament = await createRunningTournament(club, {
     organiser,
     players: members,
-    ...NIGHT_RULES,
+    ...FULL_RULES,
   });
   for (const command of [
     {

@@ -27,7 +27,7 @@ export async function recordKnockouts(page, displayNames) {
 export const PHONE_CONSOLE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
 /** The rules of a night that uses every one. Its windows close after the first break. */
-export const NIGHT_RULES = {
+export const FULL_RULES = {
   rebuyUntilLevel: 2,
   lateEntryUntilLevel: 2,
   maxRebuyCount: 1,

@@ -6,8 +6,8 @@ import {
   buildPausedTournament,
   clickButton,
   findButton,
-  renderRunNight,
-} from '../../../../testing/renderRunNight.js';
+  renderControlPage,
+} from '../../../../testing/renderControlPage.js';
 
 beforeEach(() => {
   const { matchMedia } = window;
@@ -23,14 +23,14 @@ afterEach(() => {
 });
 
 test('a knockout takes two taps', async () => {
-  await renderRunNight();
+  await renderControlPage();
   await clickButton('Tom');
   await clickButton('Out in 4th');
   expect(await findButton('Undo: Tom out in 4th')).toBeInTheDocument();
 });
 
 test.each(['Tables', 'Clock', 'Log'])('the %s tab keeps the clock and its button', async (name) => {
-  await renderRunNight();
+  await renderControlPage();
   await userEvent.click(screen.getByRole('tab', { name }));
   expect(screen.getByRole('timer')).toHaveTextContent('5:00');
   expect(await findButton('Resume')).toBeEnabled();
@@ -43,7 +43,7 @@ test('a balancing suggestion is reviewed from the footer', async () => {
     seatNo: (index % 4) + 1,
   }));
   const state = buildPausedTournament({ playerCount: 6, seatsPerTable: 4 });
-  await renderRunNight(applyCommands(state, [{ type: 'movePlayers', moves }]));
+  await renderControlPage(applyCommands(state, [{ type: 'movePlayers', moves }]));
   await screen.findByText('Move one to table 2');
   await clickButton('Review');
   await clickButton('Move 1 player');
@@ -51,7 +51,7 @@ test('a balancing suggestion is reviewed from the footer', async () => {
 });
 
 test('a knockout that waits for the connection is marked on its tile', async () => {
-  const { networkStatus } = await renderRunNight();
+  const { networkStatus } = await renderControlPage();
   await act(async () => networkStatus.setIsOnline(false));
   await clickButton('Tom');
   await clickButton('Out in 4th');
@@ -60,6 +60,6 @@ test('a knockout that waits for the connection is marked on its tile', async () 
 
 test('the screen stays awake', async () => {
   navigator.wakeLock = { request: vi.fn(async () => ({ release() {} })) };
-  await renderRunNight();
+  await renderControlPage();
   expect(navigator.wakeLock.request).toHaveBeenCalledWith('screen');
 });

@@ -1,4 +1,5 @@
 import { Drawer, Modal } from '@mantine/core';
+import { useEffect, useState } from 'react';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import classes from './Sheet.module.css';
 
@@ -6,18 +7,34 @@ import classes from './Sheet.module.css';
 const Z_INDEX = 190;
 const CLOCK_BAR_HEIGHT = 80;
 
+// Mantine returns the focus only when `opened` turns false, and a sheet unmounts instead.
+function useFocusReturn() {
+  const [opener] = useState(document.activeElement);
+  useEffect(() => () => opener.focus({ preventScroll: true }), [opener]);
+}
+
 /**
  * An open dialog: within a thumb's reach at the bottom of a phone, and centred on a wider screen.
  * `hasInput` puts it at the top, clear of the on-screen keyboard. `actions` precede Close.
+ * With `hasChanges`, only its buttons close it, so a stray tap loses nothing.
  */
-export function Sheet({ title, actions, hasInput, onClose, children }) {
+export function Sheet({ title, actions, hasInput, hasChanges, onClose, children }) {
+  useFocusReturn();
   const isDrawer = useIsCompact() && !hasInput;
   const Dialog = isDrawer ? Drawer : Modal;
   const placement = isDrawer
     ? { position: 'bottom', classNames: { content: classes.drawer, inner: classes.inner } }
     : { centered: !hasInput, yOffset: CLOCK_BAR_HEIGHT, radius: 'lg' };
   return (
-    <Dialog.Root opened onClose={onClose} zIndex={Z_INDEX} padding="lg" {...placement}>
+    <Dialog.Root
+      opened
+      onClose={onClose}
+      closeOnClickOutside={!hasChanges && !hasInput}
+      closeOnEscape={!hasChanges}
+      zIndex={Z_INDEX}
+      padding="lg"
+      {...placement}
+    >
       <Dialog.Overlay />
       <Dialog.Content>
         <Dialog.Header component="div" className={classes.header}>

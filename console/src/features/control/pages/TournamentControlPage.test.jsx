@@ -13,12 +13,12 @@ import {
   findButton,
   findDialog,
   getTile,
-  renderRunNight,
-} from '../../../../testing/renderRunNight.js';
+  renderControlPage,
+} from '../../../../testing/renderControlPage.js';
 
 describe('before the start', () => {
   test('starts with the players who stay ticked', async () => {
-    const { listCommands } = await renderRunNight(buildScheduledTournament({ playerCount: 3 }));
+    const { listCommands } = await renderControlPage(buildScheduledTournament({ playerCount: 3 }));
     await clickButton('Start');
     await userEvent.click(await screen.findByRole('checkbox', { name: 'Priya' }));
     await clickButton('Start with 2 players');
@@ -26,23 +26,23 @@ describe('before the start', () => {
   });
 
   test('warns when the tournament is set for another day', async () => {
-    await renderRunNight(buildScheduledTournament({ startsAt: Date.UTC(2099, 0, 17, 12) }));
+    await renderControlPage(buildScheduledTournament({ startsAt: Date.UTC(2099, 0, 17, 12) }));
     await clickButton('Start');
     expect(await screen.findByText(/its results will carry that date/)).toBeInTheDocument();
   });
 
   test('disables Start with one player', async () => {
-    await renderRunNight(buildScheduledTournament({ playerCount: 1 }));
+    await renderControlPage(buildScheduledTournament({ playerCount: 1 }));
     expect(await findButton('Start')).toBeDisabled();
   });
 
   test('explains that a draft cannot be run', async () => {
-    await renderRunNight(buildScheduledTournament({ state: 'draft' }));
+    await renderControlPage(buildScheduledTournament({ state: 'draft' }));
     expect(screen.getByText('Still a draft')).toBeInTheDocument();
   });
 
   test("does not show another club's tournament", async () => {
-    await renderRunNight(buildScheduledTournament({ clubId: 'club-2' }));
+    await renderControlPage(buildScheduledTournament({ clubId: 'club-2' }));
     expect(screen.getByText('Tournament not found')).toBeInTheDocument();
   });
 });
@@ -53,25 +53,25 @@ describe('the clock', () => {
     ['−1 min', '4:00'],
     ['Skip', '20:00'],
   ])('%s changes 5:00 to %s at once', async (name, expectedTime) => {
-    await renderRunNight();
+    await renderControlPage();
     await clickButton(name);
     expect(screen.getByRole('timer')).toHaveTextContent(expectedTime);
   });
 
   test('resumes with the P key', async () => {
-    const { listCommands } = await renderRunNight();
+    const { listCommands } = await renderControlPage();
     await userEvent.keyboard('p');
     expect(listCommands()).toMatchObject([{ type: 'resumeClock' }]);
   });
 
   test('ignores shortcut keys typed into a field', async () => {
-    const { listCommands } = await renderRunNight();
+    const { listCommands } = await renderControlPage();
     await userEvent.type(screen.getByLabelText('Find a player'), 'pn');
     expect(listCommands()).toEqual([]);
   });
 
   test('continues the blinds when a level is added after the last one', async () => {
-    await renderRunNight(buildPausedTournament({ currentLevel: 4 }));
+    await renderControlPage(buildPausedTournament({ currentLevel: 4 }));
     await clickButton('Edit later levels');
     await clickButton('Add level');
     expect(screen.getByLabelText(/Level 5.*small blind/i)).toHaveValue('300');
@@ -79,7 +79,7 @@ describe('the clock', () => {
 
   test("does not save later levels over another organiser's edit", async () => {
     const { tournament, registrations } = buildPausedTournament();
-    const { api } = await renderRunNight({ tournament, registrations });
+    const { api } = await renderControlPage({ tournament, registrations });
     await clickButton('Edit later levels');
     const levels = tournament.levels.slice(0, -1);
     await act(async () => api.setQueryData('tournament', { ...tournament, levels }));
@@ -88,14 +88,14 @@ describe('the clock', () => {
   });
 
   test('shows a pause as pending until the server answers', async () => {
-    const { api } = await renderRunNight();
+    const { api } = await renderControlPage();
     api.executeTournamentCommand.mockReturnValue(new Promise(() => {}));
     await clickButton('Resume');
     expect(await findButton('Resuming…')).toBeInTheDocument();
   });
 
   test('saves an edit of the later levels', async () => {
-    await renderRunNight(buildPausedTournament({ currentLevel: 3 }));
+    await renderControlPage(buildPausedTournament({ currentLevel: 3 }));
     await clickButton('Edit later levels');
     const input = await screen.findByLabelText(/Level 4.*big blind/i);
     await userEvent.clear(input);
@@ -107,30 +107,30 @@ describe('the clock', () => {
 
 describe('players', () => {
   test('undoes a knockout by its name', async () => {
-    await renderRunNight();
+    await renderControlPage();
     await clickButton('Knock out Tom');
     await clickButton('Undo: Tom out in 4th');
     expect(getTile('Players')).toHaveTextContent('4/4');
   });
 
   test('counts a double click on Rebuy once', async () => {
-    await renderRunNight();
+    await renderControlPage();
     await userEvent.dblClick(await findButton('Rebuy for Tom'));
     expect(getTile('Buy-ins')).toHaveTextContent('5 · £100');
   });
 
   test('shows only the count of buy-ins in a points-only tournament', async () => {
-    await renderRunNight(buildPausedTournament({ buyInAmount: 0 }));
+    await renderControlPage(buildPausedTournament({ buyInAmount: 0 }));
     expect(within(getTile('Buy-ins')).getByText('4')).toBeInTheDocument();
   });
 
   test('offers no rebuy when the rebuy stack is 0', async () => {
-    await renderRunNight(buildPausedTournament({ rebuyStack: 0 }));
+    await renderControlPage(buildPausedTournament({ rebuyStack: 0 }));
     expect(screen.queryByText('Rebuy')).not.toBeInTheDocument();
   });
 
   test('asks before the last knockout, which can then be undone', async () => {
-    await renderRunNight(buildPausedTournament({ playerCount: 2 }));
+    await renderControlPage(buildPausedTournament({ playerCount: 2 }));
     await clickButton('Knock out Priya');
     await clickButton('Knock out and finish');
     await screen.findByRole('heading', { name: 'Maya wins' });
@@ -139,7 +139,7 @@ describe('players', () => {
   });
 
   test('finishes in the order in which the players are picked', async () => {
-    const { listCommands } = await renderRunNight(buildPausedTournament({ playerCount: 3 }));
+    const { listCommands } = await renderControlPage(buildPausedTournament({ playerCount: 3 }));
     await clickButton('Finish');
     await clickButton('Tom', await findDialog());
     await clickButton('Maya', await findDialog());
@@ -150,7 +150,7 @@ describe('players', () => {
   });
 
   test("removes a player who didn't play", async () => {
-    await renderRunNight();
+    await renderControlPage();
     await clickButton(/^Tom/);
     await clickMenuItem('More actions for Tom', "Didn't play");
     await clickButton('Remove Tom');
@@ -170,21 +170,21 @@ describe('seating', () => {
   }
 
   test('moves a player with the keyboard', async () => {
-    await renderRunNight(buildSeatedTournament([1, 1, 1]));
+    await renderControlPage(buildSeatedTournament([1, 1, 1]));
     (await findButton('Table 1, seat 3: Tom')).focus();
     await userEvent.keyboard('{Enter}{ArrowRight}{Enter}');
     expect(await findButton('Table 1, seat 4: Tom')).toBeInTheDocument();
   });
 
   test('balances the tables with the chosen player', async () => {
-    await renderRunNight(buildSeatedTournament([1, 1, 1, 1, 2, 2]));
+    await renderControlPage(buildSeatedTournament([1, 1, 1, 1, 2, 2]));
     await userEvent.selectOptions(screen.getByLabelText(/^Who moves/), 'Tom (seat 3)');
     await clickButton('Move 1 player');
     expect(await findButton(/^Table 2, seat \d: Tom$/)).toBeInTheDocument();
   });
 
   test('draws the final table when the players fit on one', async () => {
-    await renderRunNight(buildSeatedTournament([1, 1, 2, 2]));
+    await renderControlPage(buildSeatedTournament([1, 1, 2, 2]));
     await clickButton('Draw the final table');
     expect(getTile('Table 1')).toHaveTextContent('4 players');
   });
@@ -192,7 +192,7 @@ describe('seating', () => {
 
 describe('offline', () => {
   async function renderOfflinePage() {
-    const services = await renderRunNight();
+    const services = await renderControlPage();
     await act(async () => services.networkStatus.setIsOnline(false));
     return services;
   }

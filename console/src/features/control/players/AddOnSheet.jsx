@@ -44,6 +44,7 @@ export function AddOnSheet({ onClose }) {
   const checkedIds = playerIds.filter((id) => changesByPlayerId.get(id) ?? storedIds.includes(id));
   const addedIds = checkedIds.filter((id) => !storedIds.includes(id));
   const removedIds = storedIds.filter((id) => !checkedIds.includes(id));
+  const hasChanges = addedIds.length + removedIds.length > 0;
   const isAllChecked = checkedIds.length === players.length;
 
   async function saveAddOns() {
@@ -56,7 +57,7 @@ export function AddOnSheet({ onClose }) {
   }
 
   return (
-    <Sheet title="Who takes the add-on?" onClose={onClose}>
+    <Sheet title="Who takes the add-on?" hasChanges={hasChanges} onClose={onClose}>
       <Group justify="space-between" gap="xs" mb={4}>
         <Text c="dimmed">{describeAddOn(tournament)}</Text>
         <Button
@@ -72,10 +73,7 @@ export function AddOnSheet({ onClose }) {
         onChange={(playerId, isChecked) => changesByPlayerId.set(playerId, isChecked)}
       />
       <DialogActions onCancel={onClose}>
-        <SingleClickButton
-          disabled={addedIds.length + removedIds.length === 0}
-          onClick={saveAddOns}
-        >
+        <SingleClickButton disabled={!hasChanges} onClick={saveAddOns}>
           Save {formatCount(checkedIds.length, 'add-on')}
         </SingleClickButton>
       </DialogActions>

@@ -12,6 +12,7 @@ export function CreditSheet({ player, onClose }) {
   const { registrations } = useControl();
   const { correctKnockout } = usePlayerActions();
   const changesByBuyInNumber = useMap();
+  const hasChanges = changesByBuyInNumber.size > 0;
   const opponents = listEntrants(registrations).filter((other) => other !== player);
 
   function saveCredit() {
@@ -22,7 +23,11 @@ export function CreditSheet({ player, onClose }) {
   }
 
   return (
-    <Sheet title={`Who knocked out ${player.displayName}?`} onClose={onClose}>
+    <Sheet
+      title={`Who knocked out ${player.displayName}?`}
+      hasChanges={hasChanges}
+      onClose={onClose}
+    >
       <Stack>
         {listKnockouts(player).map(({ buyInNumber, eliminatorIds }) => (
           <EliminatorPicker
@@ -36,7 +41,7 @@ export function CreditSheet({ player, onClose }) {
         ))}
       </Stack>
       <DialogActions onCancel={onClose}>
-        <Button disabled={changesByBuyInNumber.size === 0} onClick={saveCredit}>
+        <Button disabled={!hasChanges} onClick={saveCredit}>
           Save
         </Button>
       </DialogActions>

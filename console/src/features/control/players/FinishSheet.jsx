@@ -67,7 +67,7 @@ export function FinishSheet({ onClose }) {
   }
 
   return (
-    <Sheet title="Finish the tournament" onClose={onClose}>
+    <Sheet title="Finish the tournament" hasChanges={pickedOrder.length > 0} onClose={onClose}>
       <Text size="sm" c="dimmed">
         Pick those still playing in their finishing order, the winner first. Pick a name again to
         change it.

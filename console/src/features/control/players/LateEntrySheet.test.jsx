@@ -8,11 +8,11 @@ import {
   buildSecondLevel,
   clickButton,
   findDialog,
-  renderRunNight,
-} from '../../../../testing/renderRunNight.js';
+  renderControlPage,
+} from '../../../../testing/renderControlPage.js';
 
 test('adds a member as a late entry', async () => {
-  await renderRunNight();
+  await renderControlPage();
   await clickButton('Add');
   await clickButton(/^Ben/, await findDialog());
   expect(await screen.findByText(/^Ben sits at table 1, seat \d\.$/)).toBeInTheDocument();
@@ -23,14 +23,14 @@ test('lists the first 30 late-entry candidates of a large club', async () => {
   const activeMemberships = createRange(31, 10).map((number) =>
     buildMembership({ userId: `member-${number}`, displayName: `Member ${number}` }),
   );
-  await renderRunNight({ ...state, activeMemberships });
+  await renderControlPage({ ...state, activeMemberships });
   await clickButton('Add');
   expect(await screen.findByText('Type a name to search all 31.')).toBeInTheDocument();
   expect(screen.queryByText('Member 40')).not.toBeInTheDocument();
 });
 
 test("refuses a guest's name that is too short", async () => {
-  await renderRunNight();
+  await renderControlPage();
   await clickButton('Add');
   await userEvent.type(await screen.findByLabelText('Name'), 'X{Enter}');
   expect(await screen.findByText('Name must be 2 to 30 characters.')).toBeInTheDocument();
@@ -38,7 +38,7 @@ test("refuses a guest's name that is too short", async () => {
 
 test('asks before a late entry after its level', async () => {
   const state = buildSecondLevel({ lateEntryUntilLevel: 1 });
-  const { listCommands } = await renderRunNight(state);
+  const { listCommands } = await renderControlPage(state);
   await clickButton('Add');
   await clickButton(/^Ben/, await findDialog());
   await screen.findByText(/^Late entry closed after level 1\./);
@@ -49,7 +49,7 @@ test('asks before a late entry after its level', async () => {
 describe('Enter, with the member Freya in the club', () => {
   async function submitName(name) {
     const activeMemberships = [buildMembership({ userId: 'freya', displayName: 'Freya' })];
-    const { listCommands } = await renderRunNight({
+    const { listCommands } = await renderControlPage({
       ...buildPausedTournament(),
       activeMemberships,
     });

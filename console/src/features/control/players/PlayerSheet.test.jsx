@@ -10,8 +10,8 @@ import {
   findButton,
   findDialog,
   getTile,
-  renderRunNight,
-} from '../../../../testing/renderRunNight.js';
+  renderControlPage,
+} from '../../../../testing/renderControlPage.js';
 
 const [MAYA, PRIYA, TOM] = ['player-1', 'player-2', 'player-3'];
 
@@ -19,6 +19,13 @@ function buildKnockoutState(playerIds, options) {
   const commands = playerIds.map((playerId) => ({ type: 'recordKnockout', playerId }));
   return applyCommands(buildPausedTournament(options), commands);
 }
+
+test('closing the sheet returns the focus to the player', async () => {
+  await renderControlPage();
+  await clickButton(/^Tom/);
+  await clickButton('Close');
+  expect(await findButton(/^Tom/)).toHaveFocus();
+});
 
 describe('knockout credit', () => {
   const options = { isKnockoutCreditEnabled: true };
@@ -31,7 +38,7 @@ describe('knockout credit', () => {
       [MAYA, PRIYA],
     ],
   ])('goes to %j', async (names, eliminatorIds) => {
-    const { listCommands } = await renderRunNight(buildPausedTournament(options));
+    const { listCommands } = await renderControlPage(buildPausedTournament(options));
     await clickButton('Knock out Tom');
     for (const name of names) await clickButton(name, await findDialog());
     await clickButton('Out in 4th');
@@ -40,7 +47,7 @@ describe('knockout credit', () => {
 
   test("offers the player's own table first", async () => {
     const state = buildPausedTournament({ ...options, playerCount: 8, seatsPerTable: 4 });
-    await renderRunNight(state);
+    await renderControlPage(state);
     await clickButton('Knock out Tom');
     const listOptions = async () => (await findDialog()).getAllByRole('button', { pressed: false });
     expect(await listOptions()).toHaveLength(3);
@@ -49,7 +56,7 @@ describe('knockout credit', () => {
   });
 
   test('can be corrected later', async () => {
-    await renderRunNight(buildKnockoutState([TOM], options));
+    await renderControlPage(buildKnockoutState([TOM], options));
     await clickButton(/^Tom/);
     await clickButton('Change who knocked them out');
     await clickButton('Priya', await findDialog());
@@ -60,7 +67,7 @@ describe('knockout credit', () => {
 
 describe('a tie', () => {
   test('is marked with the second knockout of a hand', async () => {
-    await renderRunNight(buildKnockoutState([TOM]));
+    await renderControlPage(buildKnockoutState([TOM]));
     await clickButton(/^Priya/);
     await userEvent.click(screen.getByLabelText('Same hand as Tom: they share 3rd'));
     await clickButton('Out in 3rd');
@@ -68,7 +75,7 @@ describe('a tie', () => {
   });
 
   test('can be marked afterwards', async () => {
-    await renderRunNight(buildKnockoutState([TOM, PRIYA]));
+    await renderControlPage(buildKnockoutState([TOM, PRIYA]));
     await clickButton(/^Priya/);
     await clickButton('Tie with Tom');
     expect(await findButton(/^Tom/)).toHaveTextContent('Out in 3rd');
@@ -76,7 +83,7 @@ describe('a tie', () => {
 
   test('can be broken', async () => {
     const tie = { type: 'recordKnockout', playerId: PRIYA, tiedWithPlayerId: TOM };
-    await renderRunNight(applyCommands(buildKnockoutState([TOM]), [tie]));
+    await renderControlPage(applyCommands(buildKnockoutState([TOM]), [tie]));
     await clickButton(/^Tom/);
     await clickButton('Break the tie: above Priya');
     expect(await findButton(/^Priya/)).toHaveTextContent('Out in 4th');
@@ -85,7 +92,7 @@ describe('a tie', () => {
 
 describe('a rebuy', () => {
   test('is recorded with its knockout in one action', async () => {
-    const { listCommands } = await renderRunNight();
+    const { listCommands } = await renderControlPage();
     await clickButton(/^Tom/);
     await clickButton('Out, and rebuys');
     expect(listCommands()).toMatchObject([
@@ -94,12 +101,12 @@ describe('a rebuy', () => {
   });
 
   test('shows when its window closes', async () => {
-    await renderRunNight(buildPausedTournament({ rebuyUntilLevel: 1 }));
+    await renderControlPage(buildPausedTournament({ rebuyUntilLevel: 1 }));
     expect(screen.getByText('Rebuys close in 5:00')).toBeInTheDocument();
   });
 
   test('past the limit is logged as an exception', async () => {
-    await renderRunNight(buildSecondLevel({ rebuyUntilLevel: 1 }));
+    await renderControlPage(buildSecondLevel({ rebuyUntilLevel: 1 }));
     await clickButton('Rebuy for Tom');
     await clickButton('Go ahead anyway');
     expect(
@@ -109,7 +116,7 @@ describe('a rebuy', () => {
 
   test('past the limit is not sent after Cancel', async () => {
     const state = buildSecondLevel({ rebuyUntilLevel: 1 });
-    const { listCommands } = await renderRunNight(state);
+    const { listCommands } = await renderControlPage(state);
     await clickButton('Rebuy for Tom');
     await clickButton('Cancel');
     expect(listCommands()).toEqual([]);
@@ -117,7 +124,7 @@ describe('a rebuy', () => {
 
   test('that another organiser records takes the buttons off an open sheet', async () => {
     const state = buildPausedTournament();
-    const { api } = await renderRunNight(state);
+    const { api } = await renderControlPage(state);
     await clickButton(/^Tom/);
     const { registrations } = applyCommands(state, [
       { type: 'recordKnockoutAndRebuy', playerId: TOM, expectedBuyInCount: 1 },
@@ -132,7 +139,7 @@ describe('add-ons', () => {
     buildPausedTournament({ addOnStack: 3000, addOnAmount: 1000, addOnLevel: 2, currentLevel: 2 });
 
   test('are recorded from one tick list at the break', async () => {
-    await renderRunNight(buildBreak());
+    await renderControlPage(buildBreak());
     await clickButton('Record add-ons');
     await clickButton('Tick all');
     await userEvent.click(screen.getByRole('checkbox', { name: 'Tom' }));
@@ -141,9 +148,17 @@ describe('add-ons', () => {
     expect(getTile('Buy-ins')).toHaveTextContent('£110');
   });
 
+  test('stay ticked after Escape', async () => {
+    await renderControlPage(buildBreak());
+    await clickButton('Record add-ons');
+    await clickButton('Tick all');
+    await userEvent.keyboard('{Escape}');
+    expect(await findButton('Save 4 add-ons')).toBeInTheDocument();
+  });
+
   test('are taken back by unticking', async () => {
     const state = applyCommands(buildBreak(), [{ type: 'recordAddOns', playerIds: [MAYA, TOM] }]);
-    const { listCommands } = await renderRunNight(state);
+    const { listCommands } = await renderControlPage(state);
     await clickButton('Add-ons');
     await userEvent.click(screen.getByRole('checkbox', { name: 'Tom' }));
     await clickButton('Save 1 add-on');
@@ -151,14 +166,14 @@ describe('add-ons', () => {
   });
 
   test('are not offered in a tournament without one', async () => {
-    await renderRunNight(buildPausedTournament({ currentLevel: 2 }));
+    await renderControlPage(buildPausedTournament({ currentLevel: 2 }));
     expect(screen.queryByText(/add-on/i)).not.toBeInTheDocument();
   });
 });
 
 describe('the finish', () => {
   test('names every winner of a chop', async () => {
-    await renderRunNight(buildKnockoutState([TOM]));
+    await renderControlPage(buildKnockoutState([TOM]));
     await clickButton('Finish');
     await clickButton('All share 1st');
     await clickButton('Finish tournament');
@@ -166,7 +181,7 @@ describe('the finish', () => {
   });
 
   test('ties any two players', async () => {
-    const { listCommands } = await renderRunNight(buildPausedTournament({ playerCount: 3 }));
+    const { listCommands } = await renderControlPage(buildPausedTournament({ playerCount: 3 }));
     await clickButton('Finish');
     await clickButton('Tom', await findDialog());
     await clickButton('Maya', await findDialog());
@@ -178,7 +193,7 @@ describe('the finish', () => {
   });
 
   test('is asked for when one player is left unconfirmed', async () => {
-    await renderRunNight(buildKnockoutState([TOM, PRIYA], { playerCount: 3 }));
+    await renderControlPage(buildKnockoutState([TOM, PRIYA], { playerCount: 3 }));
     await screen.findByText('Only Maya is left. Did they win?');
     await clickButton('Yes, finish');
     expect(await screen.findByRole('heading', { name: 'Maya wins' })).toBeInTheDocument();
@@ -187,7 +202,7 @@ describe('the finish', () => {
 
 describe('an adjustment', () => {
   async function enterAdjustment(points, reason) {
-    const services = await renderRunNight();
+    const services = await renderControlPage();
     await clickButton(/^Tom/);
     await clickMenuItem('More actions for Tom', 'Adjust points');
     await userEvent.type(screen.getByLabelText('Points'), points);

@@ -7,7 +7,11 @@ import {
 import { fireEvent, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { describe, expect, test } from 'vitest';
-import { clickButton, findButton, renderCommandPage } from '../../../../testing/renderRunNight.js';
+import {
+  clickButton,
+  findButton,
+  renderCommandPage,
+} from '../../../../testing/renderControlPage.js';
 
 const [MAYA, PRIYA, TOM] = ['player-1', 'player-2', 'player-3'];
 const TOURNAMENT_PATH = '/clubs/club-1/tournaments/tournament-1';

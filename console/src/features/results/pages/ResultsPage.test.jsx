@@ -14,7 +14,7 @@ import {
   findDialog,
   getTile,
   renderCommandPage,
-} from '../../../../testing/renderRunNight.js';
+} from '../../../../testing/renderControlPage.js';
 
 const [MAYA, PRIYA, TOM] = ['player-1', 'player-2', 'player-3'];
 const STATE = buildFinishedTournament({ playerCount: 3, startsAt: Date.UTC(2026, 0, 16, 19, 30) });

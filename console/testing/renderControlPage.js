@@ -46,7 +46,7 @@ export async function renderCommandPage(path, queries) {
   return { ...services, listCommands };
 }
 
-export function renderRunNight(queries = buildPausedTournament()) {
+export function renderControlPage(queries = buildPausedTournament()) {
   return renderCommandPage('/clubs/club-1/tournaments/tournament-1/run', queries);
 }
 
