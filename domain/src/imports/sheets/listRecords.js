@@ -227,9 +227,11 @@ export function listRecords(rows, { layout, headerRowIndex, roles }) {
       heading: rows[headerRowIndex]?.[key] ?? '',
     }));
   const { blocks, nextTableRowNumber } = splitIntoBlocks(rows, { headerRowIndex, columns });
+  const playerIndex = columns.find(({ role }) => role === 'player')?.index;
+
   function isSummary({ row }) {
-    const { date = '', player = '', position } = readCells(row, columns);
-    if (![row.find(Boolean), player].some(isSummaryLabel)) return false;
+    if (![row.find(Boolean), row[playerIndex] ?? ''].some(isSummaryLabel)) return false;
+    const { date = '', position } = readCells(row, columns);
     // A player can be called "Host".
     return !(layout === 'resultRows' && position && isDateText(date));
   }
