@@ -1,5 +1,6 @@
 import { createRandomGenerator, pickRandomItem, shuffleItems } from '@feltnight/domain/common';
 import { WITHDRAWN_REGISTRATION_FIELDS } from '@feltnight/domain/registration';
+import { selectPointsSystem } from '@feltnight/domain/points';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { applyCommand, buildRegistration, filterByStatus } from '@feltnight/domain/tournament';
 import { buildTournament } from '@feltnight/domain/testing/builders.js';
@@ -24,15 +25,21 @@ function playToWinner(scheduled, pointsSystem, context) {
   );
   const endContext = { ...context, nowMs: context.nowMs + TOURNAMENT_DURATION_MS };
   while (filterByStatus(state.registrations, 'playing').length > 1) {
-    const { playerId, buyIns } = pickRandomItem(
+    const [{ playerId, buyIns }, eliminator] = shuffleItems(
       filterByStatus(state.registrations, 'playing'),
       context.generateRandomNumber,
     );
+    const eliminatorIds = tournament.isKnockoutCreditEnabled ? [eliminator.playerId] : [];
     const isRebuy = tournament.rebuyStack > 0 && context.generateRandomNumber() < REBUY_PROBABILITY;
     const command = isRebuy
       ? { type: 'addRebuy', playerId, expectedBuyInCount: buyIns }
-      : { type: 'recordKnockout', playerId };
+      : { type: 'recordKnockout', playerId, eliminatorIds };
     state = applyCommand(state, command, endContext);
+  }
+  if (tournament.isKnockoutCreditEnabled) {
+    const { playerId } = pickRandomItem(registrations, context.generateRandomNumber);
+    const highHand = { type: 'adjustPoints', playerId, points: 5, reason: 'High hand' };
+    state = applyCommand(state, highHand, endContext);
   }
   const rankedPlayerIds = filterByStatus(state.registrations, 'playing').map(
     ({ playerId }) => playerId,
@@ -44,7 +51,7 @@ function playToWinner(scheduled, pointsSystem, context) {
  * Returns `{ tournament, registrations }` for one entry of a club's `schedule`. A finished one is
  * played by the real rules; a running one is returned as scheduled.
  */
-export function buildDemoTournament({ club, members, defaults }, entry, entryIndex) {
+export function buildDemoTournament({ club, members, defaults, leagues = [] }, entry, entryIndex) {
   const {
     dayOffset,
     playerCount,
@@ -87,5 +94,6 @@ export function buildDemoTournament({ club, members, defaults }, entry, entryInd
     }));
   if (state !== 'finished') return { tournament, registrations };
   const context = { nowMs: tournament.startsAt, generateRandomNumber, clubName: club.name };
-  return playToWinner({ tournament, registrations }, club.pointsSystem, context);
+  const league = leagues.find(({ id: leagueId }) => leagueId === tournament.leagueId);
+  return playToWinner({ tournament, registrations }, selectPointsSystem(club, league), context);
 }

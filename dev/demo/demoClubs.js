@@ -12,6 +12,14 @@ const listUsers = (names) => names.map(buildDemoUser);
 export const DEMO_USERS = listUsers([...PLAYER_NAMES, 'Callum', 'Robin']);
 
 const FORMULA_POINTS = { type: 'formula', table: [], participationPoints: 1 };
+const PREMIER_POINTS = {
+  type: 'custom',
+  table: [],
+  expression: '10 * sqrt(entrants / position) + [5, 3, 1][position]',
+  participationPoints: 1,
+  knockoutPoints: 2,
+  tieRule: 'split',
+};
 const TABLE_POINTS = { type: 'table', table: [10, 7, 5, 3, 2], participationPoints: 1 };
 
 /** In `schedule`, `dayOffset` counts from today and `playerCount` is how many take part. */
@@ -50,7 +58,10 @@ export const DEMO_CLUBS = [
         name: 'Premier League',
         firstDayOffset: -60,
         lastDayOffset: 40,
-        countedResultCount: null,
+        countedResultCount: 8,
+        minTournamentCount: 4,
+        qualifierCount: 6,
+        pointsSystem: PREMIER_POINTS,
       },
     ],
     schedule: [
@@ -73,6 +84,8 @@ export const DEMO_CLUBS = [
         leagueId: 'riverside-premier',
         state: 'finished',
         playerCount: 16 + (index % 3) * 2,
+        isKnockoutCreditEnabled: true,
+        pointsMultiplier: index === 3 ? 2 : 1,
         dayOffset,
       })),
       {

@@ -73,7 +73,7 @@ function ChampionOverlay({ league, champions, ownRow, onClose }) {
 }
 
 /** Fills the screen once on this device when the user has won the most recently closed league. */
-export function ChampionCelebration({ leagues }) {
+export function ChampionCelebration({ leagues = [] }) {
   const dispatch = useDispatch();
   const userId = useUser()?.id;
   const isFocused = useIsFocused();

@@ -1,17 +1,15 @@
-import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
+import { STANDINGS_QUERY } from '@feltnight/api/queries';
 import { formatOrdinal } from '@feltnight/domain/common';
 import { describeTableScope } from '@feltnight/domain/standings';
 import { useFeaturedLeague, useQuery, useUser } from '@feltnight/state';
 import { View } from 'react-native';
 import { Badge } from '../../../components/index.js';
-
-// Home does not read a club's whole list of leagues, and the one in season is among the latest.
-const LATEST_LEAGUE_COUNT = 3;
+import { useLatestLeagues } from '../useLatestLeagues.js';
 
 /** The user's rank in the table that Standings opens on. Renders nothing without one. */
 export function ClubRankBadge({ clubId }) {
   const userId = useUser()?.id;
-  const leagues = useQuery(LEAGUES_QUERY, { clubId, maxCount: LATEST_LEAGUE_COUNT }).data;
+  const leagues = useLatestLeagues(clubId);
   const league = useFeaturedLeague(clubId, leagues);
   const standings = useQuery(
     STANDINGS_QUERY,

@@ -112,6 +112,11 @@ describe('a league that has just been closed', () => {
     expect(screen.queryByText("You're the champion")).toBeNull();
   });
 
+  test('celebrates its champion on Home too', async () => {
+    await renderStandings({ leagues, standings, path: '' });
+    expect(await screen.findByText("You're the champion")).toBeOnTheScreen();
+  });
+
   test('celebrates nobody else', async () => {
     await renderStandings({ leagues });
     await screen.findByText('Priya is the Winter League champion');
