@@ -1,4 +1,4 @@
-import { createRange, formatCount, formatOrdinal } from '../common/index.js';
+import { createRange, formatCount, formatOrdinal, joinNames } from '../common/index.js';
 import { listUsedVariables } from './formula/formulaNames.js';
 import { calculatePoints } from './points.js';
 import { findPointsPreset } from './presets.js';
@@ -17,8 +17,9 @@ function describePositionRule(pointsSystem) {
       description: 'More for a better finish in a bigger field: 10 × √players ÷ √position.',
     };
   }
-  const inputs = listUsedVariables(pointsSystem.expression).map(({ name }) => name);
-  const description = `Worked out for each result${inputs.length > 0 ? ` from ${inputs.join(', ')}` : ''}.`;
+  const meanings = listUsedVariables(pointsSystem.expression).map(({ meaning }) => meaning);
+  const description =
+    meanings.length > 0 ? `Points depend on ${joinNames(meanings)}.` : 'The same for every finish.';
   return findPointsPreset(pointsSystem) ?? { name: 'Own formula', description };
 }
 

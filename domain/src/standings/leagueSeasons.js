@@ -33,7 +33,7 @@ export function describeSeasonRules(league) {
   const { minTournamentCount, qualifierCount } = league;
   return [
     describeCountedResults(league),
-    minTournamentCount && `At least ${formatCount(minTournamentCount, 'night')} to play`,
+    minTournamentCount && `Minimum of ${formatCount(minTournamentCount, 'night')}`,
     qualifierCount && describeQualifiers(league),
   ].filter(Boolean);
 }

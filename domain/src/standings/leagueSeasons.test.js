@@ -85,7 +85,7 @@ it.each([
   [{ rankingMethod: 'average' }, ['Average of every result']],
   [
     { rankingMethod: 'average', countedResultCount: 8, minTournamentCount: 5, qualifierCount: 6 },
-    ['Average of the best 8 results', 'At least 5 nights to play', 'Top 6 reach the final'],
+    ['Average of the best 8 results', 'Minimum of 5 nights', 'Top 6 reach the final'],
   ],
 ])('describes the season rules %o', (league, expected) => {
   expect(describeSeasonRules(league)).toEqual(expected);

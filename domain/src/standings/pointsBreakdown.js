@@ -66,14 +66,14 @@ export function listResultPointsParts(tournament, playerId) {
   return listPointsParts(tournament, { inputs, points: results[index].points });
 }
 
-/** Returns phrases such as "2 knockouts", "out to Tom & Ines", "1 rebuy" and "add-on". */
+/** Returns phrases such as "2 knockouts", "out to Tom & Ines", "2 buy-ins" and "add-on". */
 export function listResultDetails(result, namesByPlayerId) {
   const { knockoutCount, eliminatorIds = [], buyIns, addOnCount } = result;
   const eliminatorNames = eliminatorIds.map((id) => namesByPlayerId.get(id)).filter(Boolean);
   return [
     knockoutCount > 0 && formatKnockoutCount(knockoutCount),
     eliminatorNames.length > 0 && `out to ${eliminatorNames.join(' & ')}`,
-    buyIns > 1 && formatCount(buyIns - 1, 'rebuy'),
+    buyIns > 1 && formatCount(buyIns, 'buy-in'),
     addOnCount > 0 && (addOnCount === 1 ? 'add-on' : formatCount(addOnCount, 'add-on')),
   ].filter(Boolean);
 }

@@ -48,7 +48,7 @@ it('describes knockouts, who made the last one, rebuys and the add-on', () => {
   expect(listResultDetails(result, namesByPlayerId)).toEqual([
     '0.33 knockouts',
     'out to Tom & Ines',
-    '1 rebuy',
+    '2 buy-ins',
     'add-on',
   ]);
 });

@@ -89,7 +89,7 @@ export function PointsPreview({ pointsSystem }) {
   return (
     <Box p="sm" bdrs="md" bg={getColor('raised')}>
       <Title order={3}>Preview</Title>
-      <SimpleGrid cols={3} spacing="xs" verticalSpacing="xs" my="xs">
+      <SimpleGrid cols={{ base: 2, xs: 4 }} spacing="xs" verticalSpacing="xs" my="xs">
         {listShownInputs(formValue).map(({ field, label, maxDecimalCount }) => (
           <NumberTextInput
             key={field}

@@ -3,7 +3,7 @@ import { roundHalfUp, snapToInteger } from '../rounding.js';
 /** `field` is the key of the inputs that holds the variable's value. */
 export const FORMULA_VARIABLES = [
   { name: 'entrants', field: 'entrantCount', meaning: 'the number of players' },
-  { name: 'position', field: 'finishPosition', meaning: 'the finish, 1 for the winner' },
+  { name: 'position', field: 'finishPosition', meaning: 'the finishing position' },
   { name: 'buyIn', field: 'buyIn', meaning: 'the buy-in' },
   { name: 'cost', field: 'totalCost', meaning: "the player's buy-in, rebuys and add-ons" },
   { name: 'rebuys', field: 'rebuyCount', meaning: "the player's rebuys" },

@@ -54,7 +54,10 @@ function ChampionOverlay({ league, champions, ownRow, onClose }) {
           )}
           <Row style={styles.figures}>
             <Figure label="Points" value={formatPoints(ownRow.points)} />
-            <Figure label="Wins" value={formatNumber(ownRow.winCount)} />
+            <Figure
+              label={ownRow.winCount === 1 ? 'Win' : 'Wins'}
+              value={formatNumber(ownRow.winCount)}
+            />
             <Figure label="Played" value={formatNumber(ownRow.tournamentCount)} />
           </Row>
         </View>

@@ -6,7 +6,9 @@ import {
   describePlayerRecord,
   describeQualifiers,
   describeStandingsBasis,
+  findLastQualifiedIndex,
   listChampions,
+  selectPodiumEntries,
 } from '@feltnight/domain/standings';
 import { useLeaguePhase, useUser } from '@feltnight/state';
 import { useMemo, useState } from 'react';
@@ -16,15 +18,17 @@ import { Leaderboard } from './Leaderboard.js';
 import { PlayerResultsSheet } from './PlayerResultsSheet.js';
 import { PointsRulesButton } from './PointsRulesButton.js';
 
-function buildEntry(row) {
-  return {
+function listEntries(rows) {
+  // The line for the final cannot run through the podium, so there the qualifiers are labelled.
+  const isLineInPodium = findLastQualifiedIndex(rows) < selectPodiumEntries(rows).length - 1;
+  return rows.map((row) => ({
     ...row,
     detail: describePlayerRecord(row),
     shortDetail:
       describeMissingTournaments(row) ??
-      (row.isQualified ? 'in the final' : describeBestResult(row)),
+      (isLineInPodium && row.isQualified ? 'qualifying' : describeBestResult(row)),
     rankChange: calculateRankChange(row),
-  };
+  }));
 }
 
 function ChampionBanner({ league, rows }) {
@@ -38,7 +42,7 @@ export function StandingsBoard({ standings, league }) {
   const { clubId, rows } = standings;
   const userId = useUser()?.id;
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
-  const entries = useMemo(() => rows.map(buildEntry), [rows]);
+  const entries = useMemo(() => listEntries(rows), [rows]);
   const ownRow = rows.find(({ playerId }) => playerId === userId);
   const selectedRow = rows.find(({ playerId }) => playerId === selectedPlayerId);
   return (
