@@ -3,7 +3,7 @@ import { buildTournamentPath, getButton } from '../support/controlPage.js';
 import { playScoredLeague } from '../support/scoredLeague.js';
 import { expect, test } from '../support/test.js';
 
-// Worked by hand in tests/support/scoredLeague.js.
+// tests/support/scoredLeague.js lists the points of each night.
 const EXPECTED_TOTALS = [
   ['Tom', 231],
   ['Priya', 229],

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { formatCount, formatDate } from '../common/index.js';
+import { formatCount, formatDate, joinDisplayNames } from '../common/index.js';
 import { selectBestEligibleRows } from './standingRows.js';
 
 /** Returns the players who hold the title when the league ends with the ranked `rows`. */
@@ -40,10 +40,9 @@ export function describeSeasonRules(league) {
 
 /** Returns "Priya is the Winter League champion" for one or more `champions`. */
 export function describeChampions(champions, league) {
-  const names = champions.map(({ displayName }) => displayName);
-  const lastName = names.pop();
-  if (names.length === 0) return `${lastName} is the ${league.name} champion`;
-  return `${names.join(', ')} and ${lastName} share the ${league.name} title`;
+  const names = joinDisplayNames(champions);
+  if (champions.length === 1) return `${names} is the ${league.name} champion`;
+  return `${names} share the ${league.name} title`;
 }
 
 /** Returns "1 Nov 2026 – 28 Feb 2027". */

@@ -34,7 +34,7 @@ const SEASON_RULES = ['sum', 'average'].flatMap((rankingMethod) =>
   ),
 );
 
-function chooseCommand({ tournament, registrations }, pick, generateRandomNumber) {
+function chooseCommand({ tournament, registrations }, pickItem, generateRandomNumber) {
   const listIds = (status) => filterByStatus(registrations, status).map(({ playerId }) => playerId);
   const [playerId, ...otherIds] = shuffleItems(listIds('playing'), generateRandomNumber);
   const [outPlayer] = shuffleItems(
@@ -52,35 +52,35 @@ function chooseCommand({ tournament, registrations }, pick, generateRandomNumber
   return {
     type: 'recordKnockout',
     playerId,
-    eliminatorIds: tournament.isKnockoutCreditEnabled ? otherIds.slice(0, pick([0, 1, 3])) : [],
+    eliminatorIds: tournament.isKnockoutCreditEnabled ? otherIds.slice(0, pickItem([0, 1, 3])) : [],
   };
 }
 
 /** Plays a random tournament until one player is left. Returns every state on the way. */
 function playRound(roundIndex, generateRandomNumber) {
-  const pick = (items) => pickRandomItem(items, generateRandomNumber);
-  const playerCount = pick([3, 4, 5, 6]);
+  const pickItem = (items) => pickRandomItem(items, generateRandomNumber);
+  const playerCount = pickItem([3, 4, 5, 6]);
   const started = buildRunningTournament({
     id: `round-${roundIndex}`,
     startsAt: START_MS + roundIndex,
     playerCount,
-    capacity: pick([playerCount, MAX_PLAYER_COUNT]),
-    rebuyStack: pick([0, 0, 1000]),
-    isKnockoutCreditEnabled: pick([false, true]),
-    pointsMultiplier: pick([1, 1, 1.5, 2]),
+    capacity: pickItem([playerCount, MAX_PLAYER_COUNT]),
+    rebuyStack: pickItem([0, 0, 1000]),
+    isKnockoutCreditEnabled: pickItem([false, true]),
+    pointsMultiplier: pickItem([1, 1, 1.5, 2]),
     pointsSystem: {
-      ...pick(POSITION_RULES),
-      participationPoints: pick([0, 1]),
-      knockoutPoints: pick([0, 0.5, 2]),
-      tieRule: pick(['shared', 'split']),
+      ...pickItem(POSITION_RULES),
+      participationPoints: pickItem([0, 1]),
+      knockoutPoints: pickItem([0, 0.5, 2]),
+      tieRule: pickItem(['shared', 'split']),
     },
   });
-  const adjustment = { points: pick([-30, 0.25, 5]), reason: 'Bonus' };
+  const adjustment = { points: pickItem([-30, 0.25, 5]), reason: 'Bonus' };
   const states = [
     applyCommands(started, [{ type: 'adjustPoints', playerId: 'player-2', ...adjustment }]),
   ];
   while (filterByStatus(states.at(-1).registrations, 'playing').length > 1) {
-    const command = chooseCommand(states.at(-1), pick, generateRandomNumber);
+    const command = chooseCommand(states.at(-1), pickItem, generateRandomNumber);
     states.push(applyCommands(states.at(-1), [command], START_MS + states.length));
   }
   return states;

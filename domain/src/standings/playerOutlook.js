@@ -87,13 +87,14 @@ function listOwnRows(scenario, finishPosition) {
 
 /** Returns the worst position up to `maxPosition` at and above which the rival is passed, or 0. */
 function findPassingPosition(scenario, maxPosition) {
-  const compare = (first, second) => compareRows(first, second, scenario.rules);
-  const rivalRows = listRivalRows(scenario)?.sort(compare);
+  const compareRanks = (first, second) => compareRows(first, second, scenario.rules);
+  const rivalRows = listRivalRows(scenario)?.sort(compareRanks);
   if (!rivalRows) return 0;
   for (const finishPosition of createRange(maxPosition, 1)) {
     const bestRivalRow = rivalRows.find(({ needsWin }) => finishPosition > 1 || !needsWin);
     const ownRows = listOwnRows(scenario, finishPosition);
-    if (!ownRows.every((ownRow) => compare(ownRow, bestRivalRow) < 0)) return finishPosition - 1;
+    if (!ownRows.every((ownRow) => compareRanks(ownRow, bestRivalRow) < 0))
+      return finishPosition - 1;
   }
   return maxPosition;
 }

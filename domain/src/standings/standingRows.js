@@ -97,14 +97,22 @@ export function selectBestEligibleRows(rows, count) {
   return eligibleRows.filter(({ rank }) => rank <= lastRank);
 }
 
+/** Returns `[row, rank]` for each of `rows`, best first. Tied rows keep their order. */
+export function listRanks(rows, rules) {
+  const sortedRows = [...rows].sort((first, second) => compareRows(first, second, rules));
+  let rank;
+  return sortedRows.map((row, index) => {
+    if (index === 0 || compareRows(sortedRows[index - 1], row, rules) !== 0) rank = index + 1;
+    return [row, rank];
+  });
+}
+
 /** Sorts `rows` and gives each its `rank`, and `isQualified` under `qualifierCount`. */
 export function rankRows(rows, rules) {
-  const sortedRows = sortByDisplayName(rows).sort((a, b) => compareRows(a, b, rules));
-  let rank;
-  const rankedRows = sortedRows.map((row, index) => {
-    if (index === 0 || compareRows(sortedRows[index - 1], row, rules) !== 0) rank = index + 1;
-    return { ...row, rank };
-  });
+  const rankedRows = listRanks(sortByDisplayName(rows), rules).map(([row, rank]) => ({
+    ...row,
+    rank,
+  }));
   if (!rules.qualifierCount) return rankedRows;
   const qualifiedRows = new Set(selectBestEligibleRows(rankedRows, rules.qualifierCount));
   return rankedRows.map((row) => ({ ...row, isQualified: qualifiedRows.has(row) }));

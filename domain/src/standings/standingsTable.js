@@ -1,5 +1,5 @@
 import { sortChronologically } from './calculateStandings.js';
-import { buildRow, compareRows, rankRows } from './standingRows.js';
+import { buildRow, listRanks, rankRows } from './standingRows.js';
 
 const MAX_ROW_COUNT = 3000;
 export const MAX_ROUND_COUNT = 52;
@@ -28,17 +28,6 @@ function estimateRoundByteCount({ ranks, rowIndexes }) {
   return ROUND_BYTE_COUNT + NUMBER_BYTE_COUNT * (ranks.length + 3 * rowIndexes.length);
 }
 
-function calculateRanks(rows, rules) {
-  const sortedRows = [...rows].sort((first, second) => compareRows(first, second, rules));
-  const ranksByPlayerId = new Map();
-  sortedRows.forEach((row, index) => {
-    const rowAbove = sortedRows[index - 1];
-    const isTied = rowAbove && compareRows(rowAbove, row, rules) === 0;
-    ranksByPlayerId.set(row.playerId, isTied ? ranksByPlayerId.get(rowAbove.playerId) : index + 1);
-  });
-  return ranksByPlayerId;
-}
-
 /** Returns the unranked `rows`, and the ranks after each of the last `historyCount` tournaments. */
 function replayTournaments(tournaments, rules, historyCount) {
   const resultsByPlayerId = new Map();
@@ -56,7 +45,8 @@ function replayTournaments(tournaments, rules, historyCount) {
       rowsByPlayerId.set(playerId, buildRow(resultsByPlayerId.get(playerId), rules));
     }
     changedPlayerIds.clear();
-    rankHistory.push(calculateRanks(rowsByPlayerId.values(), rules));
+    const ranks = listRanks(rowsByPlayerId.values(), rules);
+    rankHistory.push(new Map(ranks.map(([{ playerId }, rank]) => [playerId, rank])));
   });
   return { rows: [...rowsByPlayerId.values()], rankHistory };
 }
