@@ -43,8 +43,9 @@ test('shows the movement since the last tournament', async () => {
   expect(await screen.findByLabelText(/^2nd, Maya, .*best 2nd, up 1$/)).toBeOnTheScreen();
 });
 
-test('reads one standings document and no tournament history', async () => {
-  const { api } = await renderStandings({ leagues: [] });
+test('listens to one standings document and no tournament history', async () => {
+  // The club's frame prefetches the latest results, and closes that listener once they arrive.
+  const { api } = await renderStandings({ leagues: [], finishedTournaments: TOURNAMENTS });
   await screen.findByText('2 tournaments');
   const queryNames = ['standings', 'finishedTournaments', 'leagueResults'];
   expect(queryNames.map(api.countListeners)).toEqual([1, 0, 0]);
