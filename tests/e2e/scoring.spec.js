@@ -18,7 +18,7 @@ test('journey: a ten-night league has the same totals on the TV, the console, th
   apps,
 }) => {
   const { club, members, organiser, tournaments, finishLeague } = await playScoredLeague();
-  const path = buildTournamentPath(tournaments.at(-1), 'display');
+  const path = buildTournamentPath(tournaments.at(-1), 'tv');
   const page = await apps.openConsole(organiser, { path });
 
   await test.step('the TV, after the last knockout', async () => {
