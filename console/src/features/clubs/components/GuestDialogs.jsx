@@ -57,6 +57,18 @@ function GuestDialog({
   );
 }
 
+function PersonField(props) {
+  return (
+    <FormField
+      searchable
+      component={Select}
+      nothingFoundMessage="Nobody by that name"
+      limit={50}
+      {...props}
+    />
+  );
+}
+
 export function RenameGuestDialog({ guest, onClose }) {
   const form = useForm({
     defaultValues: { displayName: guest.displayName },
@@ -110,15 +122,11 @@ export function LinkGuestDialog({ guest, onClose }) {
         {guest.displayName}&apos;s results and points move to the member, and the guest is deleted.
         This can&apos;t be undone.
       </Text>
-      <FormField
-        searchable
-        component={Select}
+      <PersonField
         control={form.control}
         name="memberId"
         label="Member"
         placeholder="Find a member"
-        nothingFoundMessage="Nobody by that name"
-        limit={50}
         data={options}
       />
     </GuestDialog>
@@ -151,15 +159,11 @@ export function MergeGuestDialog({ guest, onClose }) {
         {guest.displayName}&apos;s results and points move to the other guest, whose name is kept.
         This can&apos;t be undone.
       </Text>
-      <FormField
-        searchable
-        component={Select}
+      <PersonField
         control={form.control}
         name="targetGuestId"
         label="Guest to keep"
         placeholder="Find a guest"
-        nothingFoundMessage="Nobody by that name"
-        limit={50}
         data={options}
       />
     </GuestDialog>
