@@ -1,4 +1,5 @@
 import { buildStandingsId } from '@feltnight/domain/common';
+import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 import { listDocuments, queryRegistrations } from '../../functions/src/common/index.js';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount.js';
@@ -130,6 +131,41 @@ test('lets a tournament in progress finish', async () => {
 
   const { results } = await readTournament(tournament);
   expect(results.map(({ displayName }) => displayName)).toEqual(['Former player', 'Maya', 'Tom']);
+});
+
+test.each([
+  ['in progress', () => []],
+  [
+    'after a rebuy and the finish',
+    (members) => [
+      { type: 'addRebuy', playerId: members[2].id, expectedBuyInCount: 1 },
+      { type: 'finishTournament', rankedPlayerIds: members.map(({ id }) => id) },
+    ],
+  ],
+])("leaves the user's id in no knockout to their credit, %s", async (_, listLaterCommands) => {
+  const { club, organiser, members } = await createClub({ memberCount: 3 });
+  const [, priya, tom] = members;
+  const tournament = await createRunningTournament(club, { organiser, players: members });
+  const knockout = { type: 'recordKnockout', playerId: tom.id, eliminatorIds: [priya.id] };
+  for (const command of [knockout, ...listLaterCommands(members)]) {
+    await sendCommand(tournament, organiser, command);
+  }
+  await executeDeletion(priya);
+  await expect.poll(() => findPathsContaining([priya.id])).toEqual([]);
+});
+
+test('rewrites the events of a tournament that list no mentioned players', async () => {
+  const { club, organiser, members } = await createClub({ memberCount: 3 });
+  const tom = members[2];
+  const tournament = await createRunningTournament(club, { organiser, players: members });
+  await sendCommand(tournament, organiser, { type: 'recordKnockout', playerId: tom.id });
+  for (const { id } of await findDocuments('tournamentEvents', { tournamentId: tournament.id })) {
+    await database
+      .doc(`tournamentEvents/${id}`)
+      .update({ mentionedPlayerIds: FieldValue.delete() });
+  }
+  await executeDeletion(tom);
+  await expect.poll(() => findPathsContaining([tom.id])).toEqual([]);
 });
 
 test('frees the seat in a scheduled tournament', async () => {

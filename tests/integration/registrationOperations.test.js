@@ -164,8 +164,16 @@ describe('withdrawFormerMember', () => {
     const { club, tournament, tom } = await createFullTournament({ waitingCount: 2 });
     const otherTournament = await createTournament(club, { players: [tom] });
     await addMember(club, tom, { status: 'removed' });
-    await withdrawFormerMember(services, { clubId: club.id, userId: tom.id });
-    await withdrawFormerMember(services, { clubId: club.id, userId: tom.id });
+    await withdrawFormerMember(services, {
+      clubId: club.id,
+      userId: tom.id,
+      displayName: tom.displayName,
+    });
+    await withdrawFormerMember(services, {
+      clubId: club.id,
+      userId: tom.id,
+      displayName: tom.displayName,
+    });
     expect(await listWaitingNames(tournament)).toEqual(['Ines']);
     expect(await listRegisteredNames(otherTournament)).toEqual([]);
   });
@@ -175,7 +183,11 @@ describe('withdrawFormerMember', () => {
     const { id } = await createRunningTournament(club, { organiser, players });
     const [, player] = players;
     await addMember(club, player, { status: 'removed' });
-    await withdrawFormerMember(services, { clubId: club.id, userId: player.id });
+    await withdrawFormerMember(services, {
+      clubId: club.id,
+      userId: player.id,
+      displayName: player.displayName,
+    });
     expect((await readDocument(`registrations/${id}_${player.id}`)).status).toBe('playing');
   });
 });

@@ -109,10 +109,10 @@ test("racing with the member's removal leaves no seat taken", async () => {
   const clients = await Promise.all(players.map(signInPlayer));
 
   // The trigger's handler is called too, because the emulator may queue its event for a long time.
-  async function removeMember({ id }) {
+  async function removeMember({ id, displayName }) {
     await executeOperationAs(organiser, 'removeMember', { clubId: club.id, memberId: id });
     await retryClosedTransaction(() =>
-      withdrawFormerMember(services, { clubId: club.id, userId: id }),
+      withdrawFormerMember(services, { clubId: club.id, userId: id, displayName }),
     );
   }
   await Promise.all([registerAll(clients, tournament), ...players.map(removeMember)]);

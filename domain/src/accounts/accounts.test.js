@@ -4,6 +4,7 @@ import {
   buildMagicLinkUrl,
   createAccountSchema,
   emailSchema,
+  listPersonIds,
   parseMagicLinkToken,
   replaceIdentity,
   selectSuccessor,
@@ -58,10 +59,30 @@ describe('replaceIdentity', () => {
     });
   });
 
+  test('replaces an id in the values of a map by player', () => {
+    const command = { eliminatorIdsByPlayerId: { other: ['old'] } };
+    expect(replaceIdentity(command, 'old', FORMER_PLAYER)).toEqual({
+      eliminatorIdsByPlayerId: { other: ['new'] },
+    });
+  });
+
   test('keeps a field that equals the id but is no reference', () => {
     const tournament = { clubId: 'old', title: 'old', createdAt: new Date(0) };
     expect(replaceIdentity(tournament, 'old', FORMER_PLAYER)).toEqual(tournament);
   });
+});
+
+test('listPersonIds lists each id once, from fields, lists and maps', () => {
+  const event = {
+    clubId: 'club',
+    details: { playerId: 'a', moves: [{ playerId: 'b', occupantPlayerId: null }] },
+    undoCommand: {
+      playerId: 'a',
+      buyInsByPlayerId: { c: 2 },
+      eliminatorIdsByPlayerId: { a: ['d'] },
+    },
+  };
+  expect(listPersonIds(event)).toEqual(['a', 'b', 'c', 'd']);
 });
 
 describe('selectSuccessor', () => {

@@ -1,4 +1,3 @@
-export { FORMER_PLAYER_NAME } from '../common/index.js';
 export * from './accountDeletion.js';
 export * from './accountSchemas.js';
 export * from './magicLinks.js';

@@ -25,7 +25,12 @@ export const STORED_COLLECTIONS = [
     userIdFields: ['publishedBy'],
   },
   { name: 'registrations', clubField: 'clubId' },
-  { name: 'tournamentEvents', clubField: 'clubId', nameCopyFields: ['actorId'] },
+  {
+    name: 'tournamentEvents',
+    clubField: 'clubId',
+    nameCopyFields: ['actorId'],
+    userIdListFields: ['mentionedPlayerIds'],
+  },
   { name: 'leagues', clubField: 'clubId' },
   { name: 'blindStructures', clubField: 'clubId' },
   { name: 'guests', clubField: 'clubId' },

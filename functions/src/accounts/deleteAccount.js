@@ -29,7 +29,7 @@ async function anonymizeClubData(services, { userId, displayName }, { formerPlay
   for (const clubId of clubIds) {
     await endMembership(services.database, { clubId, userId });
     // The membership trigger does this too, but it may run after the id has been rewritten.
-    await withdrawFormerMember(services, { clubId, userId });
+    await withdrawFormerMember(services, { clubId, userId, displayName });
   }
   await anonymizeUser(services.database, { userId, displayName, formerPlayerId, clubIds });
 }

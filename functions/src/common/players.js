@@ -34,6 +34,11 @@ export function listPlayerRegistrations(database, { clubId, playerId }) {
   );
 }
 
+/** A waiting list entry holds the name in the user's membership, and must match it whole. */
+export function filterByWaitingPlayer(tournamentQuery, { userId, displayName }) {
+  return tournamentQuery.where('waitingList', 'array-contains', { playerId: userId, displayName });
+}
+
 /** Deletes the guest unless it has a registration. Returns true when it is deleted. */
 export function deleteUnregisteredGuest(database, { clubId, guestId }) {
   return deleteIfUnreferenced(database.doc(`guests/${guestId}`), {

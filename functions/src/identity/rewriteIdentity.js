@@ -4,6 +4,7 @@ import { listStoredFields } from '@feltnight/domain/accounts';
 import { FORMER_PLAYER_NAME, splitIntoChunks } from '@feltnight/domain/common';
 import {
   deleteMatches,
+  filterByWaitingPlayer,
   getDocument,
   getMembershipReference,
   incrementResultsRevision,
@@ -46,10 +47,6 @@ export async function rewriteClubHistory(database, clubId, change) {
     await Promise.all(chunk.map((id) => rewriteTournament(database, id, change)));
   }
   await requestTotalsRebuild(database, clubId, change.identity.playerId);
-}
-
-function filterByWaitingPlayer(tournamentQuery, { userId, displayName }) {
-  return tournamentQuery.where('waitingList', 'array-contains', { playerId: userId, displayName });
 }
 
 /**

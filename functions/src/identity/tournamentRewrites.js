@@ -9,12 +9,14 @@ export async function listTournamentIds(database, clubId, playerId) {
   return registrations.map(({ tournamentId }) => tournamentId);
 }
 
+function getRegistrationReference(database, tournamentId, playerId) {
+  return database.doc(`registrations/${buildRegistrationId(tournamentId, playerId)}`);
+}
+
 function readParticipation(database, tournamentId, playerIds, transaction) {
   const references = [
     database.doc(`tournaments/${tournamentId}`),
-    ...playerIds.map((id) =>
-      database.doc(`registrations/${buildRegistrationId(tournamentId, id)}`),
-    ),
+    ...playerIds.map((id) => getRegistrationReference(database, tournamentId, id)),
   ];
   return (transaction ?? database).getAll(...references);
 }
@@ -45,25 +47,52 @@ async function renamePlayer(database, tournamentId, change, transaction) {
   snapshots.forEach((snapshot) => rewriteDocument(snapshot, change, transaction));
 }
 
+async function readPlayerEvents(database, { tournamentId, playerId }, transaction) {
+  const query = database.collection('tournamentEvents').where('tournamentId', '==', tournamentId);
+  const [firstEvent] = (await transaction.get(query.orderBy('createdAt').limit(1))).docs;
+  if (!firstEvent) return [];
+  // Events of version 1.0.0 lack `mentionedPlayerIds`, so such a tournament's are all read.
+  const playerQuery = firstEvent.get('mentionedPlayerIds')
+    ? query.where('mentionedPlayerIds', 'array-contains', playerId)
+    : query;
+  return (await transaction.get(playerQuery)).docs;
+}
+
+/** Returns the registrations of other players that can credit `source` with a knockout. */
+async function readOpponents(database, { tournament, source, target }, transaction) {
+  const hasCredit = source.get('knockoutCount') > 0;
+  const isOpponent = ({ id }) => id !== source.id && id !== target.id;
+  if (tournament.get('state') !== 'finished') {
+    if (!hasCredit) return [];
+    const registrations = await transaction.get(queryRegistrations(database, tournament.id));
+    return registrations.docs.filter(isOpponent);
+  }
+  // A result names the eliminators of its last buy-in only.
+  const canHoldCredit = ({ buyIns, eliminatorIds }) =>
+    eliminatorIds?.includes(source.get('playerId')) || (hasCredit && buyIns > 1);
+  const references = tournament
+    .get('results')
+    .filter(canHoldCredit)
+    .map(({ playerId }) => getRegistrationReference(database, tournament.id, playerId))
+    .filter(isOpponent);
+  return references.length > 0 ? transaction.getAll(...references) : [];
+}
+
 async function replacePlayerId(database, tournamentId, change, transaction) {
   const { fromId, identity } = change;
   const playerIds = [fromId, identity.playerId];
-  const [snapshots, slots, events, registrations] = await Promise.all([
-    readParticipation(database, tournamentId, playerIds, transaction),
+  const snapshots = await readParticipation(database, tournamentId, playerIds, transaction);
+  assertSingleParticipant(snapshots);
+  const [tournament, source, target] = snapshots;
+  const [slots, events, opponents] = await Promise.all([
     transaction.get(
       database.collection(`tournaments/${tournamentId}/slots`).where('playerId', '==', fromId),
     ),
-    transaction.get(
-      database.collection('tournamentEvents').where('tournamentId', '==', tournamentId),
-    ),
-    transaction.get(queryRegistrations(database, tournamentId)),
+    readPlayerEvents(database, { tournamentId, playerId: fromId }, transaction),
+    readOpponents(database, { tournament, source, target }, transaction),
   ]);
-  assertSingleParticipant(snapshots);
 
-  const [tournament, source, target] = snapshots;
-  // Another player's registration holds the id as the credit for a knockout.
-  const opponents = registrations.docs.filter(({ id }) => id !== source.id && id !== target.id);
-  [tournament, ...slots.docs, ...events.docs, ...opponents].forEach((snapshot) =>
+  [tournament, ...slots.docs, ...events, ...opponents].forEach((snapshot) =>
     rewriteDocument(snapshot, change, transaction),
   );
   // Of two registrations in one tournament, the one that is not withdrawn is kept.

@@ -1,3 +1,4 @@
+import { listPersonIds } from '@feltnight/domain/accounts';
 import {
   createInvalidRequestError,
   createRandomGenerator,
@@ -83,9 +84,11 @@ async function readUndoCommand(database, { tournamentId, command }, transaction)
 }
 
 function writeEvent(database, { commandId, undoneEventId = null, ...event }, transaction) {
+  // An identity rewrite finds a player's events by it.
+  const mentionedPlayerIds = listPersonIds([event.details, event.undoCommand]);
   transaction.create(
     database.doc(`tournamentEvents/${commandId}`),
-    convertToStoredFields({ ...event, undoneEventId, isUndone: false }),
+    convertToStoredFields({ ...event, mentionedPlayerIds, undoneEventId, isUndone: false }),
   );
   if (undoneEventId) {
     transaction.update(database.doc(`tournamentEvents/${undoneEventId}`), { isUndone: true });
