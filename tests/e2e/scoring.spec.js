@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { HOUR_MS } from '@feltnight/domain/common';
 import { buildTournamentPath, getButton } from '../support/controlPage.js';
+import { findDocuments } from '../support/fixtures.js';
 import { playScoredLeague } from '../support/scoredLeague.js';
+import { database } from '../support/stack.js';
 import { expect, test } from '../support/test.js';
 
 // tests/support/scoredLeague.js lists the points of each night.
@@ -14,10 +17,20 @@ const EXPECTED_ROWS = EXPECTED_TOTALS.map(
   ([name, points]) => new RegExp(`${name}.*${points}\\.0$`),
 );
 
+// The TV shows the seat draw in place of the league while the start is recent.
+async function backdateStart({ id: tournamentId, startedAt }) {
+  const [{ id }] = await findDocuments('tournamentEvents', {
+    tournamentId,
+    type: 'startTournament',
+  });
+  await database.doc(`tournamentEvents/${id}`).update({ createdAt: new Date(startedAt - HOUR_MS) });
+}
+
 test('journey: a ten-night league has the same totals on the TV, the console, the export and the phone', async ({
   apps,
 }) => {
   const { club, members, organiser, tournaments, finishLeague } = await playScoredLeague();
+  await backdateStart(tournaments.at(-1));
   const path = buildTournamentPath(tournaments.at(-1), 'tv');
   const page = await apps.openConsole(organiser, { path });
 
