@@ -1,4 +1,4 @@
-export { checkFormula, inspectFormula } from './formula/checkFormula.js';
+export { inspectFormula } from './formula/checkFormula.js';
 export * from './formula/formulaNames.js';
 export { FORMULA_FUNCTIONS, FORMULA_VARIABLES } from './formula/language.js';
 export * from './inferPointsSystem.js';

@@ -2,7 +2,7 @@ import { sortChronologically } from './calculateStandings.js';
 import { buildRow, listRanks, rankRows } from './standingRows.js';
 
 const MAX_ROW_COUNT = 3000;
-export const MAX_ROUND_COUNT = 52;
+const MAX_ROUND_COUNT = 52;
 
 // Firestore allows 1 MiB a document. These are upper bounds of its storage sizes.
 const MAX_ROWS_BYTE_COUNT = 900_000;

@@ -41,7 +41,7 @@ function createValueError(expression, inputs, value) {
  * Evaluates `expression` for every position of each of `entrantCounts`, and refuses a value that
  * is not usable. Returns a warning when a better finish scores less, otherwise null.
  */
-export function checkFormula(
+function checkFormula(
   expression,
   { buyIn = SAMPLE_BUY_IN, entrantCounts = ALL_ENTRANT_COUNTS } = {},
 ) {

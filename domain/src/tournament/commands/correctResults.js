@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { RefusalError } from '../../common/index.js';
 import { findRegistration, isEntrant } from '../entries.js';
+import { getFormulaRefusal } from '../formulaRefusal.js';
 import {
   assignKnockoutCredit,
   buildUntimedOrder,
@@ -62,7 +63,12 @@ function getRefusal({ tournament, registrations }, command, { nowMs }) {
     getDetailsRefusal(tournament, command, nowMs) ??
     getRankingRefusal(rankedPlayerIds, [...keptResults, ...addedPlayers]) ??
     (isCountKept ? null : getPlayerCountRefusal(rankedPlayerIds.length)) ??
-    creditRefusals.find(Boolean)
+    creditRefusals.find(Boolean) ??
+    getFormulaRefusal(
+      mergeDetails(tournament, command),
+      tournament.pointsSystem,
+      rankedPlayerIds.length,
+    )
   );
 }
 

@@ -57,3 +57,11 @@ it('refuses to start a tournament whose buy-in of 0 makes the formula fail', () 
   const pointsSystem = { type: 'custom', expression: 'buyIn / cost' };
   expect(() => buildRunningTournament({ pointsSystem, buyInAmount: 0 })).toThrow('formula-failed');
 });
+
+it('refuses a correction to a buy-in that makes the formula fail', () => {
+  const pointsSystem = { type: 'custom', expression: 'buyIn / cost' };
+  const finished = buildFinishedTournament({ playerCount: 2, pointsSystem });
+  expect(() => applyCommands(finished, [{ ...SWAP_WINNERS, buyInAmount: 0 }])).toThrow(
+    'formula-failed',
+  );
+});
