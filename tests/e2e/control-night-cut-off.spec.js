@@ -66,7 +66,7 @@ test('a whole night with two organisers, one cut off in the middle', async ({ ap
 
   await test.step('add a guest after those knockouts', async () => {
     await getButton(second, 'Add').click();
-    await second.getByRole('dialog').getByLabel('Name').fill('Uncle Bob');
+    await second.getByRole('dialog').getByRole('textbox', { name: 'Name' }).fill('Uncle Bob');
     await getButton(second, 'Add Uncle Bob as a guest').click();
     await expectFigures(screens, '20/23', '11,500');
     await expect(getEliminatedRow(first, 'Alex')).toContainText('Out in 23rd');

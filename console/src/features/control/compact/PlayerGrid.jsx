@@ -71,7 +71,7 @@ export function PlayerGrid() {
         <SearchInput label="Find a player" value={searchText} onChange={setSearchText} />
       )}
       {groups.map(({ label, players }) => (
-        <div key={label}>
+        <div key={label} className={classes.group}>
           <div className="label">
             {label} · {players.length}
           </div>

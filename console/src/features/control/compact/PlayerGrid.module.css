@@ -62,3 +62,10 @@
   top: 2px;
   right: 5px;
 }
+
+/* A large field's tables cost no layout or paint until they are scrolled to. */
+.group:nth-child(n + 6) {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 240px;
+  overflow-clip-margin: 4px;
+}

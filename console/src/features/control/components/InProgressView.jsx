@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { CompactLayout } from '../compact/CompactLayout.jsx';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { DialogProvider } from './DialogProvider.jsx';
 import { WideLayout } from './WideLayout.jsx';
 
-export function InProgressView() {
+// Memoized, so that a command renders only the parts that read the tournament.
+export const InProgressView = memo(function InProgressView() {
   return <DialogProvider>{useIsCompact() ? <CompactLayout /> : <WideLayout />}</DialogProvider>;
-}
+});

@@ -4,6 +4,7 @@ import { SeatingPanel } from '../seating/SeatingPanel.jsx';
 import { SuggestionPanel } from '../seating/SeatSuggestion.jsx';
 import { ControlHeader } from './ControlHeader.jsx';
 import classes from './ControlLayout.module.css';
+import { DeferredControl } from './DeferredControl.jsx';
 import { EntrantStats } from './EntrantStats.jsx';
 import { FinishButton } from './FinishButton.jsx';
 import { LatestEventsPanel } from './LatestEventsPanel.jsx';
@@ -23,12 +24,16 @@ export function WideLayout() {
         <div className={classes.prompts}>
           <WinnerPrompt />
           <AddOnPrompt />
-          <SuggestionPanel />
+          <DeferredControl>
+            <SuggestionPanel />
+          </DeferredControl>
         </div>
         <PlayersPanel className={classes.side} />
         <div className={classes.main}>
-          <SeatingPanel />
-          <LatestEventsPanel flex={1} />
+          <DeferredControl>
+            <SeatingPanel />
+            <LatestEventsPanel flex={1} />
+          </DeferredControl>
         </div>
       </div>
     </>

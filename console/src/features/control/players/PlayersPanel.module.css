@@ -20,3 +20,10 @@
     scrollbar-width: thin;
   }
 }
+
+/* A large field's rows cost no layout or paint until they are scrolled to. */
+.scrollArea li:nth-child(n + 20) {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 54px;
+  overflow-clip-margin: 4px;
+}

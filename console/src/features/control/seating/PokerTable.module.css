@@ -116,3 +116,10 @@
   gap: 20px 36px;
   padding: 8px 16px 16px;
 }
+
+/* A large field's tables cost no layout or paint until they are scrolled to. */
+.table:nth-child(n + 5) {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 192px;
+  overflow-clip-margin: 8px;
+}
