@@ -186,7 +186,7 @@ describe('seating', () => {
   test('draws the final table when the players fit on one', async () => {
     await renderControlPage(buildSeatedTournament([1, 1, 2, 2]));
     await clickButton('Draw the final table');
-    expect(getTile('Table 1')).toHaveTextContent('4 players');
+    expect(await within(getTile('Table 1')).findByText('4 players')).toBeInTheDocument();
   });
 });
 
