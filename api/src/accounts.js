@@ -26,13 +26,13 @@ export function createAccountApi({ auth, database, executeOperation }) {
     return exchangeIdsByToken.get(token);
   }
 
-  async function reauthenticate({ password }) {
+  async function reauthenticateUser({ password }) {
     const credential = EmailAuthProvider.credential(auth.currentUser.email, password);
     await awaitRequest(reauthenticateWithCredential(auth.currentUser, credential));
   }
 
   return {
-    reauthenticate,
+    reauthenticateUser,
 
     /** `request` is `{ email, purpose?, returnPath? }`. */
     sendMagicLink: (request) => executeOperation(SEND_MAGIC_LINK, request),
@@ -55,7 +55,7 @@ export function createAccountApi({ auth, database, executeOperation }) {
     /** Also ends the account's magic links, and every session that began before the change. */
     async setPassword({ password }) {
       await awaitWrite(updatePassword(auth.currentUser, password));
-      await reauthenticate({ password });
+      await reauthenticateUser({ password });
       await executeOperation(END_OTHER_SESSIONS);
     },
 

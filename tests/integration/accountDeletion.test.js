@@ -200,7 +200,7 @@ test('refuses a sign-in that is older than 5 minutes', async () => {
 
 test('refuses a wrong password', async () => {
   const api = await createClient(await createUser());
-  await expect(api.reauthenticate({ password: 'wrong-password' })).rejects.toMatchObject({
+  await expect(api.reauthenticateUser({ password: 'wrong-password' })).rejects.toMatchObject({
     userMessage: "That e-mail address and password don't match.",
   });
 });

@@ -86,10 +86,6 @@ export function queryOrganisers(database, clubId) {
   return queryActiveMemberships(database, clubId).where('role', '==', 'organiser');
 }
 
-export function queryScheduledTournaments(database, clubId) {
-  return queryClub(database, 'tournaments', clubId).where('state', '==', 'scheduled');
-}
-
 /** Selects the league's tournaments that are scheduled or in progress. */
 export function queryOpenTournaments(database, { id, clubId }) {
   return queryClub(database, 'tournaments', clubId)

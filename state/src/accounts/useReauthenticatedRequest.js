@@ -10,7 +10,7 @@ export function useReauthenticatedRequest(sendRequest) {
   const api = useApi();
   const [needsReauthentication, setNeedsReauthentication] = useState(false);
   const request = useRequest(async (credentials) => {
-    if (credentials) await api.reauthenticate(credentials);
+    if (credentials) await api.reauthenticateUser(credentials);
     try {
       await sendRequest();
     } catch (error) {

@@ -82,15 +82,15 @@ test('deletion asks for the password after an old sign-in', async () => {
   const deleteAccount = jest
     .fn()
     .mockRejectedValueOnce(new RefusalError('reauthentication-required', ''));
-  const reauthenticate = jest.fn();
+  const reauthenticateUser = jest.fn();
   await renderApp({
     path: 'profile/delete',
-    api: { ...createSessionApi(), deleteAccount, reauthenticate },
+    api: { ...createSessionApi(), deleteAccount, reauthenticateUser },
   });
   await pressButton('Delete my account');
   await pressButton('Delete for good');
   fireEvent.changeText(await screen.findByLabelText('Password'), 'a-password');
   await pressButton('Delete for good');
   await screen.findByText('Your account has been deleted.');
-  expect(reauthenticate).toHaveBeenCalledWith({ password: 'a-password' });
+  expect(reauthenticateUser).toHaveBeenCalledWith({ password: 'a-password' });
 });

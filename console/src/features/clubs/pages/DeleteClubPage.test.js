@@ -10,7 +10,10 @@ const path = '/clubs/club-1/delete';
 const clubName = buildClub().name;
 
 async function submitName(typedName, executeOperation = vi.fn()) {
-  const { api } = await renderConsole({ path, api: { executeOperation, reauthenticate: vi.fn() } });
+  const { api } = await renderConsole({
+    path,
+    api: { executeOperation, reauthenticateUser: vi.fn() },
+  });
   await userEvent.click(await screen.findByLabelText("Type the club's name to confirm"));
   await userEvent.paste(typedName);
   await userEvent.click(screen.getByText('Delete this club'));
@@ -44,7 +47,7 @@ test('asks for the password after an old sign-in', async () => {
   const api = await submitName(clubName, vi.fn().mockRejectedValueOnce(refusal));
   await userEvent.type(await screen.findByLabelText('Password'), 'a-password{Enter}');
   await waitFor(() => expect(api.executeOperation).toHaveBeenCalledTimes(2));
-  expect(api.reauthenticate).toHaveBeenCalledWith({ password: 'a-password' });
+  expect(api.reauthenticateUser).toHaveBeenCalledWith({ password: 'a-password' });
 });
 
 test('is closed to a player', async () => {
