@@ -1,7 +1,6 @@
 import { StoreProvider } from '@feltnight/state';
 import { useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from './src/components/Dialog.js';
 import { RecoveryBoundary } from './src/components/RecoveryBoundary.js';
@@ -15,22 +14,18 @@ export function App({ services }) {
   // Linking returns the launch URL on every call. Recovery drops it, since it may cause the error.
   const [launchLink, setLaunchLink] = useState(() => Linking.getInitialURL());
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <StoreProvider services={services} persistedReducers={persistedReducers}>
-          <ThemeProvider>
-            <RecoveryBoundary onReset={() => setLaunchLink(Promise.resolve(null))}>
-              <ToastProvider>
-                <DialogProvider>
-                  <RootNavigator launchLink={launchLink} />
-                </DialogProvider>
-              </ToastProvider>
-            </RecoveryBoundary>
-          </ThemeProvider>
-        </StoreProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StoreProvider services={services} persistedReducers={persistedReducers}>
+        <ThemeProvider>
+          <RecoveryBoundary onReset={() => setLaunchLink(Promise.resolve(null))}>
+            <ToastProvider>
+              <DialogProvider>
+                <RootNavigator launchLink={launchLink} />
+              </DialogProvider>
+            </ToastProvider>
+          </RecoveryBoundary>
+        </ThemeProvider>
+      </StoreProvider>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

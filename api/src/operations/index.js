@@ -1,10 +1,68 @@
-export * from './accountOperations.js';
-export * from './chatOperations.js';
-export * from './clubOperations.js';
-export * from './displayOperations.js';
-export * from './guestOperations.js';
-export * from './importOperations.js';
-export * from './leagueOperations.js';
-export * from './memberOperations.js';
-export * from './planningOperations.js';
-export * from './registrationOperations.js';
+export {
+  DELETE_ACCOUNT,
+  END_OTHER_SESSIONS,
+  EXCHANGE_MAGIC_LINK,
+  SEND_MAGIC_LINK,
+  UPDATE_DISPLAY_NAME,
+} from './accountOperations.js';
+export { DISMISS_MESSAGE_REPORTS, REMOVE_MESSAGE, REPORT_MESSAGE } from './chatOperations.js';
+export {
+  ACCEPT_INVITATION,
+  CREATE_CLUB,
+  CREATE_INVITATION,
+  DELETE_CLUB,
+  LOOK_UP_INVITATION,
+  LOOK_UP_JOIN_CODE,
+  REVOKE_INVITATION,
+  ROTATE_JOIN_CODE,
+  SAVE_CHIP_SET,
+  SAVE_HOUSE_RULES,
+  UPDATE_CLUB,
+} from './clubOperations.js';
+export { PAIR_DISPLAY, REQUEST_PAIRING_CODE, UNPAIR_DISPLAY } from './displayOperations.js';
+export {
+  ADD_GUESTS,
+  CREATE_GUEST,
+  DELETE_GUEST,
+  LINK_GUEST,
+  MERGE_GUESTS,
+  RENAME_GUEST,
+} from './guestOperations.js';
+export { FINISH_IMPORT, IMPORT_CHUNK, UNDO_IMPORT } from './importOperations.js';
+export {
+  CLOSE_LEAGUE,
+  DELETE_LEAGUE,
+  RECALCULATE_LEAGUE,
+  REOPEN_LEAGUE,
+  SAVE_LEAGUE,
+  UNDO_RECALCULATION,
+} from './leagueOperations.js';
+export {
+  APPROVE_JOIN_REQUEST,
+  CANCEL_JOIN_REQUEST,
+  DECLINE_JOIN_REQUEST,
+  DEMOTE_MEMBER,
+  DISMISS_MEMBERSHIP_NOTICE,
+  LEAVE_CLUB,
+  LIST_UNREACHABLE_MEMBERS,
+  PROMOTE_MEMBER,
+  REINSTATE_MEMBER,
+  REMOVE_MEMBER,
+} from './memberOperations.js';
+export {
+  CANCEL_TOURNAMENT_SERIES,
+  DELETE_BLIND_STRUCTURE,
+  DELETE_DRAFT_TOURNAMENT,
+  PUBLISH_TOURNAMENT,
+  SAVE_BLIND_STRUCTURE,
+  SAVE_TOURNAMENT,
+} from './planningOperations.js';
+export {
+  DECLINE_TOURNAMENT,
+  JOIN_WAITING_LIST,
+  LEAVE_WAITING_LIST,
+  REGISTER_PLAYER,
+  REGISTER_PLAYERS,
+  REMIND_SILENT_MEMBERS,
+  WITHDRAW_PLAYER,
+} from './registrationOperations.js';

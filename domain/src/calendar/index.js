@@ -1,1 +1,1 @@
-export * from './calendarFiles.js';
+export { calendarEntrySchema, formatCalendarFile } from './calendarFiles.js';

@@ -1,5 +1,14 @@
-export * from './drafts.js';
-export * from './messageQuota.js';
-export * from './reports.js';
-export * from './timeline.js';
-export * from './unread.js';
+export { inspectDraft } from './drafts.js';
+export {
+  createMessageLimitError,
+  isMessageQuotaExhausted,
+  selectMessageSlot,
+} from './messageQuota.js';
+export { groupReportsByMessage } from './reports.js';
+export { buildChatRows, formatMessageDay } from './timeline.js';
+export {
+  excludeBlockedMessages,
+  formatUnreadLabel,
+  getChatReadAt,
+  isUnreadMessage,
+} from './unread.js';

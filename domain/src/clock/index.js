@@ -1,3 +1,15 @@
-export * from './clockPosition.js';
-export * from './levelSchemas.js';
-export * from './resolveClock.js';
+export {
+  getLevelEndTime,
+  getLevelIndexAt,
+  getLevelsVersion,
+  setClockPosition,
+  storeResolvedClock,
+} from './clockPosition.js';
+export { indexLevels, levelsSchema } from './levelSchemas.js';
+export {
+  calculateLevelOffsetsMin,
+  getLevelDurationMs,
+  getLevelNumber,
+  isInProgress,
+  resolveClock,
+} from './resolveClock.js';

@@ -1,1 +1,7 @@
-export * from './leaguePhases.js';
+export {
+  countDaysBetween,
+  findFeaturedLeague,
+  findRecentlyClosedLeague,
+  getClubDate,
+  getLeaguePhase,
+} from './leaguePhases.js';

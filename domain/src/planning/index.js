@@ -1,9 +1,50 @@
-export * from './clubTime.js';
-export * from './leagueForms.js';
-export * from './leagueSchemas.js';
-export * from './planningSchemas.js';
-export * from './tournamentForms.js';
-export * from './requestSchemas.js';
-export * from './describeRules.js';
-export * from './series.js';
-export * from './tournamentSchemas.js';
+export {
+  DAYS_PER_WEEK,
+  addCalendarDays,
+  convertMillisToZonedTime,
+  convertZonedTimeToMillis,
+  findShiftedTime,
+  formatCalendarDate,
+  formatZonedDateTime,
+} from './clubTime.js';
+export { buildNewLeagueForm, buildNextLeagueForm, convertLeagueToForm } from './leagueForms.js';
+export {
+  closeLeagueRequestSchema,
+  leagueIdsSchema,
+  leagueSchema,
+  recalculateLeagueRequestSchema,
+  saveLeagueRequestSchema,
+  undoRecalculationRequestSchema,
+} from './leagueSchemas.js';
+export { createDateSchema, isValidCalendarDate } from './planningSchemas.js';
+export {
+  DEFAULT_START_TIME,
+  buildDuplicateTournamentForm,
+  buildNewTournamentForm,
+  convertFormToTournament,
+  convertTournamentToForm,
+  findLeagueIdForDate,
+  isPlanned,
+  isTournamentEditable,
+  keepsOwnLevels,
+} from './tournamentForms.js';
+export {
+  cancelSeriesRequestSchema,
+  saveStructureRequestSchema,
+  saveTournamentRequestSchema,
+  seriesRequestSchema,
+  structureIdsSchema,
+  tournamentFormSchema,
+  tournamentIdsSchema,
+} from './requestSchemas.js';
+export { describePointsMultiplier, listTournamentRules } from './describeRules.js';
+export {
+  DEFAULT_RECURRENCE,
+  applyEditToLaterTournament,
+  buildSeriesTournamentId,
+  listFrequencyOptions,
+  listLaterTournaments,
+  listOccurrences,
+  recurrenceSchema,
+} from './series.js';
+export { RULE_FIELD_NAMES, createAmountSchema, tournamentSchema } from './tournamentSchemas.js';

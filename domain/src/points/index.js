@@ -1,9 +1,14 @@
 export { inspectFormula } from './formula/checkFormula.js';
-export * from './formula/formulaNames.js';
+export { listUnknownNames, listUsedVariables, replaceNames } from './formula/formulaNames.js';
 export { FORMULA_FUNCTIONS, FORMULA_VARIABLES } from './formula/language.js';
-export * from './inferPointsSystem.js';
-export * from './points.js';
-export * from './presets.js';
-export * from './rounding.js';
-export * from './pointsSystemSchema.js';
-export * from './describePoints.js';
+export { inferPointsSystem, listPointsMismatches } from './inferPointsSystem.js';
+export {
+  calculatePoints,
+  calculatePointsParts,
+  selectPointsSystem,
+  sumAdjustments,
+} from './points.js';
+export { DEFAULT_POINTS_TABLE, POINTS_PRESETS, findPointsPreset } from './presets.js';
+export { convertToHundredths, roundHalfUp, roundPoints, snapToInteger } from './rounding.js';
+export { pointsSystemSchema } from './pointsSystemSchema.js';
+export { describePointsSystem, listExamplePoints } from './describePoints.js';

@@ -1,1 +1,1 @@
-export * from './lastResult.js';
+export { formatRelativeDay, selectLastResult } from './lastResult.js';

@@ -1,6 +1,43 @@
-export * from './answers.js';
-export * from './availability.js';
-export * from './describeTournament.js';
-export * from './registrationSchemas.js';
-export * from './roster.js';
-export * from './selectUpcomingTournaments.js';
+export { listDeclinedMembers, listSilentMembers } from './answers.js';
+export {
+  OVERDUE_AFTER_MS,
+  assertRegistrationOpen,
+  assertTournamentScheduled,
+  countFreeSeats,
+  createTournamentFullError,
+  getRegistrationStatus,
+  getWaitingPosition,
+  isActiveRegistration,
+  isOverdue,
+  listFreeSlotIndexes,
+  listRegisteredPlayers,
+  listTakenSlotIndexes,
+  summarizeRoster,
+} from './availability.js';
+export {
+  describeFreeSeats,
+  describeLevelDurations,
+  describeTimeUntilStart,
+  formatRegisteredCount,
+} from './describeTournament.js';
+export {
+  rosterPlayerRequestSchema,
+  rosterPlayersRequestSchema,
+  withdrawPlayerRequestSchema,
+} from './registrationSchemas.js';
+export {
+  WITHDRAWN_REGISTRATION_FIELDS,
+  addAllToRoster,
+  addToRoster,
+  addToWaitingList,
+  declineInRoster,
+  isRegistered,
+  promoteWaitingPlayers,
+  removeFromRoster,
+  removeFromWaitingList,
+  resizeRoster,
+} from './roster.js';
+export {
+  selectUpcomingTournaments,
+  splitScheduledTournaments,
+} from './selectUpcomingTournaments.js';

@@ -1,3 +1,19 @@
 export { drawRandomSeats, findFreeSeat, pickFreeSeat } from './assignSeats.js';
-export * from './suggestSeatMoves.js';
-export * from './tables.js';
+export { suggestSeatMoves } from './suggestSeatMoves.js';
+export {
+  DEFAULT_SEATS_PER_TABLE,
+  FINAL_TABLE_NO,
+  arrangeTable,
+  buildTable,
+  calculateSeatPosition,
+  fitsFinalTable,
+  formatSeat,
+  formatShortSeat,
+  getFinalTableSeatCount,
+  getSeatsPerTable,
+  getTable,
+  isSeated,
+  isValidSeat,
+  listSeatablePlayers,
+  listTables,
+} from './tables.js';

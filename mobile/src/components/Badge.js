@@ -1,14 +1,11 @@
-import { useEffect } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, View } from 'react-native';
 import { createStyles, radii, spacing, useTheme } from '../theme/index.js';
+import { useIsMotionReduced } from '../utils/useIsMotionReduced.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+
+const PULSE = { toValue: 1, duration: 1600, useNativeDriver: true };
 
 const TONES = {
   accent: { fill: 'accentTint', text: 'accent' },
@@ -40,12 +37,16 @@ export function Badge({ label, icon, tone = 'accent', style, children }) {
 
 function PulsingDot() {
   const styles = useStyles();
-  const opacity = useSharedValue(1);
+  const isMotionReduced = useIsMotionReduced();
+  const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.35, { duration: 800 }), -1, true));
-  }, [opacity]);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[styles.dot, animatedStyle]} />;
+    if (isMotionReduced) return undefined;
+    const animation = Animated.loop(Animated.timing(progress, PULSE));
+    animation.start();
+    return () => animation.stop();
+  }, [progress, isMotionReduced]);
+  const opacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.35, 1] });
+  return <Animated.View style={[styles.dot, { opacity }]} />;
 }
 
 export function LiveBadge({ isPaused }) {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/index.js';
+import { useIsMotionReduced } from '../utils/useIsMotionReduced.js';
 
 const closeHandlers = new Set();
 
@@ -15,7 +15,7 @@ export function closeOverlays() {
 export function Overlay({ onClose, style, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
     closeHandlers.add(onClose);
     return () => {

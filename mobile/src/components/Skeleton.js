@@ -1,7 +1,7 @@
 import { useServices } from '@feltnight/state';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { createStyles, radii, spacing, useTheme } from '../theme/index.js';
+import { useIsMotionReduced } from '../utils/useIsMotionReduced.js';
 
 /**
  * Shimmering blocks in the shape of the content. Each element of `rows` is a height, or
@@ -11,7 +11,7 @@ export function Skeleton({ rows }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { SkeletonPlaceholder } = useServices();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   // SkeletonPlaceholder inspects its children's styles, so they must be plain Views.
   function renderRow(row, rowIndex) {

@@ -1,16 +1,29 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radii, sizes, spacing } from '../theme/index.js';
+import { useSpring } from '../utils/useSpring.js';
 import { Banner } from './Banner.js';
 
 const VISIBLE_DURATION_MS = 4500;
 
 const ToastContext = createContext(null);
 
-export function ToastProvider({ children }) {
+function Toast({ message, tone }) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const progress = useSpring(1, 0);
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [-spacing.lg, 0] });
+  return (
+    <Animated.View
+      style={[styles.toast, { top, left, right, opacity: progress, transform: [{ translateY }] }]}
+    >
+      <Banner isAlert message={message} tone={tone} />
+    </Animated.View>
+  );
+}
+
+export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const showToast = useCallback((message, tone = 'success') => setToast({ message, tone }), []);
 
@@ -23,11 +36,7 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext.Provider value={showToast}>
       {children}
-      {toast && (
-        <Animated.View entering={FadeInUp} style={[styles.toast, { top, left, right }]}>
-          <Banner isAlert {...toast} />
-        </Animated.View>
-      )}
+      {toast && <Toast {...toast} />}
     </ToastContext.Provider>
   );
 }

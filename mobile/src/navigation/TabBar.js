@@ -1,21 +1,20 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '../components/index.js';
 import { createStyles, radii, spacing } from '../theme/index.js';
 import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible.js';
-
-const SPRING = { damping: 14, stiffness: 180, mass: 1 };
+import { useSpring } from '../utils/useSpring.js';
 
 function Tab({ title, icon, badge, isFocused, onPress }) {
   const styles = useStyles();
   const color = isFocused ? 'accent' : 'textSecondary';
-  const iconStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withSpring(isFocused ? 1.12 : 1, SPRING) }],
-  }));
-  const indicatorStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: withSpring(isFocused ? 1 : 0, { ...SPRING, overshootClamping: true }) }],
-  }));
+  const progress = useSpring(isFocused ? 1 : 0);
+  const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [1, 1.12] });
+  const scaleX = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
   return (
     <Touchable
       role="tab"
@@ -24,7 +23,7 @@ function Tab({ title, icon, badge, isFocused, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <Animated.View style={iconStyle}>
+      <Animated.View style={{ transform: [{ scale }] }}>
         <Icon name={icon} size={24} color={color} />
         {Boolean(badge) && (
           <View style={styles.badge}>
@@ -34,7 +33,7 @@ function Tab({ title, icon, badge, isFocused, onPress }) {
           </View>
         )}
       </Animated.View>
-      <Animated.View style={[styles.indicator, indicatorStyle]} />
+      <Animated.View style={[styles.indicator, { transform: [{ scaleX }] }]} />
       <Text
         size={11}
         weight={isFocused ? 700 : 500}

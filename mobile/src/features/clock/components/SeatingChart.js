@@ -1,9 +1,9 @@
 import { listTables } from '@feltnight/domain/seating';
 import { memo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Banner, IconButton, Row, Text } from '../../../components/index.js';
 import { createStyles, radii, sizes } from '../../../theme/index.js';
+import { useIsMotionReduced } from '../../../utils/useIsMotionReduced.js';
 import { TableChart } from './TableChart.js';
 
 const MAX_DOT_COUNT = 8;
@@ -38,7 +38,7 @@ function PageControls({ pageIndex, pageCount, onChange }) {
 function TablePager({ tables, ownPlayerId, width }) {
   const styles = useStyles();
   const listRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [pageIndex, setPageIndex] = useState(0);
 
   function showPage(index) {
