@@ -29,3 +29,5 @@ jest.mock('react-native-maps', () => ({
 jest.mock('react-native-sound', () =>
   Object.assign(jest.fn(), { setCategory: jest.fn(), MAIN_BUNDLE: 'bundle' }),
 );
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));

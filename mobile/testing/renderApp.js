@@ -16,7 +16,7 @@ function createFakeDeviceServices() {
     appearance: { setThemeName: jest.fn() },
     keepAwake: { activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn() },
     alerts: { vibrateDevice: jest.fn(), playChime: jest.fn() },
-    sharing: { shareText: jest.fn(async () => {}) },
+    sharing: { shareText: jest.fn(async () => {}), shareView: jest.fn(async () => {}) },
     location: { requestPosition: jest.fn(async () => ({ lat: 51.45, lng: -2.6 })) },
     notifications: {
       getPermission: jest.fn(async () => 'granted'),

@@ -14,3 +14,5 @@ export * from './accounts/index.js';
 export * from './chat/index.js';
 export * from './clubs/index.js';
 export * from './leagues/useLeagueCalendar.js';
+export { useResultsCard, useStandingsCard } from './leagues/useShareCards.js';
+export { useTournamentStandings } from './leagues/useTournamentStandings.js';

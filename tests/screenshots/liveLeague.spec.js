@@ -137,7 +137,7 @@ test('a league night on a paired TV and a phone', async ({ apps }) => {
     tabs.scrollIntoView();
   });
   await captureText(phone, 'phone/clock-league', /^5th · /);
-  await phone.getByText('Priya', { exact: true }).last().click();
+  await phone.getByRole('button', { name: /^How Priya's/ }).click();
   await captureText(phone, 'phone/clock-league-points', 'For playing');
   await phone.keyboard.press('Escape');
   await knockOutPlayer(playerIds[0]);

@@ -57,7 +57,10 @@ test('a season on the phone', async ({ apps }) => {
 
   await page.goto(`/clubs/${club.id}/standings`);
   await capturePhone(page, 'standings', 'best 4 results count');
-  await page.getByRole('button', { name: /You ·/ }).click();
+  await page
+    .getByRole('button', { name: /^How Maya's/ })
+    .last()
+    .click();
   await capturePhone(page, 'standings-player', /^Dropped$/);
   await page.keyboard.press('Escape');
   await page.getByRole('tab', { name: 'Winter League' }).click();

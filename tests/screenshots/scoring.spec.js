@@ -23,14 +23,20 @@ test('points on the phone', async ({ apps }) => {
   const path = buildTournamentPath(tournaments[6], 'results');
   const page = await apps.openPhone(members[2], { path, reducedMotion: 'reduce' });
   await captureState(page, 'phone/results-knockouts', '2× points');
-  await page.getByRole('button', { name: /You ·/ }).click();
+  await page
+    .getByRole('button', { name: /^How Tom's/ })
+    .last()
+    .click();
   await captureState(page, 'phone/points-parts', "This night's multiplier");
   await getButton(page.getByRole('dialog'), 'How points are earned').click();
   await captureState(page, 'phone/points-rules', 'With 4 players');
 
   await page.goto(`/clubs/${club.id}/standings`);
   await captureState(page, 'phone/standings-final', 'Top 3 reach the final');
-  await page.getByRole('button', { name: /You ·/ }).click();
+  await page
+    .getByRole('button', { name: /^How Tom's/ })
+    .last()
+    .click();
   await getButton(page, 'How 26.0 points add up').click();
   await captureState(page, 'phone/standings-player-parts', 'High hand');
   await page.keyboard.press('Escape');

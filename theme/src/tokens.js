@@ -35,6 +35,14 @@ export const darkColors = {
   warningTint: 'rgba(255, 167, 51, 0.12)',
   danger: '#FF8A80',
   dangerTint: 'rgba(211, 47, 47, 0.18)',
+  series1: '#F4A6C8',
+  series2: '#7FD9A8',
+  series3: '#7CC4F0',
+  series4: '#FFA877',
+  series5: '#B9A6FF',
+  series6: '#5FD6D6',
+  series7: '#C5E384',
+  series8: '#D7C0A8',
 };
 
 export const lightColors = {
@@ -56,7 +64,22 @@ export const lightColors = {
   warningTint: '#FFF0DC',
   danger: '#B71C1C',
   dangerTint: '#FDE9E7',
+  series1: '#C2296F',
+  series2: '#12793F',
+  series3: '#1668B8',
+  series4: '#BD4B00',
+  series5: '#6B3FD0',
+  series6: '#08747C',
+  series7: '#55730A',
+  series8: '#7A5236',
 };
+
+const SERIES_COLOR_COUNT = 8;
+
+/** Returns the name of the colour of a chart's line. Each can also be used for text. */
+export function getSeriesColorName(seriesIndex) {
+  return `series${(seriesIndex % SERIES_COLOR_COUNT) + 1}`;
+}
 
 /** The colours of a poker chip by its stored `color`: its body, its value and its edge spots. */
 export const chipColors = {

@@ -134,6 +134,7 @@ describe('buildStandingsTable', () => {
       tournamentCount: 0,
       lastTournamentId: null,
       rows: [],
+      rounds: [],
     });
   });
 

@@ -38,12 +38,17 @@ export function describeTableScope(league) {
   return league ? `in ${league.name}` : 'overall';
 }
 
+/** Returns "up to 2nd", "down to 5th", "still 1st", or "now 4th" without a `previousRank`. */
+export function describeMovement({ rank, previousRank }) {
+  const position = formatOrdinal(rank);
+  if (!previousRank) return `now ${position}`;
+  if (rank === previousRank) return `still ${position}`;
+  return `${rank < previousRank ? 'up' : 'down'} to ${position}`;
+}
+
 /** Returns what the last tournament did to `row`, such as "up to 2nd in Winter League". */
 export function describeStandingChange(row, league) {
-  const standing = `${formatOrdinal(row.rank)} ${describeTableScope(league)}`;
-  if (!row.previousRank) return `now ${standing}`;
-  if (row.rank === row.previousRank) return `still ${standing}`;
-  return `${row.rank < row.previousRank ? 'up' : 'down'} to ${standing}`;
+  return `${describeMovement(row)} ${describeTableScope(league)}`;
 }
 
 /** Compares `row` with the best other row of the sorted `rows`: "16.5 behind the lead". */

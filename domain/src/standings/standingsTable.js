@@ -3,6 +3,7 @@ import { buildRow, listRanks, rankRows } from './standingRows.js';
 
 const MAX_ROW_COUNT = 3000;
 const MAX_ROUND_COUNT = 52;
+const MAX_ALL_TIME_ROUND_COUNT = 12;
 
 // Firestore allows 1 MiB a document. These are upper bounds of its storage sizes.
 const MAX_ROWS_BYTE_COUNT = 900_000;
@@ -53,7 +54,7 @@ function replayTournaments(tournaments, rules, historyCount) {
 
 function buildRounds(tournaments, rows, rankHistory) {
   const rowIndexesByPlayerId = new Map(rows.map(({ playerId }, index) => [playerId, index]));
-  const rounds = tournaments.slice(-MAX_ROUND_COUNT).map((tournament, index) => {
+  const rounds = tournaments.slice(-rankHistory.length).map((tournament, index) => {
     const results = tournament.results.filter(({ playerId }) => rowIndexesByPlayerId.has(playerId));
     return {
       tournamentId: tournament.id,
@@ -73,14 +74,18 @@ function buildRounds(tournaments, rows, rankHistory) {
 }
 
 /**
- * Returns the content of a standings document: the best `rows` that fit, and for a `league` its
+ * Returns the content of a standings document: the best `rows` that fit, and its
  * latest `rounds`, oldest first. Each row's `previousRank` is its rank before the last tournament,
  * or null when the player had no result then.
  */
 export function buildStandingsTable(tournaments, league) {
   const sortedTournaments = sortChronologically(tournaments);
   const rules = league ?? {};
-  const replay = replayTournaments(sortedTournaments, rules, league ? MAX_ROUND_COUNT : 2);
+  const replay = replayTournaments(
+    sortedTournaments,
+    rules,
+    league ? MAX_ROUND_COUNT : MAX_ALL_TIME_ROUND_COUNT,
+  );
   const previousRanks = replay.rankHistory.at(-2);
   const rows = takeWithinByteCount(
     rankRows(replay.rows, rules).slice(0, MAX_ROW_COUNT),
@@ -91,7 +96,7 @@ export function buildStandingsTable(tournaments, league) {
     tournamentCount: tournaments.length,
     lastTournamentId: sortedTournaments.at(-1)?.id ?? null,
     rows,
-    ...(league && { rounds: buildRounds(sortedTournaments, rows, replay.rankHistory) }),
+    rounds: buildRounds(sortedTournaments, rows, replay.rankHistory),
   };
 }
 

@@ -32,6 +32,10 @@ export function createBrowserServices() {
       vibrateDevice: createRecorder('vibrateDevice'),
       playChime: createRecorder('playChime'),
     },
-    sharing: { shareText: createRecorder('shareText') },
+    sharing: {
+      shareText: createRecorder('shareText'),
+      shareView: (view, fileName) =>
+        createRecorder('shareView')({ fileName, text: view.innerText }),
+    },
   };
 }

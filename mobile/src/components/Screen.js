@@ -68,7 +68,7 @@ export function ScreenFooter({ hasBottomBar, children }) {
 }
 
 /** The header of a pushed screen. With `isTopLevel` it has a large title and no Back button. */
-export function ScreenHeader({ title, subtitle, trailing, isTopLevel }) {
+export function ScreenHeader({ title, subtitle, subtitleLineCount = 1, trailing, isTopLevel }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -81,7 +81,7 @@ export function ScreenHeader({ title, subtitle, trailing, isTopLevel }) {
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

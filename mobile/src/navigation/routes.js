@@ -1,6 +1,7 @@
 import { authRoutes } from '../features/auth/routes.js';
 import { clockRoutes } from '../features/clock/routes.js';
 import { clubRoutes } from '../features/clubs/routes.js';
+import { playerRoutes } from '../features/players/routes.js';
 import { profileRoutes } from '../features/profile/routes.js';
 import { resultRoutes } from '../features/results/routes.js';
 import { tournamentRoutes } from '../features/tournaments/routes.js';
@@ -17,5 +18,6 @@ export const signedInRoutes = [
   ...tournamentRoutes,
   ...clockRoutes,
   ...resultRoutes,
+  ...playerRoutes,
   ...profileRoutes,
 ];

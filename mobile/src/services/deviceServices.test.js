@@ -4,7 +4,9 @@ import * as Sentry from '@sentry/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { AppState, PermissionsAndroid, Platform, Share, Vibration } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
+import FileShare from 'react-native-share';
 import Sound from 'react-native-sound';
+import { captureRef } from 'react-native-view-shot';
 import { alerts } from './alerts.js';
 import { appLifecycle } from './appLifecycle.js';
 import { startCrashReporter } from './crashReporter.js';
@@ -147,4 +149,13 @@ test('sharing opens the system sheet with the text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await sharing.shareText('1st Maya');
   expect(share).toHaveBeenCalledWith({ message: '1st Maya' });
+});
+
+test('sharing opens the system sheet with a picture of the view', async () => {
+  const url = 'data:image/png;base64,AAAA';
+  captureRef.mockResolvedValue(url);
+  await sharing.shareView({}, 'feltnight-night-6');
+  expect(FileShare.open).toHaveBeenCalledWith(
+    expect.objectContaining({ url, filename: 'feltnight-night-6', failOnCancel: false }),
+  );
 });

@@ -6,15 +6,15 @@ import {
   describeTableScope,
   listPlayerResults,
 } from '@feltnight/domain/standings';
-import { useQuery } from '@feltnight/state';
+import { usePagedQuery, useQuery } from '@feltnight/state';
 import { Anchor, Table, Text } from '@mantine/core';
 import { Link } from 'react-router';
-import { Badge, QueryState } from '../../../components/index.js';
+import { Badge, LoadMoreButton, QueryState } from '../../../components/index.js';
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { PointsFigure } from '../../points/PointsFigure.jsx';
 import { Rank } from './Rank.jsx';
 
-const LATEST_TOURNAMENT_COUNT = 20;
+const PAGING = { orderField: 'startsAt', pageSize: 20 };
 
 function PlayerResultsTable({ results, label }) {
   const clubId = useClub().id;
@@ -65,9 +65,10 @@ function PlayerResultsTable({ results, label }) {
 export function PlayerResults({ league, row }) {
   const clubId = useClub().id;
   const leagueResults = useQuery(LEAGUE_RESULTS_QUERY, league && { clubId, leagueId: league.id });
-  const latestResults = useQuery(
+  const latestResults = usePagedQuery(
     FINISHED_TOURNAMENTS_QUERY,
-    league ? null : { clubId, maxCount: LATEST_TOURNAMENT_COUNT },
+    league ? null : { clubId },
+    PAGING,
   );
   return (
     <>
@@ -87,6 +88,9 @@ export function PlayerResults({ league, row }) {
           />
         )}
       </QueryState>
+      <LoadMoreButton query={latestResults} mt="sm">
+        Show earlier tournaments
+      </LoadMoreButton>
     </>
   );
 }

@@ -21,6 +21,7 @@ import { buildClubPath } from '../../../navigation/clubContext.js';
 import { EventLog } from '../../commands/events/EventLog.jsx';
 import { buildStandingsPath } from '../buildStandingsPath.js';
 import { useCommandRequest } from '../../commands/queue/useSubmitCommand.js';
+import { ShareResultsButton } from '../sharing/ShareButtons.jsx';
 import { CorrectionForm } from '../entry/CorrectionForm.jsx';
 import { PodiumPanel } from './PodiumPanel.jsx';
 import { ResultFigures } from './ResultFigures.jsx';
@@ -131,6 +132,7 @@ export function ResultsView({ tournament, leagues }) {
       >
         {!isCorrecting && (
           <>
+            <ShareResultsButton tournament={tournament} />
             {survivorCount > 0 && <ReopenButton tournament={tournament} disabled={!isOnline} />}
             <Button
               leftSection={<Icon path={mdiPencil} />}

@@ -13,6 +13,7 @@ import {
 import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { ALL_TIME_PARAM } from '../buildStandingsPath.js';
 import { StandingsView } from '../components/StandingsView.jsx';
+import { ShareStandingsButton } from '../sharing/ShareButtons.jsx';
 
 function EmptyStandings({ clubId, league }) {
   return (
@@ -47,8 +48,12 @@ export function StandingsPage() {
     isTableKnown ? { clubId, leagueId: league?.id ?? null } : null,
   );
 
+  function updateParams(changes) {
+    setSearchParams({ ...Object.fromEntries(searchParams), ...changes }, { replace: true });
+  }
+
   function selectLeague({ target: { value } }) {
-    setSearchParams({ league: value || ALL_TIME_PARAM }, { replace: true });
+    updateParams({ league: value || ALL_TIME_PARAM });
   }
 
   return (
@@ -66,6 +71,9 @@ export function StandingsPage() {
             data={listLeagueOptions(leagues, 'All-time')}
           />
         )}
+        {standingsQuery.data?.rows.length > 0 && (
+          <ShareStandingsButton standings={standingsQuery.data} league={league} />
+        )}
       </PageHeader>
       <QueryState
         query={combineQueries(leaguesQuery, standingsQuery)}
@@ -73,7 +81,13 @@ export function StandingsPage() {
       >
         {([, standings]) =>
           standings?.rows.length > 0 ? (
-            <StandingsView key={standings.id} standings={standings} league={league} />
+            <StandingsView
+              key={standings.id}
+              standings={standings}
+              league={league}
+              viewName={searchParams.get('view')}
+              onChangeView={(view) => updateParams({ view })}
+            />
           ) : (
             <EmptyStandings clubId={clubId} league={league} />
           )

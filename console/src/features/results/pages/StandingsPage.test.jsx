@@ -95,3 +95,21 @@ test('offers to plan a tournament before the first result', async () => {
   await renderStandings('', { standings: null });
   expect(await screen.findByRole('link', { name: 'Plan a tournament' })).toBeVisible();
 });
+
+test("draws each player's ranks in the race", async () => {
+  await renderStandings('');
+  await userEvent.click(await screen.findByRole('radio', { name: 'Race' }));
+  expect(screen.getByRole('img', { name: 'Maya: 3rd, 2nd' })).toBeVisible();
+});
+
+test('strikes a dropped result through in the grid of nights', async () => {
+  await renderStandings('?league=league-1&view=nights');
+  const row = await screen.findByRole('row', { name: /^Maya.* 3rd 6\.0 1st 11\.0$/ });
+  expect(within(row).getByRole('deletion')).toHaveTextContent('6.0');
+});
+
+test('explains the race of a table stored without rounds', async () => {
+  const standings = { ...buildStandings(TOURNAMENTS), rounds: undefined };
+  await renderStandings('?view=race', { standings });
+  expect(await screen.findByText(/appears here with the club's next result/)).toBeVisible();
+});

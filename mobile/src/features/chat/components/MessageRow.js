@@ -1,21 +1,38 @@
 import { useIsOnline, useOutbox } from '@feltnight/state';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AlertText, Avatar, Badge, Button, Row, Stack, Text } from '../../../components/index.js';
+import {
+  AlertText,
+  Avatar,
+  Badge,
+  Button,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
 import { sizes, spacing } from '../../../theme/index.js';
+import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 import { MessageBubble } from './MessageBubble.js';
 import { DaySeparator, UnreadSeparator } from './MessageSeparators.js';
 
 const AVATAR_SIZE = 32;
 
-function AuthorLine({ displayName, isFromOrganiser }) {
+/** Opens the page of the author of `message`, unless their account was deleted. */
+function AuthorLine({ message: { clubId, userId, displayName }, isFromOrganiser }) {
+  const openPlayer = useOpenPlayer(clubId);
   return (
-    <Row gap="sm" style={styles.author}>
+    <Touchable
+      disabled={!userId}
+      style={styles.author}
+      onPress={() => openPlayer({ playerId: userId, displayName })}
+    >
+      <Avatar displayName={displayName} size={AVATAR_SIZE} />
       <Text variant="small" weight={700} numberOfLines={1} style={styles.name}>
         {displayName}
       </Text>
       {isFromOrganiser && <Badge label="Organiser" style={styles.badge} />}
-    </Row>
+    </Touchable>
   );
 }
 
@@ -61,31 +78,38 @@ export const MessageRow = memo(function MessageRow({
     <View style={styles.container}>
       {dayLabel && <DaySeparator label={dayLabel} />}
       {isFirstUnread && <UnreadSeparator />}
-      <View style={[styles.row, isFirstOfGroup && styles.firstRow]}>
-        <View style={styles.avatar}>
-          {showsAuthor && <Avatar displayName={message.displayName} size={AVATAR_SIZE} />}
-        </View>
-        <Stack gap="xs" style={[styles.column, isOwn ? styles.ownColumn : styles.otherColumn]}>
-          {showsAuthor && (
-            <AuthorLine displayName={message.displayName} isFromOrganiser={isFromOrganiser} />
-          )}
-          <MessageBubble {...bubbleProps} />
-          {message.status === 'failed' && <FailureActions message={message} />}
-        </Stack>
-      </View>
+      {showsAuthor && <AuthorLine message={message} isFromOrganiser={isFromOrganiser} />}
+      <Stack
+        gap="xs"
+        style={[
+          styles.column,
+          isOwn ? styles.ownColumn : styles.otherColumn,
+          isFirstOfGroup && (isOwn ? styles.firstOwnColumn : styles.firstOtherColumn),
+        ]}
+      >
+        <MessageBubble {...bubbleProps} />
+        {message.status === 'failed' && <FailureActions message={message} />}
+      </Stack>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: sizes.gutter },
-  row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  firstRow: { marginTop: spacing.md },
-  avatar: { width: AVATAR_SIZE },
-  column: { flex: 1, minWidth: 0 },
+  column: { marginTop: spacing.xs, marginLeft: AVATAR_SIZE + spacing.sm },
   ownColumn: { alignItems: 'flex-end', paddingLeft: spacing.lg },
   otherColumn: { alignItems: 'flex-start', paddingRight: spacing.xxl },
-  author: { maxWidth: '100%', minHeight: 20 },
+  firstOwnColumn: { marginTop: spacing.md },
+  firstOtherColumn: { marginTop: 0 },
+  author: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
   name: { flexShrink: 1 },
   badge: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
 });

@@ -19,6 +19,8 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { createStyles, spacing } from '../../../theme/index.js';
+import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
+import { describePointsButton } from '../../results/components/describeEntry.js';
 import { QualifierLine } from '../../results/components/QualifierLine.js';
 import { RankChange } from '../../results/components/RankChange.js';
 import { ExpandableList } from './ExpandableList.js';
@@ -34,31 +36,40 @@ function describeTonight({ isStillIn, tonightPoints, tonightPosition }, isMinimu
     : `Out ${formatOrdinal(tonightPosition)} · ${points}`;
 }
 
-function LeagueRow({ row, isOwn, isMinimum, onPress }) {
+function LeagueRow({ row, isOwn, isMinimum, onOpenPlayer, onSelectPoints }) {
   const { dot } = useStyles();
   const { rank, displayName, points, isStillIn } = row;
   return (
-    <Touchable disabled={row.tonightPoints === null} style={styles.row} onPress={onPress}>
-      <Text variant="strong" color="textSecondary" align="center" isTabular style={styles.rank}>
-        {rank}
-      </Text>
-      <Avatar displayName={displayName} />
-      <Fill>
-        <Text variant="strong" color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
-          {isOwn ? `${displayName} (you)` : displayName}
+    <Row gap="xs">
+      <Touchable style={styles.row} onPress={onOpenPlayer}>
+        <Text variant="strong" color="textSecondary" align="center" isTabular style={styles.rank}>
+          {rank}
         </Text>
-        <Row gap="xs">
-          {isStillIn && <View style={dot} />}
-          <Text variant="caption" style={styles.detail}>
-            {describeTonight(row, isMinimum)}
+        <Avatar displayName={displayName} />
+        <Fill>
+          <Text variant="strong" color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
+            {isOwn ? `${displayName} (you)` : displayName}
           </Text>
-          <RankChange rankChange={calculateRankChange(row)} />
-        </Row>
-      </Fill>
-      <Text variant="heading" isTabular>
-        {formatPoints(points)}
-      </Text>
-    </Touchable>
+          <Row gap="xs">
+            {isStillIn && <View style={dot} />}
+            <Text variant="caption" style={styles.detail}>
+              {describeTonight(row, isMinimum)}
+            </Text>
+            <RankChange rankChange={calculateRankChange(row)} />
+          </Row>
+        </Fill>
+      </Touchable>
+      <Touchable
+        aria-label={describePointsButton(row)}
+        disabled={row.tonightPoints === null}
+        style={styles.score}
+        onPress={onSelectPoints}
+      >
+        <Text variant="heading" isTabular>
+          {formatPoints(points)}
+        </Text>
+      </Touchable>
+    </Row>
   );
 }
 
@@ -102,6 +113,7 @@ function OwnOutlook({ inputs, playerId }) {
 function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
   const userId = useUser()?.id;
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
+  const openPlayer = useOpenPlayer(inputs.tournament.clubId);
   const isOwn = ({ playerId }) => playerId === userId;
   const lastQualifier = rows[findLastQualifiedIndex(rows)];
   return (
@@ -128,7 +140,8 @@ function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
               row={row}
               isOwn={isOwn(row)}
               isMinimum={isMinimum}
-              onPress={() => setSelectedPlayerId(row.playerId)}
+              onOpenPlayer={() => openPlayer(row)}
+              onSelectPoints={() => setSelectedPlayerId(row.playerId)}
             />
             {row === lastQualifier && <QualifierLine label={describeQualifiers(inputs.league)} />}
           </Fragment>
@@ -160,12 +173,14 @@ const styles = StyleSheet.create({
   summary: { gap: 2 },
   heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
   row: {
+    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  score: { minWidth: 48, alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'center' },
   rank: { minWidth: 20 },
   detail: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { formatShortSeat, isSeated } from '@feltnight/domain/seating';
 import { describeExtraEntries } from '@feltnight/state';
 import { memo } from 'react';
 import { Avatar, Badge, Card, ListRow, Text } from '../../../components/index.js';
+import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 import { ExpandableList } from './ExpandableList.js';
 
 function formatStanding(registration) {
@@ -12,15 +13,16 @@ function formatStanding(registration) {
 
 const PlayerRow = memo(function PlayerRow({ registration, isOwn }) {
   const { displayName, buyIns, addOnCount } = registration;
+  const openPlayer = useOpenPlayer(registration.clubId);
   const standing = formatStanding(registration);
   return (
     <ListRow
-      accessible
       leading={<Avatar displayName={displayName} />}
       title={isOwn ? `${displayName} (you)` : displayName}
       titleColor={isOwn ? 'accent' : 'text'}
       subtitle={describeExtraEntries({ rebuyCount: buyIns - 1, addOnCount })}
       trailing={standing && <Badge tone={isOwn ? 'accent' : 'neutral'} label={standing} />}
+      onPress={() => openPlayer(registration)}
     />
   );
 });

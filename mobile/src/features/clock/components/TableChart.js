@@ -1,8 +1,9 @@
 import { formatCount } from '@feltnight/domain/common';
 import { calculateSeatPosition } from '@feltnight/domain/seating';
 import { View } from 'react-native';
-import { Avatar, TableSurface, Text } from '../../../components/index.js';
+import { Avatar, TableSurface, Text, Touchable } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
+import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 
 const AVATAR_SIZE = 36;
 const RIM_TOP = AVATAR_SIZE / 2 + spacing.xs;
@@ -11,6 +12,7 @@ const MAX_SEAT_WIDTH = 96;
 
 function Seat({ seatNo, player, isOwn, style }) {
   const styles = useStyles();
+  const openPlayer = useOpenPlayer(player?.clubId);
   if (!player) {
     return (
       <View accessible aria-label={`Seat ${seatNo}: empty`} style={[styles.seat, style]}>
@@ -24,7 +26,11 @@ function Seat({ seatNo, player, isOwn, style }) {
   }
   const name = isOwn ? 'You' : player.displayName;
   return (
-    <View accessible aria-label={`Seat ${seatNo}: ${name}`} style={[styles.seat, style]}>
+    <Touchable
+      aria-label={`Seat ${seatNo}: ${name}`}
+      style={[styles.seat, style]}
+      onPress={() => openPlayer(player)}
+    >
       <Avatar
         displayName={player.displayName}
         size={AVATAR_SIZE}
@@ -41,7 +47,7 @@ function Seat({ seatNo, player, isOwn, style }) {
           {`${seatNo} · ${name}`}
         </Text>
       </View>
-    </View>
+    </Touchable>
   );
 }
 

@@ -65,7 +65,7 @@ describe('the League tab', () => {
 
   it("shows the parts of a player's points on a tap", async () => {
     await renderLeagueTab();
-    fireEvent.press(screen.getByText('Out 4th · +4.0'));
+    fireEvent.press(screen.getByLabelText(/^How Ines's/));
     expect(screen.getByLabelText('4th of 4: 3.0')).toBeOnTheScreen();
     expect(screen.getByLabelText('For playing: +1.0')).toBeOnTheScreen();
   });

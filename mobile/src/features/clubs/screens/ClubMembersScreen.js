@@ -16,20 +16,22 @@ import {
   ScreenToolbar,
   TextField,
 } from '../../../components/index.js';
+import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 import { MembershipGate } from '../components/MembershipGate.js';
 import { useOwnMembership } from '../useOwnMembership.js';
 
 function MemberRow({ membership }) {
-  const { displayName, joinedAt, userId } = membership;
+  const { clubId, displayName, joinedAt, userId } = membership;
+  const openPlayer = useOpenPlayer(clubId);
   const isOwn = userId === useUser()?.id;
   return (
     <ListRow
-      accessible
       leading={<Avatar displayName={displayName} />}
       title={displayName}
       subtitle={`${isOwn ? 'You · ' : ''}Joined ${formatDate(joinedAt)}`}
       subtitleLineCount={2}
       trailing={isOrganiser(membership) && <Badge label="Organiser" />}
+      onPress={() => openPlayer({ playerId: userId, displayName })}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { STANDINGS_QUERY } from '@feltnight/api/queries';
 import {
   formatCount,
   formatOrdinal,
@@ -5,8 +6,9 @@ import {
   formatPointsGain,
 } from '@feltnight/domain/common';
 import { formatRelativeDay } from '@feltnight/domain/recap';
+import { describeOwnMovement } from '@feltnight/domain/season';
 import { formatKnockoutCount } from '@feltnight/domain/standings';
-import { useUser } from '@feltnight/state';
+import { useQuery, useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import {
@@ -44,10 +46,12 @@ export function LastResultCard({ tournament, nowMs }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const user = useUser();
-  const { id: tournamentId, clubId, title, startsAt, results } = tournament;
+  const { id: tournamentId, clubId, leagueId = null, title, startsAt, results } = tournament;
   const ownResult = results.find(({ playerId }) => playerId === user?.id);
   const winnerNames = formatWinnerNames(results);
   const headline = winnerNames ? `${winnerNames} won` : 'Results are in';
+  const standings = useQuery(STANDINGS_QUERY, ownResult && { clubId, leagueId }).data;
+  const movement = describeOwnMovement(standings, { tournamentId, playerId: user?.id });
   return (
     <Touchable onPress={() => navigation.navigate('Results', { clubId, tournamentId })}>
       <HeroCard style={styles.card}>
@@ -69,7 +73,7 @@ export function LastResultCard({ tournament, nowMs }) {
         <Row gap="xs">
           <Fill>
             <Text variant="small" color="onDark" numberOfLines={2}>
-              {ownResult ? headline : formatCount(results.length, 'player')}
+              {ownResult ? (movement ?? headline) : formatCount(results.length, 'player')}
             </Text>
           </Fill>
           <Text variant="small" weight={700} color="onDark">

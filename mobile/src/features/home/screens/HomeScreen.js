@@ -13,6 +13,7 @@ import { ClubCard } from '../components/ClubCard.js';
 import { ConfirmAddressBanner } from '../components/ConfirmAddressBanner.js';
 import { HomeHeader } from '../components/HomeHeader.js';
 import { JoinClubButtons } from '../components/JoinClubButtons.js';
+import { SeasonSection } from '../components/SeasonSection.js';
 import { TournamentSections } from '../components/TournamentSections.js';
 import { useHasBeenFocused } from '../useHasBeenFocused.js';
 
@@ -52,6 +53,13 @@ function MemberContent({ activeMemberships, pendingMemberships }) {
     <>
       <TournamentSections memberships={activeMemberships} />
       {isEmailVerified === false && <ConfirmAddressBanner />}
+      {activeMemberships.map((membership) => (
+        <SeasonSection
+          key={membership.id}
+          membership={membership}
+          hasClubName={activeMemberships.length > 1}
+        />
+      ))}
       <SectionTitle icon="cards-spade" title="Your clubs" />
       {activeMemberships.map((membership) => (
         <ClubCard key={membership.id} membership={membership} />

@@ -1,9 +1,10 @@
 import { STANDINGS_QUERY } from '@feltnight/api/queries';
 import { formatNumber, formatPoints, joinDisplayNames } from '@feltnight/domain/common';
 import { findRecentlyClosedLeague } from '@feltnight/domain/leagues';
-import { describeChampions, listChampions } from '@feltnight/domain/standings';
+import { listChampions } from '@feltnight/domain/standings';
 import { useQuery, useServerTime, useUser } from '@feltnight/state';
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,8 +12,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, Fill, Row, Stack, TableSurface, Text } from '../../../components/index.js';
 import { Overlay } from '../../../components/Overlay.js';
 import { spacing } from '../../../theme/index.js';
-import { useShareText } from '../../../utils/useShareText.js';
 import { recordCelebration, selectIsCelebrated } from '../celebrationsSlice.js';
+import { StandingsShareSheet } from '../sharing/ShareSheet.js';
 import { TrophyMedal } from './ChampionCard.js';
 import { Confetti } from './WinnerConfetti.js';
 
@@ -29,8 +30,8 @@ function Figure({ label, value }) {
   );
 }
 
-function ChampionOverlay({ league, champions, ownRow, onClose }) {
-  const shareText = useShareText();
+function ChampionOverlay({ league, standings, champions, ownRow, onClose }) {
+  const [isSharing, setIsSharing] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const otherChampions = champions.filter((row) => row !== ownRow);
   return (
@@ -62,15 +63,18 @@ function ChampionOverlay({ league, champions, ownRow, onClose }) {
           </Row>
         </View>
         <Stack gap="sm">
-          <Button
-            icon="share-variant"
-            label="Tell everyone"
-            onPress={() => shareText(`🏆 ${describeChampions(champions, league)}`)}
-          />
+          <Button icon="share-variant" label="Tell everyone" onPress={() => setIsSharing(true)} />
           <Button variant="secondary" label="Done" onPress={onClose} />
         </Stack>
       </ScrollView>
       <Confetti />
+      {isSharing && (
+        <StandingsShareSheet
+          standings={standings}
+          league={league}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Overlay>
   );
 }
@@ -92,6 +96,7 @@ export function ChampionCelebration({ leagues = [] }) {
   return (
     <ChampionOverlay
       league={league}
+      standings={query.data}
       champions={champions}
       ownRow={ownRow}
       onClose={() => dispatch(recordCelebration(celebrationId))}

@@ -39,7 +39,7 @@ export function FinishRow({
         titleColor={mutedColor}
         titleLineCount={2}
         subtitle={subtitle}
-        subtitleLineCount={2}
+        subtitleLineCount={3}
         onPress={onPress}
       />
       <Score

@@ -4,28 +4,37 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, CardList, ScreenFooter } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';
+import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 import { LeaderboardRow } from './LeaderboardRow.js';
 import { Podium } from './Podium.js';
 import { QualifierLine } from './QualifierLine.js';
 
 /**
  * A podium, the other ranks, and the user's own row pinned below with `ownDetail`. `entries` are
- * sorted `{ playerId, displayName, rank, points, detail, shortDetail?, rankChange? }`. `notice`
+ * sorted `{ playerId, displayName, rank, points, detail, shortDetail, rankChange? }`. `notice`
  * goes above the podium, `summary` below it and `footer` at the end. `qualifierLabel` names the
- * line under the last qualified entry. `onSelect(playerId)` makes each entry a button.
+ * line under the last qualified entry. A `chart` replaces the podium. A name opens that player's
+ * page, and a points figure calls `onSelectPoints(entry)`.
  */
 export function Leaderboard({
+  clubId,
   entries,
+  chart,
   ownDetail,
   notice,
   summary,
   footer,
   qualifierLabel,
   hasTabBar,
-  onSelect,
+  onSelectPoints,
 }) {
   const userId = useUser()?.id;
-  const podiumEntries = useMemo(() => selectPodiumEntries(entries), [entries]);
+  const handlers = { onOpenPlayer: useOpenPlayer(clubId), onSelectPoints };
+  const hasChart = Boolean(chart);
+  const podiumEntries = useMemo(
+    () => (hasChart ? [] : selectPodiumEntries(entries)),
+    [entries, hasChart],
+  );
   const listedEntries = useMemo(
     () => entries.slice(podiumEntries.length),
     [entries, podiumEntries],
@@ -42,14 +51,14 @@ export function Leaderboard({
         keyExtractor={({ playerId }) => playerId}
         renderRow={(entry) => (
           <>
-            <LeaderboardRow entry={entry} isOwn={entry === ownEntry} onSelect={onSelect} />
+            <LeaderboardRow entry={entry} isOwn={entry === ownEntry} {...handlers} />
             {renderLineAfter(entry)}
           </>
         )}
         header={
           <>
             {notice}
-            <Podium entries={podiumEntries} ownPlayerId={userId} onSelect={onSelect} />
+            {chart ?? <Podium entries={podiumEntries} ownPlayerId={userId} {...handlers} />}
             {renderLineAfter(podiumEntries.at(-1))}
             {summary}
           </>
@@ -62,8 +71,11 @@ export function Leaderboard({
         <ScreenFooter hasBottomBar={hasTabBar}>
           <Card isHighlighted style={styles.ownCard}>
             <LeaderboardRow
-              entry={{ ...ownEntry, detail: `You · ${ownDetail ?? ownEntry.detail}` }}
-              onSelect={onSelect}
+              entry={{
+                ...ownEntry,
+                detail: ['You', ownDetail ?? ownEntry.detail].filter(Boolean).join(' · '),
+              }}
+              {...handlers}
             />
           </Card>
         </ScreenFooter>

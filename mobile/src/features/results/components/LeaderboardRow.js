@@ -1,38 +1,58 @@
 import { formatPoints } from '@feltnight/domain/common';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, ListRow, Row, Text } from '../../../components/index.js';
-import { describeEntry } from './describeEntry.js';
+import { StyleSheet } from 'react-native';
+import { Avatar, ListRow, Row, Text, Touchable } from '../../../components/index.js';
+import { describeEntry, describePointsButton } from './describeEntry.js';
 import { RankChange } from './RankChange.js';
 
-export const LeaderboardRow = memo(function LeaderboardRow({ entry, isOwn, onSelect }) {
+export const LeaderboardRow = memo(function LeaderboardRow({
+  entry,
+  isOwn,
+  onOpenPlayer,
+  onSelectPoints,
+}) {
   return (
-    <ListRow
-      accessible
-      aria-label={describeEntry(entry)}
-      leading={
-        <Row gap="sm">
-          <Text variant="strong" color="textSecondary" align="center" isTabular style={styles.rank}>
-            {entry.rank}
-          </Text>
-          <Avatar displayName={entry.displayName} />
-        </Row>
-      }
-      title={entry.displayName}
-      titleColor={isOwn ? 'accent' : undefined}
-      subtitle={entry.detail}
-      subtitleLineCount={2}
-      trailing={
-        <View style={styles.score}>
-          <Text variant="heading" isTabular>
-            {formatPoints(entry.points)}
-          </Text>
-          <RankChange rankChange={entry.rankChange} />
-        </View>
-      }
-      onPress={onSelect && (() => onSelect(entry.playerId))}
-    />
+    <Row gap="xs">
+      <ListRow
+        aria-label={describeEntry(entry)}
+        style={styles.player}
+        leading={
+          <Row gap="sm">
+            <Text
+              variant="strong"
+              color="textSecondary"
+              align="center"
+              isTabular
+              style={styles.rank}
+            >
+              {entry.rank}
+            </Text>
+            <Avatar displayName={entry.displayName} />
+          </Row>
+        }
+        title={entry.displayName}
+        titleColor={isOwn ? 'accent' : undefined}
+        titleLineCount={2}
+        subtitle={entry.detail}
+        subtitleLineCount={2}
+        onPress={() => onOpenPlayer(entry)}
+      />
+      <Touchable
+        aria-label={describePointsButton(entry)}
+        style={styles.score}
+        onPress={() => onSelectPoints(entry)}
+      >
+        <Text variant="heading" isTabular>
+          {formatPoints(entry.points)}
+        </Text>
+        <RankChange rankChange={entry.rankChange} />
+      </Touchable>
+    </Row>
   );
 });
 
-const styles = StyleSheet.create({ rank: { minWidth: 22 }, score: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  player: { flex: 1 },
+  rank: { minWidth: 22 },
+  score: { minWidth: 48, alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'center' },
+});

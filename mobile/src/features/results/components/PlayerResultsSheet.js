@@ -18,7 +18,6 @@ import {
   StatTileRow,
   Text,
 } from '../../../components/index.js';
-import { useHistory } from '../useHistory.js';
 import { FinishRow } from './FinishRow.js';
 import { PointsParts } from './PointsParts.js';
 
@@ -45,20 +44,10 @@ function ResultItem({
   );
 }
 
-function ResultList({ results, onSelect }) {
-  if (results.length === 0) {
-    return <Text color="textSecondary">No results in the latest tournaments.</Text>;
-  }
-  return results.map((result) => (
-    <ResultItem key={result.tournament.id} result={result} onSelect={onSelect} />
-  ));
-}
-
-/** The results behind a standings `row`: all of a `league`, or the latest when it is null. */
+/** The results behind a standings `row`: every one in `league`. */
 export function PlayerResultsSheet({ clubId, league, row, onClose }) {
   const navigation = useNavigation();
-  const leagueResults = useQuery(LEAGUE_RESULTS_QUERY, league && { clubId, leagueId: league.id });
-  const history = useHistory(league ? null : clubId);
+  const query = useQuery(LEAGUE_RESULTS_QUERY, { clubId, leagueId: league.id });
 
   function openResults(tournamentId) {
     onClose();
@@ -78,16 +67,15 @@ export function PlayerResultsSheet({ clubId, league, row, onClose }) {
           {'\nTap any points to see how they add up'}
         </Text>
         <Text role="heading" variant="label">
-          {league ? 'Results' : 'Latest results'}
+          Results
         </Text>
       </Stack>
-      <QueryState query={league ? leagueResults : history} skeletonRows={[48, 48, 48]}>
-        {(tournaments) => (
-          <ResultList
-            results={listPlayerResults(tournaments, row.playerId, league)}
-            onSelect={openResults}
-          />
-        )}
+      <QueryState query={query} skeletonRows={[48, 48, 48]}>
+        {(tournaments) =>
+          listPlayerResults(tournaments, row.playerId, league).map((result) => (
+            <ResultItem key={result.tournament.id} result={result} onSelect={openResults} />
+          ))
+        }
       </QueryState>
     </BottomSheet>
   );

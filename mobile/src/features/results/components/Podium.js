@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Avatar, Icon, Row, Text, Touchable } from '../../../components/index.js';
 import { radii, spacing, useTheme } from '../../../theme/index.js';
-import { describeEntry } from './describeEntry.js';
+import { describeEntry, describePointsButton } from './describeEntry.js';
 import { RankChange } from './RankChange.js';
 
 const MAX_SHORT_NAME_LENGTH = 10;
@@ -29,49 +29,61 @@ function FadingFill({ color }) {
   );
 }
 
-function PodiumColumn({ entry, isOwn, onSelect }) {
+function getNameSize(displayName) {
+  const longestWordLength = Math.max(...displayName.split(' ').map((word) => word.length));
+  if (longestWordLength > MAX_SHORT_NAME_LENGTH) return 12;
+  return displayName.length > MAX_SHORT_NAME_LENGTH ? 14 : 16;
+}
+
+function PodiumColumn({ entry, isOwn, onOpenPlayer, onSelectPoints }) {
   const { colors } = useTheme();
   const { medal, avatarSize, blockHeight } = APPEARANCES_BY_RANK[entry.rank];
-  const Surface = onSelect ? Touchable : View;
   return (
-    <Surface
-      accessible
-      aria-label={describeEntry(entry)}
-      onPress={onSelect && (() => onSelect(entry.playerId))}
-      style={styles.column}
-    >
-      {entry.rank === 1 && <Icon name="crown" size={24} color="gold" />}
-      <View style={[styles.ring, { borderColor: colors[medal] }]}>
-        <Avatar displayName={entry.displayName} size={avatarSize} />
-      </View>
-      <Text
-        variant="strong"
-        size={entry.displayName.length > MAX_SHORT_NAME_LENGTH ? 14 : 16}
-        color={isOwn ? 'accent' : 'text'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+    <View style={styles.column}>
+      <Touchable
+        aria-label={describeEntry(entry)}
+        style={styles.player}
+        onPress={() => onOpenPlayer(entry)}
       >
-        {entry.displayName}
-      </Text>
-      <Row gap="xs" style={styles.detail}>
-        <Text variant="caption" align="center">
-          {entry.shortDetail ?? entry.detail}
+        {entry.rank === 1 && <Icon name="crown" size={24} color="gold" />}
+        <View style={[styles.ring, { borderColor: colors[medal] }]}>
+          <Avatar displayName={entry.displayName} size={avatarSize} />
+        </View>
+        <Text
+          variant="strong"
+          size={getNameSize(entry.displayName)}
+          color={isOwn ? 'accent' : 'text'}
+          align="center"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.15}
+          style={styles.name}
+        >
+          {entry.displayName}
         </Text>
-        <RankChange rankChange={entry.rankChange} />
-      </Row>
-      <View style={[styles.block, { minHeight: blockHeight, borderColor: colors[medal] }]}>
+        <Row gap="xs" style={styles.detail}>
+          <Text variant="caption" align="center">
+            {entry.shortDetail}
+          </Text>
+          <RankChange rankChange={entry.rankChange} />
+        </Row>
+      </Touchable>
+      <Touchable
+        aria-label={describePointsButton(entry)}
+        style={[styles.block, { minHeight: blockHeight, borderColor: colors[medal] }]}
+        onPress={() => onSelectPoints(entry)}
+      >
         <FadingFill color={colors[medal]} />
         <Text variant="title">{formatOrdinal(entry.rank)}</Text>
         <Text variant="caption" weight={700} color="text">
           {formatPoints(entry.points)} pts
         </Text>
-      </View>
-    </Surface>
+      </Touchable>
+    </View>
   );
 }
 
 /** Shows up to three sorted `entries`, with the first in the middle. */
-export const Podium = memo(function Podium({ entries, ownPlayerId, onSelect }) {
+export const Podium = memo(function Podium({ entries, ownPlayerId, ...handlers }) {
   const [first, second, third] = entries;
   return (
     <View style={styles.podium}>
@@ -80,7 +92,7 @@ export const Podium = memo(function Podium({ entries, ownPlayerId, onSelect }) {
           key={entry.playerId}
           entry={entry}
           isOwn={entry.playerId === ownPlayerId}
-          onSelect={onSelect}
+          {...handlers}
         />
       ))}
     </View>
@@ -94,11 +106,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  column: { flex: 1, minWidth: 0, maxWidth: 160, alignItems: 'center' },
+  column: { flex: 1, minWidth: 0, maxWidth: 160 },
+  player: { alignItems: 'center' },
+  name: { alignSelf: 'stretch' },
   ring: { marginBottom: spacing.xs, padding: 3, borderRadius: radii.pill, borderWidth: 2 },
   detail: { flexWrap: 'wrap', justifyContent: 'center' },
   block: {
-    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: spacing.xs,

@@ -1,13 +1,15 @@
-import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
-import { formatCount, formatNumber } from '@feltnight/domain/common';
+import { formatNumber, formatOrdinal } from '@feltnight/domain/common';
 import { describePointsMultiplier } from '@feltnight/domain/planning';
+import { describeShortScope, listRanksAfter } from '@feltnight/domain/season';
 import {
+  calculateRankChange,
   calculateResultFigures,
+  describeMovement,
   describeStandingChange,
   listResultDetails,
 } from '@feltnight/domain/standings';
-import { useQuery, useUser } from '@feltnight/state';
-import { useMemo, useState } from 'react';
+import { useTournamentStandings, useUser } from '@feltnight/state';
+import { useCallback, useMemo, useState } from 'react';
 import { Badge, Row, StatTile, StatTileRow } from '../../../components/index.js';
 import { indexPlayerNames } from '../indexPlayerNames.js';
 import { Leaderboard } from './Leaderboard.js';
@@ -15,33 +17,31 @@ import { PointsRulesButton } from './PointsRulesButton.js';
 import { PointsSheet } from './PointsSheet.js';
 import { WinnerConfetti } from './WinnerConfetti.js';
 
-function listEntries(results) {
+/** A result has a `standing` once the server has added `tournament` to `standings`. */
+function listEntries({ id, results }, standings) {
   const namesByPlayerId = indexPlayerNames(results);
+  const standingsByPlayerId = new Map(
+    listRanksAfter(standings, id).map((row) => [row.playerId, row]),
+  );
   return results.map((result) => {
-    const buyInLabel = formatCount(result.buyIns, 'buy-in');
     const details = listResultDetails(result, namesByPlayerId);
-    return {
+    const entry = {
       ...result,
       rank: result.finishPosition,
-      detail: details.join(' · ') || buyInLabel,
-      shortDetail: details[0] ?? buyInLabel,
+      detail: details.join(' · '),
+      shortDetail: details[0],
+    };
+    const standing = standingsByPlayerId.get(result.playerId);
+    if (!standing) return entry;
+    const scope = describeShortScope(standings);
+    return {
+      ...entry,
+      standing,
+      detail: [`${describeMovement(standing)} ${scope}`, ...details].join(' · '),
+      shortDetail: `${formatOrdinal(standing.rank)} ${scope}`,
+      rankChange: calculateRankChange(standing),
     };
   });
-}
-
-/**
- * Describes what `tournament` did to the rank of `playerId`. Returns null unless it is the last
- * tournament of its table, which also covers the moment before the server has rebuilt the table.
- */
-function useStandingChange({ id, clubId, leagueId }, playerId) {
-  const leagues = useQuery(LEAGUES_QUERY, playerId && leagueId && { clubId }).data;
-  const league = leagues?.find((candidate) => candidate.id === leagueId) ?? null;
-  const isLeagueKnown = !leagueId || leagues !== undefined;
-  const params = playerId && isLeagueKnown && { clubId, leagueId: league?.id ?? null };
-  const standings = useQuery(STANDINGS_QUERY, params).data;
-  if (standings?.lastTournamentId !== id) return null;
-  const row = standings.rows.find((candidate) => candidate.playerId === playerId);
-  return row ? describeStandingChange(row, league) : null;
 }
 
 function ResultFigures({ tournament }) {
@@ -59,18 +59,20 @@ function ResultFigures({ tournament }) {
 
 export function ResultsBoard({ tournament }) {
   const userId = useUser()?.id;
-  const entries = useMemo(() => listEntries(tournament.results), [tournament.results]);
+  const { league, standings } = useTournamentStandings(tournament);
+  const entries = useMemo(() => listEntries(tournament, standings), [tournament, standings]);
   const ownEntry = entries.find(({ playerId }) => playerId === userId);
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
   const selectedEntry = entries.find(({ playerId }) => playerId === selectedPlayerId);
   const { id: tournamentId, clubId, pointsSystem } = tournament;
   const multiplierLabel = describePointsMultiplier(tournament);
-  const standingChange = useStandingChange(tournament, ownEntry?.playerId);
+  const selectEntry = useCallback(({ playerId }) => setSelectedPlayerId(playerId), []);
   return (
     <>
       <Leaderboard
+        clubId={clubId}
         entries={entries}
-        ownDetail={standingChange}
+        ownDetail={ownEntry?.standing && describeStandingChange(ownEntry.standing, league)}
         summary={<ResultFigures tournament={tournament} />}
         notice={
           multiplierLabel && (
@@ -80,7 +82,7 @@ export function ResultsBoard({ tournament }) {
           )
         }
         footer={pointsSystem && <PointsRulesButton params={{ clubId, tournamentId }} />}
-        onSelect={setSelectedPlayerId}
+        onSelectPoints={selectEntry}
       />
       {selectedEntry && (
         <PointsSheet

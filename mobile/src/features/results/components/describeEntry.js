@@ -5,5 +5,9 @@ import { describeRankChange } from '@feltnight/domain/standings';
 export function describeEntry({ rank, displayName, points, detail, rankChange }) {
   const parts = [formatOrdinal(rank), displayName, `${formatPoints(points)} points`, detail];
   if (rankChange) parts.push(describeRankChange(rankChange));
-  return parts.join(', ');
+  return parts.filter(Boolean).join(', ');
+}
+
+export function describePointsButton({ displayName, points }) {
+  return `How ${displayName}'s ${formatPoints(points)} points add up`;
 }

@@ -4,7 +4,7 @@ import { formatDate } from '@feltnight/domain/common';
 import { buildResultsShareText } from '@feltnight/domain/standings';
 import { useQuery } from '@feltnight/state';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import {
   Button,
   EmptyState,
@@ -14,18 +14,32 @@ import {
   ScreenHeader,
   Skeleton,
 } from '../../../components/index.js';
-import { useShareText } from '../../../utils/useShareText.js';
 import { TournamentQueryState } from '../../../components/TournamentQueryState.js';
 import { ResultsBoard } from '../components/ResultsBoard.js';
+import { ResultsShareSheet } from '../sharing/ShareSheet.js';
 import { useTournamentResults } from '../useTournamentResults.js';
 
 const SKELETON_ROWS = [{ height: 220, columnCount: 3 }, { height: 66, columnCount: 3 }, 280];
 
 function ShareButton({ tournament }) {
-  const shareText = useShareText();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const club = useQuery(CLUB_QUERY, { clubId: tournament.clubId }).data;
-  const shareResults = () => shareText(buildResultsShareText(tournament, club?.name));
-  return <IconButton icon="share-variant" label="Share results" onPress={shareResults} />;
+  return (
+    <>
+      <IconButton
+        icon="share-variant"
+        label="Share results"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      {isSheetVisible && (
+        <ResultsShareSheet
+          tournament={tournament}
+          text={buildResultsShareText(tournament, club?.name)}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
 }
 
 function MissingResults({ tournament, clubId }) {
@@ -65,6 +79,7 @@ export function ResultsScreen({ navigation, route }) {
       <ScreenHeader
         title="Results"
         subtitle={tournament && `${tournament.title} · ${formatDate(tournament.startsAt)}`}
+        subtitleLineCount={4}
         trailing={isFinished && <ShareButton tournament={tournament} />}
       />
       <TournamentQueryState query={query} skeletonRows={SKELETON_ROWS}>

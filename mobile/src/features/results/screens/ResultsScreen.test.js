@@ -25,10 +25,10 @@ const queryConfetti = () =>
 
 beforeEach(() => useReducedMotion.mockReturnValue(false));
 
-test('lists position, player, points and buy-ins', async () => {
+test('lists position, player and points', async () => {
   await renderResults({ tournament: TOURNAMENT });
-  expect(await screen.findByLabelText('1st, Priya, 11.0 points, 1 buy-in')).toBeOnTheScreen();
-  expect(screen.getByLabelText('5th, Jonas, 1.0 points, 1 buy-in')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1st, Priya, 11.0 points')).toBeOnTheScreen();
+  expect(screen.getByLabelText('5th, Jonas, 1.0 points')).toBeOnTheScreen();
 });
 
 test('shows the recorded amount', async () => {
@@ -53,14 +53,53 @@ test('says what the tournament did to the league standing once the table is rebu
   const tournament = buildScoredTournament([1, 3, 2], { leagueId: league.id });
   const standings = buildStandings([earlier], league);
   const { api } = await renderResults({ tournament, leagues: [league], standings });
-  expect(await screen.findByText('You · 1 buy-in')).toBeOnTheScreen();
+  expect(await screen.findByText('You')).toBeOnTheScreen();
   act(() => api.setQueryData('standings', buildStandings([earlier, tournament], league)));
   expect(screen.getByText('You · up to 1st in Winter League')).toBeOnTheScreen();
+});
+
+test('shows under each name what an earlier night did to their rank', async () => {
+  const league = buildOpenLeague();
+  const tournaments = [
+    [1, 2, 3, 4],
+    [4, 2, 3, 1],
+    [1, 2],
+  ].map((order, weekIndex) => buildScoredTournament(order, { weekIndex, leagueId: league.id }));
+  const standings = buildStandings(tournaments, league);
+  await renderResults({ tournament: tournaments[1], leagues: [league], standings });
+  expect(
+    await screen.findByLabelText('2nd, Priya, 8.0 points, up to 1st in the league, up 1'),
+  ).toBeOnTheScreen();
+});
+
+describe('the picture', () => {
+  async function sharePicture(options) {
+    const queries = { tournament: TOURNAMENT, standings: null, openTournaments: [] };
+    const services = await renderApp({ path: PATH, queries, ...options });
+    fireEvent.press(await screen.findByRole('button', { name: 'Share results' }));
+    await act(async () => fireEvent.press(screen.getByLabelText('Share picture')));
+    return services;
+  }
+
+  test('is previewed and handed to the share sheet', async () => {
+    const { sharing } = await sharePicture();
+    expect(screen.getByLabelText(/Winner of 5: Priya/)).toBeOnTheScreen();
+    expect(sharing.shareView).toHaveBeenCalledWith(expect.anything(), 'feltnight-friday-deepstack');
+  });
+
+  test('stays on screen with a message when sharing fails', async () => {
+    await sharePicture({
+      services: { sharing: { shareView: () => Promise.reject(new Error('snapshot failed')) } },
+    });
+    expect(screen.getByText("Couldn't open sharing. Try again.")).toBeOnTheScreen();
+  });
 });
 
 test('shares the results as text', async () => {
   const { sharing } = await renderResults({ tournament: TOURNAMENT });
   fireEvent.press(await screen.findByRole('button', { name: 'Share results' }));
+  fireEvent.press(screen.getByLabelText('Share every result as text'));
+  await act(async () => {});
   expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('1st Priya – 11.0 pts'));
 });
 
@@ -75,20 +114,20 @@ test('shows the winner confetti only on the first visit', async () => {
   expect(queryConfetti()).not.toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   await openResults();
-  expect(screen.getByText(/^You ·/)).toBeOnTheScreen();
+  expect(screen.getByText('You')).toBeOnTheScreen();
   expect(queryConfetti()).toBeNull();
 });
 
 test('shows no confetti to other players', async () => {
   await renderResults({ tournament: TOURNAMENT });
-  await screen.findByText(/^You ·/);
+  await screen.findByText('You');
   expect(queryConfetti()).toBeNull();
 });
 
 test('shows no confetti under reduced motion', async () => {
   useReducedMotion.mockReturnValue(true);
   await renderResults({ tournament: WON_TOURNAMENT });
-  await screen.findByText(/^You ·/);
+  await screen.findByText('You');
   expect(queryConfetti()).toBeNull();
 });
 
@@ -96,7 +135,7 @@ test('returns to the clock when the tournament is reopened', async () => {
   const reopened = buildRunningTournament({ state: 'paused', pausedRemainingSec: 300 });
   const { registrations } = reopened;
   const { api } = await renderResults({ tournament: TOURNAMENT, registrations });
-  await screen.findByText(/^You ·/);
+  await screen.findByText('You');
   act(() => api.setQueryData('tournament', reopened.tournament));
   expect(await screen.findByText('Paused')).toBeOnTheScreen();
 });
@@ -143,7 +182,7 @@ test('shows every winner of a tie', async () => {
 test('shows the parts of a points figure on a tap', async () => {
   const adjustments = [{ points: 25, reason: 'High hand' }];
   await renderResults({ tournament: changeResult(0, { adjustments, points: 36 }) });
-  fireEvent.press(await screen.findByLabelText(/^1st, Priya/));
+  fireEvent.press(await screen.findByLabelText("How Priya's 36.0 points add up"));
   for (const label of ['1st of 5: 10.0', 'For playing: +1.0', 'High hand: +25.0', 'Points: 36.0']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }

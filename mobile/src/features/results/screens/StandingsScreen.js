@@ -2,17 +2,25 @@ import { LEAGUES_QUERY, STANDINGS_QUERY } from '@feltnight/api/queries';
 import { describeLeagueSeason } from '@feltnight/domain/standings';
 import { useFeaturedLeague, useQuery } from '@feltnight/state';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
+  Fill,
+  IconButton,
   QueryState,
+  Row,
   ScopePicker,
   ScreenContent,
   ScreenToolbar,
 } from '../../../components/index.js';
+import { spacing } from '../../../theme/index.js';
 import { ChampionCelebration } from '../components/ChampionCelebration.js';
 import { PointsRulesButton } from '../components/PointsRulesButton.js';
-import { StandingsBoard } from '../components/StandingsBoard.js';
+import { StandingsView } from '../season/StandingsView.js';
+import { ViewTabs } from '../season/ViewTabs.js';
+import { StandingsShareSheet } from '../sharing/ShareSheet.js';
 
 const TABLE_SKELETON_ROWS = [{ height: 210, columnCount: 3 }, 56, 56, 56, 56];
 
@@ -36,21 +44,39 @@ function EmptyStandings({ clubId, league }) {
   );
 }
 
+function ShareButton(props) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="share-variant"
+        label="Share standings"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      {isSheetVisible && (
+        <StandingsShareSheet {...props} onClose={() => setIsSheetVisible(false)} />
+      )}
+    </>
+  );
+}
+
 function LeagueStandings({ clubId, leagues }) {
   const featuredLeague = useFeaturedLeague(clubId, leagues);
   const navigation = useNavigation();
   // Undefined until the user or a link chooses; null is the all-time table.
-  const selectedLeagueId = useRoute().params?.leagueId;
+  const { leagueId: selectedLeagueId, view = 'table' } = useRoute().params ?? {};
   const league =
     selectedLeagueId === undefined
       ? featuredLeague
       : (leagues.find(({ id }) => id === selectedLeagueId) ?? null);
   const leagueId = league?.id ?? null;
   const query = useQuery(STANDINGS_QUERY, { clubId, leagueId });
+  const hasRows = query.data?.rows.length > 0;
+  const selectView = (value) => navigation.setParams({ view: value });
   return (
     <>
-      {leagues.length > 0 && (
-        <ScreenToolbar>
+      <ScreenToolbar>
+        {leagues.length > 0 && (
           <ScopePicker
             title="Choose a league"
             allLabel="All-time"
@@ -59,12 +85,26 @@ function LeagueStandings({ clubId, leagues }) {
             value={leagueId}
             onChange={(value) => navigation.setParams({ leagueId: value })}
           />
-        </ScreenToolbar>
-      )}
+        )}
+        {hasRows && (
+          <Row style={leagues.length > 0 && styles.views}>
+            <Fill>
+              <ViewTabs value={view} onChange={selectView} />
+            </Fill>
+            <ShareButton standings={query.data} league={league} />
+          </Row>
+        )}
+      </ScreenToolbar>
       <QueryState query={query} skeletonRows={TABLE_SKELETON_ROWS}>
         {(standings) =>
-          standings?.rows.length > 0 ? (
-            <StandingsBoard key={standings.id} standings={standings} league={league} />
+          hasRows ? (
+            <StandingsView
+              key={standings.id}
+              viewName={view}
+              onChangeView={selectView}
+              standings={standings}
+              league={league}
+            />
           ) : (
             <EmptyStandings clubId={clubId} league={league} />
           )
@@ -83,3 +123,5 @@ export function StandingsScreen({ clubId }) {
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({ views: { marginTop: spacing.sm } });

@@ -60,7 +60,7 @@ test('names the champion of an ended league', async () => {
 
 test("shows which of a player's results were dropped", async () => {
   await renderStandings({ leagueResults: TOURNAMENTS });
-  fireEvent.press(await screen.findByRole('button', { name: /You ·/ }));
+  fireEvent.press((await screen.findAllByLabelText(/^How Maya's/))[0]);
   expect(screen.getByLabelText(/^3rd, Friday Deepstack.*dropped$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^2nd, Sunday Turbo.*points$/)).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('marks a player who has not played the minimum', async () => {
 
 test("shows the parts of one of a player's results", async () => {
   await renderStandings({ leagueResults: TOURNAMENTS });
-  fireEvent.press(await screen.findByRole('button', { name: /You ·/ }));
+  fireEvent.press((await screen.findAllByLabelText(/^How Maya's/))[0]);
   fireEvent.press(screen.getByLabelText('How 8.0 points add up'));
   expect(screen.getByLabelText('2nd of 4: 7.0')).toBeOnTheScreen();
 });

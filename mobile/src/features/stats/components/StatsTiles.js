@@ -1,4 +1,5 @@
 import { formatNumber, formatOrdinal } from '@feltnight/domain/common';
+import { sumKnockouts } from '@feltnight/domain/season';
 import { calculatePlayerStats } from '@feltnight/domain/standings';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Text } from '../../../components/index.js';
@@ -21,6 +22,7 @@ function Tile({ icon, label, value }) {
 /** `finishes` holds at least one finish. */
 export function StatsTiles({ finishes }) {
   const stats = calculatePlayerStats(finishes.map(({ finishPosition }) => finishPosition));
+  const knockoutCount = sumKnockouts(finishes);
   return (
     <View style={styles.grid}>
       <Tile icon="trending-up" label="Average finish" value={stats.averageFinish.toFixed(1)} />
@@ -31,6 +33,16 @@ export function StatsTiles({ finishes }) {
         label="Tournaments played"
         value={formatNumber(stats.tournamentCount)}
       />
+      {knockoutCount > 0 && (
+        <>
+          <Tile icon="boxing-glove" label="Knockouts" value={formatNumber(knockoutCount)} />
+          <Tile
+            icon="fire"
+            label="Most in one night"
+            value={formatNumber(Math.max(...finishes.map((finish) => sumKnockouts([finish]))))}
+          />
+        </>
+      )}
     </View>
   );
 }

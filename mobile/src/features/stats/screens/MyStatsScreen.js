@@ -1,12 +1,11 @@
 import { OWN_FINISHES_QUERY } from '@feltnight/api/queries';
-import { formatCount, formatDate } from '@feltnight/domain/common';
+import { formatDate } from '@feltnight/domain/common';
 import { sortChronologically } from '@feltnight/domain/standings';
 import { useMemberships, useQuery, useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import {
   Button,
-  CardList,
   EmptyState,
   QueryState,
   Screen,
@@ -14,10 +13,9 @@ import {
   ScreenHeader,
   ScreenToolbar,
 } from '../../../components/index.js';
-import { FinishRow } from '../../results/components/FinishRow.js';
+import { describeField, FinishList } from '../../results/components/FinishList.js';
 import { ClubFilter } from '../components/ClubFilter.js';
 import { FinishesChart } from '../components/FinishesChart.js';
-import { FinishPointsSheet } from '../components/FinishPointsSheet.js';
 import { StatsTiles } from '../components/StatsTiles.js';
 import { listStatsClubs } from '../listStatsClubs.js';
 
@@ -42,45 +40,9 @@ function EmptyStats({ hasClub }) {
   );
 }
 
-function FinishList({ finishes, clubs }) {
-  const navigation = useNavigation();
-
-  const [selectedFinish, setSelectedFinish] = useState(null);
-
-  function renderFinish(finish) {
-    const { clubId, tournamentId } = finish;
-    const canOpenResults = clubs.some((club) => club.clubId === clubId && club.isActive);
-    const openResults = () => navigation.navigate('Results', { clubId, tournamentId });
-    return (
-      <FinishRow
-        finishPosition={finish.finishPosition}
-        points={finish.points}
-        title={finish.tournamentTitle}
-        subtitle={`${formatDate(finish.startsAt)} · ${formatCount(finish.entrantCount, 'entrant')}`}
-        onPress={canOpenResults ? openResults : undefined}
-        onPressPoints={canOpenResults ? () => setSelectedFinish(finish) : undefined}
-      />
-    );
-  }
-
-  return (
-    <>
-      <CardList
-        items={finishes}
-        renderRow={renderFinish}
-        header={
-          <>
-            <StatsTiles finishes={finishes} />
-            <FinishesChart finishes={finishes} />
-          </>
-        }
-        hasBottomBar
-      />
-      {selectedFinish && (
-        <FinishPointsSheet finish={selectedFinish} onClose={() => setSelectedFinish(null)} />
-      )}
-    </>
-  );
+function describeFinish(finish, clubs) {
+  const clubName = clubs.find(({ clubId }) => clubId === finish.clubId).name;
+  return `${formatDate(finish.startsAt)} · ${clubName}\n${describeField(finish)}`;
 }
 
 function PlayerStats({ registrations }) {
@@ -103,7 +65,18 @@ function PlayerStats({ registrations }) {
         />
       </ScreenToolbar>
       {finishes.length > 0 ? (
-        <FinishList key={clubId} finishes={finishes} clubs={clubs} />
+        <FinishList
+          key={clubId}
+          finishes={finishes}
+          describeFinish={(finish) => describeFinish(finish, clubs)}
+          header={
+            <>
+              <StatsTiles finishes={finishes} />
+              <FinishesChart finishes={finishes} />
+            </>
+          }
+          hasBottomBar
+        />
       ) : (
         <EmptyStats hasClub />
       )}

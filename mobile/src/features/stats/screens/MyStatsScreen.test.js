@@ -71,3 +71,14 @@ test('shows the empty state for a club without a finish', async () => {
   await selectClub(/Harbour Aces/);
   expect(screen.getByText('Play a tournament to see your form.')).toBeOnTheScreen();
 });
+
+test("names each finish's club and year", async () => {
+  await renderStats(FINISHES);
+  expect(await screen.findByLabelText(/^5th, .* 20\d\d · Kitchen Kings/)).toBeOnTheScreen();
+});
+
+test('adds up knockouts', async () => {
+  await renderStats([buildFinish(3, { knockoutCount: 1.5 }), buildFinish(1, { knockoutCount: 4 })]);
+  expect(await screen.findByLabelText('Knockouts: 5.5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Most in one night: 4')).toBeOnTheScreen();
+});

@@ -3,15 +3,15 @@ import { useUser } from '@feltnight/state';
 import { SectionList, StyleSheet } from 'react-native';
 import { Avatar, Badge, BottomSheet, ListRow, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
+import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 
 // Enough to fill the tallest sheet, so that it opens at its final height.
 const INITIAL_ROW_COUNT = 20;
 
-function PlayerRow({ player: { playerId, displayName }, detail }) {
+function PlayerRow({ player: { playerId, displayName }, detail, onPress }) {
   const isOwn = playerId === useUser().id;
   return (
     <ListRow
-      accessible
       leading={<Avatar displayName={displayName} />}
       title={displayName}
       trailing={
@@ -20,13 +20,9 @@ function PlayerRow({ player: { playerId, displayName }, detail }) {
           {detail && <Text variant="caption">{detail}</Text>}
         </Row>
       }
+      onPress={onPress}
     />
   );
-}
-
-function renderPlayer({ item, index, section }) {
-  const detail = section.isWaitingList && `${formatOrdinal(index + 1)} in line`;
-  return <PlayerRow player={item} detail={detail} />;
 }
 
 function renderSectionHeader({ section }) {
@@ -38,7 +34,19 @@ function renderSectionHeader({ section }) {
   );
 }
 
-export function PlayerSheet({ title, players, waitingList, onClose }) {
+export function PlayerSheet({ clubId, title, players, waitingList, onClose }) {
+  const openPlayer = useOpenPlayer(clubId);
+
+  function selectPlayer(player) {
+    onClose();
+    openPlayer(player);
+  }
+
+  function renderPlayer({ item, index, section }) {
+    const detail = section.isWaitingList && `${formatOrdinal(index + 1)} in line`;
+    return <PlayerRow player={item} detail={detail} onPress={() => selectPlayer(item)} />;
+  }
+
   return (
     <BottomSheet title={title} hasOwnList onClose={onClose}>
       <SectionList

@@ -107,6 +107,7 @@ export function PlayersCard({ tournament, registrations }) {
       </Card>
       {isSheetVisible && (
         <PlayerSheet
+          clubId={tournament.clubId}
           title={title}
           players={players}
           waitingList={waitingList}

@@ -1,13 +1,15 @@
+import { useUser } from '@feltnight/state';
 import { BottomSheet, QueryState, Text } from '../../../components/index.js';
-import { ResultPoints } from '../../results/components/PointsSheet.js';
-import { useTournamentResults } from '../../results/useTournamentResults.js';
+import { ResultPoints } from './PointsSheet.js';
+import { useTournamentResults } from '../useTournamentResults.js';
 
-/** The parts of the points of the user's own `finish`, which is a registration. */
+/** The parts of the points of `finish`, which is a registration. */
 export function FinishPointsSheet({ finish, onClose }) {
-  const { playerId } = finish;
+  const { playerId, displayName } = finish;
+  const title = playerId === useUser()?.id ? 'Your points' : displayName;
   const query = useTournamentResults(finish);
   return (
-    <BottomSheet title="Your points" onClose={onClose}>
+    <BottomSheet title={title} onClose={onClose}>
       <QueryState query={query} skeletonRows={[140]}>
         {(tournament) =>
           tournament?.results?.some((result) => result.playerId === playerId) ? (

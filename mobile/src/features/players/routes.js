@@ -1,0 +1,10 @@
+import { PlayerScreen } from './screens/PlayerScreen.js';
+
+export const playerRoutes = [
+  {
+    name: 'Player',
+    component: PlayerScreen,
+    getId: ({ params }) => `${params.clubId}_${params.playerId}`,
+    link: 'clubs/:clubId/players/:playerId',
+  },
+];
