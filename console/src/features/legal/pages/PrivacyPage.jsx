@@ -12,6 +12,7 @@ const SECTIONS = {
   ],
   'Who sees it': [
     "Members of your club see your display name, your play and your messages. They don't see your e-mail address.",
+    'A member can share results or standings outside the club, as text or a picture with names and points. These hold no amounts or venue.',
     'Organisers also see requests to join, reported messages, and whether you get club news by e-mail.',
     "Anyone with an account sees a public club's name, town and location to about a kilometre, and can join it and then read its venue notes and chat.",
     "Anyone who holds an invitation link without approval sees the club's name, and can join until it expires or is revoked.",

@@ -121,7 +121,7 @@ describe('a name opens the page', () => {
     ['Standings', { path: 'clubs/club-1/standings' }],
     ['Results', { path: `${tournamentPath}/results`, tournament: TOURNAMENTS[0] }],
     ['Members', { path: 'clubs/club-1/members', activeMemberships: [buildMembership(priya)] }],
-    ['Chat', { path: 'clubs/club-1/chat', messages }],
+    ['Chat', { path: 'clubs/club-1/chat', latestMessages: messages, organiserMemberships: [] }],
     ['the live clock', { path: `${tournamentPath}/clock`, ...running }],
   ])('in %s', async (_, options) => {
     await renderPlayer({ playerFinishes: [], ...options });
