@@ -1,5 +1,10 @@
-export * from './headToHead.js';
-export * from './movement.js';
-export * from './race.js';
-export * from './roundGrid.js';
-export * from './seasonProgress.js';
+export { calculateHeadToHead, sumKnockouts } from './headToHead.js';
+export {
+  describeOwnMovement,
+  describeShortScope,
+  findRoundIndex,
+  listRanksAfter,
+} from './movement.js';
+export { buildRace, describeRaceLine, layoutRace } from './race.js';
+export { describeGridCell, hasRounds, listGridCells, listRounds } from './roundGrid.js';
+export { describeSeasonPosition, describeSeasonProgress } from './seasonProgress.js';

@@ -1,1 +1,6 @@
-export * from './shareCards.js';
+export {
+  buildCardFileName,
+  buildResultsCard,
+  buildStandingsCard,
+  describeCard,
+} from './shareCards.js';
