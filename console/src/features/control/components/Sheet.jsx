@@ -20,7 +20,8 @@ function useFocusReturn() {
  */
 export function Sheet({ title, actions, hasInput, hasChanges, onClose, children }) {
   useFocusReturn();
-  const isDrawer = useIsCompact() && !hasInput;
+  const isCompact = useIsCompact();
+  const isDrawer = isCompact && !hasInput;
   const Dialog = isDrawer ? Drawer : Modal;
   const placement = isDrawer
     ? { position: 'bottom', classNames: { content: classes.drawer, inner: classes.inner } }
@@ -32,6 +33,8 @@ export function Sheet({ title, actions, hasInput, hasChanges, onClose, children 
       closeOnClickOutside={!hasChanges && !hasInput}
       closeOnEscape={!hasChanges}
       zIndex={Z_INDEX}
+      // The compact layout does not scroll, and a lock would lay out every tile again.
+      lockScroll={!isCompact}
       padding="lg"
       {...placement}
     >
