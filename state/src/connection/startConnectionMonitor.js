@@ -3,8 +3,9 @@ import { selectIsOnline, setIsOnline } from './connectionSlice.js';
 
 const PING_INTERVAL_MS = 5000;
 const RECOVERY_PING_INTERVAL_MS = 2000;
-// Longer than two intervals, so that one lost ping or a slow link does not count as offline.
-const MAX_SILENCE_MS = 13_000;
+// Longer than an interval, so that one lost ping or a slow link does not count as offline.
+const RESPONSE_TIMEOUT_MS = 8000;
+const MAX_SILENCE_MS = PING_INTERVAL_MS + RESPONSE_TIMEOUT_MS;
 
 /**
  * Keeps `isOnline` in `store` true while the server answers pings. After any interruption it
@@ -17,9 +18,15 @@ export function startConnectionMonitor({ api, networkStatus, appLifecycle }, sto
   let lastResponseAt = Date.now();
   let isInterrupted = false;
   let pingTimer;
-  let cancelSilenceTimeout = startTimeout(reportOffline, MAX_SILENCE_MS);
+  let cancelResponseTimeout = null;
+
+  function stopResponseTimeout() {
+    cancelResponseTimeout?.();
+    cancelResponseTimeout = null;
+  }
 
   function reportOffline() {
+    stopResponseTimeout();
     isInterrupted = true;
     store.dispatch(setIsOnline(false));
   }
@@ -30,8 +37,7 @@ export function startConnectionMonitor({ api, networkStatus, appLifecycle }, sto
     lastSettledNumber = pingNumber;
     lastResponseAt = Date.now();
     isInterrupted = false;
-    cancelSilenceTimeout();
-    cancelSilenceTimeout = startTimeout(reportOffline, MAX_SILENCE_MS);
+    stopResponseTimeout();
     if (!needsRestart) return;
     // A restart also skips the rest of Firestore's reconnection backoff, which can reach a minute.
     await api.restartConnection();
@@ -43,6 +49,8 @@ export function startConnectionMonitor({ api, networkStatus, appLifecycle }, sto
     const isRecovering = sentCount > lastSettledNumber;
     clearTimeout(pingTimer);
     pingTimer = setTimeout(sendPing, isRecovering ? RECOVERY_PING_INTERVAL_MS : PING_INTERVAL_MS);
+    // Timed from a ping and not from a response, since a hidden page may send only one a minute.
+    cancelResponseTimeout ??= startTimeout(reportOffline, RESPONSE_TIMEOUT_MS);
     sentCount += 1;
     const pingNumber = sentCount;
     // A failed ping shows as silence, and as a gap before the next response's number.
@@ -80,7 +88,7 @@ export function startConnectionMonitor({ api, networkStatus, appLifecycle }, sto
   return () => {
     ignoreSentPings();
     clearTimeout(pingTimer);
-    cancelSilenceTimeout();
+    stopResponseTimeout();
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -70,8 +70,21 @@ test.each([2500, 4000, 7000])('a round trip of %i ms interrupts nothing', async 
   expect(restartConnection).not.toHaveBeenCalled();
 });
 
+test('a hidden page whose next ping is delayed by a minute stays online', async () => {
+  const { renderedStates } = await renderMonitor();
+  const scheduleTimer = setTimeout;
+  const timerSpy = vi
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((callback, delayMs) =>
+      scheduleTimer(callback, callback.name === 'sendPing' ? 60_000 : delayMs),
+    );
+  await advanceTime(180_000);
+  timerSpy.mockRestore();
+  expect(renderedStates).toEqual([true]);
+});
+
 test('a suspension does not count as silence', async () => {
-  const { renderedStates } = await renderOutage(0);
+  const { renderedStates } = await renderOutage(5000);
   vi.setSystemTime(Date.now() + 600_000);
   await advanceTime(13_000);
   expect(renderedStates).toEqual([true]);
