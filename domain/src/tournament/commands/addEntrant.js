@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { normalizeDisplayName } from '../../common/index.js';
 import { formatSeat } from '../../seating/index.js';
 import { findEntrant, listEntrants } from '../entries.js';
 import { describeClosedWindow } from '../entryWindows.js';
@@ -27,6 +28,14 @@ function getRefusal(state, command) {
   );
 }
 
+// Two consoles that each create the same guest give them different ids.
+function describeNamesake({ registrations }, { isNewGuest, displayName }) {
+  const isNamesake = (entrant) =>
+    normalizeDisplayName(entrant.displayName) === normalizeDisplayName(displayName);
+  if (!isNewGuest || !listEntrants(registrations).some(isNamesake)) return null;
+  return `Another ${displayName} is already in this tournament. If they are the same person, choose "Didn't play" for one.`;
+}
+
 function applyLateEntry(state, command, context) {
   const { playerId, expectedSeat } = command;
   const registered = registerPlayers(state, [command], context.nowMs);
@@ -36,11 +45,15 @@ function applyLateEntry(state, command, context) {
   });
   const seat = getSeat(findEntrant(registrations, playerId));
   const isReseated = expectedSeat && !isSameSeat(seat, expectedSeat);
+  const warnings = [
+    describeNamesake(state, command),
+    isReseated && `The seating had changed, so their seat is ${formatSeat(seat)}.`,
+  ];
   return {
     registrations: recalculateEntrants(registrations),
     details: { playerId, ...seat, isOverride: Boolean(describeLimit(state, command)) },
     undoCommand: { type: 'removeEntrant', playerId },
-    warning: isReseated ? `The seating had changed, so their seat is ${formatSeat(seat)}.` : null,
+    warning: warnings.filter(Boolean).join(' ') || null,
   };
 }
 

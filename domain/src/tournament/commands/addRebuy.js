@@ -2,6 +2,7 @@ import { object } from 'yup';
 import { formatCount, idSchema, LIMITS, RefusalError } from '../../common/index.js';
 import { findEntrant, updateRegistration } from '../entries.js';
 import { describeClosedWindow } from '../entryWindows.js';
+import { changeBuyInCount } from '../knockouts.js';
 import { describeOverride } from './common/descriptions.js';
 import { buyInCountSchema, flagSchema } from './common/fieldSchemas.js';
 import { recalculateEntrants, seatPlayer } from './common/playerUpdates.js';
@@ -38,16 +39,23 @@ function getBuyInRefusal({ tournament, registrations }, { playerId, expectedBuyI
   return new RefusalError('buy-in-count', userMessage, { playerId, buyIns });
 }
 
+// After the finish the player keeps their position, and their last knockout ends the new buy-in.
+function addBuyIn(state, player, context) {
+  const { playerId, status, buyIns } = player;
+  if (state.tournament.state === 'finished') {
+    return updateRegistration(state.registrations, playerId, changeBuyInCount(player, buyIns + 1));
+  }
+  const seated = status === 'playing' ? state.registrations : seatPlayer(state, playerId, context);
+  return updateRegistration(seated, playerId, { buyIns: buyIns + 1 });
+}
+
 function applyRebuy(state, command, context) {
   const { playerId } = command;
-  const { status, buyIns } = findEntrant(state.registrations, playerId);
-  const seated = status === 'playing' ? state.registrations : seatPlayer(state, playerId, context);
+  const player = findEntrant(state.registrations, playerId);
   return {
-    registrations: recalculateEntrants(
-      updateRegistration(seated, playerId, { buyIns: buyIns + 1 }),
-    ),
+    registrations: recalculateEntrants(addBuyIn(state, player, context)),
     details: { playerId, isOverride: Boolean(describeLimit(state, command)) },
-    undoCommand: { type: 'undoRebuy', playerId, expectedBuyInCount: buyIns + 1 },
+    undoCommand: { type: 'undoRebuy', playerId, expectedBuyInCount: player.buyIns + 1 },
   };
 }
 
@@ -60,6 +68,7 @@ export const addRebuy = {
   }),
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
+  canAmendResults: true,
   getRefusal: (state, command) =>
     getEntrantRefusal(state.registrations, command.playerId) ??
     getBuyInRefusal(state, command) ??

@@ -11,6 +11,7 @@ import { addRebuy } from './addRebuy.js';
 import { adjustLevelTime } from './adjustLevelTime.js';
 import { adjustPoints } from './adjustPoints.js';
 import { cancelTournament } from './cancelTournament.js';
+import { amendResults } from './common/finishing.js';
 import { correctKnockout } from './correctKnockout.js';
 import { correctResults } from './correctResults.js';
 import { drawSeats } from './drawSeats.js';
@@ -37,6 +38,7 @@ import { updateFutureLevels } from './updateFutureLevels.js';
 // - `schema`: its own fields, when it has any.
 // - `states`: the tournament states in which it applies.
 // - `isDeferrable`: it means the same whenever it arrives, so it may wait for the connection.
+// - `canAmendResults`: recorded during play, it still applies when it arrives after the finish.
 // - `isClockOnly`: it neither reads nor changes registrations.
 // - `needsPointsSystem`: the server adds the league's or the club's `pointsSystem`.
 // - `getRefusal(state, command, context)`: a RefusalError, or nothing.
@@ -131,16 +133,22 @@ function clampCommandTime({ tournament }, command, { nowMs }) {
   return { ...command, occurredAt: Math.min(occurredAt, nowMs) };
 }
 
+function isAmendment({ tournament }, { type, occurredAt }) {
+  const precedesFinish = tournament.state === 'finished' && occurredAt < tournament.finishedAt;
+  return Boolean(COMMANDS[type].canAmendResults && tournament.startedAt && precedesFinish);
+}
+
 /** Returns the RefusalError that `applyCommand` would throw, or null. `context` is `{ nowMs }`. */
 export function getCommandRefusal(state, command, context) {
   const definition = findDefinition(command);
   if (!definition) return createInvalidRequestError({ path: 'type' });
   const tournamentState = state.tournament.state;
-  if (!definition.states.includes(tournamentState)) {
+  const timedCommand = clampCommandTime(state, command, context);
+  if (!definition.states.includes(tournamentState) && !isAmendment(state, timedCommand)) {
     const errorContext = { type: command.type, tournamentState };
     return new RefusalError('invalid-state', STATE_MESSAGES[tournamentState], errorContext);
   }
-  return definition.getRefusal?.(state, clampCommandTime(state, command, context), context) ?? null;
+  return definition.getRefusal?.(state, timedCommand, context) ?? null;
 }
 
 /**
@@ -154,13 +162,14 @@ export function applyCommand(previous, command, context) {
   if (refusal) throw refusal;
   const timedCommand = clampCommandTime(state, command, context);
   const { type, occurredAt } = timedCommand;
+  const changes = COMMANDS[type].apply(state, timedCommand, context);
   const {
     tournament = state.tournament,
     registrations = state.registrations,
     details = {},
     undoCommand = null,
     warning = null,
-  } = COMMANDS[type].apply(state, timedCommand, context);
+  } = isAmendment(state, timedCommand) ? amendResults(state.tournament, changes) : changes;
   return { tournament, registrations, event: { type, occurredAt, details, undoCommand, warning } };
 }
 

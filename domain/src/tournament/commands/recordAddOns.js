@@ -64,6 +64,7 @@ export const recordAddOns = {
   }),
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
+  canAmendResults: true,
   getRefusal,
   apply: applyAddOns,
   describeEvent: (details, getName) =>

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { idSchema } from '../../common/index.js';
+import { formatOrdinal, idSchema, RefusalError } from '../../common/index.js';
 import { filterByStatus, findEntrant } from '../entries.js';
 import { buildNextOrder, findKnockout, isTiedOrder, setKnockout } from '../knockouts.js';
 import { describeCredit } from './common/descriptions.js';
@@ -48,6 +48,21 @@ function mergeKnockout(registrations, command) {
       eliminatorIds: addsCredit ? eliminatorIds : stored.eliminatorIds,
     },
   };
+}
+
+// A knockout that arrives after the finish must not change the order that an organiser confirmed.
+function getFinishedOrderRefusal({ tournament, registrations }, command) {
+  if (tournament.state !== 'finished') return null;
+  const { player, buyInNumber, knockout } = mergeKnockout(registrations, command);
+  if (buyInNumber !== player.buyIns) return null;
+  const { playerId, displayName, finishPosition } = player;
+  const recorded = recalculateEntrants(
+    setKnockout(registrations, { playerId, buyInNumber }, knockout),
+  );
+  const isSamePosition = findEntrant(recorded, playerId).finishPosition === finishPosition;
+  if (isSamePosition && finishPosition > 1) return null;
+  const userMessage = `The tournament has finished with ${displayName} in ${formatOrdinal(finishPosition)}. If that's wrong, use Correct results.`;
+  return new RefusalError('invalid-state', userMessage, { playerId, finishPosition });
 }
 
 function getBuyInRefusal(registrations, command) {
@@ -101,10 +116,12 @@ export const recordKnockout = {
   }),
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
-  getRefusal: ({ registrations }, command) =>
-    getEntrantRefusal(registrations, command.playerId) ??
-    getEliminatorsRefusal(registrations, command) ??
-    getBuyInRefusal(registrations, command),
+  canAmendResults: true,
+  getRefusal: (state, command) =>
+    getEntrantRefusal(state.registrations, command.playerId) ??
+    getEliminatorsRefusal(state.registrations, command) ??
+    getFinishedOrderRefusal(state, command) ??
+    getBuyInRefusal(state.registrations, command),
   apply: applyKnockout,
   pinFields: ({ registrations }) => ({
     hasSeenOpponent: filterByStatus(registrations, 'playing').length > 1,

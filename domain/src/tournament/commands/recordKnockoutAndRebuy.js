@@ -38,6 +38,7 @@ export const recordKnockoutAndRebuy = {
   schema: addRebuy.schema.shape({ eliminatorIds: eliminatorIdsSchema }),
   states: addRebuy.states,
   isDeferrable: true,
+  canAmendResults: true,
   getRefusal,
   apply: applyKnockoutAndRebuy,
   describeEvent: (details, getName) =>

@@ -212,3 +212,12 @@ describe('seats', () => {
     expect(listTables(tournament, registrations).map(({ players }) => players.length)).toEqual([8]);
   });
 });
+
+test('a new guest whom both enter is pointed out', () => {
+  const guestEntry = { type: 'addEntrant', isNewGuest: true };
+  const { event } = deliverCommands(buildRunningTournament({ playerCount: 3 }), [
+    { ...guestEntry, playerId: 'guest-b', displayName: 'will' },
+    { ...guestEntry, playerId: 'guest-a', displayName: 'Will' },
+  ]);
+  expect(event.warning).toContain('Another Will is already in this tournament.');
+});

@@ -23,6 +23,7 @@ export const undoAddOns = {
   schema: object({ playerIds: playerIdsSchema }),
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
+  canAmendResults: true,
   getRefusal: (state, command) =>
     listIdsWithAddOn(state, command).length === 0
       ? createDuplicateError('no-add-on', 'Those add-ons have already been taken back.')

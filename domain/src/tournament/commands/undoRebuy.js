@@ -75,6 +75,7 @@ export const undoRebuy = {
   }),
   states: IN_PROGRESS_STATES,
   isDeferrable: true,
+  canAmendResults: true,
   getRefusal: ({ registrations }, command) =>
     getEntrantRefusal(registrations, command.playerId) ?? getBuyInRefusal(registrations, command),
   apply: applyRebuyUndo,

@@ -1,7 +1,13 @@
 import { createOfflineError, createTimeoutError } from '@feltnight/domain/common';
 import { START_MS } from '@feltnight/domain/testing/builders.js';
 import { buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
-import { findEntrant, listEntrants, pinCommand } from '@feltnight/domain/tournament';
+import {
+  findEntrant,
+  listEntrants,
+  listRemainingPlayers,
+  listWinners,
+  pinCommand,
+} from '@feltnight/domain/tournament';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { applyEntries, applyEntry } from './applyEntries.js';
@@ -146,7 +152,31 @@ const stepArbitrary = fc.record({
   isCombined: fc.constantFrom(false, false, false, true),
 });
 
-async function playScenario(steps) {
+const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 50, size: 'max' });
+
+// The organiser knocks out everyone else whom their console shows, and confirms the winner. The
+// other console is cut off meanwhile, so whatever it has queued arrives after the finish.
+async function confirmWinner(room, [organiser, other], advanceTime) {
+  other.link.isUp = false;
+  Object.assign(organiser.link, { isUp: true, losesResponses: false });
+  await advanceTime(RETRY_DELAY_MS * 2);
+  const players = listRemainingPlayers(organiser.getView().registrations);
+  const winner = players.find(({ playerId }) => room.getProgress(playerId) % 2 === 1);
+  fc.pre(winner && players.length > 1);
+  const opponents = players.filter((player) => player !== winner);
+  for (const opponent of opponents) {
+    organiser.recordCommand({
+      type: 'recordKnockout',
+      playerId: opponent.playerId,
+      expectedBuyInCount: opponent.buyIns,
+      confirmedWinnerId: opponent === opponents.at(-1) ? winner.playerId : null,
+    });
+    await advanceTime(STEP_MS);
+  }
+  return winner.playerId;
+}
+
+async function playScenario(steps, { shouldFinish = false } = {}) {
   localStorage.clear();
   vi.clearAllTimers();
   vi.setSystemTime(START_MS);
@@ -162,9 +192,10 @@ async function playScenario(steps) {
     await advanceTime(STEP_MS);
     STEPS[step.name](room, consoles[step.consoleIndex], step);
   }
+  const winnerId = shouldFinish && (await confirmWinner(room, consoles, advanceTime));
   consoles.forEach(({ link }) => Object.assign(link, { isUp: true, losesResponses: false }));
   await advanceTime(RETRY_DELAY_MS * 2);
-  return { server, room, consoles };
+  return { server, room, consoles, winnerId };
 }
 
 function describeField({ registrations }) {
@@ -175,7 +206,7 @@ function describeField({ registrations }) {
 
 test('two consoles store the distinct actions in time order, and finish nothing unasked', () =>
   fc.assert(
-    fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 50, size: 'max' }), async (steps) => {
+    fc.asyncProperty(stepsArbitrary, async (steps) => {
       const { server, room, consoles } = await playScenario(steps);
       const expectedField = room.describeField().sort();
       const failedEntries = consoles
@@ -189,4 +220,18 @@ test('two consoles store the distinct actions in time order, and finish nothing 
       }
     }),
     { seed: 20_270_115, numRuns: 200 },
+  ));
+
+test("a confirmed winner stays, and the results count the other console's delayed rebuys", () =>
+  fc.assert(
+    fc.asyncProperty(stepsArbitrary, async (steps) => {
+      const { server, room, winnerId } = await playScenario(steps, { shouldFinish: true });
+      const { results } = server.state.tournament;
+
+      expect(listWinners(results).map(({ playerId }) => playerId)).toEqual([winnerId]);
+      expect(results.map(({ buyIns }) => buyIns)).toEqual(
+        results.map(({ playerId }) => Math.ceil(room.getProgress(playerId) / 2)),
+      );
+    }),
+    { seed: 20_270_115, numRuns: 100 },
   ));

@@ -4,6 +4,9 @@ import { listRankedPositions, listWinners } from '../../ranking.js';
 import { listResults, storeResults, UNFINISHED_REGISTRATION_FIELDS } from '../../results.js';
 import { buildEliminatedFields, recalculateEntrants, seatPlayer } from './playerUpdates.js';
 
+const AMENDMENT_WARNING =
+  'The tournament had finished, so its results were updated. No position changed.';
+
 /** Returns true when `confirmedWinnerId` is the only player left. */
 export function isConfirmedWin(registrations, { confirmedWinnerId }) {
   const players = filterByStatus(registrations, 'playing');
@@ -40,6 +43,16 @@ export function awardResults(state, ranking, context) {
     survivorCount: Math.max(2, ranking.rankedPlayerIds.length),
   };
   return storeResults({ tournament, registrations }, listResults(registrations), context);
+}
+
+/** Returns the `changes` of a command that arrived after the finish, with the results rescored. */
+export function amendResults(tournament, changes) {
+  const { registrations } = changes;
+  return {
+    ...changes,
+    ...storeResults({ tournament, registrations }, listResults(registrations)),
+    warning: [changes.warning, AMENDMENT_WARNING].filter(Boolean).join(' '),
+  };
 }
 
 /** Returns the event details that name the winners of `results`. */
