@@ -32,11 +32,11 @@ describe('sendMessage', () => {
     expect(await findDocuments('messages', { clubId: club.id })).toHaveLength(1);
   });
 
-  test('a stranger is refused', async () => {
+  test('a non-member is refused', async () => {
     const { club } = await createClub({ memberCount: 1 });
-    const stranger = await createUser();
-    const api = await createClient(stranger);
-    await expect(api.sendMessage(buildClubMessage(club, stranger))).rejects.toMatchObject({
+    const nonMember = await createUser();
+    const api = await createClient(nonMember);
+    await expect(api.sendMessage(buildClubMessage(club, nonMember))).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });

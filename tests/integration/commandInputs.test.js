@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@feltnight/domain/common';
 import { buildOpenLeague } from '@feltnight/domain/testing/buildResults.js';
 import { describe, expect, test } from 'vitest';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount.js';
+import { propagateDisplayName } from '../../functions/src/accounts/propagateDisplayName.js';
 import { advanceLevel } from '../../functions/src/tournaments/levelTasks.js';
 import { findPathsContaining } from '../support/accounts.js';
 import { createClient } from '../support/clients.js';
@@ -153,6 +154,35 @@ describe('knockout credit', () => {
 
     expect(await findPathsContaining([priya.id])).toEqual([]);
     expect((await fixture.readRegistration({ id: formerPlayerId })).knockoutCount).toBe(1);
+  });
+
+  test('stays with a player who is renamed', async () => {
+    const fixture = await createRunningFixture();
+    const [maya, priya, tom, ines] = fixture.members;
+    await creditKnockouts(fixture, priya.id);
+    const rankedPlayerIds = [priya.id, maya.id, ines.id];
+    await fixture.executeCommand({ type: 'finishTournament', rankedPlayerIds });
+
+    await database.doc(`users/${priya.id}`).update({ displayName: 'Priya Rao' });
+    await propagateDisplayName(services, priya.id);
+
+    const { results } = await readTournament(fixture.tournament);
+    expect(results[0]).toMatchObject({ displayName: 'Priya Rao', knockoutCount: 2 });
+    expect(results[3]).toMatchObject({ playerId: tom.id, eliminatorIds: [priya.id] });
+  });
+
+  test('is stored when it arrives after the finish, with its rebuy', async () => {
+    const fixture = await createRunningFixture();
+    const rankedPlayerIds = fixture.members.map(({ id }) => id);
+    const [winnerId, playerId] = rankedPlayerIds;
+    const occurredAt = Date.now();
+    await fixture.executeCommand({ type: 'finishTournament', rankedPlayerIds });
+
+    const fields = { playerId, expectedBuyInCount: 1, eliminatorIds: [winnerId], occurredAt };
+    await fixture.executeCommand({ type: 'recordKnockoutAndRebuy', ...fields });
+
+    const { results } = await readTournament(fixture.tournament);
+    expect(results.slice(0, 2)).toMatchObject([{ knockoutCount: 1 }, { playerId, buyIns: 2 }]);
   });
 
   test('moves from a guest to the linked member', async () => {

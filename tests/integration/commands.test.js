@@ -130,8 +130,8 @@ describe('repeated and concurrent delivery', () => {
 describe("another club's ids", () => {
   test('its member cannot enter', async () => {
     const { executeCommand } = await createRunningFixture();
-    const { organiser: outsider } = await createClub({ memberCount: 1 });
-    await expect(executeCommand({ type: 'addEntrant', playerId: outsider.id })).rejects.toThrow(
+    const { organiser: nonMember } = await createClub({ memberCount: 1 });
+    await expect(executeCommand({ type: 'addEntrant', playerId: nonMember.id })).rejects.toThrow(
       'unknown-player',
     );
   });

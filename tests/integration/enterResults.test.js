@@ -77,7 +77,7 @@ describe('the result of a night that was never planned', () => {
   test.each([
     ['no title', { title: undefined }, 'invalid-input'],
     ['a future date', { startsAt: Date.now() + 2 * DAY_MS }, 'future-date'],
-    ['a player of no club', { addedPlayers: [{ playerId: 'stranger' }] }, 'unknown-player'],
+    ['a player of no club', { addedPlayers: [{ playerId: 'non-member' }] }, 'unknown-player'],
   ])('leaves no tournament when it has %s', async (description, overrides, code) => {
     const { enterResults, listTournaments } = await createFixture();
     await expect(enterResults(overrides)).rejects.toMatchObject({ code });

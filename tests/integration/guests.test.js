@@ -70,8 +70,8 @@ test('two guests who played in one tournament are not merged', async () => {
 
 test("a guest is not merged into another club's", async () => {
   const { guest, runOperation } = await createGuestFixture();
-  const outsider = await storeDocument('guests', { id: generateId(), clubId: generateId() });
-  const input = { guestId: guest.id, targetGuestId: outsider.id };
+  const otherClubGuest = await storeDocument('guests', { id: generateId(), clubId: generateId() });
+  const input = { guestId: guest.id, targetGuestId: otherClubGuest.id };
   await expect(runOperation(MERGE_GUESTS, input)).rejects.toThrow('not-found');
 });
 

@@ -60,9 +60,9 @@ test('a new import of an interrupted file adds only the rest', async () => {
 
 test("a request with another club's member stores nothing", async () => {
   const { buildImported, sendChunk, countDocuments } = await createImportFixture();
-  const { organiser: outsider } = await createClub({ memberCount: 1 });
+  const { organiser: nonMember } = await createClub({ memberCount: 1 });
   await expect(
-    sendChunk([buildImported('2026-05-15'), buildImported('2026-05-22', outsider.id)]),
+    sendChunk([buildImported('2026-05-15'), buildImported('2026-05-22', nonMember.id)]),
   ).rejects.toThrow('unknown-player');
   expect(await countDocuments()).toEqual(NO_DOCUMENTS);
 });
@@ -196,10 +196,13 @@ test("finishing cannot change another club's league", async () => {
 
 test("finishing remembers names for the club's own players only", async () => {
   const { club, organiser, callOperation } = await createImportFixture();
-  const outsider = await storeDocument('guests', { id: generateId(), clubId: generateId() });
-  const aliasUpdates = [organiser, outsider].map(({ id }) => ({ playerId: id, aliasKeys: ['7'] }));
+  const otherClubGuest = await storeDocument('guests', { id: generateId(), clubId: generateId() });
+  const aliasUpdates = [organiser, otherClubGuest].map(({ id }) => ({
+    playerId: id,
+    aliasKeys: ['7'],
+  }));
   await callOperation(FINISH_IMPORT, { aliasUpdates });
-  const paths = [`memberships/${club.id}_${organiser.id}`, `guests/${outsider.id}`];
+  const paths = [`memberships/${club.id}_${organiser.id}`, `guests/${otherClubGuest.id}`];
   const documents = await Promise.all(paths.map((path) => readDocument(path)));
   expect(documents.map(({ aliasKeys }) => aliasKeys)).toEqual([['7'], undefined]);
 });

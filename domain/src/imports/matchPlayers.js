@@ -14,7 +14,7 @@ const FORMER_PLAYER_KEY = normalizeDisplayName(FORMER_PLAYER_NAME);
 export const MAX_ALIAS_COUNT = 20;
 
 // A hash, because a file's player id can be an account's, which must not outlive the account.
-export function buildPlayerKey(fileId) {
+function buildPlayerKey(fileId) {
   return String(hashText(fileId));
 }
 

@@ -5,7 +5,7 @@ import { getResultsVersion } from '../tournament/index.js';
 import { foldName } from './sheets/index.js';
 
 // What the organiser reads for each field of a result, and how to compare it.
-const RESULT_FACTS = {
+const COMPARED_FIELDS = {
   finishPosition: ['positions', ({ finishPosition }) => finishPosition],
   points: ['points', ({ points }) => points],
   buyIns: ['buy-ins', ({ buyIns }) => buyIns],
@@ -77,7 +77,7 @@ export function listDifferences(tournament, stored) {
   const storedResults = new Map(stored.results.map((result) => [result.playerId, result]));
   const shared = results.filter(({ playerId }) => storedResults.has(playerId));
   const resultDifferences = ['finishPosition', 'points', ...givenFields]
-    .map((field) => RESULT_FACTS[field])
+    .map((field) => COMPARED_FIELDS[field])
     .filter(([, getFact]) =>
       shared.some(
         (result) =>

@@ -23,7 +23,7 @@ function replaceWaitingList({ tournament, registrations }, waitingList) {
   return { tournament: { ...tournament, waitingList }, registrations };
 }
 
-export function removeFromWaitingList(roster, playerId) {
+function removeFromWaitingList(roster, playerId) {
   const waitingList = roster.tournament.waitingList.filter((entry) => entry.playerId !== playerId);
   return replaceWaitingList(roster, waitingList);
 }

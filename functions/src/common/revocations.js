@@ -5,7 +5,7 @@ import { getDocument } from './documents.js';
 // An ID token lasts one hour, and revoking the refresh tokens does not shorten that.
 const TIME_TO_LIVE_MS = 2 * HOUR_MS;
 
-export function getRevocationReference(database, userId) {
+function getRevocationReference(database, userId) {
   return database.doc(`tokenRevocations/${userId}`);
 }
 

@@ -74,10 +74,10 @@ export function isMonthName(text) {
  * and null when the user must choose.
  */
 export function inferDateOrder(candidateList) {
-  const proof = candidateList.find(
+  const unambiguousDate = candidateList.find(
     ({ dayFirst, monthFirst }) => Boolean(dayFirst) !== Boolean(monthFirst),
   );
-  if (proof) return proof.dayFirst ? 'dayFirst' : 'monthFirst';
+  if (unambiguousDate) return unambiguousDate.dayFirst ? 'dayFirst' : 'monthFirst';
   return candidateList.every(({ dayFirst, monthFirst }) => dayFirst === monthFirst)
     ? 'dayFirst'
     : null;

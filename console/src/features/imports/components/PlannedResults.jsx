@@ -29,7 +29,7 @@ function PlannedTournament({ tournament, league }) {
   const { date, title, results, entrantCount, currency } = tournament;
   const { buyInCount, addOnCount, totalAmount } = summarizeEntries(tournament, results);
   const winners = listWinners(results);
-  const facts = [
+  const summaryParts = [
     league?.name,
     (entrantCount > results.length ? `${results.length} of ` : '') +
       formatCount(entrantCount, 'entrant'),
@@ -45,7 +45,7 @@ function PlannedTournament({ tournament, league }) {
           {formatCalendarDate(date)} · {title}
         </Text>
         <Text component="div" size="sm" c="dimmed">
-          {facts.filter(Boolean).join(' · ')}
+          {summaryParts.filter(Boolean).join(' · ')}
         </Text>
       </Accordion.Control>
       <Accordion.Panel>

@@ -48,7 +48,7 @@ function describeEntrants(tournament, registrations, ownRegistration) {
   return counts;
 }
 
-/** A running or paused `tournament` at a glance. A tap opens its clock. */
+/** A summary of a running or paused `tournament`. A tap opens its clock. */
 export function LiveCard({ tournament }) {
   const styles = useStyles();
   const navigation = useNavigation();
