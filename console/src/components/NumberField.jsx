@@ -14,8 +14,12 @@ export function NumberField(props) {
   return <FormField component={NumberTextInput} {...props} />;
 }
 
-/** A `NumberField` for an amount in major units of `currency`. */
-export function AmountField({ currency, ...props }) {
+/** A `NumberTextInput` for an amount in major units of `currency`. */
+export function AmountInput({ currency, ...props }) {
   const digits = getMinorUnitDigits(currency);
-  return <NumberField maxDecimalCount={digits} minDecimalCount={digits} {...props} />;
+  return <NumberTextInput maxDecimalCount={digits} minDecimalCount={digits} {...props} />;
+}
+
+export function AmountField(props) {
+  return <FormField component={AmountInput} {...props} />;
 }

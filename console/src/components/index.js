@@ -22,7 +22,7 @@ export { LoadMoreButton } from './LoadMoreButton.jsx';
 export { Logo, Wordmark } from './Logo.jsx';
 export { MessagePage, PendingQueryPage } from './MessagePage.jsx';
 export { NotFoundState } from './NotFoundState.jsx';
-export { AmountField, NumberField, NumberTextInput } from './NumberField.jsx';
+export { AmountField, AmountInput, NumberField, NumberTextInput } from './NumberField.jsx';
 export { OfflineBar } from './OfflineBar.jsx';
 export { PagedItems } from './PagedItems.jsx';
 export { PageHeader } from './PageHeader.jsx';

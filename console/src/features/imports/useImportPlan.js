@@ -1,4 +1,4 @@
-import { parseAmount } from '@feltnight/domain/common';
+import { BUY_IN_LIMIT_MESSAGE, exceedsBuyInLimit, parseAmount } from '@feltnight/domain/common';
 import {
   buildImportPlan,
   matchImportedPlayers,
@@ -12,6 +12,11 @@ import { useMemo, useState } from 'react';
 import { useDocumentIds } from '../../hooks/useDocumentIds.js';
 import { useClub } from '../../navigation/clubContext.js';
 import { finishImport, storeImportChunk } from './importRequests.js';
+
+function describeBuyInError(amount, currency) {
+  if (amount === null) return 'Enter an amount such as 20 or 19.99.';
+  return exceedsBuyInLimit(amount, currency) ? BUY_IN_LIMIT_MESSAGE : null;
+}
 
 /** Returns `proposals` with the organiser's changes, and `changeItem(key, fields)`. */
 function useChangedItems(proposals, keyField) {
@@ -42,9 +47,10 @@ export function useImportPlan(tournaments, { sourceName, records, today }) {
   const club = useClub();
   const getNewId = useDocumentIds();
   const [actionsByKey, setActionsByKey] = useState({});
-  const [buyInText, setBuyInText] = useState('0');
+  const [buyIn, setBuyIn] = useState(0);
   const [storedFraction, setStoredFraction] = useState(0);
-  const buyInAmount = parseAmount(buyInText, club.currency);
+  const buyInAmount = parseAmount(String(buyIn), club.currency);
+  const buyInError = describeBuyInError(buyInAmount, club.currency);
   const [matches, changeMatch] = useChangedItems(
     useMemo(() => matchImportedPlayers(tournaments, records.clubPlayers), [tournaments, records]),
     'fileId',
@@ -85,11 +91,11 @@ export function useImportPlan(tournaments, { sourceName, records, today }) {
       isNeeded: plan.items.some(
         ({ action }, index) => action === 'add' && tournaments[index].buyInAmount === null,
       ),
-      text: buyInText,
-      setText: setBuyInText,
-      isValid: buyInAmount !== null,
+      value: buyIn,
+      setValue: setBuyIn,
+      error: buyInError,
     },
-    isValid: !plan.clashMessage && buyInAmount !== null && seasons.every(isSeasonValid),
+    isValid: !plan.clashMessage && !buyInError && seasons.every(isSeasonValid),
     // The server skips what it already has, so a later change would apply to only part of the file.
     isPartlyStored: storedFraction > 0 || Boolean(storeRequest.error?.isUnconfirmed),
     storeRequest,

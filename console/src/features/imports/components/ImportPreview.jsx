@@ -1,7 +1,7 @@
 import { formatCount, formatNumber } from '@feltnight/domain/common';
 import { calculateBuyInFigures, formatRecordedAmount } from '@feltnight/domain/overview';
-import { SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { Banner, Panel, StatTile } from '../../../components/index.js';
+import { SimpleGrid, Stack } from '@mantine/core';
+import { AmountInput, Banner, Panel, StatTile } from '../../../components/index.js';
 import { useClub } from '../../../navigation/clubContext.js';
 import { NameMatches } from './NameMatches.jsx';
 import { PlannedResults } from './PlannedResults.jsx';
@@ -40,13 +40,13 @@ function SummaryPanel({ plan, buyIn }) {
           </Banner>
         )}
         {buyIn.isNeeded && (
-          <TextInput
+          <AmountInput
             label={`Buy-in (${currency}), or 0 for points only`}
-            inputMode="decimal"
+            currency={currency}
             maw={280}
-            value={buyIn.text}
-            error={!buyIn.isValid && 'Enter an amount such as 20 or 19.99.'}
-            onChange={(event) => buyIn.setText(event.currentTarget.value)}
+            value={buyIn.value}
+            error={buyIn.error}
+            onChange={buyIn.setValue}
           />
         )}
       </Stack>

@@ -130,6 +130,25 @@ test('previews entrants, buy-ins and the amount', async () => {
   expect(screen.getByText('2 entrants · 3 buy-ins · £45 · won by Ines')).toBeVisible();
 });
 
+async function previewWithBuyIn(text) {
+  const api = await previewCells('Date,1st,2nd\n2026-05-15,Ines,Kofi');
+  fireEvent.change(screen.getByLabelText(/^Buy-in \(GBP\)/), { target: { value: text } });
+  return api;
+}
+
+test.each([
+  ['12,50', 1250],
+  ['1.000', 100_000],
+])('stores a buy-in typed as %s', async (text, expectedAmount) => {
+  const api = await previewWithBuyIn(text);
+  expect((await confirmImport(api)).tournaments[0].buyInAmount).toBe(expectedAmount);
+});
+
+test('names the limit of a buy-in that is too large', async () => {
+  await previewWithBuyIn('9,000,000,000');
+  expect(screen.getByText(/^Buy-in can be at most/)).toBeVisible();
+});
+
 test('makes one guest of two spellings', async () => {
   const api = await previewCells('Date,1st,2nd\n2026-05-15,Dave,Ines\n2026-05-22,Ines,David');
   await userEvent.click(screen.getByRole('combobox', { name: 'Match for Dave' }));
