@@ -3,7 +3,7 @@ import { estimateClockOffset } from './estimateClockOffset.js';
 import { startTimeout } from './timers.js';
 import { fetchCurrentDocument, setDocument } from './transactions.js';
 
-const PING_URL = 'https://firestore.googleapis.com/generate_204';
+export const PING_URL = 'https://firestore.googleapis.com/generate_204';
 const PING_TIMEOUT_MS = 8000;
 
 export function createConnectionApi({ auth, database }, emulators) {
