@@ -29,7 +29,7 @@ export function listUndoableEvents({ tournament, registrations, events }) {
       event.undoCommand &&
       !effectiveEvents.slice(0, index).some((laterEvent) => isSupersededBy(event, laterEvent)) &&
       !getCommandRefusal({ tournament, registrations }, event.undoCommand, {
-        nowMs: event.createdAt,
+        nowMs: tournament.finishedAt ?? event.createdAt,
       }),
   );
 }

@@ -1,4 +1,4 @@
-import { applyCommands } from '@feltnight/domain/testing/playTournament.js';
+import { applyCommands, buildPlayerCommand } from '@feltnight/domain/testing/playTournament.js';
 import { act, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { describe, expect, test } from 'vitest';
@@ -25,6 +25,19 @@ test('closing the sheet returns the focus to the player', async () => {
   await clickButton(/^Tom/);
   await clickButton('Close');
   expect(await findButton(/^Tom/)).toHaveFocus();
+});
+
+test('undoes the current knockout when an earlier one arrived after it', async () => {
+  const { event, ...state } = applyCommands(buildPausedTournament(), [
+    buildPlayerCommand('addRebuy', 3),
+    buildPlayerCommand('recordKnockout', 3, { expectedBuyInCount: 2 }),
+    buildPlayerCommand('recordKnockout', 3),
+  ]);
+  const tournamentEvents = [{ ...event, id: 'event-1', createdAt: Date.now() }];
+  const { listCommands } = await renderControlPage({ ...state, tournamentEvents });
+  await clickButton(/^Tom/);
+  await clickButton('Undo the knockout');
+  expect(listCommands()).toMatchObject([{ type: 'undoKnockout', expectedBuyInCount: 2 }]);
 });
 
 describe('knockout credit', () => {

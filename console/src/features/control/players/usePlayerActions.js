@@ -39,7 +39,9 @@ export function usePlayerActions() {
   function sendUndoCommand(command) {
     const event = undoableEvents.find(
       ({ undoCommand }) =>
-        undoCommand.type === command.type && undoCommand.playerId === command.playerId,
+        undoCommand.type === command.type &&
+        undoCommand.playerId === command.playerId &&
+        undoCommand.expectedBuyInCount === command.expectedBuyInCount,
     );
     sendCommand(event ? buildUndoCommand(event) : command);
   }
