@@ -34,7 +34,6 @@ export {
   isRegistered,
   promoteWaitingPlayers,
   removeFromRoster,
-  removeFromWaitingList,
   resizeRoster,
 } from './roster.js';
 export {

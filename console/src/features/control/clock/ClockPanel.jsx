@@ -6,19 +6,14 @@ import { getColor } from '../../../theme/theme.js';
 import { useControl } from '../hooks/controlContext.js';
 import { ClockControls } from './ClockControls.jsx';
 import classes from './ClockPanel.module.css';
+import { CountdownDigits } from './CountdownDigits.jsx';
 import { EntryWindows } from './EntryWindows.jsx';
 
 function Countdown({ tournament }) {
   const { remainingSec, remainingFraction } = useClock(tournament);
   return (
     <>
-      <div
-        role="timer"
-        className={`${classes.countdown} tabular`}
-        data-final-minute={remainingSec <= 60 || undefined}
-      >
-        {formatCountdown(remainingSec)}
-      </div>
+      <CountdownDigits remainingSec={remainingSec} className={classes.countdown} />
       <Progress
         aria-label="Time left in the level"
         value={remainingFraction * 100}

@@ -1,21 +1,14 @@
-import { formatBlinds, formatCountdown, formatNumber } from '@feltnight/domain/common';
+import { formatBlinds, formatNumber } from '@feltnight/domain/common';
 import { listEntrants, listRemainingPlayers } from '@feltnight/domain/tournament';
 import { useClock, useClockLevel } from '@feltnight/state';
+import { CountdownDigits } from '../clock/CountdownDigits.jsx';
 import { PauseButton } from '../clock/PauseButton.jsx';
 import { useControl } from '../hooks/controlContext.js';
 import classes from './Compact.module.css';
 
 function Countdown({ tournament }) {
   const { remainingSec } = useClock(tournament);
-  return (
-    <div
-      role="timer"
-      className={`${classes.countdown} tabular`}
-      data-final-minute={remainingSec <= 60 || undefined}
-    >
-      {formatCountdown(remainingSec)}
-    </div>
-  );
+  return <CountdownDigits remainingSec={remainingSec} className={classes.countdown} />;
 }
 
 export function ClockBar() {
