@@ -1,7 +1,7 @@
 import { formatBlinds, formatCount, formatDate } from '@feltnight/domain/common';
 import { listTables } from '@feltnight/domain/seating';
 import { filterByStatus } from '@feltnight/domain/tournament';
-import { formatAnte } from '@feltnight/state';
+import { formatAnte, useServerTime } from '@feltnight/state';
 import { mdiCardsPlaying } from '@mdi/js';
 import { usePageRotation } from '../usePageRotation.js';
 import { DisplayMessage } from './DisplayFrame.jsx';
@@ -37,6 +37,7 @@ function SeatDraw({ tables }) {
 
 /** The display of a scheduled `tournament`. */
 export function SeatDrawView({ tournament, registrations }) {
+  const nowMs = useServerTime();
   const tables = listTables(tournament, registrations);
   const [firstLevel] = tournament.levels;
   const registeredCount = filterByStatus(registrations, 'registered').length;
@@ -52,7 +53,11 @@ export function SeatDrawView({ tournament, registrations }) {
         />
       )}
       <TileRow bigBlind={firstLevel.bigBlind} stack={tournament.startingStack}>
-        <Tile label="Starts" value={formatDate(tournament.startsAt, 'weekdayTime')} />
+        <Tile
+          label="Starts"
+          value={formatDate(tournament.startsAt, 'time')}
+          suffix={formatDate(tournament.startsAt, 'weekdayDayMonth', nowMs)}
+        />
         <Tile label="Registered" value={`${registeredCount}/${tournament.capacity}`} />
         <StackTile
           label="Starting stack"

@@ -79,6 +79,12 @@ describe('the TV display', () => {
     expect(within(table).getAllByRole('listitem')).toHaveLength(6);
   });
 
+  it('shows the year of a start in another year', async () => {
+    await renderDisplay(buildScheduledTournament({ startsAt: Date.UTC(2028, 5, 15) }));
+
+    expect(getTile('Starts')).toHaveTextContent('Jun 2028');
+  });
+
   it('turns to the tables that do not fit on the first page', async () => {
     const scheduled = buildScheduledTournament({ playerCount: 18, seatsPerTable: 3 });
     await renderDisplay(applyCommands(scheduled, [{ type: 'drawSeats' }]));

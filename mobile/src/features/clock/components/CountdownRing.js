@@ -1,5 +1,5 @@
 import { formatCountdown, formatDate } from '@feltnight/domain/common';
-import { formatLevelTitle, isFinalMinute, useClock } from '@feltnight/state';
+import { formatLevelTitle, isFinalMinute, useClock, useServerTime } from '@feltnight/state';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, Row, Text } from '../../../components/index.js';
@@ -24,11 +24,11 @@ function getPhase({ state }, clock) {
   return clock.isBreak ? 'break' : 'level';
 }
 
-function getCaption(phase, tournament, clock) {
+function getCaption(phase, { startsAt }, clock, nowMs) {
   if (phase === 'notStarted') {
     return {
       icon: 'calendar-clock',
-      text: `Starts ${formatDate(tournament.startsAt, 'weekdayTime')}`,
+      text: `Starts ${formatDate(startsAt, 'weekdayTime', nowMs)}`,
     };
   }
   if (phase === 'finalMinute') return { icon: 'timer-sand', text: 'Final minute' };
@@ -62,9 +62,10 @@ function Arc({ diameter, fraction, color }) {
 /** The only part of the live clock that re-renders every second. */
 export function CountdownRing({ tournament, diameter }) {
   const clock = useClock(tournament);
+  const nowMs = useServerTime();
   const phase = getPhase(tournament, clock);
   const appearance = APPEARANCES[phase];
-  const caption = getCaption(phase, tournament, clock);
+  const caption = getCaption(phase, tournament, clock, nowMs);
   const hasHours = clock.remainingSec >= 3600;
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>

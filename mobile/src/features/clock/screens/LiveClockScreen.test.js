@@ -234,6 +234,12 @@ describe('a tournament that is not in progress', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('20:00');
   });
 
+  it('shows the year of a start in another year', async () => {
+    await renderClock(buildScheduledTournament({ startsAt: Date.UTC(2028, 5, 15) }));
+
+    expect(screen.getByText(/^Starts .* Jun 2028, /)).toBeOnTheScreen();
+  });
+
   it('opens the results when it finishes', async () => {
     const { api } = await renderClock(buildRunningTournament());
 
