@@ -11,9 +11,9 @@ import { Text } from './Text.js';
 const ConfirmContext = createContext(null);
 
 /** The app's themed dialog. `children` are its fields and buttons. */
-export function Dialog({ icon, tone, title, message, onClose, children }) {
+export function Dialog({ icon, tone, title, message, isUnprompted, onClose, children }) {
   return (
-    <Overlay onClose={onClose} style={styles.overlay}>
+    <Overlay isUnprompted={isUnprompted} onClose={onClose} style={styles.overlay}>
       <Card style={styles.card}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={tone} size={52} />

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { createStyles } from '../theme/index.js';
 import { useIsMotionReduced } from '../utils/useIsMotionReduced.js';
 
@@ -11,8 +12,11 @@ export function closeOverlays() {
   [...closeHandlers].forEach((handleClose) => handleClose?.());
 }
 
-/** A modal layer over a scrim. A tap on it, Android's Back and VoiceOver's escape close it. */
-export function Overlay({ onClose, style, children }) {
+/**
+ * A modal layer over a scrim. A tap on it, Android's Back and VoiceOver's escape close it. Set
+ * `isUnprompted` on one that can open while another is open.
+ */
+export function Overlay({ onClose, isUnprompted, style, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
@@ -23,6 +27,18 @@ export function Overlay({ onClose, style, children }) {
     };
   }, [onClose]);
 
+  const scrim = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      onAccessibilityEscape={onClose}
+      style={[styles.scrim, { paddingTop: top }, style]}
+    >
+      <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onClose} />
+      {children}
+    </KeyboardAvoidingView>
+  );
+  // iOS presents no modal from a view controller that is already presenting one.
+  if (isUnprompted && Platform.OS === 'ios') return <FullWindowOverlay>{scrim}</FullWindowOverlay>;
   return (
     <Modal
       transparent
@@ -33,19 +49,7 @@ export function Overlay({ onClose, style, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles.scrim, { paddingTop: top }, style]}
-      >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
-        {children}
-      </KeyboardAvoidingView>
+      {scrim}
     </Modal>
   );
 }

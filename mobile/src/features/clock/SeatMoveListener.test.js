@@ -1,6 +1,7 @@
 import { buildRegistrations, buildTournament } from '@feltnight/domain/testing/builders.js';
 import { createMemoryStorage } from '@feltnight/state/testing/createFakeServices.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { renderApp } from '../../../testing/renderApp.js';
 
 const [REGISTRATION] = buildRegistrations(1, buildTournament());
@@ -32,6 +33,13 @@ test('vibrates and names the new seat on Chat', async () => {
   moveToTable(2);
   expect(screen.getByText('Table 2, seat 4')).toBeOnTheScreen();
   expect(alerts.vibrateDevice).toHaveBeenCalledTimes(1);
+});
+
+test('is drawn in the window on iOS, where a modal could not cover an open sheet', async () => {
+  const { moveToTable } = await renderChat();
+  moveToTable(2);
+  const overlay = screen.UNSAFE_getByType(FullWindowOverlay);
+  expect(within(overlay).getByText("You've been moved")).toBeOnTheScreen();
 });
 
 test('is dismissed by Got it', async () => {

@@ -15,6 +15,7 @@ export function SeatMoveDialog({ fromSeat, toSeat: { tableNo, seatNo }, onClose 
 
   return (
     <Dialog
+      isUnprompted
       icon="swap-horizontal-bold"
       title="You've been moved"
       message={`Take your chips from ${formatSeat(fromSeat)} to`}
