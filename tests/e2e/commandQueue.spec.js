@@ -36,7 +36,6 @@ function fillStorage() {
       // The quota is exceeded, so the next length is tried.
     }
   }
-  localStorage.setItem('filler', filler.slice(16));
 }
 
 test('a late entry made while requests hang is sent after a reload', async ({ apps }) => {
@@ -88,6 +87,8 @@ test('Run night opens and warns when the storage is full', async ({ apps }) => {
   const { page } = await openRunningTournament(apps);
   await page.evaluate(fillStorage);
   await page.reload();
+  await expect(getButton(page, 'Knock out Tom')).toBeVisible();
+  await page.evaluate(fillStorage);
 
   await getButton(page, 'Knock out Tom').click();
 
