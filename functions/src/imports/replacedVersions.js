@@ -7,8 +7,12 @@ const MAX_VERSION_COUNT = 4;
 /** Returns the `replacedVersions` of the tournament that replaces this one, oldest first. */
 export function addReplacedVersion({ tournament, registrations }) {
   const { id, replacedVersions = [], ...fields } = tournament;
-  // Without `id`, which holds a player's id where an identity rewrite does not look.
-  const version = { fields, registrations: registrations.map(({ id, ...rest }) => rest) };
+  const version = {
+    // A waiting player has no registration, through which an account deletion would find them.
+    fields: { ...fields, waitingList: [] },
+    // Without `id`, which holds a player's id where an identity rewrite does not look.
+    registrations: registrations.map(({ id, ...rest }) => rest),
+  };
   const [original, ...later] = [...replacedVersions, version];
   return [original, ...later.slice(1 - MAX_VERSION_COUNT)];
 }
