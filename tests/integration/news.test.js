@@ -174,6 +174,15 @@ describe('a request to join', () => {
     await expectNews(fixture, 'joinRequest', 'Yara asks to join', ['Maya']);
   });
 
+  test('is news 3 times a day at most', async () => {
+    const { club, tom } = await createClubWithTokens();
+    const after = { clubId: club.id, userId: tom.id, status: 'pending' };
+    for (const eventId of Array.from({ length: 4 }, generateId)) {
+      await notifyOfMembershipChange(services, { eventId, before: null, after });
+    }
+    expect(await findDocuments('news', { clubId: club.id, type: 'joinRequest' })).toHaveLength(3);
+  });
+
   test('is news to the applicant when approved', async () => {
     const fixture = await createClubWithTokens();
     await addMember(fixture.club, fixture.tom, { status: 'pending' });

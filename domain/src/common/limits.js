@@ -23,6 +23,7 @@ export const LIMITS = {
   // Allows 3 links for each of 30 users behind one IP address, plus a margin.
   maxMagicLinksPerNetworkPerHour: 100,
   maxJoinCodeLookupsPerHour: 20,
+  maxJoinRequestNotificationsPerDay: 3,
   maxNewClubsPerDay: 10,
   maxRenamesPerDay: 5,
   // firestore.rules holds the same number.

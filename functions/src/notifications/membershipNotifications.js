@@ -1,9 +1,25 @@
+import { DAY_MS, LIMITS } from '@feltnight/domain/common';
 import { buildMembershipEndNotification } from '@feltnight/domain/notifications';
-import { getDocument } from '../common/index.js';
+import { consumeRateLimit, getDocument } from '../common/index.js';
 import { queueNews } from '../news/queueNews.js';
 import { pushToProfiles } from './notifyMembers.js';
 
 const END_STATUSES = ['declined', 'removed'];
+
+// A request can be cancelled and made again, and each one mails every organiser.
+async function notifyOfJoinRequest({ database }, { eventId, membership: { clubId, userId } }) {
+  try {
+    await consumeRateLimit(database, {
+      key: `join-request:${clubId}:${userId}`,
+      maxCount: LIMITS.maxJoinRequestNotificationsPerDay,
+      windowMs: DAY_MS,
+    });
+  } catch (error) {
+    if (error.code === 'rate-limited') return;
+    throw error;
+  }
+  await queueNews(database, `request-${eventId}`, { type: 'joinRequest', clubId, actorId: userId });
+}
 
 // Not news, which reaches members only.
 async function notifyOfMembershipEnd(services, { eventId, membership }) {
@@ -25,11 +41,7 @@ export async function notifyOfMembershipChange(services, { eventId, before, afte
   const { clubId, userId, status } = after;
   const wasPending = before?.status === 'pending';
   if (status === 'pending' && !wasPending) {
-    await queueNews(database, `request-${eventId}`, {
-      type: 'joinRequest',
-      clubId,
-      actorId: userId,
-    });
+    await notifyOfJoinRequest(services, { eventId, membership: after });
   } else if (status === 'active' && wasPending) {
     await queueNews(database, `approval-${eventId}`, {
       type: 'approval',
