@@ -129,25 +129,30 @@ export function listLaterTournaments(seriesTournaments, tournament) {
     .sort((first, second) => first.seriesNumber - second.seriesNumber);
 }
 
-// Replaces the last `fromNumber` that stands alone, so "2027 Cup, night 2" keeps its year.
-function renumberTitle(title, fromNumber, toNumber) {
+// Matches the last `number` that stands alone, so "2027 Cup, night 2" keeps its year.
+function buildNumberPattern(number) {
+  return new RegExp(`^(.*\\D|)${number}(?!\\d)`);
+}
+
+function buildLaterTitle(later, { values: { title }, seriesNumber }) {
+  const isNumbered = buildNumberPattern(later.seriesNumber).test(later.values.title);
+  if (!isNumbered) return title;
   return title.replace(
-    new RegExp(`^(.*\\D|)${fromNumber}(?!\\d)`),
-    (_, prefix) => prefix + toNumber,
+    buildNumberPattern(seriesNumber),
+    (_, prefix) => prefix + later.seriesNumber,
   );
 }
 
 /**
  * Returns the form values of a `later` tournament with the `editedNames` of `edited` applied. Both
  * are `{ values, seriesNumber }`. Its date moves as far as `edited` moved from `previousDate`, and
- * its title keeps its own number.
+ * a numbered title keeps its own number.
  */
 export function applyEditToLaterTournament(later, { edited, editedNames, previousDate }) {
-  const { title, date } = edited.values;
-  const dayCount = differenceInCalendarDays(parseISO(date), parseISO(previousDate));
+  const dayCount = differenceInCalendarDays(parseISO(edited.values.date), parseISO(previousDate));
   const nextValues = {
     ...edited.values,
-    title: renumberTitle(title, edited.seriesNumber, later.seriesNumber),
+    title: buildLaterTitle(later, edited),
     date: addCalendarDays(later.values.date, dayCount),
   };
   return {

@@ -78,10 +78,10 @@ test('refuses a series of 53', () => {
 describe('an edit applied to a later night', () => {
   const laterValues = { title: 'Cup, night 5', date: '2027-02-12', capacity: 9, venueNote: 'Pub' };
 
-  function applyEdit(changes) {
+  function applyEdit(changes, laterChanges) {
     const values = { title: 'Cup, night 2', date: '2027-01-22', capacity: 18, ...changes };
     return applyEditToLaterTournament(
-      { values: laterValues, seriesNumber: 5 },
+      { values: { ...laterValues, ...laterChanges }, seriesNumber: 5 },
       {
         edited: { values, seriesNumber: 2 },
         editedNames: Object.keys(changes),
@@ -96,6 +96,10 @@ describe('an edit applied to a later night', () => {
 
   test('keeps its own number in a new title', () => {
     expect(applyEdit({ title: 'Round 2 of 2027' }).title).toBe('Round 5 of 2027');
+  });
+
+  test('takes a new title as typed when its own has no number', () => {
+    expect(applyEdit({ title: 'Season 2' }, { title: 'Cup' }).title).toBe('Season 2');
   });
 
   test('moves its date by the same number of days', () => {

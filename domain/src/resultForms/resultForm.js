@@ -4,11 +4,10 @@ import { array, object, string } from 'yup';
 import { createNumberSchema, LIMITS } from '../common/index.js';
 import { convertTournamentToForm, tournamentSchema } from '../planning/index.js';
 import { roundPoints } from '../points/index.js';
-import { buildEntry, resultSchema } from '../tournament/index.js';
+import { buildEntry, MAX_KNOCKOUT_COUNT, resultSchema } from '../tournament/index.js';
 import { convertResultsToOrder } from './finishingOrder.js';
 
 const PLAYER_COUNT_MESSAGE = `A result needs ${LIMITS.minPlayerCount} to ${LIMITS.maxPlayerCount} players.`;
-const MAX_KNOCKOUT_COUNT = LIMITS.maxPlayerCount * LIMITS.maxBuyInCount;
 
 const entrySchema = object({
   buyIns: resultSchema.fields.buyIns,

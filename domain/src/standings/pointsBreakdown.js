@@ -81,7 +81,9 @@ export function listResultDetails(result, namesByPlayerId) {
 /** Returns the median field of the finished `tournaments`, newest first, and the newest buy-in. */
 export function buildUsualInputs(tournaments) {
   if (tournaments.length === 0) return DEFAULT_INPUTS;
-  const counts = tournaments.map(({ results }) => countEntrants(results)).sort((a, b) => a - b);
+  const counts = tournaments
+    .map(({ results }) => countEntrants(results))
+    .sort((first, second) => first - second);
   const [{ buyInAmount, currency }] = tournaments;
   return {
     entrantCount: counts[Math.floor(counts.length / 2)],

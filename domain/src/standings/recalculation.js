@@ -25,7 +25,9 @@ export function needsRescoring(tournament, pointsSystem) {
  * `rows` also has its `previousRank` and `previousPoints` under the stored points.
  */
 export function previewRecalculation({ tournaments, league, pointsSystem }) {
-  const rescoredTournaments = new Set(tournaments.filter((t) => needsRescoring(t, pointsSystem)));
+  const rescoredTournaments = new Set(
+    tournaments.filter((tournament) => needsRescoring(tournament, pointsSystem)),
+  );
   const nextTournaments = tournaments.map((tournament) =>
     rescoredTournaments.has(tournament)
       ? {
