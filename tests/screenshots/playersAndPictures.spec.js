@@ -39,7 +39,7 @@ async function createSeason({ memberCount, guestCount, nightCount, title }) {
     startDate: '2019-09-01',
     endDate: '2019-11-30',
   });
-  const night = { players, recordedPlayers: players.slice(0, 12) };
+  const night = { players, recordedCount: 12 };
   for (const dayCount of [200, 207, 214]) {
     await storeShuffledNight(club, { ...night, dayCount, leagueId: endedLeague.id });
   }
@@ -84,7 +84,7 @@ for (const { name, width, height, ...scenario } of SCENARIOS) {
       reducedMotion: 'reduce',
     });
     const captureState = createCapture(page, 'phone', name);
-    await captureState('home-result', page.getByText(/in the league, /));
+    await captureState('home-result', page.getByText(/^(Up to|Down to|Still|Now) /));
     await page.getByText(/^Night \d+ of/).scrollIntoViewIfNeeded();
     await captureState('home-season', page.getByText('Your season'));
 
@@ -102,7 +102,7 @@ for (const { name, width, height, ...scenario } of SCENARIOS) {
     await captureState('picture-champion', page.getByRole('img', { name: /Final standings/ }));
 
     await page.goto(buildTournamentPath(tournament, 'results'));
-    await captureState('results-movement', page.getByText(/in the league/));
+    await captureState('results-movement', page.getByText(/in league/));
     await getButton(page, 'Share results').click();
     await captureState('picture-results', page.getByRole('img', { name: /Winner of/ }));
 

@@ -25,11 +25,11 @@ function buildShuffledResults(players, generateRandomNumber) {
 
 /**
  * Stores a finished tournament of `players` in a seeded order, `dayCount` days ago, with the
- * registrations of those in `recordedPlayers`. It does not rebuild the standings.
+ * registrations of the first `recordedCount`. It does not rebuild the standings.
  */
 export async function storeShuffledNight(
   club,
-  { players, recordedPlayers = players, dayCount, ...fields },
+  { players, recordedCount = players.length, dayCount, ...fields },
 ) {
   const startsAt = Date.now() - dayCount * DAY_MS;
   const { id: clubId, name: clubName, pointsSystem } = club;
@@ -43,7 +43,7 @@ export async function storeShuffledNight(
     pointsSystem,
     ...fields,
   });
-  const entries = recordedPlayers.map((player) => ({
+  const entries = players.slice(0, recordedCount).map((player) => ({
     id: buildRegistrationId(id, player.id),
     clubId,
     tournamentId: id,

@@ -27,18 +27,19 @@ export function listRanksAfter(standings, tournamentId) {
 
 /** A short form of `describeTableScope`, for a line that is repeated under each name. */
 export function describeShortScope({ leagueId }) {
-  return leagueId ? 'in the league' : 'overall';
+  return leagueId ? 'in league' : 'overall';
 }
 
 /**
- * Returns "Up to 2nd in the league, 16.5 behind the lead", or null when the table does not show
+ * Returns "Up to 2nd, 16.5 behind the lead", or null when the table does not show
  * what `tournamentId` did for `playerId`. The gap is known only for the last tournament.
  */
 export function describeOwnMovement(standings, { tournamentId, playerId }) {
   const row = listRanksAfter(standings, tournamentId).find((other) => other.playerId === playerId);
   if (!row) return null;
+  const isLast = standings.lastTournamentId === tournamentId;
+  const scope = standings.leagueId && isLast ? '' : ` ${describeShortScope(standings)}`;
+  const gap = isLast ? `, ${describeGapToLead(row, standings.rows)}` : '';
   const movement = describeMovement(row);
-  const gap = standings.lastTournamentId === tournamentId && describeGapToLead(row, standings.rows);
-  const standing = `${movement[0].toUpperCase()}${movement.slice(1)} ${describeShortScope(standings)}`;
-  return gap ? `${standing}, ${gap}` : standing;
+  return `${movement[0].toUpperCase()}${movement.slice(1)}${scope}${gap}`;
 }

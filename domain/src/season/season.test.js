@@ -58,8 +58,8 @@ describe('listRanksAfter', () => {
 
 describe('describeOwnMovement', () => {
   it.each([
-    ['tournament-3', 'Still 3rd in the league, 9.0 behind the lead'],
-    ['tournament-2', 'Down to 3rd in the league'],
+    ['tournament-3', 'Still 3rd, 9.0 behind the lead'],
+    ['tournament-2', 'Down to 3rd in league'],
     ['tournament-4', null],
   ])('describes %s as %s', (tournamentId, expected) => {
     expect(describeOwnMovement(season, { tournamentId, playerId: 'player-1' })).toBe(expected);

@@ -53,7 +53,7 @@ function buildRows(entries, heroes) {
 
 function selectHighlights(highlights) {
   return highlights
-    .filter(Boolean)
+    .filter((highlight) => highlight && highlight.players.length <= MAX_NAMED_PLAYER_COUNT)
     .slice(0, MAX_HIGHLIGHT_COUNT)
     .map(({ label, players, figure }) => ({ label, name: formatNames(players), figure }));
 }

@@ -69,6 +69,16 @@ describe('buildResultsCard', () => {
     });
   });
 
+  it('leaves out a highlight that three players share', () => {
+    const results = season.tournaments[0].results.map((result) => ({
+      ...result,
+      knockoutCount: 2,
+    }));
+    expect(
+      buildResultsCard({ tournament: { ...season.tournaments[0], results } }).highlights,
+    ).toEqual([]);
+  });
+
   it('names both winners of a tie', () => {
     const results = season.tournaments[1].results.map((result) => ({
       ...result,

@@ -8,8 +8,8 @@ const MARGIN = 64;
 const CONTENT_WIDTH = WIDTH - 2 * MARGIN;
 const GAP = 22;
 const PANEL_PADDING = 34;
-const HEADER_HEIGHT = 206;
-const HERO_HEIGHT = 246;
+const HEADER_HEIGHT = 218;
+const HERO_HEIGHT = 250;
 const ROW_HEIGHT = 104;
 const TILE_HEIGHT = 138;
 const FOOTER_HEIGHT = 126;
@@ -105,22 +105,27 @@ function buildRows(rows, top) {
   ];
 }
 
+/** The `figure` moves up beside the label when the `name` needs the whole line. */
+function buildTile({ label, name, figure }, { x, y, width }) {
+  const box = { x: x + PANEL_PADDING, width: width - 2 * PANEL_PADDING };
+  const labelLine = { ...box, y: y + 42, size: 22 };
+  const nameLine = { ...box, y: y + 90, size: 40 };
+  const isFigureBesideName = estimateTextWidth(`${name}  ${figure}`, nameLine.size) <= box.width;
+  const figureLine = isFigureBesideName ? nameLine : { ...labelLine, size: 28 };
+  return [
+    ...buildRect({ x, y, width, height: TILE_HEIGHT }),
+    ...buildLabel(label, { ...labelLine, color: colors.onDarkSecondary }),
+    ...buildText(name, { ...nameLine, minSize: 22 }),
+    ...(figure ? buildText(figure, { ...figureLine, align: 'right', color: colors.gold }) : []),
+  ];
+}
+
 /** One or two `highlights` side by side. */
-function buildTiles(highlights, top) {
+function buildTiles(highlights, y) {
   const width = (CONTENT_WIDTH + GAP) / highlights.length - GAP;
-  return highlights.flatMap(({ label, name, figure }, index) => {
-    const x = MARGIN + index * (width + GAP);
-    const box = { x: x + PANEL_PADDING, width: width - 2 * PANEL_PADDING };
-    const labelStyle = { ...box, y: top + 42, size: 22, color: colors.onDarkSecondary };
-    return [
-      ...buildRect({ x, y: top, width, height: TILE_HEIGHT }),
-      ...buildLabel(label, labelStyle),
-      ...(figure
-        ? buildText(figure, { ...box, y: top + 42, size: 26, align: 'right', color: colors.gold })
-        : []),
-      ...buildText(name, { ...box, y: top + 90, size: 40, minSize: 22 }),
-    ];
-  });
+  return highlights.flatMap((highlight, index) =>
+    buildTile(highlight, { x: MARGIN + index * (width + GAP), y, width }),
+  );
 }
 
 function buildFooter(text, y) {

@@ -7,6 +7,10 @@ import classes from './Season.module.css';
 
 const PAGE_SIZE = 50;
 
+function scrollToLatestRound(scroller) {
+  if (scroller) scroller.scrollLeft = scroller.scrollWidth;
+}
+
 function ResultCell({ cell: { finishPosition, points, isDropped } }) {
   if (finishPosition === null) return <td className={classes.absent}>–</td>;
   const Points = isDropped ? 'del' : 'span';
@@ -46,7 +50,7 @@ export function NightsGrid({ standings, league, onSelect }) {
   return (
     <PagedItems items={rows} pageSize={PAGE_SIZE}>
       {(pageRows) => (
-        <div className={classes.scroller}>
+        <div ref={scrollToLatestRound} className={classes.scroller}>
           <table aria-label="Results by night" className={classes.grid}>
             <thead>
               <tr>

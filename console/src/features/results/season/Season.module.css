@@ -60,8 +60,8 @@
 .player {
   position: sticky;
   left: 0;
-  width: 200px;
-  min-width: min(200px, 38vw);
+  width: 220px;
+  min-width: min(220px, 38vw);
   background: var(--color-card);
   text-align: left;
 }
@@ -114,4 +114,11 @@
 
 .result[data-position='1'] span {
   color: inherit;
+}
+
+/* On a phone, the name needs the avatar's room. */
+@media (max-width: 47.99em) {
+  .player [aria-hidden] {
+    display: none;
+  }
 }

@@ -1,5 +1,5 @@
 import { LEAGUE_TOURNAMENT_COUNT_QUERY } from '@feltnight/api/queries';
-import { createRange } from '@feltnight/domain/common';
+import { createRange, formatCount } from '@feltnight/domain/common';
 import {
   describeGridCell,
   describeSeasonPosition,
@@ -14,13 +14,17 @@ import { createStyles, spacing } from '../../../theme/index.js';
 import { useFeaturedStandings } from '../../results/useFeaturedStandings.js';
 
 const MAX_CELL_COUNT = 12;
+// Positions from 100 need wider cells.
+const MAX_WIDE_CELL_COUNT = 9;
 // In a longer season, this many of the cells are kept for the nights still to come.
 const MIN_FUTURE_CELL_COUNT = 2;
 
 function FinishStrip({ rounds, futureCount }) {
   const styles = useStyles();
-  const shownRounds = rounds.slice(Math.min(futureCount, MIN_FUTURE_CELL_COUNT) - MAX_CELL_COUNT);
-  const futureIndexes = createRange(Math.min(futureCount, MAX_CELL_COUNT - shownRounds.length));
+  const hasWideCells = rounds.some(({ finishPosition }) => finishPosition >= 100);
+  const cellCount = hasWideCells ? MAX_WIDE_CELL_COUNT : MAX_CELL_COUNT;
+  const shownRounds = rounds.slice(Math.min(futureCount, MIN_FUTURE_CELL_COUNT) - cellCount);
+  const futureIndexes = createRange(Math.min(futureCount, cellCount - shownRounds.length));
   return (
     <View accessible aria-label={shownRounds.map(describeGridCell).join('. ')} style={styles.strip}>
       {shownRounds.map(({ tournamentId, finishPosition }) => (
@@ -29,7 +33,7 @@ function FinishStrip({ rounds, futureCount }) {
           style={[styles.cell, finishPosition && styles.played, finishPosition === 1 && styles.win]}
         >
           <Text
-            size={finishPosition > 99 ? 11 : 12}
+            size={12}
             weight={700}
             color={finishPosition === 1 ? 'onPrimary' : 'accent'}
             allowFontScaling={false}
@@ -68,7 +72,11 @@ function SeasonCard({ league, standings, rowIndex }) {
             {league?.name ?? 'All-time'}
           </Text>
         </Fill>
-        <Text variant="caption">{describeSeasonProgress(standings, plannedCount)}</Text>
+        <Text variant="caption">
+          {league
+            ? describeSeasonProgress(standings, plannedCount)
+            : formatCount(tournamentCount, 'night')}
+        </Text>
       </Row>
       {rounds.length > 0 && (
         <FinishStrip

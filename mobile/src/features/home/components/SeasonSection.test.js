@@ -13,12 +13,12 @@ const TOURNAMENTS = [
 ].map((order, weekIndex) => buildScoredTournament(order, { weekIndex, leagueId: LEAGUE.id }));
 const STANDINGS = buildStandings(TOURNAMENTS, LEAGUE);
 
-function renderHome({ user, standings = STANDINGS } = {}) {
+function renderHome({ user, leagues = [LEAGUE], standings = STANDINGS } = {}) {
   jest.setSystemTime(TOURNAMENTS[1].startsAt);
   return renderApp({
     user,
     queries: {
-      leagues: [LEAGUE],
+      leagues,
       standings,
       leagueTournamentCount: { count: 12 },
       openTournaments: [],
@@ -38,12 +38,18 @@ test("shows the user's finishes, the season's length and the gap to the line", a
 
 test('the last result shows its movement', async () => {
   await renderHome();
-  expect(screen.getByText('Up to 1st in the league, 1.0 ahead')).toBeOnTheScreen();
+  expect(screen.getByText('Up to 1st, 1.0 ahead')).toBeOnTheScreen();
 });
 
 test('shows the rank of a table stored without rounds', async () => {
   await renderHome({ standings: { ...STANDINGS, rounds: undefined } });
   expect(screen.getByText(/^1st · /)).toBeOnTheScreen();
+});
+
+test('shows the latest nights of a club without a league', async () => {
+  await renderHome({ leagues: [], standings: buildStandings(TOURNAMENTS) });
+  expect(screen.getByText('Your form')).toBeOnTheScreen();
+  expect(screen.getByText('1st · 1.0 ahead')).toBeOnTheScreen();
 });
 
 test('is absent for a member without a result', async () => {

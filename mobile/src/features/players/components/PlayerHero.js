@@ -3,9 +3,16 @@ import { formatOrdinal } from '@feltnight/domain/common';
 import { describeTableScope } from '@feltnight/domain/standings';
 import { useQuery } from '@feltnight/state';
 import { View } from 'react-native';
-import { Avatar, Fill, HeroCard, HeroTitle, Icon, Row, Text } from '../../../components/index.js';
+import { Avatar, Fill, HeroCard, Icon, Row, Text } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 import { useFeaturedStandings } from '../../results/useFeaturedStandings.js';
+
+// The longest word decides, so that none has to break on a small phone.
+function getNameSize(displayName) {
+  const wordLength = Math.max(...displayName.split(' ').map((word) => word.length));
+  if (wordLength > 12) return 16;
+  return wordLength > 8 || displayName.length > 16 ? 24 : 32;
+}
 
 function describeRank(standings, league, playerId) {
   const row = standings?.rows.find((candidate) => candidate.playerId === playerId);
@@ -41,7 +48,9 @@ export function PlayerHero({ clubId, playerId, displayName }) {
           <Avatar displayName={displayName} size={64} />
         </View>
         <Fill>
-          <HeroTitle title={displayName} />
+          <Text role="heading" variant="display" size={getNameSize(displayName)} color="onDark">
+            {displayName}
+          </Text>
           {rank && (
             <Text variant="small" color="onDark">
               {rank}

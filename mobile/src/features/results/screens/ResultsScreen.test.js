@@ -68,7 +68,7 @@ test('shows under each name what an earlier night did to their rank', async () =
   const standings = buildStandings(tournaments, league);
   await renderResults({ tournament: tournaments[1], leagues: [league], standings });
   expect(
-    await screen.findByLabelText('2nd, Priya, 8.0 points, up to 1st in the league, up 1'),
+    await screen.findByLabelText('2nd, Priya, 8.0 points, up to 1st in league, up 1'),
   ).toBeOnTheScreen();
 });
 

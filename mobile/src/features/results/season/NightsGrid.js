@@ -70,7 +70,7 @@ const GridRow = memo(function GridRow({ standings, league, row, startIndex, endI
       onPress={() => openPlayer(row)}
     >
       <Fill style={styles.name}>
-        <Text size={14} weight={700} color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
+        <Text size={14} weight={700} color={isOwn ? 'accent' : 'text'} numberOfLines={2}>
           {row.displayName}
         </Text>
         <Text variant="caption" numberOfLines={1}>
@@ -170,7 +170,7 @@ const useStyles = createStyles((colors) => ({
   label: { marginLeft: ROW_INSET },
   round: { width: CELL_WIDTH, minHeight: sizes.touchTarget, justifyContent: 'center' },
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
-  name: { paddingRight: spacing.xs },
+  name: { paddingRight: spacing.xs, paddingVertical: spacing.xs },
   cell: {
     width: CELL_WIDTH - 3,
     minHeight: 40,
