@@ -55,12 +55,12 @@ export async function resetDocuments() {
   await seedDocuments(buildSeedDocuments());
 }
 
-/** Gives each test the seed documents, in a project of its own where no trigger runs. */
+/** Gives each test the seed documents, in its worker's own project, where no trigger runs. */
 export function setUpRulesEnvironment() {
   beforeAll(async () => {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: 'demo-feltnight-rules',
+      projectId: `demo-feltnight-rules-${process.env.VITEST_POOL_ID}`,
       firestore: {
         host: HOST,
         port: getPorts(getTestPortOffset()).firestore,
