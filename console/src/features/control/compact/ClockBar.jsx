@@ -16,17 +16,19 @@ export function ClockBar() {
   const { levelNumber, isBreak, blindLevel } = useClockLevel(tournament);
   return (
     <section aria-label="Clock" className={classes.clockBar} data-state={tournament.state}>
-      <Countdown tournament={tournament} />
-      <div className={classes.level}>
-        <div className={classes.levelLabel}>
-          {tournament.state === 'paused' && 'Paused · '}
-          {isBreak ? 'Break' : `Level\u00a0${levelNumber}`} ·{' '}
-          {listRemainingPlayers(registrations).length}/{listEntrants(registrations).length}
+      <div className={classes.readout}>
+        <Countdown tournament={tournament} />
+        <div className={classes.level}>
+          <div className={classes.levelLabel}>
+            {tournament.state === 'paused' && 'Paused · '}
+            {isBreak ? 'Break' : `Level\u00a0${levelNumber}`} ·{' '}
+            {listRemainingPlayers(registrations).length}/{listEntrants(registrations).length}
+          </div>
+          <span className={classes.blinds}>{formatBlinds(blindLevel)}</span>{' '}
+          {blindLevel.ante > 0 && (
+            <span className={classes.ante}>Ante {formatNumber(blindLevel.ante)}</span>
+          )}
         </div>
-        {formatBlinds(blindLevel)}{' '}
-        {blindLevel.ante > 0 && (
-          <span className={classes.ante}>Ante {formatNumber(blindLevel.ante)}</span>
-        )}
       </div>
       <PauseButton isIconOnly />
     </section>

@@ -16,6 +16,16 @@
   border-bottom: 1px solid var(--color-border);
 }
 
+/* Large blinds move below the countdown. */
+.readout {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 10px;
+  min-width: 0;
+}
+
 .countdown {
   font-size: clamp(28px, 11cqw, 44px);
   font-weight: 700;
@@ -28,11 +38,14 @@
 }
 
 .level {
-  flex: 1;
-  min-width: 0;
+  flex: 1 1 min-content;
   font-size: 1.125rem;
   font-weight: 700;
   line-height: 1.2;
+}
+
+.blinds {
+  white-space: nowrap;
 }
 
 .levelLabel {
@@ -106,6 +119,7 @@
 
 .footerActions {
   display: flex;
+  align-items: center;
   gap: 8px;
 }
 

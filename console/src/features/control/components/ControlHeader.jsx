@@ -39,7 +39,7 @@ export function TitleBar({ description, firstAction, children }) {
 export function ControlHeader(props) {
   return (
     <>
-      <TitleBar firstAction={<UndoButton />} {...props} />
+      <TitleBar firstAction={<UndoButton maw={290} />} {...props} />
       <ConnectionBanner />
     </>
   );

@@ -1,7 +1,10 @@
 import { Button } from '@mantine/core';
 
-/** The `styles` of a Mantine Button whose label holds a name, and so may need a second line. */
-export const WRAPPING_STYLES = { label: { whiteSpace: 'normal', lineHeight: 1.15 } };
+/** The `styles` of a Mantine Button whose label holds a name, and so may need more lines. */
+export const WRAPPING_STYLES = {
+  root: { height: 'auto', minHeight: 44, paddingBlock: 3 },
+  label: { whiteSpace: 'normal', lineHeight: 1.15 },
+};
 
 /**
  * A button that ignores the second click of a double click. Commands apply at once, so that click

@@ -7,7 +7,7 @@ import { useShortcuts } from '../hooks/useShortcuts.js';
 import { SingleClickButton, WRAPPING_STYLES } from './SingleClickButton.jsx';
 
 /** Undoes the newest event that can be undone, and names it. Renders `fallback` without one. */
-export function UndoButton({ fallback = null }) {
+export function UndoButton({ fallback = null, ...props }) {
   const { undoableEvents, registrations, isConnected, sendCommand } = useControl();
   const [event] = undoableEvents;
   const isEnabled = Boolean(event) && (isConnected || isDeferrable(event.undoCommand));
@@ -21,6 +21,7 @@ export function UndoButton({ fallback = null }) {
       leftSection={<Icon path={mdiUndo} />}
       disabled={!isEnabled}
       onClick={undoEvent}
+      {...props}
     >
       {describeUndo(event, registrations)}
     </SingleClickButton>

@@ -6,7 +6,7 @@ import { useControl } from '../hooks/controlContext.js';
 import { useOpenDialog } from '../hooks/dialogContext.js';
 
 function ActionButton(props) {
-  return <SingleClickButton variant="default" h={52} styles={WRAPPING_STYLES} {...props} />;
+  return <SingleClickButton variant="default" mih={52} styles={WRAPPING_STYLES} {...props} />;
 }
 
 function TieAction({ player, actions }) {
