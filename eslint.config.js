@@ -111,7 +111,13 @@ export default [
   },
   {
     files: ['mobile/**/*.js'],
-    languageOptions: { globals: { require: 'readonly', requestAnimationFrame: 'readonly' } },
+    languageOptions: {
+      globals: {
+        require: 'readonly',
+        requestAnimationFrame: 'readonly',
+        requestIdleCallback: 'readonly',
+      },
+    },
   },
   {
     files: ['mobile/**/*.test.js', 'mobile/testing/*.js'],

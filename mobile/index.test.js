@@ -1,5 +1,5 @@
 import './testing/mockNativeModules.js';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { getApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
@@ -23,21 +23,29 @@ test('a missing setting fails at once and is named', () => {
   expect(() => jest.isolateModules(() => require('./index.js'))).toThrow('FELTNIGHT_WEB_URL');
 });
 
-test('the release entry point opens sign-in on the configured project', async () => {
+// Jest's React Native preset lacks this timer.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+
+// The entry point runs once, however often it is required.
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation(() => {});
+
+async function launchReleaseApp() {
   Object.assign(process.env, SETTINGS);
-  const registerComponent = jest
-    .spyOn(AppRegistry, 'registerComponent')
-    .mockImplementation(() => {});
   require('./index.js');
   const [appName, getRootComponent] = registerComponent.mock.lastCall;
   const RootComponent = getRootComponent();
   render(<RootComponent />);
+  await waitFor(() => getApp());
+  return appName;
+}
+
+test('the release entry point opens sign-in on the configured project', async () => {
+  const appName = await launchReleaseApp();
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   expect([appName, getApp().options.projectId]).toEqual(['Feltnight', 'demo-release']);
 });
 
-test('the release entry point connects to no emulator', () => {
-  Object.assign(process.env, SETTINGS);
-  require('./index.js');
+test('the release entry point connects to no emulator', async () => {
+  await launchReleaseApp();
   expect(getAuth().emulatorConfig).toBeNull();
 });

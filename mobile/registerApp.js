@@ -1,4 +1,4 @@
-import { createApi } from '@feltnight/api';
+import { createLazyApi } from '@feltnight/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 import { AppRegistry, Platform } from 'react-native';
@@ -21,11 +21,11 @@ import { SkeletonPlaceholder } from './src/services/SkeletonPlaceholder.js';
 export function registerApp({ firebaseOptions, emulators, webUrl, sentryDsn, createPushGateway }) {
   const crashReporter = startCrashReporter(sentryDsn);
   const storage = AsyncStorage;
-  const api = createApi({
+  const api = createLazyApi(() => ({
     firebaseOptions,
     emulators,
     authPersistence: getReactNativePersistence(storage),
-  });
+  }));
   // Apple's map needs no key. Google's crashes without one.
   const hasMap = Platform.OS === 'ios' || Boolean(process.env.FELTNIGHT_ANDROID_MAPS_KEY);
   const services = {
@@ -42,7 +42,8 @@ export function registerApp({ firebaseOptions, emulators, webUrl, sentryDsn, cre
     notifications,
     sharing,
     SkeletonPlaceholder,
-    ClubMap: hasMap ? ClubMap : null,
+    // Metro loads a module at its first use, so the wrapper keeps the map out of the launch.
+    ClubMap: hasMap ? (props) => <ClubMap {...props} /> : null,
     pushGateway: createPushGateway({ api, notifications, storage }),
   };
   registerBackgroundHandler();

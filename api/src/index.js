@@ -1,1 +1,2 @@
 export { createApi } from './createApi.js';
+export { createLazyApi } from './createLazyApi.js';

@@ -1,5 +1,5 @@
 // The browser preview's entry point: the emulators, and fakes for what a browser lacks.
-import { createApi } from '@feltnight/api';
+import { createLazyApi } from '@feltnight/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
@@ -13,11 +13,11 @@ import { PreviewClubMap } from './fakes/PreviewClubMap.js';
 import { loadFonts } from './loadFonts.js';
 
 const ports = getClientPorts();
-const api = createApi({
+const api = createLazyApi(() => ({
   firebaseOptions: FIREBASE_OPTIONS,
   authPersistence: browserLocalPersistence,
   emulators: { host: HOST, ports },
-});
+}));
 const notifications = createBrowserNotifications();
 const services = {
   ...createBrowserServices(),
@@ -27,7 +27,7 @@ const services = {
   storage: AsyncStorage,
   webUrl: `http://${HOST}:${ports.console}`,
   pushGateway: createFakePushGateway({ api, notifications, storage: AsyncStorage }),
-  ClubMap: PreviewClubMap,
+  ClubMap: (props) => <PreviewClubMap {...props} />,
 };
 
 loadFonts().then(() => {

@@ -5,7 +5,10 @@ import { createSubscriptionRegistry } from './queries/createSubscriptionRegistry
 import { ServicesContext } from './services.js';
 import { startSession } from './session/startSession.js';
 
-/** Provides the store and `services`. Renders `children` once stored data has been loaded. */
+/**
+ * Provides the store and `services`. Renders `children` once stored data has been loaded, and
+ * connects when `appLifecycle.waitUntilLaunched` resolves, so that the stored data shows first.
+ */
 export function StoreProvider({ services, persistedReducers, children }) {
   const [app, setApp] = useState(null);
 
@@ -15,10 +18,10 @@ export function StoreProvider({ services, persistedReducers, children }) {
       persistedReducers,
     });
     const subscriptions = createSubscriptionRegistry(services.api, store);
-    const startup = rehydration.then(() => {
-      const stopSession = startSession({ ...services, subscriptions }, store);
+    const startup = rehydration.then(async () => {
       setApp({ store, services: { ...services, subscriptions, persistor } });
-      return stopSession;
+      await services.appLifecycle.waitUntilLaunched();
+      return startSession({ ...services, subscriptions }, store);
     });
     return () => {
       startup.then((stopSession) => stopSession());

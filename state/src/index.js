@@ -6,13 +6,35 @@ export { usePrefetch } from './queries/usePrefetch.js';
 export { combineQueries, useQueries, useQuery } from './queries/useQuery.js';
 export { useStoredDocuments } from './queries/useStoredDocuments.js';
 export { useApi, useServices } from './services.js';
-export { clearSession, useMemberships, useProfile, useUser } from './session/index.js';
+export {
+  clearSession,
+  selectIsStarted,
+  useMemberships,
+  useProfile,
+  useUser,
+} from './session/index.js';
 export { StoreProvider } from './StoreProvider.js';
 export { clearQueryCache } from './queries/queriesSlice.js';
-export * from './alerts/index.js';
-export * from './accounts/index.js';
-export * from './chat/index.js';
-export * from './clubs/index.js';
-export * from './leagues/useLeagueCalendar.js';
+export {
+  describeClockAlert,
+  describeExtraEntries,
+  formatAnte,
+  formatLevelTitle,
+  isFinalMinute,
+  listExtraEntries,
+  useClockAlerts,
+  useLiveStandings,
+  useOpenWindows,
+} from './alerts/index.js';
+export {
+  useAccountStage,
+  useMagicLinkExchange,
+  useMagicLinkRequest,
+  useReauthenticatedRequest,
+  useSignOut,
+} from './accounts/index.js';
+export { outboxReducer, useChat, useComposer, useOutbox, useUnreadLabel } from './chat/index.js';
+export { useInvitation, useJoinCode, useTownSearch } from './clubs/index.js';
+export { useFeaturedLeague, useLeaguePhase } from './leagues/useLeagueCalendar.js';
 export { useResultsCard, useStandingsCard } from './leagues/useShareCards.js';
 export { useTournamentStandings } from './leagues/useTournamentStandings.js';

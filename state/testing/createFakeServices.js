@@ -99,6 +99,7 @@ export function createFakeServices({ user, queries = {}, api = {}, isOnline = tr
     },
     appLifecycle: {
       isInForeground: () => true,
+      waitUntilLaunched: async () => {},
       subscribeToForeground: foreground.subscribe,
       enterForeground: foreground.emitValue,
     },

@@ -75,3 +75,5 @@ export const deleteClubSchema = clubIdSchema.shape({
 export function isSameClubName(typedName, clubName) {
   return typedName.trim().toLowerCase() === clubName.toLowerCase();
 }
+
+export const guestLinkFormSchema = object({ memberId: string().required('Choose a member.') });

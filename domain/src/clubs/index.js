@@ -4,17 +4,17 @@ export {
   clubSchema,
   deleteClubSchema,
   isSameClubName,
+  guestLinkFormSchema,
 } from './clubSchemas.js';
 export { SUGGESTED_HOUSE_RULES, houseRulesSchema } from './houseRules.js';
 export {
   INVITATION_LIFETIMES,
-  buildInvitationPath,
   createInvitationSchema,
   invitationIdSchema,
   listOpenInvitations,
-  parseInvitationId,
   revokeInvitationSchema,
 } from './invitations.js';
+export { buildInvitationPath, parseInvitationId } from './invitationPaths.js';
 export {
   JOIN_CODE_LENGTH,
   buildInvitationText,
@@ -38,7 +38,6 @@ export {
   canRequestMembership,
   describeDeclinedRequest,
   describeRemoval,
-  guestLinkFormSchema,
   hasMembershipNotice,
   listNamesakes,
   listRepeatedNames,

@@ -27,15 +27,6 @@ export const createInvitationSchema = revokeInvitationSchema.shape({
     ),
 });
 
-export function buildInvitationPath(invitationId) {
-  return `/invite/${invitationId}`;
-}
-
-/** Returns the id in a link with a `buildInvitationPath` path, or null for any other `url`. */
-export function parseInvitationId(url) {
-  return url?.match(/\/invite\/(\w+)/)?.[1] ?? null;
-}
-
 /** Returns the unexpired invitations, the one that expires first at the start. */
 export function listOpenInvitations(invitations, nowMs) {
   return invitations

@@ -1,4 +1,3 @@
-import { object, string } from 'yup';
 import {
   groupBy,
   isOrganiser,
@@ -56,5 +55,3 @@ export function describeDeclinedRequest(clubName) {
 export function hasMembershipNotice({ status, isNoticeDismissed }) {
   return status === 'declined' || (status === 'removed' && !isNoticeDismissed);
 }
-
-export const guestLinkFormSchema = object({ memberId: string().required('Choose a member.') });

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectIsAwaitingClockOffset, selectIsOnline } from '../connection/connectionSlice.js';
 import { useServices } from '../services.js';
+import { selectIsStarted } from '../session/sessionSlice.js';
 import { CONNECTING_LISTENER } from './queriesSlice.js';
 import { buildQueryKey } from './queryKeys.js';
 
@@ -17,14 +18,16 @@ export const DISABLED_QUERY = {
   retry: () => {},
 };
 
+// After a sign-in, data waits for the clock offset, so that no screen shows the device's time.
+const selectIsDeferred = (state) => !selectIsStarted(state) || selectIsAwaitingClockOffset(state);
+
 /** Subscribes to `query` once for each element of `paramsList`. See `useQuery`. */
 export function useQueries(query, paramsList) {
   const { subscriptions } = useServices();
   const joinedKeys = paramsList.map((params) => buildQueryKey(query, params)).join('\n');
   const keys = useMemo(() => joinedKeys.split('\n').filter(Boolean), [joinedKeys]);
 
-  // After a sign-in, data waits for the clock offset, so that no screen shows the device's time.
-  const isDeferred = useSelector(selectIsAwaitingClockOffset);
+  const isDeferred = useSelector(selectIsDeferred);
   useEffect(() => {
     if (isDeferred) return undefined;
     const releaseFunctions = keys.map((key) => subscriptions.acquireSubscription(query, key));

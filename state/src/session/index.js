@@ -1,2 +1,2 @@
-export { clearSession } from './sessionSlice.js';
+export { clearSession, selectIsStarted } from './sessionSlice.js';
 export { useMemberships, useProfile, useUser } from './useSession.js';

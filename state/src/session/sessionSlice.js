@@ -5,8 +5,11 @@ export const clearSession = createAction('session/clearSession');
 
 const sessionSlice = createSlice({
   name: 'session',
-  initialState: { user: null },
+  initialState: { user: null, isStarted: false },
   reducers: {
+    markStarted(state) {
+      state.isStarted = true;
+    },
     setUser(state, { payload }) {
       state.user = payload;
     },
@@ -14,5 +17,6 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { setUser } = sessionSlice.actions;
+export const { markStarted, setUser } = sessionSlice.actions;
+export const selectIsStarted = (state) => state.session.isStarted;
 export const selectUser = (state) => state.session.user;

@@ -3,7 +3,7 @@ import { awaitClockOffset } from '../connection/connectionSlice.js';
 import { createClockSynchronizer } from '../connection/createClockSynchronizer.js';
 import { startConnectionMonitor } from '../connection/startConnectionMonitor.js';
 import { startListenerVerification } from '../queries/startListenerVerification.js';
-import { clearSession, selectUser, setUser } from './sessionSlice.js';
+import { clearSession, markStarted, selectUser, setUser } from './sessionSlice.js';
 
 /**
  * Starts what runs on every screen: it keeps the user, the connection state and the clock offset
@@ -29,5 +29,6 @@ export function startSession(services, store) {
     startListenerVerification(services, store),
     startOutbox(services, store),
   ];
+  store.dispatch(markStarted());
   return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

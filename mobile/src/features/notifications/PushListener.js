@@ -1,8 +1,9 @@
 import { buildChatPath } from '@feltnight/domain/notifications';
-import { useProfile, useServices } from '@feltnight/state';
+import { selectIsStarted, useProfile, useServices } from '@feltnight/state';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { useSelector } from 'react-redux';
 import { closeOverlays } from '../../components/Overlay.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 import { NotificationWatcher } from './NotificationWatcher.js';
@@ -26,7 +27,7 @@ export function PushListener() {
   const { crashReporter, pushGateway } = useServices();
   const { displayed, displayNotification, withdrawNotification } = useDisplayedNotifications();
   const profile = useProfile().data;
-  const hasProfile = Boolean(profile);
+  const isReady = useSelector(selectIsStarted) && Boolean(profile);
   const linkTo = useLinkTo();
   usePushToken();
   usePermissionRequest();
@@ -41,13 +42,13 @@ export function PushListener() {
   });
 
   useEffect(() => {
-    if (!hasProfile) return undefined;
+    if (!isReady) return undefined;
     const unsubscribers = [
       pushGateway.onMessage((pushMessage) => handleMessage(pushMessage)),
       pushGateway.onOpen((data) => handleOpen(data)),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [pushGateway, hasProfile]);
+  }, [pushGateway, isReady]);
 
   return displayed.map((data) => (
     <NotificationWatcher key={data.path} data={data} onObsolete={withdrawNotification} />
