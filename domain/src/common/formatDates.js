@@ -39,3 +39,8 @@ export function describeTimeZone(timeZone) {
   if (!timeZone.includes('/') || timeZone.startsWith('Etc/')) return timeZone;
   return `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
 }
+
+/** Returns "Fri 15 January, 19:30 London time" in the device's zone, for text that is shared. */
+export function formatSharedDateTime(epochMs, nowMs) {
+  return `${formatDate(epochMs, 'dateTime', nowMs)} ${describeTimeZone(getDeviceTimeZone())}`;
+}

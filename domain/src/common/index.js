@@ -48,7 +48,12 @@ export {
   describeError,
   isConnectionError,
 } from './errors.js';
-export { describeTimeZone, formatDate, getDeviceTimeZone } from './formatDates.js';
+export {
+  describeTimeZone,
+  formatDate,
+  formatSharedDateTime,
+  getDeviceTimeZone,
+} from './formatDates.js';
 export {
   formatBlinds,
   formatCount,

@@ -2,6 +2,7 @@ import {
   formatCount,
   formatDate,
   formatPoints,
+  formatSharedDateTime,
   joinDisplayNames,
   normalizeSearchText,
 } from '../common/index.js';
@@ -59,7 +60,7 @@ function selectHighlights(highlights) {
 }
 
 function describeNextTournament(tournament) {
-  return tournament ? `Next: ${formatDate(tournament.startsAt, 'dateTime')}` : null;
+  return tournament ? `Next: ${formatSharedDateTime(tournament.startsAt)}` : null;
 }
 
 function describeWin(tournament, winners, { standings, league }) {

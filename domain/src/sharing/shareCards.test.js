@@ -100,7 +100,7 @@ describe('buildResultsCard', () => {
     const privateFields = { buyInAmount: 777_700, venueNote: 'Acacia Avenue' };
     const tournament = { ...season.tournaments[2], ...privateFields };
     const card = buildCard(2, { tournament, nextTournament: tournament });
-    expect(card.footer).toMatch(/^Next: /);
+    expect(card.footer).toMatch(/^Next: .*\d\d:\d\d \S+/);
     expect(JSON.stringify(card)).not.toMatch(/7,?777|Acacia/);
   });
 });

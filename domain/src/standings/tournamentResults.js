@@ -6,6 +6,7 @@ import {
   formatPoints,
 } from '../common/index.js';
 import { summarizeEntries } from '../tournament/entries.js';
+import { countEntrants } from '../tournament/results.js';
 
 const MEDALS = { 1: '🥇', 2: '🥈', 3: '🥉' };
 
@@ -23,8 +24,10 @@ export function calculateResultFigures(tournament) {
 }
 
 /** Returns the results as plain text for a group chat. It holds no buy-in figures. */
-export function buildResultsShareText({ title, startsAt, results }, clubName) {
-  const details = [clubName, formatDate(startsAt), formatCount(results.length, 'player')];
+export function buildResultsShareText(tournament, clubName) {
+  const { title, startsAt, results } = tournament;
+  const playerCount = countEntrants(results, tournament);
+  const details = [clubName, formatDate(startsAt), formatCount(playerCount, 'player')];
   const lines = results.map(({ finishPosition, displayName, points }) => {
     const line = `${formatOrdinal(finishPosition)} ${displayName} – ${formatPoints(points)} pts`;
     return MEDALS[finishPosition] ? `${line} ${MEDALS[finishPosition]}` : line;

@@ -38,4 +38,10 @@ describe('buildResultsShareText', () => {
       '4th Ines – 1.0 pts',
     ]);
   });
+
+  it('counts the whole field of an import that lists only its winner', () => {
+    const results = [{ finishPosition: 1, displayName: 'Priya', points: 11 }];
+    const tournament = { title: 'Cup', startsAt: 0, entrantCount: 20, results };
+    expect(buildResultsShareText(tournament, 'Riverside')).toContain('20 players');
+  });
 });

@@ -4,7 +4,7 @@ import {
   joinDisplayNames,
   joinNames,
 } from '@feltnight/domain/common';
-import { listWinners, summarizeEntries } from '@feltnight/domain/tournament';
+import { countEntrants, listWinners, summarizeEntries } from '@feltnight/domain/tournament';
 import { Button, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { mdiCrown } from '@mdi/js';
 import { Link } from 'react-router';
@@ -99,7 +99,7 @@ export function FinishedView() {
       <Stack>
         <WinnerPanel />
         <SimpleGrid cols={2}>
-          <StatTile label="Entrants" value={tournament.results.length} />
+          <StatTile label="Entrants" value={countEntrants(tournament.results, tournament)} />
           <StatTile label="Buy-ins" value={formatBuyInTotal(tournament, summary)} />
         </SimpleGrid>
         <SimpleGrid cols={{ base: 1, sm: 2 }}>

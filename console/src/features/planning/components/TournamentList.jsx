@@ -3,7 +3,12 @@ import { isInProgress } from '@feltnight/domain/clock';
 import { formatBuyIn, formatCount, formatDate, joinDisplayNames } from '@feltnight/domain/common';
 import { describePointsMultiplier } from '@feltnight/domain/planning';
 import { isOverdue } from '@feltnight/domain/registration';
-import { filterByStatus, listWinners, summarizeEntries } from '@feltnight/domain/tournament';
+import {
+  countEntrants,
+  filterByStatus,
+  listWinners,
+  summarizeEntries,
+} from '@feltnight/domain/tournament';
 import { useQuery, useServerTime } from '@feltnight/state';
 import { Box, Button, Group, Text } from '@mantine/core';
 import { Link } from 'react-router';
@@ -23,7 +28,9 @@ const ROW_ACTIONS = {
 function describePlayers(tournament, registrations) {
   const { state, capacity, waitingList, results } = tournament;
   if (state === 'finished') {
-    return `${formatCount(results.length, 'entrant')} · Won by ${joinDisplayNames(listWinners(results))}`;
+    const entrants = formatCount(countEntrants(results, tournament), 'entrant');
+    const winners = listWinners(results);
+    return winners.length > 0 ? `${entrants} · Won by ${joinDisplayNames(winners)}` : entrants;
   }
   if (!registrations) return null;
   if (isInProgress(tournament)) {

@@ -8,6 +8,7 @@ import {
 import { formatRelativeDay } from '@feltnight/domain/recap';
 import { describeOwnMovement } from '@feltnight/domain/season';
 import { formatKnockoutCount } from '@feltnight/domain/standings';
+import { countEntrants } from '@feltnight/domain/tournament';
 import { useQuery, useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -47,6 +48,7 @@ export function LastResultCard({ tournament, nowMs }) {
   const navigation = useNavigation();
   const user = useUser();
   const { id: tournamentId, clubId, leagueId = null, title, startsAt, results } = tournament;
+  const entrantCount = countEntrants(results, tournament);
   const ownResult = results.find(({ playerId }) => playerId === user?.id);
   const winnerNames = formatWinnerNames(results);
   const headline = winnerNames ? `${winnerNames} won` : 'Results are in';
@@ -63,7 +65,7 @@ export function LastResultCard({ tournament, nowMs }) {
           />
         </Row>
         {ownResult ? (
-          <OwnResult result={ownResult} entrantCount={results.length} />
+          <OwnResult result={ownResult} entrantCount={entrantCount} />
         ) : (
           <Text variant="title" color="onDark" numberOfLines={2}>
             {headline}
@@ -73,7 +75,7 @@ export function LastResultCard({ tournament, nowMs }) {
         <Row gap="xs">
           <Fill>
             <Text variant="small" color="onDark" numberOfLines={2}>
-              {ownResult ? (movement ?? headline) : formatCount(results.length, 'player')}
+              {ownResult ? (movement ?? headline) : formatCount(entrantCount, 'player')}
             </Text>
           </Fill>
           <Text variant="small" weight={700} color="onDark">

@@ -1,4 +1,5 @@
 import { formatCount, formatDate, formatOrdinal } from '@feltnight/domain/common';
+import { countEntrants } from '@feltnight/domain/tournament';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, DateTile, Fill, Icon, Row, Text, Touchable } from '../../../components/index.js';
@@ -9,7 +10,7 @@ export const HistoryRow = memo(function HistoryRow({ tournament, userId, isNarro
   const { title, startsAt, results } = tournament;
   const ownPosition = results.find(({ playerId }) => playerId === userId)?.finishPosition;
   const winnerNames = formatWinnerNames(results);
-  const playerCount = formatCount(results.length, 'player');
+  const playerCount = formatCount(countEntrants(results, tournament), 'player');
   const labelParts = [
     title,
     formatDate(startsAt),

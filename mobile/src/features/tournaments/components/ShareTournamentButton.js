@@ -1,9 +1,4 @@
-import {
-  describeTimeZone,
-  formatBuyIn,
-  formatDate,
-  getDeviceTimeZone,
-} from '@feltnight/domain/common';
+import { formatBuyIn, formatSharedDateTime } from '@feltnight/domain/common';
 import { useServerTime, useServices } from '@feltnight/state';
 import { IconButton } from '../../../components/index.js';
 import { useShareText } from '../../../utils/useShareText.js';
@@ -11,10 +6,9 @@ import { useShareText } from '../../../utils/useShareText.js';
 // The venue note is left out: it is someone's address, and the text may reach non-members.
 function buildShareText(tournament, { clubName, webUrl, nowMs }) {
   const { id, clubId, title, startsAt } = tournament;
-  const startText = `${formatDate(startsAt, 'dateTime', nowMs)} ${describeTimeZone(getDeviceTimeZone())}`;
   return [
     `${title} · ${clubName}`,
-    `${startText} · ${formatBuyIn(tournament)}`,
+    `${formatSharedDateTime(startsAt, nowMs)} · ${formatBuyIn(tournament)}`,
     `${webUrl}/clubs/${clubId}/tournaments/${id}`,
   ].join('\n');
 }
