@@ -12,6 +12,24 @@ const NO_DEV_CODE = {
   message: 'Production code must not import from a dev/ or testing/ directory.',
 };
 
+const IMPURE_PROPERTIES = [
+  { object: 'Date', property: 'now', message: 'Take nowMs as a parameter.' },
+  { object: 'Math', property: 'random', message: 'Take generateRandomNumber as a parameter.' },
+];
+
+// No test runs on Hermes, so only these rules keep the phone's code from calling what it may lack.
+const HERMES_MESSAGE = "The phone's engine, Hermes, may not have this.";
+const HERMES_MISSING_GLOBALS = ['crypto', 'structuredClone', 'TextDecoder'].map((name) => ({
+  name,
+  message: HERMES_MESSAGE,
+}));
+const HERMES_MISSING_PROPERTIES = [
+  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  ...['groupBy', 'toSorted'].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
 // A feature may import only the features listed before it, so that no two import each other.
 const FEATURES_BY_APP = {
   console: [
@@ -150,18 +168,24 @@ export default [
     '^@feltnight/(functions|console|mobile)',
   ),
   {
+    files: ['{domain,api,state,theme,mobile}/src/**/*.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...HERMES_MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
+    },
+  },
+  {
     files: ['domain/src/**/*.js'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-properties': [
-        'error',
-        { object: 'Date', property: 'now', message: 'Take nowMs as a parameter.' },
-        {
-          object: 'Math',
-          property: 'random',
-          message: 'Take generateRandomNumber as a parameter.',
-        },
-      ],
+      'no-restricted-properties': ['error', ...IMPURE_PROPERTIES, ...HERMES_MISSING_PROPERTIES],
     },
+  },
+  {
+    // The phone does not load the importer.
+    files: ['domain/src/imports/**/*.js'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...IMPURE_PROPERTIES] },
   },
 ];
