@@ -17,7 +17,7 @@ function StandingsCard({ standings, league }) {
   return <CardOrSkeleton card={useStandingsCard(standings, league)} />;
 }
 
-// A closed Modal does not mount `children`, so a card's queries wait until it is wanted.
+// A closed Modal does not mount `children`, so a card's queries wait until it opens.
 function ShareButton({ title, children }) {
   const [isOpen, { open, close }] = useDisclosure();
   return (
