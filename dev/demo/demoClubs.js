@@ -15,7 +15,7 @@ const FORMULA_POINTS = { type: 'formula', table: [], participationPoints: 1 };
 const PREMIER_POINTS = {
   type: 'custom',
   table: [],
-  expression: '10 * sqrt(entrants / position) + [5, 3, 1][position]',
+  expression: 'round(10 * sqrt(entrants / position), 1) + [5, 3, 1][position]',
   participationPoints: 1,
   knockoutPoints: 2,
   tieRule: 'split',

@@ -107,7 +107,7 @@ test('phone notifications', async ({ apps }) => {
     document.dispatchEvent(new Event('visibilitychange'));
   }, club);
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
-  await captureScreenshots(page, 'phone/notifications');
+  await captureScreenshots(page, 'phone/notifications', { hasNotification: true });
 });
 
 test('console messages', async ({ apps }) => {

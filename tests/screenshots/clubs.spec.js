@@ -117,7 +117,7 @@ test('the club form', async ({ apps }) => {
   await captureScreenshots(page, 'console/club-new-town');
   await page.getByRole('option', { name: 'Newport, Wales' }).click();
   await page.getByRole('radio', { name: 'Public' }).click();
-  await page.getByRole('radio', { name: 'Formula' }).click();
+  await page.getByRole('radio', { name: /^Formula/ }).click();
   await captureConsolePage(page, 'club-new');
 
   page.on('dialog', (dialog) => dialog.accept());
@@ -150,12 +150,12 @@ test('members', async ({ apps }) => {
   };
   await storeDocument('guests', guest);
   const page = await apps.openConsole(organiser, { path: `/clubs/${club.id}/members` });
-  await expect(page.getByText('Guests 1')).toBeVisible();
+  await expect(page.getByText('Guests (1)')).toBeVisible();
   await expect(page.getByText('Not used yet')).toBeVisible();
   await captureConsolePage(page, 'members');
   await page.setViewportSize(NARROW_CONSOLE);
   await captureConsolePage(page, 'members-390');
-  await page.getByText('Guests 1').click();
+  await page.getByText('Guests (1)').click();
   await captureConsolePage(page, 'members-guests-390');
   await clickButton(page, 'Link to member: Uncle Rob');
   await captureWithText(page, 'Move results', 'console/members-link-guest-390');

@@ -20,16 +20,16 @@ test('a mail, its unsubscribe page and the calendar page', async ({ apps }) => {
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Add to calendar' }).click();
   expect((await download).suggestedFilename()).toBe(`${title}.ics`);
-  await captureScreenshots(page, 'news-calendar');
+  await captureScreenshots(page, 'console/news-calendar');
 
   await page.setContent(html);
-  await captureScreenshots(page, 'news-mail');
+  await captureScreenshots(page, 'mail/news');
   await page.getByRole('link', { name: 'Unsubscribe' }).click();
   await expect(page.getByText('Stop e-mail')).toBeVisible();
-  await captureScreenshots(page, 'news-unsubscribe');
+  await captureScreenshots(page, 'console/news-unsubscribe');
   await page.getByRole('button', { name: 'Unsubscribe' }).click();
   await expect(page.getByText("You're unsubscribed")).toBeVisible();
-  await captureScreenshots(page, 'news-unsubscribed');
+  await captureScreenshots(page, 'console/news-unsubscribed');
 });
 
 test('members who get no e-mail', async ({ apps }) => {
@@ -43,12 +43,13 @@ test('members who get no e-mail', async ({ apps }) => {
   const page = await apps.openConsole(organiser, { path: `/clubs/${club.id}/tournaments/${id}` });
   await page.getByRole('button', { name: 'Who gets no e-mail' }).click();
   await expect(page.getByText('Address not confirmed')).toBeVisible();
-  await captureScreenshots(page, 'news-unreachable');
+  await captureScreenshots(page, 'console/news-unreachable');
 
   const phone = await apps.openPhone(members[1]);
   await expect(phone.getByRole('button', { name: 'Send link' })).toBeVisible();
-  await captureScreenshots(phone, 'news-confirm-address');
+  await expect(phone.getByText('0/24')).toBeVisible();
+  await captureScreenshots(phone, 'phone/news-confirm-address');
   await phone.goto(`/clubs/${club.id}/tournaments/${id}`);
   await expect(phone.getByRole('button', { name: 'Add to calendar' })).toBeVisible();
-  await captureScreenshots(phone, 'news-add-to-calendar');
+  await captureScreenshots(phone, 'phone/news-add-to-calendar');
 });

@@ -1,9 +1,18 @@
+import { CHIP_SET_PRESETS } from '@feltnight/domain/chips';
 import { indexLevels } from '@feltnight/domain/clock';
+import { SUGGESTED_HOUSE_RULES } from '@feltnight/domain/clubs';
 import { buildBreak, buildLevel } from '@feltnight/domain/testing/builders.js';
 import { createMessage } from '../support/chat.js';
 import { buildClockPath } from '../support/clock.js';
-import { buildLocationOptions } from '../support/clubs.js';
-import { addMember, createClub, createTournament, createUser } from '../support/fixtures.js';
+import { buildLocationOptions, createInvitation } from '../support/clubs.js';
+import { FULL_RULES } from '../support/controlPage.js';
+import {
+  addMember,
+  createClub,
+  createTournament,
+  createUser,
+  storeDocument,
+} from '../support/fixtures.js';
 import { storeLeague } from '../support/results.js';
 import { captureScreenshots } from '../support/screenshots.js';
 import { database } from '../support/stack.js';
@@ -63,7 +72,7 @@ test('tournament screens at 130% text', async ({ apps }) => {
   await captureScrolled(page, 'large-text-home-upcoming', 'Coming up');
   await captureScrolled(page, 'large-text-home-clubs', 'Your clubs');
   await clickRole(page, 'button', 'Winter League, night 7');
-  await captureState(page, 'large-text-tournament', 'Unregister');
+  await captureState(page, 'large-text-tournament', 'seats left');
   await captureScrolled(page, 'large-text-tournament-players', 'Buy-in');
   await captureScrolled(page, 'large-text-tournament-structure', 'Structure');
   await clickRole(page, 'button', 'Unregister');
@@ -121,6 +130,42 @@ test('account screens at 130% text', async ({ apps }) => {
   await captureState(page, 'large-text-join-code', 'Got a code?');
 });
 
+test('rules and invitations at 130% text', async ({ apps }) => {
+  const { club, organiser, user, players } = await createLongNameClub();
+  const league = await storeLeague(club, { qualifierCount: 3 });
+  const fields = { ...FULL_RULES, leagueId: league.id, players, pointsMultiplier: 2 };
+  const scheduled = await createTournament(club, fields);
+  const running = await createRunningTournament(club, { ...fields, organiser });
+  await database.doc(`clubs/${club.id}`).update({ chipSet: CHIP_SET_PRESETS[0].chipSet });
+  await storeDocument('houseRules', {
+    id: club.id,
+    clubId: club.id,
+    rules: SUGGESTED_HOUSE_RULES,
+    updatedAt: Date.now(),
+  });
+
+  const path = `/clubs/${club.id}/tournaments/${scheduled.id}`;
+  const page = await apps.openPhone(user, { ...LARGE_TEXT_OPTIONS, path });
+  await captureScrolled(page, 'large-text-tournament-rules', 'Late entry');
+  await page.goto(buildClockPath(running));
+  await captureState(page, 'large-text-clock-cut-off', 'close in');
+  await clickRole(page, 'tab', 'League');
+  await captureScrolled(page, 'large-text-clock-league', 'As it stands');
+  await captureScrolled(page, 'large-text-clock-chips', 'Chips in play');
+  await page.goto(`/clubs/${club.id}/points`);
+  await captureState(page, 'large-text-points-rules', 'How points are earned');
+  await captureScrolled(page, 'large-text-points-example', /^With \d+ players/);
+  await page.goto(`/clubs/${club.id}/rules`);
+  await captureState(page, 'large-text-house-rules', 'How we play');
+
+  const invitationPath = await createInvitation(club, organiser);
+  const invitedPage = await apps.openPhone(null, { ...LARGE_TEXT_OPTIONS, path: invitationPath });
+  await captureState(invitedPage, 'large-text-sign-in-invited', 'Create account and join');
+  const signedInPage = await apps.openPhone(await createUser(), LARGE_TEXT_OPTIONS);
+  await signedInPage.goto(invitationPath);
+  await captureState(signedInPage, 'large-text-invitation', 'Join club');
+});
+
 test('loading and timeout', async ({ apps }) => {
   const { club, organiser } = await createClub({ memberCount: 1 });
   const link = await createNetworkLink(['firestore']);
@@ -131,8 +176,9 @@ test('loading and timeout', async ({ apps }) => {
   };
   const page = await apps.openPhone(organiser, options);
   await expect(findText(page, 'Nothing scheduled')).toBeVisible();
+  await clickRole(page, 'button', 'Club menu');
   link.dropConnections();
-  await clickRole(page, 'tab', 'History');
+  await clickRole(page, 'button', 'House rules');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreenshots(page, 'phone/loading');
   await captureState(page, 'timeout', 'Retry');

@@ -33,3 +33,17 @@ test("The command queue's notices", async ({ apps }) => {
   await expect(getButton(page, 'Record it anyway')).toBeVisible();
   await captureWidths(page, 'refused');
 });
+
+test('The notice of a full storage', async ({ apps }) => {
+  const { tournament, organiser } = await createRunningFixture();
+  const page = await openControlPage(apps, organiser, tournament);
+  await page.route(COMMAND_URL, (route) => route.abort());
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
+    };
+  });
+  await recordKnockouts(page, ['Tom']);
+  await expect(page.getByText("This browser's storage is full")).toBeVisible();
+  await captureWidths(page, 'storage-full');
+});

@@ -1,6 +1,9 @@
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
 
+// The preview's stand-in for a system notification, which would cover a screen's header.
+const HIDDEN_NOTIFICATION_STYLE = '[aria-label^="Notification: "] { visibility: hidden }';
+
 function waitForPaint(page) {
   return page.evaluate(async () => {
     await document.fonts.ready;
@@ -9,8 +12,13 @@ function waitForPaint(page) {
 }
 
 /** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */
-export async function captureScreenshots(page, name, { fullPage, ...options } = {}) {
+export async function captureScreenshots(
+  page,
+  name,
+  { fullPage, hasNotification, ...options } = {},
+) {
   const viewport = page.viewportSize();
+  const style = hasNotification ? undefined : HIDDEN_NOTIFICATION_STYLE;
   // Playwright's own `fullPage` leaves sticky and fixed elements at the old viewport's edge.
   if (fullPage) {
     const height = await page.evaluate(() => document.documentElement.scrollHeight);
@@ -20,7 +28,7 @@ export async function captureScreenshots(page, name, { fullPage, ...options } = 
     await page.emulateMedia({ colorScheme });
     await waitForPaint(page);
     const filePath = path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`);
-    await page.screenshot({ path: filePath, animations: 'disabled', ...options });
+    await page.screenshot({ path: filePath, animations: 'disabled', style, ...options });
   }
   if (fullPage) await page.setViewportSize(viewport);
 }

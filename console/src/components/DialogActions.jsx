@@ -9,7 +9,10 @@ export function DialogActions({ cancelLabel = 'Cancel', onCancel, children }) {
       gap="xs"
       pos="sticky"
       bottom={0}
-      py="md"
+      // The margin leaves room for the focus ring of the field above.
+      mt={4}
+      pt="sm"
+      pb="md"
       mb="calc(var(--mantine-spacing-lg) * -1)"
       bg={getColor('card')}
       style={{ zIndex: 2 }}

@@ -73,7 +73,7 @@ export function describeLinkPasswordStep({ email, isNew }) {
   }
   return {
     title: 'Enter your password',
-    message: `This is the first link for ${email}. Your password shows that the account is yours, and nothing else changes.`,
+    message: `To confirm ${email}, enter your password once. It shows that the account is yours.`,
     submitLabel: 'Continue',
     switchLabel: 'Choose a new password instead',
   };

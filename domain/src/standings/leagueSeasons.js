@@ -45,7 +45,9 @@ export function describeChampions(champions, league) {
   return `${names} share the ${league.name} title`;
 }
 
-/** Returns "1 Nov 2026 – 28 Feb 2027". */
-export function describeLeagueSeason({ startDate, endDate }) {
-  return `${formatDate(parseISO(startDate))} – ${formatDate(parseISO(endDate))}`;
+/** Returns "1 Nov 2026 – 28 Feb 2027". A league that was closed early ends on that day. */
+export function describeLeagueSeason({ startDate, endDate, closedAt }) {
+  const startMs = parseISO(startDate).getTime();
+  const endMs = Math.min(parseISO(endDate), closedAt ?? Infinity);
+  return `${formatDate(startMs)} – ${formatDate(Math.max(startMs, endMs))}`;
 }

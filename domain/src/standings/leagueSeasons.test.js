@@ -3,6 +3,7 @@ import { buildOpenLeague, buildScoredTournament } from '../../testing/buildResul
 import {
   calculateStandings,
   describeChampions,
+  describeLeagueSeason,
   describeSeasonRules,
   listChampions,
 } from './index.js';
@@ -89,4 +90,13 @@ it.each([
   ],
 ])('describes the season rules %o', (league, expected) => {
   expect(describeSeasonRules(league)).toEqual(expected);
+});
+
+it.each([
+  ['open', null, '1 Nov 2026 – 28 Feb 2027'],
+  ['closed early', new Date(2027, 0, 15).getTime(), '1 Nov 2026 – 15 Jan 2027'],
+  ['closed late', new Date(2027, 2, 15).getTime(), '1 Nov 2026 – 28 Feb 2027'],
+])('describes the dates of a season that is %s', (_, closedAt, expected) => {
+  const league = { startDate: '2026-11-01', endDate: '2027-02-28', closedAt };
+  expect(describeLeagueSeason(league)).toBe(expected);
 });

@@ -3,19 +3,20 @@ import { idSchema } from '@feltnight/domain/common';
 import { getDocument, hashSecret } from '../common/index.js';
 import { BUTTON_STYLE, renderPage } from '../mail/renderMail.js';
 
-const SWITCH_HINT = 'The switch is "E-mail" under Profile in the app.';
-
 const PAGES = {
   invalid: {
     heading: "This link doesn't work",
-    message: `You can still unsubscribe. ${SWITCH_HINT}`,
+    message: 'To unsubscribe, open Profile in the app and switch E-mail off.',
   },
   question: {
     heading: 'Stop e-mail from your clubs?',
     message: 'You would hear of a cancellation or a new time only when the app next runs.',
     contentHtml: `<form method="post"><button style="${BUTTON_STYLE}">Unsubscribe</button></form>`,
   },
-  done: { heading: "You're unsubscribed", message: `You can turn it back on. ${SWITCH_HINT}` },
+  done: {
+    heading: "You're unsubscribed",
+    message: 'To get club news again, open Profile in the app and switch E-mail on.',
+  },
 };
 
 function createUnsubscribeToken(database, userId) {

@@ -79,7 +79,7 @@ export function AccountPage() {
           <Panel>
             <Group justify="space-between" gap="sm">
               <Text size="sm" c="dimmed">
-                Erase your name, address and sign-in for good.
+                Erase your name, e-mail address and sign-in for good.
               </Text>
               <Button component={Link} to="/account/delete" variant="danger">
                 Delete account

@@ -82,7 +82,7 @@ export function PeoplePanel() {
   };
   const groupOptions = Object.entries(GROUPS).map(([value, { label }]) => {
     const count = queries[value].data?.length;
-    return { value, label: count ? `${label} ${formatNumber(count)}` : label };
+    return { value, label: count ? `${label} (${formatNumber(count)})` : label };
   });
 
   return (

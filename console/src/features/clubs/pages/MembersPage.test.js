@@ -95,7 +95,7 @@ test('shows the reason of a refused demotion', async () => {
 
 test('reinstates a removed member', async () => {
   const api = await renderMembers();
-  await clickText('Removed 1');
+  await clickText('Removed (1)');
   await clickLabel('Reinstate Tom');
   expectMemberOperation(api, REINSTATE_MEMBER, 'tom');
 });
@@ -113,7 +113,7 @@ test('finds one of 1,000 members while rendering a single page', async () => {
 
 test('renames a guest', async () => {
   const api = await renderMembers();
-  await clickText('Guests 1');
+  await clickText('Guests (1)');
   await clickLabel('More for Rob');
   await clickText('Rename');
   await userEvent.type(await screen.findByLabelText('Name'), 'ert{Enter}');
@@ -127,7 +127,7 @@ test('renames a guest', async () => {
 
 test('links a guest to a member', async () => {
   const api = await renderMembers();
-  await clickText('Guests 1');
+  await clickText('Guests (1)');
   await clickText('Link to member');
   await userEvent.click(screen.getByPlaceholderText('Find a member'));
   await clickText(/^Priya \(joined/);

@@ -27,7 +27,7 @@ async function renderGuests() {
       guests: ['Rob', 'Robert'].map(buildGuest),
     },
   });
-  await clickText('Guests 2');
+  await clickText('Guests (2)');
   return executeOperation;
 }
 

@@ -37,10 +37,10 @@ function BreakCountdown({ tournament }) {
   );
 }
 
-function describeNextLevel(nextBlindLevel) {
+function describeNextLevel(nextBlindLevel, isBreak) {
   if (!nextBlindLevel) return 'The last level repeats';
   const ante = nextBlindLevel.ante > 0 ? `, ante\u00a0${formatNumber(nextBlindLevel.ante)}` : '';
-  return `Next ${formatBlinds(nextBlindLevel)}${ante}`;
+  return `${isBreak ? 'Then' : 'Next'} ${formatBlinds(nextBlindLevel)}${ante}`;
 }
 
 export function BlindSummary() {
@@ -66,7 +66,7 @@ export function BlindSummary() {
       </div>
       <Text c="dimmed">
         {level.note && `${level.note} · `}
-        {describeNextLevel(nextBlindLevel)}
+        {describeNextLevel(nextBlindLevel, isBreak)}
         <BreakCountdown tournament={tournament} />
       </Text>
       <EntryWindows />

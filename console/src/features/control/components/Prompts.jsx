@@ -48,7 +48,7 @@ export function AddOnPrompt() {
   const takenCount = players.filter(({ addOnCount }) => addOnCount > 0).length;
   return (
     <Prompt icon={mdiPokerChip} actionLabel="Record add-ons" onClick={() => openDialog('addOns')}>
-      {takenCount} of {players.length} so far
+      Add-ons: {takenCount} of {players.length}
     </Prompt>
   );
 }

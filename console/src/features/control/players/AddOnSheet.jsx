@@ -74,7 +74,7 @@ export function AddOnSheet({ onClose }) {
       />
       <DialogActions onCancel={onClose}>
         <SingleClickButton disabled={!hasChanges} onClick={saveAddOns}>
-          Save {formatCount(checkedIds.length, 'add-on')}
+          {checkedIds.length > 0 ? `Save ${formatCount(checkedIds.length, 'add-on')}` : 'Save'}
         </SingleClickButton>
       </DialogActions>
     </Sheet>

@@ -1,6 +1,6 @@
 import { createRange, formatPoints, formatPointsGain } from '@feltnight/domain/common';
 import { calculateRankChange, findLastQualifiedIndex } from '@feltnight/domain/standings';
-import { useServerTime } from '@feltnight/state';
+import { useTickCount } from '../usePageRotation.js';
 import { DisplayAvatar } from './DisplayAvatar.jsx';
 import classes from './LeaguePanel.module.css';
 
@@ -27,14 +27,14 @@ function LeagueRow({ row, isLastQualifier }) {
 
 /** Shows the leaders half of the time, and in between each other page with a player of tonight. */
 function usePageRows(rows) {
-  const turn = useServerTime(PAGE_DURATION_MS) / PAGE_DURATION_MS;
+  const tickCount = useTickCount(PAGE_DURATION_MS);
   const [firstPage, ...laterPages] = createRange(Math.ceil(rows.length / PAGE_SIZE)).map(
     // The last page overlaps the one before, so that the panel keeps its height.
     (pageIndex) => rows.slice(0, (pageIndex + 1) * PAGE_SIZE).slice(-PAGE_SIZE),
   );
   const pages = laterPages.filter((page) => page.some((row) => row.tonightPoints !== null));
-  if (turn % 2 === 0 || pages.length === 0) return firstPage;
-  return pages[Math.floor(turn / 2) % pages.length];
+  if (tickCount % 2 === 0 || pages.length === 0) return firstPage;
+  return pages[Math.floor(tickCount / 2) % pages.length];
 }
 
 /** `rows` are those of `calculateLiveStandings`, and not empty. */

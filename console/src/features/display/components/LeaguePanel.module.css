@@ -86,7 +86,7 @@
 }
 
 .points {
-  min-width: 2.8em;
+  min-width: 3.3em;
   font-variant-numeric: tabular-nums;
   text-align: right;
 }

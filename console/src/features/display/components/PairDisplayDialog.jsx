@@ -80,8 +80,9 @@ export function PairDisplayDialog({ tournament, onClose }) {
             On the TV’s browser, open{' '}
             <Text span fw={700} c="bright">
               {new URL(webUrl).host + PAIRED_DISPLAY_PATH}
-            </Text>
-            . For a day it can then show this tournament and its league table, and nothing else.
+            </Text>{' '}
+            and enter its code here. For a day the TV can then show this tournament and its league
+            table, and nothing else.
           </Text>
           <FormField
             control={control}

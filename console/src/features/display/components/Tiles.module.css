@@ -79,4 +79,8 @@
   .tile[data-text] {
     flex-basis: 40%;
   }
+
+  .tile[data-text] .value {
+    flex-wrap: wrap;
+  }
 }

@@ -46,6 +46,7 @@ export function ImportPage() {
     setSource(null);
     setPastedText('');
     setImportedCount(tournamentCount);
+    window.scrollTo(0, 0);
   }
 
   return (

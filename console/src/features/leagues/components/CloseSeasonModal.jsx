@@ -71,7 +71,7 @@ function NextSeasonOffer({ league, standings, onStartNext, onClose }) {
       {champions.length > 0 && (
         <ChampionCard champions={champions} headline={describeChampions(champions, league)} />
       )}
-      <Text c="dimmed">The season is closed. Start the next one with the same rules?</Text>
+      <Text c="dimmed">Start the next one with the same rules?</Text>
       <DialogActions cancelLabel="Not now" onCancel={onClose}>
         <Button onClick={onStartNext}>Start the next season</Button>
       </DialogActions>

@@ -41,10 +41,10 @@ function FilteredFigures({ tournaments, leagues }) {
           suffix={`about ${averageEntrantCount} a night`}
         />
         <StatTile label="Rebuys" value={formatNumber(totals.rebuyCount)} />
+        <StatTile label="Buy-ins" value={formatNumber(totals.buyInCount)} suffix="with rebuys" />
         {totals.addOnCount > 0 && (
           <StatTile label="Add-ons" value={formatNumber(totals.addOnCount)} />
         )}
-        <StatTile label="Buy-ins" value={formatNumber(totals.buyInCount)} suffix="with rebuys" />
         {currencies.map((currency) => (
           <StatTile
             key={currency}

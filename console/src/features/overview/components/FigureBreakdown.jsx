@@ -30,8 +30,8 @@ const ENTRANTS_COLUMN = createCountColumn('Entrants', 'entrantCount', 'sm');
 function listBuyInColumns(currencies, hasAddOns) {
   return [
     createCountColumn('Rebuys', 'rebuyCount', 'sm'),
-    ...(hasAddOns ? [createCountColumn('Add-ons', 'addOnCount', 'sm')] : []),
     createCountColumn('Buy-ins', 'buyInCount'),
+    ...(hasAddOns ? [createCountColumn('Add-ons', 'addOnCount', 'sm')] : []),
     ...currencies.map((currency) => ({
       label: formatAmountLabel(currency, currencies),
       getValue: ({ amountsByCurrency }) => amountsByCurrency[currency] ?? 0,

@@ -28,6 +28,7 @@ function PointTooltip({ point, currencies }) {
       lines={[
         point.tournamentCount !== 1 && formatCount(point.tournamentCount, 'tournament'),
         `${formatCount(point.entrantCount, 'entrant')}, ${formatCount(point.rebuyCount, 'rebuy')}`,
+        point.addOnCount > 0 && formatCount(point.addOnCount, 'add-on'),
         ...currencies.map((currency) => formatRecordedAmount(point, currency)),
       ]}
     />

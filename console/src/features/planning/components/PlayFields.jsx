@@ -23,7 +23,7 @@ export function PlayFields({ form, levels }) {
   return (
     <>
       <Panel
-        title="Players, chips and buy-in"
+        title="Players and chips"
         actions={
           !hasRules && (
             <Button

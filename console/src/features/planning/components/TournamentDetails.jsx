@@ -67,12 +67,12 @@ function LeagueLink({ clubId, leagueId }) {
   );
 }
 
-export function TournamentDetails({ tournament }) {
+export function TournamentDetails({ tournament, actions }) {
   const { clubId, leagueId, startsAt, venueNote, capacity, seatsPerTable } = tournament;
   const { timeZone } = useClub();
   const nowMs = useServerTime();
   return (
-    <Panel title="Details">
+    <Panel title="Details" actions={actions}>
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <Detail icon={mdiCalendarClock} label="Start">
           {isPlanned(tournament)

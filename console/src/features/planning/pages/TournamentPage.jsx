@@ -49,14 +49,17 @@ function LevelsPanel({ tournament: { clubId, structureId, state, levels: copiedL
 function TournamentBody({ tournament }) {
   const { state } = tournament;
   const hasRoster = state !== 'draft' && state !== 'finished';
+  const hasNews = state === 'scheduled' || state === 'cancelled';
   return (
     <div className={classes.layout}>
       <Stack gap="sm">
         {isInProgress(tournament) && <LiveSummary tournament={tournament} />}
         {isPlanned(tournament) && <StackTiles tournament={tournament} />}
-        <TournamentDetails tournament={tournament} />
+        <TournamentDetails
+          tournament={tournament}
+          actions={hasNews && <UnreachableMembersButton variant="subtle" my={-10} />}
+        />
         <RulesPanel tournament={tournament} />
-        {['scheduled', 'cancelled'].includes(state) && <UnreachableMembersButton />}
       </Stack>
       {hasRoster && <RegistrationsPanel tournament={tournament} />}
       {state === 'finished' && <ResultSummary tournament={tournament} />}

@@ -36,8 +36,18 @@ export function DetailFields({ resultForm, leagues, onDateChange }) {
         />
         {hasExtras && (
           <>
-            <AmountField name="rebuy" label="Rebuy" placeholder="As the buy-in" {...amountProps} />
-            <AmountField name="addOn" label="Add-on" placeholder="0" {...amountProps} />
+            <AmountField
+              name="rebuy"
+              label={`Rebuy (${tournament.currency})`}
+              placeholder="As the buy-in"
+              {...amountProps}
+            />
+            <AmountField
+              name="addOn"
+              label={`Add-on (${tournament.currency})`}
+              placeholder="0"
+              {...amountProps}
+            />
           </>
         )}
         {!hasExtras && (

@@ -21,7 +21,7 @@ export function ChipSetPanel() {
           </Group>
         ) : (
           <Text size="sm" c="dimmed">
-            Describe your chips to get blinds that they can pay, and colour-ups on the TV.
+            Add your chip set, so that generated blinds fit it and the TV shows colour-ups.
           </Text>
         )}
         <Button variant="default" leftSection={<Icon path={mdiPokerChip} />} onClick={dialog.open}>

@@ -12,10 +12,10 @@ function estimateWidth(level, fontSize) {
   return formatBlinds(level).length * fontSize * CHARACTER_WIDTH_EM;
 }
 
-function NextBlinds({ level, fontSize, style }) {
+function NextBlinds({ label, level, fontSize, style }) {
   return (
     <View accessible style={style}>
-      <Text variant="label">Next</Text>
+      <Text variant="label">{label}</Text>
       <Text variant="heading" size={fontSize}>
         {level ? formatBlinds(level) : 'Same blinds'}
       </Text>
@@ -50,6 +50,7 @@ export function BlindsCard({ clockLevel, width, maxFontSize }) {
       </View>
       {isStacked && <Divider />}
       <NextBlinds
+        label={isBreak ? 'Then' : 'Next'}
         level={nextBlindLevel}
         fontSize={nextFontSize}
         style={isStacked ? styles.nextRow : styles.nextColumn}

@@ -17,7 +17,9 @@ export function ChipsCard({ chips: { chipsInPlay, leavingChips }, summary }) {
     <Card style={styles.card}>
       <Row gap="xs" style={styles.header}>
         <Text variant="label">Chips in play</Text>
-        <Text variant="caption">{[total, extraEntries].filter(Boolean).join(' · ')}</Text>
+        <Text variant="small" weight={700}>
+          {[total, extraEntries].filter(Boolean).join(' · ')}
+        </Text>
       </Row>
       {chipsInPlay.length > 0 && (
         <Row gap="sm" style={styles.chips}>

@@ -4,33 +4,36 @@ import { View } from 'react-native';
 import { Card, Fill, Text } from '../../../components/index.js';
 import { createStyles, sizes, spacing } from '../../../theme/index.js';
 
-const MAX_SHORT_BLINDS_LENGTH = 13;
+// The characters of the countdown and the blinds that fit 320 pt at full size.
+const MAX_FULL_SIZE_LENGTH = 19;
 
 /** Stands in for the ring while that is scrolled away. Screen readers use the ring. */
 export function CompactClock({ tournament, summary: { remainingCount, entrantCount } }) {
   const styles = useStyles();
   const clock = useClock(tournament);
   const blinds = formatBlinds(clock.blindLevel);
+  const countdown = formatCountdown(clock.remainingSec);
+  const isFullSize = countdown.length + blinds.length <= MAX_FULL_SIZE_LENGTH;
   const isPaused = tournament.state === 'paused';
   return (
     <View aria-hidden style={styles.bar}>
       <Card style={styles.card}>
         <Text
-          size={36}
+          size={isFullSize ? 36 : 24}
           weight={700}
           color={isPaused ? 'warning' : 'text'}
           isTabular
           allowFontScaling={false}
         >
-          {formatCountdown(clock.remainingSec)}
+          {countdown}
         </Text>
         <Fill>
-          <Text variant="label" align="right" numberOfLines={1}>
+          <Text variant="label" align="right" numberOfLines={1} adjustsFontSizeToFit>
             {`${isPaused ? 'Paused' : formatLevelTitle(clock)} · ${remainingCount}/${entrantCount} left`}
           </Text>
           <Text
             variant="heading"
-            size={blinds.length > MAX_SHORT_BLINDS_LENGTH ? 16 : 20}
+            size={isFullSize ? 20 : 16}
             align="right"
             numberOfLines={1}
             adjustsFontSizeToFit

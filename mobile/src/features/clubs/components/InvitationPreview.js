@@ -98,12 +98,13 @@ export function ClubLookupState({ lookup, onEnterCode, children }) {
 }
 
 function JoinCodeInvitation({ club, onJoin }) {
-  const canJoin = canRequestMembership(useOwnMembership(club.id).data);
+  const membership = useOwnMembership(club.id).data;
+  const canJoin = canRequestMembership(membership);
   const request = useRequest(onJoin);
   return (
     <ClubInvitation
       club={club}
-      policy={describeJoinPolicy(club)}
+      policy={membership?.status === 'active' ? "You're a member." : describeJoinPolicy(club)}
       buttonLabel={canJoin || request.isPending ? JOIN_LABELS[club.visibility] : 'Open club'}
       request={request}
     />

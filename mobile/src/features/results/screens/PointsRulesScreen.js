@@ -28,8 +28,8 @@ import { useHistory } from '../useHistory.js';
 import { useTournamentResults } from '../useTournamentResults.js';
 
 const EXTRA_RULE =
-  'A night can multiply its points, and the organiser can add or take some with a reason.';
-const TIE_BREAK_RULE = 'Equal points go to more wins, then to the better best finish.';
+  'A special night can be worth more. The organiser can give a bonus or a penalty, with a reason.';
+const TIE_BREAK_RULE = 'Players level on points are ranked by wins, then by best finish.';
 
 function RuleList({ rules }) {
   return (
