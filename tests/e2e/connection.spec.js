@@ -132,7 +132,7 @@ test("a removed member's open screen says so", async ({ apps }) => {
 
   await database.doc(`memberships/${club.id}_${members[1].id}`).update({ status: 'removed' });
 
-  await expect(phone.getByText("You're no longer a member")).toBeVisible();
+  await expect(phone.getByRole('heading', { name: "You're no longer a member" })).toBeVisible();
 });
 
 test('the first countdown is right on a phone whose time is 7 minutes fast', async ({ apps }) => {

@@ -59,7 +59,7 @@ test('a player who deletes their account stays in the tournament as Former playe
   const [controlPage, phone] = await openScreens(apps, scenario);
 
   const api = await createClient(scenario.members[2]);
-  await api.executeOperation('deleteAccount');
+  await api.deleteAccount();
 
   await expect(getVisibleText(phone, 'Former player')).toBeVisible();
   await getButton(controlPage, 'Knock out Former player').click();

@@ -1,15 +1,20 @@
 import { createClub, createTournament } from '../../support/fixtures.js';
+import { createPlayerClient } from '../../support/registration.js';
 import { expect, test } from '../../support/test.js';
 import { createRunningTournament } from '../../support/tournaments.js';
 
 async function openHome(apps) {
   const { club, members, organiser } = await createClub({ memberCount: 3 });
-  await createTournament(club, { title: 'Sunday Turbo', capacity: 8, players: [organiser] });
+  const tournament = await createTournament(club, {
+    title: 'Sunday Turbo',
+    capacity: 8,
+    players: [organiser],
+  });
   await createRunningTournament(club, { organiser, players: members });
   const phone = await apps.openPhone(members[1]);
   await expect(phone.getByText(/1\/8\sregistered/)).toBeVisible();
   await expect(phone.getByText(/3\/3 left/)).toBeVisible();
-  return phone;
+  return { phone, tournament, members };
 }
 
 /** Waits until `page` has stored the running tournament's players and the other one's count. */
@@ -38,7 +43,7 @@ function findVisibleText(page, text) {
 }
 
 test('a club opens on cached data with the Offline bar and Register disabled', async ({ apps }) => {
-  const phone = await openHome(apps);
+  const { phone } = await openHome(apps);
   await phone.context().setOffline(true);
   await phone.getByRole('button', { name: /^Riverside Poker Club/ }).click();
 
@@ -49,7 +54,7 @@ test('a club opens on cached data with the Offline bar and Register disabled', a
 });
 
 test('a restart without a network opens signed in on cached data', async ({ apps }) => {
-  const phone = await openHome(apps);
+  const { phone, tournament, members } = await openHome(apps);
   await waitForStoredData(phone);
   await restartOffline(phone);
 
@@ -73,9 +78,14 @@ test('a restart without a network opens signed in on cached data', async ({ apps
     await expect(registerButton).toBeDisabled();
   });
 
-  await test.step('Register works once the network returns', async () => {
+  await test.step('what changed meanwhile shows once the network returns', async () => {
+    await (await createPlayerClient(members[2])).register(tournament);
     await phone.context().setOffline(false);
-    await registerButton.click();
     await expect(findVisibleText(phone, '2/8')).toBeVisible();
+  });
+
+  await test.step('Register works again', async () => {
+    await registerButton.click();
+    await expect(findVisibleText(phone, '3/8')).toBeVisible();
   });
 });

@@ -103,7 +103,11 @@ export function RegistrationFooter({ tournament, registrationsQuery }) {
   const registration = useRegistration(tournament, registrationsQuery.data);
   return (
     <ScreenFooter>
-      <ErrorBanner error={registration.error} onRetry={registration.retry} />
+      <ErrorBanner
+        error={registration.error}
+        onRetry={registration.retry}
+        isRetryDisabled={registration.isDisabled}
+      />
       <RegistrationControls registration={registration} />
     </ScreenFooter>
   );

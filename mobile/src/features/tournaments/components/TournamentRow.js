@@ -91,7 +91,11 @@ export function TournamentRow({ tournament, clubName, isNext }) {
           isPrimary={Boolean(isNext) && status === 'open' && !registration.isDeclined}
         />
       )}
-      <ErrorBanner error={registration.error} onRetry={registration.retry} />
+      <ErrorBanner
+        error={registration.error}
+        onRetry={registration.retry}
+        isRetryDisabled={registration.isDisabled}
+      />
     </Stack>
   );
 }
