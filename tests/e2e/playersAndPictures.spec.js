@@ -7,7 +7,7 @@ import { createFinishedTournament } from '../support/tournaments.js';
 
 const PNG_WIDTH_OFFSET = 16;
 
-async function playFirstNight() {
+async function playFirstTournament() {
   const { club, members, organiser } = await createClub({ memberCount: 3 });
   const league = await storeLeague(club);
   const fields = { leagueId: league.id };
@@ -24,7 +24,7 @@ async function playFirstNight() {
 }
 
 test("a member goes from their season on Home to another player's page", async ({ apps }) => {
-  const { members } = await playFirstNight();
+  const { members } = await playFirstTournament();
   const phone = await apps.openPhone(members[1]);
   await phone.getByText('Night 1 of 2').click();
   await phone.getByRole('button', { name: /^1st, Maya/ }).click();
@@ -32,7 +32,7 @@ test("a member goes from their season on Home to another player's page", async (
 });
 
 test('the console saves the results as a PNG', async ({ apps }) => {
-  const { organiser, tournament } = await playFirstNight();
+  const { organiser, tournament } = await playFirstTournament();
   const page = await apps.openConsole(organiser, {
     path: buildTournamentPath(tournament, 'results'),
   });

@@ -5,7 +5,7 @@ import { createClub, createTournament } from '../support/fixtures.js';
 import { readStandings, storeLeague } from '../support/results.js';
 import { captureScreenshots } from '../support/screenshots.js';
 import { database } from '../support/stack.js';
-import { storeShuffledNight } from '../support/storedSeason.js';
+import { storeShuffledTournament } from '../support/storedSeason.js';
 import { expect, test } from '../support/test.js';
 
 const LONG_NAMES = ['Maximiliana Featherstonehaughs', 'Bartholomew van der Westhuizen'];
@@ -13,20 +13,20 @@ const LONG_TITLE = 'The Riverside Midwinter Deepstack Invitational, second night
 const FORMULA = { type: 'formula', table: [], participationPoints: 1 };
 
 const SCENARIOS = [
-  { name: 'usual', memberCount: 12, guestCount: 0, nightCount: 6, width: 390, height: 844 },
+  { name: 'usual', memberCount: 12, guestCount: 0, roundCount: 6, width: 390, height: 844 },
   {
     name: 'largest',
     memberCount: 1,
     guestCount: 199,
-    nightCount: 20,
+    roundCount: 20,
     title: LONG_TITLE,
     width: 320,
     height: 640,
   },
-  { name: 'smallest', memberCount: 1, guestCount: 1, nightCount: 1, width: 320, height: 640 },
+  { name: 'smallest', memberCount: 1, guestCount: 1, roundCount: 1, width: 320, height: 640 },
 ];
 
-async function createSeason({ memberCount, guestCount, nightCount, title }) {
+async function createSeason({ memberCount, guestCount, roundCount, title }) {
   const { club, members, organiser } = await createClub({ memberCount, pointsSystem: FORMULA });
   const guests = createRange(guestCount).map((index) => ({
     id: `${club.id}-${index}`,
@@ -39,18 +39,18 @@ async function createSeason({ memberCount, guestCount, nightCount, title }) {
     startDate: '2019-09-01',
     endDate: '2019-11-30',
   });
-  const night = { players, recordedCount: 12 };
+  const sharedFields = { players, recordedCount: 12 };
   for (const dayCount of [200, 207, 214]) {
-    await storeShuffledNight(club, { ...night, dayCount, leagueId: endedLeague.id });
+    await storeShuffledTournament(club, { ...sharedFields, dayCount, leagueId: endedLeague.id });
   }
   let tournament;
-  for (const nightNumber of createRange(nightCount, 1)) {
-    tournament = await storeShuffledNight(club, {
-      ...night,
-      players: nightNumber % 3 === 2 ? players.slice(0, -2) : players,
-      dayCount: (nightCount - nightNumber) * 7 + 1,
+  for (const roundNumber of createRange(roundCount, 1)) {
+    tournament = await storeShuffledTournament(club, {
+      ...sharedFields,
+      players: roundNumber % 3 === 2 ? players.slice(0, -2) : players,
+      dayCount: (roundCount - roundNumber) * 7 + 1,
       leagueId: league.id,
-      title: title ?? `Winter League, night ${nightNumber}`,
+      title: title ?? `Winter League, night ${roundNumber}`,
     });
   }
   for (const weekCount of createRange(6, 1)) {
@@ -58,7 +58,7 @@ async function createSeason({ memberCount, guestCount, nightCount, title }) {
     await createTournament(club, {
       leagueId: league.id,
       startsAt,
-      title: `Winter League, night ${nightCount + weekCount}`,
+      title: `Winter League, night ${roundCount + weekCount}`,
     });
   }
   await database.doc(`clubs/${club.id}`).update({ resultsRevision: 1 });

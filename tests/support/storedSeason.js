@@ -27,7 +27,7 @@ function buildShuffledResults(players, generateRandomNumber) {
  * Stores a finished tournament of `players` in a seeded order, `dayCount` days ago, with the
  * registrations of the first `recordedCount`. It does not rebuild the standings.
  */
-export async function storeShuffledNight(
+export async function storeShuffledTournament(
   club,
   { players, recordedCount = players.length, dayCount, ...fields },
 ) {

@@ -113,9 +113,9 @@ export function buildStandingsCard({ standings, clubName, league, isEnded, nextT
   const heroes = isFinal ? champions : rows.filter(({ rank }) => rank === 1);
   const isSingle = heroes.length === 1;
   const role = isFinal ? 'Champion' : 'Leader';
-  const nights = formatCount(tournamentCount, 'night');
+  const roundsLabel = formatCount(tournamentCount, 'night');
   return {
-    overline: joinParts([clubName, isFinal ? 'Final standings' : `After ${nights}`]),
+    overline: joinParts([clubName, isFinal ? 'Final standings' : `After ${roundsLabel}`]),
     title: league?.name ?? 'All-time standings',
     hero: {
       label: isSingle ? role : `Joint ${role.toLowerCase()}s`,

@@ -129,15 +129,15 @@ function buildTiles(highlights, y) {
 }
 
 function buildFooter(text, y) {
-  const nightX = WIDTH - MARGIN - 96;
+  const suffixX = WIDTH - MARGIN - 96;
   const wordmarkStyle = { y, width: 110, size: 38, weight: 800 };
   return [
     ...(text
       ? buildText(text, { x: MARGIN, y, width: 700, size: 30, minSize: 22, weight: 400 })
       : []),
-    ...buildIcon(LOGO_PATH, { x: nightX - 126, y: y - 20, size: 40 }),
-    ...buildText('Felt', { ...wordmarkStyle, x: nightX - wordmarkStyle.width, align: 'right' }),
-    ...buildText('night', { ...wordmarkStyle, x: nightX, color: colors.gold }),
+    ...buildIcon(LOGO_PATH, { x: suffixX - 126, y: y - 20, size: 40 }),
+    ...buildText('Felt', { ...wordmarkStyle, x: suffixX - wordmarkStyle.width, align: 'right' }),
+    ...buildText('night', { ...wordmarkStyle, x: suffixX, color: colors.gold }),
   ];
 }
 

@@ -13,7 +13,7 @@ import { Link } from 'react-router';
 import { Panel, StatTile } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { PointsRulesPanel } from '../../points/PointsRulesPanel.jsx';
-import { NightsGrid } from '../season/NightsGrid.jsx';
+import { RoundGrid } from '../season/RoundGrid.jsx';
 import { RaceChart } from '../season/RaceChart.jsx';
 import { ChampionCard } from './ChampionCard.jsx';
 import { PlayerResults } from './PlayerResults.jsx';
@@ -41,7 +41,7 @@ function StandingsBody({ view, standings, league, onSelect }) {
     );
   }
   if (view === 'race') return <RaceChart standings={standings} />;
-  return <NightsGrid standings={standings} league={league} onSelect={onSelect} />;
+  return <RoundGrid standings={standings} league={league} onSelect={onSelect} />;
 }
 
 function ChampionBanner({ league, rows }) {

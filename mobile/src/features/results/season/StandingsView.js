@@ -1,7 +1,7 @@
 import { hasRounds } from '@feltnight/domain/season';
 import { Button, EmptyState, ScreenContent } from '../../../components/index.js';
 import { StandingsBoard } from '../components/StandingsBoard.js';
-import { NightsGrid } from './NightsGrid.js';
+import { RoundGrid } from './RoundGrid.js';
 import { RaceChart } from './RaceChart.js';
 
 /** `standings` as a `table`, a `race` or a grid of `nights`. */
@@ -21,7 +21,7 @@ export function StandingsView({ viewName, onChangeView, standings, league }) {
       </ScreenContent>
     );
   }
-  if (viewName === 'nights') return <NightsGrid standings={standings} league={league} />;
+  if (viewName === 'nights') return <RoundGrid standings={standings} league={league} />;
   return (
     <StandingsBoard
       key="race"

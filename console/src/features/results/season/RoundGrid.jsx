@@ -25,7 +25,7 @@ function ResultCell({ cell: { finishPosition, points, isDropped } }) {
 }
 
 /** Each player's finish and points by round. `onSelect(playerId)` is called for a click on a name. */
-export function NightsGrid({ standings, league, onSelect }) {
+export function RoundGrid({ standings, league, onSelect }) {
   const { clubId, rows } = standings;
 
   function renderRow(row) {

@@ -104,7 +104,7 @@ function RoundButton({ clubId, round: { tournamentId, roundNumber, title, starts
 }
 
 /** Each player's finish and points by round. It shows the latest rounds that fit, and pages back. */
-export function NightsGrid({ standings, league }) {
+export function RoundGrid({ standings, league }) {
   const styles = useStyles();
   const cellsWidth = useWindowDimensions().width - 2 * (sizes.gutter + ROW_INSET) - MIN_NAME_WIDTH;
   const columnCount = Math.max(1, Math.floor(cellsWidth / CELL_WIDTH));
