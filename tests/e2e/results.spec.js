@@ -21,7 +21,7 @@ test("a correction reaches the phone's results and the event log", async ({ apps
   await consolePage.getByLabel('Buy-ins of Tom').fill('3');
   await getButton(consolePage, 'Save correction').click();
 
-  await expect(phone.getByLabel('2nd, Tom, 8.0 points, 3 buy-ins')).toBeVisible();
+  await expect(phone.getByLabel('2nd, Tom, 8.0 points, now 2nd overall · 3 buy-ins')).toBeVisible();
   await expect(phone.getByText('You · now 2nd overall')).toBeVisible();
   const events = consolePage.getByRole('list', { name: 'Event log' }).getByRole('listitem');
   await expect(events.first()).toContainText(/Tom.*by Maya/);

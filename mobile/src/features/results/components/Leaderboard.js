@@ -11,8 +11,8 @@ import { QualifierLine } from './QualifierLine.js';
 
 /**
  * A podium, the other ranks, and the user's own row pinned below with `ownDetail`. `entries` are
- * sorted `{ playerId, displayName, rank, points, detail, shortDetail, rankChange? }`. `notice`
- * goes above the podium, `summary` below it and `footer` at the end. `qualifierLabel` names the
+ * sorted `{ playerId, displayName, rank, points, detail, shortDetail, podiumNote?, rankChange? }`.
+ * `notice` goes above the podium, `summary` below it and `footer` at the end. `qualifierLabel` names the
  * line under the last qualified entry. A `chart` replaces the podium. A name opens that player's
  * page, and a points figure calls `onSelectPoints(entry)`.
  */

@@ -66,6 +66,11 @@ function PodiumColumn({ entry, isOwn, onOpenPlayer, onSelectPoints }) {
           </Text>
           <RankChange rankChange={entry.rankChange} />
         </Row>
+        {entry.podiumNote && (
+          <Text variant="caption" align="center" numberOfLines={2}>
+            {entry.podiumNote}
+          </Text>
+        )}
       </Touchable>
       <Touchable
         aria-label={describePointsButton(entry)}

@@ -39,6 +39,7 @@ function listEntries({ id, results }, standings) {
       standing,
       detail: [`${describeMovement(standing)} ${scope}`, ...details].join(' · '),
       shortDetail: `${formatOrdinal(standing.rank)} ${scope}`,
+      podiumNote: details[0],
       rankChange: calculateRankChange(standing),
     };
   });
