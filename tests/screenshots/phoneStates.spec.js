@@ -95,6 +95,10 @@ test('club screens at 130% text', async ({ apps }) => {
   const path = `/clubs/${club.id}/standings`;
   const page = await apps.openPhone(user, { ...LARGE_TEXT_OPTIONS, path });
   await captureState(page, 'large-text-standings', 'You ·');
+  await clickRole(page, 'tab', 'Race');
+  await captureState(page, 'large-text-race', 'Rank, night by night');
+  await clickRole(page, 'tab', 'Nights');
+  await captureState(page, 'large-text-nights', /^1st · /);
   await clickRole(page, 'tab', 'Chat');
   await captureState(page, 'large-text-chat', 'Deal me in');
   await clickRole(page, 'tab', 'History');
@@ -111,6 +115,10 @@ test('club screens at 130% text', async ({ apps }) => {
   await page.goto('/stats');
   await captureState(page, 'large-text-stats', 'Average finish');
   await captureScrolled(page, 'large-text-stats-chart', 'Your finishes');
+  await page.goto(`/clubs/${club.id}/players/${organiser.id}`);
+  await captureState(page, 'large-text-player', 'Finished higher');
+  await page.goto('/');
+  await captureState(page, 'large-text-home-result', 'of 6');
 });
 
 test('account screens at 130% text', async ({ apps }) => {

@@ -111,7 +111,7 @@ export async function notifyOfSeasonEnd(services, { eventId, before, after: leag
     toggleName: 'notifyTournaments',
     buildNotification: (club) => ({
       title: champions.length > 0 ? describeChampions(champions, league) : `${name} is over`,
-      body: `See the final table · ${club.name}`,
+      body: `See the final standings · ${club.name}`,
       data: {
         path: `clubs/${clubId}/standings?leagueId=${id}`,
         clubId,
