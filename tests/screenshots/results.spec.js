@@ -120,7 +120,7 @@ test('empty screens, long names and the smallest and largest tournaments', async
   }));
   await storeDocument('tournaments', largest);
   await page.goto(buildTournamentPath(largest, 'results'));
-  await capturePhone(page, 'results-320', 'You ·');
+  await capturePhone(page, 'results-320', /^You\b/);
 
   const smallest = await createFinishedTournament(club, {
     organiser,

@@ -11,6 +11,15 @@ function waitForPaint(page) {
   });
 }
 
+// The console's shell animates its padding after a resize, which changes the page's height.
+async function waitForTransitions(page) {
+  await waitForPaint(page);
+  await page.evaluate(() => {
+    const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+    return Promise.allSettled(transitions.map(({ finished }) => finished));
+  });
+}
+
 /** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */
 export async function captureScreenshots(
   page,
@@ -21,6 +30,7 @@ export async function captureScreenshots(
   const style = hasNotification ? undefined : HIDDEN_NOTIFICATION_STYLE;
   // Playwright's own `fullPage` leaves sticky and fixed elements at the old viewport's edge.
   if (fullPage) {
+    await waitForTransitions(page);
     const height = await page.evaluate(() => document.documentElement.scrollHeight);
     await page.setViewportSize({ ...viewport, height });
   }

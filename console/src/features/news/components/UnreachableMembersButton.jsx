@@ -1,8 +1,9 @@
 import { LIST_UNREACHABLE_MEMBERS } from '@feltnight/api/operations';
 import { sortByDisplayName } from '@feltnight/domain/common';
 import { Button, Modal, Stack, Text } from '@mantine/core';
+import { mdiEmailOffOutline } from '@mdi/js';
 import { useState } from 'react';
-import { Banner, PagedItems, PlayerLabel, showError } from '../../../components/index.js';
+import { Banner, Icon, PagedItems, PlayerLabel, showError } from '../../../components/index.js';
 import { useClubOperation } from '../../../navigation/clubContext.js';
 
 const PAGE_SIZE = 10;
@@ -45,7 +46,13 @@ export function UnreachableMembersButton(props) {
 
   return (
     <>
-      <Button variant="default" loading={request.isPending} onClick={loadMembers} {...props}>
+      <Button
+        variant="default"
+        leftSection={<Icon path={mdiEmailOffOutline} />}
+        loading={request.isPending}
+        onClick={loadMembers}
+        {...props}
+      >
         Who gets no e-mail
       </Button>
       <Modal opened={members !== null} onClose={() => setMembers(null)} title="Who gets no e-mail">

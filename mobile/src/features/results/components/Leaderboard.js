@@ -75,6 +75,7 @@ export function Leaderboard({
                 ...ownEntry,
                 detail: ['You', ownDetail ?? ownEntry.detail].filter(Boolean).join(' · '),
               }}
+              nameLineCount={1}
               {...handlers}
             />
           </Card>

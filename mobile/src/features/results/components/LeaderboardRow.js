@@ -8,6 +8,7 @@ import { RankChange } from './RankChange.js';
 export const LeaderboardRow = memo(function LeaderboardRow({
   entry,
   isOwn,
+  nameLineCount = 2,
   onOpenPlayer,
   onSelectPoints,
 }) {
@@ -32,7 +33,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         }
         title={entry.displayName}
         titleColor={isOwn ? 'accent' : undefined}
-        titleLineCount={2}
+        titleLineCount={nameLineCount}
         subtitle={entry.detail}
         subtitleLineCount={2}
         onPress={() => onOpenPlayer(entry)}

@@ -37,7 +37,7 @@ function listEntries({ id, results }, standings) {
     return {
       ...entry,
       standing,
-      detail: [`${describeMovement(standing)} ${scope}`, ...details].join(' · '),
+      detail: `${describeMovement(standing)} ${scope}\n${entry.detail}`.trim(),
       shortDetail: `${formatOrdinal(standing.rank)} ${scope}`,
       podiumNote: details[0],
       rankChange: calculateRankChange(standing),

@@ -1,6 +1,9 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/index.js';
 import { createStyles, sizes, spacing } from '../../../theme/index.js';
+
+// The screen width that the icons need beside their labels, at a `fontScale` of 1.
+const MIN_WIDTH_FOR_ICONS = 300;
 
 const VIEWS = [
   { name: 'table', label: 'Table', icon: 'format-list-numbered' },
@@ -11,6 +14,8 @@ const VIEWS = [
 /** Underlined tabs, which are quieter than the league's segmented control above them. */
 export function ViewTabs({ value, onChange }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
   return (
     <View role="tablist" style={styles.list}>
       {VIEWS.map(({ name, label, icon }) => {
@@ -25,7 +30,7 @@ export function ViewTabs({ value, onChange }) {
             style={[styles.tab, isSelected && styles.selected]}
             onPress={() => onChange(name)}
           >
-            <Icon name={icon} size={18} color={color} />
+            {hasIcons && <Icon name={icon} size={18} color={color} />}
             <Text size={14} weight={700} color={color} maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
