@@ -24,8 +24,8 @@ async function renderLaunch() {
   let finishLaunch;
   services.appLifecycle.waitUntilLaunched = () =>
     new Promise((resolve) => (finishLaunch = resolve));
-  const wrapper = ({ children }) => createElement(StoreProvider, { services }, children);
-  const { result } = await act(async () => renderHook(useClubName, { wrapper }));
+  const wrapInStore = ({ children }) => createElement(StoreProvider, { services }, children);
+  const { result } = await act(async () => renderHook(useClubName, { wrapper: wrapInStore }));
   return { result, finishLaunch };
 }
 
