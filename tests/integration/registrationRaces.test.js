@@ -38,16 +38,6 @@ async function registerWithRetries({ api, displayName }, tournament) {
   }
 }
 
-// The server SDK retries a transaction that lost a lock when the error says "transaction has
-// expired". The emulator words that error differently. Remove this once the two agree.
-function retryClosedTransaction(runTransaction, attemptCount = 1) {
-  return runTransaction().catch((error) => {
-    const isClosed = error.message.includes('Transaction is invalid or closed');
-    if (!isClosed || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-    return retryClosedTransaction(runTransaction, attemptCount + 1);
-  });
-}
-
 function registerAll(clients, tournament) {
   return Promise.all(clients.map((client) => getOutcome(registerWithRetries(client, tournament))));
 }
@@ -77,7 +67,7 @@ test('racing with Start leaves no registration in the registered status', async 
 
   const [outcomes] = await Promise.all([
     registerAll(clients, tournament),
-    retryClosedTransaction(() => sendCommand(tournament, organiser, command)),
+    sendCommand(tournament, organiser, command),
   ]);
 
   expect(await listRegisteredNames(tournament)).toEqual([]);
@@ -93,7 +83,7 @@ test('racing with a lowered capacity leaves every slot below the capacity', asyn
 
   const [outcomes] = await Promise.all([
     registerAll(clients, tournament),
-    retryClosedTransaction(() => changeCapacity(tournament, 5)),
+    changeCapacity(tournament, 5),
   ]);
 
   expect(outcomes).toEqual(Array(5).fill('accepted'));
@@ -111,9 +101,7 @@ test("racing with the member's removal leaves no seat taken", async () => {
   // The trigger's handler is called too, because the emulator may queue its event for a long time.
   async function removeMember({ id, displayName }) {
     await executeOperationAs(organiser, 'removeMember', { clubId: club.id, memberId: id });
-    await retryClosedTransaction(() =>
-      withdrawFormerMember(services, { clubId: club.id, userId: id, displayName }),
-    );
+    await withdrawFormerMember(services, { clubId: club.id, userId: id, displayName });
   }
   await Promise.all([registerAll(clients, tournament), ...players.map(removeMember)]);
 
