@@ -7,6 +7,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: `dist/results-${getTestPortOffset()}`,
   globalSetup: './support/startStack.js',
+  fullyParallel: true,
   workers: getWorkerCount(),
   timeout: 180_000,
   expect: { timeout: 30_000 },

@@ -180,8 +180,7 @@ describe('a request to join', () => {
     for (const eventId of Array.from({ length: 4 }, generateId)) {
       await notifyOfMembershipChange(services, { eventId, before: null, after });
     }
-    const newsList = await findDocuments('news', { clubId: club.id });
-    expect(newsList.filter(({ type }) => type === 'joinRequest')).toHaveLength(3);
+    expect(await findDocuments('news', { clubId: club.id, type: 'joinRequest' })).toHaveLength(3);
   });
 
   test('is news to the applicant when approved', async () => {

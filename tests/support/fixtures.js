@@ -12,7 +12,7 @@ import { geohashForLocation } from 'geofire-common';
 import {
   convertToStoredFields,
   getDocument,
-  listDocuments,
+  readSnapshot,
 } from '../../functions/src/common/index.js';
 import { deferCleanUp } from './cleanUp.js';
 import { database, services } from './stack.js';
@@ -34,13 +34,18 @@ export function readDocument(documentPath) {
   return getDocument(database.doc(documentPath));
 }
 
-/** Returns the documents of `collectionPath` whose fields equal every entry of `filters`. */
-export function findDocuments(collectionPath, filters = {}) {
-  const query = Object.entries(filters).reduce(
-    (filteredQuery, [field, value]) => filteredQuery.where(field, '==', value),
-    database.collection(collectionPath),
-  );
-  return listDocuments(query);
+/**
+ * Returns the documents of `collectionPath` whose fields equal every entry of `filters`. Only the
+ * first is part of the query, so that a test's own query needs no composite index.
+ */
+export async function findDocuments(collectionPath, filters = {}) {
+  const [queryFilter, ...otherFilters] = Object.entries(filters);
+  const collection = database.collection(collectionPath);
+  const query = queryFilter ? collection.where(queryFilter[0], '==', queryFilter[1]) : collection;
+  const { docs } = await query.get();
+  return docs
+    .filter((snapshot) => otherFilters.every(([field, value]) => snapshot.get(field) === value))
+    .map(readSnapshot);
 }
 
 export async function storeDocument(collectionPath, document) {
