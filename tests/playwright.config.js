@@ -9,6 +9,9 @@ export default defineConfig({
   globalSetup: './support/startStack.js',
   fullyParallel: true,
   workers: getWorkerCount(),
+  // The emulator can lose a write that a trigger commits while a screen opens its listener. A test
+  // that passes only on its retry is reported as flaky.
+  retries: 1,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),

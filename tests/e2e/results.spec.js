@@ -1,11 +1,13 @@
 import { buildTournamentPath, getButton } from '../support/controlPage.js';
 import { createClub } from '../support/fixtures.js';
 import { expect, test } from '../support/test.js';
+import { waitForTotals } from '../support/totals.js';
 import { createFinishedTournament } from '../support/tournaments.js';
 
 async function openResultsInBothApps(apps) {
   const { club, members, organiser } = await createClub({ memberCount: 3 });
   const tournament = await createFinishedTournament(club, { organiser, players: members });
+  await waitForTotals(club);
   const path = buildTournamentPath(tournament, 'results');
   const consolePage = await apps.openConsole(organiser, { path });
   const phone = await apps.openPhone(members[2], { path });

@@ -3,6 +3,7 @@ import { createClub, createUser, findDocuments } from '../support/fixtures.js';
 import { createStructure } from '../support/planning.js';
 import { storeLeague } from '../support/results.js';
 import { expect, test } from '../support/test.js';
+import { waitForTotals } from '../support/totals.js';
 import { createFinishedTournament, sendCommand } from '../support/tournaments.js';
 
 const getLink = (page, name) => page.getByRole('link', { name, exact: true }).first();
@@ -23,6 +24,7 @@ async function playTwoTournaments() {
   await createFinishedTournament(club, { ...options, players: members, buyInAmount: 2000 });
   const players = [tom, priya, maya];
   const second = await createFinishedTournament(club, { ...options, players, buyInAmount: 1250 });
+  await waitForTotals(club);
   const correctSecondResult = () =>
     sendCommand(second, organiser, {
       type: 'correctResults',
@@ -77,6 +79,7 @@ test('open standings follow a correction', async ({ apps }) => {
 test("the overview adds up a season's corrected buy-ins", async ({ apps }) => {
   const { club, organiser, correctSecondResult } = await playTwoTournaments();
   await correctSecondResult();
+  await waitForTotals(club);
   const page = await apps.openConsole(organiser, { path: `/clubs/${club.id}` });
   // Three buy-ins of £20 and four of £12.50.
   await expect(getStatTile(page, 'Recorded')).toContainText('£110');
