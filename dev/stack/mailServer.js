@@ -1,14 +1,11 @@
 import { createServer } from 'node:http';
+import escapeHtml from 'escape-html';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { HOST } from '../settings.js';
 import { listenOnPort } from './ports.js';
 
 const MAX_MAIL_COUNT = 500;
-
-function escapeHtml(text) {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function renderInbox(mails) {
   const sections = mails.map(

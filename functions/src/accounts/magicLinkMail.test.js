@@ -7,5 +7,5 @@ test('escapes the address in the HTML part', () => {
     purpose: 'signIn',
     url: 'https://feltnight.test/link',
   });
-  expect(html).toContain('o&#39;neil&#38;co@example.com');
+  expect(html).toContain('o&#39;neil&amp;co@example.com');
 });

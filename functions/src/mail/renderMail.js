@@ -1,4 +1,5 @@
 import { darkColors, lightColors } from '@feltnight/theme';
+import escapeHtml from 'escape-html';
 
 const FONT_FAMILY = "Outfit, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
 const { background, card, raised, border, text, textSecondary, accent, primary, onPrimary } =
@@ -13,10 +14,6 @@ body{background:${darkColors.background}!important;color:${darkColors.text}!impo
 .detail{background:${darkColors.raised}!important}
 .secondary{color:${darkColors.textSecondary}!important}
 .link{color:${darkColors.accent}!important}}`;
-
-function escapeHtml(plainText) {
-  return plainText.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 /** Mail clients drop most layout properties, hence the table. `contentHtml` is not escaped. */
 export function renderPage({ heading, message, contentHtml = '' }) {
