@@ -7,10 +7,10 @@ const VIEW_ACTION = 'View tournament';
 const TOURNAMENT_TEXTS = {
   publication: { headline: 'New tournament', message: 'Your club has posted a game.' },
   newTime: { headline: 'New time', message: 'The start time has changed.' },
-  newVenue: { headline: 'New venue', message: 'The venue note has changed.' },
+  newVenue: { headline: 'New venue', message: 'The venue details have changed.' },
   newTimeAndVenue: {
     headline: 'New time and venue',
-    message: 'The start time and the venue note have changed.',
+    message: 'The start time and the venue details have changed.',
   },
   cancellation: { headline: 'Cancelled', message: 'An organiser has cancelled this tournament.' },
   seatGained: {
@@ -22,7 +22,7 @@ const TOURNAMENT_TEXTS = {
     message: 'An organiser has withdrawn your registration.',
   },
   waitingEnded: {
-    headline: "You're off the waiting list",
+    headline: 'Removed from the waiting list',
     message: 'An organiser has taken you off the waiting list.',
   },
   reminder: {
@@ -47,8 +47,13 @@ function describeTournamentNews(type, { club, tournaments }, nowMs) {
   const body = `${formatNewsStart(club, tournament, nowMs)} · ${club.name}`;
   const texts = { body, message, action, channelId: 'tournaments' };
   if (tournaments.length > 1) {
-    const title = `${tournaments.length} new tournaments, starting with ${tournament.title}`;
-    return { ...texts, title, path: `clubs/${club.id}` };
+    return {
+      ...texts,
+      title: `${tournaments.length} new tournaments, starting with ${tournament.title}`,
+      message: 'Your club has posted these dates.',
+      action: 'View tournaments',
+      path: `clubs/${club.id}`,
+    };
   }
   const path = `clubs/${club.id}/tournaments/${tournament.id}`;
   return { ...texts, title: `${headline}: ${tournament.title}`, path };

@@ -10,7 +10,7 @@ const PAGES = {
   },
   question: {
     heading: 'Stop e-mail from your clubs?',
-    message: 'You would hear of a cancellation or a new time only when the app next runs.',
+    message: 'You could miss a cancellation or a new time until you next open the app.',
     contentHtml: `<form method="post"><button style="${BUTTON_STYLE}">Unsubscribe</button></form>`,
   },
   done: {

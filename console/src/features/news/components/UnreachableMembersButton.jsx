@@ -15,7 +15,7 @@ function UnreachableMembers({ members }) {
   return (
     <>
       <Text c="dimmed">
-        These members hear of a change only when their app next runs. Tell them yourself if it is
+        These members may miss a change until they next open the app. Tell them yourself if it is
         urgent. Guests are never told.
       </Text>
       <PagedItems items={sortByDisplayName(members)} pageSize={PAGE_SIZE}>
