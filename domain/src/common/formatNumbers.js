@@ -1,21 +1,27 @@
 const numberFormat = new Intl.NumberFormat('en-US');
-const pointsFormat = new Intl.NumberFormat('en-US', {
-  minimumFractionDigits: 1,
-  maximumFractionDigits: 2,
-});
+const POINTS_FORMATS = {
+  1: new Intl.NumberFormat('en-US', { minimumFractionDigits: 1, maximumFractionDigits: 2 }),
+  2: new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 }),
+};
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
 
 export function formatNumber(value) {
   return numberFormat.format(value);
 }
 
-export function formatPoints(points) {
-  return pointsFormat.format(points);
+/** Returns the `decimalCount` that aligns a column of the `points` of `entries`: 1 or 2. */
+export function countPointsDecimals(entries) {
+  return entries.some(({ points }) => Math.round(points * 100) % 10 !== 0) ? 2 : 1;
+}
+
+/** Returns `points` with at least `decimalCount` decimals, and at most 2. */
+export function formatPoints(points, { decimalCount = 1 } = {}) {
+  return POINTS_FORMATS[decimalCount].format(points);
 }
 
 /** Returns "+18.0" or "−2.5". */
-export function formatPointsGain(points) {
-  return `${points < 0 ? '−' : '+'}${formatPoints(Math.abs(points))}`;
+export function formatPointsGain(points, options) {
+  return `${points < 0 ? '−' : '+'}${formatPoints(Math.abs(points), options)}`;
 }
 
 export function formatOrdinal(position) {

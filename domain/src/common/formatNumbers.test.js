@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { formatBlinds, formatCountdown, formatOrdinal, formatPoints } from './formatNumbers.js';
+import {
+  countPointsDecimals,
+  formatBlinds,
+  formatCountdown,
+  formatOrdinal,
+  formatPoints,
+} from './formatNumbers.js';
 
 test('formats ordinals, including the teens', () => {
   expect([1, 2, 3, 4, 11, 12, 13, 21, 111, 122].map(formatOrdinal).join(' ')).toBe(
@@ -17,4 +23,12 @@ test('adds hours to a countdown from 3,600 s', () => {
 
 test('shows points with one or two decimals', () => {
   expect([20, 34.6, 7.25].map(formatPoints)).toEqual(['20.0', '34.6', '7.25']);
+});
+
+test.each([
+  { column: [25.36, 25, 4.1], expected: ['25.36', '25.00', '4.10'] },
+  { column: [25.3, 25, -4.1], expected: ['25.3', '25.0', '-4.1'] },
+])('gives all points of the column $column the same decimals', ({ column, expected }) => {
+  const decimalCount = countPointsDecimals(column.map((points) => ({ points })));
+  expect(column.map((points) => formatPoints(points, { decimalCount }))).toEqual(expected);
 });

@@ -55,6 +55,7 @@ export {
   getDeviceTimeZone,
 } from './formatDates.js';
 export {
+  countPointsDecimals,
   formatBlinds,
   formatCount,
   formatCountdown,

@@ -6,5 +6,11 @@ export {
   listRanksAfter,
 } from './movement.js';
 export { buildRace, describeRaceLine, layoutRace } from './race.js';
-export { describeGridCell, hasRounds, listGridCells, listRounds } from './roundGrid.js';
+export {
+  countGridDecimals,
+  describeGridCell,
+  hasRounds,
+  listGridCells,
+  listRounds,
+} from './roundGrid.js';
 export { describeSeasonPosition, describeSeasonProgress } from './seasonProgress.js';

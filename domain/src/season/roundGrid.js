@@ -1,4 +1,4 @@
-import { formatOrdinal, formatPoints } from '../common/index.js';
+import { countPointsDecimals, formatOrdinal, formatPoints } from '../common/index.js';
 import { listPlayerRounds } from '../standings/index.js';
 import { selectCountedResults } from '../standings/standingRows.js';
 
@@ -15,6 +15,12 @@ export function listRounds(standings) {
     startsAt,
     roundNumber,
   }));
+}
+
+/** Returns `countPointsDecimals` for the totals and every stored round of `standings`. */
+export function countGridDecimals({ rows, rounds }) {
+  const results = rounds.flatMap((round) => round.points.map((points) => ({ points })));
+  return countPointsDecimals([...rows, ...results]);
 }
 
 /**

@@ -1,4 +1,5 @@
 import {
+  countPointsDecimals,
   formatCount,
   formatDate,
   formatPoints,
@@ -42,14 +43,15 @@ function formatNames(players) {
 /** `entries` are sorted `{ playerId, displayName, rank, points }`. */
 function buildRows(entries, heroes) {
   const namedHeroes = heroes.length <= MAX_NAMED_PLAYER_COUNT ? heroes : heroes.slice(0, 1);
-  return entries
+  const listedEntries = entries
     .filter(({ playerId }) => !namedHeroes.some((hero) => hero.playerId === playerId))
-    .slice(0, MAX_ROW_COUNT)
-    .map(({ rank, displayName, points }) => ({
-      rank,
-      name: displayName,
-      figure: formatPoints(points),
-    }));
+    .slice(0, MAX_ROW_COUNT);
+  const decimalCount = countPointsDecimals(listedEntries);
+  return listedEntries.map(({ rank, displayName, points }) => ({
+    rank,
+    name: displayName,
+    figure: formatPoints(points, { decimalCount }),
+  }));
 }
 
 function selectHighlights(highlights) {

@@ -1,5 +1,6 @@
 import {
   convertToMajorUnits,
+  countPointsDecimals,
   formatCount,
   formatNumber,
   formatOrdinal,
@@ -23,21 +24,26 @@ function listScoredParts({ pointsSystem }, inputs) {
   return [
     {
       label: `${formatOrdinal(finishPosition)} of ${entrantCount}${tiedCount > 1 ? tieNote : ''}`,
-      value: formatPoints(roundPoints(parts.positionPoints)),
+      points: roundPoints(parts.positionPoints),
     },
     parts.participationPoints > 0 && {
       label: 'For playing',
-      value: formatPointsGain(parts.participationPoints),
+      points: parts.participationPoints,
     },
     parts.knockoutPoints > 0 && {
       label: `${formatKnockoutCount(knockoutCount)} × ${formatNumber(pointsSystem.knockoutPoints)}`,
-      value: formatPointsGain(roundPoints(parts.knockoutPoints)),
+      points: roundPoints(parts.knockoutPoints),
     },
     parts.pointsMultiplier !== 1 && {
       label: "This night's multiplier",
-      value: `× ${formatNumber(parts.pointsMultiplier)}`,
+      multiplier: parts.pointsMultiplier,
     },
   ].filter(Boolean);
+}
+
+function formatPart({ points, multiplier }, index, decimalCount) {
+  if (multiplier !== undefined) return `× ${formatNumber(multiplier)}`;
+  return (index === 0 ? formatPoints : formatPointsGain)(points, { decimalCount });
 }
 
 /**
@@ -47,15 +53,23 @@ function listScoredParts({ pointsSystem }, inputs) {
 export function listPointsParts(tournament, { inputs, points }) {
   const givenPart = {
     label: 'As imported',
-    value: formatPoints(roundPoints(points - sumAdjustments(inputs.adjustments))),
+    points: roundPoints(points - sumAdjustments(inputs.adjustments)),
   };
-  return [
+  const parts = [
     ...(tournament.pointsSystem ? listScoredParts(tournament, inputs) : [givenPart]),
     ...inputs.adjustments.map((adjustment) => ({
       label: adjustment.reason,
-      value: formatPointsGain(adjustment.points),
+      points: adjustment.points,
     })),
   ];
+  const decimalCount = countPointsDecimals([
+    ...parts.filter((part) => 'points' in part),
+    { points },
+  ]);
+  return parts.map((part, index) => ({
+    label: part.label,
+    value: formatPart(part, index, decimalCount),
+  }));
 }
 
 /** Like `listPointsParts`, for the result of `playerId` in a finished `tournament`. */

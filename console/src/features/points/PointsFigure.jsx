@@ -25,8 +25,8 @@ function PartsTable({ tournament, result }) {
 }
 
 /** The points of a `result` of the finished `tournament`, as a button that shows their parts. */
-export function PointsFigure({ tournament, result, isDropped }) {
-  const text = formatPoints(result.points);
+export function PointsFigure({ tournament, result, decimalCount, isDropped }) {
+  const text = formatPoints(result.points, { decimalCount });
   return (
     <Popover position="bottom-end" width={280} shadow="md" trapFocus returnFocus>
       <Popover.Target>

@@ -1,4 +1,4 @@
-import { formatPoints, LIMITS } from '@feltnight/domain/common';
+import { countPointsDecimals, formatPoints, LIMITS } from '@feltnight/domain/common';
 import { listExamplePoints, listUsedVariables, pointsSystemSchema } from '@feltnight/domain/points';
 import { Box, SimpleGrid, Table, Text, Title } from '@mantine/core';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -50,6 +50,7 @@ function completeInputs(typedInputs) {
 }
 
 function PointsChart({ rows }) {
+  const decimalCount = countPointsDecimals(rows);
   const maxPoints = Math.max(1, ...rows.map(({ points }) => points));
   return (
     <Table aria-label="Points by position" withRowBorders={false} verticalSpacing={3}>
@@ -68,7 +69,7 @@ function PointsChart({ rows }) {
               />
             </Table.Td>
             <Table.Td w={64} pr={0} ta="right" fw={700}>
-              {formatPoints(points)}
+              {formatPoints(points, { decimalCount })}
             </Table.Td>
           </Table.Tr>
         ))}

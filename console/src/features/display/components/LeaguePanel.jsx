@@ -1,4 +1,9 @@
-import { createRange, formatPoints, formatPointsGain } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  createRange,
+  formatPoints,
+  formatPointsGain,
+} from '@feltnight/domain/common';
 import { calculateRankChange, findLastQualifiedIndex } from '@feltnight/domain/standings';
 import { useTickCount } from '../usePageRotation.js';
 import { DisplayAvatar } from './DisplayAvatar.jsx';
@@ -7,7 +12,7 @@ import classes from './LeaguePanel.module.css';
 const PAGE_SIZE = 7;
 const PAGE_DURATION_MS = 10_000;
 
-function LeagueRow({ row, isLastQualifier }) {
+function LeagueRow({ row, decimalCount, isLastQualifier }) {
   const { rank, displayName, points, tonightPoints, isStillIn } = row;
   const rankGain = calculateRankChange(row);
   return (
@@ -18,9 +23,9 @@ function LeagueRow({ row, isLastQualifier }) {
       {isStillIn && <span role="img" aria-label="Still in" className={classes.stillIn} />}
       {rankGain > 0 && <small className={classes.gain}>▲ {rankGain}</small>}
       <small className={classes.tonight}>
-        {tonightPoints !== null && formatPointsGain(tonightPoints)}
+        {tonightPoints !== null && formatPointsGain(tonightPoints, { decimalCount })}
       </small>
-      <span className={classes.points}>{formatPoints(points)}</span>
+      <span className={classes.points}>{formatPoints(points, { decimalCount })}</span>
     </li>
   );
 }
@@ -40,6 +45,7 @@ function usePageRows(rows) {
 /** `rows` are those of `calculateLiveStandings`, and not empty. */
 export function LeaguePanel({ rows, caption }) {
   const pageRows = usePageRows(rows);
+  const decimalCount = countPointsDecimals(pageRows);
   const lastQualifier = rows[findLastQualifiedIndex(rows)];
   return (
     <section aria-label="The league as it stands" className={classes.panel}>
@@ -49,7 +55,12 @@ export function LeaguePanel({ rows, caption }) {
       </header>
       <ol>
         {pageRows.map((row) => (
-          <LeagueRow key={row.playerId} row={row} isLastQualifier={row === lastQualifier} />
+          <LeagueRow
+            key={row.playerId}
+            row={row}
+            decimalCount={decimalCount}
+            isLastQualifier={row === lastQualifier}
+          />
         ))}
       </ol>
     </section>

@@ -1,4 +1,9 @@
-import { formatCount, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  formatCount,
+  formatOrdinal,
+  formatPoints,
+} from '@feltnight/domain/common';
 import { listWinners } from '@feltnight/domain/tournament';
 import { mdiCrown } from '@mdi/js';
 import { Icon } from '../../../components/index.js';
@@ -11,7 +16,7 @@ const PODIUM_SIZE = 3;
 const PAGE_SIZE = 12;
 const WINNER_PAGE_SIZE = 10;
 
-function Podium({ results }) {
+function Podium({ results, decimalCount }) {
   return (
     <ol aria-label="Podium" className={classes.podium}>
       {results.map(({ playerId, displayName, finishPosition, points }) => (
@@ -21,7 +26,7 @@ function Podium({ results }) {
           <p className={classes.name}>{displayName}</p>
           <div className={classes.block}>
             <p>{formatOrdinal(finishPosition)}</p>
-            <p>{formatPoints(points)} pts</p>
+            <p>{formatPoints(points, { decimalCount })} pts</p>
           </div>
         </li>
       ))}
@@ -29,7 +34,7 @@ function Podium({ results }) {
   );
 }
 
-function JointWinners({ winners }) {
+function JointWinners({ winners, decimalCount }) {
   const { pageItems } = usePageRotation(winners, WINNER_PAGE_SIZE);
   return (
     <section aria-label="Joint winners" className={classes.winners}>
@@ -40,7 +45,7 @@ function JointWinners({ winners }) {
           <li key={playerId} className={classes.step} data-position={1}>
             <DisplayAvatar displayName={displayName} className={classes.avatar} />
             <p className={classes.name}>{displayName}</p>
-            <p className={classes.points}>{formatPoints(points)} pts</p>
+            <p className={classes.points}>{formatPoints(points, { decimalCount })} pts</p>
           </li>
         ))}
       </ul>
@@ -51,15 +56,16 @@ function JointWinners({ winners }) {
 /** The display of a finished tournament. `results` are in finishing order. */
 export function ResultsView({ results }) {
   const winners = listWinners(results);
+  const decimalCount = countPointsDecimals(results);
   const isTie = winners.length > 1;
   const otherResults = results.slice(isTie ? winners.length : PODIUM_SIZE);
   const { pageItems, pageLabel } = usePageRotation(otherResults, PAGE_SIZE);
   return (
     <div className={classes.results}>
       {isTie ? (
-        <JointWinners winners={winners} />
+        <JointWinners winners={winners} decimalCount={decimalCount} />
       ) : (
-        <Podium results={results.slice(0, PODIUM_SIZE)} />
+        <Podium results={results.slice(0, PODIUM_SIZE)} decimalCount={decimalCount} />
       )}
       {pageItems.length > 0 && (
         <ListPanel
@@ -72,7 +78,7 @@ export function ResultsView({ results }) {
               key={playerId}
               number={finishPosition}
               name={displayName}
-              detail={formatPoints(points)}
+              detail={formatPoints(points, { decimalCount })}
             />
           ))}
         </ListPanel>

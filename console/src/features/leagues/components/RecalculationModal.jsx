@@ -1,6 +1,11 @@
 import { RECALCULATE_LEAGUE } from '@feltnight/api/operations';
 import { LEAGUE_RESULTS_QUERY } from '@feltnight/api/queries';
-import { formatCount, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  formatCount,
+  formatOrdinal,
+  formatPoints,
+} from '@feltnight/domain/common';
 import { describePointsSystem, selectPointsSystem } from '@feltnight/domain/points';
 import { calculateRankChange, previewRecalculation } from '@feltnight/domain/standings';
 import { useQuery } from '@feltnight/state';
@@ -18,6 +23,8 @@ import { useClub, useClubOperation } from '../../../navigation/clubContext.js';
 import { RankChange } from '../../results/components/RankChange.jsx';
 
 function ComparisonTable({ rows }) {
+  const previousRows = rows.map(({ previousPoints }) => ({ points: previousPoints }));
+  const decimalCount = countPointsDecimals([...previousRows, ...rows]);
   return (
     <Table aria-label="Before and after" verticalSpacing="xs" horizontalSpacing={4}>
       <Table.Thead>
@@ -37,10 +44,11 @@ function ComparisonTable({ rows }) {
               </Group>
             </Table.Th>
             <Table.Td ta="right" c="dimmed">
-              {formatOrdinal(row.previousRank)} · {formatPoints(row.previousPoints)}
+              {formatOrdinal(row.previousRank)} ·{' '}
+              {formatPoints(row.previousPoints, { decimalCount })}
             </Table.Td>
             <Table.Td ta="right" fw={700}>
-              {formatOrdinal(row.rank)} · {formatPoints(row.points)}
+              {formatOrdinal(row.rank)} · {formatPoints(row.points, { decimalCount })}
             </Table.Td>
           </Table.Tr>
         ))}

@@ -1,5 +1,10 @@
 import { FINISHED_TOURNAMENTS_QUERY, LEAGUE_RESULTS_QUERY } from '@feltnight/api/queries';
-import { formatDate, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  formatDate,
+  formatOrdinal,
+  formatPoints,
+} from '@feltnight/domain/common';
 import {
   describeAverage,
   describePlayerRecord,
@@ -19,6 +24,7 @@ const PAGING = { orderField: 'startsAt', pageSize: 20 };
 function PlayerResultsTable({ results, label }) {
   const clubId = useClub().id;
   if (results.length === 0) return <Text mt="sm">No results in the latest tournaments.</Text>;
+  const decimalCount = countPointsDecimals(results);
   return (
     <Table aria-label={label} mt="sm" verticalSpacing="xs" horizontalSpacing={4}>
       <Table.Thead>
@@ -52,7 +58,12 @@ function PlayerResultsTable({ results, label }) {
                   Dropped
                 </Badge>
               )}
-              <PointsFigure tournament={tournament} result={result} isDropped={isDropped} />
+              <PointsFigure
+                tournament={tournament}
+                result={result}
+                decimalCount={decimalCount}
+                isDropped={isDropped}
+              />
             </Table.Td>
           </Table.Tr>
         ))}

@@ -1,4 +1,4 @@
-import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { countPointsDecimals, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import { selectPodiumEntries } from '@feltnight/domain/standings';
 import { Text } from '@mantine/core';
 import { mdiCrown } from '@mdi/js';
@@ -13,6 +13,7 @@ export function PodiumPanel({ entries }) {
   const podiumEntries = selectPodiumEntries(entries);
   // A podium would leave out some of four or more winners.
   if (podiumEntries.length === 0 || entries[podiumEntries.length]?.rank === 1) return null;
+  const decimalCount = countPointsDecimals(entries);
   return (
     <Panel aria-label="Podium">
       <ol className={classes.podium}>
@@ -30,7 +31,7 @@ export function PodiumPanel({ entries }) {
                 {formatOrdinal(rank)}
               </Text>
               <Text size="xs" fw={700}>
-                {formatPoints(points)} pts
+                {formatPoints(points, { decimalCount })} pts
               </Text>
             </div>
           </li>

@@ -1,10 +1,11 @@
-import { formatPoints } from '@feltnight/domain/common';
+import { countPointsDecimals, formatPoints } from '@feltnight/domain/common';
 import { Group, Stack, Text } from '@mantine/core';
 import { PlayerLabel } from '../../../components/index.js';
 import { Rank } from './Rank.jsx';
 
 /** A short ranking. `entries` are sorted `{ playerId, displayName, rank, points }`. */
 export function RankedList({ entries, ...props }) {
+  const decimalCount = countPointsDecimals(entries);
   return (
     <Stack component="ol" gap="sm" m={0} p={0} {...props}>
       {entries.map(({ playerId, displayName, rank, points }) => (
@@ -12,7 +13,7 @@ export function RankedList({ entries, ...props }) {
           <Rank rank={rank} />
           <PlayerLabel displayName={displayName} flex={1} />
           <Text fw={700} flex="none" className="tabular">
-            {formatPoints(points)} pts
+            {formatPoints(points, { decimalCount })} pts
           </Text>
         </Group>
       ))}

@@ -1,4 +1,9 @@
-import { formatAmount, formatNumber, formatPoints } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  formatAmount,
+  formatNumber,
+  formatPoints,
+} from '@feltnight/domain/common';
 import { roundPoints } from '@feltnight/domain/points';
 import { listResultDetails } from '@feltnight/domain/standings';
 import { buildEntry, summarizeEntries } from '@feltnight/domain/tournament';
@@ -50,6 +55,7 @@ export function ResultsTable({ tournament }) {
   const { results } = tournament;
   const [openPlayerId, setOpenPlayerId] = useState(null);
   const openResult = results.find(({ playerId }) => playerId === openPlayerId);
+  const decimalCount = countPointsDecimals(results);
   const columns = listOptionalColumns(tournament);
   const namesByPlayerId = new Map(results.map((result) => [result.playerId, result.displayName]));
 
@@ -81,7 +87,7 @@ export function ResultsTable({ tournament }) {
             data-adjusted={entry.adjustments.length > 0 || undefined}
             onClick={() => setOpenPlayerId(playerId)}
           >
-            {formatPoints(points)}
+            {formatPoints(points, { decimalCount })}
           </button>
         </td>
       </tr>

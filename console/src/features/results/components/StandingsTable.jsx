@@ -1,4 +1,9 @@
-import { formatNumber, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  formatNumber,
+  formatOrdinal,
+  formatPoints,
+} from '@feltnight/domain/common';
 import {
   calculateRankChange,
   describePlayerRecord,
@@ -55,6 +60,7 @@ function PlayerCell({ row, onSelect }) {
 export const StandingsTable = memo(function StandingsTable({ rows, qualifierLabel, onSelect }) {
   const lastQualifiedIndex = qualifierLabel ? findLastQualifiedIndex(rows) : -1;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const decimalCount = countPointsDecimals(rows);
   const hasDroppedResults = rows.some(({ droppedCount }) => droppedCount > 0);
   const columns = hasDroppedResults ? [...RECORD_COLUMNS, DROPPED_COLUMN] : RECORD_COLUMNS;
   return (
@@ -91,7 +97,7 @@ export const StandingsTable = memo(function StandingsTable({ rows, qualifierLabe
                   </td>
                 ))}
                 <td className={classes.points} onClick={() => onSelect?.(row.playerId)}>
-                  {formatPoints(row.points)}
+                  {formatPoints(row.points, { decimalCount })}
                 </td>
               </tr>
               {index === lastQualifiedIndex && (

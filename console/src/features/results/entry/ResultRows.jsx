@@ -1,4 +1,4 @@
-import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { countPointsDecimals, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import {
   mapOrderPositions,
   removeFromOrder,
@@ -35,13 +35,14 @@ function describeChange(results, { playerId }, position) {
 export function ResultRows({ resultForm }) {
   const { form, tournament, order, setOrder, hasExtras, previewsByPlayerId } = resultForm;
   const columns = listColumns(tournament, hasExtras);
+  const decimalCount = countPointsDecimals([...previewsByPlayerId.values()]);
   const positionsByPlayerId = mapOrderPositions(order);
 
   function renderRow(player, index) {
     const { playerId } = player;
     const preview = previewsByPlayerId.get(playerId);
     const position = preview?.finishPosition ?? positionsByPlayerId.get(playerId);
-    const points = preview && formatPoints(preview.points);
+    const points = preview && formatPoints(preview.points, { decimalCount });
     const details = [
       points && `${points} pts`,
       describeChange(tournament.results, player, position),

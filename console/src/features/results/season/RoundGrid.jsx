@@ -1,5 +1,5 @@
 import { formatDate, formatOrdinal, formatPoints } from '@feltnight/domain/common';
-import { listGridCells, listRounds } from '@feltnight/domain/season';
+import { countGridDecimals, listGridCells, listRounds } from '@feltnight/domain/season';
 import { Link } from 'react-router';
 import { PagedItems, PlayerLabel } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
@@ -11,14 +11,16 @@ function scrollToLatestRound(scroller) {
   if (scroller) scroller.scrollLeft = scroller.scrollWidth;
 }
 
-function ResultCell({ cell: { finishPosition, points, isDropped } }) {
+function ResultCell({ cell: { finishPosition, points, isDropped }, decimalCount }) {
   if (finishPosition === null) return <td className={classes.absent}>–</td>;
   const Points = isDropped ? 'del' : 'span';
   return (
     <td>
       <div className={classes.result} data-position={isDropped ? undefined : finishPosition}>
         <b>{formatOrdinal(finishPosition)}</b>{' '}
-        <Points title={isDropped ? 'Dropped' : undefined}>{formatPoints(points)}</Points>
+        <Points title={isDropped ? 'Dropped' : undefined}>
+          {formatPoints(points, { decimalCount })}
+        </Points>
       </div>
     </td>
   );
@@ -27,6 +29,7 @@ function ResultCell({ cell: { finishPosition, points, isDropped } }) {
 /** Each player's finish and points by round. `onSelect(playerId)` is called for a click on a name. */
 export function RoundGrid({ standings, league, onSelect }) {
   const { clubId, rows } = standings;
+  const decimalCount = countGridDecimals(standings);
 
   function renderRow(row) {
     const { playerId, displayName, rank, points } = row;
@@ -36,12 +39,12 @@ export function RoundGrid({ standings, league, onSelect }) {
           <button type="button" className="plain-button" onClick={() => onSelect(playerId)}>
             <PlayerLabel
               displayName={displayName}
-              detail={`${formatOrdinal(rank)} · ${formatPoints(points)}`}
+              detail={`${formatOrdinal(rank)} · ${formatPoints(points, { decimalCount })}`}
             />
           </button>
         </th>
         {listGridCells(standings, rows.indexOf(row), league).map((cell) => (
-          <ResultCell key={cell.tournamentId} cell={cell} />
+          <ResultCell key={cell.tournamentId} cell={cell} decimalCount={decimalCount} />
         ))}
       </tr>
     );

@@ -1,4 +1,9 @@
-import { formatOrdinal, formatPoints, formatPointsGain } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  formatOrdinal,
+  formatPoints,
+  formatPointsGain,
+} from '@feltnight/domain/common';
 import {
   calculatePlayerOutlook,
   calculateRankChange,
@@ -36,7 +41,7 @@ function describeTonight({ isStillIn, tonightPoints, tonightPosition }, isMinimu
     : `Out ${formatOrdinal(tonightPosition)} · ${points}`;
 }
 
-function LeagueRow({ row, isOwn, isMinimum, onOpenPlayer, onSelectPoints }) {
+function LeagueRow({ row, decimalCount, isOwn, isMinimum, onOpenPlayer, onSelectPoints }) {
   const { dot } = useStyles();
   const { rank, displayName, points, isStillIn } = row;
   return (
@@ -66,7 +71,7 @@ function LeagueRow({ row, isOwn, isMinimum, onOpenPlayer, onSelectPoints }) {
         onPress={onSelectPoints}
       >
         <Text variant="heading" isTabular>
-          {formatPoints(points)}
+          {formatPoints(points, { decimalCount })}
         </Text>
       </Touchable>
     </Row>
@@ -115,6 +120,7 @@ function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
   const openPlayer = useOpenPlayer(inputs.tournament.clubId);
   const isOwn = ({ playerId }) => playerId === userId;
+  const decimalCount = countPointsDecimals(rows);
   const lastQualifier = rows[findLastQualifiedIndex(rows)];
   return (
     <>
@@ -138,6 +144,7 @@ function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
           <Fragment key={row.playerId}>
             <LeagueRow
               row={row}
+              decimalCount={decimalCount}
               isOwn={isOwn(row)}
               isMinimum={isMinimum}
               onOpenPlayer={() => openPlayer(row)}

@@ -1,4 +1,4 @@
-import { formatCount, formatPoints, LIMITS } from '@feltnight/domain/common';
+import { countPointsDecimals, formatCount, formatPoints, LIMITS } from '@feltnight/domain/common';
 import { listExamplePoints } from '@feltnight/domain/points';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -14,6 +14,7 @@ export function ExamplePointsCard({ pointsSystem, inputs, note }) {
   const [chosenCount, setChosenCount] = useState(null);
   const entrantCount = chosenCount ?? inputs.entrantCount;
   const rows = listExamplePoints(pointsSystem, { ...inputs, entrantCount });
+  const decimalCount = countPointsDecimals(rows);
   const maxPoints = Math.max(1, ...rows.map(({ points }) => points));
   return (
     <Card>
@@ -55,7 +56,7 @@ export function ExamplePointsCard({ pointsSystem, inputs, note }) {
               />
             </Fill>
             <Text variant="strong" align="right" isTabular style={styles.points}>
-              {formatPoints(points)}
+              {formatPoints(points, { decimalCount })}
             </Text>
           </Row>
         ))}

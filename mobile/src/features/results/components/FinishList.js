@@ -1,4 +1,4 @@
-import { formatCount } from '@feltnight/domain/common';
+import { countPointsDecimals, formatCount } from '@feltnight/domain/common';
 import { formatKnockoutCount } from '@feltnight/domain/standings';
 import { useMemberships } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
@@ -21,6 +21,7 @@ export function FinishList({ finishes, describeFinish, ...props }) {
   const navigation = useNavigation();
   const { activeMemberships } = useMemberships();
   const [selectedFinish, setSelectedFinish] = useState(null);
+  const decimalCount = countPointsDecimals(finishes);
 
   function renderFinish(finish) {
     const { clubId, tournamentId } = finish;
@@ -30,6 +31,7 @@ export function FinishList({ finishes, describeFinish, ...props }) {
       <FinishRow
         finishPosition={finish.finishPosition}
         points={finish.points}
+        decimalCount={decimalCount}
         title={finish.tournamentTitle}
         subtitle={describeFinish(finish)}
         onPress={canOpenResults ? openResults : undefined}

@@ -10,6 +10,7 @@ import { createStyles, radii, spacing } from '../../../theme/index.js';
 export function FinishRow({
   finishPosition,
   points,
+  decimalCount,
   title,
   subtitle,
   isDropped,
@@ -49,7 +50,7 @@ export function FinishRow({
         style={styles.score}
       >
         <Text size={14} weight={700} color={mutedColor} style={isDropped && styles.struck}>
-          {formatPoints(points)} pts
+          {formatPoints(points, { decimalCount })} pts
         </Text>
         {isDropped && <Text variant="caption">Dropped</Text>}
       </Score>

@@ -1,3 +1,4 @@
+import { countPointsDecimals } from '@feltnight/domain/common';
 import { findLastQualifiedIndex, selectPodiumEntries } from '@feltnight/domain/standings';
 import { useUser } from '@feltnight/state';
 import { useMemo } from 'react';
@@ -29,7 +30,8 @@ export function Leaderboard({
   onSelectPoints,
 }) {
   const userId = useUser()?.id;
-  const handlers = { onOpenPlayer: useOpenPlayer(clubId), onSelectPoints };
+  const decimalCount = countPointsDecimals(entries);
+  const entryProps = { decimalCount, onOpenPlayer: useOpenPlayer(clubId), onSelectPoints };
   const hasChart = Boolean(chart);
   const podiumEntries = useMemo(
     () => (hasChart ? [] : selectPodiumEntries(entries)),
@@ -51,14 +53,14 @@ export function Leaderboard({
         keyExtractor={({ playerId }) => playerId}
         renderRow={(entry) => (
           <>
-            <LeaderboardRow entry={entry} isOwn={entry === ownEntry} {...handlers} />
+            <LeaderboardRow entry={entry} isOwn={entry === ownEntry} {...entryProps} />
             {renderLineAfter(entry)}
           </>
         )}
         header={
           <>
             {notice}
-            {chart ?? <Podium entries={podiumEntries} ownPlayerId={userId} {...handlers} />}
+            {chart ?? <Podium entries={podiumEntries} ownPlayerId={userId} {...entryProps} />}
             {renderLineAfter(podiumEntries.at(-1))}
             {summary}
           </>
@@ -76,7 +78,7 @@ export function Leaderboard({
                 detail: ['You', ownDetail ?? ownEntry.detail].filter(Boolean).join(' · '),
               }}
               nameLineCount={1}
-              {...handlers}
+              {...entryProps}
             />
           </Card>
         </ScreenFooter>

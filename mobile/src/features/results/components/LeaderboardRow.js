@@ -7,6 +7,7 @@ import { RankChange } from './RankChange.js';
 
 export const LeaderboardRow = memo(function LeaderboardRow({
   entry,
+  decimalCount,
   isOwn,
   nameLineCount = 2,
   onOpenPlayer,
@@ -44,7 +45,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         onPress={() => onSelectPoints(entry)}
       >
         <Text variant="heading" isTabular>
-          {formatPoints(entry.points)}
+          {formatPoints(entry.points, { decimalCount })}
         </Text>
         <RankChange rankChange={entry.rankChange} />
       </Touchable>

@@ -1,5 +1,10 @@
 import { LEAGUE_RESULTS_QUERY } from '@feltnight/api/queries';
-import { formatDate, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import {
+  countPointsDecimals,
+  formatDate,
+  formatOrdinal,
+  formatPoints,
+} from '@feltnight/domain/common';
 import {
   describeAverage,
   describePlayerRecord,
@@ -23,6 +28,7 @@ import { PointsParts } from './PointsParts.js';
 
 function ResultItem({
   result: { tournament, playerId, finishPosition, points, isDropped },
+  decimalCount,
   onSelect,
 }) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -31,6 +37,7 @@ function ResultItem({
       <FinishRow
         finishPosition={finishPosition}
         points={points}
+        decimalCount={decimalCount}
         title={tournament.title}
         subtitle={formatDate(tournament.startsAt)}
         isDropped={isDropped}
@@ -54,6 +61,18 @@ export function PlayerResultsSheet({ clubId, league, row, onClose }) {
     navigation.navigate('Results', { clubId, tournamentId });
   }
 
+  function renderResults(results) {
+    const decimalCount = countPointsDecimals(results);
+    return results.map((result) => (
+      <ResultItem
+        key={result.tournament.id}
+        result={result}
+        decimalCount={decimalCount}
+        onSelect={openResults}
+      />
+    ));
+  }
+
   return (
     <BottomSheet title={row.displayName} onClose={onClose}>
       <Stack>
@@ -71,11 +90,7 @@ export function PlayerResultsSheet({ clubId, league, row, onClose }) {
         </Text>
       </Stack>
       <QueryState query={query} skeletonRows={[48, 48, 48]}>
-        {(tournaments) =>
-          listPlayerResults(tournaments, row.playerId, league).map((result) => (
-            <ResultItem key={result.tournament.id} result={result} onSelect={openResults} />
-          ))
-        }
+        {(tournaments) => renderResults(listPlayerResults(tournaments, row.playerId, league))}
       </QueryState>
     </BottomSheet>
   );

@@ -35,7 +35,7 @@ function getNameSize(displayName) {
   return displayName.length > MAX_SHORT_NAME_LENGTH ? 14 : 16;
 }
 
-function PodiumColumn({ entry, isOwn, onOpenPlayer, onSelectPoints }) {
+function PodiumColumn({ entry, decimalCount, isOwn, onOpenPlayer, onSelectPoints }) {
   const { colors } = useTheme();
   const { medal, avatarSize, blockHeight } = APPEARANCES_BY_RANK[entry.rank];
   return (
@@ -80,7 +80,7 @@ function PodiumColumn({ entry, isOwn, onOpenPlayer, onSelectPoints }) {
         <FadingFill color={colors[medal]} />
         <Text variant="title">{formatOrdinal(entry.rank)}</Text>
         <Text variant="caption" weight={700} color="text">
-          {formatPoints(entry.points)} pts
+          {formatPoints(entry.points, { decimalCount })} pts
         </Text>
       </Touchable>
     </View>
@@ -88,7 +88,7 @@ function PodiumColumn({ entry, isOwn, onOpenPlayer, onSelectPoints }) {
 }
 
 /** Shows up to three sorted `entries`, with the first in the middle. */
-export const Podium = memo(function Podium({ entries, ownPlayerId, ...handlers }) {
+export const Podium = memo(function Podium({ entries, ownPlayerId, ...columnProps }) {
   const [first, second, third] = entries;
   return (
     <View style={styles.podium}>
@@ -97,7 +97,7 @@ export const Podium = memo(function Podium({ entries, ownPlayerId, ...handlers }
           key={entry.playerId}
           entry={entry}
           isOwn={entry.playerId === ownPlayerId}
-          {...handlers}
+          {...columnProps}
         />
       ))}
     </View>

@@ -1,5 +1,10 @@
 import { formatDate, formatOrdinal, formatPoints } from '@feltnight/domain/common';
-import { describeGridCell, listGridCells, listRounds } from '@feltnight/domain/season';
+import {
+  countGridDecimals,
+  describeGridCell,
+  listGridCells,
+  listRounds,
+} from '@feltnight/domain/season';
 import { useUser } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
@@ -21,7 +26,7 @@ const MIN_NAME_WIDTH = 84;
 const ROW_INSET = spacing.lg + 1;
 const FIXED_TEXT = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
 
-function ResultCell({ cell: { finishPosition, points, isDropped } }) {
+function ResultCell({ cell: { finishPosition, points, isDropped }, decimalCount }) {
   const styles = useStyles();
   if (finishPosition === null) {
     return (
@@ -48,13 +53,20 @@ function ResultCell({ cell: { finishPosition, points, isDropped } }) {
         style={isDropped && styles.struck}
         {...FIXED_TEXT}
       >
-        {formatPoints(points)}
+        {formatPoints(points, { decimalCount })}
       </Text>
     </View>
   );
 }
 
-const GridRow = memo(function GridRow({ standings, league, row, startIndex, endIndex }) {
+const GridRow = memo(function GridRow({
+  standings,
+  league,
+  row,
+  decimalCount,
+  startIndex,
+  endIndex,
+}) {
   const styles = useStyles();
   const openPlayer = useOpenPlayer(standings.clubId);
   const isOwn = row.playerId === useUser()?.id;
@@ -62,7 +74,7 @@ const GridRow = memo(function GridRow({ standings, league, row, startIndex, endI
     startIndex,
     endIndex,
   );
-  const summary = `${formatOrdinal(row.rank)} · ${formatPoints(row.points)}`;
+  const summary = `${formatOrdinal(row.rank)} · ${formatPoints(row.points, { decimalCount })}`;
   return (
     <Touchable
       aria-label={[row.displayName, summary, ...cells.map(describeGridCell)].join('. ')}
@@ -78,7 +90,7 @@ const GridRow = memo(function GridRow({ standings, league, row, startIndex, endI
         </Text>
       </Fill>
       {cells.map((cell) => (
-        <ResultCell key={cell.tournamentId} cell={cell} />
+        <ResultCell key={cell.tournamentId} cell={cell} decimalCount={decimalCount} />
       ))}
     </Touchable>
   );
@@ -110,6 +122,7 @@ export function RoundGrid({ standings, league }) {
   const columnCount = Math.max(1, Math.floor(cellsWidth / CELL_WIDTH));
   const [laterCount, setLaterCount] = useState(0);
   const rounds = listRounds(standings);
+  const decimalCount = countGridDecimals(standings);
   const maxLaterCount = Math.max(0, rounds.length - columnCount);
   const endIndex = rounds.length - Math.min(laterCount, maxLaterCount);
   const startIndex = Math.max(0, endIndex - columnCount);
@@ -154,6 +167,7 @@ export function RoundGrid({ standings, league }) {
             standings={standings}
             league={league}
             row={row}
+            decimalCount={decimalCount}
             startIndex={startIndex}
             endIndex={endIndex}
           />
