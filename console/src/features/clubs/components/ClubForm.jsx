@@ -1,6 +1,6 @@
 import { clubSchema, NEARBY_RADIUS_KM } from '@feltnight/domain/clubs';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Button, Select, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Button, Select, SimpleGrid, Stack } from '@mantine/core';
 import { mdiEarth, mdiLock } from '@mdi/js';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -143,12 +143,7 @@ export function ClubForm({
           </Stack>
         </Panel>
       </SimpleGrid>
-      <FormActions error={save.error} errorAction={save.errorAction}>
-        {formState.isDirty && (
-          <Text size="sm" c="dimmed">
-            Not saved yet
-          </Text>
-        )}
+      <FormActions error={save.error} errorAction={save.errorAction} isDirty={formState.isDirty}>
         <Button type="submit" loading={request.isPending}>
           {submitLabel}
         </Button>

@@ -2,7 +2,7 @@ import { SAVE_HOUSE_RULES } from '@feltnight/api/operations';
 import { houseRulesSchema, SUGGESTED_HOUSE_RULES } from '@feltnight/domain/clubs';
 import { LIMITS } from '@feltnight/domain/common';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { ActionIcon, Button, Grid, Group, Stack, Text, Textarea } from '@mantine/core';
+import { ActionIcon, Button, Grid, Group, Stack, Textarea } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp, mdiDeleteOutline, mdiGavel, mdiPlus } from '@mdi/js';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import {
@@ -93,7 +93,7 @@ export function HouseRulesForm({ storedValues }) {
   const request = useClubOperation(SAVE_HOUSE_RULES);
   const save = useFormRequest(request, { form, schema: houseRulesSchema, storedValues });
   useUnsavedChangesGuard(formState.isDirty);
-  const hasRoom = ruleList.fields.length < LIMITS.maxHouseRuleCount;
+  const canAddRule = ruleList.fields.length < LIMITS.maxHouseRuleCount;
 
   async function saveRules(values) {
     if (!(await save.execute(values)).isSuccess) return;
@@ -104,11 +104,11 @@ export function HouseRulesForm({ storedValues }) {
   const addButton = (
     <Button
       variant="light"
-      disabled={!hasRoom}
+      disabled={!canAddRule}
       leftSection={<Icon path={mdiPlus} />}
       onClick={() => ruleList.append({ title: '', text: '' })}
     >
-      {hasRoom ? 'Add a rule' : `${LIMITS.maxHouseRuleCount} rules is the limit`}
+      {canAddRule ? 'Add a rule' : `${LIMITS.maxHouseRuleCount} rules is the limit`}
     </Button>
   );
 
@@ -136,15 +136,10 @@ export function HouseRulesForm({ storedValues }) {
           )}
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 4 }}>
-          {hasRoom && <Suggestions control={control} onAdd={ruleList.append} />}
+          {canAddRule && <Suggestions control={control} onAdd={ruleList.append} />}
         </Grid.Col>
       </Grid>
-      <FormActions error={save.error} errorAction={save.errorAction}>
-        {formState.isDirty && (
-          <Text size="sm" c="dimmed">
-            Not saved yet
-          </Text>
-        )}
+      <FormActions error={save.error} errorAction={save.errorAction} isDirty={formState.isDirty}>
         <Button type="submit" loading={save.isPending}>
           Save rules
         </Button>

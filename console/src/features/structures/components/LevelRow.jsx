@@ -59,6 +59,7 @@ export const LevelRow = memo(function LevelRow({
   isBreak,
   startMin,
   errorMessage,
+  warningMessage,
   canInsert,
   onInsert,
   onRemove,
@@ -131,8 +132,13 @@ export const LevelRow = memo(function LevelRow({
         <RowButton label={`Remove ${label}`} icon={mdiClose} onClick={() => onRemove(index)} />
       </div>
       {errorMessage && (
-        <p id={errorId} role="alert" className={classes.error}>
+        <p id={errorId} role="alert" className={classes.message}>
           {errorMessage}
+        </p>
+      )}
+      {warningMessage && !errorMessage && (
+        <p role="status" className={classes.message} data-warning>
+          {warningMessage}
         </p>
       )}
     </li>

@@ -31,6 +31,10 @@ function joinErrorMessages(fieldErrors) {
     .join(' ');
 }
 
+function describeFallingBlinds(level) {
+  return `The blinds fall to ${formatBlinds(level)} here. Check that you meant this.`;
+}
+
 function DurationMenu({ onSelect }) {
   return (
     <Menu>
@@ -51,9 +55,9 @@ function DurationMenu({ onSelect }) {
 }
 
 /**
- * Edits the field array `name` of a react-hook-form `control`. A field that is not a number is held as
- * text. `firstLevelNumber` is shown on the first row that is not a break,
- * and `precedingLevel` is the blind level before the first row, from which a new level continues.
+ * Edits the field array `name` of a react-hook-form `control`. A field that is not a number is held
+ * as text. `firstLevelNumber` is shown on the first row that is not a break, and `precedingLevel`
+ * is the blind level before the first row, from which a new level continues.
  */
 export function LevelsEditor({ control, name, firstLevelNumber = 1, precedingLevel }) {
   const { fields, insert, move, remove, replace } = useFieldArray({ control, name });
@@ -103,6 +107,7 @@ export function LevelsEditor({ control, name, firstLevelNumber = 1, precedingLev
             isBreak={isBreak}
             startMin={offsetsMin[index] ?? 0}
             errorMessage={joinErrorMessages(errors?.[index])}
+            warningMessage={index === fallingIndex ? describeFallingBlinds(levels[index]) : null}
             canInsert={canInsert}
             onInsert={insertRow}
             onRemove={remove}
@@ -112,13 +117,6 @@ export function LevelsEditor({ control, name, firstLevelNumber = 1, precedingLev
       {listErrorMessage && (
         <Banner tone="danger" mt="xs">
           {listErrorMessage}
-        </Banner>
-      )}
-      {fallingIndex !== null && (
-        <Banner tone="warning" mt="xs">
-          The blinds fall to {formatBlinds(levels[fallingIndex])} at{' '}
-          {formatRowLabel(levels, fallingIndex, firstLevelNumber).toLowerCase()}. Check that you
-          meant this.
         </Banner>
       )}
       <Group gap="xs" mt="sm">

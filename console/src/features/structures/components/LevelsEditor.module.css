@@ -120,11 +120,15 @@
   touch-action: none;
 }
 
-.error {
+.message {
   grid-column: 3 / -1;
   margin: 0;
   color: var(--color-danger);
   font-size: 0.8125rem;
+}
+
+.message[data-warning] {
+  color: var(--color-warning);
 }
 
 @container (max-width: 600px) {
@@ -162,7 +166,7 @@
     padding: 0 8px;
   }
 
-  .error {
+  .message {
     grid-column: 1 / -1;
   }
 }
