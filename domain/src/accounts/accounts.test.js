@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { buildMembership } from '../../testing/builders.js';
+import { emailSchema } from './accountSchemas.js';
 import {
   buildMagicLinkUrl,
   createAccountSchema,
-  emailSchema,
   listPersonIds,
   parseMagicLinkToken,
   replaceIdentity,

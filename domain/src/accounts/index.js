@@ -7,10 +7,8 @@ export {
   MIN_PASSWORD_LENGTH,
   createAccountSchema,
   deleteAccountSchema,
-  emailSchema,
   guestFormSchema,
   linkGuestSchema,
-  newPasswordSchema,
   profileNameSchema,
   reauthenticationSchema,
   renameGuestSchema,
@@ -32,9 +30,4 @@ export {
 } from './magicLinks.js';
 export { buildMagicLinkUrl, parseMagicLinkToken } from './magicLinkUrls.js';
 export { listPersonIds, replaceIdentity } from './replaceIdentity.js';
-export {
-  NAME_FIELDS_BY_ID_FIELD,
-  PERSON_ID_SUFFIXES,
-  STORED_COLLECTIONS,
-  listStoredFields,
-} from './storedData.js';
+export { STORED_COLLECTIONS, listStoredFields } from './storedData.js';

@@ -3,7 +3,6 @@ import { buildMembership, buildProfile } from '../../testing/builders.js';
 import { buildMessage } from '../../testing/messages.js';
 import {
   buildChatRows,
-  formatMessageDay,
   formatUnreadLabel,
   getChatReadAt,
   groupReportsByMessage,
@@ -84,8 +83,8 @@ describe('buildChatRows', () => {
 test.each([
   [new Date(2027, 0, 8), 'Friday 8 January'],
   [new Date(2026, 11, 31), '31 Dec 2026'],
-])('formatMessageDay formats %s as %s', (date, expected) => {
-  expect(formatMessageDay(date.getTime(), NOW_MS)).toBe(expected);
+])('buildChatRows labels the day %s as %s', (date, expected) => {
+  expect(buildRows([{ createdAt: date.getTime() }])[0].dayLabel).toBe(expected);
 });
 
 test.each([

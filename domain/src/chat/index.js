@@ -5,7 +5,7 @@ export {
   selectMessageSlot,
 } from './messageQuota.js';
 export { groupReportsByMessage } from './reports.js';
-export { buildChatRows, formatMessageDay } from './timeline.js';
+export { buildChatRows } from './timeline.js';
 export {
   excludeBlockedMessages,
   formatUnreadLabel,

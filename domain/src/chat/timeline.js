@@ -6,7 +6,7 @@ import { isUnreadMessage } from './unread.js';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
-export function formatMessageDay(epochMs, nowMs) {
+function formatMessageDay(epochMs, nowMs) {
   const dayCount = differenceInCalendarDays(nowMs, epochMs);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';

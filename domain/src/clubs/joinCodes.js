@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { createRange, pickRandomItem } from '../common/index.js';
+import { createRange, createTextTransform, pickRandomItem } from '../common/index.js';
 
 export const JOIN_CODE_LENGTH = 6;
 
@@ -23,7 +23,7 @@ export function createCodeSchema(label) {
   const lengthMessage = `A ${label} has ${JOIN_CODE_LENGTH} characters.`;
   const pluralLabel = `${label[0].toUpperCase()}${label.slice(1)}s`;
   return string()
-    .transform((value) => (typeof value === 'string' ? normalizeJoinCode(value) : value))
+    .transform(createTextTransform(normalizeJoinCode))
     .required(lengthMessage)
     .length(JOIN_CODE_LENGTH, lengthMessage)
     .matches(

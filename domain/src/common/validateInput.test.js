@@ -5,8 +5,12 @@ import { validateInput } from './validateInput.js';
 
 const schema = object({ title: createTextSchema('Title', { maxLength: 10 }) });
 
-test('trims text and drops unknown keys', () => {
-  expect(validateInput(schema, { title: ' Cup ', extra: 1 })).toEqual({ title: 'Cup' });
+test('trims text', () => {
+  expect(validateInput(schema, { title: ' Cup ' })).toEqual({ title: 'Cup' });
+});
+
+test('drops unknown keys', () => {
+  expect(validateInput(schema, { title: 'Cup', extra: 1 })).toEqual({ title: 'Cup' });
 });
 
 test.each([

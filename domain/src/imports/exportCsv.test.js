@@ -153,7 +153,11 @@ test.each(['=1+1', '+44', '-x', '@me'])('the name %s stays text', (displayName) 
   expect(buildStandingsCsv([row]).split('\r\n')[1]).toBe(`1,"'${displayName}",-2,1,1,1,0`);
 });
 
-test('figures start with a byte order mark and have a column for each currency', () => {
+test('a file starts with a byte order mark', () => {
+  expect(buildStandingsCsv([])).toMatch(/^\ufeffRank,/);
+});
+
+test('figures have a column for each currency', () => {
   const tournaments = ['GBP', 'JPY'].map(
     (currency) => buildFinishedTournament({ playerCount: 2, currency }).tournament,
   );

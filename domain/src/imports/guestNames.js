@@ -25,7 +25,7 @@ export const addGuestsSchema = object({
     .max(LIMITS.maxPlayerCount, GUEST_COUNT_MESSAGE),
 });
 
-function describeNameFault(name) {
+function getNameErrorMessage(name) {
   try {
     displayNameSchema.validateSync(name);
     return null;
@@ -54,6 +54,6 @@ export function parseGuestNames(text, clubPlayers) {
   const error =
     newNames.length > LIMITS.maxPlayerCount
       ? GUEST_COUNT_MESSAGE
-      : (newNames.map(describeNameFault).find(Boolean) ?? null);
+      : (newNames.map(getNameErrorMessage).find(Boolean) ?? null);
   return { newNames, knownNames: selectNames(true), error };
 }

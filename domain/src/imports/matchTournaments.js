@@ -78,11 +78,11 @@ export function listDifferences(tournament, stored) {
   const shared = results.filter(({ playerId }) => storedResults.has(playerId));
   const resultDifferences = ['finishPosition', 'points', ...givenFields]
     .map((field) => COMPARED_FIELDS[field])
-    .filter(([, getFact]) =>
+    .filter(([, getValue]) =>
       shared.some(
         (result) =>
-          getFact(result) !== null &&
-          getFact(result) !== getFact(storedResults.get(result.playerId)),
+          getValue(result) !== null &&
+          getValue(result) !== getValue(storedResults.get(result.playerId)),
       ),
     )
     .map(([name]) => name);

@@ -1,6 +1,6 @@
 import { groupBy, LIMITS, normalizeSearchText } from '../common/index.js';
+import { countDaysBetween } from '../leagues/index.js';
 import { addCalendarDays } from '../planning/index.js';
-import { countDaysBetween } from './sheets/index.js';
 
 /** The `leagueId` of a season for which a league is created. It is not a valid document id. */
 export const NEW_LEAGUE_ID = '(new)';
@@ -42,7 +42,8 @@ function splitIntoSeasons(tournaments, leagues) {
     const isNextSeason =
       leagueId === NEW_LEAGUE_ID &&
       !sourceLeagueId &&
-      countDaysBetween(previous?.lastDate, date) > MAX_SEASON_GAP_DAY_COUNT;
+      previous &&
+      countDaysBetween(previous.lastDate, date) > MAX_SEASON_GAP_DAY_COUNT;
     if (previous?.leagueId !== leagueId || isNextSeason) {
       const season = { key: importKey, sourceName: name, leagueId, leagueRules, firstDate: date };
       seasons.push({ ...season, importKeys: [] });

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { DAY_MS } from '../common/index.js';
 
 const FEATURED_DAYS_AFTER_END = 30;
 
@@ -10,8 +11,9 @@ export function getClubDate({ timeZone }, epochMs) {
   return `${year}-${month}-${day}`;
 }
 
+/** Both dates are YYYY-MM-DD. The result is negative when `secondDate` is the earlier. */
 export function countDaysBetween(firstDate, secondDate) {
-  return differenceInCalendarDays(parseISO(secondDate), parseISO(firstDate));
+  return (Date.parse(secondDate) - Date.parse(firstDate)) / DAY_MS;
 }
 
 /**

@@ -1,11 +1,9 @@
 export {
-  DAYS_PER_WEEK,
   addCalendarDays,
   convertMillisToZonedTime,
   convertZonedTimeToMillis,
   findShiftedTime,
   formatCalendarDate,
-  formatZonedDateTime,
 } from './clubTime.js';
 export { buildNewLeagueForm, buildNextLeagueForm, convertLeagueToForm } from './leagueForms.js';
 export {
@@ -47,4 +45,4 @@ export {
   listOccurrences,
   recurrenceSchema,
 } from './series.js';
-export { RULE_FIELD_NAMES, createAmountSchema, tournamentSchema } from './tournamentSchemas.js';
+export { RULE_FIELD_NAMES, tournamentSchema } from './tournamentSchemas.js';

@@ -16,7 +16,9 @@ export function buildNewLeagueForm(today) {
 // "Season 3" becomes "Season 4", "League 2026/27" "League 2027/28", and "Winter" "Winter 2".
 function incrementName(name) {
   const numberedName = /\d$/.test(name) ? name : `${name} 1`;
-  return numberedName.replace(/\d+(?=([/–-]\d+)?$)/g, (number) => String(Number(number) + 1));
+  return numberedName.replace(/\d+(?=([/–-]\d+)?$)/g, (digits) =>
+    String(Number(digits) + 1).padStart(digits.length, '0'),
+  );
 }
 
 /** Returns the form values of the season after `league`, with the same rules and length. */

@@ -17,6 +17,7 @@ test('the next season keeps the rules and the length', () => {
 
 test.each([
   ['Season 9', 'Season 10'],
+  ['Season 03', 'Season 04'],
   ['League 2026/27', 'League 2027/28'],
   ['Top 10 Cup', 'Top 10 Cup 2'],
 ])('the season after %s is %s', (name, expected) => {

@@ -1,5 +1,4 @@
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
@@ -7,9 +6,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { array, boolean, object, string } from 'yup';
 import { createIntegerSchema, LIMITS } from '../common/index.js';
+import { countDaysBetween } from '../leagues/index.js';
 import { addCalendarDays, DAYS_PER_WEEK } from './clubTime.js';
 import { createDateSchema } from './planningSchemas.js';
-import { findLeagueIdForDate } from './tournamentForms.js';
+import { findLeagueIdForDate, isTournamentEditable } from './tournamentForms.js';
 
 const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth'];
 const FREQUENCIES = ['none', 'weekly', 'fortnightly', 'monthly', 'monthlyLast'];
@@ -90,7 +90,7 @@ function buildNumberedTitle(title, seriesNumber) {
  * Returns the occurrences of a tournament's form `values` under `recurrence`, in date order: a
  * skipped one as `{ date, isSkipped }`, and any other as `{ date, seriesNumber, title, leagueId }`.
  * A skipped date extends the series, and the first date cannot be skipped. After the first
- * occurrence, a league night joins the league that is in season on its date.
+ * occurrence, a league tournament joins the league that is in season on its date.
  */
 export function listOccurrences(values, recurrence, leagues) {
   const { frequency, tournamentCount, skippedDates, isNumbered } = recurrence;
@@ -124,7 +124,7 @@ export function buildSeriesTournamentId(seriesId, seriesNumber) {
 /** Returns the drafts and scheduled tournaments of `seriesTournaments` after `tournament`. */
 export function listLaterTournaments(seriesTournaments, tournament) {
   return seriesTournaments
-    .filter(({ state }) => state === 'draft' || state === 'scheduled')
+    .filter(isTournamentEditable)
     .filter(({ seriesNumber }) => seriesNumber > tournament.seriesNumber)
     .sort((first, second) => first.seriesNumber - second.seriesNumber);
 }
@@ -149,7 +149,7 @@ function buildLaterTitle(later, { values: { title }, seriesNumber }) {
  * a numbered title keeps its own number.
  */
 export function applyEditToLaterTournament(later, { edited, editedNames, previousDate }) {
-  const dayCount = differenceInCalendarDays(parseISO(edited.values.date), parseISO(previousDate));
+  const dayCount = countDaysBetween(previousDate, edited.values.date);
   const nextValues = {
     ...edited.values,
     title: buildLaterTitle(later, edited),

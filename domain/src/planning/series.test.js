@@ -32,7 +32,7 @@ test.each([
   ).toEqual(expectedDates);
 });
 
-test('extends the series by a skipped date, and numbers only the nights played', () => {
+test('extends the series by a skipped date, and numbers only the tournaments played', () => {
   expect(listScheduledOccurrences({ skippedDates: ['2027-01-22'] })).toMatchObject([
     { date: '2027-01-15', title: 'Winter League, night 1' },
     { date: '2027-01-29', title: 'Winter League, night 2' },
@@ -53,7 +53,7 @@ test("keeps the club's local time across daylight saving", () => {
   expect(startTimes).toEqual([Date.UTC(2027, 2, 26, 19, 30), Date.UTC(2027, 3, 2, 18, 30)]);
 });
 
-test('gives each league night to the league in season on its date', () => {
+test('gives each league tournament to the league in season on its date', () => {
   const leagues = [
     { id: 'spring', startDate: '2027-01-25', endDate: '2027-03-31' },
     { id: 'winter', startDate: '2027-01-01', endDate: '2027-01-20' },
@@ -75,7 +75,7 @@ test('refuses a series of 53', () => {
   );
 });
 
-describe('an edit applied to a later night', () => {
+describe('an edit applied to a later tournament', () => {
   const laterValues = { title: 'Cup, night 5', date: '2027-02-12', capacity: 9, venueNote: 'Pub' };
 
   function applyEdit(changes, laterChanges) {

@@ -10,7 +10,7 @@ import {
 
 export const DEFAULT_START_TIME = '19:30';
 
-/** Returns false for an imported or hand-entered night, which has no levels, stacks or seating. */
+/** Returns false for an imported or hand-entered tournament, which has no levels, stacks or seating. */
 export function isPlanned({ levels }) {
   return levels.length > 0;
 }
@@ -107,7 +107,7 @@ export function buildNewTournamentForm({ club, leagues, structures, nowMs }) {
 
 /**
  * Returns the form values of `tournament` one week later, at the same time in the club's zone.
- * A league night goes to the league in season by then. A deleted structure is left blank.
+ * A league tournament goes to the league in season by then. A deleted structure is left blank.
  */
 export function buildDuplicateTournamentForm(tournament, { club, leagues, structures }) {
   const values = convertTournamentToForm(tournament, club.timeZone);

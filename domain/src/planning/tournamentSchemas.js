@@ -29,7 +29,7 @@ function normalizeAmountText(text, currency) {
 }
 
 /** An amount as text, in the `currency` of the same object. Equal amounts cast to equal text. */
-export function createAmountSchema(label) {
+function createAmountSchema(label) {
   const limitMessage = `${label} can be at most ${formatNumber(LIMITS.maxBuyInAmount)}.`;
 
   function validateAmount(text, { parent: { currency }, createError }) {

@@ -9,6 +9,6 @@ export {
   sumAdjustments,
 } from './points.js';
 export { DEFAULT_POINTS_TABLE, POINTS_PRESETS, findPointsPreset } from './presets.js';
-export { convertToHundredths, roundHalfUp, roundPoints, snapToInteger } from './rounding.js';
+export { convertToHundredths, roundHalfUp, roundPoints } from './rounding.js';
 export { pointsSystemSchema } from './pointsSystemSchema.js';
 export { describePointsSystem, listExamplePoints } from './describePoints.js';

@@ -9,7 +9,7 @@ import { roundHalfUp, roundPoints } from './rounding.js';
 const MIN_MATCH_FRACTION = 0.7;
 const MAX_SAMPLE_SIZE = 200;
 const SAMPLE_RUN_LENGTH = 25;
-// Each refit leaves out the results farthest from the last, such as a double night or a mistake.
+// Each refit leaves out the results farthest from the last, such as doubled or mistyped points.
 const KEPT_FRACTIONS = [1, 0.9, 0.8, 0.7, 0.6];
 const SQUARE_ROOT_EXPRESSION = 'sqrt(entrants / position)';
 
@@ -176,7 +176,7 @@ function buildSample(result) {
 }
 
 // Takes runs of samples, since every nth one could be the same position of each tournament.
-function selectSpread(samples) {
+function selectSubsample(samples) {
   const stride = Math.ceil(samples.length / MAX_SAMPLE_SIZE);
   return samples.filter((_, index) => Math.floor(index / SAMPLE_RUN_LENGTH) % stride === 0);
 }
@@ -190,8 +190,8 @@ function selectSpread(samples) {
 export function inferPointsSystem(results) {
   if (results.length === 0) return selectBest([]);
   const samples = results.map(buildSample);
-  const spread = selectSpread(samples);
-  const fits = BASE_EXPRESSIONS.map((expression) => fitExpression(expression, spread));
+  const subsample = selectSubsample(samples);
+  const fits = BASE_EXPRESSIONS.map((expression) => fitExpression(expression, subsample));
   // Of rules that match equally, a preset as it is comes first, and a scaled one last.
   const orderedFits = [
     ...fits.filter(({ isScaled }) => !isScaled),
@@ -206,9 +206,9 @@ export function inferPointsSystem(results) {
       const pointsSystem = { table: [], expression: '', ...fields, tieRule };
       const matchCount = results.length - listPointsMismatches(pointsSystem, results).length;
       const evidenceCount = results.length - parameterCount;
-      const isConvincing =
+      const isSignificant =
         evidenceCount > 1 && matchCount - parameterCount >= MIN_MATCH_FRACTION * evidenceCount;
-      return isConvincing && pointsSystemSchema.isValidSync(pointsSystem)
+      return isSignificant && pointsSystemSchema.isValidSync(pointsSystem)
         ? { pointsSystem, matchCount }
         : [];
     }),

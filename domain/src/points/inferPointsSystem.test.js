@@ -45,7 +45,7 @@ test.each([
   '2.5 * (entrants - position + 1) + 0.5',
   'round(100 * sqrt(entrants / position))',
   '3 * sqrt(entrants * buyIn * buyIn / cost) / (position + 1) - 1',
-])('predicts a larger field under %s', (expression) => {
+])('predicts a larger entrant count under %s', (expression) => {
   const { pointsSystem } = inferPointsSystem(scoreSeason(buildCustom(expression)));
   expect(listPointsMismatches(pointsSystem, scoreSeason(buildCustom(expression), [40]))).toEqual(
     [],

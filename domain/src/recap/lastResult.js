@@ -3,7 +3,7 @@ import { DAY_MS, formatDate } from '../common/index.js';
 
 const MAX_AGE_MS = 31 * DAY_MS;
 
-// An imported or hand-entered result can be stored long after its night.
+// An imported or hand-entered result can be stored long after the tournament.
 function estimateEndMs({ startsAt, finishedAt }) {
   return Math.min(finishedAt, startsAt + DAY_MS);
 }

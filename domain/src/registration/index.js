@@ -28,7 +28,6 @@ export {
 export {
   WITHDRAWN_REGISTRATION_FIELDS,
   addAllToRoster,
-  addToRoster,
   addToWaitingList,
   declineInRoster,
   isRegistered,

@@ -79,7 +79,7 @@ function describeWin(tournament, winners, { standings, league }) {
 /** `standings` is the table of `league`, or the all-time one. Both are optional, as is `nextTournament`. */
 export function buildResultsCard({ tournament, clubName, standings, league, nextTournament }) {
   const { id, title, startsAt, results } = tournament;
-  // An imported night may list no winner.
+  // An imported tournament may list no winner.
   const winners = listWinners(results);
   const ranks = listRanksAfter(standings, id);
   return {

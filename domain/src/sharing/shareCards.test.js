@@ -27,21 +27,23 @@ const buildCard = (index, overrides) =>
   buildResultsCard({ ...season, tournament: season.tournaments[index], ...overrides });
 
 describe('buildResultsCard', () => {
-  it('leads with the winner and lists those who follow', () => {
-    const { hero, rows } = buildCard(2);
-    expect(hero).toEqual({ label: 'Winner of 4', name: 'Tom', detail: '11.0 pts' });
-    expect(rows[0]).toEqual({ rank: 2, name: 'Maya', figure: '8.0' });
+  it('leads with the winner', () => {
+    expect(buildCard(2).hero).toEqual({ label: 'Winner of 4', name: 'Tom', detail: '11.0 pts' });
+  });
+
+  it('starts its rows after the winner', () => {
+    expect(buildCard(2).rows[0]).toEqual({ rank: 2, name: 'Maya', figure: '8.0' });
   });
 
   it('marks a first win, even after a second has followed', () => {
     expect(buildCard(1).hero.detail).toBe('First win this season · 11.0 pts');
   });
 
-  it("marks no first win on a season's first night", () => {
+  it("marks no first win on a season's first tournament", () => {
     expect(buildCard(0).hero.detail).toBe('11.0 pts');
   });
 
-  it('names the leader and the biggest climb as they were that night', () => {
+  it('names the leader and the biggest climb as they were after that tournament', () => {
     expect(buildCard(1).highlights).toEqual([
       { label: 'League leader', name: 'Tom', figure: null },
       { label: 'Biggest climb', name: 'Tom', figure: 'up 2' },
@@ -56,7 +58,7 @@ describe('buildResultsCard', () => {
     });
   });
 
-  it('ends a streak at a missed night', () => {
+  it('ends a streak at a missed tournament', () => {
     const { tournaments, standings } = buildSeason([
       [1, 2],
       [3, 2],
@@ -96,11 +98,15 @@ describe('buildResultsCard', () => {
     expect(card.highlights).toEqual([{ label: 'League leader', name: 'Tom', figure: '28.0' }]);
   });
 
+  it("names the time zone of the next tournament's start", () => {
+    const card = buildCard(2, { nextTournament: season.tournaments[2] });
+    expect(card.footer).toMatch(/^Next: .*\d\d:\d\d \S+/);
+  });
+
   it('holds no amount and no venue', () => {
     const privateFields = { buyInAmount: 777_700, venueNote: 'Acacia Avenue' };
     const tournament = { ...season.tournaments[2], ...privateFields };
     const card = buildCard(2, { tournament, nextTournament: tournament });
-    expect(card.footer).toMatch(/^Next: .*\d\d:\d\d \S+/);
     expect(JSON.stringify(card)).not.toMatch(/7,?777|Acacia/);
   });
 });
@@ -113,7 +119,7 @@ describe('buildStandingsCard', () => {
     });
   });
 
-  it('crowns the best eligible player at the end', () => {
+  it('names the best eligible player as champion at the end', () => {
     const rules = buildOpenLeague({ minTournamentCount: 3 });
     const { tournaments } = buildSeason([
       [1, 3, 4, 2],

@@ -19,7 +19,6 @@ export {
 } from './describeStandings.js';
 export {
   describeChampions,
-  describeCountedResults,
   describeLeagueSeason,
   describeQualifiers,
   describeSeasonRules,

@@ -6,7 +6,7 @@ import { addResultToRow, compareRows } from './standingRows.js';
 
 // What the players can still do within the tournament's rules. An organiser's adjustment,
 // correction or exception to those rules is not foreseen.
-function describeOpenOptions({ tournament, nowMs = tournament.levelStartedAt ?? 0 }, results) {
+function getOpenOptions({ tournament, nowMs = tournament.levelStartedAt ?? 0 }, results) {
   const isOpen = (kind) => !describeClosedWindow(tournament, kind, nowMs);
   const freeSeatCount = Math.max(0, tournament.capacity - results.length);
   return {
@@ -102,7 +102,7 @@ function findPassingPosition(scenario, maxPosition) {
 function findCertainPosition(live, playerId, rival) {
   const { tournament } = live;
   const results = listLiveResults(live);
-  const options = describeOpenOptions(live, results);
+  const options = getOpenOptions(live, results);
   if (hasUnsettledVariable(tournament.pointsSystem, options)) return 0;
   const scenario = {
     tournament,

@@ -92,11 +92,11 @@ export function listResultDetails(result, namesByPlayerId) {
   ].filter(Boolean);
 }
 
-/** Returns the median field of the finished `tournaments`, newest first, and the newest buy-in. */
+/** Returns the median entrant count of the finished `tournaments`, newest first, and the newest buy-in. */
 export function buildUsualInputs(tournaments) {
   if (tournaments.length === 0) return DEFAULT_INPUTS;
   const counts = tournaments
-    .map(({ results }) => countEntrants(results))
+    .map((tournament) => countEntrants(tournament.results, tournament))
     .sort((first, second) => first - second);
   const [{ buyInAmount, currency }] = tournaments;
   return {

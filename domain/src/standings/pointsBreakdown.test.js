@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildScoredTournament } from '../../testing/buildResults.js';
-import { listResultDetails, listResultPointsParts } from './index.js';
+import { buildUsualInputs, listResultDetails, listResultPointsParts } from './index.js';
 
 const LATE = { points: -3, reason: 'Late' };
 
@@ -51,4 +51,9 @@ it('describes knockouts, who made the last one, rebuys and the add-on', () => {
     '2 buy-ins',
     'add-on',
   ]);
+});
+
+it('takes the usual entrant count from an import that lists only some entrants', () => {
+  const tournament = buildScoredTournament([1, 2, 3], { entrantCount: 20 });
+  expect(buildUsualInputs([tournament]).entrantCount).toBe(20);
 });

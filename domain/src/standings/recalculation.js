@@ -6,7 +6,8 @@ import { calculateStandings } from './calculateStandings.js';
 // Keeps only what decides the points, so that a kept table or expression is no difference.
 function selectScoringFields(pointsSystem) {
   const { table, expression, ...fields } = pointsSystemSchema.cast(pointsSystem);
-  return { ...fields, ...{ table: { table }, custom: { expression } }[fields.type] };
+  if (fields.type === 'table') return { ...fields, table };
+  return fields.type === 'custom' ? { ...fields, expression } : fields;
 }
 
 export function isSamePointsSystem(first, second) {

@@ -19,8 +19,8 @@ export function selectCountedResults(results, { countedResultCount }) {
 function buildPointsFields({ totalHundredths, tournamentCount }, rules) {
   const countedCount = Math.min(tournamentCount, rules.countedResultCount || Infinity);
   const totalPoints = totalHundredths / 100;
-  const fields = { points: totalPoints, tournamentCount };
-  fields.droppedCount = tournamentCount - countedCount;
+  const droppedCount = tournamentCount - countedCount;
+  const fields = { points: totalPoints, tournamentCount, droppedCount };
   if (rules.rankingMethod === 'average') {
     fields.points = roundPoints(totalPoints / countedCount);
     fields.totalPoints = totalPoints;

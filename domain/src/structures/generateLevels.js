@@ -48,7 +48,7 @@ function planBreaks(targetDurationMin, durationMin) {
 
 /**
  * Follows a geometric curve from `firstIndex` to `finalIndex`, and continues it in overtime. From
- * each break on, it keeps to multiples of the largest chip that the blinds have outgrown.
+ * each break on, it keeps to multiples of the largest chip of which the small blind takes at least two.
  */
 function selectSmallBlinds(candidates, { firstIndex, finalIndex, breakFlags, chipValues }) {
   const levelCount = breakFlags.length;
@@ -59,8 +59,8 @@ function selectSmallBlinds(candidates, { firstIndex, finalIndex, breakFlags, chi
   for (let levelIndex = 0; levelIndex < levelCount + OVERTIME_LEVEL_COUNT; levelIndex += 1) {
     const target = candidates[firstIndex] * growthRate ** levelIndex;
     if (breakFlags[levelIndex]) {
-      const outgrownValues = chipValues.filter((value) => value * MIN_BLIND_CHIP_COUNT <= target);
-      const chipValue = Math.max(chipValues[0], ...outgrownValues);
+      const eligibleValues = chipValues.filter((value) => value * MIN_BLIND_CHIP_COUNT <= target);
+      const chipValue = Math.max(chipValues[0], ...eligibleValues);
       laterCandidates = laterCandidates.filter((candidate) => candidate % chipValue === 0);
     }
     const candidateIndex = findNearestIndex(laterCandidates, target);

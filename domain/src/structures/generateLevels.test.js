@@ -120,7 +120,7 @@ test("colours up only the club's own chips", () => {
   expect(breaks.map(({ note }) => note).filter(Boolean)).toEqual(['Colour up the 10s']);
 });
 
-test('colours up at the first break of a usual night', () => {
+test('colours up at the first break of a usual tournament', () => {
   const levels = generateLevels(SETTINGS, CHIP_SET_PRESETS[0].chipSet);
   expect(levels.find(({ isBreak }) => isBreak).note).toBe('Colour up the 25s');
 });

@@ -1,14 +1,11 @@
 export { generateLevels } from './generateLevels.js';
 export {
-  BREAK_DURATION_MIN,
   areLevelsEqual,
   calculateTotalDurationMin,
-  createBlindLevel,
   createBreakLevel,
   describeStructureLength,
   findFallingLevelIndex,
   formatRunningTime,
-  listPayableSmallBlinds,
   suggestNextLevel,
 } from './levels.js';
 export { STRUCTURE_PRESETS } from './presets.js';

@@ -2,8 +2,8 @@ import { convertToMajorUnits, createRange } from '../common/index.js';
 import { inspectFormula } from '../points/index.js';
 
 /**
- * Returns the refusal when the tournament's own buy-in makes a custom formula fail for a field of
- * `entrantCount` to `maxEntrantCount`, otherwise null.
+ * Returns the refusal when the tournament's own buy-in makes a custom formula fail for
+ * `entrantCount` to `maxEntrantCount` entrants, otherwise null.
  */
 export function getFormulaRefusal(tournament, pointsSystem, entrantCount, maxEntrantCount = 0) {
   if (pointsSystem?.type !== 'custom') return null;

@@ -1,5 +1,4 @@
 export {
-  COMMAND_EXPIRY_MS,
   COMMAND_TYPES,
   applyCommand,
   commandSchema,
@@ -25,42 +24,18 @@ export {
   listEntrants,
   listRemainingPlayers,
   summarizeEntries,
-  updateRegistration,
 } from './entries.js';
-export { describeClosedWindow, listEntryWindows } from './entryWindows.js';
+export { listEntryWindows } from './entryWindows.js';
 export { getFormulaRefusal } from './formulaRefusal.js';
+export { listKnockouts } from './knockouts.js';
+export { buildRanking, listKnockoutOrder, listRankedPositions, listWinners } from './ranking.js';
 export {
-  assignKnockoutCredit,
-  buildFollowingOrder,
-  buildNextOrder,
-  buildUntimedOrder,
-  changeBuyInCount,
-  compareOrders,
-  findKnockout,
-  isTiedOrder,
-  listAllKnockouts,
-  listKnockouts,
-  removeEliminators,
-  setKnockout,
-} from './knockouts.js';
-export {
-  assignPositions,
-  buildRanking,
-  listKnockoutOrder,
-  listRankedPositions,
-  listWinners,
-} from './ranking.js';
-export {
-  CORRECTABLE_FIELDS,
-  MAX_ADJUSTMENT_COUNT,
   MAX_KNOCKOUT_COUNT,
-  UNFINISHED_REGISTRATION_FIELDS,
   adjustmentSchema,
   buildResult,
   countEntrants,
   getResultsVersion,
   listPointsInputs,
-  listResults,
   resultSchema,
   scoreResults,
   storeResults,

@@ -1,6 +1,5 @@
 // A registration's `knockouts` has one `{ buyInNumber, order, eliminatorIds }` for each buy-in that
 // a knockout ended. `order` is `{ timeMs, sequence }`; players with an equal `order` are tied.
-import { sumBy } from '../common/index.js';
 import { findEntrant, listEntrants, updateRegistration } from './entries.js';
 
 // The least common multiple of 1 to 10, so that shares of a knockout are summed as integers.
@@ -91,14 +90,16 @@ export function removeEliminators(registrations, playerIds) {
 
 /** Derives each entrant's `knockoutCount` and `eliminatorIds` from the stored knockouts. */
 export function assignKnockoutCredit(registrations) {
-  const sharesByPlayerId = new Map(registrations.map(({ playerId }) => [playerId, []]));
+  const unitCountsByPlayerId = new Map();
+  const getUnitCount = (playerId) => unitCountsByPlayerId.get(playerId) ?? 0;
   for (const { eliminatorIds } of listAllKnockouts(registrations)) {
     const unitCount = UNITS_PER_KNOCKOUT / eliminatorIds.length;
-    eliminatorIds.forEach((playerId) => sharesByPlayerId.get(playerId)?.push(unitCount));
+    for (const playerId of eliminatorIds) {
+      unitCountsByPlayerId.set(playerId, getUnitCount(playerId) + unitCount);
+    }
   }
   return registrations.map((registration) => {
-    const shares = sharesByPlayerId.get(registration.playerId);
-    const knockoutCount = sumBy(shares, Number) / UNITS_PER_KNOCKOUT;
+    const knockoutCount = getUnitCount(registration.playerId) / UNITS_PER_KNOCKOUT;
     const eliminatorIds = findKnockout(registration)?.eliminatorIds ?? [];
     const isUnchanged =
       knockoutCount === (registration.knockoutCount ?? 0) &&

@@ -1,5 +1,5 @@
 /**
- * Returns the draft on which the result of a night that was never planned is entered. It has no
+ * Returns the draft on which the result of a tournament that was never planned is entered. It has no
  * levels, stacks or seating, and `enterResults` gives it its title and date.
  */
 export function buildUnplannedTournament(club, { id, capacity, nowMs }) {

@@ -1,8 +1,6 @@
 import { onDocumentDeleted } from 'firebase-functions/firestore';
 import { deleteDisplayAccount, pairDisplay, requestPairingCode, unpairDisplay } from './pairing.js';
 
-export { deleteDisplayAccount };
-
 export const displayOperations = { requestPairingCode, pairDisplay, unpairDisplay };
 
 export function createDisplayTriggers(services) {

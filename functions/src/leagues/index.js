@@ -12,7 +12,7 @@ import { deleteLeague, saveLeague } from './leagueSettings.js';
 import { recalculateLeague, undoRecalculation } from './recalculation.js';
 import { closeEndedLeagues, closeLeague, notifyOfSeasonEnd, reopenLeague } from './seasons.js';
 
-export { closeEndedLeagues, notifyOfSeasonEnd };
+export { closeEndedLeagues };
 
 const access = 'organiser';
 

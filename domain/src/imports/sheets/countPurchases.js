@@ -47,14 +47,14 @@ function resolvePrice(entries, field, usualPrice) {
     smallest % usualPrice === 0 ? usualPrice : smallest,
     ...paidEntries.map((entry) => Math.round(entry[field] / (entry[countField] || 1))),
   );
-  const misfit = paidEntries.find(
+  const invalidEntry = paidEntries.find(
     (entry) => entry[field] % price !== 0 || entry[field] / price >= LIMITS.maxBuyInCount,
   );
-  if (!misfit) return price;
-  const formatPaid = (amount) => formatAmount(amount, misfit.currency);
+  if (!invalidEntry) return price;
+  const formatPaid = (amount) => formatAmount(amount, invalidEntry.currency);
   throw createCellError(
-    `${formatPaid(misfit[field])} isn't a number of ${name}s of ${formatPaid(price)}, the smallest of that date. Correct it, or ignore the column.`,
-    misfit.rowNumber,
+    `${formatPaid(invalidEntry[field])} isn't a number of ${name}s of ${formatPaid(price)}, the smallest of that date. Correct it, or ignore the column.`,
+    invalidEntry.rowNumber,
   );
 }
 

@@ -1,6 +1,5 @@
 export { countColumns } from './columnProfiles.js';
 export { foldName } from './parseCells.js';
-export { countDaysBetween } from './parseDates.js';
 export { formatAdjustmentReasons } from './parseRecord.js';
 export * from './parseResults.js';
 export * from './proposeMapping.js';

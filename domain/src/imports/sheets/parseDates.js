@@ -82,7 +82,3 @@ export function inferDateOrder(candidateList) {
     ? 'dayFirst'
     : null;
 }
-
-export function countDaysBetween(firstDate, secondDate) {
-  return (Date.parse(secondDate) - Date.parse(firstDate)) / DAY_MS;
-}

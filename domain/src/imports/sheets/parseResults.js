@@ -110,7 +110,7 @@ export function parseResultSheet(rows, mapping, { answers = {}, ...options } = {
   const buildOutcome = (errors, tournaments = []) => ({
     isReadable: true,
     questions: listQuestions(),
-    // An error can follow from the guess that stands in for an answer.
+    // An error can follow from the default that replaces a missing answer.
     errors: hasOpenQuestion() ? [] : removeRepeatedErrors(errors),
     skipped,
     tournaments: hasOpenQuestion() || errors.length > 0 ? [] : tournaments,

@@ -3,7 +3,7 @@ import { isValidCalendarDate } from '../../planning/index.js';
 /**
  * Collects what a file does not say. A question is `{ id, rowNumber, title, description, options }`,
  * and one without `options` asks for a date. `askQuestion` records each id once and returns its entry in
- * `answers`, or undefined. The caller then goes on with a guess, so that one pass finds every
+ * `answers`, or undefined. The caller then continues with a default, so that one pass finds every
  * question; its result counts only when all are answered.
  */
 export function createQuestionnaire(answers) {

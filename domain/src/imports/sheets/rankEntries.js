@@ -114,7 +114,7 @@ function mergeRepeatedPlayers(entries, askQuestion) {
   });
 }
 
-// One position beyond the field and one unused position are a typing mistake, as in 1, 2, 33, 4.
+// One position above the entry count and one unused position are a typing mistake, as in 1, 2, 33, 4.
 function closeGaps(entries) {
   const last = entries.at(-1);
   const unusedIndex = entries.findIndex((entry, index) => entry.finishPosition > index + 1);
@@ -126,18 +126,18 @@ function closeGaps(entries) {
   );
 }
 
-function resolveGaps(sortedEntries, { askQuestion, isFieldKnown }) {
-  const closedUp = rankBy(sortedEntries, ({ finishPosition }) => finishPosition);
+function resolveGaps(sortedEntries, { askQuestion, isEntrantCountKnown }) {
+  const consecutiveEntries = rankBy(sortedEntries, ({ finishPosition }) => finishPosition);
   // After a tie, the next position is 4 whether the file says 2, 2, 4 or 2, 2, 3.
-  const asWritten = sortedEntries.map((entry, index) => ({
+  const givenEntries = sortedEntries.map((entry, index) => ({
     ...entry,
-    finishPosition: Math.max(entry.finishPosition, closedUp[index].finishPosition),
+    finishPosition: Math.max(entry.finishPosition, consecutiveEntries[index].finishPosition),
   }));
-  const index = asWritten.findLastIndex(
-    (entry, entryIndex) => entry.finishPosition > closedUp[entryIndex].finishPosition,
+  const index = givenEntries.findLastIndex(
+    (entry, entryIndex) => entry.finishPosition > consecutiveEntries[entryIndex].finishPosition,
   );
-  if (index === -1 || isFieldKnown) return asWritten;
-  const { displayName, finishPosition, rowNumber } = asWritten[index];
+  if (index === -1 || isEntrantCountKnown) return givenEntries;
+  const { displayName, finishPosition, rowNumber } = givenEntries[index];
   const corrected = closeGaps(sortedEntries);
   const answer = askQuestion({
     id: `positionGap:${finishPosition > 2 * sortedEntries.length ? 'large' : 'small'}`,
@@ -149,7 +149,7 @@ function resolveGaps(sortedEntries, { askQuestion, isFieldKnown }) {
       partial: `Yes, these are only some of ${finishPosition} entrants`,
     }),
   });
-  return answer === 'partial' ? asWritten : corrected;
+  return answer === 'partial' ? givenEntries : corrected;
 }
 
 /** Returns the entries of one tournament with one final position for each player, winner first. */
@@ -159,6 +159,7 @@ export function rankEntries(entries, { askQuestion, isExport }) {
   );
   if (ranked.length < LIMITS.minPlayerCount) return ranked;
   const lastPosition = ranked.at(-1).finishPosition;
-  const isFieldKnown = isExport || entries.some(({ entrantCount }) => entrantCount >= lastPosition);
-  return sortByPosition(resolveGaps(ranked, { askQuestion, isFieldKnown }));
+  const isEntrantCountKnown =
+    isExport || entries.some(({ entrantCount }) => entrantCount >= lastPosition);
+  return sortByPosition(resolveGaps(ranked, { askQuestion, isEntrantCountKnown }));
 }

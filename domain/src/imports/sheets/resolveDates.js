@@ -1,12 +1,8 @@
 import { createRange, groupBy } from '../../common/index.js';
+import { countDaysBetween } from '../../leagues/index.js';
 import { formatCalendarDate } from '../../planning/index.js';
 import { createCellError, quoteCell } from './parseCells.js';
-import {
-  countDaysBetween,
-  inferDateOrder,
-  PLACEHOLDER_YEAR,
-  readDateCandidates,
-} from './parseDates.js';
+import { inferDateOrder, PLACEHOLDER_YEAR, readDateCandidates } from './parseDates.js';
 import { buildOptions } from './questionnaire.js';
 import { getRecordKey } from './resolveMeanings.js';
 

@@ -31,11 +31,11 @@ function findAmountLikeRecord(records, role, heading) {
   });
 }
 
-function findFieldSizeRecord(records, role) {
-  const isFieldSize = (values) => values[0] > 1 && values.every((value) => value === values[0]);
+function findEntrantCountRecord(records, role) {
+  const isEntrantCount = (values) => values[0] > 1 && values.every((value) => value === values[0]);
   const lists = listValuesByTournament(records, role).filter(({ length }) => length > 1);
-  if (!lists.some(isFieldSize)) return undefined;
-  return records.find(({ cells }) => readNumber(cells[role]) === lists.find(isFieldSize)[0]);
+  if (!lists.some(isEntrantCount)) return undefined;
+  return records.find(({ cells }) => readNumber(cells[role]) === lists.find(isEntrantCount)[0]);
 }
 
 function findCountLikeRecord(records, role, heading) {
@@ -46,14 +46,14 @@ function findCountLikeRecord(records, role, heading) {
   return !hasMark && lists.flat().every(isCount) ? record : undefined;
 }
 
-// By role: `findRecord` returns a record that casts doubt on it, and `meanings` the other roles.
-const DOUBTS = {
+// By role: `findRecord` returns a record that may not fit it, and `meanings` the possible roles.
+const AMBIGUITIES = {
   score: {
     findRecord: (records) => records.find(({ cells }) => readNumber(cells.score)),
     meanings: { position: 'Positions (1 wins)', points: 'Points (the most wins)' },
   },
   buyIns: {
-    findRecord: (...args) => findAmountLikeRecord(...args) ?? findFieldSizeRecord(...args),
+    findRecord: (...args) => findAmountLikeRecord(...args) ?? findEntrantCountRecord(...args),
     meanings: {
       entrantCount: 'The size of the field',
       buyIns: "Each player's number of buy-ins",
@@ -83,16 +83,16 @@ export function applyMeanings(roles, questions) {
 }
 
 function askMeaning(records, { role, heading }, askQuestion) {
-  const record = DOUBTS[role].findRecord(records, role, heading);
+  const record = AMBIGUITIES[role].findRecord(records, role, heading);
   if (!record) return role;
   const answer = askQuestion({
     id: `meaning:${role}`,
     rowNumber: record.rowNumber,
     title: role === 'score' ? 'What are the numbers?' : `What is in the ${heading} column?`,
     description: `Row ${record.rowNumber} has ${quoteCell(record.cells[role])}.`,
-    options: buildOptions(DOUBTS[role].meanings),
+    options: buildOptions(AMBIGUITIES[role].meanings),
   });
-  return answer ?? Object.keys(DOUBTS[role].meanings).at(-1);
+  return answer ?? Object.keys(AMBIGUITIES[role].meanings).at(-1);
 }
 
 /**
@@ -101,8 +101,8 @@ function askMeaning(records, { role, heading }, askQuestion) {
  */
 export function resolveMeanings({ records, columns }, askQuestion) {
   const alignedRecords = records.filter(({ surplusCell }) => !surplusCell);
-  const doubtfulColumns = columns.filter(({ role }) => role in DOUBTS);
-  const changes = [...groupBy(doubtfulColumns, ({ role }) => role).values()]
+  const ambiguousColumns = columns.filter(({ role }) => role in AMBIGUITIES);
+  const changes = [...groupBy(ambiguousColumns, ({ role }) => role).values()]
     .map(([column]) => [column.role, askMeaning(alignedRecords, column, askQuestion)])
     .filter(([role, meaning]) => role !== meaning);
   if (changes.length === 0) return { records, columns };

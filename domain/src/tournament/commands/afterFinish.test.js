@@ -1,5 +1,5 @@
 // Organiser A records offline during play, and reconnects after B has confirmed the finish.
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { START_MS } from '../../../testing/builders.js';
 import {
   applyCommands,
@@ -38,15 +38,25 @@ const addOnCommand = {
   occurredAt: getTimeMs(5),
 };
 
-test.each(['addRebuy', 'recordKnockoutAndRebuy'])('%s is counted and rescored', (type) => {
+describe.each(['addRebuy', 'recordKnockoutAndRebuy'])('%s', (type) => {
   const state = deliverCommand(buildCommand(type, TOM, 5));
-  expect(listValues(state, 'buyIns')).toEqual([1, 1, 2, 1]);
-  expect(listValues(state, 'points')).toEqual([9, 8, 6, 6]);
+
+  test('is counted', () => {
+    expect(listValues(state, 'buyIns')).toEqual([1, 1, 2, 1]);
+  });
+
+  test('rescores the results', () => {
+    expect(listValues(state, 'points')).toEqual([9, 8, 6, 6]);
+  });
 });
 
 test("the winner's rebuy changes no position", () => {
   const state = deliverCommand(buildCommand('recordKnockoutAndRebuy', MAYA, 5));
   expect(listValues(state, 'playerId')).toEqual(buildPlayerIds(MAYA, PRIYA, TOM, INES));
+});
+
+test("the winner's rebuy leaves the tournament finished", () => {
+  const state = deliverCommand(buildCommand('recordKnockoutAndRebuy', MAYA, 5));
   expect(state.tournament.state).toBe('finished');
 });
 

@@ -125,7 +125,7 @@ function checkEveryStep(checkStep) {
   );
 }
 
-function describeField({ tournament, registrations }) {
+function serializeState({ tournament, registrations }) {
   const entrants = listEntrants(registrations).map((entrant) => {
     const { playerId, status, tableNo, seatNo, finishPosition, points } = entrant;
     const entry = Object.values(buildEntry(entrant));
@@ -210,8 +210,8 @@ test('undo restores what it undid', () => {
   checkEveryStep(({ previous, next }) => {
     // Undoing the second record of a knockout keeps the first, and so the finish that it confirmed.
     if (!next.event.undoCommand || next.event.details.isDuplicate) return;
-    expect(describeField(applyCommands(next, [next.event.undoCommand]))).toEqual(
-      describeField(previous),
+    expect(serializeState(applyCommands(next, [next.event.undoCommand]))).toEqual(
+      serializeState(previous),
     );
   });
 });

@@ -60,19 +60,19 @@ test('reopening pauses the clock where it was at the finish', () => {
   });
 });
 
-test('reopening returns the last players and clears all points', () => {
-  const { registrations } = applyCommands(running, [
-    ...ALL_KNOCKOUTS,
-    { type: 'reopenTournament' },
+const reopened = applyCommands(running, [...ALL_KNOCKOUTS, { type: 'reopenTournament' }]);
+
+test('reopening returns the last players to play', () => {
+  expect(reopened.registrations.map(({ status }) => status)).toEqual([
+    'eliminated',
+    'eliminated',
+    'playing',
+    'playing',
   ]);
-  expect(
-    registrations.map(({ status, points, finishedAt }) => [status, points, finishedAt]),
-  ).toEqual([
-    ['eliminated', null, null],
-    ['eliminated', null, null],
-    ['playing', null, null],
-    ['playing', null, null],
-  ]);
+});
+
+test("reopening clears every registration's result", () => {
+  expect(reopened.registrations).toMatchObject(Array(4).fill({ points: null, finishedAt: null }));
 });
 
 test('a correction moves points with the position', () => {

@@ -176,9 +176,13 @@ describe('seats', () => {
     expect(findPlayer(next, 24)).toMatchObject(emptySeat);
   });
 
-  test('that move gives another seat at the table, with a warning', () => {
+  test('a move to a taken seat gives another seat at that table', () => {
     const next = deliverCommands(state, [buildLateEntry(emptySeat), mayaMove]);
     expect(findPlayer(next, MAYA).tableNo).toBe(emptySeat.tableNo);
+  });
+
+  test('a move to a taken seat warns the organiser', () => {
+    const next = deliverCommands(state, [buildLateEntry(emptySeat), mayaMove]);
     expect(next.event.warning).toContain('another seat');
   });
 

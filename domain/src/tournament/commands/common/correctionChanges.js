@@ -13,21 +13,21 @@ const FIELD_DESCRIPTIONS = {
 const RESULT_CHANGES = {
   Position: {
     field: 'finishPosition',
-    describe: (from, to) => `from ${formatOrdinal(from)} to ${formatOrdinal(to)}`,
+    describeValues: (from, to) => `from ${formatOrdinal(from)} to ${formatOrdinal(to)}`,
   },
   BuyIns: {
     field: 'buyIns',
-    describe: (from, to) => `from ${from} to ${formatCount(to, 'buy-in')}`,
+    describeValues: (from, to) => `from ${from} to ${formatCount(to, 'buy-in')}`,
   },
   AddOnCount: {
     field: 'addOnCount',
-    describe: (from, to) => `from ${from} to ${formatCount(to, 'add-on')}`,
+    describeValues: (from, to) => `from ${from} to ${formatCount(to, 'add-on')}`,
   },
   KnockoutCount: {
     field: 'knockoutCount',
-    describe: (from, to) => `to ${formatCount(to, 'knockout')}`,
+    describeValues: (from, to) => `to ${formatCount(to, 'knockout')}`,
   },
-  Points: { field: 'points', describe: (from, to) => `to ${formatPoints(to)} points` },
+  Points: { field: 'points', describeValues: (from, to) => `to ${formatPoints(to)} points` },
 };
 
 function buildChange(previous, result, hasGivenPoints) {
@@ -68,8 +68,8 @@ function describeChange(change, getName) {
   return Object.entries(RESULT_CHANGES)
     .filter(([key]) => change[`from${key}`] !== change[`to${key}`])
     .map(
-      ([key, { describe }]) =>
-        `${getName(change.playerId)} ${describe(change[`from${key}`], change[`to${key}`])}`,
+      ([key, { describeValues }]) =>
+        `${getName(change.playerId)} ${describeValues(change[`from${key}`], change[`to${key}`])}`,
     );
 }
 

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { createFunctionsBundler } from '../../bundle.js';
+import { createFunctionsBundler } from './bundle.js';
 
 test('leaves the town list out of the functions bundle', async () => {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'feltnight-bundle-'));
