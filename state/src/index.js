@@ -1,5 +1,4 @@
 export { selectClockOffsetMs, useIsOnline } from './connection/index.js';
-export { useClock, useClockLevel, useServerTime } from './hooks/useClock.js';
 export { useRequest } from './hooks/useRequest.js';
 export { usePagedQuery } from './queries/usePagedQuery.js';
 export { usePrefetch } from './queries/usePrefetch.js';
@@ -9,6 +8,7 @@ export { useApi, useServices } from './services.js';
 export {
   clearSession,
   selectIsStarted,
+  useActiveMembership,
   useMemberships,
   useProfile,
   useUser,
@@ -22,10 +22,12 @@ export {
   formatLevelTitle,
   isFinalMinute,
   listExtraEntries,
+  useClock,
   useClockAlerts,
-  useLiveStandings,
+  useClockLevel,
   useOpenWindows,
-} from './alerts/index.js';
+  useServerTime,
+} from './clock/index.js';
 export {
   useAccountStage,
   useMagicLinkExchange,
@@ -33,8 +35,9 @@ export {
   useReauthenticatedRequest,
   useSignOut,
 } from './accounts/index.js';
-export { outboxReducer, useChat, useComposer, useOutbox, useUnreadLabel } from './chat/index.js';
+export { useChat, useComposer, useOutbox, useUnreadLabel } from './chat/index.js';
 export { useInvitation, useJoinCode, useTownSearch } from './clubs/index.js';
 export { useFeaturedLeague, useLeaguePhase } from './leagues/useLeagueCalendar.js';
+export { useLiveStandings } from './leagues/useLiveStandings.js';
 export { useResultsCard, useStandingsCard } from './leagues/useShareCards.js';
 export { useTournamentStandings } from './leagues/useTournamentStandings.js';

@@ -26,6 +26,7 @@ export function CardList({ items, renderRow, header, hasBottomBar, ...props }) {
       )}
       ListHeaderComponent={header && <Stack style={styles.header}>{header}</Stack>}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{
         paddingHorizontal: sizes.gutter,

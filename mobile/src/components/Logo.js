@@ -12,11 +12,11 @@ export function Logo({ size = 48, color = 'primary', style }) {
   );
 }
 
-export function Wordmark({ size = 32 }) {
+export function Wordmark() {
   return (
-    <Text role="heading" weight={800} size={size} allowFontScaling={false}>
+    <Text role="heading" weight={800} size={32} allowFontScaling={false}>
       Felt
-      <Text weight={800} size={size} color="accent" allowFontScaling={false}>
+      <Text weight={800} size={32} color="accent" allowFontScaling={false}>
         night
       </Text>
     </Text>

@@ -7,25 +7,26 @@ import { useIsMotionReduced } from '../utils/useIsMotionReduced.js';
 
 const closeHandlers = new Set();
 
-/** Closes every sheet and dialog. A modal would otherwise cover the screen that opens next. */
+/** Closes the overlays that the user opened, which would cover the screen that opens next. */
 export function closeOverlays() {
-  [...closeHandlers].forEach((handleClose) => handleClose?.());
+  [...closeHandlers].forEach((handleClose) => handleClose());
 }
 
 /**
  * A modal layer over a scrim. A tap on it, Android's Back and VoiceOver's escape close it. Set
- * `isUnprompted` on one that can open while another is open.
+ * `isUnprompted` on one that opens by itself: it covers any other, and `closeOverlays` leaves it.
  */
 export function Overlay({ onClose, isUnprompted, style, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
+    if (isUnprompted) return undefined;
     closeHandlers.add(onClose);
     return () => {
       closeHandlers.delete(onClose);
     };
-  }, [onClose]);
+  }, [isUnprompted, onClose]);
 
   const scrim = (
     <KeyboardAvoidingView

@@ -15,7 +15,7 @@ export function Skeleton({ rows }) {
 
   // SkeletonPlaceholder inspects its children's styles, so they must be plain Views.
   function renderRow(row, rowIndex) {
-    const { height = row, columnCount = 1, diameter } = typeof row === 'number' ? {} : row;
+    const { height, columnCount = 1, diameter } = typeof row === 'number' ? { height: row } : row;
     const blockStyle = diameter
       ? { ...styles.circle, width: diameter, height: diameter }
       : { ...styles.block, height };

@@ -17,6 +17,13 @@ function findSelectedTab(name) {
   return screen.findByRole('tab', { name, selected: true });
 }
 
+function openLink(path) {
+  const event = { url: `feltnight://${path}` };
+  return act(async () =>
+    Linking.addEventListener.mock.calls.forEach(([, handleUrl]) => handleUrl(event)),
+  );
+}
+
 beforeEach(() => Linking.addEventListener.mockClear());
 
 test('opens on sign-in when signed out', async () => {
@@ -47,12 +54,16 @@ test('keeps a deep link through sign-in and the choice of a name', async () => {
 
 test('keeps a deep link that arrives on the sign-in screen', async () => {
   const { setUser } = await renderSignedOut();
-  const event = { url: `feltnight://${HISTORY_PATH}` };
-  await act(async () =>
-    Linking.addEventListener.mock.calls.forEach(([, handleUrl]) => handleUrl(event)),
-  );
+  await openLink(HISTORY_PATH);
   await setUser(USER);
   expect(await findSelectedTab('History')).toBeOnTheScreen();
+});
+
+test('closes an open sheet when a deep link arrives', async () => {
+  await renderApp({ path: 'clubs/club-1' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Club menu' }));
+  await openLink(HISTORY_PATH);
+  expect(screen.queryByText('Leave club')).toBeNull();
 });
 
 test('does not open a deep link again after the next sign-in', async () => {

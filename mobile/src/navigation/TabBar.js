@@ -63,7 +63,7 @@ export function TabBar({ state, descriptors, navigation }) {
             icon={icon}
             badge={tabBarBadge}
             isFocused={state.index === index}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => navigation.navigate(route.name, route.params)}
           />
         );
       })}

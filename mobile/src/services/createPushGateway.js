@@ -2,7 +2,7 @@ import { isConnectionError } from '@feltnight/domain/common';
 
 const TOKEN_KEY = 'feltnight-push-token';
 
-// After a suspension a whole backlog arrives at once. Each screen's newest message stands for it.
+// After a suspension a whole backlog arrives at once. Only each path's newest is displayed.
 function selectNewestPerPath(pushMessages) {
   return [...new Map(pushMessages.map((message) => [message.data.path, message])).values()];
 }

@@ -1,4 +1,3 @@
-export { outboxReducer } from './outboxSlice.js';
 export { useChat } from './useChat.js';
 export { useComposer, useOutbox } from './useOutbox.js';
 export { useUnreadLabel } from './useUnread.js';

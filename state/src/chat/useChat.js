@@ -3,7 +3,7 @@ import { buildChatRows, excludeBlockedMessages } from '@feltnight/domain/chat';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectClockOffsetMs } from '../connection/index.js';
-import { useServerTime } from '../hooks/useClock.js';
+import { useServerTime } from '../clock/useClock.js';
 import { usePagedQuery } from '../queries/usePagedQuery.js';
 import { useQuery } from '../queries/useQuery.js';
 import { useProfile, useUser } from '../session/index.js';

@@ -18,9 +18,11 @@ export function useFirstUnreadId(visit, { query, rows }) {
     if (needsOlderPage) loadMore();
   }, [needsOlderPage, loadMore]);
 
-  const [anchor, setAnchor] = useState(null);
+  const [firstUnread, setFirstUnread] = useState(null);
   const isSettled = (isLive || isStale) && !needsOlderPage && !isLoadingMore;
   const row = rows.find(({ isFirstUnread }) => isFirstUnread);
-  if (isSettled && row && anchor?.visit !== visit) setAnchor({ visit, messageId: row.message.id });
-  return anchor?.messageId ?? null;
+  if (isSettled && row && firstUnread?.visit !== visit) {
+    setFirstUnread({ visit, messageId: row.message.id });
+  }
+  return firstUnread?.messageId ?? null;
 }

@@ -9,7 +9,7 @@ import { useEffect } from 'react';
 import { useIsOnline } from '../connection/index.js';
 import { useQuery } from '../queries/useQuery.js';
 import { useApi } from '../services.js';
-import { useMemberships, useProfile } from '../session/index.js';
+import { useActiveMembership, useProfile } from '../session/index.js';
 
 // One more than the label can show. Home reads this many for each club.
 const UNREAD_QUERY_SIZE = 10;
@@ -17,7 +17,7 @@ const UNREAD_QUERY_SIZE = 10;
 /** Returns the time up to which the user has read the club's chat, or null until it is known. */
 export function useChatReadAt(clubId) {
   const profile = useProfile().data;
-  const membership = useMemberships().activeMemberships.find((each) => each.clubId === clubId);
+  const membership = useActiveMembership(clubId);
   return profile && membership ? getChatReadAt(profile, membership) : null;
 }
 

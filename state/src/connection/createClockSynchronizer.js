@@ -13,6 +13,7 @@ const REFINEMENT_DELAY_MS = 4000;
 export function createClockSynchronizer(api, store) {
   let timer;
   let isMeasuring = false;
+  let isStopped = false;
 
   function endWait(offsetMs) {
     if (selectIsAwaitingClockOffset(store.getState())) store.dispatch(setClockOffset(offsetMs));
@@ -20,6 +21,7 @@ export function createClockSynchronizer(api, store) {
 
   async function measureOffset({ isRefinement }) {
     clearTimeout(timer);
+    if (isStopped) return;
     const state = store.getState();
     if (!selectIsOnline(state)) endWait(selectClockOffsetMs(state));
     if (isMeasuring || !selectUser(state) || !selectIsOnline(state)) return;
@@ -27,22 +29,25 @@ export function createClockSynchronizer(api, store) {
     try {
       store.dispatch(setClockOffset(await api.measureClockOffset(endWait)));
       // Start-up and waking keep the app busy, which skews the round trips by tens of ms.
-      if (!isRefinement) timer = setTimeout(refineOffset, REFINEMENT_DELAY_MS);
+      if (!isRefinement) scheduleRefinement(REFINEMENT_DELAY_MS);
     } catch {
       // The stored offset stays in use until a measurement succeeds.
       endWait(selectClockOffsetMs(store.getState()));
-      timer = setTimeout(refineOffset, RETRY_DELAY_MS);
+      scheduleRefinement(RETRY_DELAY_MS);
     } finally {
       isMeasuring = false;
     }
   }
 
-  function refineOffset() {
-    return measureOffset({ isRefinement: true });
+  function scheduleRefinement(delayMs) {
+    if (!isStopped) timer = setTimeout(() => measureOffset({ isRefinement: true }), delayMs);
   }
 
   return {
     synchronizeClock: () => measureOffset({ isRefinement: false }),
-    stopSynchronizing: () => clearTimeout(timer),
+    stopSynchronizing() {
+      isStopped = true;
+      clearTimeout(timer);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { CLUB_QUERY, OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import { findFeaturedLeague, getClubDate, getLeaguePhase } from '@feltnight/domain/leagues';
 import { useMemo } from 'react';
-import { useServerTime } from '../hooks/useClock.js';
+import { useServerTime } from '../clock/useClock.js';
 import { useQuery } from '../queries/useQuery.js';
 
 function useClubDate(clubId) {

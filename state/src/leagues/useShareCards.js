@@ -1,7 +1,7 @@
 import { CLUB_QUERY, OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import { buildResultsCard, buildStandingsCard } from '@feltnight/domain/sharing';
 import { useMemo } from 'react';
-import { useServerTime } from '../hooks/useClock.js';
+import { useServerTime } from '../clock/useClock.js';
 import { useQuery } from '../queries/useQuery.js';
 import { useLeaguePhase } from './useLeagueCalendar.js';
 import { useTournamentStandings } from './useTournamentStandings.js';

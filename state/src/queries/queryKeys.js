@@ -10,7 +10,3 @@ export function buildQueryKey(query, params) {
 export function getQueryName(key) {
   return key.split('"', 2)[1];
 }
-
-export function isKeyOfQuery(key, query) {
-  return key.startsWith(`["${query.name}",`);
-}

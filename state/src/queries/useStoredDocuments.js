@@ -1,5 +1,5 @@
 import { shallowEqual, useSelector } from 'react-redux';
-import { isKeyOfQuery } from './queryKeys.js';
+import { getQueryName } from './queryKeys.js';
 
 /**
  * Returns the stored documents of `queries` in `clubIds`, under any params and without a listener.
@@ -10,7 +10,7 @@ export function useStoredDocuments(queries, clubIds) {
     if (clubIds.length === 0) return [];
     const documents = Object.entries(entries)
       .filter(([, { clubId }]) => clubIds.includes(clubId))
-      .filter(([key]) => queries.some((query) => isKeyOfQuery(key, query)))
+      .filter(([key]) => queries.some(({ name }) => name === getQueryName(key)))
       .map(([, entry]) => entry)
       .sort((first, second) => first.receivedAt - second.receivedAt)
       .flatMap(({ data }) => data ?? []);

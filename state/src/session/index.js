@@ -1,2 +1,2 @@
 export { clearSession, selectIsStarted } from './sessionSlice.js';
-export { useMemberships, useProfile, useUser } from './useSession.js';
+export { useActiveMembership, useMemberships, useProfile, useUser } from './useSession.js';

@@ -35,6 +35,16 @@ test('a failed measurement is retried', async () => {
   expect(result.current).toBe(500);
 });
 
+test('a measurement that ends after the session has stopped schedules no other', async () => {
+  let resolveOffset;
+  const measureClockOffset = vi.fn(() => new Promise((resolve) => (resolveOffset = resolve)));
+  const { unmount } = await renderClockOffset(measureClockOffset);
+  await act(async () => unmount());
+  resolveOffset(500);
+  await advanceOneMinute();
+  expect(measureClockOffset).toHaveBeenCalledTimes(1);
+});
+
 test('the offset is measured again on return to the foreground', async () => {
   const measureClockOffset = vi.fn().mockResolvedValue(500);
   const { result, services } = await renderClockOffset(measureClockOffset);

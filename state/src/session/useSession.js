@@ -31,3 +31,8 @@ export function useMemberships() {
     };
   }, [query]);
 }
+
+/** Returns the user's active membership of `clubId`, or undefined. */
+export function useActiveMembership(clubId) {
+  return useMemberships().activeMemberships.find((membership) => membership.clubId === clubId);
+}

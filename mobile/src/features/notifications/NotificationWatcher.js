@@ -8,7 +8,7 @@ export function NotificationWatcher({ data: { path, clubId, channelId, messageId
   const readAt = useProfile().data?.chatReadAt[clubId];
   const message = useQuery(MESSAGE_QUERY, messageId ? { messageId, isTransient: true } : null).data;
 
-  const isMember = memberships.activeMemberships.some((each) => each.clubId === clubId);
+  const isMember = memberships.activeMemberships.some((membership) => membership.clubId === clubId);
   // A notice about the membership itself is meant to outlast it.
   const hasLostAccess = memberships.isLive && !isMember && channelId !== 'membership';
   const isObsolete = hasLostAccess || Boolean(message?.deleted) || message?.createdAt <= readAt;

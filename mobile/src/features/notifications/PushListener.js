@@ -4,7 +4,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
-import { closeOverlays } from '../../components/Overlay.js';
+import { closeOverlays } from '../../components/index.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 import { NotificationWatcher } from './NotificationWatcher.js';
 import { useDisplayedNotifications } from './useDisplayedNotifications.js';

@@ -6,6 +6,7 @@ import {
 } from '@feltnight/domain/testing/builders.js';
 import { createMemoryStorage } from '@feltnight/state/testing/createFakeServices.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../testing/pressButton.js';
 import { renderApp } from '../../../testing/renderApp.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 import { PERMISSION_REQUESTED_KEY } from './usePushRegistration.js';
@@ -135,5 +136,24 @@ describe('settings', () => {
     await act(async () => appLifecycle.enterForeground());
     fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
     expect(notifications.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('a tap on a notification', () => {
+  const TAPPED_DATA = { path: 'clubs/club-1/history' };
+
+  test('closes an open sheet', async () => {
+    const { pushGateway } = await renderWithGateway({ path: 'clubs/club-1' });
+    await pressButton('Club menu');
+    act(() => pushGateway.emitOpen(TAPPED_DATA));
+    expect(screen.queryByText('Leave club')).toBeNull();
+  });
+
+  test('leaves an unconfirmed seat move on screen', async () => {
+    const seat = { id: 'registration-1', tableNo: 1, seatNo: 4 };
+    const { api, pushGateway } = await renderWithGateway({ queries: { ownSeats: [seat] } });
+    act(() => api.setQueryData('ownSeats', [{ ...seat, tableNo: 2 }]));
+    act(() => pushGateway.emitOpen(TAPPED_DATA));
+    expect(screen.getByText('Table 2, seat 4')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import { useServices } from '@feltnight/state';
 import { useCallback, useEffect, useState } from 'react';
 
-const excludePath = (notifications, path) => notifications.filter((each) => each.path !== path);
+const excludePath = (notifications, path) => notifications.filter((data) => data.path !== path);
 
 /**
  * Returns the `data` of each notification that the system displays, including those from before

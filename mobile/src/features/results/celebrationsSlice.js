@@ -8,8 +8,8 @@ const celebrationsSlice = createSlice({
   name: 'celebrations',
   initialState,
   reducers: {
-    recordCelebration(state, { payload: tournamentId }) {
-      if (!state.tournamentIds.includes(tournamentId)) state.tournamentIds.push(tournamentId);
+    recordCelebration(state, { payload: celebrationId }) {
+      if (!state.tournamentIds.includes(celebrationId)) state.tournamentIds.push(celebrationId);
     },
   },
   extraReducers: (builder) => builder.addCase(clearSession, () => initialState),
@@ -17,5 +17,5 @@ const celebrationsSlice = createSlice({
 
 export const celebrationsReducer = celebrationsSlice.reducer;
 export const { recordCelebration } = celebrationsSlice.actions;
-export const selectIsCelebrated = (state, tournamentId) =>
-  state.celebrations.tournamentIds.includes(tournamentId);
+export const selectIsCelebrated = (state, celebrationId) =>
+  state.celebrations.tournamentIds.includes(celebrationId);

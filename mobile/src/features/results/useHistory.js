@@ -5,11 +5,11 @@ import { usePagedQuery, usePrefetch, useStoredDocuments } from '@feltnight/state
 const PAGING = { orderField: 'startsAt', pageSize: 20 };
 
 /**
- * Returns the paged query of the club's finished tournaments. A null `clubId` disables it. When the
- * first page is neither stored nor reachable, `data` is the few that Home has stored.
+ * Returns the paged query of the club's finished tournaments. When the first page is neither
+ * stored nor reachable, `data` is the few that Home has stored.
  */
 export function useHistory(clubId) {
-  const query = usePagedQuery(FINISHED_TOURNAMENTS_QUERY, clubId && { clubId }, PAGING);
+  const query = usePagedQuery(FINISHED_TOURNAMENTS_QUERY, { clubId }, PAGING);
   const storedTournaments = useStoredDocuments(
     [FINISHED_TOURNAMENTS_QUERY],
     query.error ? [clubId] : [],

@@ -61,7 +61,7 @@ function useRegistrationRequests(tournament, registrations) {
 // The count arrives apart from the user's registration, so `open` and `full` are one answer.
 function getStoredAnswer(status, isWithdrawn) {
   if (status !== 'open' && status !== 'full') return status;
-  return isWithdrawn ? 'declined' : 'silent';
+  return isWithdrawn ? 'declined' : 'unanswered';
 }
 
 /**

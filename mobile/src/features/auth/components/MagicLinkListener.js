@@ -12,6 +12,7 @@ import {
   AlertText,
   Button,
   Card,
+  closeOverlays,
   Dialog,
   ErrorBanner,
   Row,
@@ -40,8 +41,8 @@ function FailureDialog({ error, onRetry, onClose }) {
 function DeletionDialog({ onClose }) {
   function openDeletion() {
     onClose();
-    if (navigationRef.isReady())
-      navigationRef.navigate('DeleteAccount', { confirmedAt: Date.now() });
+    if (!navigationRef.isReady()) return;
+    navigationRef.navigate('DeleteAccount', { confirmedAt: Date.now() });
   }
   return (
     <Dialog
@@ -102,7 +103,11 @@ export function MagicLinkListener({ launchLink }) {
   useEffect(() => {
     const handleUrl = (url) => setToken((current) => parseMagicLinkToken(url) ?? current);
     launchLink.then(handleUrl);
-    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // An open modal would cover the screen of any link, and on iOS block a magic link's dialog.
+      closeOverlays();
+      handleUrl(url);
+    });
     return () => subscription.remove();
   }, [launchLink]);
 

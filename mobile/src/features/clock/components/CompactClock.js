@@ -7,7 +7,7 @@ import { createStyles, sizes, spacing } from '../../../theme/index.js';
 // The characters of the countdown and the blinds that fit 320 pt at full size.
 const MAX_FULL_SIZE_LENGTH = 19;
 
-/** Stands in for the ring while that is scrolled away. Screen readers use the ring. */
+/** Replaces the ring while that is scrolled out of view. Screen readers use the ring. */
 export function CompactClock({ tournament, summary: { remainingCount, entrantCount } }) {
   const styles = useStyles();
   const clock = useClock(tournament);

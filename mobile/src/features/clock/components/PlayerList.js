@@ -6,7 +6,7 @@ import { Avatar, Badge, Card, ListRow, Text } from '../../../components/index.js
 import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 import { ExpandableList } from './ExpandableList.js';
 
-function formatStanding(registration) {
+function formatSeatOrPosition(registration) {
   if (registration.status === 'eliminated') return formatOrdinal(registration.finishPosition);
   return isSeated(registration) ? formatShortSeat(registration) : null;
 }
@@ -14,14 +14,14 @@ function formatStanding(registration) {
 const PlayerRow = memo(function PlayerRow({ registration, isOwn }) {
   const { displayName, buyIns, addOnCount } = registration;
   const openPlayer = useOpenPlayer(registration.clubId);
-  const standing = formatStanding(registration);
+  const badgeLabel = formatSeatOrPosition(registration);
   return (
     <ListRow
       leading={<Avatar displayName={displayName} />}
       title={isOwn ? `${displayName} (you)` : displayName}
       titleColor={isOwn ? 'accent' : 'text'}
       subtitle={describeExtraEntries({ rebuyCount: buyIns - 1, addOnCount })}
-      trailing={standing && <Badge tone={isOwn ? 'accent' : 'neutral'} label={standing} />}
+      trailing={badgeLabel && <Badge tone={isOwn ? 'accent' : 'neutral'} label={badgeLabel} />}
       onPress={() => openPlayer(registration)}
     />
   );

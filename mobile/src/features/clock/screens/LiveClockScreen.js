@@ -12,8 +12,8 @@ import {
   ScreenContent,
   ScreenHeader,
   Skeleton,
+  TournamentQueryState,
 } from '../../../components/index.js';
-import { TournamentQueryState } from '../../../components/TournamentQueryState.js';
 import { useTournament } from '../../../utils/useTournament.js';
 import { ChimeToggle } from '../components/ChimeToggle.js';
 import { ClockContent } from '../components/ClockContent.js';

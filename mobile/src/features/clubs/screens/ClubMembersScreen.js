@@ -11,14 +11,11 @@ import {
   IconButton,
   ListRow,
   QueryState,
-  Screen,
-  ScreenHeader,
   ScreenToolbar,
   TextField,
 } from '../../../components/index.js';
 import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
-import { MembershipGate } from '../components/MembershipGate.js';
-import { useOwnMembership } from '../useOwnMembership.js';
+import { MemberScreen } from '../components/MemberScreen.js';
 
 function MemberRow({ membership }) {
   const { clubId, displayName, joinedAt, userId } = membership;
@@ -80,25 +77,19 @@ function ClubMembers({ clubId }) {
 
 export function ClubMembersScreen({ navigation, route }) {
   const { clubId } = route.params;
-  const membership = useOwnMembership(clubId).data;
   return (
-    <Screen>
-      <ScreenHeader
-        title="Members"
-        subtitle={membership?.clubName}
-        trailing={
-          membership?.status === 'active' && (
-            <IconButton
-              icon="account-plus"
-              label="Invite players"
-              onPress={() => navigation.navigate('Invite', { clubId })}
-            />
-          )
-        }
-      />
-      <MembershipGate clubId={clubId}>
-        <ClubMembers clubId={clubId} />
-      </MembershipGate>
-    </Screen>
+    <MemberScreen
+      clubId={clubId}
+      title="Members"
+      trailing={
+        <IconButton
+          icon="account-plus"
+          label="Invite players"
+          onPress={() => navigation.navigate('Invite', { clubId })}
+        />
+      }
+    >
+      <ClubMembers clubId={clubId} />
+    </MemberScreen>
   );
 }

@@ -10,14 +10,11 @@ import {
   HeroTitle,
   QueryState,
   Row,
-  Screen,
   ScreenContent,
-  ScreenHeader,
   Text,
 } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
-import { MembershipGate } from '../components/MembershipGate.js';
-import { useOwnMembership } from '../useOwnMembership.js';
+import { MemberScreen } from '../components/MemberScreen.js';
 
 function RuleCard({ rule: { title, text }, ruleNumber }) {
   const styles = useStyles();
@@ -83,12 +80,9 @@ function ClubRules({ clubId }) {
 export function HouseRulesScreen({ route }) {
   const { clubId } = route.params;
   return (
-    <Screen>
-      <ScreenHeader title="House rules" subtitle={useOwnMembership(clubId).data?.clubName} />
-      <MembershipGate clubId={clubId}>
-        <ClubRules clubId={clubId} />
-      </MembershipGate>
-    </Screen>
+    <MemberScreen clubId={clubId} title="House rules">
+      <ClubRules clubId={clubId} />
+    </MemberScreen>
   );
 }
 

@@ -13,16 +13,13 @@ import {
   Card,
   HeroCard,
   QueryState,
-  Screen,
   ScreenContent,
   ScreenFooter,
-  ScreenHeader,
   Text,
 } from '../../../components/index.js';
 import { createStyles, radii, spacing, useTheme } from '../../../theme/index.js';
 import { useShareText } from '../../../utils/useShareText.js';
-import { MembershipGate } from '../components/MembershipGate.js';
-import { useOwnMembership } from '../useOwnMembership.js';
+import { MemberScreen } from '../components/MemberScreen.js';
 
 function InvitationDetails({ club }) {
   const styles = useStyles();
@@ -82,7 +79,7 @@ function InvitationDetails({ club }) {
   );
 }
 
-function ClubInvitation({ clubId }) {
+function InvitationContent({ clubId }) {
   return (
     <QueryState query={useQuery(CLUB_QUERY, { clubId })} skeletonRows={[380, 76, 44]}>
       {(club) => <InvitationDetails club={club} />}
@@ -93,12 +90,9 @@ function ClubInvitation({ clubId }) {
 export function InviteScreen({ route }) {
   const { clubId } = route.params;
   return (
-    <Screen>
-      <ScreenHeader title="Invite players" subtitle={useOwnMembership(clubId).data?.clubName} />
-      <MembershipGate clubId={clubId}>
-        <ClubInvitation clubId={clubId} />
-      </MembershipGate>
-    </Screen>
+    <MemberScreen clubId={clubId} title="Invite players">
+      <InvitationContent clubId={clubId} />
+    </MemberScreen>
   );
 }
 

@@ -47,8 +47,8 @@ export function HeadToHeadCard({ displayName, finishes }) {
     () => ownFinishes && calculateHeadToHead(ownFinishes, finishes),
     [ownFinishes, finishes],
   );
-  if (!score)
-    return error ? <ErrorBanner error={error} onRetry={retry} /> : <Skeleton rows={[110]} />;
+  if (error) return <ErrorBanner error={error} onRetry={retry} />;
+  if (!score) return <Skeleton rows={[110]} />;
 
   const { tournamentCount, own, other } = score;
   return (

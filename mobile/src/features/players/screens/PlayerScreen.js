@@ -7,16 +7,13 @@ import { useMemo } from 'react';
 import {
   EmptyState,
   QueryState,
-  Screen,
   ScreenContent,
-  ScreenHeader,
   StatTile,
   StatTileRow,
   Text,
 } from '../../../components/index.js';
-import { MembershipGate } from '../../clubs/components/MembershipGate.js';
-import { useOwnMembership } from '../../clubs/useOwnMembership.js';
-import { describeField, FinishList } from '../../results/components/FinishList.js';
+import { MemberScreen } from '../../clubs/components/MemberScreen.js';
+import { describeFinishCounts, FinishList } from '../../results/components/FinishList.js';
 import { HeadToHeadCard } from '../components/HeadToHeadCard.js';
 import { PlayerHero } from '../components/PlayerHero.js';
 
@@ -59,7 +56,9 @@ function PlayerRecord({ params, registrations }) {
   return (
     <FinishList
       finishes={finishes}
-      describeFinish={(finish) => `${formatDate(finish.startsAt)} · ${describeField(finish)}`}
+      describeFinish={(finish) =>
+        `${formatDate(finish.startsAt)} · ${describeFinishCounts(finish)}`
+      }
       header={
         <>
           {hero}
@@ -86,13 +85,9 @@ function PlayerContent({ params }) {
 }
 
 export function PlayerScreen({ route: { params } }) {
-  const membership = useOwnMembership(params.clubId).data;
   return (
-    <Screen>
-      <ScreenHeader title="Player" subtitle={membership?.clubName} />
-      <MembershipGate clubId={params.clubId}>
-        <PlayerContent params={params} />
-      </MembershipGate>
-    </Screen>
+    <MemberScreen clubId={params.clubId} title="Player">
+      <PlayerContent params={params} />
+    </MemberScreen>
   );
 }

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ListCard, useConfirmation } from '../../../components/index.js';
 import { useOpenWebPage } from '../../../utils/useOpenWebPage.js';
-import { useDeviceSignOut } from '../../auth/useDeviceSignOut.js';
 import { useOwnMagicLink } from '../../../utils/useOwnMagicLink.js';
+import { useDeviceSignOut } from '../../auth/useDeviceSignOut.js';
 import { OptionRow } from './OptionRow.js';
 
 function MagicLinkRow({ purpose, ...props }) {

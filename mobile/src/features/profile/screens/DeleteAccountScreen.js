@@ -23,9 +23,9 @@ import {
   useConfirmation,
   useToast,
 } from '../../../components/index.js';
+import { useOwnMagicLink } from '../../../utils/useOwnMagicLink.js';
 import { PasswordField } from '../../auth/components/AccountFields.js';
 import { useDeviceSignOut } from '../../auth/useDeviceSignOut.js';
-import { useOwnMagicLink } from '../../../utils/useOwnMagicLink.js';
 
 const EFFECT_ICONS = {
   account: 'account-off',

@@ -3,8 +3,15 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Fill, Row, Stack, TableSurface, Text } from '../../../components/index.js';
-import { Overlay } from '../../../components/Overlay.js';
+import {
+  Button,
+  Fill,
+  Overlay,
+  Row,
+  Stack,
+  TableSurface,
+  Text,
+} from '../../../components/index.js';
 import { spacing } from '../../../theme/index.js';
 import { StandingsShareSheet } from '../sharing/ShareSheet.js';
 import { TrophyMedal } from './ChampionCard.js';

@@ -8,7 +8,7 @@ import { FinishPointsSheet } from './FinishPointsSheet.js';
 import { FinishRow } from './FinishRow.js';
 
 /** Returns "18 entrants · 2 knockouts". */
-export function describeField({ entrantCount, knockoutCount }) {
+export function describeFinishCounts({ entrantCount, knockoutCount }) {
   const entrants = formatCount(entrantCount, 'entrant');
   return knockoutCount > 0 ? `${entrants} · ${formatKnockoutCount(knockoutCount)}` : entrants;
 }

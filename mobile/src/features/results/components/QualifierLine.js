@@ -1,15 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '../../../components/index.js';
 import { spacing, useTheme } from '../../../theme/index.js';
-
-const STYLE = { gap: spacing.xs, paddingBottom: spacing.sm };
 
 /** The line under the players who reach the final. iOS cannot dash a single border, hence SVG. */
 export function QualifierLine({ label }) {
   const { colors } = useTheme();
   return (
-    <View style={STYLE}>
+    <View style={styles.container}>
       <Svg aria-hidden width="100%" height={2}>
         <Line
           x1="0"
@@ -27,3 +25,5 @@ export function QualifierLine({ label }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: spacing.xs, paddingBottom: spacing.sm } });

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsMotionReduced } from '../../../utils/useIsMotionReduced.js';
 import { recordCelebration, selectIsCelebrated } from '../celebrationsSlice.js';
 
 const CONFETTI_COUNT = 120;
@@ -10,15 +10,16 @@ const CONFETTI_COUNT = 120;
 /** Fires once when it mounts, unless motion is reduced. */
 export function Confetti() {
   const { width } = useWindowDimensions();
-  const [isFiring, setIsFiring] = useState(!useReducedMotion());
-  if (!isFiring) return null;
+  const isMotionReduced = useIsMotionReduced();
+  const [hasEnded, setHasEnded] = useState(false);
+  if (isMotionReduced || hasEnded) return null;
   return (
     <View aria-hidden testID="winner-confetti" style={[StyleSheet.absoluteFill, styles.overlay]}>
       <ConfettiCannon
         count={CONFETTI_COUNT}
         origin={{ x: width / 2, y: 0 }}
         fadeOut
-        onAnimationEnd={() => setIsFiring(false)}
+        onAnimationEnd={() => setHasEnded(true)}
       />
     </View>
   );
@@ -27,7 +28,8 @@ export function Confetti() {
 /** Fires the first time it mounts for `tournamentId` on this device. */
 export function WinnerConfetti({ tournamentId }) {
   const dispatch = useDispatch();
-  const [wasCelebrated] = useState(useSelector((state) => selectIsCelebrated(state, tournamentId)));
+  const isCelebrated = useSelector((state) => selectIsCelebrated(state, tournamentId));
+  const [wasCelebrated] = useState(isCelebrated);
   useEffect(() => {
     dispatch(recordCelebration(tournamentId));
   }, [dispatch, tournamentId]);

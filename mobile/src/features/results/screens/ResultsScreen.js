@@ -13,8 +13,8 @@ import {
   ScreenContent,
   ScreenHeader,
   Skeleton,
+  TournamentQueryState,
 } from '../../../components/index.js';
-import { TournamentQueryState } from '../../../components/TournamentQueryState.js';
 import { ResultsBoard } from '../components/ResultsBoard.js';
 import { ResultsShareSheet } from '../sharing/ShareSheet.js';
 import { useTournamentResults } from '../useTournamentResults.js';

@@ -6,14 +6,10 @@ import {
 } from '@feltnight/domain/testing/buildResults.js';
 import { buildRunningTournament } from '@feltnight/domain/testing/playTournament.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { renderApp } from '../../../../testing/renderApp.js';
+import { useIsMotionReduced } from '../../../utils/useIsMotionReduced.js';
 
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: jest.fn(),
-}));
+jest.mock('../../../utils/useIsMotionReduced.js');
 
 const PATH = 'clubs/club-1/tournaments/tournament-1/results';
 const TOURNAMENT = buildScoredTournament([2, 3, 4, 1, 5]);
@@ -23,7 +19,7 @@ const renderResults = (queries) => renderApp({ path: PATH, queries });
 const queryConfetti = () =>
   screen.queryByTestId('winner-confetti', { includeHiddenElements: true });
 
-beforeEach(() => useReducedMotion.mockReturnValue(false));
+beforeEach(() => useIsMotionReduced.mockReturnValue(false));
 
 test('lists position, player and points', async () => {
   await renderResults({ tournament: TOURNAMENT });
@@ -125,7 +121,7 @@ test('shows no confetti to other players', async () => {
 });
 
 test('shows no confetti under reduced motion', async () => {
-  useReducedMotion.mockReturnValue(true);
+  useIsMotionReduced.mockReturnValue(true);
   await renderResults({ tournament: WON_TOURNAMENT });
   await screen.findByText('You');
   expect(queryConfetti()).toBeNull();

@@ -38,6 +38,14 @@ test('switches to the all-time table', async () => {
   expect(screen.getByLabelText(/^1st, Priya, 22.0 points/)).toBeOnTheScreen();
 });
 
+test('keeps the chosen table through a visit to another tab', async () => {
+  await renderStandings();
+  fireEvent.press(await screen.findByRole('tab', { name: 'All-time' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Chat' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Standings' }));
+  expect(await screen.findByRole('tab', { name: 'All-time' })).toBeSelected();
+});
+
 test('shows the movement since the last tournament', async () => {
   await renderStandings({ leagues: [] });
   expect(await screen.findByLabelText(/^2nd, Maya, .*best 2nd, up 1$/)).toBeOnTheScreen();

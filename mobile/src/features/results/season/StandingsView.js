@@ -6,8 +6,9 @@ import { RaceChart } from './RaceChart.js';
 
 /** `standings` as a `table`, a `race` or a grid of `nights`. */
 export function StandingsView({ viewName, onChangeView, standings, league }) {
-  if (viewName !== 'race' && viewName !== 'nights')
+  if (viewName !== 'race' && viewName !== 'nights') {
     return <StandingsBoard standings={standings} league={league} />;
+  }
   if (!hasRounds(standings)) {
     return (
       <ScreenContent hasBottomBar>

@@ -4,7 +4,7 @@ import { layoutShareCard } from '@feltnight/theme';
 import { useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AlertText, BottomSheet, Button, Skeleton, Stack } from '../../../components/index.js';
-import { radii, sizes } from '../../../theme/index.js';
+import { radii, sizes, spacing } from '../../../theme/index.js';
 import { CardPicture } from './CardPicture.js';
 
 const MAX_PREVIEW_WIDTH = 420;
@@ -13,12 +13,12 @@ const MAX_PREVIEW_HEIGHT_FRACTION = 0.52;
 
 /** The picture is laid out at its full resolution, which is what gets captured, and scaled to fit. */
 function CardPreview({ card, pictureRef }) {
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const picture = layoutShareCard(card);
   const unit = 1 / PixelRatio.get();
   const previewUnit = Math.min(
-    Math.min(window.width - 2 * sizes.gutter - 2, MAX_PREVIEW_WIDTH) / picture.width,
-    (window.height * MAX_PREVIEW_HEIGHT_FRACTION) / picture.height,
+    Math.min(windowSize.width - 2 * sizes.gutter - 2, MAX_PREVIEW_WIDTH) / picture.width,
+    (windowSize.height * MAX_PREVIEW_HEIGHT_FRACTION) / picture.height,
   );
   const size = { width: picture.width * previewUnit, height: picture.height * previewUnit };
   return (
@@ -84,6 +84,11 @@ export function StandingsShareSheet({ standings, league, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { alignSelf: 'center', marginBottom: 4, overflow: 'hidden', borderRadius: radii.md },
+  preview: {
+    alignSelf: 'center',
+    marginBottom: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+  },
   scaler: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
 });

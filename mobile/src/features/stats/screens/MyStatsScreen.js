@@ -13,7 +13,7 @@ import {
   ScreenHeader,
   ScreenToolbar,
 } from '../../../components/index.js';
-import { describeField, FinishList } from '../../results/components/FinishList.js';
+import { describeFinishCounts, FinishList } from '../../results/components/FinishList.js';
 import { ClubFilter } from '../components/ClubFilter.js';
 import { FinishesChart } from '../components/FinishesChart.js';
 import { StatsTiles } from '../components/StatsTiles.js';
@@ -42,7 +42,7 @@ function EmptyStats({ hasClub }) {
 
 function describeFinish(finish, clubs) {
   const clubName = clubs.find(({ clubId }) => clubId === finish.clubId).name;
-  return `${formatDate(finish.startsAt)} · ${clubName}\n${describeField(finish)}`;
+  return `${formatDate(finish.startsAt)} · ${clubName}\n${describeFinishCounts(finish)}`;
 }
 
 function PlayerStats({ registrations }) {

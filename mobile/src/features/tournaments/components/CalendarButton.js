@@ -1,13 +1,12 @@
 import { buildCalendarEntry, buildCalendarPath } from '@feltnight/domain/notifications';
-import { useMemberships } from '@feltnight/state';
+import { useActiveMembership } from '@feltnight/state';
 import { Button } from '../../../components/index.js';
 import { useOpenWebPage } from '../../../utils/useOpenWebPage.js';
 
 /** The browser hands the entry to the calendar. It is the one that later mails update. */
 export function CalendarButton({ tournament }) {
   const openWebPage = useOpenWebPage();
-  const { activeMemberships } = useMemberships();
-  const membership = activeMemberships.find(({ clubId }) => clubId === tournament.clubId);
+  const membership = useActiveMembership(tournament.clubId);
   if (!membership) return null;
   const openEntry = () =>
     openWebPage(buildCalendarPath(buildCalendarEntry(tournament, membership.clubName)));

@@ -23,8 +23,9 @@ import { StatusLabel } from './StatusLabel.js';
 const MIN_SUMMARY_WIDTH = 190;
 
 function getStatusLabel({ status, waitingPosition }) {
-  if (status === 'registered')
+  if (status === 'registered') {
     return { icon: 'check-circle', color: 'success', label: "You're in" };
+  }
   if (status === 'waiting') {
     const label = `${formatOrdinal(waitingPosition)} in line`;
     return { icon: 'account-clock', color: 'warning', label };

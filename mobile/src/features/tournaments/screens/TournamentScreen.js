@@ -1,11 +1,10 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
-import { useMemberships, useQuery } from '@feltnight/state';
-import { Screen, ScreenHeader } from '../../../components/index.js';
+import { useActiveMembership, useQuery } from '@feltnight/state';
+import { Screen, ScreenHeader, TournamentQueryState } from '../../../components/index.js';
+import { useTournament } from '../../../utils/useTournament.js';
 import { ShareTournamentButton } from '../components/ShareTournamentButton.js';
 import { TournamentDetails } from '../components/TournamentDetails.js';
 import { TournamentFooter } from '../components/TournamentFooter.js';
-import { TournamentQueryState } from '../../../components/TournamentQueryState.js';
-import { useTournament } from '../../../utils/useTournament.js';
 
 const SKELETON_ROWS = [168, { height: 66, columnCount: 3 }, 120, 240];
 
@@ -13,8 +12,7 @@ export function TournamentScreen({ route }) {
   const { clubId, tournamentId } = route.params;
   const tournamentQuery = useTournament({ clubId, tournamentId });
   const registrationsQuery = useQuery(REGISTRATIONS_QUERY, { clubId, tournamentId });
-  const { activeMemberships } = useMemberships();
-  const clubName = activeMemberships.find((membership) => membership.clubId === clubId)?.clubName;
+  const clubName = useActiveMembership(clubId)?.clubName;
   const tournament = tournamentQuery.data;
   const isShareable = Boolean(tournament && clubName) && tournament.state === 'scheduled';
   return (

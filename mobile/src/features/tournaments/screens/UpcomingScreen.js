@@ -2,7 +2,7 @@ import { OPEN_TOURNAMENTS_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
 import { isOrganiser } from '@feltnight/domain/common';
 import { splitScheduledTournaments } from '@feltnight/domain/registration';
-import { useMemberships, useQuery, useServerTime, useStoredDocuments } from '@feltnight/state';
+import { useActiveMembership, useQuery, useServerTime, useStoredDocuments } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import {
   Button,
@@ -22,8 +22,7 @@ const SKELETON_ROWS = [32, 76, 76, 76];
 function NoTournaments({ clubId }) {
   const navigation = useNavigation();
   const openWebPage = useOpenWebPage();
-  const { activeMemberships } = useMemberships();
-  const canPlan = isOrganiser(activeMemberships.find((membership) => membership.clubId === clubId));
+  const canPlan = isOrganiser(useActiveMembership(clubId));
   return (
     <ScreenContent hasBottomBar>
       <EmptyState

@@ -1,6 +1,6 @@
 import { isInProgress } from '@feltnight/domain/clock';
 import { listEntryWindows } from '@feltnight/domain/tournament';
-import { useClockValue } from '../hooks/useClock.js';
+import { useClockValue } from './useClock.js';
 import { describeOpenWindows } from './entryText.js';
 
 /** Returns the sentences of `describeOpenWindows` during play. Use it in leaf components. */
