@@ -137,7 +137,36 @@ test('reads the points after a listed name', () => {
   ]);
 });
 
-test('takes the title and the field size from the row of a night', () => {
+describe('points beside columns of names', () => {
+  function listScores(text) {
+    const [{ results }] = readText(text, ['2026-09-04']).tournaments;
+    return results.map(({ displayName, points }) => `${displayName} ${points}`);
+  }
+
+  test.each([
+    'Date,1st,Points,2nd,Points\n2026-09-04,Ines,12,Kofi,7.5',
+    'Date,Winner,Winner pts,2nd,2nd pts\n2026-09-04,Ines,12,Kofi,7.5',
+    'Date,1st,2nd,1st place points,2nd place points,Total points\n2026-09-04,Ines,Kofi,12,7.5,19.5',
+    'Date,1st,2nd,Points 1,Points 2\n2026-09-04,Ines,Kofi,12,7.5',
+    'Week,1st,Points,2nd,Points\n3,Ines,12,Kofi,7.5',
+  ])('are read from %j', (text) => {
+    expect(listScores(text)).toEqual(['Ines 12', 'Kofi 7.5']);
+  });
+
+  test('go to each player of a tie', () => {
+    const text = 'Date,1st,Pts,2nd,Pts\n2026-09-04,Ines,12,Kofi & Wren,6';
+    expect(listScores(text)).toEqual(['Ines 12', 'Kofi 6', 'Wren 6']);
+  });
+
+  test.each([
+    ['one column serves every position', 'Date,1st,2nd,Points\n2026-09-04,Ines,Kofi,20'],
+    ['their order differs', 'Date,1st,2nd,2nd pts,1st pts\n2026-09-04,Ines,Kofi,7,12'],
+  ])('are ignored when %s', (_, text) => {
+    expect(listScores(text)).toEqual(['Ines null', 'Kofi null']);
+  });
+});
+
+test('takes the title and the entrant count from the row of a tournament', () => {
   const { tournaments } = readText('Week,Date,Players,1st,2nd\n3,2026-09-04,9,Ines,Kofi');
   expect(tournaments).toMatchObject([{ title: 'Week 3', entrantCount: 9 }]);
 });

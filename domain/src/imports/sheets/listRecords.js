@@ -148,25 +148,32 @@ function createNameSplitter(texts) {
   return (text) => (isListOfPairs ? [text] : text.split(TIE_SEPARATOR_PATTERN).filter(Boolean));
 }
 
+// Beside columns of names, the nth points column holds the points of the nth of them.
 function readTournamentRows(_, { lines }, columns) {
   const isResultColumn = ({ role }) => role === 'player' || SCORE_ROLES.includes(role);
   const sharedColumns = columns.filter((column) => !isResultColumn(column));
   const nameColumns = columns.filter(({ role }) => role === 'player');
+  const pointsColumns =
+    nameColumns.length > 0 ? columns.filter(({ role }) => role === 'points') : [];
+  const resultColumns = columns.filter(
+    (column) => isResultColumn(column) && !pointsColumns.includes(column),
+  );
   const splitNames = createNameSplitter(
     lines.flatMap(({ row }) => nameColumns.map(({ index }) => row[index])),
   );
 
-  function listResultCells(column, text) {
+  function listResultCells(row, column) {
+    const text = readCell(row, column);
     if (column.role !== 'player') return [{ player: column.heading, [column.role]: text }];
-    const position = readPositionHeading(column.heading) ?? nameColumns.indexOf(column) + 1;
+    const nameIndex = nameColumns.indexOf(column);
+    const position = String(readPositionHeading(column.heading) ?? nameIndex + 1);
+    const points = pointsColumns[nameIndex] ? readCell(row, pointsColumns[nameIndex]) : '';
     const names = isAbsence(text) ? [] : splitNames(text);
-    return names.map((player) => ({ player, position: String(position) }));
+    return names.map((player) => ({ player, position, points }));
   }
   return lines.flatMap(({ rowNumber, row }) => {
     const shared = readCells(row, sharedColumns);
-    const results = columns
-      .filter(isResultColumn)
-      .flatMap((column) => listResultCells(column, row[column.index] ?? ''));
+    const results = resultColumns.flatMap((column) => listResultCells(row, column));
     return (results.length > 0 ? results : [{}]).map((cells) => ({
       rowNumber,
       scope: `row ${rowNumber}`,

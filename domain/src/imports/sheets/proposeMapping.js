@@ -32,7 +32,9 @@ function selectPlayerColumns(columns) {
   const nameColumns = columns.filter(({ kind }) => kind === 'name');
   const named = selectNamedColumns(nameColumns.filter(({ role }) => /player$|lastName/.test(role)));
   if (named.some(({ role }) => role === 'player')) return named;
-  const unnamed = nameColumns.filter(({ role, label }) => !role && !label);
+  const unnamed = nameColumns.filter(
+    ({ role, label, heading }) => !role && !label && !readPositionHeading(heading),
+  );
   return assignRole(unnamed.slice(0, 1), 'player');
 }
 
@@ -139,20 +141,34 @@ function selectPlayerScoreColumns(columns) {
   return assignRole(selected, classifyScores(cellLists, { hasTotal }));
 }
 
+// Returns one "Points" or "2nd points" column for each of `nameColumns`, in their order, or none.
+function selectPositionPointsColumns(columns, nameColumns) {
+  const readPosition = ({ heading }) => readPositionHeading(heading.replace(/points?|pts/i, ''));
+  const pointsColumns = columns.filter(
+    (column) =>
+      isNumeric(column) &&
+      (column.role === 'points' || (/points?|pts/i.test(column.heading) && readPosition(column))),
+  );
+  const isAligned = (column, index) =>
+    [null, readPosition(nameColumns[index])].includes(readPosition(column));
+  const isComplete = pointsColumns.length === nameColumns.length && pointsColumns.every(isAligned);
+  return isComplete ? assignRole(pointsColumns, 'points') : [];
+}
+
 function proposeTournamentRows(columns) {
   const nameColumns = columns.filter(
     ({ heading, kind }) => readPositionHeading(heading) && (kind === 'name' || kind === 'empty'),
   );
   const hasNames = nameColumns.some(({ kind }) => kind === 'name');
   const resultColumns = hasNames
-    ? assignRole(nameColumns, 'player')
+    ? [...assignRole(nameColumns, 'player'), ...selectPositionPointsColumns(columns, nameColumns)]
     : selectPlayerScoreColumns(columns);
   const sharedColumns = selectNamedColumns([
     ...columns.filter(({ role }) => /^(date|title|league|buyInAmount|entrantCount)$/.test(role)),
     ...listUnnamedDates(columns),
   ]);
   const isUsable =
-    resultColumns.length > 1 &&
+    (hasNames ? nameColumns : resultColumns).length > 1 &&
     sharedColumns.some(({ role }) => role === 'date' || role === 'title') &&
     (hasNames || !columns.some(({ role, kind }) => role === 'player' && kind === 'name'));
   return {
