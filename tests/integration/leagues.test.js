@@ -62,12 +62,12 @@ describe('an open Edit league form', () => {
 });
 
 describe('closing a season', () => {
-  const SEEN = { expectedFinishedCount: 1, expectedScheduledCount: 0 };
+  const EXPECTED_COUNTS = { expectedFinishedCount: 1, expectedScheduledCount: 0 };
 
   test('tells the members who the champion is', async () => {
     const { club, members, execute } = await createPlayedLeague();
     await updateProfile(members[1], { pushTokens: ['priya'] });
-    await execute('closeLeague', SEEN);
+    await execute('closeLeague', EXPECTED_COUNTS);
     await expect
       .poll(() => findDocuments('pushMessages', { 'data.clubId': club.id }))
       .toMatchObject([{ token: 'priya', title: 'Maya is the Winter League champion' }]);
@@ -75,7 +75,7 @@ describe('closing a season', () => {
 
   test('adds the title to the all-time table', async () => {
     const { club, organiser, execute } = await createPlayedLeague();
-    await execute('closeLeague', SEEN);
+    await execute('closeLeague', EXPECTED_COUNTS);
     await expect
       .poll(async () => (await readStandings(club)).titles)
       .toMatchObject([{ playerId: organiser.id, leagueName: 'Winter League' }]);
@@ -84,35 +84,37 @@ describe('closing a season', () => {
   test('takes its scheduled tournaments out of the league, also when it is repeated', async () => {
     const { club, league, execute } = await createPlayedLeague();
     const tournament = await createTournament(club, { leagueId: league.id });
-    await execute('closeLeague', { ...SEEN, expectedScheduledCount: 1 });
-    await execute('closeLeague', { ...SEEN, expectedScheduledCount: 1 });
+    await execute('closeLeague', { ...EXPECTED_COUNTS, expectedScheduledCount: 1 });
+    await execute('closeLeague', { ...EXPECTED_COUNTS, expectedScheduledCount: 1 });
     expect(await readTournament(tournament)).toMatchObject({ state: 'scheduled', leagueId: null });
   });
 
   test('is refused when a tournament was scheduled after the dialog showed none', async () => {
     const { club, league, execute } = await createPlayedLeague();
     await createTournament(club, { leagueId: league.id });
-    await expect(execute('closeLeague', SEEN)).rejects.toMatchObject({ code: 'stale-league' });
+    await expect(execute('closeLeague', EXPECTED_COUNTS)).rejects.toMatchObject({
+      code: 'stale-league',
+    });
   });
 
   test('is refused while a tournament is being played', async () => {
     const { club, options, execute } = await createPlayedLeague();
     await createRunningTournament(club, options);
-    await expect(execute('closeLeague', SEEN)).rejects.toMatchObject({
+    await expect(execute('closeLeague', EXPECTED_COUNTS)).rejects.toMatchObject({
       code: 'league-in-progress',
     });
   });
 
   test('is undone by reopening', async () => {
     const { execute, readLeague } = await createPlayedLeague();
-    await execute('closeLeague', SEEN);
+    await execute('closeLeague', EXPECTED_COUNTS);
     await execute('reopenLeague');
     expect((await readLeague()).closedAt).toBeNull();
   });
 
   test('survives a rename of the league', async () => {
     const { league, execute, readLeague } = await createPlayedLeague();
-    await execute('closeLeague', SEEN);
+    await execute('closeLeague', EXPECTED_COUNTS);
     await execute('saveLeague', { ...league, name: 'Cup' });
     expect((await readLeague()).closedAt).toEqual(expect.any(Number));
   });
@@ -151,6 +153,18 @@ describe("a league's own points system", () => {
     const { tournament, organiser } = await recalculatePlayedLeague();
     expect(await readDocument(`registrations/${tournament.id}_${organiser.id}`)).toMatchObject({
       points: 100,
+    });
+  });
+
+  test("refuses a recalculation when it fails for a player's own rebuy count", async () => {
+    const { league, tournament, execute } = await createPlayedLeague();
+    const results = tournament.results.map((result) => ({ ...result, buyIns: 2 }));
+    await database.doc(`tournaments/${tournament.id}`).update({ results });
+    const failingSystem = { ...pointsSystem, expression: '10 / (1 - rebuys)' };
+    await execute('saveLeague', { ...league, pointsSystem: failingSystem });
+    const input = { recalculationId: 'first', pointsSystem: failingSystem };
+    await expect(execute('recalculateLeague', input)).rejects.toMatchObject({
+      code: 'formula-failed',
     });
   });
 

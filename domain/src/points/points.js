@@ -10,17 +10,15 @@ function calculatePositionPoints({ type, table, expression }, inputs) {
     // 10 × √entrantCount ÷ √finishPosition in tenths. One square root keeps exact halves exact.
     return Math.round(Math.sqrt((10_000 * entrantCount) / finishPosition)) / 10;
   }
-  const value = compileFormula(expression)({ totalCost: buyIn * (1 + rebuyCount), ...inputs });
-  // Finishing must not fail, and the checks cannot try every count of rebuys and knockouts.
-  return isUsableValue(value) ? value : 0;
+  return compileFormula(expression)({ totalCost: buyIn * (1 + rebuyCount), ...inputs });
 }
 
-function calculateTiedPositionPoints(pointsSystem, inputs) {
+// Under the split rule, a tie covers one position for each of its players.
+function listCoveredPoints(pointsSystem, inputs) {
   const coveredCount = pointsSystem.tieRule === 'split' ? (inputs.tiedCount ?? 1) : 1;
-  const total = sumBy(createRange(coveredCount, inputs.finishPosition), (finishPosition) =>
+  return createRange(coveredCount, inputs.finishPosition).map((finishPosition) =>
     calculatePositionPoints(pointsSystem, { ...inputs, finishPosition }),
   );
-  return total / coveredCount;
 }
 
 export function sumAdjustments(adjustments) {
@@ -30,10 +28,14 @@ export function sumAdjustments(adjustments) {
 /**
  * Returns `points` with the unrounded parts that make it. `inputs` holds the fields of
  * FORMULA_VARIABLES, and optionally `tiedCount` (the players who share the position, this one
- * included), `pointsMultiplier` and `adjustments`. An absent count is 0.
+ * included), `pointsMultiplier` and `adjustments`. An absent count is 0. A position for which a
+ * custom formula has no usable value gives 0 and sets `hasFormulaFailed`: finishing must not fail,
+ * and no earlier check can try every count of rebuys and knockouts.
  */
 export function calculatePointsParts(pointsSystem, inputs) {
-  const positionPoints = calculateTiedPositionPoints(pointsSystem, inputs);
+  const coveredPoints = listCoveredPoints(pointsSystem, inputs);
+  const usablePoints = coveredPoints.filter(isUsableValue);
+  const positionPoints = sumBy(usablePoints, (points) => points) / coveredPoints.length;
   const participationPoints = pointsSystem.participationPoints ?? 0;
   const knockoutPoints = (inputs.knockoutCount ?? 0) * (pointsSystem.knockoutPoints ?? 0);
   const pointsMultiplier = inputs.pointsMultiplier ?? 1;
@@ -43,6 +45,7 @@ export function calculatePointsParts(pointsSystem, inputs) {
     participationPoints,
     knockoutPoints,
     pointsMultiplier,
+    hasFormulaFailed: usablePoints.length < coveredPoints.length,
     points: roundPoints(subtotal * pointsMultiplier + sumAdjustments(inputs.adjustments)),
   };
 }

@@ -21,9 +21,10 @@ function listScoredParts({ pointsSystem }, inputs) {
   const { finishPosition, entrantCount, tiedCount, knockoutCount } = inputs;
   const parts = calculatePointsParts(pointsSystem, inputs);
   const tieNote = pointsSystem.tieRule === 'split' ? `, split ${tiedCount} ways` : ', tied';
+  const position = `${formatOrdinal(finishPosition)} of ${entrantCount}${tiedCount > 1 ? tieNote : ''}`;
   return [
     {
-      label: `${formatOrdinal(finishPosition)} of ${entrantCount}${tiedCount > 1 ? tieNote : ''}`,
+      label: parts.hasFormulaFailed ? `${position} (the formula has no answer)` : position,
       points: roundPoints(parts.positionPoints),
     },
     parts.participationPoints > 0 && {

@@ -57,3 +57,10 @@ it('takes the usual entrant count from an import that lists only some entrants',
   const tournament = buildScoredTournament([1, 2, 3], { entrantCount: 20 });
   expect(buildUsualInputs([tournament]).entrantCount).toBe(20);
 });
+
+it("says when the formula fails for the player's counts", () => {
+  const pointsSystem = { type: 'custom', expression: '10 / (1 - rebuys)' };
+  expect(listPartTexts({ buyIns: 2 }, { pointsSystem })).toEqual([
+    '2nd of 3 (the formula has no answer): 0.0',
+  ]);
+});

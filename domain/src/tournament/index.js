@@ -26,7 +26,7 @@ export {
   summarizeEntries,
 } from './entries.js';
 export { listEntryWindows } from './entryWindows.js';
-export { getFormulaRefusal } from './formulaRefusal.js';
+export { describeFormulaFailures, getFormulaRefusal } from './formulaRefusal.js';
 export { listKnockouts } from './knockouts.js';
 export { buildRanking, listKnockoutOrder, listRankedPositions, listWinners } from './ranking.js';
 export {

@@ -11,6 +11,11 @@ export function readSnapshot(snapshot) {
     : null;
 }
 
+/** Returns the document `before` and `after` a trigger's `event`, each null where it is missing. */
+export function readChange({ id, data }) {
+  return { eventId: id, before: readSnapshot(data.before), after: readSnapshot(data.after) };
+}
+
 /** Reads `reference`, inside `transaction` when one is given. */
 export async function getDocument(reference, transaction) {
   return readSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
@@ -86,10 +91,17 @@ export function queryOrganisers(database, clubId) {
   return queryActiveMemberships(database, clubId).where('role', '==', 'organiser');
 }
 
+export function querySeriesTournaments(database, { clubId, seriesId }) {
+  return queryClub(database, 'tournaments', clubId).where('seriesId', '==', seriesId);
+}
+
+export function queryLeagueTournaments(database, { id, clubId }) {
+  return queryClub(database, 'tournaments', clubId).where('leagueId', '==', id);
+}
+
 /** Selects the league's tournaments that are scheduled or in progress. */
-export function queryOpenTournaments(database, { id, clubId }) {
-  return queryClub(database, 'tournaments', clubId)
-    .where('leagueId', '==', id)
+export function queryOpenTournaments(database, league) {
+  return queryLeagueTournaments(database, league)
     .where('state', 'in', ['scheduled', 'running', 'paused'])
     .select('leagueId', 'state', 'title');
 }

@@ -3,21 +3,17 @@
 import { RefusalError, splitIntoChunks } from '@feltnight/domain/common';
 import { selectPointsSystem } from '@feltnight/domain/points';
 import { isSamePointsSystem, needsRescoring } from '@feltnight/domain/standings';
-import { getFormulaRefusal, isEntrant, storeResults } from '@feltnight/domain/tournament';
+import { describeFormulaFailures, isEntrant, storeResults } from '@feltnight/domain/tournament';
 import {
   getClubDocument,
   getDocument,
   incrementResultsRevision,
   listDocuments,
-  queryClub,
+  queryLeagueTournaments,
   queryRegistrations,
 } from '../common/index.js';
 
 const CONCURRENT_TOURNAMENT_COUNT = 8;
-
-function queryLeagueTournaments(database, { id, clubId }) {
-  return queryClub(database, 'tournaments', clubId).where('leagueId', '==', id);
-}
 
 /** `getChanges(tournament)` returns its new `pointsSystem` and `recalculation`, or nothing. */
 function rescoreTournament(database, tournamentId, getChanges) {
@@ -57,11 +53,11 @@ async function rescoreLeague(database, { league, tournaments, getChanges, recalc
   await batch.commit();
 }
 
-function assertFormulaHolds(tournaments, pointsSystem) {
+function assertNoFormulaFailure(tournaments, pointsSystem) {
   for (const tournament of tournaments.filter((other) => needsRescoring(other, pointsSystem))) {
-    const refusal = getFormulaRefusal(tournament, pointsSystem, tournament.results.length);
-    if (!refusal) continue;
-    throw new RefusalError(refusal.code, `${tournament.title}: ${refusal.userMessage}`, {
+    const message = describeFormulaFailures({ ...tournament, pointsSystem });
+    if (!message) continue;
+    throw new RefusalError('formula-failed', `${tournament.title}: ${message}`, {
       tournamentId: tournament.id,
     });
   }
@@ -83,7 +79,7 @@ export async function recalculateLeague({ database }, request) {
   const finishedTournaments = await listDocuments(
     queryLeagueTournaments(database, league).where('state', '==', 'finished'),
   );
-  assertFormulaHolds(finishedTournaments, pointsSystem);
+  assertNoFormulaFailure(finishedTournaments, pointsSystem);
 
   // An interrupted recalculation is continued, so that one undo covers all of it.
   const isInterrupted = league.recalculation?.isComplete === false;

@@ -3,9 +3,9 @@ import { joinNames } from '../../../common/index.js';
 const MAX_NAMED_PLAYER_COUNT = 4;
 
 /** Returns "Maya, Tom and Dev", or "12 players" when they are too many to name. */
-export function describePlayers(playerIds, getName) {
-  if (playerIds.length > MAX_NAMED_PLAYER_COUNT) return `${playerIds.length} players`;
-  return joinNames(playerIds.map(getName));
+export function describePlayers(players, getName) {
+  if (players.length > MAX_NAMED_PLAYER_COUNT) return `${players.length} players`;
+  return joinNames(players.map(getName));
 }
 
 export function describeCredit({ eliminatorIds = [] }, getName) {
