@@ -183,6 +183,15 @@ describe('a request to join', () => {
     expect(await findDocuments('news', { clubId: club.id, type: 'joinRequest' })).toHaveLength(3);
   });
 
+  test('counts once against that limit when its trigger repeats', async () => {
+    const { club, tom } = await createClubWithTokens();
+    const after = { clubId: club.id, userId: tom.id, status: 'pending' };
+    for (const eventId of [...Array(3).fill(generateId()), generateId()]) {
+      await notifyOfMembershipChange(services, { eventId, before: null, after });
+    }
+    expect(await findDocuments('news', { clubId: club.id, type: 'joinRequest' })).toHaveLength(2);
+  });
+
   test('is news to the applicant when approved', async () => {
     const fixture = await createClubWithTokens();
     await addMember(fixture.club, fixture.tom, { status: 'pending' });

@@ -187,6 +187,17 @@ describe('saveTournament', () => {
     await expect(saveTournament({ leagueId })).rejects.toMatchObject(NOT_FOUND);
   });
 
+  test('refuses a closed league', async () => {
+    const { id: leagueId } = await createSeasonLeague(club, { closedAt: Date.now() });
+    await expect(saveTournament({ leagueId })).rejects.toMatchObject({ code: 'league-closed' });
+  });
+
+  test('edits a tournament that is already in a closed league', async () => {
+    const { id: leagueId } = await createSeasonLeague(club, { closedAt: Date.now() });
+    const draft = await createTournament(club, { leagueId, state: 'draft' });
+    expect(await saveTournament({ title: 'Cup' }, draft)).toMatchObject({ title: 'Cup', leagueId });
+  });
+
   test("refuses another club's structure", async () => {
     const { id: structureId } = await createStructure(OTHER_CLUB);
     await expect(saveTournament({ structureId })).rejects.toMatchObject(NOT_FOUND);

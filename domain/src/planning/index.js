@@ -22,6 +22,7 @@ export {
   convertFormToTournament,
   convertTournamentToForm,
   findLeagueIdForDate,
+  isLeagueSelectable,
   isPlanned,
   isTournamentEditable,
   keepsOwnLevels,

@@ -28,6 +28,11 @@ export function keepsOwnLevels(tournament, { structureId, shouldUpdateLevels }) 
   );
 }
 
+/** A closed league takes no new tournament, and keeps one that it has. `tournament` is null when new. */
+export function isLeagueSelectable(league, tournament) {
+  return !league.closedAt || league.id === tournament?.leagueId;
+}
+
 /** Returns the id of the league in season on `date`, or null. `preferredId` wins among several. */
 export function findLeagueIdForDate(leagues, date, preferredId) {
   const leagueIds = leagues

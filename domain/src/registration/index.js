@@ -1,4 +1,9 @@
-export { listDeclinedMembers, listSilentMembers } from './answers.js';
+export {
+  listAnsweredIds,
+  listDeclinedMembers,
+  listEnteredUserIds,
+  listSilentMembers,
+} from './answers.js';
 export {
   OVERDUE_AFTER_MS,
   assertRegistrationOpen,

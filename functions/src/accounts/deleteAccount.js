@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAccountSchema, STORED_COLLECTIONS } from '@feltnight/domain/accounts';
-import { assertRecentSignIn, getDocument } from '../common/index.js';
+import { assertRecentSignIn, deleteAuthUser, getDocument } from '../common/index.js';
 import { anonymizeUser, listUserClubIds } from '../identity/index.js';
 import { withdrawFormerMember } from '../registration/index.js';
 import { endMembership } from './endMembership.js';
@@ -40,14 +40,6 @@ export async function repeatAnonymization(services, { clubId, userId, displayNam
   if (profile && !profile.deletion) return;
   const deletion = profile?.deletion ?? { formerPlayerId: randomUUID(), clubIds: [clubId] };
   await anonymizeClubData(services, { userId, displayName }, deletion);
-}
-
-async function deleteAuthUser(auth, userId) {
-  try {
-    await auth.deleteUser(userId);
-  } catch (error) {
-    if (error.code !== 'auth/user-not-found') throw error;
-  }
 }
 
 /** Every step is idempotent. The sign-in is deleted last, so the user can retry after a failure. */

@@ -1,6 +1,7 @@
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
-import { getDocument, queryActiveMemberships, readSnapshot } from '../common/index.js';
+import { getDocument, queryActiveMemberships, readChange } from '../common/index.js';
 import { copyDisplayName } from '../identity/index.js';
+import { notifyOfMembershipChange, removeFromMemberList } from '../notifications/index.js';
 import { withdrawFormerMember } from '../registration/index.js';
 import { purgeClubData } from './clubDeletion.js';
 
@@ -36,6 +37,7 @@ export async function handleMembershipWrite(services, { before, after }) {
     // The seats of a deleted club are about to be purged, and must not pass to waiting players.
     if (!(await getDocument(database.doc(`clubs/${before.clubId}`)))) return;
     await withdrawFormerMember(services, before);
+    await removeFromMemberList(database, before);
   }
   if (wasActive !== isActive) await updateMemberCount(database, (after ?? before).clubId);
   // A club gets no rename while the user is outside it, so it catches up when they return.
@@ -48,11 +50,11 @@ export function createClubTriggers(services) {
   return {
     syncMembership: onDocumentWritten(
       { document: 'memberships/{membershipId}', retry: true },
-      ({ data }) =>
-        handleMembershipWrite(services, {
-          before: readSnapshot(data.before),
-          after: readSnapshot(data.after),
-        }),
+      async (event) => {
+        const change = readChange(event);
+        await handleMembershipWrite(services, change);
+        await notifyOfMembershipChange(services, change);
+      },
     ),
     purgeClubData: onDocumentCreated(
       { document: 'clubDeletions/{clubId}', retry: true, timeoutSeconds: 540 },

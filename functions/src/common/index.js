@@ -2,6 +2,7 @@ export * from './access.js';
 export * from './batches.js';
 export * from './callables.js';
 export * from './codes.js';
+export * from './deleteAuthUser.js';
 export * from './deleteIfUnreferenced.js';
 export * from './documents.js';
 export * from './players.js';

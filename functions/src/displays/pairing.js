@@ -10,6 +10,7 @@ import {
 import { object } from 'yup';
 import {
   consumeRateLimit,
+  deleteAuthUser,
   findClubDocument,
   findUnusedCode,
   getClubDocument,
@@ -124,7 +125,5 @@ export const unpairDisplay = {
 /** Deletes the sign-in and the clock probe of a display. Idempotent. */
 export async function deleteDisplayAccount({ auth, database }, displayId) {
   await database.doc(`clockProbes/${displayId}`).delete();
-  await auth.deleteUser(displayId).catch((error) => {
-    if (error.code !== 'auth/user-not-found') throw error;
-  });
+  await deleteAuthUser(auth, displayId);
 }

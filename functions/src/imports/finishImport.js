@@ -1,6 +1,6 @@
-import { buildMembershipId } from '@feltnight/domain/common';
 import {
   findClubDocument,
+  getMembershipReference,
   incrementResultsRevision,
   listDocuments,
   queryClub,
@@ -24,7 +24,7 @@ async function planLeagueUpdate(
 
 async function planAliasUpdate(database, { clubId, playerId, aliasKeys }, transaction) {
   const snapshots = await transaction.getAll(
-    database.doc(`memberships/${buildMembershipId(clubId, playerId)}`),
+    getMembershipReference(database, clubId, playerId),
     database.doc(`guests/${playerId}`),
   );
   const snapshot = snapshots.find((candidate) => candidate.get('clubId') === clubId);

@@ -7,7 +7,7 @@ import {
 } from '@feltnight/domain/planning';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { readSnapshot } from '../common/index.js';
+import { readChange } from '../common/index.js';
 import { deleteLeague, saveLeague } from './leagueSettings.js';
 import { recalculateLeague, undoRecalculation } from './recalculation.js';
 import { closeEndedLeagues, closeLeague, notifyOfSeasonEnd, reopenLeague } from './seasons.js';
@@ -33,14 +33,8 @@ export function createLeagueTriggers(services) {
       () => closeEndedLeagues(services, Date.now()),
     ),
 
-    notifyOfSeasonEnd: onDocumentUpdated(
-      { document: 'leagues/{id}', retry: true },
-      ({ id, data }) =>
-        notifyOfSeasonEnd(services, {
-          eventId: id,
-          before: readSnapshot(data.before),
-          after: readSnapshot(data.after),
-        }),
+    notifyOfSeasonEnd: onDocumentUpdated({ document: 'leagues/{id}', retry: true }, (event) =>
+      notifyOfSeasonEnd(services, readChange(event)),
     ),
   };
 }

@@ -12,7 +12,7 @@ import {
   getDocument,
   incrementResultsRevision,
   listDocuments,
-  queryClub,
+  queryLeagueTournaments,
 } from '../common/index.js';
 
 /** Moving the end date to today or later reopens a closed league. An edit drops `importId`. */
@@ -37,9 +37,9 @@ export async function saveLeague({ database }, { leagueId, clubId, ...input }) {
 /** Cancelled tournaments cannot be edited, so they are unlinked and do not block the delete. */
 export async function deleteLeague({ database }, { clubId, leagueId }) {
   const reference = database.doc(`leagues/${leagueId}`);
-  const tournamentsQuery = queryClub(database, 'tournaments', clubId)
-    .where('leagueId', '==', leagueId)
-    .select('state');
+  const tournamentsQuery = queryLeagueTournaments(database, { id: leagueId, clubId }).select(
+    'state',
+  );
 
   await database.runTransaction(async (transaction) => {
     if (!(await findClubDocument(reference, clubId, transaction))) return;

@@ -58,8 +58,9 @@ async function mailProfiles(services, reference, { news, subject, profiles }) {
     );
     const sentIds = chunk.filter((_, index) => outcomes[index].value).map(({ id }) => id);
     failureCount += chunk.length - sentIds.length;
-    if (sentIds.length > 0)
+    if (sentIds.length > 0) {
       await reference.update({ mailedUserIds: FieldValue.arrayUnion(...sentIds) });
+    }
     const rejection = outcomes.find(({ status }) => status === 'rejected');
     if (rejection) throw rejection.reason;
   }
@@ -73,12 +74,13 @@ async function sendToAudience(services, reference, news) {
     readNewsAudience(database, news),
   ]);
   if (!club || !audience) return;
-  const { userIds, toggleName, tournaments, applicant } = audience;
+  const { userIds, excludedIds = [], toggleName, tournaments, applicant } = audience;
   const subject = { club, tournaments, applicant };
-  const profiles = selectSubscribers(await listMemberProfiles(database, club.id, userIds), {
-    senderId: news.actorId,
-    toggleName,
-  });
+  const memberProfiles = await listMemberProfiles(database, club.id, userIds);
+  const profiles = selectSubscribers(
+    memberProfiles.filter(({ id }) => !excludedIds.includes(id)),
+    { senderId: news.actorId, toggleName },
+  );
   // The push goes first, so that a slow or refusing mail server does not delay it.
   const notification = buildNewsNotification(news, subject, Date.now());
   await pushToProfiles(services, { notificationId: news.id, profiles, notification });
@@ -86,8 +88,8 @@ async function sendToAudience(services, reference, news) {
 }
 
 /**
- * Sends the news at `reference` by push and e-mail, as the data stands now. It throws when a mail fails,
- * and the trigger's retry then mails only those who are left.
+ * Sends the news at `reference` by push and e-mail, as the data stands now. It throws when a
+ * mail fails, and the trigger's retry then mails only the remaining recipients.
  */
 export async function deliverNews(services, reference) {
   const news = await acquireLease(services.database, reference);

@@ -1,30 +1,26 @@
-import { isActiveRegistration, listSilentMembers } from '@feltnight/domain/registration';
+import { listAnsweredIds, listEnteredUserIds } from '@feltnight/domain/registration';
 import {
   getDocument,
   getMembershipReference,
   listDocuments,
-  queryClub,
   queryOrganisers,
   queryRegistrations,
+  querySeriesTournaments,
 } from '../common/index.js';
-import { listMemberIds } from '../notifications/memberLists.js';
 
-async function readTournamentAudience(database, tournament) {
+async function readRoster(database, tournament) {
   const registrations = await listDocuments(queryRegistrations(database, tournament.id));
-  return {
-    registrations,
-    registeredIds: registrations
-      .filter((registration) => registration.userId && isActiveRegistration(registration))
-      .map(({ userId }) => userId),
-    waitingIds: tournament.waitingList.map(({ playerId }) => playerId),
-  };
+  return { tournament, registrations };
+}
+
+async function readEnteredUserIds(database, tournament) {
+  return listEnteredUserIds(await readRoster(database, tournament));
 }
 
 async function listAnnouncedTournaments(database, tournament) {
-  const { clubId, seriesId, seriesNumber, announcedTournamentCount = 1 } = tournament;
+  const { seriesNumber, announcedTournamentCount = 1 } = tournament;
   if (announcedTournamentCount <= 1) return [tournament];
-  const query = queryClub(database, 'tournaments', clubId).where('seriesId', '==', seriesId);
-  return (await listDocuments(query))
+  return (await listDocuments(querySeriesTournaments(database, tournament)))
     .filter((other) => other.state === 'scheduled' && other.seriesNumber >= seriesNumber)
     .sort((first, second) => first.startsAt - second.startsAt)
     .slice(0, announcedTournamentCount);
@@ -38,40 +34,35 @@ async function readPublication(database, { tournament }) {
 }
 
 async function readEdit(database, { tournament }) {
-  const { registeredIds, waitingIds } = await readTournamentAudience(database, tournament);
+  const { registeredIds, waitingIds } = await readEnteredUserIds(database, tournament);
   return { userIds: [...registeredIds, ...waitingIds] };
 }
 
 // Cancelling empties the waiting list, so the news holds it as `userIds`.
 async function readCancellation(database, { tournament, userIds }) {
-  const { registeredIds } = await readTournamentAudience(database, tournament);
+  const { registeredIds } = await readEnteredUserIds(database, tournament);
   return { userIds: [...registeredIds, ...userIds] };
 }
 
 async function readSeatGain(database, { tournament, userIds }) {
-  const { registeredIds } = await readTournamentAudience(database, tournament);
+  const { registeredIds } = await readEnteredUserIds(database, tournament);
   return { userIds: userIds.filter((userId) => registeredIds.includes(userId)) };
 }
 
 async function readWithdrawal(database, { tournament, userIds }) {
-  const { registeredIds, waitingIds } = await readTournamentAudience(database, tournament);
+  const { registeredIds, waitingIds } = await readEnteredUserIds(database, tournament);
   const enteredIds = [...registeredIds, ...waitingIds];
   return { userIds: userIds.filter((userId) => !enteredIds.includes(userId)) };
 }
 
 async function readReminder(database, { tournament, startsAt }) {
   if (tournament.startsAt !== startsAt) return null;
-  return { userIds: (await readTournamentAudience(database, tournament)).registeredIds };
+  return { userIds: (await readEnteredUserIds(database, tournament)).registeredIds };
 }
 
 async function readAnswerReminder(database, { tournament }) {
-  const [memberIds, { registrations }] = await Promise.all([
-    listMemberIds(database, tournament.clubId),
-    readTournamentAudience(database, tournament),
-  ]);
-  const memberships = memberIds.map((userId) => ({ userId }));
-  const silentMembers = listSilentMembers({ tournament, registrations }, memberships);
-  return { userIds: silentMembers.map(({ userId }) => userId), toggleName: 'notifyTournaments' };
+  const excludedIds = listAnsweredIds(await readRoster(database, tournament));
+  return { excludedIds, toggleName: 'notifyTournaments' };
 }
 
 async function readJoinRequest(database, { clubId, actorId }) {
@@ -97,8 +88,8 @@ const AUDIENCE_READERS = {
 };
 
 /**
- * Returns `{ tournaments, applicant, userIds, toggleName }` from the current data, or null when
- * the news is no longer true. Without `userIds`, it is for every member.
+ * Returns `{ tournaments, applicant, userIds, excludedIds, toggleName }` from the current data, or
+ * null when the news is no longer true. Without `userIds`, it is for every member but `excludedIds`.
  */
 export async function readNewsAudience(database, news) {
   const readAudience = AUDIENCE_READERS[news.type];

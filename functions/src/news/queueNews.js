@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@feltnight/domain/common';
 
 // Longer than the 24 hours for which a failed trigger is retried.
@@ -18,7 +19,7 @@ export async function queueNews(database, newsId, news) {
   }
 }
 
-/** Stores `news` in the `transaction` that causes it. */
-export function writeNews(database, news, transaction) {
-  transaction.create(database.collection('news').doc(), buildNewsFields(news));
+/** Stores `news` in the `transaction` that causes it, under `news.id` or else a generated id. */
+export function writeNews(database, { id = randomUUID(), ...news }, transaction) {
+  transaction.create(database.doc(`news/${id}`), buildNewsFields(news));
 }

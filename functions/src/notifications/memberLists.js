@@ -1,38 +1,70 @@
-import { getDocument, listDocuments, queryActiveMemberships } from '../common/index.js';
+// `memberLists/{clubId}` caches the user ids of a club's active members. Every join and
+// reinstatement sets `joinedAt`, so each active member is in the list or joined after its
+// `newestJoinedAt`. Those two sets are therefore exact when their size equals the member count.
+import { FieldValue } from 'firebase-admin/firestore';
+import {
+  getDocument,
+  getMembershipReference,
+  listDocuments,
+  queryActiveMemberships,
+} from '../common/index.js';
 
-// Every join and reinstatement sets the newest `joinedAt`, and a departure alone lowers the count.
-async function readMembershipVersion(database, clubId) {
-  const query = queryActiveMemberships(database, clubId);
-  const [count, [newest]] = await Promise.all([
-    query.count().get(),
-    listDocuments(query.orderBy('joinedAt', 'desc').select('joinedAt').limit(1)),
-  ]);
-  return `${count.data().count}-${newest?.joinedAt}`;
+function getMemberListReference(database, clubId) {
+  return database.doc(`memberLists/${clubId}`);
 }
 
-/**
- * Returns the user ids of the club's active members. `memberLists/{clubId}` caches them, so the
- * memberships are read only after one has changed.
- */
-export async function listMemberIds(database, clubId) {
-  const reference = database.doc(`memberLists/${clubId}`);
-  const [version, memberList] = await Promise.all([
-    readMembershipVersion(database, clubId),
-    getDocument(reference),
-  ]);
-  if (memberList?.version === version) return memberList.userIds;
-  // The transaction keeps a deleted member or club from being written back.
+function queryMembers(database, clubId) {
+  return queryActiveMemberships(database, clubId).select('userId', 'joinedAt');
+}
+
+function buildMemberList(memberships) {
+  return {
+    userIds: memberships.map(({ userId }) => userId),
+    newestJoinedAt: new Date(Math.max(...memberships.map(({ joinedAt }) => joinedAt))),
+  };
+}
+
+// The transaction keeps a deleted member or club from being written back.
+function rebuildMemberList(database, clubId) {
   return database.runTransaction(async (transaction) => {
-    const query = queryActiveMemberships(database, clubId).select('userId', 'joinedAt');
-    const memberships = await listDocuments(query, transaction);
-    const userIds = memberships.map(({ userId }) => userId);
-    const newestJoinedAt = Math.max(...memberships.map(({ joinedAt }) => joinedAt));
-    if (userIds.length > 0)
-      transaction.set(reference, {
-        clubId,
-        userIds,
-        version: `${userIds.length}-${newestJoinedAt}`,
-      });
-    return userIds;
+    const memberships = await listDocuments(queryMembers(database, clubId), transaction);
+    if (memberships.length === 0) return [];
+    const memberList = buildMemberList(memberships);
+    transaction.set(getMemberListReference(database, clubId), { clubId, ...memberList });
+    return memberList.userIds;
+  });
+}
+
+/** Returns the user ids of the club's active members. */
+export async function listMemberIds(database, clubId) {
+  const reference = getMemberListReference(database, clubId);
+  const memberList = await getDocument(reference);
+  if (!memberList?.newestJoinedAt) return rebuildMemberList(database, clubId);
+
+  const [countSnapshot, recentMemberships] = await Promise.all([
+    queryActiveMemberships(database, clubId).count().get(),
+    listDocuments(
+      queryMembers(database, clubId).where('joinedAt', '>=', new Date(memberList.newestJoinedAt)),
+    ),
+  ]);
+  const recent = buildMemberList(recentMemberships);
+  const userIds = [...new Set([...memberList.userIds, ...recent.userIds])];
+  if (userIds.length !== countSnapshot.data().count) return rebuildMemberList(database, clubId);
+  if (userIds.length > memberList.userIds.length) {
+    await reference.update({ ...recent, userIds: FieldValue.arrayUnion(...recent.userIds) });
+  }
+  return userIds;
+}
+
+/** Saves `listMemberIds` a rebuild after a departure. It keeps a user who is active again. */
+export function removeFromMemberList(database, { clubId, userId }) {
+  const reference = getMemberListReference(database, clubId);
+  return database.runTransaction(async (transaction) => {
+    const [memberList, membership] = await Promise.all([
+      getDocument(reference, transaction),
+      getDocument(getMembershipReference(database, clubId, userId), transaction),
+    ]);
+    if (!memberList || membership?.status === 'active') return;
+    transaction.update(reference, { userIds: FieldValue.arrayRemove(userId) });
   });
 }

@@ -1,24 +1,29 @@
 import { DAY_MS, LIMITS } from '@feltnight/domain/common';
 import { buildMembershipEndNotification } from '@feltnight/domain/notifications';
-import { consumeRateLimit, getDocument } from '../common/index.js';
-import { queueNews } from '../news/queueNews.js';
+import { getDocument, recordAttempt } from '../common/index.js';
+import { queueNews, writeNews } from '../news/queueNews.js';
 import { pushToProfiles } from './notifyMembers.js';
 
 const END_STATUSES = ['declined', 'removed'];
 
 // A request can be cancelled and made again, and each one mails every organiser.
 async function notifyOfJoinRequest({ database }, { eventId, membership: { clubId, userId } }) {
+  const news = { id: `request-${eventId}`, type: 'joinRequest', clubId, actorId: userId };
+  const limit = {
+    key: `join-request:${clubId}:${userId}`,
+    maxCount: LIMITS.maxJoinRequestNotificationsPerDay,
+    windowMs: DAY_MS,
+  };
   try {
-    await consumeRateLimit(database, {
-      key: `join-request:${clubId}:${userId}`,
-      maxCount: LIMITS.maxJoinRequestNotificationsPerDay,
-      windowMs: DAY_MS,
+    await database.runTransaction(async (transaction) => {
+      // A repeated event must not count against the limit.
+      if (await getDocument(database.doc(`news/${news.id}`), transaction)) return;
+      await recordAttempt(database, limit, transaction);
+      writeNews(database, news, transaction);
     });
   } catch (error) {
-    if (error.code === 'rate-limited') return;
-    throw error;
+    if (error.code !== 'rate-limited') throw error;
   }
-  await queueNews(database, `request-${eventId}`, { type: 'joinRequest', clubId, actorId: userId });
 }
 
 // Not news, which reaches members only.
@@ -37,6 +42,7 @@ async function notifyOfMembershipEnd(services, { eventId, membership }) {
 
 /** Tells the organisers of a request to join, and a user of an approval, a decline or a removal. */
 export async function notifyOfMembershipChange(services, { eventId, before, after }) {
+  if (!after) return;
   const { database } = services;
   const { clubId, userId, status } = after;
   const wasPending = before?.status === 'pending';

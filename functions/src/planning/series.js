@@ -6,14 +6,19 @@ import {
   listOccurrences,
   tournamentSchema,
 } from '@feltnight/domain/planning';
-import { getClubDocument, listDocuments, queryClub, queryRegistrations } from '../common/index.js';
+import {
+  getClubDocument,
+  listDocuments,
+  queryClub,
+  queryRegistrations,
+  querySeriesTournaments,
+} from '../common/index.js';
 import { executeCommand } from '../tournaments/executeCommand.js';
 import { writeTournaments } from './writeTournaments.js';
 
-function listSeriesTournaments({ database, transaction }, { clubId, seriesId }) {
-  if (!seriesId) return [];
-  const query = queryClub(database, 'tournaments', clubId).where('seriesId', '==', seriesId);
-  return listDocuments(query, transaction);
+function listSeriesTournaments({ database, transaction }, tournament) {
+  if (!tournament.seriesId) return [];
+  return listDocuments(querySeriesTournaments(database, tournament), transaction);
 }
 
 /** Returns the drafts and scheduled tournaments that follow `tournament` in its series. */

@@ -1,5 +1,9 @@
 import { RefusalError } from '@feltnight/domain/common';
-import { convertFormToTournament, keepsOwnLevels } from '@feltnight/domain/planning';
+import {
+  convertFormToTournament,
+  isLeagueSelectable,
+  keepsOwnLevels,
+} from '@feltnight/domain/planning';
 import { isSeated } from '@feltnight/domain/seating';
 import { convertToStoredFields, findClubDocument } from '../common/index.js';
 import { readRoster, writeRoster } from '../registration/index.js';
@@ -21,9 +25,15 @@ async function mapClubDocuments({ database, club, transaction }, collectionName,
   return new Map(await Promise.all([...new Set(ids)].filter(Boolean).map(readEntry)));
 }
 
-function assertLeagueExists({ values: { leagueId } }, leaguesById) {
-  if (!leagueId || leaguesById.get(leagueId)) return;
-  throw new RefusalError('not-found', 'That league was deleted. Choose another.', { leagueId });
+function assertLeagueSelectable({ stored, values: { leagueId } }, leaguesById) {
+  if (!leagueId) return;
+  const league = leaguesById.get(leagueId);
+  if (!league) {
+    throw new RefusalError('not-found', 'That league was deleted. Choose another.', { leagueId });
+  }
+  if (isLeagueSelectable(league, stored)) return;
+  const userMessage = `${league.name} is closed. Choose another league, or reopen it first.`;
+  throw new RefusalError('league-closed', userMessage, { leagueId });
 }
 
 function selectLevels({ stored, values: { structureId }, shouldUpdateLevels }, structuresById) {
@@ -87,7 +97,7 @@ export async function writeTournaments(context, changes, { shouldPublish }) {
   );
 
   changes.forEach((change, index) => {
-    assertLeagueExists(change, leaguesById);
+    assertLeagueSelectable(change, leaguesById);
     if (rosters[index]) writeAffectedRoster(context, change, rosters[index]);
     const reference = database.doc(`tournaments/${change.id}`);
     const fields = convertToStoredFields({

@@ -1,18 +1,9 @@
-import { listRegisteredPlayers } from '@feltnight/domain/registration';
+import { listEnteredUserIds } from '@feltnight/domain/registration';
 import { writeNews } from '../news/queueNews.js';
-
-function listEnteredIds({ tournament, registrations }) {
-  return {
-    registeredIds: listRegisteredPlayers(registrations)
-      .map(({ userId }) => userId)
-      .filter(Boolean),
-    waitingIds: tournament.waitingList.map(({ playerId }) => playerId),
-  };
-}
 
 /** Queues news for each member, other than `actorId`, who gains or loses a seat or a wait for one. */
 export function writeRosterNews(database, { roster, nextRoster, actorId }, transaction) {
-  const [previous, next] = [roster, nextRoster].map(listEnteredIds);
+  const [previous, next] = [roster, nextRoster].map(listEnteredUserIds);
   const excludeIds = (ids, excludedIds) =>
     ids.filter((id) => id !== actorId && !excludedIds.includes(id));
   const userIdsByType = {

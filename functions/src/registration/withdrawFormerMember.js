@@ -12,12 +12,12 @@ import { updateScheduledRoster } from './rosters.js';
 async function listEnteredTournamentIds(database, member) {
   const { clubId, userId } = member;
   // The waiting lists are read first, so that a promotion between the two reads is not missed.
-  const awaitedTournaments = await listDocuments(
+  const waitlistedTournaments = await listDocuments(
     filterByWaitingPlayer(queryClub(database, 'tournaments', clubId), member).select(),
   );
   const registrations = await listPlayerRegistrations(database, { clubId, playerId: userId });
   return new Set([
-    ...awaitedTournaments.map(({ id }) => id),
+    ...waitlistedTournaments.map(({ id }) => id),
     ...registrations
       .filter(({ finishedAt }) => !finishedAt)
       .map(({ tournamentId }) => tournamentId),
