@@ -4,7 +4,7 @@ import { createClient, listMails } from '../support/clients.js';
 import { createClub, createUser } from '../support/fixtures.js';
 import { captureScreenshots } from '../support/screenshots.js';
 import { services } from '../support/stack.js';
-import { test } from '../support/test.js';
+import { expect, test } from '../support/test.js';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
@@ -70,6 +70,7 @@ test('phone profile', async ({ apps }) => {
   await page.getByLabel('New password', { exact: true }).fill('another-password');
   await clickButton(page, 'Save password');
   await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText('Password saved.')).toBeHidden({ timeout: 10_000 });
   await captureWithText(page, 'Level chime', 'phone/profile');
   await page.getByText('Terms of use').scrollIntoViewIfNeeded();
   await captureScreenshots(page, 'phone/profile-account');

@@ -49,7 +49,7 @@ test("the README's pictures", async ({ apps }) => {
   await phone.goto(buildClockPath(running));
   await captureWithText(phone, 'clock', 'Your seat');
   await phone.goto(buildTournamentPath(finished, 'results'));
-  await captureWithText(phone, 'results', 'You ·');
+  await captureWithText(phone, 'results', 'in league');
   await phone.goto(`/clubs/${CLUB_ID}/standings`);
   await captureWithText(phone, 'standings', 'You ·');
 

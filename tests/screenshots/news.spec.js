@@ -51,5 +51,6 @@ test('members who get no e-mail', async ({ apps }) => {
   await captureScreenshots(phone, 'phone/news-confirm-address');
   await phone.goto(`/clubs/${club.id}/tournaments/${id}`);
   await expect(phone.getByRole('button', { name: 'Add to calendar' })).toBeVisible();
+  await expect(phone.getByText('Nobody has registered yet.')).toBeVisible();
   await captureScreenshots(phone, 'phone/news-add-to-calendar');
 });

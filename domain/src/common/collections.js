@@ -41,6 +41,10 @@ export function normalizeSearchText(text) {
     .toLowerCase();
 }
 
+export function capitalize(text) {
+  return `${text.charAt(0).toUpperCase()}${text.slice(1)}`;
+}
+
 /** Returns "Maya", "Maya and Tom" or "Maya, Tom and Priya". */
 export function joinNames(names) {
   return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' and ');

@@ -12,6 +12,7 @@ export {
 } from './amounts.js';
 export { assertSettings } from './assertSettings.js';
 export {
+  capitalize,
   createRange,
   groupBy,
   joinDisplayNames,

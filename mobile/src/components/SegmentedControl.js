@@ -55,7 +55,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.sm,
   },
   selected: { backgroundColor: colors.primary },

@@ -1,4 +1,10 @@
-import { formatCount, formatCountdown, groupBy, joinNames } from '@feltnight/domain/common';
+import {
+  capitalize,
+  formatCount,
+  formatCountdown,
+  groupBy,
+  joinNames,
+} from '@feltnight/domain/common';
 
 const WINDOW_NAMES = { rebuy: 'rebuys', addOn: 'add-ons', lateEntry: 'late entry' };
 
@@ -6,7 +12,7 @@ function describeWindowGroup(windows) {
   const [{ text, closesInSec }] = windows;
   if (windows.length === 1) return text;
   const names = joinNames(windows.map(({ kind }) => WINDOW_NAMES[kind]));
-  return `${names[0].toUpperCase()}${names.slice(1)} close in ${formatCountdown(closesInSec)}`;
+  return `${capitalize(names)} close in ${formatCountdown(closesInSec)}`;
 }
 
 /** Returns one sentence for each time at which some of `listEntryWindows` close, soonest first. */

@@ -8,7 +8,7 @@ export function NameField(props) {
     <FormField
       name="displayName"
       label="Name"
-      placeholder="What your club calls you"
+      placeholder="Name or nickname"
       autoComplete="name"
       leftSection={<Icon path={mdiAccountOutline} />}
       {...props}

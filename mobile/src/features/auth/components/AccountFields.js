@@ -10,7 +10,7 @@ export function NameField(props) {
       name="displayName"
       label="Name"
       icon="account-outline"
-      placeholder="What your club calls you"
+      placeholder="Name or nickname"
       autoCapitalize="words"
       autoComplete="name"
       autoCorrect={false}

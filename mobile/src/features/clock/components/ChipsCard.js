@@ -23,13 +23,19 @@ export function ChipsCard({ chips: { chipsInPlay, leavingChips }, summary }) {
       </Row>
       {chipsInPlay.length > 0 && (
         <Row gap="sm" style={styles.chips}>
-          {leavingChips.map((chip) => (
-            <PokerChip key={chip.value} chip={chip} isLeaving />
-          ))}
-          {leavingChips.length > 0 && <Icon name="arrow-right" color="textSecondary" />}
-          {chipsInPlay.map((chip) => (
-            <PokerChip key={chip.value} chip={chip} />
-          ))}
+          {leavingChips.length > 0 && (
+            <Row style={styles.group}>
+              {leavingChips.map((chip) => (
+                <PokerChip key={chip.value} chip={chip} isLeaving />
+              ))}
+              <Icon name="arrow-right" color="textSecondary" />
+            </Row>
+          )}
+          <Row style={styles.group}>
+            {chipsInPlay.map((chip) => (
+              <PokerChip key={chip.value} chip={chip} />
+            ))}
+          </Row>
         </Row>
       )}
     </Card>
@@ -40,4 +46,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   header: { flexWrap: 'wrap', justifyContent: 'space-between' },
   chips: { flexWrap: 'wrap' },
+  group: { flexShrink: 1, flexWrap: 'wrap', gap: 3 },
 });

@@ -12,7 +12,7 @@ import {
 } from '@feltnight/domain/standings';
 import { useServerTime, useUser } from '@feltnight/state';
 import { Fragment, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Avatar,
   Card,
@@ -24,6 +24,7 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { createStyles, spacing } from '../../../theme/index.js';
+import { useIsNarrow } from '../../../utils/useIsNarrow.js';
 import { useOpenPlayer } from '../../../utils/useOpenPlayer.js';
 import { describePointsButton } from '../../results/components/describeEntry.js';
 import { QualifierLine } from '../../results/components/QualifierLine.js';
@@ -42,7 +43,8 @@ function describeTonight({ isStillIn, tonightPoints, tonightPosition }, isMinimu
 }
 
 function LeagueRow({ row, decimalCount, isOwn, isMinimum, onOpenPlayer, onSelectPoints }) {
-  const { dot } = useStyles();
+  const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { rank, displayName, points, isStillIn } = row;
   return (
     <Row gap="xs">
@@ -50,13 +52,13 @@ function LeagueRow({ row, decimalCount, isOwn, isMinimum, onOpenPlayer, onSelect
         <Text variant="strong" color="textSecondary" align="center" isTabular style={styles.rank}>
           {rank}
         </Text>
-        <Avatar displayName={displayName} />
+        {!isNarrow && <Avatar displayName={displayName} />}
         <Fill>
-          <Text variant="strong" color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
+          <Text variant="strong" color={isOwn ? 'accent' : 'text'} numberOfLines={2}>
             {isOwn ? `${displayName} (you)` : displayName}
           </Text>
           <Row gap="xs">
-            {isStillIn && <View style={dot} />}
+            {isStillIn && <View style={styles.dot} />}
             <Text variant="caption" style={styles.detail}>
               {describeTonight(row, isMinimum)}
             </Text>
@@ -79,6 +81,7 @@ function LeagueRow({ row, decimalCount, isOwn, isMinimum, onOpenPlayer, onSelect
 }
 
 function SummaryCard({ label, position, points, children }) {
+  const styles = useStyles();
   return (
     <Card accessible isHighlighted style={styles.summary}>
       <Text variant="label" color="accent">
@@ -116,6 +119,7 @@ function OwnOutlook({ inputs, playerId }) {
 }
 
 function LiveTable({ rows, inputs, nextPosition, nextOutPoints, isMinimum }) {
+  const styles = useStyles();
   const userId = useUser()?.id;
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
   const openPlayer = useOpenPlayer(inputs.tournament.clubId);
@@ -174,9 +178,6 @@ export function LeagueTab({ query }) {
 
 const useStyles = createStyles((colors) => ({
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.success },
-}));
-
-const styles = StyleSheet.create({
   summary: { gap: 2 },
   heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
   row: {
@@ -190,4 +191,4 @@ const styles = StyleSheet.create({
   score: { minWidth: 48, alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'center' },
   rank: { minWidth: 20 },
   detail: { flexShrink: 1 },
-});
+}));

@@ -1,5 +1,5 @@
 import { formatOrdinal, formatPointsGain } from '@feltnight/domain/common';
-import { AlertText, Banner, Icon, Row, Text } from '../../../components/index.js';
+import { AlertText, Banner, Fill, Icon, Row, Text } from '../../../components/index.js';
 import { createStyles, radii, spacing } from '../../../theme/index.js';
 
 function PausedBanner() {
@@ -12,25 +12,34 @@ function PausedBanner() {
   );
 }
 
-function FinishBanner({ registration: { playerId, finishPosition }, liveStandings }) {
-  const { finishDetail } = useStyles();
+function describeLivePoints(liveStandings, playerId) {
   const row = liveStandings?.rows.find((candidate) => candidate.playerId === playerId);
-  const rank =
-    row && liveStandings.inputs.league ? ` · ${formatOrdinal(row.rank)} in the league` : '';
+  if (!row) return null;
+  const points = `${formatPointsGain(row.tonightPoints)} pts`;
+  return liveStandings.inputs.league
+    ? `${points} · ${formatOrdinal(row.rank)} in the league`
+    : points;
+}
+
+function FinishBanner({ registration: { playerId, finishPosition }, liveStandings }) {
+  const styles = useStyles();
+  const pointsText = describeLivePoints(liveStandings, playerId);
   return (
-    <Banner
-      tone="accent"
-      icon="flag-checkered"
-      isAlert
-      message={`You finished ${formatOrdinal(finishPosition)}`}
-      action={
-        row && (
-          <Text variant="small" weight={700} color="accent" align="right" style={finishDetail}>
-            {`${formatPointsGain(row.tonightPoints)} pts${rank}`}
+    <Row gap="sm" style={styles.finish}>
+      <Icon name="flag-checkered" size={18} color="accent" />
+      <Fill style={styles.finishText}>
+        <AlertText
+          message={`You finished ${formatOrdinal(finishPosition)}`}
+          weight={500}
+          color="accent"
+        />
+        {pointsText && (
+          <Text variant="small" weight={700} color="accent">
+            {pointsText}
           </Text>
-        )
-      }
-    />
+        )}
+      </Fill>
+    </Row>
   );
 }
 
@@ -60,7 +69,13 @@ export function listClockNotices({
 }
 
 const useStyles = createStyles((colors) => ({
-  finishDetail: { maxWidth: '58%' },
+  finish: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.accentTint },
+  finishText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   paused: {
     justifyContent: 'center',
     padding: spacing.sm,

@@ -2,6 +2,7 @@ import { LEAVE_CLUB } from '@feltnight/api/operations';
 import { useApi } from '@feltnight/state';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   BottomSheet,
   Divider,
@@ -11,6 +12,7 @@ import {
   SheetConfirmation,
   useToast,
 } from '../../../components/index.js';
+import { spacing } from '../../../theme/index.js';
 
 const ROUTE_ITEMS = [
   {
@@ -43,7 +45,7 @@ function MenuItems({ onOpenRoute, onLeave }) {
           onPress={() => onOpenRoute(routeName)}
         />
       ))}
-      <Divider />
+      <Divider style={styles.divider} />
       <ListRow
         title="Leave club"
         titleColor="danger"
@@ -88,3 +90,5 @@ export function ClubMenuSheet({ membership: { clubId, clubName }, onClose }) {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ divider: { marginVertical: spacing.sm } });

@@ -38,6 +38,7 @@ export function NearbyClubCard({ club }) {
   ) : (
     <Button
       isCompact
+      variant="tinted"
       label="Join"
       aria-label={`Join ${club.name}`}
       isLoading={request.isPending}

@@ -1,8 +1,10 @@
 import { HOUSE_RULES_QUERY } from '@feltnight/api/queries';
 import { formatCount, formatDate } from '@feltnight/domain/common';
 import { useQuery } from '@feltnight/state';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import {
+  Button,
   Card,
   EmptyState,
   Fill,
@@ -39,14 +41,21 @@ function RuleCard({ rule: { title, text }, ruleNumber }) {
   );
 }
 
-function RuleList({ houseRules }) {
+function RuleList({ clubId, houseRules }) {
+  const navigation = useNavigation();
   if (!houseRules?.rules.length) {
     return (
       <EmptyState
         icon="gavel"
         title="No house rules yet"
-        message="An organiser can write them in the web console. Until then, ask in the chat."
-      />
+        message="An organiser can write them in the web console."
+      >
+        <Button
+          label="Ask in Chat"
+          icon="forum"
+          onPress={() => navigation.popTo('Club', { clubId, screen: 'Chat' })}
+        />
+      </EmptyState>
     );
   }
   const { rules, updatedAt } = houseRules;
@@ -70,7 +79,7 @@ function ClubRules({ clubId }) {
     <QueryState query={useQuery(HOUSE_RULES_QUERY, { clubId })} skeletonRows={[110, 120, 120]}>
       {(houseRules) => (
         <ScreenContent>
-          <RuleList houseRules={houseRules} />
+          <RuleList clubId={clubId} houseRules={houseRules} />
         </ScreenContent>
       )}
     </QueryState>

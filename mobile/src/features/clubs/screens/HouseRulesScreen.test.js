@@ -18,3 +18,9 @@ test('says who can write them when there are none', async () => {
   await renderApp({ path: 'clubs/club-1/rules', queries: { houseRules: null } });
   expect(await screen.findByText('No house rules yet')).toBeOnTheScreen();
 });
+
+test('leads to Chat when there are none', async () => {
+  await renderApp({ path: 'clubs/club-1/rules', queries: { houseRules: null } });
+  await pressButton('Ask in Chat');
+  expect(await screen.findByRole('tab', { name: 'Chat' })).toBeSelected();
+});

@@ -1,4 +1,3 @@
-import { useUser } from '@feltnight/state';
 import { Banner, Button } from '../../../components/index.js';
 import { useOwnMagicLink } from '../../../utils/useOwnMagicLink.js';
 
@@ -8,8 +7,16 @@ export function ConfirmAddressBanner() {
     <Banner
       tone="accent"
       icon="email-alert"
-      message={`Confirm ${useUser().email} to hear by e-mail when a night is moved or cancelled.`}
-      action={<Button isCompact label="Send link" isLoading={isPending} onPress={sendLink} />}
+      message="Confirm your e-mail address to hear when a night is moved or cancelled."
+      action={
+        <Button
+          isCompact
+          variant="secondary"
+          label="Send link"
+          isLoading={isPending}
+          onPress={sendLink}
+        />
+      }
     />
   );
 }

@@ -73,7 +73,7 @@ export function LastResultCard({ tournament, nowMs }) {
         )}
         <Divider style={[styles.divider, { backgroundColor: colors.onDark }]} />
         <Row gap="xs">
-          <Fill>
+          <Fill style={styles.summary}>
             <Text variant="small" color="onDark" numberOfLines={2}>
               {ownResult ? (movement ?? headline) : formatCount(entrantCount, 'player')}
             </Text>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   card: { padding: spacing.lg },
   badge: { flexShrink: 1 },
   figures: { alignItems: 'baseline' },
+  summary: { paddingRight: spacing.sm },
   divider: { opacity: 0.2 },
 });

@@ -40,7 +40,7 @@ export function FinishRow({
         titleColor={mutedColor}
         titleLineCount={2}
         subtitle={subtitle}
-        subtitleLineCount={3}
+        subtitleLineCount={5}
         onPress={onPress}
       />
       <Score

@@ -1,4 +1,4 @@
-import { formatPoints } from '@feltnight/domain/common';
+import { capitalize, formatPoints } from '@feltnight/domain/common';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, ListRow, Row, Text, Touchable } from '../../../components/index.js';
@@ -35,8 +35,8 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         title={entry.displayName}
         titleColor={isOwn ? 'accent' : undefined}
         titleLineCount={nameLineCount}
-        subtitle={entry.detail}
-        subtitleLineCount={2}
+        subtitle={entry.detail.split('\n').map(capitalize).join('\n')}
+        subtitleLineCount={3}
         onPress={() => onOpenPlayer(entry)}
       />
       <Touchable

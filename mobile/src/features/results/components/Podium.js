@@ -1,4 +1,4 @@
-import { formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { capitalize, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -8,6 +8,7 @@ import { describeEntry, describePointsButton } from './describeEntry.js';
 import { RankChange } from './RankChange.js';
 
 const MAX_SHORT_NAME_LENGTH = 10;
+const MAX_WORD_LENGTH = 13;
 const APPEARANCES_BY_RANK = {
   1: { medal: 'gold', avatarSize: 66, blockHeight: 92 },
   2: { medal: 'silver', avatarSize: 52, blockHeight: 72 },
@@ -29,10 +30,12 @@ function FadingFill({ color }) {
   );
 }
 
-function getNameSize(displayName) {
+function getNameProps(displayName) {
   const longestWordLength = Math.max(...displayName.split(' ').map((word) => word.length));
-  if (longestWordLength > MAX_SHORT_NAME_LENGTH) return 12;
-  return displayName.length > MAX_SHORT_NAME_LENGTH ? 14 : 16;
+  // On a third line, a word that is wider than the column would break instead of ending in "…".
+  if (longestWordLength > MAX_WORD_LENGTH) return { size: 12, numberOfLines: 2 };
+  if (longestWordLength > MAX_SHORT_NAME_LENGTH) return { size: 12, numberOfLines: 3 };
+  return { size: displayName.length > MAX_SHORT_NAME_LENGTH ? 14 : 16, numberOfLines: 3 };
 }
 
 function PodiumColumn({ entry, decimalCount, isOwn, onOpenPlayer, onSelectPoints }) {
@@ -51,10 +54,9 @@ function PodiumColumn({ entry, decimalCount, isOwn, onOpenPlayer, onSelectPoints
         </View>
         <Text
           variant="strong"
-          size={getNameSize(entry.displayName)}
+          {...getNameProps(entry.displayName)}
           color={isOwn ? 'accent' : 'text'}
           align="center"
-          numberOfLines={3}
           maxFontSizeMultiplier={1.15}
           style={styles.name}
         >
@@ -62,13 +64,13 @@ function PodiumColumn({ entry, decimalCount, isOwn, onOpenPlayer, onSelectPoints
         </Text>
         <Row gap="xs" style={styles.detail}>
           <Text variant="caption" align="center">
-            {entry.shortDetail}
+            {capitalize(entry.shortDetail ?? '')}
           </Text>
           <RankChange rankChange={entry.rankChange} />
         </Row>
         {entry.podiumNote && (
           <Text variant="caption" align="center" numberOfLines={2}>
-            {entry.podiumNote}
+            {capitalize(entry.podiumNote)}
           </Text>
         )}
       </Touchable>
