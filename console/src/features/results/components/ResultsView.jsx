@@ -1,7 +1,7 @@
 import { REGISTRATIONS_QUERY } from '@feltnight/api/queries';
 import { formatDate, joinDisplayNames } from '@feltnight/domain/common';
 import { describePointsMultiplier } from '@feltnight/domain/planning';
-import { listWinners } from '@feltnight/domain/tournament';
+import { describeFormulaFailures, listWinners } from '@feltnight/domain/tournament';
 import { useIsOnline, useQuery } from '@feltnight/state';
 import { Anchor, Button, Grid, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
@@ -9,6 +9,7 @@ import { mdiPencil, mdiRestore } from '@mdi/js';
 import { Link, useNavigate } from 'react-router';
 import {
   Badge,
+  Banner,
   Icon,
   PageHeader,
   Panel,
@@ -60,8 +61,14 @@ function ReopenButton({ tournament, disabled }) {
 
 function ResultPanels({ tournament, league, registrationsQuery }) {
   const { clubId, results } = tournament;
+  const formulaFailures = describeFormulaFailures(tournament);
   return (
     <Stack>
+      {formulaFailures && (
+        <Banner tone="warning">
+          {formulaFailures} They got 0 for their position. Select their points to adjust them.
+        </Banner>
+      )}
       <ResultFigures tournament={tournament} />
       <Grid>
         <Grid.Col span={{ base: 12, lg: 8 }}>

@@ -70,6 +70,12 @@ test('counts rebuys and add-ons at their own amounts', async () => {
   expect(listCells(/^1 Priya/).slice(2)).toEqual(['2', '–', '1', '£35', '11.0']);
 });
 
+test('warns of a player for whom the points formula fails', async () => {
+  const pointsSystem = { type: 'custom', expression: '10 / (1 - rebuys)' };
+  await renderResults({ pointsSystem }, buildChop());
+  expect(screen.getByText(/The points formula has no answer for Priya/)).toBeVisible();
+});
+
 test('says who put a player out', async () => {
   await renderResults({}, buildChop());
   expect(screen.getByRole('row', { name: /^3 Tom/ })).toHaveTextContent('out to Priya');
