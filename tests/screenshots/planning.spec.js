@@ -141,7 +141,7 @@ test('overview and tournaments', async ({ apps }) => {
   await captureState(page, 'tournament-draft', 'Details');
   await page.goBack();
   await getLink(page, 'League Night 7').click();
-  await captureBothWidths(page, 'tournament', 'Priya');
+  await captureBothWidths(page, 'tournament', 'In (6)');
   await getLink(page, 'Edit').click();
   await captureBothWidths(page, 'tournament-form', 'When and where');
   await getLink(page, 'Tournaments').click();

@@ -13,6 +13,7 @@ export function createCaptures(prefix) {
   async function captureDialog(page, name, opener) {
     await opener.click();
     await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
+    await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
     await captureState(page, name);
     await page.keyboard.press('Escape');
     await expect(page.getByRole('dialog')).toBeHidden();

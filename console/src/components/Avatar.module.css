@@ -19,11 +19,7 @@
 }
 
 .name {
-  display: -webkit-box;
-  overflow: hidden;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
+  composes: two-lines from global;
   font-size: var(--mantine-font-size-md);
   font-weight: 700;
   line-height: 1.25;

@@ -3,13 +3,14 @@ import { mdiChevronLeft } from '@mdi/js';
 import { Link } from 'react-router';
 import { usePageTitle } from '../hooks/usePageTitle.js';
 import { Icon } from './Icon.jsx';
+import classes from './PageHeader.module.css';
 
 /** The page's heading, which is also the document title. `children` are its actions. */
 export function PageHeader({ title, description, badge, backPath, children }) {
   usePageTitle(title);
   return (
     <Group justify="space-between" mb="md" mih={44} gap="sm">
-      <Group gap="sm" wrap="nowrap" miw={0}>
+      <Group gap="sm" wrap="nowrap" className={classes.heading}>
         {backPath && (
           <ActionIcon component={Link} to={backPath} radius="xl" aria-label="Back">
             <Icon path={mdiChevronLeft} size={22} />
@@ -29,7 +30,11 @@ export function PageHeader({ title, description, badge, backPath, children }) {
           )}
         </div>
       </Group>
-      {children && <Group gap="xs">{children}</Group>}
+      {children && (
+        <Group gap="xs" className={classes.actions}>
+          {children}
+        </Group>
+      )}
     </Group>
   );
 }

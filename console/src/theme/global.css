@@ -39,6 +39,7 @@ body {
 
 p,
 li {
+  --mantine-text-wrap: pretty;
   text-wrap-style: pretty;
 }
 
@@ -92,15 +93,34 @@ a:focus-visible {
   line-height: 1.25;
 }
 
-.mantine-SegmentedControl-root {
+/* Mantine's own background is that of the tiles and fields that a menu covers. */
+[data-mantine-color-scheme='dark'] .mantine-Menu-dropdown {
+  background: var(--mantine-color-dark-5);
+}
+
+.mantine-SegmentedControl-root,
+.mantine-Tabs-list {
+  gap: 0;
+  padding: 3px;
+  border: 1px solid var(--color-border);
+  border-radius: var(--mantine-radius-md);
   background: var(--color-raised);
 }
 
-.mantine-SegmentedControl-label {
+.mantine-Tabs-tab {
+  flex: 1;
+  min-height: 44px;
+  padding: 0;
+  border-radius: var(--mantine-radius-sm);
+  font-size: 0.9375rem;
+}
+
+.mantine-SegmentedControl-label,
+.mantine-Tabs-tab {
   font-weight: 600;
 }
 
-.mantine-SegmentedControl-label:not([data-active]) {
+:is(.mantine-SegmentedControl-label, .mantine-Tabs-tab):not([data-active]) {
   color: var(--color-text-secondary);
 }
 
@@ -125,6 +145,14 @@ thead .mantine-Table-th,
 
 .tabular {
   font-variant-numeric: tabular-nums;
+}
+
+.two-lines {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .plain-list {

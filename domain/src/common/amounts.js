@@ -41,9 +41,13 @@ function getCurrencyFormat(currency, digits) {
   return formatsByKey.get(key);
 }
 
-export function formatAmount(minorUnits, currency) {
-  const amount = convertToMajorUnits(minorUnits, currency);
-  return getCurrencyFormat(currency, countShownDigits(amount, currency)).format(amount);
+/** Returns "£20", or "£20.00" when one of `columnAmounts`, in minor units too, has a fraction. */
+export function formatAmount(minorUnits, currency, { columnAmounts = [] } = {}) {
+  const amounts = [minorUnits, ...columnAmounts].map((units) =>
+    convertToMajorUnits(units, currency),
+  );
+  const digits = Math.max(...amounts.map((amount) => countShownDigits(amount, currency)));
+  return getCurrencyFormat(currency, digits).format(amounts[0]);
 }
 
 /** The inverse of `parseAmount`: "20" or "19.99", without a symbol or group separators. */

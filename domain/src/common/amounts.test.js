@@ -27,6 +27,10 @@ test.each([
   expect(parseAmount(text, currency)).toBe(expected);
 });
 
+test('a whole amount has decimals in a column where another has them', () => {
+  expect(formatAmount(23_000, 'GBP', { columnAmounts: [24_250, 23_000] })).toBe('£230.00');
+});
+
 test('a buy-in of 0 reads "Points only"', () => {
   expect(formatBuyIn({ buyInAmount: 0, currency: 'GBP' })).toBe('Points only');
 });

@@ -102,6 +102,8 @@ export function listRecordedCurrencies({ amountsByCurrency }, clubCurrency) {
 }
 
 /** Returns the formatted amount in `currency`, or null when `figures` has none. */
-export function formatRecordedAmount({ amountsByCurrency }, currency) {
-  return currency in amountsByCurrency ? formatAmount(amountsByCurrency[currency], currency) : null;
+export function formatRecordedAmount({ amountsByCurrency }, currency, options) {
+  return currency in amountsByCurrency
+    ? formatAmount(amountsByCurrency[currency], currency, options)
+    : null;
 }

@@ -11,7 +11,6 @@ import { isAppPath } from '../../../navigation/appLinks.js';
 import { useIsPhone } from '../../../navigation/useIsPhone.js';
 import { EmailField, NameField, PasswordField } from '../components/AccountFields.jsx';
 import { AuthFrame } from '../components/AuthFrame.jsx';
-import classes from '../components/AuthFrame.module.css';
 import { RequestLinkPage } from './RequestLinkPage.jsx';
 
 // Loaded on demand, to keep the QR code library out of the console's first download.
@@ -80,12 +79,7 @@ function SignInForm() {
       error={request.error}
     >
       <PlayerNotice />
-      <Tabs
-        variant="pills"
-        value={mode}
-        onChange={changeMode}
-        classNames={{ list: classes.tabs, tab: classes.tab }}
-      >
+      <Tabs variant="pills" value={mode} onChange={changeMode}>
         <Tabs.List>
           <Tabs.Tab value="signIn">Sign in</Tabs.Tab>
           <Tabs.Tab value="createAccount">Create account</Tabs.Tab>

@@ -70,18 +70,19 @@ function Suggestions({ control, onAdd }) {
   if (suggestions.length === 0) return null;
   return (
     <Panel title="Common rules" description="Add one, then put it in your own words.">
-      <Group gap="xs">
+      <Stack gap="xs">
         {suggestions.map((rule) => (
           <Button
             key={rule.title}
             variant="default"
+            justify="flex-start"
             leftSection={<Icon path={mdiPlus} />}
             onClick={() => onAdd(rule)}
           >
             {rule.title}
           </Button>
         ))}
-      </Group>
+      </Stack>
     </Panel>
   );
 }
@@ -140,7 +141,11 @@ export function HouseRulesForm({ storedValues }) {
         </Grid.Col>
       </Grid>
       <FormActions error={save.error} errorAction={save.errorAction} isDirty={formState.isDirty}>
-        <Button type="submit" loading={save.isPending}>
+        <Button
+          type="submit"
+          disabled={ruleList.fields.length === 0 && !formState.isDirty}
+          loading={save.isPending}
+        >
           Save rules
         </Button>
       </FormActions>

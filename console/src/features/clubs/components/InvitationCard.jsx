@@ -16,7 +16,7 @@ export function InvitationCard({ joinCode }) {
         marginSize={3}
         className={classes.qrCode}
       />
-      <div className={`label ${classes.label}`}>Join code</div>
+      <div className="label">Join code</div>
       <div className={classes.joinCode}>{joinCode}</div>
     </div>
   );

@@ -1,4 +1,5 @@
 .card {
+  --color-text-secondary: var(--color-on-dark-secondary);
   padding: var(--mantine-spacing-lg);
   border-radius: var(--mantine-radius-md);
   background: radial-gradient(circle at 20% 0, var(--color-table-center), var(--color-table-edge));
@@ -10,10 +11,6 @@
   display: block;
   margin: 0 auto var(--mantine-spacing-md);
   border-radius: var(--mantine-radius-md);
-}
-
-.card .label {
-  color: var(--color-on-dark-secondary);
 }
 
 .joinCode {

@@ -33,7 +33,7 @@ export function EventList({ tournament, registrations, events, renderAction }) {
             {event.actorName && (
               <Text span inherit c="dimmed">
                 {' '}
-                · by {event.actorName}
+                · recorded by {event.actorName}
               </Text>
             )}
             {event.warning && (

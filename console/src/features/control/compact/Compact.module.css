@@ -72,27 +72,7 @@
 
 .tabList {
   flex: none;
-  flex-wrap: nowrap;
-  gap: 0;
   margin: 10px 16px 0;
-  padding: 2px;
-  border: 1px solid var(--color-border);
-  border-radius: var(--mantine-radius-md);
-  background: var(--color-raised);
-}
-
-.tab {
-  flex: 1;
-  height: 44px;
-  padding: 0;
-  border-radius: 12px;
-  color: var(--color-text-secondary);
-  font-size: 0.9375rem;
-  font-weight: 600;
-}
-
-.tab[data-active] {
-  color: var(--color-on-primary);
 }
 
 .tabPanel {

@@ -94,7 +94,7 @@ export function CompactLayout() {
       <Tabs variant="pills" className={classes.tabs} value={tabName} onChange={setTabName}>
         <Tabs.List className={classes.tabList}>
           {Object.keys(TABS).map((name) => (
-            <Tabs.Tab key={name} value={name} className={classes.tab}>
+            <Tabs.Tab key={name} value={name}>
               {name}
             </Tabs.Tab>
           ))}

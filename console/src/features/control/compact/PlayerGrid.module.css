@@ -17,6 +17,7 @@
   border: 1px solid var(--color-border);
   border-radius: var(--mantine-radius-md);
   background: var(--color-card);
+  -webkit-tap-highlight-color: transparent;
 }
 
 .tile:active {
@@ -35,11 +36,7 @@
 }
 
 .name {
-  display: -webkit-box;
-  overflow: hidden;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
+  composes: two-lines from global;
   font-size: 0.9375rem;
   font-weight: 700;
   line-height: 1.15;

@@ -1,10 +1,5 @@
 .avatar {
-  display: grid;
-  flex: none;
-  place-items: center;
+  composes: avatar from '../../../components/Avatar.module.css';
   width: 2.2em;
   height: 2.2em;
-  border-radius: 50%;
-  color: var(--color-on-primary);
-  font-weight: 700;
 }

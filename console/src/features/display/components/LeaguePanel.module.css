@@ -5,26 +5,12 @@
   padding: 2.4em 3em 1em;
 }
 
-.panel header {
-  display: flex;
-  align-items: baseline;
-  justify-content: space-between;
-  margin-bottom: 1em;
-  white-space: nowrap;
-}
-
 .panel header h2 {
   color: var(--color-accent);
   font-size: 2.1em;
   font-weight: 700;
   letter-spacing: 0.05em;
   text-transform: uppercase;
-}
-
-.panel header p {
-  color: var(--color-text-secondary);
-  font-size: 2em;
-  font-weight: 600;
 }
 
 .row {
@@ -83,6 +69,7 @@
 .tonight {
   margin-left: auto;
   color: var(--color-text-secondary);
+  font-variant-numeric: tabular-nums;
 }
 
 .points {

@@ -4,25 +4,10 @@
   padding: 2.2em 2.8em;
 }
 
-.panel header {
-  display: flex;
-  align-items: baseline;
-  justify-content: space-between;
-  gap: 2em;
-  margin-bottom: 1em;
-  white-space: nowrap;
-}
-
 .panel header > :first-child {
   color: var(--color-accent);
   font-size: 3.2em;
   font-weight: 800;
-}
-
-.panel header p {
-  color: var(--color-text-secondary);
-  font-size: 2em;
-  font-weight: 600;
 }
 
 .row {
@@ -49,5 +34,6 @@
 
 .detail {
   color: var(--color-accent);
+  font-variant-numeric: tabular-nums;
   font-weight: 700;
 }

@@ -24,6 +24,17 @@ function createCountColumn(label, fieldName, visibleFrom) {
   };
 }
 
+function createAmountColumn(currency, currencies) {
+  const getValue = ({ amountsByCurrency }) => amountsByCurrency[currency] ?? 0;
+  return {
+    label: formatAmountLabel(currency, currencies),
+    getValue,
+    formatValue: (row, pageRows) => (
+      <b>{formatRecordedAmount(row, currency, { columnAmounts: pageRows.map(getValue) }) ?? '–'}</b>
+    ),
+  };
+}
+
 const TOURNAMENTS_COLUMN = createCountColumn('Tournaments', 'tournamentCount', 'sm');
 const ENTRANTS_COLUMN = createCountColumn('Entrants', 'entrantCount', 'sm');
 
@@ -32,11 +43,7 @@ function listBuyInColumns(currencies, hasAddOns) {
     createCountColumn('Rebuys', 'rebuyCount', 'sm'),
     createCountColumn('Buy-ins', 'buyInCount'),
     ...(hasAddOns ? [createCountColumn('Add-ons', 'addOnCount', 'sm')] : []),
-    ...currencies.map((currency) => ({
-      label: formatAmountLabel(currency, currencies),
-      getValue: ({ amountsByCurrency }) => amountsByCurrency[currency] ?? 0,
-      formatValue: (row) => <b>{formatRecordedAmount(row, currency) ?? '–'}</b>,
-    })),
+    ...currencies.map((currency) => createAmountColumn(currency, currencies)),
   ];
 }
 

@@ -82,7 +82,11 @@ export function FigureChart({ tournaments, currencies }) {
           accessibilityLayer={false}
           gridColor={getColor('border')}
           textColor={getColor('textSecondary')}
-          xAxisProps={{ tickFormatter: (index) => points[index]?.label ?? '', minTickGap: 16 }}
+          xAxisProps={{
+            tickFormatter: (index) => points[index]?.label ?? '',
+            minTickGap: 16,
+            interval: 'equidistantPreserveStart',
+          }}
           yAxisProps={{
             allowDecimals: false,
             width: 'auto',

@@ -1,4 +1,4 @@
-import { Box, Group, Table, Text, UnstyledButton } from '@mantine/core';
+import { Box, Group, Table, UnstyledButton } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
 import { useState } from 'react';
 import { Icon, PagedItems } from '../../../components/index.js';
@@ -13,11 +13,18 @@ function sortRows(rows, column, isAscending) {
   );
 }
 
-function describeHiddenColumns(row, columns) {
-  return columns
-    .filter(({ visibleFrom }) => visibleFrom)
-    .map(({ label, formatValue }) => `${label} ${formatValue(row)}`)
-    .join(' · ');
+function HiddenColumns({ row, columns }) {
+  return (
+    <Group gap="0 8px" fz="xs" c="dimmed" hiddenFrom="sm">
+      {columns
+        .filter(({ visibleFrom }) => visibleFrom)
+        .map(({ label, formatValue }) => (
+          <span key={label}>
+            {label} {formatValue(row)}
+          </span>
+        ))}
+    </Group>
+  );
 }
 
 function SortableHeader({ column: { label, visibleFrom }, direction, onClick }) {
@@ -37,7 +44,7 @@ function SortableHeader({ column: { label, visibleFrom }, direction, onClick }) 
 
 /**
  * A sortable, paged table. `renderName(row)` fills the first column, headed `nameLabel`. Each of
- * `columns` is `{ label, getValue(row), formatValue(row), visibleFrom }`. On a narrow screen, the
+ * `columns` is `{ label, getValue(row), formatValue(row, pageRows), visibleFrom }`. On a narrow screen, the
  * columns with `visibleFrom` become a line of text under the name.
  */
 export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
@@ -73,9 +80,7 @@ export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
                 <Table.Tr key={getKey(row)} h={54}>
                   <Table.Th scope="row" fw={400} maw={320}>
                     {renderName(row)}
-                    <Text size="xs" c="dimmed" hiddenFrom="sm">
-                      {describeHiddenColumns(row, columns)}
-                    </Text>
+                    <HiddenColumns row={row} columns={columns} />
                   </Table.Th>
                   {columns.map(({ label, formatValue, visibleFrom }) => (
                     <Table.Td
@@ -85,7 +90,7 @@ export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
                       fz="md"
                       style={{ whiteSpace: 'nowrap' }}
                     >
-                      {formatValue(row)}
+                      {formatValue(row, pageRows)}
                     </Table.Td>
                   ))}
                 </Table.Tr>

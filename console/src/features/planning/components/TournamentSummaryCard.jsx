@@ -22,7 +22,7 @@ import classes from './TournamentSummaryCard.module.css';
 function Figure({ label, className = '', children }) {
   return (
     <div role="group" aria-label={label}>
-      <div className={classes.label}>{label}</div>
+      <div className="label">{label}</div>
       <div className={`${classes.figure} ${className}`}>{children}</div>
     </div>
   );
@@ -85,11 +85,7 @@ export function TournamentSummaryCard({ tournament }) {
   return (
     <section className={classes.card} aria-label={isLive ? 'Live tournament' : label}>
       <div>
-        {isLive ? (
-          <TournamentStateBadge state={state} />
-        ) : (
-          <div className={classes.label}>{label}</div>
-        )}
+        {isLive ? <TournamentStateBadge state={state} /> : <div className="label">{label}</div>}
         <Title order={2} fz={28} fw={800} mt={4}>
           <Link to={path} className={classes.title}>
             {title}
@@ -120,7 +116,7 @@ export function EmptySummaryCard() {
   return (
     <section className={classes.card} aria-label="Next tournament">
       <div>
-        <div className={classes.label}>Next tournament</div>
+        <div className="label">Next tournament</div>
         <Title order={2} fz={28} fw={800} mt={4}>
           Nothing planned
         </Title>

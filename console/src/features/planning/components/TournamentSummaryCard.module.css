@@ -1,4 +1,5 @@
 .card {
+  --color-text-secondary: var(--color-on-dark-secondary);
   display: flex;
   flex-direction: column;
   justify-content: space-between;
@@ -11,14 +12,6 @@
 
 .card a:focus-visible {
   outline-color: var(--color-on-dark);
-}
-
-.label {
-  color: var(--color-on-dark-secondary);
-  font-size: 0.75rem;
-  font-weight: 600;
-  letter-spacing: 0.08em;
-  text-transform: uppercase;
 }
 
 .title {

@@ -18,6 +18,8 @@ import resultClasses from './ResultsTable.module.css';
 function listOptionalColumns(tournament) {
   const { results, currency } = tournament;
   const totals = summarizeEntries(tournament, results);
+  const calculateAmount = (entry) => summarizeEntries(tournament, [entry]).totalAmount;
+  const columnAmounts = results.map(calculateAmount);
   const formatNonZero = (count) => (count > 0 ? formatNumber(roundPoints(count)) : '–');
   return [
     { label: 'Buy-ins', format: ({ buyIns }) => buyIns },
@@ -31,7 +33,7 @@ function listOptionalColumns(tournament) {
     },
     totals.totalAmount > 0 && {
       label: 'Amount',
-      format: (entry) => formatAmount(summarizeEntries(tournament, [entry]).totalAmount, currency),
+      format: (entry) => formatAmount(calculateAmount(entry), currency, { columnAmounts }),
     },
   ].filter(Boolean);
 }

@@ -12,15 +12,10 @@
 }
 
 .pointsButton {
+  composes: figure from '../../points/PointsFigure.module.css';
   width: 100%;
-  min-height: 44px;
-  border-radius: var(--mantine-radius-sm);
-  text-align: right;
-  text-decoration: underline dotted var(--color-text-secondary);
-  text-underline-offset: 4px;
 }
 
-.pointsButton:hover,
 .pointsButton[data-adjusted] {
   color: var(--color-accent);
 }

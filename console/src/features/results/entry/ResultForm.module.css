@@ -99,7 +99,7 @@
   padding: 0 8px;
   border: 1px solid var(--color-border);
   border-radius: var(--mantine-radius-md);
-  background: var(--color-raised);
+  background: var(--mantine-color-default);
   font-weight: 600;
   line-height: 1.2;
 }

@@ -63,7 +63,7 @@
   padding: 0 12px;
   border: 1px solid var(--color-border);
   border-radius: var(--mantine-radius-sm);
-  background: var(--color-raised);
+  background: var(--mantine-color-default);
   color: var(--color-text);
   font: inherit;
 }
