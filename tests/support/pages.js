@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { HOST } from '../../dev/settings.js';
 import { deferCleanUp } from './cleanUp.js';
+import { trackListenChannels } from './firestoreChannels.js';
 import { ports } from './stack.js';
 
 const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
@@ -33,7 +34,11 @@ async function openApp(
     serviceWorkers: 'block',
     ...options,
   });
-  deferCleanUp(() => context.close());
+  const terminateChannels = trackListenChannels(context);
+  deferCleanUp(async () => {
+    await context.close();
+    await terminateChannels();
+  });
   await context.addInitScript(
     (clientPorts) => {
       globalThis.feltnightPorts = clientPorts;
