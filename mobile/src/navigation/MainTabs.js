@@ -16,20 +16,24 @@ export const mainTabsRoute = {
 function MainTabs() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Home" component={HomeScreen} options={{ title: 'Home', icon: 'home' }} />
+      <Tabs.Screen
+        name="Home"
+        getComponent={() => HomeScreen}
+        options={{ title: 'Home', icon: 'home' }}
+      />
       <Tabs.Screen
         name="FindClubs"
-        component={FindClubsScreen}
+        getComponent={() => FindClubsScreen}
         options={{ title: 'Find clubs', icon: 'map-marker-radius' }}
       />
       <Tabs.Screen
         name="MyStats"
-        component={MyStatsScreen}
+        getComponent={() => MyStatsScreen}
         options={{ title: 'My stats', icon: 'chart-line' }}
       />
       <Tabs.Screen
         name="Profile"
-        component={ProfileScreen}
+        getComponent={() => ProfileScreen}
         options={{ title: 'Profile', icon: 'account-circle' }}
       />
     </Tabs.Navigator>

@@ -9,6 +9,7 @@ import { clubTabsRoute } from './ClubTabs.js';
 import { mainTabsRoute } from './MainTabs.js';
 
 // A route is the props of a Stack.Screen plus `link`, its entry in the deep link configuration.
+// With `getComponent`, a screen's modules load when it first opens, and not at launch.
 export const signedOutRoutes = authRoutes;
 
 export const signedInRoutes = [

@@ -2,6 +2,6 @@ import { RequestLinkScreen } from './screens/RequestLinkScreen.js';
 import { SignInScreen } from './screens/SignInScreen.js';
 
 export const authRoutes = [
-  { name: 'SignIn', component: SignInScreen },
-  { name: 'RequestLink', component: RequestLinkScreen },
+  { name: 'SignIn', getComponent: () => SignInScreen },
+  { name: 'RequestLink', getComponent: () => RequestLinkScreen },
 ];

@@ -3,7 +3,7 @@ import { LiveClockScreen } from './screens/LiveClockScreen.js';
 export const clockRoutes = [
   {
     name: 'LiveClock',
-    component: LiveClockScreen,
+    getComponent: () => LiveClockScreen,
     link: 'clubs/:clubId/tournaments/:tournamentId/clock',
     options: { orientation: 'all' },
   },

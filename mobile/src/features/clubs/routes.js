@@ -5,9 +5,13 @@ import { InviteScreen } from './screens/InviteScreen.js';
 import { JoinClubScreen } from './screens/JoinClubScreen.js';
 
 export const clubRoutes = [
-  { name: 'JoinClub', component: JoinClubScreen, link: 'join/:code?' },
-  { name: 'AcceptInvitation', component: AcceptInvitationScreen, link: 'invite/:invitationId' },
-  { name: 'HouseRules', component: HouseRulesScreen, link: 'clubs/:clubId/rules' },
-  { name: 'Invite', component: InviteScreen, link: 'clubs/:clubId/invite' },
-  { name: 'ClubMembers', component: ClubMembersScreen, link: 'clubs/:clubId/members' },
+  { name: 'JoinClub', getComponent: () => JoinClubScreen, link: 'join/:code?' },
+  {
+    name: 'AcceptInvitation',
+    getComponent: () => AcceptInvitationScreen,
+    link: 'invite/:invitationId',
+  },
+  { name: 'HouseRules', getComponent: () => HouseRulesScreen, link: 'clubs/:clubId/rules' },
+  { name: 'Invite', getComponent: () => InviteScreen, link: 'clubs/:clubId/invite' },
+  { name: 'ClubMembers', getComponent: () => ClubMembersScreen, link: 'clubs/:clubId/members' },
 ];

@@ -3,7 +3,7 @@ import { PlayerScreen } from './screens/PlayerScreen.js';
 export const playerRoutes = [
   {
     name: 'Player',
-    component: PlayerScreen,
+    getComponent: () => PlayerScreen,
     getId: ({ params }) => `${params.clubId}_${params.playerId}`,
     link: 'clubs/:clubId/players/:playerId',
   },

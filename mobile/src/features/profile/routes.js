@@ -1,5 +1,5 @@
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen.js';
 
 export const profileRoutes = [
-  { name: 'DeleteAccount', component: DeleteAccountScreen, link: 'profile/delete' },
+  { name: 'DeleteAccount', getComponent: () => DeleteAccountScreen, link: 'profile/delete' },
 ];

@@ -4,9 +4,9 @@ import { ResultsScreen } from './screens/ResultsScreen.js';
 export const resultRoutes = [
   {
     name: 'Results',
-    component: ResultsScreen,
+    getComponent: () => ResultsScreen,
     getId: ({ params }) => params.tournamentId,
     link: 'clubs/:clubId/tournaments/:tournamentId/results',
   },
-  { name: 'PointsRules', component: PointsRulesScreen, link: 'clubs/:clubId/points' },
+  { name: 'PointsRules', getComponent: () => PointsRulesScreen, link: 'clubs/:clubId/points' },
 ];

@@ -3,7 +3,7 @@ import { TournamentScreen } from './screens/TournamentScreen.js';
 export const tournamentRoutes = [
   {
     name: 'Tournament',
-    component: TournamentScreen,
+    getComponent: () => TournamentScreen,
     getId: ({ params }) => params.tournamentId,
     link: 'clubs/:clubId/tournaments/:tournamentId',
   },
