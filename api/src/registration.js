@@ -20,13 +20,13 @@ import { buildRegistration } from '@feltnight/domain/tournament';
 import {
   collection,
   doc,
-  getDocFromServer,
   getDocsFromServer,
   runTransaction,
   serverTimestamp,
 } from 'firebase/firestore';
 import { awaitWrite } from './requests.js';
 import { readSnapshot } from './snapshots.js';
+import { fetchCurrentDocument } from './transactions.js';
 
 function createReferences(database, { id, clubId }, userId) {
   return {
@@ -46,26 +46,21 @@ function catchDenial(request, handleDenial) {
 }
 
 /**
- * Calls `writeChanges(transaction, { tournament, registration })` in a transaction, which fails if
- * either document changes before the commit. It starts no commit after `deadlineMs`.
+ * Calls `writeChanges(transaction, registration)` in a transaction, so a delayed commit cannot
+ * replace a later answer. It starts no commit after `deadlineMs`. The rules check the tournament.
  */
 function runRegistrationTransaction({ database, references, deadlineMs }, writeChanges) {
   return runTransaction(database, async (transaction) => {
-    const snapshots = await Promise.all([
-      transaction.get(references.tournament),
-      transaction.get(references.registration),
-    ]);
+    const registration = readSnapshot(await transaction.get(references.registration));
     if (Date.now() >= deadlineMs) throw createTimeoutError(REQUEST_TIMEOUT_MS);
-    const [tournament, registration] = snapshots.map(readSnapshot);
-    return writeChanges(transaction, { tournament, registration });
+    return writeChanges(transaction, registration);
   });
 }
 
 /** Resolves with `registered`, `full` (judging by `takenSlotIndexes`, which may be a promise) or `denied`. */
-function claimSlot(context, { displayName, takenSlotIndexes }) {
+function claimSlot(context, { tournament, displayName, takenSlotIndexes }) {
   const { references, userId, clockOffsetMs } = context;
-  const request = runRegistrationTransaction(context, async (transaction, stored) => {
-    const { tournament, registration } = stored;
+  const request = runRegistrationTransaction(context, async (transaction, registration) => {
     if (isActiveRegistration(registration) && tournament.state !== 'cancelled') return 'registered';
     assertRegistrationOpen(tournament, Date.now() + clockOffsetMs);
     const freeSlotIndexes = listFreeSlotIndexes(tournament.capacity, await takenSlotIndexes);
@@ -92,28 +87,28 @@ async function fetchTakenSlotIndexes({ references }) {
   return (await getDocsFromServer(references.slots)).docs.map(({ id }) => Number(id));
 }
 
-// The rules deny a lost race, an outdated name and a lapsed membership with the same error.
+// The rules deny a lost race, an outdated copy and a lapsed membership with the same error.
 async function fetchClaimInputs(context) {
   const { references } = context;
-  const [membership, profile, takenSlotIndexes] = await Promise.all([
-    getDocFromServer(references.membership).then(readSnapshot),
-    getDocFromServer(references.profile).then(readSnapshot),
+  const [membership, profile, tournament, takenSlotIndexes] = await Promise.all([
+    fetchCurrentDocument(references.membership),
+    fetchCurrentDocument(references.profile),
+    catchDenial(fetchCurrentDocument(references.tournament), () => null),
     catchDenial(fetchTakenSlotIndexes(context), () => null),
   ]);
-  if (membership?.status !== 'active' || !takenSlotIndexes) throw createNotMemberError();
-  return {
-    displayName: profile.displayName,
-    takenSlotIndexes,
-  };
+  if (membership?.status !== 'active' || !tournament || !takenSlotIndexes)
+    throw createNotMemberError();
+  return { tournament, displayName: profile.displayName, takenSlotIndexes };
 }
 
 // The first attempt trusts the caller's copies, or reads the slots beside the transaction's own
-// reads, so an uncontested registration takes two round trips.
+// read, so an uncontested registration takes two round trips.
 async function claimSlotWithRetries(context, tournament, { displayName, registrations }) {
   const takenSlotIndexes = registrations
     ? listTakenSlotIndexes(registrations)
     : fetchTakenSlotIndexes(context).catch(() => []);
-  if ((await claimSlot(context, { displayName, takenSlotIndexes })) === 'registered') return;
+  const cachedInputs = { tournament, displayName, takenSlotIndexes };
+  if ((await claimSlot(context, cachedInputs)) === 'registered') return;
   for (let retryCount = 0; retryCount < tournament.capacity; retryCount += 1) {
     const outcome = await claimSlot(context, await fetchClaimInputs(context));
     if (outcome === 'registered') return;
@@ -127,9 +122,8 @@ async function claimSlotWithRetries(context, tournament, { displayName, registra
 
 function releaseSlot(context) {
   const { references } = context;
-  return runRegistrationTransaction(context, (transaction, { tournament, registration }) => {
+  return runRegistrationTransaction(context, (transaction, registration) => {
     if (!isActiveRegistration(registration)) return;
-    assertTournamentScheduled(tournament);
     transaction.update(references.registration, {
       ...WITHDRAWN_REGISTRATION_FIELDS,
       answeredAt: serverTimestamp(),
@@ -138,9 +132,12 @@ function releaseSlot(context) {
   });
 }
 
-// The rules deny the commit if the tournament started after the read. A retry reports that cause.
+// The rules deny the commit once the tournament has started, or if the slot moved after the read.
 function releaseSlotWithRetry(context) {
-  return catchDenial(releaseSlot(context), () => releaseSlot(context));
+  return catchDenial(releaseSlot(context), async () => {
+    assertTournamentScheduled(await fetchCurrentDocument(context.references.tournament));
+    return releaseSlot(context);
+  });
 }
 
 export function createRegistrationApi({ auth, database }) {

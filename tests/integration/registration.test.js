@@ -7,6 +7,7 @@ import {
   listRegisteredNames,
   readSlotAssignments,
 } from '../support/registration.js';
+import { database } from '../support/stack.js';
 import { createRunningTournament } from '../support/tournaments.js';
 
 async function createScenario() {
@@ -72,6 +73,17 @@ describe('registering', () => {
   ])('is refused with the reason for %j', async (overrides, userMessage) => {
     const { club, client } = await createScenario();
     const tournament = await createTournament(club, overrides);
+    await expect(client.register(tournament)).rejects.toMatchObject({ userMessage });
+  });
+
+  test.each([
+    [{ startsAt: new Date(1000) }, 'Registration has closed.'],
+    [{ state: 'cancelled' }, 'This tournament was cancelled.'],
+    [{ waitingList: [{ playerId: 'maya', displayName: 'Maya' }] }, 'Tournament full'],
+  ])("is refused with the reason when the caller's copy lacks %j", async (fields, userMessage) => {
+    const { club, client } = await createScenario();
+    const tournament = await createTournament(club);
+    await database.doc(`tournaments/${tournament.id}`).update(fields);
     await expect(client.register(tournament)).rejects.toMatchObject({ userMessage });
   });
 
