@@ -12,7 +12,7 @@ function formatValue(value, minDecimalCount) {
 /**
  * Returns the props of a text input that edits a number. `onChange` receives a number, or the
  * typed text while that is not a number with at most `maxDecimalCount` decimals, so that the
- * form's schema can name the fault. On blur the number is shown as the app prints it.
+ * form's schema can report the error. On blur the number is shown as the app prints it.
  */
 export function useNumberInput({
   value,

@@ -2,7 +2,7 @@ import { MESSAGE_REPORTS_QUERY, PENDING_MEMBERSHIPS_QUERY } from '@feltnight/api
 import { groupReportsByMessage } from '@feltnight/domain/chat';
 import { useProfile, useQuery, useUnreadLabel } from '@feltnight/state';
 import { AppShell, Box, Burger, Group, VisuallyHidden } from '@mantine/core';
-import { useDisclosure, useMediaQuery } from '@mantine/hooks';
+import { useDisclosure } from '@mantine/hooks';
 import {
   mdiAccountGroup,
   mdiCardsPlaying,
@@ -19,6 +19,7 @@ import {
 import { Link, NavLink, Outlet, useMatches } from 'react-router';
 import { Badge, Icon, LegalLinks, OfflineBar, PlayerLabel, Wordmark } from '../components/index.js';
 import { CommandQueueProvider } from '../features/commands/queue/CommandQueueProvider.jsx';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { buildClubPath, useClub } from './clubContext.js';
 import classes from './ClubShell.module.css';
 import { ClubSwitcher } from './ClubSwitcher.jsx';
@@ -96,19 +97,19 @@ function AccountLinks() {
 
 export function ClubShell() {
   const [isMenuOpen, menu] = useDisclosure();
-  const isNarrow = useMediaQuery('(max-width: 61.99em)', false, { getInitialValueInEffect: false });
+  const isCompact = useIsCompact();
   const hasOfflineNotice = useMatches().some(({ handle }) => handle?.hasOfflineNotice);
   return (
     <AppShell
       className={classes.shell}
-      header={{ height: isNarrow ? 56 : 0 }}
+      header={{ height: isCompact ? 56 : 0 }}
       navbar={{ width: 228, breakpoint: 'md', collapsed: { mobile: !isMenuOpen } }}
       padding={{ base: 'sm', md: 24 }}
     >
       <a href="#content" className={classes.skipLink}>
         Skip to content
       </a>
-      {isNarrow && (
+      {isCompact && (
         <AppShell.Header>
           <Group h="100%" px="sm" justify="space-between">
             <Wordmark size={20} />
@@ -124,7 +125,7 @@ export function ClubShell() {
           </Group>
         </AppShell.Header>
       )}
-      <AppShell.Navbar p={14} className={classes.navbar} inert={isNarrow && !isMenuOpen}>
+      <AppShell.Navbar p={14} className={classes.navbar} inert={isCompact && !isMenuOpen}>
         <Box visibleFrom="md" py="sm" mb="sm">
           <Wordmark />
         </Box>

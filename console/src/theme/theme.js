@@ -87,16 +87,14 @@ export const theme = createTheme({
     },
     // The default, a header element, counts as a second page banner.
     ModalHeader: { defaultProps: { component: 'div' } },
+    NativeSelect: { defaultProps: { size: 'md' } },
+    PasswordInput: { defaultProps: { size: 'md' } },
     SegmentedControl: { defaultProps: { color: 'brand', withItemsBorders: false } },
     Select: { defaultProps: { size: 'md', comboboxProps: { keepMounted: false } } },
     Skeleton: { defaultProps: { radius: 'lg' } },
     Table: { defaultProps: { verticalSpacing: 'sm', tabularNums: true } },
-    ...Object.fromEntries(
-      ['NativeSelect', 'PasswordInput', 'Textarea', 'TextInput'].map((name) => [
-        name,
-        { defaultProps: { size: 'md' } },
-      ]),
-    ),
+    Textarea: { defaultProps: { size: 'md' } },
+    TextInput: { defaultProps: { size: 'md' } },
   },
 });
 

@@ -1,13 +1,13 @@
-import { CURRENCIES } from '@feltnight/domain/common';
+import { CURRENCIES, getDeviceTimeZone } from '@feltnight/domain/common';
 import { DEFAULT_POINTS_TABLE, pointsSystemSchema } from '@feltnight/domain/points';
 
-// Accounting units whose codes sort before their country's own currency.
-const FUND_CODES = ['CHE', 'CLF'];
+// Accounting units and unused codes that sort before their country's everyday currency.
+const IGNORED_CODES = ['CHE', 'CLF', 'CUC', 'UYI', 'VED'];
 
 // An ISO 4217 code starts with its country's code. The euro belongs to no single country.
 function suggestCurrency(language) {
   const { region } = new Intl.Locale(language).maximize();
-  const codes = CURRENCIES.map(({ code }) => code).filter((code) => !FUND_CODES.includes(code));
+  const codes = CURRENCIES.map(({ code }) => code).filter((code) => !IGNORED_CODES.includes(code));
   return codes.find((code) => code.startsWith(region)) ?? 'EUR';
 }
 
@@ -19,7 +19,7 @@ export function buildNewClubValues() {
     lng: '',
     visibility: 'private',
     currency: suggestCurrency(navigator.language),
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: getDeviceTimeZone(),
     pointsSystem: pointsSystemSchema.cast({
       type: 'table',
       table: DEFAULT_POINTS_TABLE,

@@ -1,4 +1,4 @@
-import { formatOrdinal, joinNames } from '@feltnight/domain/common';
+import { formatOrdinal, joinDisplayNames } from '@feltnight/domain/common';
 import { listTables } from '@feltnight/domain/seating';
 import {
   findRegistration,
@@ -7,11 +7,9 @@ import {
   listRemainingPlayers,
 } from '@feltnight/domain/tournament';
 
-const formatPlayers = (players) => joinNames(players.map(({ displayName }) => displayName));
-
 function formatEliminators(players, registrations) {
   const eliminatorIds = new Set(players.flatMap((player) => player.eliminatorIds ?? []));
-  return formatPlayers(
+  return joinDisplayNames(
     [...eliminatorIds].map((id) => findRegistration(registrations, id)).filter(Boolean),
   );
 }
@@ -21,7 +19,7 @@ export function describeLastOut(registrations) {
   const players = listKnockoutOrder(registrations).at(-1);
   if (!players) return null;
   return {
-    names: formatPlayers(players),
+    names: joinDisplayNames(players),
     eliminatorNames: formatEliminators(players, registrations),
     position: formatOrdinal(players[0].finishPosition),
   };
@@ -32,7 +30,7 @@ function describeKnockout(players, registrations) {
   const isSharedPosition = players.every((player) => player.finishPosition === finishPosition);
   const eliminatorNames = formatEliminators(players, registrations);
   return [
-    `${formatPlayers(players)} ${players.length === 1 ? 'is' : 'are'} out`,
+    `${joinDisplayNames(players)} ${players.length === 1 ? 'is' : 'are'} out`,
     isSharedPosition ? ` in ${formatOrdinal(finishPosition)}` : '',
     eliminatorNames && `, to ${eliminatorNames}`,
   ].join('');
@@ -63,6 +61,8 @@ export function detectAnnouncement(tournament, previousRegistrations, registrati
   const milestone = describeMilestone(tournament, previousRegistrations, registrations);
   if (!knockout && !milestone) return null;
   const remainingCount = listRemainingPlayers(registrations).length;
-  const countText = `${remainingCount} left`;
-  return { title: milestone ?? knockout, detail: (milestone && knockout) || countText };
+  return {
+    title: milestone ?? knockout,
+    detail: (milestone && knockout) || `${remainingCount} left`,
+  };
 }

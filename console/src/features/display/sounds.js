@@ -14,12 +14,12 @@ export function playChime(audioContext, alertType) {
   CHIME_FREQUENCIES[alertType].forEach((frequency, index) => {
     const startSec = audioContext.currentTime + index * NOTE_INTERVAL_SEC;
     const oscillator = audioContext.createOscillator();
-    const amplifier = audioContext.createGain();
+    const gainNode = audioContext.createGain();
     oscillator.type = 'triangle';
     oscillator.frequency.value = frequency;
-    amplifier.gain.setValueAtTime(NOTE_GAIN, startSec);
-    amplifier.gain.exponentialRampToValueAtTime(0.001, startSec + NOTE_DURATION_SEC);
-    oscillator.connect(amplifier).connect(audioContext.destination);
+    gainNode.gain.setValueAtTime(NOTE_GAIN, startSec);
+    gainNode.gain.exponentialRampToValueAtTime(0.001, startSec + NOTE_DURATION_SEC);
+    oscillator.connect(gainNode).connect(audioContext.destination);
     oscillator.start(startSec);
     oscillator.stop(startSec + NOTE_DURATION_SEC);
   });

@@ -6,7 +6,7 @@ const VISIBLE_DURATION_MS = 15_000;
 
 /**
  * Returns the latest result of `detectAnnouncement` for a while, and null otherwise. Only changes
- * between two live snapshots count, so a screen that reconnects repeats no old news.
+ * between two live snapshots count, so a reconnect does not announce earlier knockouts.
  */
 export function useAnnouncement(tournament, registrations, isLive) {
   const [announcement, setAnnouncement] = useState(null);

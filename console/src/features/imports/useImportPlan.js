@@ -30,7 +30,7 @@ function useChangedItems(proposals, keyField) {
   return [items, changeItem];
 }
 
-/** Returns the fault of a new league's name or dates, by field. */
+/** Returns the validation errors of a new league's name and dates, by field name. */
 export function validateSeason(season) {
   if (season.leagueId !== NEW_LEAGUE_ID) return {};
   try {
@@ -50,7 +50,6 @@ export function useImportPlan(tournaments, { sourceName, records, today }) {
   const [buyIn, setBuyIn] = useState(0);
   const [storedFraction, setStoredFraction] = useState(0);
   const buyInAmount = parseAmount(String(buyIn), club.currency);
-  const buyInError = describeBuyInError(buyInAmount, club.currency);
   const [matches, changeMatch] = useChangedItems(
     useMemo(() => matchImportedPlayers(tournaments, records.clubPlayers), [tournaments, records]),
     'fileId',
@@ -79,6 +78,10 @@ export function useImportPlan(tournaments, { sourceName, records, today }) {
     await finishImport(api, club.id, { leagueUpdates, aliasUpdates });
   });
 
+  const isBuyInNeeded = plan.items.some(
+    ({ action }, index) => action === 'add' && tournaments[index].buyInAmount === null,
+  );
+  const buyInError = isBuyInNeeded ? describeBuyInError(buyInAmount, club.currency) : null;
   const isSeasonValid = (season) => Object.keys(validateSeason(season)).length === 0;
   return {
     plan,
@@ -88,9 +91,7 @@ export function useImportPlan(tournaments, { sourceName, records, today }) {
     changeSeason,
     chooseActions: (actions) => setActionsByKey({ ...actionsByKey, ...actions }),
     buyIn: {
-      isNeeded: plan.items.some(
-        ({ action }, index) => action === 'add' && tournaments[index].buyInAmount === null,
-      ),
+      isNeeded: isBuyInNeeded,
       value: buyIn,
       setValue: setBuyIn,
       error: buyInError,

@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiChevronDown, mdiChevronRight } from '@mdi/js';
 import { Icon } from '../../components/index.js';
 
-/** Folds `children` away behind a button, unless `isInitiallyOpen` or `isForcedOpen`. */
+/** Collapses `children` behind a button, unless `isInitiallyOpen` or `isForcedOpen`. */
 export function Disclosure({ label, isInitiallyOpen = false, isForcedOpen = false, children }) {
   const [isExpanded, { toggle }] = useDisclosure(isInitiallyOpen);
   const isOpen = isExpanded || isForcedOpen;

@@ -15,8 +15,8 @@ import { UnknownNames } from './UnknownNames.jsx';
 
 const EXCERPT_RADIUS = 20;
 
-/** Shows the text around the character at fault, which a click selects in the field. */
-function FaultExcerpt({ expression, characterIndex, onSelect }) {
+/** Shows the text around `characterIndex`, which a click selects in the field. */
+function ErrorExcerpt({ expression, characterIndex, onSelect }) {
   const startIndex = Math.max(0, characterIndex - EXCERPT_RADIUS);
   const endIndex = characterIndex + EXCERPT_RADIUS;
   return (
@@ -102,7 +102,7 @@ export function FormulaField({ control }) {
         <UnknownNames expression={field.value} names={unknownNames} onChange={field.onChange} />
       ) : (
         characterIndex !== undefined && (
-          <FaultExcerpt
+          <ErrorExcerpt
             expression={expression}
             characterIndex={characterIndex}
             onSelect={() => selectRange(characterIndex, characterIndex + 1)}

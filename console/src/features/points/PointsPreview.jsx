@@ -34,10 +34,9 @@ function listShownInputs({ type, expression, knockoutPoints }) {
 }
 
 /** Returns the inputs of one player whose rebuys and add-ons are the only ones, or null. */
-function completeInputs(typedInputs) {
-  const inputs = Object.fromEntries(
-    Object.entries(typedInputs).map(([field, value]) => [field, Number(value)]),
-  );
+function completeInputs(shownInputs, typedInputs) {
+  const shownValues = shownInputs.map(({ field }) => [field, Number(typedInputs[field])]);
+  const inputs = { ...INITIAL_INPUTS, ...Object.fromEntries(shownValues) };
   const { entrantCount, buyIn, rebuyCount, addOnCount } = inputs;
   const isValid =
     Object.values(inputs).every((value) => value >= 0) &&
@@ -86,12 +85,13 @@ export function PointsPreview({ pointsSystem }) {
     () => (pointsSystemSchema.isValidSync(formValue) ? pointsSystemSchema.cast(formValue) : null),
     [formValue],
   );
-  const inputs = completeInputs(typedInputs);
+  const shownInputs = listShownInputs(formValue);
+  const inputs = completeInputs(shownInputs, typedInputs);
   return (
     <Box p="sm" bdrs="md" bg={getColor('raised')}>
       <Title order={3}>Preview</Title>
       <SimpleGrid cols={{ base: 2, xs: 4 }} spacing="xs" verticalSpacing="xs" my="xs">
-        {listShownInputs(formValue).map(({ field, label, maxDecimalCount }) => (
+        {shownInputs.map(({ field, label, maxDecimalCount }) => (
           <NumberTextInput
             key={field}
             label={label}

@@ -60,3 +60,11 @@ test("the generator offers only the club's chips", async () => {
   const options = within(await screen.findByLabelText('Smallest chip')).getAllByRole('option');
   expect(options.map(({ value }) => value)).toEqual(['10', '50']);
 });
+
+test('keeps an edited chip set open after Escape', async () => {
+  await renderStructures({ chipSet: CHIP_SET });
+  await clickText('Edit chips');
+  await userEvent.selectOptions(screen.getByLabelText('Colour of chip 2'), 'Green');
+  await userEvent.keyboard('{Escape}');
+  expect(screen.getByLabelText('Colour of chip 2')).toHaveDisplayValue('Green');
+});

@@ -5,7 +5,7 @@ import { OpenInAppButton, StoreButtons } from '../../../navigation/OpenInAppButt
 import { useIsPhone } from '../../../navigation/useIsPhone.js';
 import { AuthFrame } from '../components/AuthFrame.jsx';
 
-function PhoneHandover({ pathname }) {
+function LinkQrCode({ pathname }) {
   const { webUrl } = useServices();
   return (
     <Stack gap="xs" align="center">
@@ -26,11 +26,7 @@ function PhoneHandover({ pathname }) {
 export function AppLandingPage({ title, message, pathname, children }) {
   return (
     <AuthFrame title={title} message={message}>
-      {useIsPhone() ? (
-        <OpenInAppButton pathname={pathname} />
-      ) : (
-        <PhoneHandover pathname={pathname} />
-      )}
+      {useIsPhone() ? <OpenInAppButton pathname={pathname} /> : <LinkQrCode pathname={pathname} />}
       <StoreButtons />
       {children}
     </AuthFrame>

@@ -1,7 +1,6 @@
 import { ADD_GUESTS } from '@feltnight/api/operations';
 import { formatCount, joinNames } from '@feltnight/domain/common';
 import { parseGuestNames } from '@feltnight/domain/imports';
-import { useApi, useRequest } from '@feltnight/state';
 import { Button, Modal, Stack, Textarea } from '@mantine/core';
 import { mdiAccountPlus } from '@mdi/js';
 import { useState } from 'react';
@@ -14,24 +13,22 @@ import {
 } from '../../../components/index.js';
 import { useClubPlayers } from '../../../hooks/useClubPlayers.js';
 import { useDocumentIds } from '../../../hooks/useDocumentIds.js';
-import { useClub } from '../../../navigation/clubContext.js';
+import { useClub, useClubOperation } from '../../../navigation/clubContext.js';
 
 function AddGuestsDialog({ text, onTextChange, onClose }) {
-  const api = useApi();
   const clubId = useClub().id;
   const getNewId = useDocumentIds();
   const { data: clubPlayers } = useClubPlayers(clubId);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { newNames, knownNames, error } = parseGuestNames(text, clubPlayers ?? []);
-  const request = useRequest(() => {
-    const guests = newNames.map((displayName) => ({ id: getNewId(displayName), displayName }));
-    return api.executeOperation(ADD_GUESTS, { clubId, guests });
-  });
+  const request = useClubOperation(ADD_GUESTS);
 
   async function submitNames(event) {
     event.preventDefault();
     setHasSubmitted(true);
-    if (error || !(await request.execute()).isSuccess) return;
+    if (error) return;
+    const guests = newNames.map((displayName) => ({ id: getNewId(displayName), displayName }));
+    if (!(await request.execute({ guests })).isSuccess) return;
     showSuccess(`Added ${formatCount(newNames.length, 'guest')}.`);
     onTextChange('');
     onClose();

@@ -4,7 +4,7 @@ import { guestFormSchema } from '@feltnight/domain/accounts';
 import { guestLinkFormSchema } from '@feltnight/domain/clubs';
 import { formatDate, sortByDisplayName } from '@feltnight/domain/common';
 import { guestMergeFormSchema } from '@feltnight/domain/imports';
-import { useApi, useQuery, useRequest } from '@feltnight/state';
+import { useQuery } from '@feltnight/state';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button, Modal, Select, Stack, Text } from '@mantine/core';
 import { useForm, useWatch } from 'react-hook-form';
@@ -16,9 +16,9 @@ import {
   showSuccess,
 } from '../../../components/index.js';
 import { useNamesakeWarning } from '../../../hooks/useNamesakeWarning.js';
-import { useClub } from '../../../navigation/clubContext.js';
+import { useClub, useClubOperation } from '../../../navigation/clubContext.js';
 
-/** A form whose values, with the guest's id, are the input of the account `operation`. */
+/** A form whose values, with the guest's id, are the input of `operation`. */
 function GuestDialog({
   operation,
   guest,
@@ -29,14 +29,10 @@ function GuestDialog({
   onClose,
   children,
 }) {
-  const api = useApi();
-  const clubId = useClub().id;
-  const request = useRequest((values) =>
-    api.executeOperation(operation, { clubId, guestId: guest.id, ...values }),
-  );
+  const request = useClubOperation(operation);
 
   async function submitValues(values) {
-    const { isSuccess } = await request.execute(values);
+    const { isSuccess } = await request.execute({ guestId: guest.id, ...values });
     if (!isSuccess) return;
     showSuccess(successMessage);
     onClose();

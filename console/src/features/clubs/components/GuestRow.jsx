@@ -1,6 +1,5 @@
 import { DELETE_GUEST } from '@feltnight/api/operations';
 import { formatDate } from '@feltnight/domain/common';
-import { useApi, useRequest } from '@feltnight/state';
 import { Button } from '@mantine/core';
 import { mdiCallMerge, mdiDelete, mdiLinkVariant, mdiPencil } from '@mdi/js';
 import { useState } from 'react';
@@ -11,13 +10,13 @@ import {
   requestConfirmation,
   showOutcome,
 } from '../../../components/index.js';
+import { useClubOperation } from '../../../navigation/clubContext.js';
 import { LinkGuestDialog, MergeGuestDialog, RenameGuestDialog } from './GuestDialogs.jsx';
 import { PersonRow } from './PersonList.jsx';
 
 export function GuestRow({ person: guest }) {
-  const { id: guestId, clubId, displayName, createdAt } = guest;
-  const api = useApi();
-  const deletion = useRequest(() => api.executeOperation(DELETE_GUEST, { clubId, guestId }));
+  const { id: guestId, displayName, createdAt } = guest;
+  const deletion = useClubOperation(DELETE_GUEST);
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
 
@@ -28,7 +27,8 @@ export function GuestRow({ person: guest }) {
       confirmLabel: 'Delete guest',
       isDestructive: true,
     });
-    if (isConfirmed) showOutcome(await deletion.execute(), `${displayName} was deleted.`);
+    if (isConfirmed)
+      showOutcome(await deletion.execute({ guestId }), `${displayName} was deleted.`);
   }
 
   return (

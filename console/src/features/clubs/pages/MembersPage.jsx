@@ -1,6 +1,6 @@
 import { PENDING_MEMBERSHIPS_QUERY } from '@feltnight/api/queries';
 import { listRepeatedNames } from '@feltnight/domain/clubs';
-import { formatCount } from '@feltnight/domain/common';
+import { formatCount, joinNames } from '@feltnight/domain/common';
 import { useQuery } from '@feltnight/state';
 import { Grid, Stack } from '@mantine/core';
 import { Badge, Banner, ErrorState, PageHeader, Panel } from '../../../components/index.js';
@@ -36,7 +36,7 @@ function JoinRequestsPanel() {
 function RepeatedNamesBanner() {
   const names = listRepeatedNames(useClubPlayers(useClub().id).data ?? []);
   if (names.length === 0) return null;
-  const nameList = new Intl.ListFormat('en-GB').format(names.slice(0, MAX_LISTED_NAME_COUNT));
+  const nameList = joinNames(names.slice(0, MAX_LISTED_NAME_COUNT));
   const otherCount = names.length - MAX_LISTED_NAME_COUNT;
   return (
     <Banner tone="warning">

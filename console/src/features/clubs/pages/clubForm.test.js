@@ -70,6 +70,15 @@ describe('club settings', () => {
     expect(getPreviewRow('1st')).toHaveTextContent('26.5');
   });
 
+  test('the preview ignores an invalid input that it no longer shows', async () => {
+    await renderForm(PATH);
+    await userEvent.click(screen.getByText('Knockouts and ties'));
+    await replaceText('Points for a knockout', '2');
+    await replaceText('Knockouts in the preview', 'many');
+    await replaceText('Points for a knockout', '0');
+    expect(getPreviewRow('1st')).toHaveTextContent('11.0');
+  });
+
   test('the preview applies the formula to the chosen number of entrants', async () => {
     await renderForm(PATH);
     await userEvent.click(screen.getByText('Formula'));

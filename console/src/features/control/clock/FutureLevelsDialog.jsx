@@ -13,6 +13,7 @@ import {
   showSuccess,
 } from '../../../components/index.js';
 import { LevelsEditor } from '../../structures/components/LevelsEditor.jsx';
+import { SHEET_Z_INDEX } from '../components/Sheet.jsx';
 import { useControl } from '../hooks/controlContext.js';
 
 // The command checks the rules of the whole structure, which includes the levels already played.
@@ -67,7 +68,7 @@ export function FutureLevelsDialog({ onClose }) {
       closeOnEscape={!isDirty}
       title="Edit later levels"
       size={860}
-      zIndex={190}
+      zIndex={SHEET_Z_INDEX}
     >
       <form noValidate onSubmit={handleSubmit(saveLevels)}>
         <Text size="sm" c="dimmed" mb="sm">

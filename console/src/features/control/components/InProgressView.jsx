@@ -1,6 +1,6 @@
 import { memo } from 'react';
+import { useIsCompact } from '../../../hooks/useIsCompact.js';
 import { CompactLayout } from '../compact/CompactLayout.jsx';
-import { useIsCompact } from '../hooks/useIsCompact.js';
 import { DialogProvider } from './DialogProvider.jsx';
 import { WideLayout } from './WideLayout.jsx';
 

@@ -48,7 +48,6 @@ export function LatestEventsPanel(props) {
   const { tournament, registrations, events } = useControl();
   const eventsQuery = useLatestEvents(tournament.clubId, tournament.id);
   const [isLogOpen, logDialog] = useDisclosure();
-  const listProps = { tournament, registrations, renderAction };
   return (
     <Panel
       title="Latest"
@@ -66,7 +65,14 @@ export function LatestEventsPanel(props) {
         query={events.length > 0 ? { data: events } : eventsQuery}
         skeletonHeights={[36, 36]}
       >
-        {() => <EventList {...listProps} events={events.slice(0, LATEST_EVENT_COUNT)} />}
+        {() => (
+          <EventList
+            tournament={tournament}
+            registrations={registrations}
+            renderAction={renderAction}
+            events={events.slice(0, LATEST_EVENT_COUNT)}
+          />
+        )}
       </QueryState>
       <Modal opened={isLogOpen} onClose={logDialog.close} title="Full log" size="lg">
         <FullLog />

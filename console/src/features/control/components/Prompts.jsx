@@ -10,7 +10,8 @@ import { Prompt } from './Prompt.jsx';
 // Two organisers can knock out the last two players, and then the later one out is the winner.
 function describeLastPlayers(players, registrations) {
   if (players.length === 1) return `Only ${players[0].displayName} is left. Did they win?`;
-  return `Everyone is out. Did ${joinDisplayNames(listKnockoutOrder(registrations).at(-1) ?? [])} win?`;
+  const lastEliminatedPlayers = listKnockoutOrder(registrations).at(-1) ?? [];
+  return `Everyone is out. Did ${joinDisplayNames(lastEliminatedPlayers)} win?`;
 }
 
 /** Asks for the finish when commands have decided a winner whom nobody confirmed. */

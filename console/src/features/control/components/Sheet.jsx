@@ -1,10 +1,10 @@
 import { Drawer, Modal } from '@mantine/core';
 import { useEffect, useState } from 'react';
-import { useIsCompact } from '../hooks/useIsCompact.js';
+import { useIsCompact } from '../../../hooks/useIsCompact.js';
 import classes from './Sheet.module.css';
 
 // Below the confirmations that a sheet opens, which Mantine puts at 200.
-const Z_INDEX = 190;
+export const SHEET_Z_INDEX = 190;
 const CLOCK_BAR_HEIGHT = 80;
 
 // Mantine returns the focus only when `opened` turns false, and a sheet unmounts instead.
@@ -14,7 +14,7 @@ function useFocusReturn() {
 }
 
 /**
- * An open dialog: within a thumb's reach at the bottom of a phone, and centred on a wider screen.
+ * An open dialog: a bottom drawer in the compact layout, and a centred modal otherwise.
  * `hasInput` puts it at the top, clear of the on-screen keyboard. `actions` precede Close.
  * With `hasChanges`, only its buttons close it, so a stray tap loses nothing.
  */
@@ -32,7 +32,7 @@ export function Sheet({ title, actions, hasInput, hasChanges, onClose, children 
       onClose={onClose}
       closeOnClickOutside={!hasChanges && !hasInput}
       closeOnEscape={!hasChanges}
-      zIndex={Z_INDEX}
+      zIndex={SHEET_Z_INDEX}
       // The compact layout does not scroll, and a lock would lay out every tile again.
       lockScroll={!isCompact}
       padding="lg"

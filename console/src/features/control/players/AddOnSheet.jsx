@@ -9,14 +9,14 @@ import { SingleClickButton } from '../components/SingleClickButton.jsx';
 import { useControl } from '../hooks/controlContext.js';
 import { useOpenDialog } from '../hooks/dialogContext.js';
 import { useLimitedCommand } from '../hooks/useLimitedCommand.js';
-import { TickList } from './TickList.jsx';
+import { PlayerChecklist } from './PlayerChecklist.jsx';
 
 function describeAddOn({ addOnStack, addOnAmount, currency }) {
   const amount = addOnAmount ? ` for ${formatAmount(addOnAmount, currency)}` : '';
   return `${formatNumber(addOnStack)} chips${amount}`;
 }
 
-/** Opens the tick list. Renders nothing when the tournament has no add-on. */
+/** Opens the AddOnSheet. Renders nothing when the tournament has no add-on. */
 export function AddOnButton(props) {
   const { tournament } = useControl();
   const openDialog = useOpenDialog();
@@ -67,7 +67,7 @@ export function AddOnSheet({ onClose }) {
           {isAllChecked ? 'Untick all' : 'Tick all'}
         </Button>
       </Group>
-      <TickList
+      <PlayerChecklist
         players={players}
         checkedIds={checkedIds}
         onChange={(playerId, isChecked) => changesByPlayerId.set(playerId, isChecked)}

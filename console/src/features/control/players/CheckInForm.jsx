@@ -7,7 +7,7 @@ import { Banner, DialogActions } from '../../../components/index.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 import { useControl } from '../hooks/controlContext.js';
 import { useIsPending } from '../hooks/useIsPending.js';
-import { TickList } from './TickList.jsx';
+import { PlayerChecklist } from './PlayerChecklist.jsx';
 
 /** Warns of a start on another day than `startsAt`, which may mean the wrong tournament. */
 function DateWarning({ tournament: { id, clubId, startsAt } }) {
@@ -34,7 +34,7 @@ function DateWarning({ tournament: { id, clubId, startsAt } }) {
 export function CheckInForm({ players, onCancel }) {
   const { tournament, isConnected, sendCommand } = useControl();
   const isPending = useIsPending('startTournament');
-  // Holding the absent ids keeps a player who registers meanwhile ticked.
+  // Holding the absent ids keeps a player who registers meanwhile checked.
   const absentIds = useSet();
   const checkedInPlayerIds = players
     .map(({ playerId }) => playerId)
@@ -47,7 +47,7 @@ export function CheckInForm({ players, onCancel }) {
       <Text size="sm" c="dimmed" mb="xs">
         Untick anyone who isn&apos;t here. You can add them later as a late entry.
       </Text>
-      <TickList
+      <PlayerChecklist
         players={players}
         checkedIds={checkedInPlayerIds}
         onChange={(playerId, isChecked) =>

@@ -51,7 +51,7 @@ export function PlayerSheet({ player, onClose }) {
   const control = useControl();
   const actions = closeBeforeEach(usePlayerActions(), onClose);
   const [initialPlayer] = useState(player);
-  // The buttons must not change under a finger, nor record a knockout or rebuy a second time.
+  // Another organiser's knockout or rebuy hides the actions, so that a tap cannot repeat it.
   const hasChanged =
     player.status !== initialPlayer.status || player.buyIns !== initialPlayer.buyIns;
   const Actions = player.status === 'playing' ? KnockoutForm : EliminatedActions;

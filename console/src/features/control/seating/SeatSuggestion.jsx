@@ -5,6 +5,7 @@ import {
   listTables,
   suggestSeatMoves,
 } from '@feltnight/domain/seating';
+import { findRegistration } from '@feltnight/domain/tournament';
 import { Group, NativeSelect, Text, Title } from '@mantine/core';
 import { mdiScaleBalance, mdiTableMergeCells } from '@mdi/js';
 import { useState } from 'react';
@@ -17,7 +18,7 @@ import { useControl } from '../hooks/controlContext.js';
 import { useOpenDialog } from '../hooks/dialogContext.js';
 
 function describeMove(move, registrations) {
-  const { displayName } = registrations.find(({ playerId }) => playerId === move.playerId);
+  const { displayName } = findRegistration(registrations, move.playerId);
   const origin = formatSeat({ tableNo: move.fromTableNo, seatNo: move.fromSeatNo });
   return `Move ${displayName} from ${origin} to ${formatSeat(move)}`;
 }

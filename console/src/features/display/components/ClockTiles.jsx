@@ -19,13 +19,13 @@ function NextLevelTile({ level }) {
 export function ClockTiles({ tournament, registrations, clockLevel, summary, nextOutPoints }) {
   const { isBreak, blindLevel, nextBlindLevel } = clockLevel;
   const lastOut = describeLastOut(registrations);
-  const isCrowded = !isBreak && Boolean(lastOut);
+  const isDense = !isBreak && Boolean(lastOut);
   const hasNextOutTile = isBreak && Number.isFinite(nextOutPoints);
   return (
     <TileRow
       bigBlind={(nextBlindLevel ?? blindLevel).bigBlind}
       stack={summary.averageStack}
-      isCrowded={isCrowded}
+      isDense={isDense}
     >
       {!isBreak && <NextLevelTile level={nextBlindLevel} />}
       <Tile
@@ -40,7 +40,7 @@ export function ClockTiles({ tournament, registrations, clockLevel, summary, nex
         <BreakTile
           tournament={tournament}
           fallback={
-            !isCrowded && <Tile label="Total chips" value={formatNumber(summary.totalChips)} />
+            !isDense && <Tile label="Total chips" value={formatNumber(summary.totalChips)} />
           }
         />
       )}

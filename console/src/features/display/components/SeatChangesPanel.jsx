@@ -10,7 +10,7 @@ const EXPIRY_CHECK_INTERVAL_MS = 5000;
 const PAGE_SIZE = 9;
 const MAX_LARGE_ROW_COUNT = 6;
 
-/** Tells the room who has just been given a new seat. Renders `fallback` at other times. */
+/** Lists the players whose seats changed recently. Renders `fallback` when there are none. */
 export function SeatChangesPanel({ tournament, registrations, fallback }) {
   const { data: events = [] } = useQuery(TOURNAMENT_EVENTS_QUERY, {
     clubId: tournament.clubId,

@@ -5,11 +5,11 @@ import classes from './Tiles.module.css';
 const MIN_LONG_BIG_BLIND = 10_000;
 const MIN_LONG_STACK = 1_000_000;
 
-/** `isCrowded` makes the whole row smaller, as does a long `bigBlind` or `stack` in its tiles. */
-export function TileRow({ bigBlind, stack, isCrowded = false, children }) {
+/** `isDense` makes the whole row smaller, as does a long `bigBlind` or `stack` in its tiles. */
+export function TileRow({ bigBlind, stack, isDense = false, children }) {
   const hasLongFigures = bigBlind >= MIN_LONG_BIG_BLIND || stack >= MIN_LONG_STACK;
   return (
-    <div className={classes.row} data-density={Number(hasLongFigures) + Number(isCrowded)}>
+    <div className={classes.row} data-density={Number(hasLongFigures) + Number(isDense)}>
       {children}
     </div>
   );

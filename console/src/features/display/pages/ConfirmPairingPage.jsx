@@ -25,7 +25,7 @@ import {
 import { usePageTitle } from '../../../hooks/usePageTitle.js';
 import { buildClubPath } from '../../../navigation/clubContext.js';
 
-function sortByLikelihood(tournaments, nowMs) {
+function sortByTimeDistance(tournaments, nowMs) {
   const getDistanceMs = (tournament) =>
     isInProgress(tournament) ? 0 : Math.abs(tournament.startsAt - nowMs);
   return [...tournaments].sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
@@ -93,7 +93,7 @@ export function ConfirmPairingPage() {
   if (!query.data) return <PendingQueryPage query={query} />;
   const tournaments = tournamentQueries.flatMap(({ data }) => data);
   if (tournaments.length > 0) {
-    return <PairingForm tournaments={sortByLikelihood(tournaments, nowMs)} nowMs={nowMs} />;
+    return <PairingForm tournaments={sortByTimeDistance(tournaments, nowMs)} nowMs={nowMs} />;
   }
   return (
     <MessagePage

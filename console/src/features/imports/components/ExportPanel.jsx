@@ -24,10 +24,12 @@ function assertHasRows(rows) {
 /** `buildCsv(value)` resolves with the file for the chosen one of `options`. */
 function ExportCard({ title, description, options, buildCsv }) {
   const club = useClub();
-  const [value, setValue] = useState(options?.[0].value);
+  const [selectedValue, setSelectedValue] = useState(null);
+  // The selected league can be deleted while the page is open.
+  const option = options?.find(({ value }) => value === selectedValue) ?? options?.[0];
   const request = useRequest(async () => {
-    const optionLabel = options?.find((option) => option.value === value).label;
-    downloadCsv([club.name, title, optionLabel].filter(Boolean).join(' - '), await buildCsv(value));
+    const fileName = [club.name, title, option?.label].filter(Boolean).join(' - ');
+    downloadCsv(fileName, await buildCsv(option?.value));
   });
   return (
     <Paper component={Stack} gap="xs" p="md" bd="1px solid var(--color-border)">
@@ -39,8 +41,8 @@ function ExportCard({ title, description, options, buildCsv }) {
         <NativeSelect
           aria-label={`${title} to export`}
           data={options}
-          value={value}
-          onChange={(event) => setValue(event.currentTarget.value)}
+          value={option.value}
+          onChange={(event) => setSelectedValue(event.currentTarget.value)}
         />
       )}
       <ErrorBanner error={request.error} />

@@ -26,7 +26,7 @@ function UnreadablePanel() {
 }
 
 // Returns why nothing can be imported yet, or null.
-function describeObstacle({ isReadable, questions, errors }, { plan, isValid }) {
+function describeBlockingReason({ isReadable, questions, errors }, { plan, isValid }) {
   const openCount = questions.filter(({ answer }) => !answer).length;
   if (!isReadable) return 'Choose the columns for players and results';
   if (openCount > 0) return `${formatCount(openCount, 'question')} to answer`;
@@ -43,7 +43,7 @@ export function ImportReview({ sourceName, sheets, records, onCancel, onImported
   const planning = useImportPlan(parsed.tournaments, { sourceName, records, today });
   const { isPending, error, execute } = planning.storeRequest;
   const tournamentCount = planning.plan.tournaments.length;
-  const obstacle = describeObstacle(parsed, planning);
+  const blockingReason = describeBlockingReason(parsed, planning);
   useUnsavedChangesGuard(isPending || Object.values(reading.answers).some(Boolean));
 
   // The review replaces the control that had the focus.
@@ -85,15 +85,15 @@ export function ImportReview({ sourceName, sheets, records, onCancel, onImported
             animated
           />
         )}
-        {obstacle && (
+        {blockingReason && (
           <Text role="status" size="sm" c="dimmed" mr="auto">
-            {obstacle}
+            {blockingReason}
           </Text>
         )}
         <Button variant="default" disabled={isPending} onClick={onCancel}>
           Cancel
         </Button>
-        <Button loading={isPending} disabled={Boolean(obstacle)} onClick={storePlan}>
+        <Button loading={isPending} disabled={Boolean(blockingReason)} onClick={storePlan}>
           {tournamentCount > 0 ? `Import ${formatCount(tournamentCount, 'tournament')}` : 'Import'}
         </Button>
       </FormActions>

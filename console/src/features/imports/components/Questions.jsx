@@ -88,7 +88,7 @@ function DateQuestions({ questions, answers, today, onAnswer }) {
   );
 }
 
-/** Asks what the file does not say. An answer stays on show, so that it can be changed. */
+/** Asks what the file does not say. An answer stays visible, so that it can be changed. */
 export function Questions({ reading: { parsed, answers, addAnswers }, today }) {
   const { questions } = parsed;
   if (questions.length === 0) return null;

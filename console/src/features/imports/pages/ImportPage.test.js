@@ -1,10 +1,22 @@
 import { FINISH_IMPORT, IMPORT_CHUNK } from '@feltnight/api/operations';
 import { createTimeoutError } from '@feltnight/domain/common';
+import { buildSheet } from '@feltnight/domain/imports';
+import {
+  buildOpenLeague,
+  buildScoredTournament,
+  buildStandings,
+} from '@feltnight/domain/testing/buildResults.js';
 import { START_MS } from '@feltnight/domain/testing/builders.js';
-import { fireEvent, screen } from '@testing-library/react';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { renderConsole } from '../../../../testing/renderConsole.jsx';
+import { downloadCsv } from '../downloadCsv.js';
+import { readImportFile } from '../files/readImportFile.js';
+
+// jsdom has no workers and no downloads.
+vi.mock('../files/readImportFile.js');
+vi.mock('../downloadCsv.js');
 
 const SCORED_SEASON = `Name,2026-05-01,2026-05-08,2026-05-15,2026-05-22,Total
 Ines,30,20,10,30,90
@@ -183,4 +195,55 @@ test('offers to finish an interrupted undo', async () => {
   const fields = { id: 'import-1', sourceName: 'season.csv', createdAt: START_MS, ...counts };
   await renderImportPage({ imports: [{ ...fields, isComplete: true, isUndoing: true }] });
   expect(await screen.findByLabelText('Finish undoing season.csv')).toBeVisible();
+});
+
+describe('a workbook of two sheets', () => {
+  const buildResultSheet = (name, text) =>
+    buildSheet(
+      name,
+      text.split('\n').map((line) => line.split(',')),
+    );
+
+  async function previewWorkbook() {
+    vi.mocked(readImportFile).mockResolvedValue([
+      buildResultSheet('Spring', 'Date,1st,2nd\n2026-03-20,Ines,Kofi\n2026-03-27,Kofi,Ines'),
+      buildResultSheet('Summer', 'Date,1st,2nd,Buy-in\n2026-06-19,Wren,Yuri,£15'),
+    ]);
+    const api = await renderImportPage();
+    fireEvent.drop(await screen.findByText('Drop a CSV or Excel file here'), {
+      dataTransfer: { files: [new File([], 'season.xlsx')] },
+    });
+    await userEvent.selectOptions(await screen.findByLabelText('Sheet'), 'Spring');
+    return api;
+  }
+
+  test('imports only the sheet that the organiser chooses', async () => {
+    const api = await previewWorkbook();
+    await userEvent.selectOptions(screen.getByLabelText('Sheet'), 'Summer');
+    expect((await confirmImport(api)).tournaments).toMatchObject([{ date: '2026-06-19' }]);
+  });
+
+  test('ignores an invalid buy-in that the chosen sheet does not need', async () => {
+    await previewWorkbook();
+    fireEvent.change(screen.getByLabelText(/^Buy-in \(GBP\)/), { target: { value: 'ten' } });
+    await userEvent.selectOptions(screen.getByLabelText('Sheet'), 'Summer');
+    expect(screen.getByText('Import 1 tournament').closest('button')).toBeEnabled();
+  });
+});
+
+test('exports the all-time table after the selected league is deleted', async () => {
+  const standings = buildStandings([buildScoredTournament([1, 2])]);
+  const api = await renderImportPage({ leagues: [buildOpenLeague()], standings });
+  await userEvent.selectOptions(
+    await screen.findByLabelText('Standings to export'),
+    'Winter League',
+  );
+  await act(async () => api.setQueryData('leagues', []));
+  await userEvent.click(screen.getByText('Export standings'));
+  await waitFor(() =>
+    expect(downloadCsv).toHaveBeenCalledWith(
+      'Riverside Poker Club - Standings - All-time',
+      expect.stringContaining('Maya'),
+    ),
+  );
 });

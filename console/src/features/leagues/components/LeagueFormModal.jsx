@@ -99,7 +99,12 @@ export function LeagueFormModal({ storedId, initialValues, leagues, onClose }) {
   const { isDirty, errors } = formState;
   useUnsavedChangesGuard(isDirty);
   const { minTournamentCount, qualifierCount, rankingMethod, pointsSystem } = initialValues;
-  const foldedNames = ['minTournamentCount', 'qualifierCount', 'rankingMethod', 'pointsSystem'];
+  const collapsedFieldNames = [
+    'minTournamentCount',
+    'qualifierCount',
+    'rankingMethod',
+    'pointsSystem',
+  ];
 
   async function saveLeague(values) {
     const { isSuccess } = await saveRequest.execute(values, { leagueId });
@@ -139,7 +144,7 @@ export function LeagueFormModal({ storedId, initialValues, leagues, onClose }) {
           isInitiallyOpen={Boolean(
             minTournamentCount || qualifierCount || pointsSystem || rankingMethod !== 'sum',
           )}
-          isForcedOpen={foldedNames.some((name) => errors[name])}
+          isForcedOpen={collapsedFieldNames.some((name) => errors[name])}
         >
           <SeasonRuleFields control={control} />
           <OwnPointsFields form={form} />

@@ -66,7 +66,8 @@ function RecalculationPreview({ league, tournaments, onClose }) {
     [tournaments, league, pointsSystem],
   );
   const systemName = describePointsSystem(pointsSystem).name;
-  const hasWork = rescoredTournaments.length > 0 || league.recalculation?.isComplete === false;
+  const canRecalculate =
+    rescoredTournaments.length > 0 || league.recalculation?.isComplete === false;
 
   async function recalculateLeague() {
     const { isSuccess } = await request.execute({
@@ -82,7 +83,7 @@ function RecalculationPreview({ league, tournaments, onClose }) {
   return (
     <Stack gap="sm">
       <Text c="dimmed">
-        {hasWork
+        {canRecalculate
           ? `This rescores ${formatCount(rescoredTournaments.length, 'tournament')} by today's points system (${systemName}), here and in the all-time table. Nothing changes until you confirm, and you can undo it.`
           : `Nothing to recalculate: no result was scored by another system than today's (${systemName}).`}
       </Text>
@@ -91,12 +92,12 @@ function RecalculationPreview({ league, tournaments, onClose }) {
           The points of {formatCount(importedCount, 'imported tournament')} stay as given.
         </Banner>
       )}
-      {hasWork && <ComparisonTable rows={rows} />}
+      {canRecalculate && <ComparisonTable rows={rows} />}
       <ErrorBanner error={request.error} />
       <DialogActions onCancel={onClose}>
         <Button
           loading={request.isPending}
-          disabled={!hasWork && !request.isPending}
+          disabled={!canRecalculate && !request.isPending}
           onClick={recalculateLeague}
         >
           Recalculate

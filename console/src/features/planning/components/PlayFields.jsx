@@ -13,7 +13,7 @@ import {
 } from '../../../components/index.js';
 import { RuleFields } from './RuleFields.jsx';
 
-/** The rules stay folded away until one of them has a value or the user asks for them. */
+/** The rules stay collapsed until one of them has a value or the user asks for them. */
 export function PlayFields({ form, levels }) {
   const { control } = form;
   const ruleValues = useWatch({ control, name: RULE_FIELD_NAMES });

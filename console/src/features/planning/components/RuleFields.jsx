@@ -38,7 +38,6 @@ function LevelCountWarning({ control, levels }) {
 /** The optional rules. `levels` are undefined until a structure is chosen. */
 export function RuleFields({ form: { control, register }, levels }) {
   const [currency, rebuyStack] = useWatch({ control, name: ['currency', 'rebuyStack'] });
-  const props = { control };
   return (
     <Stack gap="md">
       <RuleGroup
@@ -46,19 +45,19 @@ export function RuleFields({ form: { control, register }, levels }) {
         hint={!rebuyStack && 'Rebuys are off until you set a rebuy stack above.'}
       >
         <NumberField
-          {...props}
+          control={control}
           name="rebuyUntilLevel"
           label="Rebuys until level"
           placeholder="No limit"
         />
         <NumberField
-          {...props}
+          control={control}
           name="maxRebuyCount"
           label="Most per player"
           placeholder="No limit"
         />
         <AmountField
-          {...props}
+          control={control}
           currency={currency}
           name="rebuy"
           label="Rebuy amount"
@@ -66,15 +65,20 @@ export function RuleFields({ form: { control, register }, levels }) {
         />
       </RuleGroup>
       <RuleGroup title="Add-on">
-        <NumberField {...props} name="addOnStack" label="Add-on stack" placeholder="No add-on" />
         <NumberField
-          {...props}
+          control={control}
+          name="addOnStack"
+          label="Add-on stack"
+          placeholder="No add-on"
+        />
+        <NumberField
+          control={control}
           name="addOnLevel"
           label="Add-on after level"
           placeholder="Any time"
         />
         <AmountField
-          {...props}
+          control={control}
           currency={currency}
           name="addOn"
           label="Add-on amount"
@@ -83,19 +87,19 @@ export function RuleFields({ form: { control, register }, levels }) {
       </RuleGroup>
       <RuleGroup title="Entry, tables and points">
         <NumberField
-          {...props}
+          control={control}
           name="lateEntryUntilLevel"
           label="Late entry until level"
           placeholder="No limit"
         />
         <NumberField
-          {...props}
+          control={control}
           name="finalTableSeatCount"
           label="Final table seats"
           placeholder="As the others"
         />
         <NumberField
-          {...props}
+          control={control}
           name="pointsMultiplier"
           label="Points multiplier"
           placeholder="1"

@@ -43,7 +43,7 @@ function ScheduleWarnings({ control, leagues }) {
   ));
 }
 
-/** Keeps the proposed league of a new tournament in step with its date, until the user picks one. */
+/** Derives a new tournament's `leagueId` from its `date`, until the user selects a league. */
 function useProposedLeague({ getValues, setValue, subscribe }, { leagues, isNew }) {
   useEffect(() => {
     const findProposedId = () =>

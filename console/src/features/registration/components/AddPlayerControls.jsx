@@ -37,7 +37,7 @@ export function AddPlayerControls({ tournament, registrations }) {
   const request = useClubOperation(REGISTER_PLAYER);
   const [searchText, setSearchText] = useState('');
   const [isGuestModalOpen, setIsGuestModalOpen] = useState(false);
-  const [isTickListOpen, setIsTickListOpen] = useState(false);
+  const [isChecklistOpen, setIsChecklistOpen] = useState(false);
   const isBusy = request.isPending || playersQuery.isLoading;
 
   async function registerPlayer(playerId, { label }) {
@@ -71,7 +71,7 @@ export function AddPlayerControls({ tournament, registrations }) {
           flex="1 0 auto"
           leftSection={<Icon path={mdiFormatListChecks} />}
           disabled={!isOnline || !playersQuery.data}
-          onClick={() => setIsTickListOpen(true)}
+          onClick={() => setIsChecklistOpen(true)}
         >
           Tick list
         </Button>
@@ -94,12 +94,12 @@ export function AddPlayerControls({ tournament, registrations }) {
           </Button>
         }
       />
-      {isTickListOpen && (
+      {isChecklistOpen && (
         <RegisterSeveralModal
           tournament={tournament}
           registrations={registrations}
           clubPlayers={playersQuery.data}
-          onClose={() => setIsTickListOpen(false)}
+          onClose={() => setIsChecklistOpen(false)}
         />
       )}
       {isGuestModalOpen && (

@@ -35,7 +35,7 @@ function describeCandidate({ userId, hasDeclined }) {
   return hasDeclined ? 'Not coming' : null;
 }
 
-function TickList({ players, tickedIds, onToggle }) {
+function CandidateChecklist({ players, checkedIds, onToggle }) {
   return (
     <ul aria-label="Members and guests" className={`plain-list ${classes.list}`}>
       {players.map((player) => (
@@ -48,7 +48,7 @@ function TickList({ players, tickedIds, onToggle }) {
             />
             <Checkbox
               aria-label={player.displayName}
-              checked={tickedIds.includes(player.playerId)}
+              checked={checkedIds.includes(player.playerId)}
               onChange={() => onToggle(player.playerId)}
             />
           </label>
@@ -79,14 +79,14 @@ function SameAsLastTimeButton({ clubId, candidates, onSelect }) {
   );
 }
 
-/** A tick list of the `clubPlayers` who have no seat in `tournament`. Open while mounted. */
+/** A checklist of the `clubPlayers` who have no seat in `tournament`. Open while mounted. */
 export function RegisterSeveralModal({ tournament, registrations, clubPlayers, onClose }) {
   const request = useClubOperation(REGISTER_PLAYERS);
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
   const candidates = listCandidates(clubPlayers, registrations);
   const matches = searchMembers(candidates, searchText);
-  // A ticked player who registers meanwhile drops out of the list and the count.
+  // A checked player who registers meanwhile is removed from the list and the count.
   const playerIds = candidates
     .map(({ playerId }) => playerId)
     .filter((id) => selectedIds.includes(id));
@@ -111,6 +111,7 @@ export function RegisterSeveralModal({ tournament, registrations, clubPlayers, o
       title="Register several players"
       size={720}
       closeOnClickOutside={false}
+      closeOnEscape={playerIds.length === 0}
       onClose={onClose}
     >
       <Stack gap="sm">
@@ -129,7 +130,7 @@ export function RegisterSeveralModal({ tournament, registrations, clubPlayers, o
         </Group>
         <PagedItems items={matches} pageSize={PAGE_SIZE} resetKey={searchText}>
           {(players) => (
-            <TickList players={players} tickedIds={playerIds} onToggle={togglePlayer} />
+            <CandidateChecklist players={players} checkedIds={playerIds} onToggle={togglePlayer} />
           )}
         </PagedItems>
         {matches.length === 0 && (

@@ -141,6 +141,14 @@ describe('the tick list', () => {
     expect(screen.getByLabelText('Tom')).not.toBeChecked();
   });
 
+  test('keeps the checked players after Escape', async () => {
+    await renderPanel({ queries: { finishedTournaments } });
+    await clickButton('Tick list');
+    await userEvent.click(await screen.findByLabelText('Tom'));
+    await userEvent.keyboard('{Escape}');
+    expect(screen.getByLabelText('Tom')).toBeChecked();
+  });
+
   test('does not send more players than there are seats', async () => {
     await renderPanel({ capacity: 3, queries: { finishedTournaments } });
     await clickButton('Tick list');

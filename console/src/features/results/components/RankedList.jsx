@@ -4,10 +4,10 @@ import { PlayerLabel } from '../../../components/index.js';
 import { Rank } from './Rank.jsx';
 
 /** A short ranking. `entries` are sorted `{ playerId, displayName, rank, points }`. */
-export function RankedList({ entries, ...props }) {
+export function RankedList({ entries }) {
   const decimalCount = countPointsDecimals(entries);
   return (
-    <Stack component="ol" gap="sm" m={0} p={0} {...props}>
+    <Stack component="ol" gap="sm" m={0} p={0}>
       {entries.map(({ playerId, displayName, rank, points }) => (
         <Group key={playerId} component="li" gap="sm" wrap="nowrap">
           <Rank rank={rank} />

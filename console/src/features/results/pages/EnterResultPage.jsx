@@ -66,7 +66,13 @@ export function EnterResultPage() {
       return <NotFoundState subject="Tournament" listPath={buildClubPath(clubId, 'tournaments')} />;
     }
     return (
-      <ResultEntry key={tournament.id} {...{ tournament, registrations, leagues, clubPlayers }} />
+      <ResultEntry
+        key={tournament.id}
+        tournament={tournament}
+        registrations={registrations}
+        leagues={leagues}
+        clubPlayers={clubPlayers}
+      />
     );
   }
 
@@ -95,7 +101,13 @@ export function EnterPastResultPage() {
       leagueId: findLeagueIdForDate(leagues, date),
     };
     return (
-      <ResultEntry isNewTournament registrations={[]} {...{ tournament, leagues, clubPlayers }} />
+      <ResultEntry
+        isNewTournament
+        registrations={[]}
+        tournament={tournament}
+        leagues={leagues}
+        clubPlayers={clubPlayers}
+      />
     );
   }
 

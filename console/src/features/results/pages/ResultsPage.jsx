@@ -10,12 +10,13 @@ import { buildClubPath, useClub } from '../../../navigation/clubContext.js';
 import { ResultsView } from '../components/ResultsView.jsx';
 
 function describeMissingResults(tournament) {
+  const tournamentPath = buildClubPath(tournament.clubId, 'tournaments', tournament.id);
   if (isInProgress(tournament)) {
     return {
       title: 'Still being played',
       message: 'The results appear here as soon as it ends.',
       actionLabel: 'Open Run night',
-      pathSegments: [tournament.id, 'run'],
+      actionPath: `${tournamentPath}/run`,
     };
   }
   return {
@@ -25,18 +26,18 @@ function describeMissingResults(tournament) {
         ? 'This tournament was cancelled, so it gave no points.'
         : "This tournament hasn't been played yet.",
     actionLabel: 'Open the tournament',
-    pathSegments: [tournament.id],
+    actionPath: tournamentPath,
   };
 }
 
 function MissingResults({ tournament }) {
   const listPath = buildClubPath(useClub().id, 'tournaments');
-  const { title, message, actionLabel, pathSegments } = describeMissingResults(tournament);
+  const { title, message, actionLabel, actionPath } = describeMissingResults(tournament);
   return (
     <>
       <PageHeader title={tournament.title} backPath={listPath} />
       <EmptyState icon={mdiTrophy} title={title} message={message}>
-        <Button component={Link} to={[listPath, ...pathSegments].join('/')}>
+        <Button component={Link} to={actionPath}>
           {actionLabel}
         </Button>
       </EmptyState>

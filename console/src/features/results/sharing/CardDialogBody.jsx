@@ -23,6 +23,7 @@ export function CardDialogBody({ card }) {
   }, [card]);
 
   async function copyPicture() {
+    setErrorMessage(null);
     try {
       await navigator.clipboard.write([new ClipboardItem({ [file.type]: file })]);
       showSuccess('Picture copied. Paste it into your group chat.');
@@ -32,6 +33,7 @@ export function CardDialogBody({ card }) {
   }
 
   async function sharePicture() {
+    setErrorMessage(null);
     try {
       await navigator.share({ files: [file] });
     } catch (error) {

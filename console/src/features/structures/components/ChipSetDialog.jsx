@@ -93,6 +93,7 @@ export function ChipSetDialog({ onClose }) {
       opened
       onClose={onClose}
       closeOnClickOutside={!formState.isDirty}
+      closeOnEscape={!formState.isDirty}
       title="Your chips"
       size={560}
     >

@@ -8,7 +8,7 @@ const CHECKBOX_STYLES = {
 };
 
 /** A checkbox for each of `players`. Calls `onChange(playerId, isChecked)`. */
-export function TickList({ players, checkedIds, onChange }) {
+export function PlayerChecklist({ players, checkedIds, onChange }) {
   return (
     <SimpleGrid cols={2} spacing="xs" verticalSpacing={0}>
       {sortByDisplayName(players).map(({ playerId, displayName }) => (
