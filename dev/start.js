@@ -45,9 +45,9 @@ async function runUntilInterrupted() {
     const backendFailure = backend.exit.then(() => {
       throw new Error(`The emulators stopped. See ${backend.logPath}`);
     });
-    const end = Promise.race([interruption, devServers.failure, backendFailure]);
-    await Promise.race([devServers.waitUntilReady().then(printAddresses), end]);
-    await end;
+    const termination = Promise.race([interruption, devServers.failure, backendFailure]);
+    await Promise.race([devServers.waitUntilReady().then(printAddresses), termination]);
+    await termination;
   } finally {
     console.log('\nStopping and saving the data…');
     await Promise.all([devServers.stop(), backend?.stop()]);

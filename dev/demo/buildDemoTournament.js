@@ -1,11 +1,16 @@
-import { createRandomGenerator, pickRandomItem, shuffleItems } from '@feltnight/domain/common';
+import {
+  createRandomGenerator,
+  HOUR_MS,
+  pickRandomItem,
+  shuffleItems,
+} from '@feltnight/domain/common';
 import { WITHDRAWN_REGISTRATION_FIELDS } from '@feltnight/domain/registration';
 import { selectPointsSystem } from '@feltnight/domain/points';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { applyCommand, buildRegistration, filterByStatus } from '@feltnight/domain/tournament';
 import { buildTournament } from '@feltnight/domain/testing/builders.js';
 
-const TOURNAMENT_DURATION_MS = 4 * 3_600_000;
+const TOURNAMENT_DURATION_MS = 4 * HOUR_MS;
 const REBUY_PROBABILITY = 0.2;
 
 export function getDateAfterDays(dayOffset) {

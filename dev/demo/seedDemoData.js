@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listRegisteredPlayers } from '@feltnight/domain/registration';
 import { SUGGESTED_HOUSE_RULES } from '@feltnight/domain/clubs';
+import { HOUR_MS, MINUTE_MS } from '@feltnight/domain/common';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
 import { buildClub, buildMembership, buildProfile } from '@feltnight/domain/testing/builders.js';
 import { geohashForLocation } from 'geofire-common';
@@ -11,8 +12,7 @@ import { buildDemoTournament, getDateAfterDays } from './buildDemoTournament.js'
 import { DEMO_CLUBS, DEMO_USERS } from './demoClubs.js';
 import { DEMO_PASSWORD } from './logins.js';
 
-const HOUR_MS = 3_600_000;
-const ELAPSED_MS = 97 * 60_000;
+const ELAPSED_MS = 97 * MINUTE_MS;
 
 // The Swedish locale writes dates as YYYY-MM-DD.
 const formatDayOffset = (dayOffset) => getDateAfterDays(dayOffset).toLocaleDateString('sv');

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createServer } from 'node:http';
 import escapeHtml from 'escape-html';
 import { simpleParser } from 'mailparser';
@@ -37,7 +38,9 @@ export async function startMailServer(ports) {
       }, callback);
     },
   });
-  await new Promise((resolve) => smtpServer.listen(ports.smtp, HOST, resolve));
+  // A sender that disconnects in the middle of a mail emits an error, which would end the process.
+  smtpServer.on('error', (error) => console.error(`SMTP server: ${error.message}`));
+  await once(smtpServer.listen(ports.smtp, HOST), 'listening');
 
   const inboxServer = createServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url, `http://${HOST}`);
