@@ -13,5 +13,5 @@ export async function waitForTotals({ id }) {
     ]);
     return cache?.resultsRevision === club.resultsRevision;
   }
-  await expect.poll(isRebuilt, { timeout: 60_000 }).toBe(true);
+  await expect.poll(isRebuilt, { timeout: 60_000, intervals: [20] }).toBe(true);
 }
