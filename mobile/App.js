@@ -1,7 +1,7 @@
 import { StoreProvider } from '@feltnight/state';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from './src/components/Dialog.js';
 import { RecoveryBoundary } from './src/components/RecoveryBoundary.js';
 import { ToastProvider } from './src/components/Toast.js';
@@ -14,7 +14,7 @@ export function App({ services }) {
   // Linking returns the launch URL on every call. Recovery drops it, since it may cause the error.
   const [launchLink, setLaunchLink] = useState(() => Linking.getInitialURL());
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StoreProvider services={services} persistedReducers={persistedReducers}>
         <ThemeProvider>
           <RecoveryBoundary onReset={() => setLaunchLink(Promise.resolve(null))}>
