@@ -5,7 +5,6 @@ import {
   signInWithEmailAndPassword,
   updatePassword,
 } from 'firebase/auth';
-import { collection, doc } from 'firebase/firestore';
 import {
   DELETE_ACCOUNT,
   END_OTHER_SESSIONS,
@@ -15,14 +14,12 @@ import {
 } from './operations/index.js';
 import { awaitRequest, awaitWrite } from './requests.js';
 
-export function createAccountApi({ auth, database, executeOperation }) {
+export function createAccountApi({ auth, executeOperation, generateId }) {
   // The server lets only the same `exchangeId` repeat an exchange.
   const exchangeIdsByToken = new Map();
 
   function getExchangeId(token) {
-    if (!exchangeIdsByToken.has(token)) {
-      exchangeIdsByToken.set(token, doc(collection(database, 'ids')).id);
-    }
+    if (!exchangeIdsByToken.has(token)) exchangeIdsByToken.set(token, generateId());
     return exchangeIdsByToken.get(token);
   }
 

@@ -4,16 +4,12 @@ import {
   selectMessageSlot,
 } from '@feltnight/domain/chat';
 import { arrayRemove, arrayUnion, doc, serverTimestamp } from 'firebase/firestore';
+import { catchDenial } from './requests.js';
 import { commitWrites, fetchCurrentDocument, updateDocument } from './transactions.js';
 
 // The rules refuse to overwrite a message that an earlier attempt stored, and to read a missing one.
 async function isMessageStored(reference) {
-  try {
-    return Boolean(await fetchCurrentDocument(reference));
-  } catch (error) {
-    if (error.code === 'permission-denied') return false;
-    throw error;
-  }
+  return Boolean(await catchDenial(fetchCurrentDocument(reference), () => null));
 }
 
 export function createChatApi({ auth, database }) {
@@ -30,16 +26,14 @@ export function createChatApi({ auth, database }) {
       const sentTimes = (await fetchCurrentDocument(quotaReference))?.sentTimes ?? {};
       const slotId = selectMessageSlot(sentTimes);
       const quota = { messageId: id, slotId, sentTimes: { [slotId]: serverTimestamp() } };
-      try {
-        await commitWrites(database, (transaction) => {
-          transaction.set(reference, { ...fields, createdAt: serverTimestamp() });
-          transaction.set(quotaReference, quota, { merge: true });
-        });
-      } catch (error) {
-        if (error.code !== 'permission-denied') throw error;
+      const commit = commitWrites(database, (transaction) => {
+        transaction.set(reference, { ...fields, createdAt: serverTimestamp() });
+        transaction.set(quotaReference, quota, { merge: true });
+      });
+      await catchDenial(commit, async (error) => {
         if (await isMessageStored(reference)) return;
         throw isMessageQuotaExhausted(sentTimes) ? createMessageLimitError() : error;
-      }
+      });
     },
 
     deleteMessage: (messageId) =>

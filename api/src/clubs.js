@@ -1,7 +1,7 @@
 import { canRequestMembership, describeRemoval } from '@feltnight/domain/clubs';
 import { buildMembershipId, RefusalError } from '@feltnight/domain/common';
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
-import { awaitRequest } from './requests.js';
+import { awaitRequest, catchDenial } from './requests.js';
 import { readSnapshot } from './snapshots.js';
 import { setDocument } from './transactions.js';
 
@@ -35,11 +35,7 @@ export function createClubApi({ auth, database }) {
         joinedAt: serverTimestamp(),
         ...(club.visibility === 'public' ? { status: 'active' } : { status: 'pending', joinCode }),
       };
-      try {
-        await setDocument(reference, membership);
-      } catch (error) {
-        if (error.code !== 'permission-denied') throw error;
-      }
+      await catchDenial(setDocument(reference, membership), () => {});
       await assertJoined(reference, club);
     },
   };

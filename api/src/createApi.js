@@ -39,7 +39,8 @@ export function createApi({
   if (emulators) connectEmulators(firebase, emulators);
 
   const callables = createCallableApi(firebase);
-  const context = { ...firebase, ...callables };
+  const generateId = () => doc(collection(firebase.database, 'ids')).id;
+  const context = { ...firebase, ...callables, generateId };
   return {
     ...callables,
     ...createQueryApi(context),
@@ -52,7 +53,7 @@ export function createApi({
     ...createChatApi(context),
     ...createNotificationApi(context),
     /** Returns a random document id. A retry that reuses it cannot create a duplicate. */
-    generateId: () => doc(collection(firebase.database, 'ids')).id,
+    generateId,
     closeApp: () => deleteApp(app),
   };
 }

@@ -24,7 +24,7 @@ import {
   runTransaction,
   serverTimestamp,
 } from 'firebase/firestore';
-import { awaitWrite } from './requests.js';
+import { awaitWrite, catchDenial } from './requests.js';
 import { readSnapshot } from './snapshots.js';
 import { fetchCurrentDocument } from './transactions.js';
 
@@ -36,13 +36,6 @@ function createReferences(database, { id, clubId }, userId) {
     membership: doc(database, 'memberships', buildMembershipId(clubId, userId)),
     profile: doc(database, 'users', userId),
   };
-}
-
-function catchDenial(request, handleDenial) {
-  return request.catch((error) => {
-    if (error.code === 'permission-denied') return handleDenial();
-    throw error;
-  });
 }
 
 /**

@@ -69,3 +69,11 @@ export function awaitWrite(request, timeoutMs) {
     throw isConnectionError(error) ? createUnconfirmedError(error) : error;
   });
 }
+
+/** Resolves with `request`, or with `handleDenial(error)` when the security rules deny it. */
+export function catchDenial(request, handleDenial) {
+  return request.catch((error) => {
+    if (error.code === 'permission-denied') return handleDenial(error);
+    throw error;
+  });
+}
