@@ -4,6 +4,7 @@ import {
   convertMillisToZonedTime,
   findLeagueIdForDate,
   findShiftedTime,
+  isLeagueSelectable,
   isValidCalendarDate,
 } from '@feltnight/domain/planning';
 import { describeLeagueSeason } from '@feltnight/domain/standings';
@@ -25,7 +26,9 @@ function listWarnings({ date, time, league }, { timeZone, nowMs }) {
     (date < now.date || (date === now.date && time <= now.time)) && PAST_START_WARNING,
     shiftedTime &&
       `The clocks go forward that night, so there is no ${time}. It will start at ${shiftedTime}.`,
+    league?.closedAt && `${league.name} is closed.`,
     league &&
+      !league.closedAt &&
       getLeaguePhase(league, date) !== 'current' &&
       `This date is outside ${league.name} (${describeLeagueSeason(league)}). Its points will still count there.`,
   ].filter(Boolean);
@@ -61,10 +64,17 @@ function useProposedLeague({ getValues, setValue, subscribe }, { leagues, isNew 
   }, [getValues, setValue, subscribe, leagues, isNew]);
 }
 
-export function ScheduleFields({ form, leagues, isNew }) {
+/** `tournament` is null for a new one. */
+export function ScheduleFields({ form, leagues, tournament }) {
   const { control } = form;
   const { timeZone } = useClub();
+  const isNew = !tournament;
   useProposedLeague(form, { leagues, isNew });
+  // The selected league stays an option, because it can be closed while the form is open.
+  const leagueId = useWatch({ control, name: 'leagueId' });
+  const selectableLeagues = leagues.filter(
+    (league) => league.id === leagueId || isLeagueSelectable(league, tournament),
+  );
 
   return (
     <Panel title="When and where">
@@ -81,7 +91,7 @@ export function ScheduleFields({ form, leagues, isNew }) {
             name="leagueId"
             label="League"
             component={NativeSelect}
-            data={listLeagueOptions(leagues, 'No league')}
+            data={listLeagueOptions(selectableLeagues, 'No league')}
           />
           <FormField control={control} name="date" label="Date" type="date" />
           <FormField

@@ -120,7 +120,7 @@ export function TournamentForm({ tournament, values, leagues, structures }) {
         <Grid.Col span={{ base: 12, lg: 7 }}>
           <Stack gap="sm">
             <SeriesPanel control={control} tournament={tournament} />
-            <ScheduleFields form={form} leagues={leagues} isNew={!tournament} />
+            <ScheduleFields form={form} leagues={leagues} tournament={tournament} />
             <PlayFields form={form} levels={levels} />
           </Stack>
         </Grid.Col>

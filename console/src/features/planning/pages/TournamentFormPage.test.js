@@ -157,6 +157,31 @@ describe('the league of a new tournament', () => {
   });
 });
 
+describe('a closed league', () => {
+  const league = { id: 'cup', name: 'Cup', startDate: '2020-01-01', endDate: '2097-12-31' };
+  const leagues = [{ ...league, closedAt: 1 }];
+
+  test('is not offered for a new tournament', async () => {
+    await renderForm('new', { queries: { leagues } });
+    await screen.findByLabelText('League');
+    expect(screen.queryByRole('option', { name: 'Cup' })).toBeNull();
+  });
+
+  test('stays an option for a tournament that is in it', async () => {
+    const tournament = buildTournament({ leagueId: 'cup' });
+    await renderForm('tournament-1/edit', { queries: { leagues, tournament } });
+    await setField('League', '');
+    expect(screen.getByRole('option', { name: 'Cup' })).toBeInTheDocument();
+  });
+
+  test('is pointed out when it closes while the form is open', async () => {
+    const api = await renderForm('new', { queries: { leagues: [league] } });
+    await screen.findByLabelText('League');
+    act(() => api.setQueryData('leagues', leagues));
+    expect(screen.getByText('Cup is closed.')).toBeVisible();
+  });
+});
+
 describe('after another organiser changed the same field', () => {
   async function submitConflict() {
     const error = new RefusalError('stale-form', 'Someone else changed this.');
