@@ -1,7 +1,7 @@
 import { hashText } from '../common/index.js';
 import { formatCalendarDate } from '../planning/index.js';
 import { selectPointsSystem } from '../points/index.js';
-import { listPointsInputs, scoreResults } from '../tournament/index.js';
+import { getFormulaRefusal, listPointsInputs, scoreResults } from '../tournament/index.js';
 import { identifyPlayers, listAliasUpdates } from './matchPlayers.js';
 import { getStoredVersion, listDifferences, matchStoredTournaments } from './matchTournaments.js';
 import { listLeagueUpdates, planLeagues } from './proposeSeasons.js';
@@ -66,6 +66,12 @@ function fillInPoints(tournament, pointsSystem) {
   return results.map((result, index) => (result.points === null ? scoredResults[index] : result));
 }
 
+// The points that a file omits must not become 0 because the formula fails for the buy-in.
+function getFormulaMessage(tournament, pointsSystem) {
+  if (tournament.results.every(({ points }) => points !== null)) return null;
+  return getFormulaRefusal(tournament, pointsSystem, tournament.entrantCount)?.userMessage ?? null;
+}
+
 function planTournament(source, stored, { actionsByKey, seasonsByKey, allLeagues, ...options }) {
   const { status, differences } = compareWithStored(source, stored);
   const actions = ACTIONS_BY_STATUS[status];
@@ -87,6 +93,7 @@ function planTournament(source, stored, { actionsByKey, seasonsByKey, allLeagues
     action,
     stored,
     givenResults: completed.results,
+    formulaMessage: getFormulaMessage(completed, pointsSystem),
     tournament: {
       ...completed,
       importKey: source.importKey + suffix,
@@ -122,8 +129,9 @@ function selectUsed(documents, tournaments) {
 
 /**
  * Returns what an import would store: `{ tournaments, newGuests, newLeagues, leagueUpdates,
- * aliasUpdates, clashMessage }`. `items` says for each of `parsedTournaments` how it compares with
- * `storedTournaments`, and what is done with it: its entry in `actionsByKey`, or the default.
+ * aliasUpdates }`, unless `duplicateMatchMessage` or `formulaMessage` says what prevents it.
+ * `items` says for each of `parsedTournaments` how it compares with `storedTournaments`, and what
+ * is done with it: its entry in `actionsByKey`, or the default.
  * `getNewId(key)` returns the same new document id for the same key. `buyInAmount` applies to
  * tournaments for which the file gives none.
  */
@@ -156,9 +164,8 @@ export function buildImportPlan(
   const items = sources.map((source) =>
     planTournament(source, storedByKey.get(source.importKey), context),
   );
-  const tournaments = items
-    .filter(({ action }) => action !== 'skip')
-    .map((item) => item.tournament);
+  const importedItems = items.filter(({ action }) => action !== 'skip');
+  const tournaments = importedItems.map((item) => item.tournament);
   return {
     items,
     tournaments,
@@ -166,7 +173,8 @@ export function buildImportPlan(
     newLeagues: selectUsed(newLeagues, tournaments),
     leagueUpdates: listLeagueUpdates(seasons, leagues),
     aliasUpdates: listAliasUpdates(matches, { identities, clubPlayers }),
-    clashMessage: describeDuplicateMatch(tournaments),
+    duplicateMatchMessage: describeDuplicateMatch(tournaments),
+    formulaMessage: importedItems.map((item) => item.formulaMessage).find(Boolean) ?? null,
   };
 }
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { buildClub } from '../../testing/builders.js';
 import { planImport } from '../../testing/planImport.js';
 import { splitImportPlan } from './importPlan.js';
 import { mergeAliasKeys } from './matchPlayers.js';
@@ -75,7 +76,7 @@ describe('players', () => {
   test('reports two names of one tournament that are matched to one player', () => {
     const clubPlayers = [{ playerId: 'a', displayName: 'Bo' }];
     const plan = planImport(TEXT, { clubPlayers, choices: { Renee: { matchId: 'a' } } });
-    expect(plan.clashMessage).toContain('both matched to Bo');
+    expect(plan.duplicateMatchMessage).toContain('both matched to Bo');
   });
 
   test("a new guest does not store the file's player id", () => {
@@ -97,6 +98,23 @@ describe('points', () => {
     const dates = { startDate: '2026-05-01', endDate: '2026-08-31' };
     const leagues = [{ id: 'league-1', name: 'Summer', ...dates, pointsSystem }];
     expect(listPoints(planImport(TEXT, { leagues }))).toEqual([50, 4.5]);
+  });
+
+  describe('under a formula that fails for a buy-in of 0', () => {
+    const club = buildClub({ pointsSystem: { type: 'custom', expression: '100 / buyIn' } });
+
+    test('reports the failure', () => {
+      expect(planImport(TEXT, { club }).formulaMessage).toContain('with buyIn 0');
+    });
+
+    test('reports nothing once the buy-in is given', () => {
+      expect(planImport(TEXT, { club, buyInAmount: 2000 }).formulaMessage).toBeNull();
+    });
+
+    test('reports nothing when the file gives all points', () => {
+      const text = 'date,player,position,points\n2026-05-15,Bo,1,9\n2026-05-15,Al,2,5';
+      expect(planImport(text, { club }).formulaMessage).toBeNull();
+    });
   });
 
   test('scores the listed players by the size of the whole field', () => {

@@ -96,7 +96,11 @@ export function useImportPlan(tournaments, { sourceName, records, today }) {
       setValue: setBuyIn,
       error: buyInError,
     },
-    isValid: !plan.clashMessage && !buyInError && seasons.every(isSeasonValid),
+    isValid:
+      !plan.duplicateMatchMessage &&
+      !plan.formulaMessage &&
+      !buyInError &&
+      seasons.every(isSeasonValid),
     // The server skips what it already has, so a later change would apply to only part of the file.
     isPartlyStored: storedFraction > 0 || Boolean(storeRequest.error?.isUnconfirmed),
     storeRequest,

@@ -69,9 +69,9 @@ export function ImportPreview({ planning, records, today }) {
       <SeasonsPanel {...planning} leagues={records.leagues} today={today} />
       <SimpleGrid cols={{ base: 1, lg: 2 }} style={{ alignItems: 'start' }}>
         <Panel title="Who is who" description="Your choices are remembered for the next import.">
-          {plan.clashMessage && (
+          {plan.duplicateMatchMessage && (
             <Banner tone="danger" mb="sm">
-              {plan.clashMessage}
+              {plan.duplicateMatchMessage}
             </Banner>
           )}
           <NameMatches

@@ -32,7 +32,9 @@ function describeBlockingReason({ isReadable, questions, errors }, { plan, isVal
   if (openCount > 0) return `${formatCount(openCount, 'question')} to answer`;
   if (errors.length > 0) return `${formatCount(errors.length, 'thing')} to fix`;
   if (plan.tournaments.length === 0) return 'Nothing new to import';
-  return isValid ? null : (plan.clashMessage ?? 'Check the marked fields');
+  return isValid
+    ? null
+    : (plan.duplicateMatchMessage ?? plan.formulaMessage ?? 'Check the marked fields');
 }
 
 /** Takes a file from the reading of its sheet, through its questions and preview, to the import. */
