@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { HOST } from '../../dev/settings.js';
 import { deferCleanUp } from './cleanUp.js';
-import { trackListenChannels } from './firestoreChannels.js';
+import { trackListeners } from './firestoreListeners.js';
 import { ports } from './stack.js';
 
 const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
@@ -34,10 +34,10 @@ async function openApp(
     serviceWorkers: 'block',
     ...options,
   });
-  const terminateChannels = trackListenChannels(context);
+  const removeListeners = trackListeners(context);
   deferCleanUp(async () => {
     await context.close();
-    await terminateChannels();
+    await removeListeners();
   });
   await context.addInitScript(
     (clientPorts) => {
