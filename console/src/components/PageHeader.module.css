@@ -6,7 +6,7 @@
 
 @media (max-width: 35.99em) {
   .actions,
-  .actions > :global(.mantine-Button-root) {
+  .actions > :global(:not(.mantine-ActionIcon-root)) {
     flex-grow: 1;
   }
 }

@@ -29,10 +29,9 @@ export function EventList({ tournament, registrations, events, renderAction }) {
           <Text size="sm" flex={1} miw={0} py={4} style={{ overflowWrap: 'anywhere' }}>
             <Text span inherit fw={500} td={event.isUndone ? 'line-through' : undefined}>
               {describeEvent(event, registrations)}
-            </Text>
+            </Text>{' '}
             {event.actorName && (
-              <Text span inherit c="dimmed">
-                {' '}
+              <Text span inherit c="dimmed" display="inline-block">
                 · recorded by {event.actorName}
               </Text>
             )}

@@ -49,7 +49,7 @@ export function AddOnPrompt() {
   const takenCount = players.filter(({ addOnCount }) => addOnCount > 0).length;
   return (
     <Prompt icon={mdiPokerChip} actionLabel="Record add-ons" onClick={() => openDialog('addOns')}>
-      Add-ons: {takenCount} of {players.length}
+      Add-ons: {takenCount}/{players.length}
     </Prompt>
   );
 }

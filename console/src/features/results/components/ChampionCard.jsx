@@ -20,7 +20,7 @@ export function ChampionCard({ champions, headline, label = 'Season over', ...pr
         <Text size="xs" fw={700} tt="uppercase" lts={1}>
           {label}
         </Text>
-        <Text fz="xl" fw={800} lh={1.25}>
+        <Text fz={{ base: 'md', xs: 'xl' }} fw={800} lh={1.25}>
           {headline}
         </Text>
         <Text size="sm">

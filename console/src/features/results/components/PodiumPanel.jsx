@@ -23,7 +23,7 @@ export function PodiumPanel({ entries }) {
             <div className={classes.ring}>
               <Avatar displayName={displayName} size={rank === 1 ? 66 : 52} />
             </div>
-            <Text fw={700} lh={1.25}>
+            <Text fw={700} lh={1.25} title={displayName} className="two-lines">
               {displayName}
             </Text>
             <div className={classes.block} style={{ height: BLOCK_HEIGHTS_BY_RANK[rank] }}>

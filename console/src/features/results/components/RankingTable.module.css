@@ -85,7 +85,7 @@ td.points {
   }
 
   .points {
-    width: 62px;
+    width: 68px;
   }
 }
 

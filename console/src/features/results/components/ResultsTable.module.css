@@ -38,4 +38,8 @@
   .narrowDetail {
     display: inline;
   }
+
+  .container .pointsHeader {
+    width: 68px;
+  }
 }

@@ -156,6 +156,10 @@ button.cell {
     grid-template-columns: minmax(0, 1fr) auto auto;
     column-gap: 16px;
   }
+
+  button.cell {
+    width: 9rem;
+  }
 }
 
 .details {

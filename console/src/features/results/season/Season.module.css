@@ -91,6 +91,11 @@
   white-space: nowrap;
 }
 
+.round {
+  letter-spacing: 0;
+  text-transform: none;
+}
+
 .round span,
 .result :not(b),
 .absent {
