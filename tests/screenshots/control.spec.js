@@ -50,7 +50,7 @@ test('Run night in progress', async ({ apps }) => {
     .evaluateAll((seats) => seats.map((seat) => seat.title));
   await getButton(page, 'Pause').click();
   await recordKnockouts(page, seatLabels.slice(0, 3));
-  await expect(page.getByText('is out in 15th · recorded by Maya')).toBeVisible();
+  await expect(page.getByText('is out in 15th recorded by Maya')).toBeVisible();
   await captureState(page, '-balance', { fullPage: true });
 
   await page.context().setOffline(true);
@@ -77,7 +77,7 @@ test('Run night at the finish', async ({ apps }) => {
   await getButton(page, 'Tie Tom with Priya').click();
   await captureState(page, '-finish');
   await getButton(page, 'Finish tournament').click();
-  await expect(page.getByText('shared the win · recorded by Maya')).toBeVisible();
+  await expect(page.getByText('shared the win recorded by Maya')).toBeVisible();
   await captureState(page, '-winner');
 });
 

@@ -26,9 +26,7 @@
 }
 
 .detail {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  overflow-wrap: break-word;
   color: var(--color-text-secondary);
   font-size: var(--mantine-font-size-xs);
   font-weight: 400;

@@ -27,12 +27,12 @@ export function EventList({ tournament, registrations, events, renderAction }) {
             {formatEventTime(event.occurredAt ?? event.createdAt, tournament)}
           </Text>
           <Text size="sm" flex={1} miw={0} py={4} style={{ overflowWrap: 'anywhere' }}>
-            <Text span inherit fw={500} td={event.isUndone ? 'line-through' : undefined}>
+            <Text span inherit fw={500} mr={6} td={event.isUndone ? 'line-through' : undefined}>
               {describeEvent(event, registrations)}
             </Text>{' '}
             {event.actorName && (
               <Text span inherit c="dimmed" display="inline-block">
-                · recorded by {event.actorName}
+                recorded by {event.actorName}
               </Text>
             )}
             {event.warning && (

@@ -66,7 +66,6 @@ td.points {
 
 .recordLine {
   display: none;
-  white-space: normal;
 }
 
 /* On a phone, a line under the name replaces the record's columns. */

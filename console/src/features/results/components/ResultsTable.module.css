@@ -20,11 +20,6 @@
   color: var(--color-accent);
 }
 
-.wideDetail,
-.narrowDetail {
-  white-space: normal;
-}
-
 .narrowDetail {
   display: none;
 }
