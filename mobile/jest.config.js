@@ -13,6 +13,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     { ...sharedConfig, displayName: 'ios' },
