@@ -1,19 +1,28 @@
 // A recalculation changes one tournament at a time, since a league can exceed one transaction.
 // Each keeps the points system that it had, so an undo also rescores later corrections.
-import { RefusalError, splitIntoChunks } from '@feltnight/domain/common';
+import { buildRegistrationId, RefusalError, splitIntoChunks } from '@feltnight/domain/common';
 import { selectPointsSystem } from '@feltnight/domain/points';
 import { isSamePointsSystem, needsRescoring } from '@feltnight/domain/standings';
-import { describeFormulaFailures, isEntrant, storeResults } from '@feltnight/domain/tournament';
+import { describeFormulaFailures, storeResults } from '@feltnight/domain/tournament';
 import {
   getClubDocument,
   getDocument,
   incrementResultsRevision,
   listDocuments,
   queryLeagueTournaments,
-  queryRegistrations,
+  readSnapshot,
 } from '../common/index.js';
 
 const CONCURRENT_TOURNAMENT_COUNT = 8;
+
+// By id, because a query locks a range, for which the concurrent transactions can contend.
+async function readEntrants(database, { id, results }, transaction) {
+  const references = results.map(({ playerId }) =>
+    database.doc(`registrations/${buildRegistrationId(id, playerId)}`),
+  );
+  const snapshots = await transaction.getAll(...references);
+  return snapshots.filter(({ exists }) => exists).map(readSnapshot);
+}
 
 /** `getChanges(tournament)` returns its new `pointsSystem` and `recalculation`, or nothing. */
 function rescoreTournament(database, tournamentId, getChanges) {
@@ -26,16 +35,13 @@ function rescoreTournament(database, tournamentId, getChanges) {
       transaction.update(reference, changes);
       return;
     }
-    const registrations = await listDocuments(
-      queryRegistrations(database, tournamentId),
-      transaction,
-    );
+    const registrations = await readEntrants(database, stored, transaction);
     const next = storeResults(
       { tournament: { ...stored, ...changes }, registrations },
       stored.results,
     );
     transaction.update(reference, { ...changes, results: next.tournament.results });
-    for (const { id, points } of next.registrations.filter(isEntrant)) {
+    for (const { id, points } of next.registrations) {
       transaction.update(database.doc(`registrations/${id}`), { points });
     }
   });
