@@ -5,10 +5,12 @@ import {
   swapInOrder,
   toggleTie,
 } from '@feltnight/domain/resultForms';
+import { useProgressiveList } from '../../../hooks/useProgressiveList.js';
 import { EliminatorCell } from './EliminatorCell.jsx';
 import classes from './ResultForm.module.css';
 import { ResultRow } from './ResultRow.jsx';
 
+const INITIAL_ROW_COUNT = 24;
 const BUY_INS_COLUMN = { name: 'buyIns', label: 'Buy-ins' };
 const ADD_ONS_COLUMN = { name: 'addOnCount', label: 'Add-ons' };
 const KNOCKOUTS_COLUMN = { name: 'knockoutCount', label: 'Knockouts', maxDecimalCount: 2 };
@@ -34,6 +36,7 @@ function describeChange(results, { playerId }, position) {
 /** The finishing order of a `useResultForm`, with each player's counts. */
 export function ResultRows({ resultForm }) {
   const { form, tournament, order, setOrder, hasExtras, previewsByPlayerId } = resultForm;
+  const renderedPlayers = useProgressiveList(order, INITIAL_ROW_COUNT);
   const columns = listColumns(tournament, hasExtras);
   const decimalCount = countPointsDecimals([...previewsByPlayerId.values()]);
   const positionsByPlayerId = mapOrderPositions(order);
@@ -73,7 +76,7 @@ export function ResultRows({ resultForm }) {
 
   return (
     <ol aria-label="Finishing order" className={`plain-list ${classes.rows}`}>
-      {order.map(renderRow)}
+      {renderedPlayers.map(renderRow)}
     </ol>
   );
 }
