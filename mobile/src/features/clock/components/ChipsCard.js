@@ -28,10 +28,12 @@ export function ChipsCard({ chips: { chipsInPlay, leavingChips }, summary }) {
               {leavingChips.map((chip) => (
                 <PokerChip key={chip.value} chip={chip} isLeaving />
               ))}
-              <Icon name="arrow-right" color="textSecondary" />
             </Row>
           )}
           <Row style={styles.group}>
+            {leavingChips.length > 0 && (
+              <Icon name="arrow-right" color="textSecondary" style={styles.arrow} />
+            )}
             {chipsInPlay.map((chip) => (
               <PokerChip key={chip.value} chip={chip} />
             ))}
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   header: { flexWrap: 'wrap', justifyContent: 'space-between' },
   chips: { flexWrap: 'wrap' },
+  arrow: { marginRight: spacing.sm },
   group: { flexShrink: 1, flexWrap: 'wrap', gap: 3 },
 });

@@ -8,7 +8,6 @@ import {
 import {
   describeAverage,
   describePlayerRecord,
-  describeTableScope,
   listPlayerResults,
   listResultPointsParts,
 } from '@feltnight/domain/standings';
@@ -81,7 +80,7 @@ export function PlayerResultsSheet({ clubId, league, row, onClose }) {
           <StatTile label="Points" value={formatPoints(row.points)} />
         </StatTileRow>
         <Text variant="caption">
-          {describePlayerRecord(row)} {describeTableScope(league)}
+          {league.name} · {describePlayerRecord(row)}
           {row.totalPoints !== undefined && ` · ${describeAverage(row)}`}
           {'\nTap any points to see how they add up'}
         </Text>

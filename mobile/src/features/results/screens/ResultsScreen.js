@@ -2,7 +2,7 @@ import { CLUB_QUERY } from '@feltnight/api/queries';
 import { isInProgress } from '@feltnight/domain/clock';
 import { formatDate } from '@feltnight/domain/common';
 import { buildResultsShareText } from '@feltnight/domain/standings';
-import { useQuery } from '@feltnight/state';
+import { useQuery, useServerTime } from '@feltnight/state';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
@@ -68,6 +68,7 @@ export function ResultsScreen({ navigation, route }) {
   // Stored data may predate the finish, so only the server's answer leads back to the clock.
   const isReopened = query.isLive && Boolean(tournament) && isInProgress(tournament);
   const isAwaitingServer = !query.isLive && !query.isStale;
+  const nowMs = useServerTime();
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -78,7 +79,10 @@ export function ResultsScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title="Results"
-        subtitle={tournament && `${tournament.title} · ${formatDate(tournament.startsAt)}`}
+        subtitle={
+          tournament &&
+          `${tournament.title} · ${formatDate(tournament.startsAt, 'dayMonth', nowMs)}`
+        }
         subtitleLineCount={4}
         trailing={isFinished && <ShareButton tournament={tournament} />}
       />

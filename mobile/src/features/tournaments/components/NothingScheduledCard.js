@@ -6,7 +6,7 @@ export function NothingScheduledCard() {
       <ListRow
         leading={<IconTile icon="calendar-blank" size={44} />}
         title="Nothing scheduled"
-        subtitle="The next tournament shows up here as soon as it's posted."
+        subtitle="The next tournament will show up here."
         subtitleLineCount={3}
       />
     </ListCard>
