@@ -1,5 +1,10 @@
 import { object, string } from 'yup';
-import { capitalize, createRange, createTextTransform, pickRandomItem } from '../common/index.js';
+import {
+  capitalizeText,
+  createRange,
+  createTextTransform,
+  pickRandomItem,
+} from '../common/index.js';
 
 export const JOIN_CODE_LENGTH = 6;
 
@@ -21,7 +26,7 @@ export function normalizeJoinCode(text) {
 /** Returns the schema of a code from `generateJoinCode`. Its messages call the code `label`. */
 export function createCodeSchema(label) {
   const lengthMessage = `A ${label} has ${JOIN_CODE_LENGTH} characters.`;
-  const pluralLabel = `${capitalize(label)}s`;
+  const pluralLabel = `${capitalizeText(label)}s`;
   return string()
     .transform(createTextTransform(normalizeJoinCode))
     .required(lengthMessage)

@@ -41,7 +41,7 @@ export function normalizeSearchText(text) {
     .toLowerCase();
 }
 
-export function capitalize(text) {
+export function capitalizeText(text) {
   return `${text.charAt(0).toUpperCase()}${text.slice(1)}`;
 }
 

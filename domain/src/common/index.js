@@ -12,7 +12,7 @@ export {
 } from './amounts.js';
 export { assertSettings } from './assertSettings.js';
 export {
-  capitalize,
+  capitalizeText,
   createRange,
   groupBy,
   joinDisplayNames,

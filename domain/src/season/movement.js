@@ -1,4 +1,4 @@
-import { capitalize } from '../common/index.js';
+import { capitalizeText } from '../common/index.js';
 import { describeGapToLead, describeMovement } from '../standings/index.js';
 
 export function findRoundIndex({ rounds = [] }, tournamentId) {
@@ -42,5 +42,5 @@ export function describeOwnMovement(standings, { tournamentId, playerId }) {
   const scope = standings.leagueId && isLast ? '' : ` ${describeShortScope(standings)}`;
   const gap = isLast ? `, ${describeGapToLead(row, standings.rows)}` : '';
   const movement = describeMovement(row);
-  return `${capitalize(movement)}${scope}${gap}`;
+  return `${capitalizeText(movement)}${scope}${gap}`;
 }

@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   formatCount,
   formatCountdown,
   groupBy,
@@ -12,7 +12,7 @@ function describeWindowGroup(windows) {
   const [{ text, closesInSec }] = windows;
   if (windows.length === 1) return text;
   const names = joinNames(windows.map(({ kind }) => WINDOW_NAMES[kind]));
-  return `${capitalize(names)} close in ${formatCountdown(closesInSec)}`;
+  return `${capitalizeText(names)} close in ${formatCountdown(closesInSec)}`;
 }
 
 /** Returns one sentence for each time at which some of `listEntryWindows` close, soonest first. */

@@ -1,4 +1,4 @@
-import { capitalize, formatPoints } from '@feltnight/domain/common';
+import { capitalizeText, formatPoints } from '@feltnight/domain/common';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, ListRow, Row, Text, Touchable } from '../../../components/index.js';
@@ -35,7 +35,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         title={entry.displayName}
         titleColor={isOwn ? 'accent' : undefined}
         titleLineCount={nameLineCount}
-        subtitle={entry.detail.split('\n').map(capitalize).join('\n')}
+        subtitle={entry.detail.split('\n').map(capitalizeText).join('\n')}
         subtitleLineCount={3}
         onPress={() => onOpenPlayer(entry)}
       />

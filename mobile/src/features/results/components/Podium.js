@@ -1,4 +1,4 @@
-import { capitalize, formatOrdinal, formatPoints } from '@feltnight/domain/common';
+import { capitalizeText, formatOrdinal, formatPoints } from '@feltnight/domain/common';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -64,13 +64,13 @@ function PodiumColumn({ entry, decimalCount, isOwn, onOpenPlayer, onSelectPoints
         </Text>
         <Row gap="xs" style={styles.detail}>
           <Text variant="caption" align="center">
-            {capitalize(entry.shortDetail ?? '')}
+            {capitalizeText(entry.shortDetail ?? '')}
           </Text>
           <RankChange rankChange={entry.rankChange} />
         </Row>
         {entry.podiumNote && (
           <Text variant="caption" align="center" numberOfLines={2}>
-            {capitalize(entry.podiumNote)}
+            {capitalizeText(entry.podiumNote)}
           </Text>
         )}
       </Touchable>
