@@ -211,6 +211,16 @@ describe('the finish', () => {
     await clickButton('Yes, finish');
     expect(await screen.findByRole('heading', { name: 'Maya wins' })).toBeInTheDocument();
   });
+
+  test('goes to the last player out when everyone is out', async () => {
+    const state = buildKnockoutState([TOM, MAYA], { playerCount: 3 });
+    // The other console had not yet received Maya's knockout.
+    const knockout = { type: 'recordKnockout', playerId: PRIYA, hasSeenOpponent: true };
+    await renderControlPage(applyCommands(state, [knockout]));
+    await screen.findByText('Everyone is out. Did Priya win?');
+    await clickButton('Yes, finish');
+    expect(await screen.findByRole('heading', { name: 'Priya wins' })).toBeInTheDocument();
+  });
 });
 
 describe('an adjustment', () => {
