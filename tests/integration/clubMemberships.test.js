@@ -40,7 +40,7 @@ describe('requests', () => {
     expect((await readMembership(club, organiser)).role).toBe('organiser');
   });
 
-  test('declining deletes the request', async () => {
+  test('declining marks the request as declined', async () => {
     const { club, executeOnMember } = await setUpClub();
     const applicant = await createApplicant(club);
     await executeOnMember('declineJoinRequest', applicant);

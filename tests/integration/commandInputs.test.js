@@ -142,18 +142,28 @@ describe('knockout credit', () => {
     ];
   }
 
-  test('keeps no id of a deleted account, and can still be undone', async () => {
+  async function deleteCreditedAccount() {
     const fixture = await createRunningFixture();
     const [, priya, tom] = fixture.members;
     const [undoneEventId] = await creditKnockouts(fixture, priya.id);
     const authToken = { email: priya.email, auth_time: Date.now() / 1000 };
-
     await deleteAccount.execute(services, {}, { userId: priya.id, authToken });
-    const [formerPlayerId] = (await fixture.readRegistration(tom)).eliminatorIds;
-    await fixture.executeCommand({ type: 'undoKnockout', playerId: tom.id, undoneEventId });
+    const undoKnockout = () =>
+      fixture.executeCommand({ type: 'undoKnockout', playerId: tom.id, undoneEventId });
+    return { ...fixture, priya, tom, undoKnockout };
+  }
 
-    expect(await findPathsContaining([priya.id])).toEqual([]);
-    expect((await fixture.readRegistration({ id: formerPlayerId })).knockoutCount).toBe(1);
+  test('keeps no id of a deleted account after an undo', async () => {
+    const { priya, undoKnockout } = await deleteCreditedAccount();
+    await undoKnockout();
+    await expect.poll(() => findPathsContaining([priya.id])).toEqual([]);
+  });
+
+  test('of a deleted account is lowered by an undo', async () => {
+    const { tom, undoKnockout, readRegistration } = await deleteCreditedAccount();
+    const [formerPlayerId] = (await readRegistration(tom)).eliminatorIds;
+    await undoKnockout();
+    expect((await readRegistration({ id: formerPlayerId })).knockoutCount).toBe(1);
   });
 
   test('stays with a player who is renamed', async () => {

@@ -13,6 +13,7 @@ import { consumeRateLimit, executeOperation } from '../../functions/src/common/i
 import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
 import { generateEmail, readMagicLinkToken } from '../support/accounts.js';
 import { createClient } from '../support/clients.js';
+import { executeOperationAs } from '../support/clubs.js';
 import {
   createClub,
   createTournament,
@@ -32,10 +33,7 @@ async function createScenario(tournamentFields) {
   const code = await tv.signInAsDisplay();
   const [display] = await findDocuments('displays', { code });
   const runOperation = ({ name }, input) =>
-    executeOperation(services, CLUB_OPERATIONS, {
-      userId: organiser.id,
-      data: { operation: name, input: { clubId: club.id, ...input } },
-    });
+    executeOperationAs(organiser, name, { clubId: club.id, ...input });
   return {
     club,
     organiser,
@@ -104,11 +102,17 @@ describe('a TV', () => {
     expect(Math.abs(expiresAt - Date.now() - DAY_MS)).toBeLessThan(MINUTE_MS);
   });
 
-  test('loses its tournament and its sign-in when it is unpaired', async () => {
+  test('loses its tournament when it is unpaired', async () => {
     const { display, runOperation, pairDisplay, fetchTournament } = await createScenario();
     await pairDisplay();
     await runOperation(UNPAIR_DISPLAY, { displayId: display.id });
     await expect(fetchTournament()).rejects.toMatchObject(DENIED);
+  });
+
+  test('loses its account when it is unpaired', async () => {
+    const { display, runOperation, pairDisplay } = await createScenario();
+    await pairDisplay();
+    await runOperation(UNPAIR_DISPLAY, { displayId: display.id });
     const listUsers = async () => (await services.auth.getUsers([{ uid: display.id }])).users;
     await expect.poll(listUsers).toEqual([]);
   });

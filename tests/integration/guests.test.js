@@ -11,21 +11,21 @@ import {
 import { createImportFixture } from '../support/imports.js';
 import { sendCommand } from '../support/tournaments.js';
 
-// `guest` is Gus, who has one imported result, and `spareGuest` is Angus, who has none.
+// `guest` is Gus, who has one imported result, and `unusedGuest` is Angus, who has none.
 async function createGuestFixture() {
   const fixture = await createImportFixture();
   const { club, api, buildImported, sendChunk } = fixture;
   const runOperation = (operation, input) =>
     api.executeOperation(operation, { clubId: club.id, ...input });
-  const spareGuest = { id: generateId(), displayName: 'Angus' };
+  const unusedGuest = { id: generateId(), displayName: 'Angus' };
   await sendChunk([buildImported('2026-05-15')]);
-  await runOperation(ADD_GUESTS, { guests: [spareGuest] });
+  await runOperation(ADD_GUESTS, { guests: [unusedGuest] });
 
   async function listGuestNames() {
     const guests = await findDocuments('guests', { clubId: club.id });
     return guests.map(({ displayName }) => displayName).sort();
   }
-  return { ...fixture, spareGuest, runOperation, listGuestNames };
+  return { ...fixture, unusedGuest, runOperation, listGuestNames };
 }
 
 function findMatchOfGus(clubPlayer) {
@@ -34,9 +34,9 @@ function findMatchOfGus(clubPlayer) {
 }
 
 test('a repeated list of guests adds nobody twice', async () => {
-  const { spareGuest, runOperation, listGuestNames } = await createGuestFixture();
+  const { unusedGuest, runOperation, listGuestNames } = await createGuestFixture();
   await runOperation(ADD_GUESTS, {
-    guests: [spareGuest, { id: generateId(), displayName: 'Ines' }],
+    guests: [unusedGuest, { id: generateId(), displayName: 'Ines' }],
   });
   expect(await listGuestNames()).toEqual(['Angus', 'Gus', 'Ines']);
 });
@@ -48,23 +48,23 @@ test("a guest cannot take a user's id", async () => {
 });
 
 test("a merge moves the guest's results", async () => {
-  const { guest, spareGuest, runOperation, readStandings } = await createGuestFixture();
-  await runOperation(MERGE_GUESTS, { guestId: guest.id, targetGuestId: spareGuest.id });
+  const { guest, unusedGuest, runOperation, readStandings } = await createGuestFixture();
+  await runOperation(MERGE_GUESTS, { guestId: guest.id, targetGuestId: unusedGuest.id });
   await expect.poll(readStandings).toEqual(['Maya 12.5', 'Angus 4']);
 });
 
 test('a repeated merge leaves the one guest', async () => {
-  const { guest, spareGuest, runOperation, listGuestNames } = await createGuestFixture();
-  const input = { guestId: guest.id, targetGuestId: spareGuest.id };
+  const { guest, unusedGuest, runOperation, listGuestNames } = await createGuestFixture();
+  const input = { guestId: guest.id, targetGuestId: unusedGuest.id };
   await runOperation(MERGE_GUESTS, input);
   await runOperation(MERGE_GUESTS, input);
   expect(await listGuestNames()).toEqual(['Angus']);
 });
 
 test('two guests who played in one tournament are not merged', async () => {
-  const { guest, spareGuest, buildImported, sendChunk, runOperation } = await createGuestFixture();
-  await sendChunk([buildImported('2026-05-22', spareGuest.id)]);
-  const input = { guestId: guest.id, targetGuestId: spareGuest.id };
+  const { guest, unusedGuest, buildImported, sendChunk, runOperation } = await createGuestFixture();
+  await sendChunk([buildImported('2026-05-22', unusedGuest.id)]);
+  const input = { guestId: guest.id, targetGuestId: unusedGuest.id };
   await expect(runOperation(MERGE_GUESTS, input)).rejects.toThrow('shared-tournament');
 });
 
@@ -76,17 +76,17 @@ test("a guest is not merged into another club's", async () => {
 });
 
 test('a guest who is receiving results is not deleted', async () => {
-  const { club, spareGuest, runOperation } = await createGuestFixture();
-  await storeDocument('guests', { id: generateId(), clubId: club.id, successorId: spareGuest.id });
-  const deletion = runOperation(DELETE_GUEST, { guestId: spareGuest.id });
+  const { club, unusedGuest, runOperation } = await createGuestFixture();
+  await storeDocument('guests', { id: generateId(), clubId: club.id, successorId: unusedGuest.id });
+  const deletion = runOperation(DELETE_GUEST, { guestId: unusedGuest.id });
   await expect(deletion).rejects.toThrow('merge-in-progress');
 });
 
 test("the next import matches a merged guest's name", async () => {
-  const { guest, spareGuest, runOperation } = await createGuestFixture();
-  await runOperation(MERGE_GUESTS, { guestId: guest.id, targetGuestId: spareGuest.id });
-  const target = await readDocument(`guests/${spareGuest.id}`);
-  expect(findMatchOfGus({ ...target, playerId: spareGuest.id })).toBe(spareGuest.id);
+  const { guest, unusedGuest, runOperation } = await createGuestFixture();
+  await runOperation(MERGE_GUESTS, { guestId: guest.id, targetGuestId: unusedGuest.id });
+  const target = await readDocument(`guests/${unusedGuest.id}`);
+  expect(findMatchOfGus({ ...target, playerId: unusedGuest.id })).toBe(unusedGuest.id);
 });
 
 test("the next import matches a linked guest's name", async () => {
@@ -98,10 +98,10 @@ test("the next import matches a linked guest's name", async () => {
 });
 
 test('a guest who only registered for a cancelled tournament is deleted', async () => {
-  const { club, organiser, spareGuest, runOperation, listGuestNames } = await createGuestFixture();
-  const tournament = await createTournament(club, { players: [spareGuest] });
+  const { club, organiser, unusedGuest, runOperation, listGuestNames } = await createGuestFixture();
+  const tournament = await createTournament(club, { players: [unusedGuest] });
   await sendCommand(tournament, organiser, { type: 'cancelTournament' });
-  await runOperation(DELETE_GUEST, { guestId: spareGuest.id });
+  await runOperation(DELETE_GUEST, { guestId: unusedGuest.id });
   expect(await listGuestNames()).toEqual(['Gus']);
 });
 
@@ -111,8 +111,8 @@ test('a guest with results is not deleted', async () => {
 });
 
 test('a registered guest is not deleted', async () => {
-  const { club, spareGuest, runOperation } = await createGuestFixture();
-  await createTournament(club, { players: [spareGuest] });
-  const deletion = runOperation(DELETE_GUEST, { guestId: spareGuest.id });
+  const { club, unusedGuest, runOperation } = await createGuestFixture();
+  await createTournament(club, { players: [unusedGuest] });
+  const deletion = runOperation(DELETE_GUEST, { guestId: unusedGuest.id });
   await expect(deletion).rejects.toThrow('guest-in-use');
 });

@@ -1,10 +1,9 @@
 import { getClubDate } from '@feltnight/domain/leagues';
 import { addCalendarDays, leagueSchema } from '@feltnight/domain/planning';
 import { describe, expect, test } from 'vitest';
-import { executeOperation } from '../../functions/src/common/index.js';
 import { closeEndedLeagues } from '../../functions/src/leagues/index.js';
-import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
 import { updateProfile } from '../support/chat.js';
+import { executeOperationAs } from '../support/clubs.js';
 import { createClub, createTournament, findDocuments, readDocument } from '../support/fixtures.js';
 import { readStandings, storeLeague } from '../support/results.js';
 import { database, services } from '../support/stack.js';
@@ -31,11 +30,8 @@ async function createPlayedLeague(overrides) {
     tournament,
     yesterday: addCalendarDays(getClubDate(club, Date.now()), -1),
     readLeague: () => readDocument(`leagues/${league.id}`),
-    execute: (operation, input) =>
-      executeOperation(services, CLUB_OPERATIONS, {
-        userId: organiser.id,
-        data: { operation, input: { clubId: club.id, leagueId: league.id, ...input } },
-      }),
+    runOperation: (operation, input) =>
+      executeOperationAs(organiser, operation, { clubId: club.id, leagueId: league.id, ...input }),
   };
 }
 
@@ -46,17 +42,17 @@ describe('an open Edit league form', () => {
   }
 
   test('does not recreate a deleted league', async () => {
-    const { club, execute } = await createPlayedLeague();
+    const { club, runOperation } = await createPlayedLeague();
     const league = await storeLeague(club);
-    await execute('deleteLeague', { leagueId: league.id });
+    await runOperation('deleteLeague', { leagueId: league.id });
     const input = { ...buildEdit(league, { name: 'Cup' }), leagueId: league.id };
-    await expect(execute('saveLeague', input)).rejects.toMatchObject({ code: 'not-found' });
+    await expect(runOperation('saveLeague', input)).rejects.toMatchObject({ code: 'not-found' });
   });
 
   test("keeps another organiser's change to another field", async () => {
-    const { league, execute, readLeague } = await createPlayedLeague();
-    await execute('saveLeague', buildEdit(league, { qualifierCount: 6 }));
-    await execute('saveLeague', buildEdit(league, { name: 'Cup' }));
+    const { league, runOperation, readLeague } = await createPlayedLeague();
+    await runOperation('saveLeague', buildEdit(league, { qualifierCount: 6 }));
+    await runOperation('saveLeague', buildEdit(league, { name: 'Cup' }));
     expect(await readLeague()).toMatchObject({ name: 'Cup', qualifierCount: 6 });
   });
 });
@@ -65,57 +61,57 @@ describe('closing a season', () => {
   const EXPECTED_COUNTS = { expectedFinishedCount: 1, expectedScheduledCount: 0 };
 
   test('tells the members who the champion is', async () => {
-    const { club, members, execute } = await createPlayedLeague();
+    const { club, members, runOperation } = await createPlayedLeague();
     await updateProfile(members[1], { pushTokens: ['priya'] });
-    await execute('closeLeague', EXPECTED_COUNTS);
+    await runOperation('closeLeague', EXPECTED_COUNTS);
     await expect
       .poll(() => findDocuments('pushMessages', { 'data.clubId': club.id }))
       .toMatchObject([{ token: 'priya', title: 'Maya is the Winter League champion' }]);
   });
 
   test('adds the title to the all-time table', async () => {
-    const { club, organiser, execute } = await createPlayedLeague();
-    await execute('closeLeague', EXPECTED_COUNTS);
+    const { club, organiser, runOperation } = await createPlayedLeague();
+    await runOperation('closeLeague', EXPECTED_COUNTS);
     await expect
       .poll(async () => (await readStandings(club)).titles)
       .toMatchObject([{ playerId: organiser.id, leagueName: 'Winter League' }]);
   });
 
   test('takes its scheduled tournaments out of the league, also when it is repeated', async () => {
-    const { club, league, execute } = await createPlayedLeague();
+    const { club, league, runOperation } = await createPlayedLeague();
     const tournament = await createTournament(club, { leagueId: league.id });
-    await execute('closeLeague', { ...EXPECTED_COUNTS, expectedScheduledCount: 1 });
-    await execute('closeLeague', { ...EXPECTED_COUNTS, expectedScheduledCount: 1 });
+    await runOperation('closeLeague', { ...EXPECTED_COUNTS, expectedScheduledCount: 1 });
+    await runOperation('closeLeague', { ...EXPECTED_COUNTS, expectedScheduledCount: 1 });
     expect(await readTournament(tournament)).toMatchObject({ state: 'scheduled', leagueId: null });
   });
 
   test('is refused when a tournament was scheduled after the dialog showed none', async () => {
-    const { club, league, execute } = await createPlayedLeague();
+    const { club, league, runOperation } = await createPlayedLeague();
     await createTournament(club, { leagueId: league.id });
-    await expect(execute('closeLeague', EXPECTED_COUNTS)).rejects.toMatchObject({
+    await expect(runOperation('closeLeague', EXPECTED_COUNTS)).rejects.toMatchObject({
       code: 'stale-league',
     });
   });
 
   test('is refused while a tournament is being played', async () => {
-    const { club, options, execute } = await createPlayedLeague();
+    const { club, options, runOperation } = await createPlayedLeague();
     await createRunningTournament(club, options);
-    await expect(execute('closeLeague', EXPECTED_COUNTS)).rejects.toMatchObject({
+    await expect(runOperation('closeLeague', EXPECTED_COUNTS)).rejects.toMatchObject({
       code: 'league-in-progress',
     });
   });
 
   test('is undone by reopening', async () => {
-    const { execute, readLeague } = await createPlayedLeague();
-    await execute('closeLeague', EXPECTED_COUNTS);
-    await execute('reopenLeague');
+    const { runOperation, readLeague } = await createPlayedLeague();
+    await runOperation('closeLeague', EXPECTED_COUNTS);
+    await runOperation('reopenLeague');
     expect((await readLeague()).closedAt).toBeNull();
   });
 
   test('survives a rename of the league', async () => {
-    const { league, execute, readLeague } = await createPlayedLeague();
-    await execute('closeLeague', EXPECTED_COUNTS);
-    await execute('saveLeague', { ...league, name: 'Cup' });
+    const { league, runOperation, readLeague } = await createPlayedLeague();
+    await runOperation('closeLeague', EXPECTED_COUNTS);
+    await runOperation('saveLeague', { ...league, name: 'Cup' });
     expect((await readLeague()).closedAt).toEqual(expect.any(Number));
   });
 });
@@ -127,8 +123,8 @@ describe("a league's own points system", () => {
 
   async function recalculatePlayedLeague() {
     const fixture = await createPlayedLeague();
-    await fixture.execute('saveLeague', { ...fixture.league, pointsSystem });
-    await fixture.execute('recalculateLeague', { recalculationId: 'first', pointsSystem });
+    await fixture.runOperation('saveLeague', { ...fixture.league, pointsSystem });
+    await fixture.runOperation('recalculateLeague', { recalculationId: 'first', pointsSystem });
     await expect.poll(() => listPoints(fixture.club, fixture.league)).toEqual([100, 50]);
     return fixture;
   }
@@ -157,38 +153,44 @@ describe("a league's own points system", () => {
   });
 
   test("refuses a recalculation when it fails for a player's own rebuy count", async () => {
-    const { league, tournament, execute } = await createPlayedLeague();
+    const { league, tournament, runOperation } = await createPlayedLeague();
     const results = tournament.results.map((result) => ({ ...result, buyIns: 2 }));
     await database.doc(`tournaments/${tournament.id}`).update({ results });
     const failingSystem = { ...pointsSystem, expression: '10 / (1 - rebuys)' };
-    await execute('saveLeague', { ...league, pointsSystem: failingSystem });
+    await runOperation('saveLeague', { ...league, pointsSystem: failingSystem });
     const input = { recalculationId: 'first', pointsSystem: failingSystem };
-    await expect(execute('recalculateLeague', input)).rejects.toMatchObject({
+    await expect(runOperation('recalculateLeague', input)).rejects.toMatchObject({
       code: 'formula-failed',
     });
   });
 
   test('leaves imported points as given', async () => {
-    const { league, tournament, execute } = await createPlayedLeague();
+    const { league, tournament, runOperation } = await createPlayedLeague();
     await database.doc(`tournaments/${tournament.id}`).update({ pointsSystem: null });
-    await execute('saveLeague', { ...league, pointsSystem });
-    await execute('recalculateLeague', { recalculationId: 'first', pointsSystem });
+    await runOperation('saveLeague', { ...league, pointsSystem });
+    await runOperation('recalculateLeague', { recalculationId: 'first', pointsSystem });
     expect((await readTournament(tournament)).results).toEqual(tournament.results);
   });
 
   test('is not applied when the preview used another system', async () => {
-    const { execute } = await createPlayedLeague();
+    const { runOperation } = await createPlayedLeague();
     await expect(
-      execute('recalculateLeague', { recalculationId: 'first', pointsSystem }),
+      runOperation('recalculateLeague', { recalculationId: 'first', pointsSystem }),
     ).rejects.toMatchObject({ code: 'stale-points-system' });
   });
 
-  test('is undone after a repeated request, and keeps a later adjustment', async () => {
-    const { club, league, tournament, organiser, execute } = await recalculatePlayedLeague();
-    await execute('recalculateLeague', { recalculationId: 'first', pointsSystem });
+  test('is undone after a repeated request', async () => {
+    const { club, league, runOperation } = await recalculatePlayedLeague();
+    await runOperation('recalculateLeague', { recalculationId: 'first', pointsSystem });
+    await runOperation('undoRecalculation', { recalculationId: 'first' });
+    await expect.poll(() => listPoints(club, league)).toEqual([11, 8]);
+  });
+
+  test('keeps a later adjustment when it is undone', async () => {
+    const { club, league, tournament, organiser, runOperation } = await recalculatePlayedLeague();
     const adjustment = { playerId: organiser.id, points: 25, reason: 'High hand' };
     await sendCommand(tournament, organiser, { type: 'adjustPoints', ...adjustment });
-    await execute('undoRecalculation', { recalculationId: 'first' });
+    await runOperation('undoRecalculation', { recalculationId: 'first' });
     await expect.poll(() => listPoints(club, league)).toEqual([36, 8]);
   });
 });
@@ -206,23 +208,33 @@ describe('a league whose end date has passed', () => {
     expect((await readLeague()).closedAt).toEqual(expect.any(Number));
   });
 
-  test('stays open until its last tournament has finished', async () => {
+  async function playPastEndDate() {
     const { club, members, organiser, league, options, yesterday, readLeague } =
       await createPlayedLeague();
-    const final = await createRunningTournament(club, options);
+    const tournament = await createRunningTournament(club, options);
     await database.doc(`leagues/${league.id}`).update({ endDate: yesterday });
+    const rankedPlayerIds = members.map(({ id }) => id);
+    const finishTournament = () =>
+      sendCommand(tournament, organiser, { type: 'finishTournament', rankedPlayerIds });
+    return { readLeague, finishTournament };
+  }
+
+  test('stays open while a tournament is being played', async () => {
+    const { readLeague } = await playPastEndDate();
     await closeEndedLeagues(services, Date.now());
     expect((await readLeague()).closedAt).toBeUndefined();
+  });
 
-    const rankedPlayerIds = members.map(({ id }) => id);
-    await sendCommand(final, organiser, { type: 'finishTournament', rankedPlayerIds });
+  test('is closed when its last tournament finishes', async () => {
+    const { readLeague, finishTournament } = await playPastEndDate();
+    await finishTournament();
     await expect.poll(async () => (await readLeague()).closedAt).toEqual(expect.any(Number));
   });
 
   test('reopens when it gets a later end date', async () => {
-    const { league, execute, readLeague } = await createEndedLeague();
+    const { league, runOperation, readLeague } = await createEndedLeague();
     await closeEndedLeagues(services, Date.now());
-    await execute('saveLeague', { ...league, endDate: '2099-01-01' });
+    await runOperation('saveLeague', { ...league, endDate: '2099-01-01' });
     expect((await readLeague()).closedAt).toBeUndefined();
   });
 });

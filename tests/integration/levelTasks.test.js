@@ -1,11 +1,10 @@
 import { getLevelEndTime } from '@feltnight/domain/clock';
+import { MINUTE_MS } from '@feltnight/domain/common';
 import { expect, test } from 'vitest';
 import { advanceLevel } from '../../functions/src/tournaments/levelTasks.js';
 import { createClub, createTournament } from '../support/fixtures.js';
 import { services } from '../support/stack.js';
 import { createRunningTournament, readTournament, sendCommand } from '../support/tournaments.js';
-
-const MINUTE_MS = 60_000;
 
 // The trigger fires on updates only, so a tournament created as running has no task, as when
 // the functions were down.

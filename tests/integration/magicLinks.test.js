@@ -48,7 +48,7 @@ describe('sendMagicLink', () => {
   test('refuses a sixth link in an hour, whatever the case of the address', async () => {
     const api = await createClient();
     const email = generateEmail();
-    await Promise.all(createRange(5).map(() => api.sendMagicLink({ email })));
+    for (let linkCount = 0; linkCount < 5; linkCount += 1) await api.sendMagicLink({ email });
     await expect(api.sendMagicLink({ email: email.toUpperCase() })).rejects.toMatchObject({
       code: 'rate-limited',
     });
@@ -200,10 +200,15 @@ describe('the first link of an unverified account on a signed-out device', () =>
     },
   );
 
-  test('confirms the address and keeps other phones when given the password', async () => {
+  test('confirms the address when given the password', async () => {
     const { api, user, token } = await openFirstLink();
     await api.redeemMagicLink(token, user);
     expect(await getSignedInUser(api)).toMatchObject({ id: user.id, isEmailVerified: true });
+  });
+
+  test('keeps the push tokens when given the password', async () => {
+    const { api, user, token } = await openFirstLink();
+    await api.redeemMagicLink(token, user);
     expect((await readDocument(`users/${user.id}`)).pushTokens).toEqual(['token-1']);
   });
 
@@ -213,10 +218,15 @@ describe('the first link of an unverified account on a signed-out device', () =>
     await expect(api.redeemMagicLink(token, user)).resolves.toMatchObject({ purpose: 'signIn' });
   });
 
-  test('revokes the password and push tokens when given a new password', async () => {
+  test('revokes the push tokens when given a new password', async () => {
     const { api, user, token } = await openFirstLink();
     await api.redeemMagicLink(token, { newPassword: 'another-password' });
     expect((await readDocument(`users/${user.id}`)).pushTokens).toEqual([]);
+  });
+
+  test('revokes the password when given a new password', async () => {
+    const { api, user, token } = await openFirstLink();
+    await api.redeemMagicLink(token, { newPassword: 'another-password' });
     await expect(api.signIn(user)).rejects.toThrow();
   });
 });

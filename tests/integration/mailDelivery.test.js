@@ -11,11 +11,10 @@ import { deferCleanUp } from '../support/cleanUp.js';
 import { createClient, listMails } from '../support/clients.js';
 import { services } from '../support/stack.js';
 
-const SMTP_TIMEOUT_MS = 1000;
 const MAIL_FAILURE = { code: 'mail-failed', userMessage: 'Could not send link, try again' };
 
-/** Returns the services with an SMTP server of the test's own, which has the given handlers. */
-async function createServicesWithServer(handlers) {
+/** Returns the services with an SMTP server of the test's own. `senderOptions` may set a timeout. */
+async function createServicesWithServer(handlers, senderOptions) {
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -23,11 +22,13 @@ async function createServicesWithServer(handlers) {
     closeTimeout: 100,
     ...handlers,
   });
+  // A sender that times out may reset its connection, which the server reports as an error.
+  server.on('error', () => {});
   await new Promise((resolve) => server.listen(0, HOST, resolve));
   deferCleanUp(() => new Promise((resolve) => server.close(resolve)));
   const smtpUrl = `smtp://${HOST}:${server.server.address().port}`;
   const getMailSettings = () => ({ smtpUrl, from: 'hello@feltnight.test' });
-  const sendMail = createMailSender(getMailSettings, { timeoutMs: SMTP_TIMEOUT_MS });
+  const sendMail = createMailSender(getMailSettings, senderOptions);
   return { ...services, sendMail };
 }
 
@@ -59,15 +60,16 @@ describe('an SMTP server that refuses', () => {
 
 describe('an SMTP server that stalls', () => {
   test('makes the request fail when it sends no greeting', async () => {
-    const silentServices = await createServicesWithServer({ onConnect() {} });
+    const silentServices = await createServicesWithServer({ onConnect() {} }, { timeoutMs: 100 });
     await expect(sendLink(silentServices, generateEmail())).rejects.toMatchObject(MAIL_FAILURE);
   });
 
   test('leaves the link valid when it takes the mail and never confirms it', async () => {
     let rawMail = '';
-    const stalledServices = await createServicesWithServer({
-      onData: (stream) => stream.on('data', (chunk) => (rawMail += chunk)),
-    });
+    const stalledServices = await createServicesWithServer(
+      { onData: (stream) => stream.on('data', (chunk) => (rawMail += chunk)) },
+      { timeoutMs: 4000 },
+    );
     await expect(sendLink(stalledServices, generateEmail())).rejects.toMatchObject(MAIL_FAILURE);
 
     const token = parseMagicLinkToken(rawMail.replaceAll('=\r\n', '').replaceAll('=3D', '='));

@@ -10,14 +10,14 @@ import { services } from '../support/stack.js';
 
 const WEEKLY = { frequency: 'weekly', tournamentCount: 3 };
 
-/** Submits the form of a new weekly series of three, which starts on 19 March 2027. */
+/** Submits the form of a new weekly series of three, which starts on 19 March 2038. */
 async function createSeries(overrides) {
   const fixture = await createPlanningClub();
   const { club, structure, runOperation } = fixture;
   const values = tournamentSchema.cast({
     ...convertTournamentToForm(buildTournament(), club.timeZone),
     title: 'Cup',
-    date: '2027-03-19',
+    date: '2038-03-19',
     structureId: structure.id,
   });
   const firstInput = {
@@ -52,9 +52,9 @@ async function createSeries(overrides) {
 describe('a new series', () => {
   test("has numbered nights at the club's time across daylight saving", async () => {
     expect((await createSeries()).tournaments).toMatchObject([
-      { title: 'Cup, night 1', state: 'scheduled', startsAt: Date.UTC(2027, 2, 19, 19, 30) },
-      { title: 'Cup, night 2', state: 'scheduled', startsAt: Date.UTC(2027, 2, 26, 19, 30) },
-      { title: 'Cup, night 3', state: 'scheduled', startsAt: Date.UTC(2027, 3, 2, 18, 30) },
+      { title: 'Cup, night 1', state: 'scheduled', startsAt: Date.UTC(2038, 2, 19, 19, 30) },
+      { title: 'Cup, night 2', state: 'scheduled', startsAt: Date.UTC(2038, 2, 26, 19, 30) },
+      { title: 'Cup, night 3', state: 'scheduled', startsAt: Date.UTC(2038, 3, 2, 18, 30) },
     ]);
   });
 
@@ -131,9 +131,9 @@ describe('an edit', () => {
   test('moves later nights once when it is submitted twice', async () => {
     const { tournaments, openForm, listField } = await createSeries();
     const form = openForm(tournaments[1]);
-    await form.submit({ date: '2027-03-27', includesLater: true });
-    await form.submit({ date: '2027-03-27', includesLater: true });
-    expect((await listField('startsAt'))[2]).toBe(Date.UTC(2027, 3, 3, 18, 30));
+    await form.submit({ date: '2038-03-27', includesLater: true });
+    await form.submit({ date: '2038-03-27', includesLater: true });
+    expect((await listField('startsAt'))[2]).toBe(Date.UTC(2038, 3, 3, 18, 30));
   });
 });
 

@@ -5,14 +5,9 @@ import { incrementResultsRevision } from '../../functions/src/common/index.js';
 import { rebuildClubResults } from '../../functions/src/standings/index.js';
 import { createClient } from '../support/clients.js';
 import { createClub, generateId, readDocument, storeDocument } from '../support/fixtures.js';
-import { readStandings, storeLeague } from '../support/results.js';
+import { listScores, readStandings, storeLeague } from '../support/results.js';
 import { database, services } from '../support/stack.js';
 import { createFinishedTournament, sendCommand } from '../support/tournaments.js';
-
-async function listScores(club, league) {
-  const standings = await readStandings(club, league);
-  return standings?.rows.map(({ displayName, points }) => `${displayName} ${points}`);
-}
 
 // Leaves `resultsRevision` alone, so that only the test calls the handler.
 function storeResults(club, playerNumbers, overrides) {

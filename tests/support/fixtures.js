@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createRange } from '@feltnight/domain/common';
+import { generateJoinCode } from '@feltnight/domain/clubs';
+import { createRange, DAY_MS } from '@feltnight/domain/common';
 import { buildRegistration } from '@feltnight/domain/tournament';
 import {
   buildClub,
@@ -17,17 +18,8 @@ import {
 import { deferCleanUp } from './cleanUp.js';
 import { database, services } from './stack.js';
 
-const DAY_MS = 24 * 3_600_000;
-const JOIN_CODE_CHARACTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
 export function generateId() {
   return randomUUID().replaceAll('-', '').slice(0, 20);
-}
-
-function generateJoinCode() {
-  const pickCharacter = () =>
-    JOIN_CODE_CHARACTERS[Math.floor(Math.random() * JOIN_CODE_CHARACTERS.length)];
-  return createRange(6).map(pickCharacter).join('');
 }
 
 export function readDocument(documentPath) {
@@ -97,7 +89,7 @@ export function deferClockStop(clubId) {
 export async function createClub({ memberCount = 2, ...overrides } = {}) {
   const fields = buildClub({
     id: generateId(),
-    joinCode: generateJoinCode(),
+    joinCode: generateJoinCode(Math.random),
     memberCount,
     ...overrides,
   });

@@ -1,6 +1,7 @@
 import { IMPORT_CHUNK, UNDO_IMPORT } from '@feltnight/api/operations';
 import { createClient } from './clients.js';
-import { createClub, findDocuments, generateId, readDocument } from './fixtures.js';
+import { createClub, findDocuments, generateId } from './fixtures.js';
+import { listScores } from './results.js';
 
 /** Creates a club, and returns builders and senders of its import requests. */
 export async function createImportFixture() {
@@ -48,10 +49,6 @@ export async function createImportFixture() {
     return Object.fromEntries(names.map((name, index) => [name, lists[index].length]));
   }
 
-  const readStandings = async () =>
-    (await readDocument(`standings/${club.id}_all-time`))?.rows.map(
-      ({ displayName, points }) => `${displayName} ${points}`,
-    );
   return {
     club,
     members,
@@ -64,6 +61,6 @@ export async function createImportFixture() {
     sendChunk,
     undoImport,
     countDocuments,
-    readStandings,
+    readStandings: () => listScores(club),
   };
 }

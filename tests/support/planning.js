@@ -1,9 +1,7 @@
 import { convertTournamentToForm, tournamentSchema } from '@feltnight/domain/planning';
 import { STRUCTURE_PRESETS } from '@feltnight/domain/structures';
-import { executeOperation } from '../../functions/src/common/index.js';
-import { CLUB_OPERATIONS } from '../../functions/src/operations.js';
+import { executeOperationAs } from './clubs.js';
 import { createClub, generateId, storeDocument } from './fixtures.js';
-import { services } from './stack.js';
 
 export function createStructure(club, overrides) {
   const { name, levels } = STRUCTURE_PRESETS[1];
@@ -33,8 +31,7 @@ export async function createPlanningClub(options) {
   const { club, organiser } = fixture;
 
   function runOperation(operation, input, user = organiser) {
-    const data = { operation, input: { clubId: club.id, ...input } };
-    return executeOperation(services, CLUB_OPERATIONS, { userId: user.id, data });
+    return executeOperationAs(user, operation, { clubId: club.id, ...input });
   }
 
   function openForm(tournament) {

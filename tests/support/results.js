@@ -14,3 +14,9 @@ export function storeLeague(club, overrides) {
 export function readStandings(club, league) {
   return readDocument(`standings/${buildStandingsId(club.id, league?.id)}`);
 }
+
+/** Returns the rows of `readStandings` as texts such as "Maya 11". */
+export async function listScores(club, league) {
+  const standings = await readStandings(club, league);
+  return standings?.rows.map(({ displayName, points }) => `${displayName} ${points}`);
+}

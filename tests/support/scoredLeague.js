@@ -1,10 +1,10 @@
-import { createRange } from '@feltnight/domain/common';
+import { createRange, DAY_MS } from '@feltnight/domain/common';
 import { expect } from '@playwright/test';
 import { createClub } from './fixtures.js';
 import { readStandings, storeLeague } from './results.js';
 import { createRunningTournament, readTournament, sendCommand } from './tournaments.js';
 
-const WEEK_MS = 7 * 24 * 3_600_000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** With four players, 1st to 4th score 36, 21, 11 and 1, and a knockout 2. */
 const POINTS_SYSTEM = {
@@ -22,7 +22,7 @@ function buildKnockout(player, eliminators, fields) {
 }
 
 /** The winner knocks out all the others, last position first. */
-function buildSweep([winner, ...others]) {
+function buildWinnerKnockouts([winner, ...others]) {
   return others.toReversed().map((player) => buildKnockout(player, [winner]));
 }
 
@@ -38,14 +38,17 @@ function listRounds([maya, priya, tom, ines]) {
   const highHand = { type: 'adjustPoints', playerId: tom.id, points: 25, reason: 'High hand' };
   const tie = buildKnockout(priya, [ines], { tiedWithPlayerId: maya.id });
   return [
-    ...createRange(3).map(() => ({ winner: maya, commands: buildSweep([maya, priya, tom, ines]) })),
+    ...createRange(3).map(() => ({
+      winner: maya,
+      commands: buildWinnerKnockouts([maya, priya, tom, ines]),
+    })),
     ...createRange(3).map(() => ({
       winner: priya,
-      commands: buildSweep([priya, tom, ines, maya]),
+      commands: buildWinnerKnockouts([priya, tom, ines, maya]),
     })),
-    { winner: tom, commands: buildSweep([tom, ines, maya, priya]), pointsMultiplier: 2 },
-    { winner: ines, commands: [...buildSweep([ines, maya, tom]), tie] },
-    { winner: ines, commands: [highHand, ...buildSweep([ines, maya, priya, tom])] },
+    { winner: tom, commands: buildWinnerKnockouts([tom, ines, maya, priya]), pointsMultiplier: 2 },
+    { winner: ines, commands: [...buildWinnerKnockouts([ines, maya, tom]), tie] },
+    { winner: ines, commands: [highHand, ...buildWinnerKnockouts([ines, maya, priya, tom])] },
     {
       winner: maya,
       commands: [

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
 
-// The preview's stand-in for a system notification, which would cover a screen's header.
+// The preview's fake system notification, which would cover a screen's header.
 const HIDDEN_NOTIFICATION_STYLE = '[aria-label^="Notification: "] { visibility: hidden }';
 
 function waitForPaint(page) {

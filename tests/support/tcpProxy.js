@@ -12,11 +12,11 @@ async function startTcpProxy(targetPort, link) {
     link.connections.add(connection);
     for (const [source, destination] of [connection.sockets, [target, client]]) {
       // One chain for each direction keeps the order of its chunks.
-      let transit = Promise.resolve();
+      let deliveryChain = Promise.resolve();
       function forwardEvent(deliver) {
         if (connection.isDropped) return;
         const delay = link.roundTripMs > 0 && waitForTimeout(link.roundTripMs / 2);
-        transit = Promise.all([transit, delay, link.stall?.promise]).then(deliver);
+        deliveryChain = Promise.all([deliveryChain, delay, link.stall?.promise]).then(deliver);
       }
       source.setNoDelay(true);
       source.on('data', (chunk) => {
