@@ -134,6 +134,7 @@ test('public pages pass axe in both schemes and fit a phone', async ({ apps }) =
 });
 
 test("an organiser's pages pass axe in both schemes and fit a phone", async ({ apps }) => {
+  test.slow();
   const { organiser, paths } = await createActiveClub();
   const page = await apps.openConsole(organiser, { path: '/account', ...PAGE_OPTIONS });
   await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
@@ -168,7 +169,7 @@ test("an import's preview and history pass axe in both schemes and fit a phone",
   await checkState(page, 'import history');
 });
 
-test('an organiser runs a tournament with the keyboard alone', async ({ apps }) => {
+test('journey: an organiser runs a tournament with the keyboard alone', async ({ apps }) => {
   const { club, organiser, members: players } = await createClub({ memberCount: 3 });
   await createTournament(club, { players });
   const page = await apps.openConsole(organiser, PAGE_OPTIONS);

@@ -1,11 +1,8 @@
-import { createRange } from '@feltnight/domain/common';
+import { createRange, DAY_MS } from '@feltnight/domain/common';
 import { buildClubMessage, createMessage, storeMessages, updateProfile } from '../support/chat.js';
-import { createClub } from '../support/fixtures.js';
+import { getButton } from '../support/controlPage.js';
+import { createClub, findDocuments } from '../support/fixtures.js';
 import { expect, test } from '../support/test.js';
-
-const DAY_MS = 24 * 3_600_000;
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a message that is reported on the phone is removed in the console', async ({ apps }) => {
   const { club, members, organiser } = await createClub({ memberCount: 3 });
@@ -14,6 +11,7 @@ test('a message that is reported on the phone is removed in the console', async 
   await phone.getByRole('button', { name: /Buy my chips/ }).click();
   await getButton(phone, 'Report message').click();
   await getButton(phone, 'Report').click();
+  await expect.poll(() => findDocuments('messageReports', { clubId: club.id })).toHaveLength(1);
 
   const consolePage = await apps.openConsole(organiser, { path: `/clubs/${club.id}/messages` });
   await getButton(consolePage.getByRole('region', { name: 'Reports' }), 'Remove').click();
@@ -54,9 +52,7 @@ for (const [appName, openerName, segment] of [
   });
 }
 
-test('the phone opens a read chat on the newest message and keeps its position when an older page loads', async ({
-  apps,
-}) => {
+test('the phone keeps its scroll position when an older page loads', async ({ apps }) => {
   const { club, reader } = await createLongChat({ messageCount: 55, readCount: 55 });
   const phone = await apps.openPhone(reader, { path: `/clubs/${club.id}/chat` });
   await expect(phone.getByText('Message 55', { exact: true })).toBeInViewport();

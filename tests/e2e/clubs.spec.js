@@ -22,7 +22,7 @@ test('an organiser creates a club in a listed town', async ({ apps }) => {
   await page.getByRole('option', { name: 'Edinburgh, Scotland' }).click();
   await page.getByRole('button', { name: 'Create club' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
   expect(await findDocuments('clubs', { name })).toMatchObject([
     { town: 'Edinburgh', lat: 55.95, lng: -3.2, visibility: 'private', currency: 'GBP' },
   ]);

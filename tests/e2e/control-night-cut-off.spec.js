@@ -46,7 +46,7 @@ function getEliminatedRow(page, displayName) {
     .filter({ hasText: displayName });
 }
 
-test('a whole night with two organisers, one cut off in the middle', async ({ apps }) => {
+test('journey: a whole night with two organisers, one cut off in the middle', async ({ apps }) => {
   test.slow();
   const screens = await openScreens(apps);
   const { tournament, members, link, first, second, tv, phone } = screens;

@@ -59,7 +59,7 @@ async function acceptSuggestion(control) {
   await getButton(control, /^Move \d+ players?$/).tap();
 }
 
-test('a whole night from a phone: 19 players, rebuys, add-ons, credit and a chop', async ({
+test('journey: a whole night from a phone: 19 players, rebuys, add-ons, credit and a shared win', async ({
   apps,
 }) => {
   test.slow();
@@ -113,7 +113,7 @@ test('a whole night from a phone: 19 players, rebuys, add-ons, credit and a chop
     await expectFigures(screens, '3/19', '100,000');
   });
 
-  await test.step('chop three ways', async () => {
+  await test.step('finish with three winners', async () => {
     const winnerNames = await listTableNames(control, 1);
     await control.getByRole('tab', { name: 'Clock' }).tap();
     await getButton(control, 'Finish').tap();

@@ -10,7 +10,7 @@ import { createClub } from '../support/fixtures.js';
 import { expect, test } from '../support/test.js';
 import { createRunningTournament } from '../support/tournaments.js';
 
-const WHOLLY = { ratio: 1 };
+const FULL_INTERSECTION = { ratio: 1 };
 
 async function openRunningTournament(apps, memberCount) {
   const { club, members, organiser } = await createClub({ memberCount });
@@ -28,7 +28,7 @@ test('18 players fit at 390 × 844', async ({ apps }) => {
   const tiles = page.getByRole('tabpanel').getByRole('button');
 
   await expect(tiles).toHaveCount(18);
-  await expect(tiles.last()).toBeInViewport(WHOLLY);
+  await expect(tiles.last()).toBeInViewport(FULL_INTERSECTION);
 });
 
 test('the clock and Pause stay in view while the tables scroll', async ({ apps }) => {
@@ -37,8 +37,8 @@ test('the clock and Pause stay in view while the tables scroll', async ({ apps }
 
   await page.getByRole('group', { name: 'Table 3' }).scrollIntoViewIfNeeded();
 
-  await expect(page.getByRole('timer')).toBeInViewport(WHOLLY);
-  await expect(getButton(page, 'Pause')).toBeInViewport(WHOLLY);
+  await expect(page.getByRole('timer')).toBeInViewport(FULL_INTERSECTION);
+  await expect(getButton(page, 'Pause')).toBeInViewport(FULL_INTERSECTION);
 });
 
 test('a balancing suggestion appears beside Undo', async ({ apps }) => {
@@ -47,6 +47,6 @@ test('a balancing suggestion appears beside Undo', async ({ apps }) => {
 
   for (const name of names.slice(0, 2)) await tapKnockout(page, name);
 
-  await expect(getButton(page, 'Review')).toBeInViewport(WHOLLY);
-  await expect(getButton(page, `Undo: ${names[1]} out in 17th`)).toBeInViewport(WHOLLY);
+  await expect(getButton(page, 'Review')).toBeInViewport(FULL_INTERSECTION);
+  await expect(getButton(page, `Undo: ${names[1]} out in 17th`)).toBeInViewport(FULL_INTERSECTION);
 });

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import writeWorkbook from 'write-excel-file/node';
-import { createClub, readDocument } from '../support/fixtures.js';
+import { createClub } from '../support/fixtures.js';
 import { joinRows, pasteCells, RESULT_ROWS, uploadFile } from '../support/importPage.js';
+import { listScores } from '../support/results.js';
 import { expect, test } from '../support/test.js';
 
 const EXPECTED_STANDINGS = ['Renée 19', 'André 17', 'Maya 8'];
@@ -9,11 +10,7 @@ const EXPECTED_STANDINGS = ['Renée 19', 'André 17', 'Maya 8'];
 async function openImportPage(apps) {
   const { club, organiser } = await createClub();
   const page = await apps.openConsole(organiser, { path: `/clubs/${club.id}/import` });
-  const readStandings = async () =>
-    (await readDocument(`standings/${club.id}_all-time`))?.rows.map(
-      ({ displayName, points }) => `${displayName} ${points}`,
-    );
-  return { club, page, readStandings };
+  return { club, page, readStandings: () => listScores(club) };
 }
 
 async function confirmImport(page) {

@@ -1,12 +1,10 @@
 import { getButton, getStatTile } from '../support/controlPage.js';
-import { createClub, createUser, findDocuments } from '../support/fixtures.js';
+import { createClub, findDocuments } from '../support/fixtures.js';
 import { createStructure } from '../support/planning.js';
 import { storeLeague } from '../support/results.js';
 import { expect, test } from '../support/test.js';
 import { waitForTotals } from '../support/totals.js';
 import { createFinishedTournament, sendCommand } from '../support/tournaments.js';
-
-const getLink = (page, name) => page.getByRole('link', { name, exact: true }).first();
 
 async function submitTournament(page, { title, buyIn }) {
   await page.getByLabel('Title').fill(title);
@@ -34,18 +32,9 @@ async function playTwoTournaments() {
   return { club, organiser, correctSecondResult };
 }
 
-test('a new club starts a league', async ({ apps }) => {
-  const page = await apps.openConsole(await createUser(), { path: '/clubs/new' });
-  await page.getByLabel('Club name').fill('Harbour Hold’em');
-  await page.getByRole('combobox', { name: 'Town' }).fill('Bristol');
-  await page
-    .getByRole('option', { name: /^Bristol/ })
-    .first()
-    .click();
-  await getButton(page, 'Create club').click();
-  await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
-
-  await getLink(page, 'Leagues').click();
+test('an organiser starts a league', async ({ apps }) => {
+  const { club, organiser } = await createClub({ memberCount: 1 });
+  const page = await apps.openConsole(organiser, { path: `/clubs/${club.id}/leagues` });
   await getButton(page, 'New league').click();
   await page.getByLabel('Name').fill('Winter League');
   await getButton(page, 'Save league').click();

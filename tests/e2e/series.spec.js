@@ -37,6 +37,7 @@ test("the organiser sees a member's Can't make it", async ({ apps }) => {
   const path = `/clubs/${club.id}/tournaments/${tournament.id}`;
   const page = await apps.openConsole(organiser, { path });
   const phone = await apps.openPhone(members[1]);
+  await expect(page.getByText('Out (0)')).toBeVisible();
   await phone.getByRole('button', { name: /^Can't make it/ }).click();
 
   await page.getByText('Out (1)').click();

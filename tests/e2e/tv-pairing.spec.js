@@ -10,28 +10,36 @@ async function createScenario() {
   return { tournament, members, organiser, runPath };
 }
 
-test('a TV follows the night from its pairing until it is unpaired', async ({ apps }) => {
+test('journey: a TV follows the night from its pairing until it is unpaired', async ({ apps }) => {
   const { tournament, members, organiser, runPath } = await createScenario();
   const [{ tv, code }, control] = await Promise.all([
     openUnpairedTv(apps),
     apps.openConsole(organiser, { path: runPath }),
   ]);
 
-  await control.getByRole('button', { name: 'Pair a TV' }).click();
-  await control.getByLabel('Code on the TV').fill(code.toLowerCase());
-  await control.getByRole('button', { name: 'Pair TV' }).click();
-  await expect(tv.getByRole('group', { name: 'Players' })).toContainText('4/4');
+  await test.step('pair it by its code', async () => {
+    await control.getByRole('button', { name: 'Pair a TV' }).click();
+    await control.getByLabel('Code on the TV').fill(code.toLowerCase());
+    await control.getByRole('button', { name: 'Pair TV' }).click();
+    await expect(tv.getByRole('group', { name: 'Players' })).toContainText('4/4');
+  });
 
-  const knockout = { type: 'recordKnockout', playerId: members[2].id, expectedBuyInCount: 1 };
-  await sendCommand(tournament, organiser, knockout);
-  await expect(tv.getByLabel('Announcement')).toContainText('Tom is out in 4th');
+  await test.step('it announces a knockout', async () => {
+    const knockout = { type: 'recordKnockout', playerId: members[2].id, expectedBuyInCount: 1 };
+    await sendCommand(tournament, organiser, knockout);
+    await expect(tv.getByLabel('Announcement')).toContainText('Tom is out in 4th');
+  });
 
-  await tv.reload();
-  await expect(tv.getByRole('group', { name: 'Last out' })).toContainText('Tom');
+  await test.step('it stays paired after a reload', async () => {
+    await tv.reload();
+    await expect(tv.getByRole('group', { name: 'Last out' })).toContainText('Tom');
+  });
 
-  await control.getByRole('button', { name: 'Pair a TV' }).click();
-  await control.getByRole('button', { name: `Unpair TV ${code}` }).click();
-  await expect(tv.getByRole('status', { name: 'TV code' })).not.toHaveText(code);
+  await test.step('unpair it', async () => {
+    await control.getByRole('button', { name: 'Pair a TV' }).click();
+    await control.getByRole('button', { name: `Unpair TV ${code}` }).click();
+    await expect(tv.getByRole('status', { name: 'TV code' })).not.toHaveText(code);
+  });
 });
 
 test("a TV in an organiser's browser leaves them signed in", async ({ apps }) => {

@@ -1,3 +1,4 @@
+import { getVisibleText } from '../../support/clock.js';
 import { createClub, createTournament } from '../../support/fixtures.js';
 import { createPlayerClient } from '../../support/registration.js';
 import { expect, test } from '../../support/test.js';
@@ -38,35 +39,33 @@ async function restartOffline(page) {
   await page.reload();
 }
 
-function findVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 test('a club opens on cached data with the Offline bar and Register disabled', async ({ apps }) => {
   const { phone } = await openHome(apps);
   await phone.context().setOffline(true);
   await phone.getByRole('button', { name: /^Riverside Poker Club/ }).click();
 
   await expect(phone.getByRole('tab', { name: 'Upcoming' })).toBeVisible();
-  await expect(findVisibleText(phone, 'Offline')).toBeVisible();
-  await expect(findVisibleText(phone, 'Sunday Turbo')).toBeVisible();
+  await expect(getVisibleText(phone, 'Offline')).toBeVisible();
+  await expect(getVisibleText(phone, 'Sunday Turbo')).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Register for Sunday Turbo' })).toBeDisabled();
 });
 
-test('a restart without a network opens signed in on cached data', async ({ apps }) => {
+test('journey: a restart without a network opens on cached data, then reconnects', async ({
+  apps,
+}) => {
   const { phone, tournament, members } = await openHome(apps);
   await waitForStoredData(phone);
   await restartOffline(phone);
 
   await test.step('Home shows the clubs', async () => {
-    await expect(findVisibleText(phone, 'Offline')).toBeVisible();
+    await expect(getVisibleText(phone, 'Offline')).toBeVisible();
     await expect(phone.getByRole('button', { name: /^Riverside Poker Club/ })).toBeVisible();
   });
 
   await test.step('the running clock counts down', async () => {
     await phone.getByText('Open clock').click();
     await expect(phone.getByText(/may be out of date/i).last()).toBeVisible();
-    const countdown = findVisibleText(phone, /^\d\d:\d\d$/).first();
+    const countdown = getVisibleText(phone, /^\d\d:\d\d$/).first();
     await expect(countdown).not.toHaveText(await countdown.textContent());
     await phone.getByRole('button', { name: 'Back' }).click();
   });
@@ -74,18 +73,18 @@ test('a restart without a network opens signed in on cached data', async ({ apps
   const registerButton = phone.getByRole('button', { name: 'Register', exact: true });
   await test.step('a tournament opens with Register disabled', async () => {
     await phone.getByText('Sunday Turbo').click();
-    await expect(findVisibleText(phone, '1/8')).toBeVisible();
+    await expect(getVisibleText(phone, '1/8')).toBeVisible();
     await expect(registerButton).toBeDisabled();
   });
 
   await test.step('what changed meanwhile shows once the network returns', async () => {
     await (await createPlayerClient(members[2])).register(tournament);
     await phone.context().setOffline(false);
-    await expect(findVisibleText(phone, '2/8')).toBeVisible();
+    await expect(getVisibleText(phone, '2/8')).toBeVisible();
   });
 
   await test.step('Register works again', async () => {
     await registerButton.click();
-    await expect(findVisibleText(phone, '3/8')).toBeVisible();
+    await expect(getVisibleText(phone, '3/8')).toBeVisible();
   });
 });
