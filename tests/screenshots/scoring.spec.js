@@ -95,3 +95,12 @@ test('points and seasons in the console', async ({ apps }) => {
   await page.goto(`/clubs/${club.id}/standings?league=${league.id}`);
   await captureState(page, 'console/standings-champion-390', 'Season over');
 });
+
+test('a failed formula in the console', async ({ apps }) => {
+  const { organiser, tournaments } = await createSeason();
+  const pointsSystem = { type: 'custom', expression: '10 / (4 - position)' };
+  await database.doc(`tournaments/${tournaments[0].id}`).update({ pointsSystem });
+  const path = buildTournamentPath(tournaments[0], 'results');
+  const page = await apps.openConsole(organiser, { path, reducedMotion: 'reduce' });
+  await captureState(page, 'console/results-formula-failed', 'The points formula has no answer');
+});

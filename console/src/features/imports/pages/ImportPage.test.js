@@ -6,7 +6,7 @@ import {
   buildScoredTournament,
   buildStandings,
 } from '@feltnight/domain/testing/buildResults.js';
-import { START_MS } from '@feltnight/domain/testing/builders.js';
+import { buildClub, START_MS } from '@feltnight/domain/testing/builders.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { describe, expect, test, vi } from 'vitest';
@@ -40,8 +40,8 @@ async function renderImportPage(queries) {
   return api;
 }
 
-async function previewCells(text) {
-  const api = await renderImportPage();
+async function previewCells(text, queries) {
+  const api = await renderImportPage(queries);
   fireEvent.change(await screen.findByLabelText(/^Or paste cells/), { target: { value: text } });
   await userEvent.click(screen.getByText('Preview pasted cells'));
   await screen.findByText('Reading pasted cells');
@@ -54,6 +54,12 @@ async function confirmImport(api, operation = IMPORT_CHUNK) {
   await screen.findByText(/^Imported \d/);
   return api.executeOperation.mock.calls.find(([sent]) => sent === operation)[1];
 }
+
+test('is blocked while the points formula fails for the buy-in', async () => {
+  const club = buildClub({ pointsSystem: { type: 'custom', expression: '100 / buyIn' } });
+  await previewCells('Date,1st,2nd\n2026-05-15,Ines,Kofi', { club });
+  expect(screen.getByText('Import 1 tournament').closest('button')).toBeDisabled();
+});
 
 test('shows a column that it leaves out as ignored', async () => {
   await previewCells('Date,Host,1st,2nd\n2026-05-15,Wren,Ines,Kofi');
