@@ -10,14 +10,15 @@ import { isActiveRegistration } from '@feltnight/domain/registration';
 import {
   deleteUnregisteredGuest,
   findClubDocument,
+  findGuestByClientId,
   getClubDocument,
   getDocument,
   getMembershipReference,
   listDocuments,
   queryClub,
+  writeNewGuest,
 } from '../common/index.js';
 import { assertNoSharedTournament, rewriteClubHistory } from '../identity/index.js';
-import { assertUnusedByUsers } from '../tournaments/createGuest.js';
 import { repeatAnonymization } from './deleteAccount.js';
 
 function rewriteGuest(services, { clubId, guestId }, identity) {
@@ -129,19 +130,12 @@ export const addGuests = {
   execute: ({ database }, { clubId, guests }) =>
     database.runTransaction(async (transaction) => {
       const storedGuests = await Promise.all(
-        guests.map(async ({ id }) => {
-          await assertUnusedByUsers(database, id, transaction);
-          return findClubDocument(database.doc(`guests/${id}`), clubId, transaction);
-        }),
+        guests.map(({ id }) => findGuestByClientId(database, { clubId, guestId: id }, transaction)),
       );
       guests
         .filter((_, index) => !storedGuests[index])
         .forEach(({ id, displayName }) =>
-          transaction.set(database.doc(`guests/${id}`), {
-            clubId,
-            displayName,
-            createdAt: new Date(),
-          }),
+          writeNewGuest(database, { clubId, guestId: id, displayName }, transaction),
         );
     }),
 };

@@ -7,6 +7,10 @@ export function createSignInError() {
   return new RefusalError('unauthenticated', 'Sign in to continue.');
 }
 
+export function createNotOrganiserError() {
+  return new RefusalError('not-an-organiser', 'Only an organiser of this club can do that.');
+}
+
 /** A paired TV has a token too, but is not a user. */
 export function assertSignedIn(userId) {
   if (!userId || isDisplayId(userId)) throw createSignInError();
@@ -24,7 +28,5 @@ export function assertActiveMember(membership) {
 }
 
 export function assertOrganiser(membership) {
-  if (!isOrganiser(membership)) {
-    throw new RefusalError('not-an-organiser', 'Only an organiser of this club can do that.');
-  }
+  if (!isOrganiser(membership)) throw createNotOrganiserError();
 }

@@ -5,6 +5,7 @@ export * from './codes.js';
 export * from './deleteAuthUser.js';
 export * from './deleteIfUnreferenced.js';
 export * from './documents.js';
+export * from './guests.js';
 export * from './players.js';
 export * from './rateLimits.js';
 export * from './revisions.js';

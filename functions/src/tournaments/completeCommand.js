@@ -1,7 +1,12 @@
 import { selectPointsSystem } from '@feltnight/domain/points';
 import { needsPointsSystem } from '@feltnight/domain/tournament';
-import { findClubDocument, getClubDocument, getClubPlayer, getDocument } from '../common/index.js';
-import { assertUnusedByUsers } from './createGuest.js';
+import {
+  findGuestByClientId,
+  getClubDocument,
+  getClubPlayer,
+  getDocument,
+  writeNewGuest,
+} from '../common/index.js';
 
 async function readPointsSystem(database, { clubId, leagueId }, transaction) {
   const [club, league] = await Promise.all([
@@ -13,12 +18,11 @@ async function readPointsSystem(database, { clubId, leagueId }, transaction) {
 
 // Returns `{ playerId, userId, displayName, isNewGuest }`, where a new guest is not stored yet.
 async function resolvePlayer(database, clubId, { playerId, displayName, isNewGuest }, transaction) {
-  if (isNewGuest) {
-    const [guest] = await Promise.all([
-      findClubDocument(database.doc(`guests/${playerId}`), clubId, transaction),
-      assertUnusedByUsers(database, playerId, transaction),
-    ]);
-    if (!guest) return { playerId, userId: null, displayName, isNewGuest };
+  if (
+    isNewGuest &&
+    !(await findGuestByClientId(database, { clubId, guestId: playerId }, transaction))
+  ) {
+    return { playerId, userId: null, displayName, isNewGuest };
   }
   const player = await getClubPlayer(database, { clubId, playerId }, transaction);
   return { ...player, isNewGuest: false };
@@ -43,10 +47,6 @@ export async function completeCommand(database, tournament, command, transaction
 export function writeNewGuests(database, clubId, command, transaction) {
   const newGuests = [command, ...command.addedPlayers].filter(({ isNewGuest }) => isNewGuest);
   for (const { playerId, displayName } of newGuests) {
-    transaction.set(database.doc(`guests/${playerId}`), {
-      clubId,
-      displayName,
-      createdAt: new Date(),
-    });
+    writeNewGuest(database, { clubId, guestId: playerId, displayName }, transaction);
   }
 }

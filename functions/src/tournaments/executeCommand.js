@@ -19,6 +19,7 @@ import {
   assertSignedIn,
   assertTokenNotRevoked,
   convertToStoredFields,
+  createNotOrganiserError,
   getDocument,
   getMembershipReference,
   listDocuments,
@@ -63,7 +64,7 @@ async function readAuthorizedTournament(database, request, transaction) {
     return { tournament: newTournament, storedEvent, membership: namedMembership, isNew: true };
   }
   // A missing tournament gets a non-member's refusal, which hides whether the id exists.
-  if (!tournament) assertOrganiser(null);
+  if (!tournament) throw createNotOrganiserError();
   const membership =
     clubId === tournament.clubId
       ? namedMembership
