@@ -61,8 +61,8 @@ function selectHighlights(highlights) {
     .map(({ label, players, figure }) => ({ label, name: formatNames(players), figure }));
 }
 
-function describeNextTournament(tournament) {
-  return tournament ? `Next: ${formatSharedDateTime(tournament.startsAt)}` : null;
+function describeNextTournament(tournament, nowMs) {
+  return tournament ? `Next: ${formatSharedDateTime(tournament.startsAt, nowMs)}` : null;
 }
 
 function describeWin(tournament, winners, { standings, league }) {
@@ -77,7 +77,14 @@ function describeWin(tournament, winners, { standings, league }) {
 }
 
 /** `standings` is the table of `league`, or the all-time one. Both are optional, as is `nextTournament`. */
-export function buildResultsCard({ tournament, clubName, standings, league, nextTournament }) {
+export function buildResultsCard({
+  tournament,
+  clubName,
+  standings,
+  league,
+  nextTournament,
+  nowMs,
+}) {
   const { id, title, startsAt, results } = tournament;
   // An imported tournament may list no winner.
   const winners = listWinners(results);
@@ -103,12 +110,19 @@ export function buildResultsCard({ tournament, clubName, standings, league, next
       standings && findStreak(standings, id),
       findMostKnockouts(results),
     ]),
-    footer: describeNextTournament(nextTournament),
+    footer: describeNextTournament(nextTournament, nowMs),
   };
 }
 
 /** `standings` has at least one row. When `isEnded`, the card is that of the league's champions. */
-export function buildStandingsCard({ standings, clubName, league, isEnded, nextTournament }) {
+export function buildStandingsCard({
+  standings,
+  clubName,
+  league,
+  isEnded,
+  nextTournament,
+  nowMs,
+}) {
   const { rows, tournamentCount, lastTournamentId } = standings;
   const champions = isEnded ? listChampions(rows) : [];
   const isFinal = champions.length > 0;
@@ -134,7 +148,7 @@ export function buildStandingsCard({ standings, clubName, league, isEnded, nextT
       findMostWins(rows),
       findMostKnockouts(rows),
     ]),
-    footer: isFinal ? describeLeagueSeason(league) : describeNextTournament(nextTournament),
+    footer: isFinal ? describeLeagueSeason(league) : describeNextTournament(nextTournament, nowMs),
   };
 }
 

@@ -103,6 +103,12 @@ describe('buildResultsCard', () => {
     expect(card.footer).toMatch(/^Next: .*\d\d:\d\d \S+/);
   });
 
+  it('names the year of a next tournament outside the current one', () => {
+    const nextTournament = { startsAt: Date.UTC(2028, 0, 14, 12) };
+    const card = buildCard(2, { nextTournament, nowMs: Date.UTC(2027, 11, 17) });
+    expect(card.footer).toContain('January 2028');
+  });
+
   it('holds no amount and no venue', () => {
     const privateFields = { buyInAmount: 777_700, venueNote: 'Acacia Avenue' };
     const tournament = { ...season.tournaments[2], ...privateFields };

@@ -69,8 +69,8 @@ function listUndecidedPoints({ pointsSystem }, playersStillIn) {
 }
 
 /**
- * Returns the table with tonight's points so far. Each of `rows` is a standings row, whose
- * `previousRank` is the rank before tonight, plus `tonightPoints` and `tonightPosition` (null for
+ * Returns the table with the tournament's points so far. Each of `rows` is a standings row, whose
+ * `previousRank` is the rank before it, plus `tournamentPoints` and `tournamentPosition` (null for
  * an absent player) and `isStillIn`. `nextOutPoints` is what `nextPosition` gives without
  * knockouts, rebuys or adjustments; both are null once nobody is in. `isMinimum` is false when a
  * better finish could score less, so that "at least" would not be true.
@@ -86,8 +86,8 @@ export function calculateLiveStandings(live) {
       const result = resultsByPlayerId.get(row.playerId);
       return {
         ...row,
-        tonightPoints: result?.points ?? null,
-        tonightPosition: result?.finishPosition ?? null,
+        tournamentPoints: result?.points ?? null,
+        tournamentPosition: result?.finishPosition ?? null,
         isStillIn: result?.isStillIn ?? false,
         isEligible: isEligible(row),
         isQualified: row.isQualified ?? false,

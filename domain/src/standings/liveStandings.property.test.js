@@ -123,10 +123,10 @@ it('passes the rival whenever the player reaches the named finish', () => {
   const outcomes = SEASON_RULES.flatMap(playSeasons).flatMap(({ liveStates, storedRows }) => {
     const finalRows = calculateLiveStandings(liveStates.at(-1)).rows;
     const findRank = (id) => storedRows.find(({ playerId }) => playerId === id).rank;
-    return finalRows.flatMap(({ playerId, tonightPosition }) =>
+    return finalRows.flatMap(({ playerId, tournamentPosition }) =>
       liveStates
         .map((live) => calculatePlayerOutlook(live, playerId)?.rival)
-        .filter((rival) => rival && tonightPosition <= rival.finishPosition)
+        .filter((rival) => rival && tournamentPosition <= rival.finishPosition)
         .map((rival) => findRank(playerId) < findRank(rival.playerId)),
     );
   });

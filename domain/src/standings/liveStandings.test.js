@@ -11,7 +11,7 @@ import {
 } from '../../testing/playTournament.js';
 import { calculateLiveStandings, calculatePlayerOutlook } from './index.js';
 
-// Before tonight: Priya 19, Maya 17, Tom 14, and Ines and Jonas 1 each.
+// Before the tournament: Priya 19, Maya 17, Tom 14, and Ines and Jonas 1 each.
 const HISTORY = [
   [1, 2, 3, 4],
   [2, 3, 1, 5],
@@ -69,7 +69,7 @@ describe('calculatePlayerOutlook', () => {
   it('says what going out now would give', () => {
     expect(calculatePlayerOutlook(buildLive([2]), 'player-3').outNow).toEqual({
       finishPosition: 3,
-      tonightPoints: 6,
+      tournamentPoints: 6,
       points: 20,
       rank: 3,
     });

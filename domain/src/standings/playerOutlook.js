@@ -129,9 +129,9 @@ function findCertainPosition(live, playerId, rival) {
 export function calculatePlayerOutlook(live, playerId) {
   const { rows } = calculateLiveStandings(live);
   const ownRow = rows.find((row) => row.playerId === playerId);
-  if (!ownRow?.tonightPosition) return null;
-  const { tonightPosition, tonightPoints, points, rank, isStillIn } = ownRow;
-  const outNow = { finishPosition: tonightPosition, tonightPoints, points, rank };
+  if (!ownRow?.tournamentPosition) return null;
+  const { tournamentPosition, tournamentPoints, points, rank, isStillIn } = ownRow;
+  const outNow = { finishPosition: tournamentPosition, tournamentPoints, points, rank };
   const rival = isStillIn && live.league && rows.filter((row) => row.rank < rank).at(-1);
   const finishPosition = rival && findCertainPosition(live, playerId, rival);
   if (!finishPosition) return { outNow, rival: null };

@@ -6,7 +6,7 @@ import { combineQueries, useQuery } from '../queries/useQuery.js';
 
 /**
  * Returns a query whose `data` is the result of `calculateLiveStandings` plus its `inputs`. It is
- * null before the start. Outside a league, `inputs.league` is null and the rows hold tonight alone.
+ * null before the start. Outside a league, `inputs.league` is null and the rows hold only its results.
  */
 export function useLiveStandings(tournament, registrations) {
   const { clubId, leagueId } = tournament;

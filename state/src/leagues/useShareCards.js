@@ -9,7 +9,7 @@ import { useTournamentStandings } from './useTournamentStandings.js';
 // Each hook returns null while a part of the card is loading. A part that fails to load is left
 // out, so that a card can be made offline.
 
-/** Returns `{ clubName, nextTournament }`, or null while loading. */
+/** Returns `{ clubName, nextTournament, nowMs }`, or null while loading. */
 function useClubFields(clubId) {
   const nowMs = useServerTime();
   const clubQuery = useQuery(CLUB_QUERY, { clubId });
@@ -20,8 +20,8 @@ function useClubFields(clubId) {
     ({ state, startsAt }) => state === 'scheduled' && startsAt > nowMs,
   );
   return useMemo(
-    () => (isLoading ? null : { clubName, nextTournament }),
-    [isLoading, clubName, nextTournament],
+    () => (isLoading ? null : { clubName, nextTournament, nowMs }),
+    [isLoading, clubName, nextTournament, nowMs],
   );
 }
 

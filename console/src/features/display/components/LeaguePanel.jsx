@@ -13,7 +13,7 @@ const PAGE_SIZE = 7;
 const PAGE_DURATION_MS = 10_000;
 
 function LeagueRow({ row, decimalCount, isLastQualifier }) {
-  const { rank, displayName, points, tonightPoints, isStillIn } = row;
+  const { rank, displayName, points, tournamentPoints, isStillIn } = row;
   const rankGain = calculateRankChange(row);
   return (
     <li className={classes.row} data-last-qualifier={isLastQualifier || undefined}>
@@ -23,21 +23,21 @@ function LeagueRow({ row, decimalCount, isLastQualifier }) {
       {isStillIn && <span role="img" aria-label="Still in" className={classes.stillIn} />}
       {rankGain > 0 && <small className={classes.gain}>▲ {rankGain}</small>}
       <small className={classes.tonight}>
-        {tonightPoints !== null && formatPointsGain(tonightPoints, { decimalCount })}
+        {tournamentPoints !== null && formatPointsGain(tournamentPoints, { decimalCount })}
       </small>
       <span className={classes.points}>{formatPoints(points, { decimalCount })}</span>
     </li>
   );
 }
 
-/** Shows the leaders half of the time, and in between each other page with a player of tonight. */
+/** Shows the leaders half of the time, and in between each other page with an entrant. */
 function usePageRows(rows) {
   const tickCount = useTickCount(PAGE_DURATION_MS);
   const [firstPage, ...laterPages] = createRange(Math.ceil(rows.length / PAGE_SIZE)).map(
     // The last page overlaps the one before, so that the panel keeps its height.
     (pageIndex) => rows.slice(0, (pageIndex + 1) * PAGE_SIZE).slice(-PAGE_SIZE),
   );
-  const pages = laterPages.filter((page) => page.some((row) => row.tonightPoints !== null));
+  const pages = laterPages.filter((page) => page.some((row) => row.tournamentPoints !== null));
   if (tickCount % 2 === 0 || pages.length === 0) return firstPage;
   return pages[Math.floor(tickCount / 2) % pages.length];
 }

@@ -34,12 +34,12 @@ import { LivePointsSheet } from './LivePointsSheet.js';
 
 const SKELETON_ROWS = [96, 280];
 
-function describeTonight({ isStillIn, tonightPoints, tonightPosition }, isMinimum) {
-  if (tonightPoints === null) return 'Not playing';
-  const points = formatPointsGain(tonightPoints);
+function describeTournamentResult({ isStillIn, tournamentPoints, tournamentPosition }, isMinimum) {
+  if (tournamentPoints === null) return 'Not playing';
+  const points = formatPointsGain(tournamentPoints);
   return isStillIn
     ? `Still in · ${isMinimum ? `at least ${points}` : `${points} if out next`}`
-    : `Out ${formatOrdinal(tonightPosition)} · ${points}`;
+    : `Out ${formatOrdinal(tournamentPosition)} · ${points}`;
 }
 
 function LeagueRow({ row, decimalCount, isOwn, isMinimum, onOpenPlayer, onSelectPoints }) {
@@ -60,7 +60,7 @@ function LeagueRow({ row, decimalCount, isOwn, isMinimum, onOpenPlayer, onSelect
           <Row gap="xs">
             {isStillIn && <View style={styles.dot} />}
             <Text variant="caption" style={styles.detail}>
-              {describeTonight(row, isMinimum)}
+              {describeTournamentResult(row, isMinimum)}
             </Text>
             <RankChange rankChange={calculateRankChange(row)} />
           </Row>
@@ -68,7 +68,7 @@ function LeagueRow({ row, decimalCount, isOwn, isMinimum, onOpenPlayer, onSelect
       </Touchable>
       <Touchable
         aria-label={describePointsButton(row)}
-        disabled={row.tonightPoints === null}
+        disabled={row.tournamentPoints === null}
         style={styles.score}
         onPress={onSelectPoints}
       >
@@ -105,7 +105,7 @@ function OwnOutlook({ inputs, playerId }) {
     <SummaryCard
       label="If you went out now"
       position={outNow.finishPosition}
-      points={outNow.tonightPoints}
+      points={outNow.tournamentPoints}
     >
       {rival && (
         <Text variant="small">

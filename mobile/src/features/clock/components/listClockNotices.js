@@ -15,7 +15,7 @@ function PausedBanner() {
 function describeLivePoints(liveStandings, playerId) {
   const row = liveStandings?.rows.find((candidate) => candidate.playerId === playerId);
   if (!row) return null;
-  const points = `${formatPointsGain(row.tonightPoints)} pts`;
+  const points = `${formatPointsGain(row.tournamentPoints)} pts`;
   return liveStandings.inputs.league
     ? `${points} · ${formatOrdinal(row.rank)} in the league`
     : points;

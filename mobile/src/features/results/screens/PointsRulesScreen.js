@@ -86,7 +86,7 @@ function PointsRules({ pointsSystem, league, tournaments }) {
       <ExamplePointsCard
         pointsSystem={pointsSystem}
         inputs={inputs}
-        note={`With no knockouts${usesBuyIn ? ` and one buy-in of ${formatNumber(inputs.buyIn)}` : ''}`}
+        note={`On a normal night, with no knockouts${usesBuyIn ? ` and one buy-in of ${formatNumber(inputs.buyIn)}` : ''}`}
       />
       <SectionTitle icon="podium-gold" title={league?.name ?? 'The table'} />
       <RuleList rules={[...seasonRules, TIE_BREAK_RULE]} />
