@@ -77,7 +77,7 @@ export function useFormRequest(request, { form, schema, storedValues }) {
     execute: submitForm,
     error: new RefusalError('stale-form', `${request.error.userMessage} Their version is shown.`),
     errorAction: (
-      <Button size="compact-sm" variant="default" flex="none" onClick={restoreOwnValues}>
+      <Button variant="default" flex="none" onClick={restoreOwnValues}>
         Restore mine
       </Button>
     ),

@@ -61,7 +61,11 @@ export function FigureTable({ nameLabel, renderName, getKey, columns, rows }) {
     <PagedItems items={sortedRows} resetKey={sorting} pageSize={PAGE_SIZE}>
       {(pageRows) => (
         <Box style={{ overflowX: 'auto' }}>
-          <Table aria-label={`Figures by ${nameLabel.toLowerCase()}`} verticalSpacing={8}>
+          <Table
+            aria-label={`Figures by ${nameLabel.toLowerCase()}`}
+            verticalSpacing={8}
+            horizontalSpacing={4}
+          >
             <Table.Thead>
               <Table.Tr>
                 <Table.Th miw={150}>{nameLabel}</Table.Th>

@@ -34,6 +34,13 @@ test('shows the all-time table with points and movement', async () => {
   expect(await screen.findByRole('row', { name: /^2 up 1 Maya.* 17\.0$/ })).toBeVisible();
 });
 
+test('gives every total two decimals when one has them', async () => {
+  const standings = buildStandings(TOURNAMENTS);
+  standings.rows[0].points = 25.36;
+  await renderStandings('', { leagues: [], standings });
+  expect(await screen.findByRole('row', { name: /Maya.* 17\.00$/ })).toBeVisible();
+});
+
 test('opens on the league in season', async () => {
   await renderStandings('', { leagues: [buildOpenLeague()] });
   expect(await screen.findByRole('heading', { name: 'Winter League' })).toBeVisible();

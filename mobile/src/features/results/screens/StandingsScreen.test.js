@@ -32,6 +32,13 @@ test('opens on the league in season, with the gap to the lead', async () => {
   expect(screen.getByText('You · 3.0 behind the lead')).toBeOnTheScreen();
 });
 
+test('gives every total two decimals when one has them', async () => {
+  const standings = buildStandings(TOURNAMENTS);
+  standings.rows[0].points = 25.36;
+  await renderStandings({ leagues: [], standings });
+  expect(await screen.findByText('2.00')).toBeOnTheScreen();
+});
+
 test('switches to the all-time table', async () => {
   await renderStandings();
   fireEvent.press(await screen.findByRole('tab', { name: 'All-time' }));
