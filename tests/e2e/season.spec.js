@@ -74,7 +74,9 @@ test("the overview adds up a season's corrected buy-ins", async ({ apps }) => {
   await expect(getStatTile(page, 'Recorded')).toContainText('£110');
   await expect(getStatTile(page, 'Entrants')).toHaveText('Entrants6 about 3 a night');
   await page.getByText('Players', { exact: true }).click();
-  await expect(page.getByRole('row', { name: /Priya/ }).getByRole('cell').last()).toHaveText('£45');
+  await expect(page.getByRole('row', { name: /Priya/ }).getByRole('cell').last()).toHaveText(
+    '£45.00',
+  );
 });
 
 test('closing a season crowns its champion on the phone', async ({ apps }) => {
