@@ -99,7 +99,7 @@ export function SheetPanel({ sourceName, reading }) {
 
   return (
     <Panel
-      title={`Reading ${sourceName}`}
+      title={`Columns of ${sourceName}`}
       description="Check what each column holds, and change anything that is wrong."
       style={{ overflowWrap: 'anywhere' }}
     >

@@ -44,7 +44,7 @@ async function previewCells(text, queries) {
   const api = await renderImportPage(queries);
   fireEvent.change(await screen.findByLabelText(/^Or paste cells/), { target: { value: text } });
   await userEvent.click(screen.getByText('Preview pasted cells'));
-  await screen.findByText('Reading pasted cells');
+  await screen.findByText('Columns of pasted cells');
   return api;
 }
 
