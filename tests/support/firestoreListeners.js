@@ -52,5 +52,6 @@ export function trackListeners(context) {
     }
     recordMessages(channelsBySessionId.get(sessionId).messages, request);
   });
-  return () => Promise.all([...channelsBySessionId.values()].map(removeTargets));
+  // The emulator can close the connection instead of answering for a channel that it has dropped.
+  return () => Promise.allSettled([...channelsBySessionId.values()].map(removeTargets));
 }
