@@ -33,6 +33,12 @@
   src: url('@feltnight/theme/fonts/Outfit-ExtraBold.ttf');
 }
 
+/* A focused field scrolls clear of the narrow layout's header and of a form's action bar. A `:has`
+   condition here would search the whole page after every change to it. */
+html {
+  scroll-padding-block: 72px 140px;
+}
+
 body {
   background: var(--color-background);
 }

@@ -1,4 +1,4 @@
-import { createRange } from '../common/index.js';
+import { createRange, groupBy } from '../common/index.js';
 import { filterByStatus } from '../tournament/entries.js';
 
 export const DEFAULT_SEATS_PER_TABLE = 9;
@@ -61,9 +61,10 @@ export function getTable(tournament, registrations, tableNo) {
 /** Returns the `getTable` result of each occupied table. */
 export function listTables(tournament, registrations) {
   const seatedPlayers = listSeatablePlayers(registrations).filter(isSeated);
-  return [...new Set(seatedPlayers.map(({ tableNo }) => tableNo))]
-    .sort((first, second) => first - second)
-    .map((tableNo) => getTable(tournament, registrations, tableNo));
+  const isFinalStage = fitsFinalTable(tournament, registrations);
+  return [...groupBy(seatedPlayers, ({ tableNo }) => tableNo)]
+    .map(([tableNo, players]) => buildTable(tournament, tableNo, players, { isFinalStage }))
+    .sort((first, second) => first.tableNo - second.tableNo);
 }
 
 export function formatSeat({ tableNo, seatNo }) {
