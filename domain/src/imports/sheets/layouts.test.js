@@ -153,6 +153,11 @@ describe('points beside columns of names', () => {
     expect(listScores(text)).toEqual(['Ines 12', 'Kofi 7.5']);
   });
 
+  test('name a cell that is not a number', () => {
+    const { errors } = readText('Date,1st,Points,2nd,Points\n2026-09-04,Ines,#REF!,Kofi,7');
+    expect(errors).toEqual([{ rowNumber: 2, message: expect.stringContaining('"#REF!"') }]);
+  });
+
   test('go to each player of a tie', () => {
     const text = 'Date,1st,Pts,2nd,Pts\n2026-09-04,Ines,12,Kofi & Wren,6';
     expect(listScores(text)).toEqual(['Ines 12', 'Kofi 6', 'Wren 6']);

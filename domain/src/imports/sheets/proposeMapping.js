@@ -146,8 +146,7 @@ function selectPositionPointsColumns(columns, nameColumns) {
   const readPosition = ({ heading }) => readPositionHeading(heading.replace(/points?|pts/i, ''));
   const pointsColumns = columns.filter(
     (column) =>
-      isNumeric(column) &&
-      (column.role === 'points' || (/points?|pts/i.test(column.heading) && readPosition(column))),
+      column.role === 'points' || (/points?|pts/i.test(column.heading) && readPosition(column)),
   );
   const isAligned = (column, index) =>
     [null, readPosition(nameColumns[index])].includes(readPosition(column));
