@@ -1,11 +1,16 @@
 import { isInProgress } from '@feltnight/domain/clock';
+import { buildRegistrationId } from '@feltnight/domain/common';
 import { buildSeatMoveNotification } from '@feltnight/domain/notifications';
 import { listRemainingPlayers } from '@feltnight/domain/tournament';
 import { getDocument, listDocuments, queryRegistrations } from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';
 
-function isMovedBy({ type, details }, { playerId }) {
-  return type === 'drawSeats' || details.moves.some((move) => move.playerId === playerId);
+async function listMovedRegistrations(database, { type, tournamentId, details }) {
+  if (type === 'drawSeats') return listDocuments(queryRegistrations(database, tournamentId));
+  const references = details.moves.map(({ playerId }) =>
+    database.doc(`registrations/${buildRegistrationId(tournamentId, playerId)}`),
+  );
+  return (await Promise.all(references.map((reference) => getDocument(reference)))).filter(Boolean);
 }
 
 /**
@@ -19,10 +24,8 @@ export async function notifyOfSeatMoves(services, event) {
   const isDuringPlay =
     tournament && isInProgress(tournament) && event.createdAt >= tournament.startedAt;
   if (!isDuringPlay) return;
-  const registrations = await listDocuments(queryRegistrations(database, tournament.id));
-  const movedMembers = listRemainingPlayers(registrations).filter(
-    (registration) => registration.userId && isMovedBy(event, registration),
-  );
+  const registrations = await listMovedRegistrations(database, event);
+  const movedMembers = listRemainingPlayers(registrations).filter(({ userId }) => userId);
   await Promise.all(
     movedMembers.map((registration) =>
       notifyMembers(services, {

@@ -6,7 +6,7 @@ import { selectClockOffsetMs, selectIsOnline } from '../connection/connectionSli
 import { getQueryName } from './queryKeys.js';
 
 // A missed update must be corrected within 60 s, and each check costs one read.
-export const VERIFICATION_INTERVAL_MS = 57_000;
+export const VERIFICATION_INTERVAL_MS = 58_000;
 const START_WINDOW_MS = 2 * HOUR_MS;
 const VERIFIED_QUERY_NAMES = [TOURNAMENT_QUERY.name, OPEN_TOURNAMENTS_QUERY.name];
 
