@@ -1,5 +1,6 @@
 import {
   buildMembershipId,
+  buildRegistrationId,
   convertTimestampsToMillis,
   RefusalError,
 } from '@feltnight/domain/common';
@@ -73,6 +74,10 @@ export async function getProfile(database, userId, transaction) {
 
 export function getMembershipReference(database, clubId, userId) {
   return database.doc(`memberships/${buildMembershipId(clubId, userId)}`);
+}
+
+export function getRegistrationReference(database, tournamentId, playerId) {
+  return database.doc(`registrations/${buildRegistrationId(tournamentId, playerId)}`);
 }
 
 export function queryRegistrations(database, tournamentId) {

@@ -6,10 +6,12 @@ import { findClubDocument, getDocument } from './documents.js';
  * id: guests and users share one id space, and a registration is readable by the user of its id.
  */
 export async function findGuestByClientId(database, { clubId, guestId }, transaction) {
-  if (await getDocument(database.doc(`users/${guestId}`), transaction)) {
-    throw createInvalidRequestError({ path: 'guestId' });
-  }
-  return findClubDocument(database.doc(`guests/${guestId}`), clubId, transaction);
+  const [user, guest] = await Promise.all([
+    getDocument(database.doc(`users/${guestId}`), transaction),
+    findClubDocument(database.doc(`guests/${guestId}`), clubId, transaction),
+  ]);
+  if (user) throw createInvalidRequestError({ path: 'guestId' });
+  return guest;
 }
 
 export function writeNewGuest(database, { clubId, guestId, displayName }, transaction) {

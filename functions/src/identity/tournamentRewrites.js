@@ -1,16 +1,17 @@
-import { buildRegistrationId, RefusalError } from '@feltnight/domain/common';
+import { RefusalError } from '@feltnight/domain/common';
 import { isActiveRegistration } from '@feltnight/domain/registration';
-import { listPlayerRegistrations, queryRegistrations, readSnapshot } from '../common/index.js';
+import {
+  getRegistrationReference,
+  listPlayerRegistrations,
+  queryRegistrations,
+  readSnapshot,
+} from '../common/index.js';
 import { isRename, rewriteDocument } from './documentRewrites.js';
 
 /** Returns the ids of the club's tournaments in which `playerId` has a registration. */
 export async function listTournamentIds(database, clubId, playerId) {
   const registrations = await listPlayerRegistrations(database, { clubId, playerId });
   return registrations.map(({ tournamentId }) => tournamentId);
-}
-
-function getRegistrationReference(database, tournamentId, playerId) {
-  return database.doc(`registrations/${buildRegistrationId(tournamentId, playerId)}`);
 }
 
 function readParticipation(database, tournamentId, playerIds, transaction) {

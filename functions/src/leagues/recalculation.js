@@ -1,12 +1,13 @@
 // A recalculation changes one tournament at a time, since a league can exceed one transaction.
 // Each keeps the points system that it had, so an undo also rescores later corrections.
-import { buildRegistrationId, RefusalError, splitIntoChunks } from '@feltnight/domain/common';
+import { RefusalError, splitIntoChunks } from '@feltnight/domain/common';
 import { selectPointsSystem } from '@feltnight/domain/points';
 import { isSamePointsSystem, needsRescoring } from '@feltnight/domain/standings';
 import { describeFormulaFailures, storeResults } from '@feltnight/domain/tournament';
 import {
   getClubDocument,
   getDocument,
+  getRegistrationReference,
   incrementResultsRevision,
   listDocuments,
   queryLeagueTournaments,
@@ -18,7 +19,7 @@ const CONCURRENT_TOURNAMENT_COUNT = 8;
 // By id, because a query locks a range, for which the concurrent transactions can contend.
 async function readEntrants(database, { id, results }, transaction) {
   const references = results.map(({ playerId }) =>
-    database.doc(`registrations/${buildRegistrationId(id, playerId)}`),
+    getRegistrationReference(database, id, playerId),
   );
   const snapshots = await transaction.getAll(...references);
   return snapshots.filter(({ exists }) => exists).map(readSnapshot);

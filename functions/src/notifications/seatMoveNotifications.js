@@ -1,14 +1,18 @@
 import { isInProgress } from '@feltnight/domain/clock';
-import { buildRegistrationId } from '@feltnight/domain/common';
 import { buildSeatMoveNotification } from '@feltnight/domain/notifications';
 import { listRemainingPlayers } from '@feltnight/domain/tournament';
-import { getDocument, listDocuments, queryRegistrations } from '../common/index.js';
+import {
+  getDocument,
+  getRegistrationReference,
+  listDocuments,
+  queryRegistrations,
+} from '../common/index.js';
 import { notifyMembers } from './notifyMembers.js';
 
 async function listMovedRegistrations(database, { type, tournamentId, details }) {
   if (type === 'drawSeats') return listDocuments(queryRegistrations(database, tournamentId));
   const references = details.moves.map(({ playerId }) =>
-    database.doc(`registrations/${buildRegistrationId(tournamentId, playerId)}`),
+    getRegistrationReference(database, tournamentId, playerId),
   );
   return (await Promise.all(references.map((reference) => getDocument(reference)))).filter(Boolean);
 }
